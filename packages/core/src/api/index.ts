@@ -1,0 +1,3 @@
+export * from './errors';
+export * from './route';
+export * from './topic';

@@ -1,0 +1,31 @@
+import { accountRoutes } from './account';
+import type { Route } from './api';
+import { contentRoutes } from './content';
+import { demoRoutes } from './demo';
+import { deviceRoutes } from './devices';
+import { historyRoutes } from './history';
+import { homeRoutes } from './home';
+import { lineRoutes } from './line';
+import { lineTestRoutes } from './line-tests';
+import { operationRoutes } from './operations';
+import { operatorRoutes } from './operator';
+import { pushRoutes } from './push';
+import { supportRoutes } from './support';
+import { wifiRoutes } from './wifi';
+
+/** Every route of the API, by feature. */
+export const contract: Record<string, Record<string, Route>> = {
+  account: accountRoutes,
+  line: lineRoutes,
+  history: historyRoutes,
+  lineTests: lineTestRoutes,
+  wifi: wifiRoutes,
+  operations: operationRoutes,
+  devices: deviceRoutes,
+  home: homeRoutes,
+  support: supportRoutes,
+  content: contentRoutes,
+  push: pushRoutes,
+  operator: operatorRoutes,
+  demo: demoRoutes,
+};

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { route } from '../api';
+import { capabilitySchema, readingSchema, type Reading } from '../modem';
+import { instantSchema } from '../time';
+import { verdictSchema } from './verdict';
+
+export const snapshotSchema = readingSchema.extend({ verdict: verdictSchema });
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+/** What the verdict needs beyond the modem's readings. Only the backend can know it. */
+export const lineFactsSchema = z.object({
+  /** Whether the modem answers the ACS. `unmanaged`: the line has no ACS. */
+  contact: z.enum(['answering', 'silent', 'unmanaged']),
+  lastContactAt: instantSchema.nullable(),
+});
+export type LineFacts = z.infer<typeof lineFactsSchema>;
+
+export const lineSnapshotSchema = snapshotSchema.extend({
+  facts: lineFactsSchema,
+  /** What the remote route can do. */
+  capabilities: z.array(capabilitySchema),
+});
+export type LineSnapshot = z.infer<typeof lineSnapshotSchema>;
+
+/** Computes the verdict above a reading. The server, the app and `inspect` all call it. */
+export function toSnapshot(reading: Reading, _facts: LineFacts | null, _nowMs: number): Snapshot {
+  return { ...reading, verdict: { culprit: 'unknown' } };
+}
+
+export const lineRoutes = {
+  snapshot: route({
+    method: 'GET',
+    path: '/lines/:id/snapshot',
+    summary: "The modem's latest readings and the verdict on them",
+    query: z.object({
+      /**
+       * `watch` answers at once and wakes the modem if its reading is over 30 s old; `now` waits a
+       * few seconds for a new reading; `never` leaves the modem alone.
+       */
+      wake: z.enum(['watch', 'now', 'never']).default('watch'),
+    }),
+    response: lineSnapshotSchema,
+  }),
+};

@@ -1,0 +1,80 @@
+import type { DeviceReading } from './parts';
+import { ALL_PARTS, EMPTY_READING, type PartName, type Reading } from './reading';
+
+const observedMs = (reading: Reading, part: PartName): number =>
+  Date.parse(reading.parts[part]?.observedAt ?? '') || 0;
+
+function fillGaps<T extends object>(first: T, second: T): T {
+  const known = Object.entries(first).filter(([, value]) => value !== null);
+  return { ...second, ...Object.fromEntries(known) };
+}
+
+function mergeDevices(local: DeviceReading[], remote: DeviceReading[]): DeviceReading[] {
+  const remoteByMac = new Map(remote.map((device) => [device.mac, device]));
+  return local.map((device) => {
+    const twin = remoteByMac.get(device.mac);
+    if (!twin) return device;
+    // Radio figures of another moment describe this one only if the device has not moved.
+    const unmoved =
+      device.active !== false &&
+      twin.active !== false &&
+      (device.band ?? twin.band) === twin.band &&
+      (device.link ?? twin.link) === twin.link;
+    if (unmoved) return fillGaps(device, twin);
+    const { rxBytes, txBytes, counterBits } = device.rxBytes === null ? twin : device;
+    return { ...device, rxBytes, txBytes, counterBits };
+  });
+}
+
+/** How far the remote reading may lag and still fill in what the local driver cannot read. */
+const MAX_REMOTE_LAG_MS = 11 * 60_000;
+
+/**
+ * Joins what the phone read on the LAN with what the backend knows. Each part comes from the
+ * route that saw it last, and a fresh local part takes the values that it lacks from the remote.
+ */
+export function mergeReadings(local: Reading | null, remote: Reading | null): Reading {
+  if (!local || !remote) return local ?? remote ?? EMPTY_READING;
+
+  const merged: Reading = { ...EMPTY_READING, parts: {} };
+  const fillable = new Set<PartName>();
+  for (const part of ALL_PARTS) {
+    const lag = observedMs(local, part) - observedMs(remote, part);
+    // A minute's grace keeps a polled local part from alternating with the remote one.
+    const useLocal = local[part] ? !remote[part] || lag > -60_000 : !remote.parts[part];
+    const winner = useLocal ? local : remote;
+    Object.assign(merged, { [part]: winner[part] });
+    if (winner.parts[part]) merged.parts[part] = winner.parts[part];
+    if (useLocal && lag <= MAX_REMOTE_LAG_MS) fillable.add(part);
+  }
+
+  if (fillable.has('modem') && local.modem && remote.modem) {
+    merged.modem = { ...fillGaps(local.modem, remote.modem), uptimeS: local.modem.uptimeS };
+  }
+  if (fillable.has('line') && local.line && remote.line) {
+    const agree =
+      local.line.state === remote.line.state && local.line.online === remote.line.online;
+    if (agree) merged.line = fillGaps(local.line, remote.line);
+  }
+  if (fillable.has('devices') && local.devices && remote.devices) {
+    merged.devices = mergeDevices(local.devices, remote.devices);
+  }
+  if (merged.devices && merged.repeaters?.length) {
+    const repeaterMacs = new Set(merged.repeaters.flatMap((repeater) => repeater.macs));
+    merged.devices = merged.devices.filter((device) => !repeaterMacs.has(device.mac));
+  }
+  return merged;
+}
+
+/** Lays newly read parts over a reading of the same route; a failed read keeps the old values. */
+export function updateReading(previous: Reading | null, next: Reading): Reading {
+  if (!previous) return next;
+  const updated: Reading = { ...previous, parts: { ...previous.parts } };
+  for (const part of ALL_PARTS) {
+    const status = next.parts[part];
+    if (!status || (status.absent === 'unreachable' && previous[part])) continue;
+    Object.assign(updated, { [part]: next[part] });
+    updated.parts[part] = status;
+  }
+  return updated;
+}

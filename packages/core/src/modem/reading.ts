@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import { instantSchema } from '../time';
+import {
+  deviceReadingSchema,
+  lineReadingSchema,
+  modemInfoSchema,
+  networkSchema,
+  repeaterSchema,
+  trafficSchema,
+  usbSchema,
+  voiceAccountSchema,
+} from './parts';
+
+const partValuesSchema = z.object({
+  modem: modemInfoSchema.nullable(),
+  line: lineReadingSchema.nullable(),
+  traffic: trafficSchema.nullable(),
+  /** Each band's main network comes before any other on that band. */
+  networks: z.array(networkSchema).nullable(),
+  /** Each device once, departed ones included, repeaters never. */
+  devices: z.array(deviceReadingSchema).nullable(),
+  repeaters: z.array(repeaterSchema).nullable(),
+  voice: z.array(voiceAccountSchema).nullable(),
+  usb: usbSchema.nullable(),
+});
+export type PartValues = z.infer<typeof partValuesSchema>;
+
+export const partNameSchema = partValuesSchema.keyof();
+export type PartName = keyof PartValues;
+export const ALL_PARTS: readonly PartName[] = partNameSchema.options;
+
+export const sourceSchema = z.enum(['local', 'remote']);
+export type Source = z.infer<typeof sourceSchema>;
+
+export const partStatusSchema = z.object({
+  source: sourceSchema,
+  /** When the modem gave the values, which for the ACS's cache can be long ago. */
+  observedAt: instantSchema.nullable(),
+  /** Why the part is null. */
+  absent: z.enum(['unsupported', 'refused', 'unreachable', 'malformed']).nullable(),
+});
+export type PartStatus = z.infer<typeof partStatusSchema>;
+
+/** What was read from a modem. A part that was not asked for is null and has no status. */
+export const readingSchema = partValuesSchema.extend({
+  parts: z.partialRecord(partNameSchema, partStatusSchema),
+});
+export type Reading = z.infer<typeof readingSchema>;
+
+export const EMPTY_READING: Reading = {
+  modem: null,
+  line: null,
+  traffic: null,
+  networks: null,
+  devices: null,
+  repeaters: null,
+  voice: null,
+  usb: null,
+  parts: {},
+};

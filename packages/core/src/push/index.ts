@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { route } from '../api';
+import { instantSchema } from '../time';
+
+export const pushMessageSchema = z.object({
+  id: z.string(),
+  at: instantSchema,
+  lineId: z.string(),
+  kind: z.enum(['ticket', 'outage', 'operation', 'checkup']),
+  /** Such as the ticket's id and state. The app words the message in the customer's language. */
+  data: z.record(z.string(), z.string()),
+});
+export type PushMessage = z.infer<typeof pushMessageSchema>;
+
+/** The socket event that carries a `PushMessage` to each phone of an account. */
+export const PUSH_EVENT = 'push';
+
+/** Where an operator plugs in a push vendor. Ours rides the socket. */
+export interface PushChannel {
+  register(token: string): Promise<void>;
+  onMessage(callback: (message: PushMessage) => void): () => void;
+}
+
+export const pushRoutes = {
+  register: route({
+    method: 'PUT',
+    path: '/push/registrations/:token',
+    summary: 'Register this phone for pushes until it signs out',
+  }),
+  unregister: route({
+    method: 'DELETE',
+    path: '/push/registrations/:token',
+    summary: 'Stop pushes to this phone',
+  }),
+  pending: route({
+    method: 'GET',
+    path: '/push/registrations/:token/messages',
+    summary: 'Messages that this phone has not acknowledged, oldest first',
+    response: z.array(pushMessageSchema),
+  }),
+  acknowledge: route({
+    method: 'POST',
+    path: '/push/registrations/:token/acknowledgements',
+    summary: 'Acknowledge messages',
+    body: z.object({ ids: z.array(z.string().max(64)).max(200) }),
+  }),
+};

@@ -1,0 +1,15 @@
+import type { LanDriverKind } from '@modem/core';
+import type { LanDriverOptions, ModemDriver } from './driver';
+import { createHilinkDriver } from './hilink';
+import { createTr064Driver } from './tr064';
+
+export type * from './driver';
+export * from './shared/http';
+export * from './shared/serial-queue';
+export * from './shared/xml';
+
+/** The modem families that a phone can talk to. The remote driver is `@modem/drivers/tr069`. */
+export const lanDrivers: Record<LanDriverKind, (options: LanDriverOptions) => ModemDriver> = {
+  tr064: createTr064Driver,
+  hilink: createHilinkDriver,
+};

@@ -1,0 +1,22 @@
+// Modems write "not reported" as a missing, empty or unreadable value. These make it null.
+
+export function toText(value: unknown): string | null {
+  return (typeof value === 'string' || typeof value === 'number' ? `${value}`.trim() : '') || null;
+}
+
+export function toNumber(value: unknown): number | null {
+  const text = toText(value);
+  return text !== null && /^[+-]?\d+(\.\d+)?$/.test(text) ? Number(text) : null;
+}
+
+export function toFlag(value: unknown): boolean | null {
+  const text = String(value).trim().toLowerCase();
+  if (text === '1' || text === 'true') return true;
+  return text === '0' || text === 'false' ? false : null;
+}
+
+/** A device's name, unless it is one of the placeholders that modems use for none. */
+export function toHostName(value: unknown): string | null {
+  const name = toText(value);
+  return name && !/^(\*|-+|unknown|n\/a|\(null\))$/i.test(name) ? name : null;
+}

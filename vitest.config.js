@@ -1,0 +1,12 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['packages/*/test/**/*.test.{js,ts}', 'apps/server/test/**/*.test.{js,ts}'],
+    setupFiles: ['test-support/seed-properties.js'],
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    // Each server test holds a PGlite of several hundred megabytes.
+    maxWorkers: 3,
+  },
+});
