@@ -1,2 +1,3 @@
+export * from './grades';
 export * from './snapshot';
 export * from './verdict';
