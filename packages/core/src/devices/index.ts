@@ -1,1 +1,3 @@
+export * from './counters';
+
 export const deviceRoutes = {};
