@@ -1,19 +1,12 @@
 import { z } from 'zod';
 import { route } from '../api';
 import { capabilitySchema, readingSchema, type Reading } from '../modem';
-import { instantSchema } from '../time';
+import { lineFactsSchema, type LineFacts } from './facts';
+import { judgeLine } from './judge';
 import { verdictSchema } from './verdict';
 
 export const snapshotSchema = readingSchema.extend({ verdict: verdictSchema });
 export type Snapshot = z.infer<typeof snapshotSchema>;
-
-/** What the verdict needs beyond the modem's readings. Only the backend can know it. */
-export const lineFactsSchema = z.object({
-  /** Whether the modem answers the ACS. `unmanaged`: the line has no ACS. */
-  contact: z.enum(['answering', 'silent', 'unmanaged']),
-  lastContactAt: instantSchema.nullable(),
-});
-export type LineFacts = z.infer<typeof lineFactsSchema>;
 
 export const lineSnapshotSchema = snapshotSchema.extend({
   facts: lineFactsSchema,
@@ -23,8 +16,8 @@ export const lineSnapshotSchema = snapshotSchema.extend({
 export type LineSnapshot = z.infer<typeof lineSnapshotSchema>;
 
 /** Computes the verdict above a reading. The server, the app and `inspect` all call it. */
-export function toSnapshot(reading: Reading, _facts: LineFacts | null, _nowMs: number): Snapshot {
-  return { ...reading, verdict: { culprit: 'unknown' } };
+export function toSnapshot(reading: Reading, facts: LineFacts | null, nowMs: number): Snapshot {
+  return { ...reading, verdict: judgeLine(reading, facts, nowMs) };
 }
 
 export const lineRoutes = {

@@ -1,16 +1,110 @@
 import { z } from 'zod';
+import { instantSchema } from '../time';
+import { lineFigureSchema } from './figures';
 
-export const culpritSchema = z.enum([
-  'none',
-  'device',
-  'wifi',
-  'repeater',
-  'modem',
-  'line',
-  'operator',
-  'unknown',
-]);
+/** From the customer's hand to the Internet. */
+export const CHAIN_LINKS = ['device', 'wifi', 'repeater', 'modem', 'line', 'operator'] as const;
+export const chainLinkSchema = z.enum(CHAIN_LINKS);
+export type ChainLink = z.infer<typeof chainLinkSchema>;
+
+export const culpritSchema = z.enum(['none', ...CHAIN_LINKS, 'unknown']);
 export type Culprit = z.infer<typeof culpritSchema>;
 
-export const verdictSchema = z.object({ culprit: culpritSchema });
+export const nextStepSchema = z.enum([
+  'wait',
+  'follow-outage',
+  'check-power',
+  'join-wifi',
+  'check-cables',
+  'check-fibre',
+  'check-filters',
+  'aim-antenna',
+  'restart-modem',
+  'report-fault',
+  'check-repeater',
+  'move-repeater',
+  'turn-on-wifi',
+  'optimise-wifi',
+  'move-closer',
+  'see-device',
+  'see-devices',
+  'run-tests',
+]);
+export type NextStep = z.infer<typeof nextStepSchema>;
+
+/**
+ * What the verdict can find, with the link that it concerns and what to do about it. Of the faults
+ * present, the first listed wins, so the order runs downstream. `unknown` marks a problem whose
+ * place the readings do not show.
+ */
+export const FINDINGS = {
+  'area-outage': { link: 'operator', step: 'follow-outage' },
+  restarting: { link: 'modem', step: 'wait' },
+  'modem-silent': { link: 'unknown', step: 'check-power' },
+  'no-recent-reading': { link: 'unknown', step: 'join-wifi' },
+  connecting: { link: 'unknown', step: 'wait' },
+  'no-session': { link: 'operator', step: 'restart-modem' },
+  'dns-failing': { link: 'operator', step: 'restart-modem' },
+  'session-drops': { link: 'operator', step: 'report-fault' },
+  'link-down': { link: 'line', step: 'check-cables' },
+  'no-light': { link: 'line', step: 'check-fibre' },
+  'no-cell': { link: 'line', step: 'aim-antenna' },
+  'link-training': { link: 'line', step: 'wait' },
+  'weak-light': { link: 'line', step: 'check-fibre' },
+  'weak-cell': { link: 'line', step: 'aim-antenna' },
+  'noisy-cell': { link: 'line', step: 'aim-antenna' },
+  'low-margin': { link: 'line', step: 'check-filters' },
+  'line-errors': { link: 'line', step: 'check-filters' },
+  'line-drops': { link: 'line', step: 'report-fault' },
+  'slow-sync': { link: 'line', step: 'report-fault' },
+  'long-line': { link: 'line', step: 'run-tests' },
+  'slow-port': { link: 'line', step: 'check-cables' },
+  'strong-light': { link: 'line', step: 'run-tests' },
+  'busy-cell': { link: 'line', step: 'run-tests' },
+  'no-internet': { link: 'unknown', step: 'check-cables' },
+  'modem-reboots': { link: 'modem', step: 'check-power' },
+  'repeater-offline': { link: 'repeater', step: 'check-repeater' },
+  'weak-backhaul': { link: 'repeater', step: 'move-repeater' },
+  'wifi-off': { link: 'wifi', step: 'turn-on-wifi' },
+  'weak-wifi': { link: 'wifi', step: 'move-closer' },
+  'wifi-interference': { link: 'wifi', step: 'optimise-wifi' },
+  'device-blocked': { link: 'device', step: 'see-device' },
+  'device-saturating': { link: 'device', step: 'see-device' },
+  'line-busy': { link: 'device', step: 'see-devices' },
+  'line-full': { link: 'unknown', step: 'see-devices' },
+  'line-unreadable': { link: 'unknown', step: 'run-tests' },
+} as const satisfies Record<string, { link: ChainLink | 'unknown'; step: NextStep }>;
+
+export type FindingCode = keyof typeof FINDINGS;
+export const FINDING_CODES = Object.keys(FINDINGS) as [FindingCode];
+export const findingCodeSchema = z.enum(FINDING_CODES);
+
+export const findingSchema = z.object({
+  code: findingCodeSchema,
+  /** A note is worth knowing, but is not to blame for anything. */
+  severity: z.enum(['fault', 'note']),
+  evidence: z.array(lineFigureSchema),
+  /** The device (by MAC) or repeater that is worst affected, and how many others are too. */
+  subject: z.object({ id: z.string(), name: z.string().nullable(), others: z.number() }).nullable(),
+  since: instantSchema.nullable(),
+});
+export type Finding = z.infer<typeof findingSchema>;
+
+export const linkStateSchema = z.enum(['ok', 'note', 'fault', 'unknown']);
+export type LinkState = z.infer<typeof linkStateSchema>;
+
+export const verdictSchema = z.object({
+  culprit: culpritSchema,
+  /** The winning fault's code. That fault is `findings[0]`. */
+  code: z.enum(['healthy', ...FINDING_CODES]),
+  /** In `CHAIN_LINKS` order, without the repeater in a home that has none. */
+  chain: z.array(z.object({ link: chainLinkSchema, state: linkStateSchema })),
+  /** Faults, upstream first, then notes. */
+  findings: z.array(findingSchema),
+  /** The figures behind the fault, or those that show the line to be healthy. */
+  evidence: z.array(lineFigureSchema),
+  /** When the fault began, or the healthy line last connected. */
+  since: instantSchema.nullable(),
+  nextStep: nextStepSchema.nullable(),
+});
 export type Verdict = z.infer<typeof verdictSchema>;

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { technologySchema } from '../account';
+import { macSchema } from '../modem';
+import { DAY, instantSchema, MINUTE } from '../time';
+import { findingCodeSchema } from './verdict';
+
+/** Modems report every 5 minutes, so this is two missed reports and some slack. */
+export const SILENT_AFTER_MS = 12 * MINUTE;
+
+/** A reading older than this no longer describes the present. */
+export const STALE_AFTER_MS = 16 * MINUTE;
+
+/**
+ * `link`: the physical link was lost. `session`: the link held and the Internet session ended.
+ * `connection`: one of the two, on a modem that does not tell which. `reboot`: the modem started
+ * again unasked. `restart`: the customer asked for it, so it is not a fault.
+ */
+export const dropCauseSchema = z.enum(['link', 'session', 'connection', 'reboot', 'restart']);
+export type DropCause = z.infer<typeof dropCauseSchema>;
+
+export const areaOutageSchema = z.object({
+  id: z.string(),
+  area: z.string(),
+  startedAt: instantSchema,
+  expectedFix: instantSchema.nullable(),
+});
+export type AreaOutage = z.infer<typeof areaOutageSchema>;
+
+const rates = { downBytesPerS: z.number().nullable(), upBytesPerS: z.number().nullable() };
+
+/** Mean traffic between the last two readings: the line's, and its busiest devices'. */
+export const lineLoadSchema = z.object({
+  at: instantSchema,
+  ...rates,
+  busiest: z.array(z.object({ mac: macSchema, ...rates })),
+});
+export type LineLoad = z.infer<typeof lineLoadSchema>;
+
+/** What the verdict needs beyond the modem's readings. Only the backend can know it. */
+export const lineFactsSchema = z.object({
+  /** Whether the modem answers the ACS. `unmanaged`: the line has no ACS. */
+  contact: z.enum(['answering', 'silent', 'unmanaged']),
+  lastContactAt: instantSchema.nullable(),
+  technology: technologySchema.nullable(),
+  planDownKbps: z.number().nullable(),
+  planUpKbps: z.number().nullable(),
+  outage: areaOutageSchema.nullable(),
+  /** When the customer last asked for a restart or an update. */
+  restartAskedAt: instantSchema.nullable(),
+  /** The last day's drops, oldest first. Null until two readings could be compared. */
+  drops: z.array(z.object({ at: instantSchema, cause: dropCauseSchema })).nullable(),
+  crcPer15Min: z.number().nullable(),
+  load: lineLoadSchema.nullable(),
+  /** When each present finding was first seen. */
+  since: z.partialRecord(findingCodeSchema, instantSchema),
+});
+export type LineFacts = z.infer<typeof lineFactsSchema>;
+
+/** Spread this and fill in what is known. */
+export const UNKNOWN_FACTS: LineFacts = {
+  contact: 'unmanaged',
+  lastContactAt: null,
+  technology: null,
+  planDownKbps: null,
+  planUpKbps: null,
+  outage: null,
+  restartAskedAt: null,
+  drops: null,
+  crcPer15Min: null,
+  load: null,
+  since: {},
+};
+
+/** The last 24 hours' drops, without the restarts that the customer asked for. */
+export function recentDrops(facts: LineFacts, nowMs: number): LineFacts['drops'] {
+  return (
+    facts.drops?.filter(({ at, cause }) => cause !== 'restart' && nowMs - Date.parse(at) < DAY) ??
+    null
+  );
+}

@@ -1,0 +1,149 @@
+import { ALL_PARTS, type PartName, type Reading } from '../modem';
+import { MINUTE, SECOND, toInstant } from '../time';
+import { STALE_AFTER_MS, UNKNOWN_FACTS, type LineFacts } from './facts';
+import { isLinkLost, linkHealthFigures } from './figures';
+import { areaOutage, connection, isRestarting, repeatedDrops } from './rules/connection';
+import { blockedCaller, repeaterLinks, wifiInterference, wifiOff, wifiSignal } from './rules/home';
+import { cellSignal, copperNoise, fibreLight, rateAgainstPlan } from './rules/link-quality';
+import { fault, type Rule, type Situation } from './rules/rule';
+import { saturation } from './rules/saturation';
+import {
+  CHAIN_LINKS,
+  FINDING_CODES,
+  FINDINGS,
+  type ChainLink,
+  type Finding,
+  type LinkState,
+  type Verdict,
+} from './verdict';
+
+const RULES: Rule[] = [
+  connection,
+  repeatedDrops,
+  copperNoise,
+  rateAgainstPlan,
+  fibreLight,
+  cellSignal,
+  repeaterLinks,
+  wifiOff,
+  wifiSignal,
+  wifiInterference,
+  blockedCaller,
+  saturation,
+];
+
+/** With the modem silent, only a phone that is reading it right now knows better. */
+const LIVE_WITHIN_MS = 2 * MINUTE;
+
+export function partObservedMs(reading: Reading, part: PartName): number | null {
+  const observedAt = reading.parts[part]?.observedAt;
+  return observedAt ? Date.parse(observedAt) : null;
+}
+
+/** The moment that a reading describes: pass it as `nowMs` to judge a dump or a cached reading. */
+export function readingTimeMs(reading: Reading): number | null {
+  const times = ALL_PARTS.flatMap((part) => partObservedMs(reading, part) ?? []);
+  return partObservedMs(reading, 'line') ?? (times.length ? Math.max(...times) : null);
+}
+
+function present(reading: Reading, facts: LineFacts, nowMs: number): Situation {
+  const current = <Part extends PartName>(part: Part): Reading[Part] | null => {
+    const ageMs = nowMs - (partObservedMs(reading, part) ?? nowMs);
+    const holds =
+      facts.contact === 'silent'
+        ? reading.parts[part]?.source === 'local' && ageMs <= LIVE_WITHIN_MS
+        : ageMs <= STALE_AFTER_MS;
+    return holds ? reading[part] : null;
+  };
+  return {
+    modem: current('modem'),
+    line: current('line'),
+    traffic: current('traffic'),
+    networks: current('networks'),
+    devices: current('devices'),
+    repeaters: current('repeaters'),
+    facts,
+    nowMs,
+  };
+}
+
+const isHeard = ({ modem, line, networks, devices }: Situation): boolean =>
+  Boolean(modem ?? line ?? networks ?? devices);
+
+/** A session proves the link under it, even where the modem does not report that link. */
+const isLinkKnown = ({ line }: Situation): boolean => Boolean(line?.state ?? line?.online);
+
+function find(situation: Situation, reading: Reading): Finding[] {
+  const { facts, line } = situation;
+  if (isRestarting(situation)) return fault('restarting', [], { since: facts.restartAskedAt });
+  if (!isHeard(situation)) {
+    if (facts.contact === 'silent')
+      return fault('modem-silent', [], { since: facts.lastContactAt });
+    const readAt = readingTimeMs(reading);
+    return fault('no-recent-reading', [], { since: readAt === null ? null : toInstant(readAt) });
+  }
+  const unreadable = !isLinkKnown(situation) && line?.online !== false;
+  return [
+    ...RULES.flatMap((rule) => rule(situation)),
+    ...(unreadable ? fault('line-unreadable') : []),
+  ];
+}
+
+/** Whether the readings show a link at all. One that cannot be seen is never called fine. */
+function isSeen(link: ChainLink, situation: Situation): boolean {
+  const { line, networks, devices, repeaters } = situation;
+  const seen: Record<ChainLink, unknown> = {
+    device: devices,
+    wifi: networks?.length || devices?.some((device) => device.link === 'wifi'),
+    repeater: repeaters?.some(({ online }) => online),
+    modem: isHeard(situation),
+    line: isLinkKnown(situation),
+    operator: line?.online && !isLinkLost(line),
+  };
+  return Boolean(seen[link]);
+}
+
+function stateOf(link: ChainLink, findings: Finding[], situation: Situation): LinkState {
+  const worst = findings.find(({ code }) => FINDINGS[code].link === link);
+  return worst?.severity ?? (isSeen(link, situation) ? 'ok' : 'unknown');
+}
+
+const rank = ({ code, severity }: Finding): number =>
+  FINDING_CODES.indexOf(code) + (severity === 'note' ? FINDING_CODES.length : 0);
+
+function connectedSince({ line, nowMs }: Situation, reading: Reading): string | null {
+  const uptimeS = line?.sessionUptimeS ?? line?.linkUptimeS ?? null;
+  const readAt = partObservedMs(reading, 'line') ?? nowMs;
+  // An uptime that reaches back before 1970 is a modem's garbage.
+  return uptimeS === null || uptimeS < 0 || uptimeS * SECOND > readAt
+    ? null
+    : toInstant(readAt - uptimeS * SECOND);
+}
+
+/** Says where between the customer and the Internet the problem is, or that it cannot tell. */
+export function judgeLine(reading: Reading, known: LineFacts | null, nowMs: number): Verdict {
+  const facts = known ?? UNKNOWN_FACTS;
+  const situation = present(reading, facts, nowMs);
+  const findings = [...areaOutage(situation), ...find(situation, reading)]
+    .map((finding) => ({ ...finding, since: finding.since ?? facts.since[finding.code] ?? null }))
+    .sort((a, b) => rank(a) - rank(b));
+  const chain = CHAIN_LINKS.filter((link) => link !== 'repeater' || reading.repeaters?.length).map(
+    (link) => ({ link, state: stateOf(link, findings, situation) }),
+  );
+
+  const [first] = findings;
+  if (first?.severity === 'fault') {
+    const { link: culprit, step: nextStep } = FINDINGS[first.code];
+    const { code, evidence, since } = first;
+    return { culprit, code, chain, findings, evidence, since, nextStep };
+  }
+  return {
+    culprit: 'none',
+    code: 'healthy',
+    chain,
+    findings,
+    evidence: situation.line ? linkHealthFigures(situation.line, facts) : [],
+    since: connectedSince(situation, reading),
+    nextStep: null,
+  };
+}

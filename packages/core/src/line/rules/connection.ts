@@ -1,0 +1,76 @@
+// Whether the line is connected at all, and whether it stays so.
+import { HOUR, MINUTE } from '../../time';
+import { recentDrops, type DropCause } from '../facts';
+import {
+  cellLegs,
+  figureOf,
+  isLinkLost,
+  lightFigures,
+  linkHealthFigures,
+  pickFigures,
+} from '../figures';
+import { gradeDrops } from '../grades';
+import type { Finding, FindingCode } from '../verdict';
+import { fault, note, type Situation } from './rule';
+
+/** How long a modem that was asked to restart is given to come back. */
+const RESTART_GRACE_MS = 5 * MINUTE;
+/** A modem this fresh from power-on, or a link this new, has not had time to log in. */
+const BOOT_GRACE_S = 120;
+const LINK_GRACE_S = 30;
+/** Drops stop being a fault once the line has held for this long. */
+const SETTLED_AFTER_MS = 3 * HOUR;
+
+export function areaOutage({ facts: { outage } }: Situation): Finding[] {
+  return outage ? fault('area-outage', [], { since: outage.startedAt }) : [];
+}
+
+export function isRestarting({ line, facts: { restartAskedAt }, nowMs }: Situation): boolean {
+  if (!restartAskedAt || nowMs - Date.parse(restartAskedAt) > RESTART_GRACE_MS) return false;
+  return !line || isLinkLost(line) || line.online === false;
+}
+
+export function connection({ line, modem, facts }: Situation): Finding[] {
+  if (!line) return [];
+  const evidence = linkHealthFigures(line, facts);
+
+  if (isLinkLost(line)) {
+    // The backend lost the modem when the line went, which dates a fault that only the phone sees.
+    const details = { since: facts.contact === 'silent' ? facts.lastContactAt : null };
+    if (line.state === 'training') return fault('link-training', evidence, details);
+    if (line.access === 'cellular' || cellLegs(line).length) {
+      return fault('no-cell', evidence, details);
+    }
+    if (line.access === 'fibre') {
+      return fault('no-light', pickFigures(lightFigures(line), 'rxPower'), details);
+    }
+    return fault('link-down', [], details);
+  }
+
+  if (line.online === false) {
+    const starting =
+      (modem?.uptimeS ?? Infinity) < BOOT_GRACE_S || (line.linkUptimeS ?? Infinity) < LINK_GRACE_S;
+    if (starting) return fault('connecting');
+    return fault(line.state === 'up' ? 'no-session' : 'no-internet', evidence);
+  }
+  if (line.dnsWorks === false) return fault('dns-failing', evidence);
+  return [];
+}
+
+const DROP_FINDINGS: [FindingCode, DropCause[]][] = [
+  ['session-drops', ['session']],
+  ['line-drops', ['link', 'connection']],
+  ['modem-reboots', ['reboot']],
+];
+
+export function repeatedDrops({ facts, nowMs }: Situation): Finding[] {
+  const all = recentDrops(facts, nowMs) ?? [];
+  return DROP_FINDINGS.flatMap(([code, causes]) => {
+    const times = all.filter(({ cause }) => causes.includes(cause)).map(({ at }) => at);
+    const grade = gradeDrops(times.length);
+    if (grade === 'good') return [];
+    const ongoing = times.some((at) => nowMs - Date.parse(at) < SETTLED_AFTER_MS);
+    const report = grade === 'poor' && ongoing ? fault : note;
+    return report(code, figureOf('drops', times.length, gradeDrops), { since: times[0] ?? null });
+  });
+}

@@ -1,0 +1,99 @@
+// The customer's side of the modem: repeaters, Wi-Fi and devices.
+import { radioBandSchema, type DeviceReading } from '../../modem';
+import { figureOf, hasGrade, type LineFigure } from '../figures';
+import { gradeSignalPercent, gradeWifiRetries, gradeWifiRssi } from '../grades';
+import type { Finding } from '../verdict';
+import { fault, note, type Situation } from './rule';
+
+/** In a large office someone is always out of reach: fewer than one in this many is a note. */
+const WEAK_ONE_IN = 25;
+
+interface Measured {
+  id: string;
+  name: string | null;
+  figures: LineFigure[];
+}
+
+const poorOf = <Item extends Measured>(items: Item[]): Item[] =>
+  items.filter(({ figures }) => hasGrade(figures, 'poor'));
+
+const weakestFirst = (a: Measured, b: Measured): number =>
+  (a.figures[0]?.value ?? 0) - (b.figures[0]?.value ?? 0) || a.id.localeCompare(b.id);
+
+const about = ({ id, name }: Omit<Measured, 'figures'>, count = 1): Pick<Finding, 'subject'> => ({
+  subject: { id, name, others: count - 1 },
+});
+
+/** A departed device keeps its last figures, and a blocked one is meant to have no service. */
+const onWifi = (devices: DeviceReading[] | null): DeviceReading[] =>
+  (devices ?? []).filter(
+    ({ active, link, blocked }) => active !== false && link !== 'cable' && !blocked,
+  );
+
+export function repeaterLinks({ repeaters }: Situation): Finding[] {
+  const all = repeaters ?? [];
+  const offline = all.filter(({ online }) => online === false);
+  // One that hangs off a dead repeater is cut off by it, so name the one nearest the modem.
+  const dead = offline.find(({ parentId }) => !offline.some(({ id }) => id === parentId));
+  const weak = poorOf(
+    all
+      .filter(({ online, backhaul }) => online !== false && backhaul !== 'cable')
+      .map(({ id, name, backhaulRssiDbm, backhaulPercent }) => ({
+        id,
+        name,
+        figures:
+          backhaulRssiDbm === null
+            ? figureOf('backhaulPercent', backhaulPercent, gradeSignalPercent)
+            : figureOf('backhaulRssi', backhaulRssiDbm, gradeWifiRssi),
+      })),
+  ).sort(weakestFirst);
+  return [
+    ...(dead ? fault('repeater-offline', [], about(dead, offline.length)) : []),
+    ...(weak[0] ? fault('weak-backhaul', weak[0].figures, about(weak[0], weak.length)) : []),
+  ];
+}
+
+export function wifiOff({ networks }: Situation): Finding[] {
+  const own = (networks ?? []).filter(({ band, main }) => main && band !== 'guest');
+  return own.length && own.every(({ enabled }) => enabled === false) ? fault('wifi-off') : [];
+}
+
+export function wifiSignal({ devices }: Situation): Finding[] {
+  const measured = onWifi(devices)
+    .map(({ mac, name, isCaller, rssiDbm, signalPercent }) => ({
+      id: mac,
+      name,
+      isCaller,
+      figures:
+        rssiDbm === null
+          ? figureOf('wifiPercent', signalPercent, gradeSignalPercent)
+          : figureOf('wifiRssi', rssiDbm, gradeWifiRssi),
+    }))
+    .filter(({ figures }) => figures.length);
+  const weak = poorOf(measured).sort(weakestFirst);
+  const worst = weak.find(({ isCaller }) => isCaller) ?? weak[0];
+  if (!worst) return [];
+  const matters = worst.isCaller || weak.length * WEAK_ONE_IN >= measured.length;
+  return (matters ? fault : note)('weak-wifi', worst.figures, about(worst, weak.length));
+}
+
+/** Retries despite a sound signal, for half of a band's devices, mean that its channel is crowded. */
+export function wifiInterference({ devices }: Situation): Finding[] {
+  const heard = onWifi(devices).filter(
+    ({ rssiDbm, retryPercent }) => retryPercent !== null && gradeWifiRssi(rssiDbm) !== 'poor',
+  );
+  for (const band of radioBandSchema.options) {
+    const rates = heard.flatMap((device) => (device.band === band && device.retryPercent) || []);
+    const poor = rates.filter((rate) => gradeWifiRetries(rate) === 'poor');
+    if (poor.length && poor.length * 2 >= heard.filter((device) => device.band === band).length) {
+      const evidence = figureOf('wifiRetries', Math.max(...poor), gradeWifiRetries);
+      return fault('wifi-interference', evidence);
+    }
+  }
+  return [];
+}
+
+export function blockedCaller({ devices }: Situation): Finding[] {
+  const caller = devices?.find(({ isCaller, blocked }) => isCaller && blocked);
+  return caller ? fault('device-blocked', [], about({ id: caller.mac, name: caller.name })) : [];
+}
