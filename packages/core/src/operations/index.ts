@@ -1,1 +1,6 @@
-export const operationRoutes = {};
+export * from './firmware';
+export * from './operation';
+export * from './passphrases';
+export * from './request';
+export * from './routes';
+export * from './rules';

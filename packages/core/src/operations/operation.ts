@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import {
+  macSchema,
+  modemErrorCodeSchema,
+  radioBandSchema,
+  sourceSchema,
+  wifiBandSchema,
+} from '../modem';
+import { instantSchema } from '../time';
+import { wifiStateSchema } from '../wifi';
+import { operationRequestSchema, requestSummarySchema } from './request';
+
+export const operationIdSchema = z.string().regex(/^[\w-]{8,48}$/);
+
+/** `unknown`: the change may have been made, and there was no way to find out. */
+export const operationStateSchema = z.enum(['running', 'done', 'failed', 'unknown']);
+export type OperationState = z.infer<typeof operationStateSchema>;
+
+export const operationStageSchema = z.enum([
+  /** Reading the modem. Nothing has been sent. */
+  'preparing',
+  'sending',
+  /** Sent. The modem answers, and does not show the change yet. */
+  'waiting',
+  /** Sent. The modem does not answer. */
+  'away',
+  /** A Wi-Fi change or block that is still unconfirmed after 60 s. It holds nothing else off. */
+  'settling',
+]);
+export type OperationStage = z.infer<typeof operationStageSchema>;
+
+export const operationProblemSchema = z.enum([
+  ...modemErrorCodeSchema.options,
+  /** The modem did not come back in time. */
+  'silent',
+  /** The modem answers, and shows that the change was not made. */
+  'not-applied',
+  'partly-applied',
+  /** The modem answers, but does not report what would prove the change. */
+  'unverifiable',
+  'band-missing',
+  /** The guest network cannot run while every band is off. */
+  'radio-off',
+  /** It waited too long to be sent, so it never was. */
+  'expired',
+  /** A later change took its place before it was confirmed. */
+  'superseded',
+  /** The phone that was carrying it out has not reported back. */
+  'phone-silent',
+]);
+export type OperationProblem = z.infer<typeof operationProblemSchema>;
+
+export const operationOriginSchema = z.enum(['customer', 'timer', 'optimiser']);
+export type OperationOrigin = z.infer<typeof operationOriginSchema>;
+
+export const bandResultSchema = z.object({
+  band: wifiBandSchema,
+  applied: z.boolean(),
+  /**
+   * The new passphrase: `accepted` by a modem that never discloses it, or `unconfirmed` when it
+   * was sent with no answer. Null when there is none, or the modem does not have it.
+   */
+  password: z.enum(['read-back', 'accepted', 'unconfirmed']).nullable(),
+});
+export type BandResult = z.infer<typeof bandResultSchema>;
+
+export const channelResultSchema = z.object({
+  band: radioBandSchema,
+  before: z.number().nullable(),
+  after: z.number().nullable(),
+  /** Chosen from a scan of the neighbours, or left to the modem. */
+  method: z.enum(['scan', 'auto']),
+});
+export type ChannelResult = z.infer<typeof channelResultSchema>;
+
+export const operationResultSchema = z.object({
+  /** The modem was already as asked, so nothing was sent. */
+  unchanged: z.boolean(),
+  bands: z.array(bandResultSchema).max(4),
+  channels: z.array(channelResultSchema).max(3),
+  firmware: z.object({ before: z.string().nullable(), after: z.string().nullable() }).nullable(),
+  /** The devices that were connected to what changed. */
+  dropped: z.array(macSchema).max(512),
+});
+export type OperationResult = z.infer<typeof operationResultSchema>;
+
+/** One change to a modem and how it stands. It holds no secret. */
+export const operationSchema = z.object({
+  id: operationIdSchema,
+  lineId: z.string().max(64),
+  request: requestSummarySchema,
+  /** `local`: a phone carries it out on the LAN. `remote`: the server does. It never changes. */
+  route: sourceSchema,
+  origin: operationOriginSchema,
+  state: operationStateSchema,
+  stage: operationStageSchema,
+  problem: operationProblemSchema.nullable(),
+  retryAfterS: z.number().nullable(),
+  result: operationResultSchema,
+  startedAt: instantSchema,
+  sentAt: instantSchema.nullable(),
+  finishedAt: instantSchema.nullable(),
+  /** Rises with every change, so that a late or repeated copy can be told from a new one. */
+  revision: z.int().min(0).max(1_000_000),
+});
+export type Operation = z.infer<typeof operationSchema>;
+
+/** An operation with its secrets: what passphrase copies and backups are made from. */
+export const operationRecordSchema = z.object({
+  operation: operationSchema,
+  request: operationRequestSchema,
+  /** The Wi-Fi before anything was sent, and as last read afterwards. */
+  before: wifiStateSchema.nullable(),
+  after: wifiStateSchema.nullable(),
+});
+export type OperationRecord = z.infer<typeof operationRecordSchema>;
+
+/** The backend's promise to end a guest period or a pause. It stays until that has been done. */
+export const operationTimerSchema = z.object({
+  /** `guest`, or the MAC address of a paused device. */
+  target: z.string(),
+  endsAt: instantSchema,
+});
+export type OperationTimer = z.infer<typeof operationTimerSchema>;

@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { macSchema, radioBandSchema, wifiBandSchema } from '../modem';
+import { wifiChangeSchema, type WifiChange } from '../wifi';
+
+export const GUEST_HOURS = { min: 1, max: 24 } as const;
+export const MAX_PAUSE_MINUTES = 24 * 60;
+
+const changesSchema = z
+  .array(wifiChangeSchema)
+  .min(1)
+  .max(wifiBandSchema.options.length)
+  .refine((all) => new Set(all.map(({ band }) => band)).size === all.length, 'A band is repeated')
+  .refine((all) => all.every((change) => changedFields(change).length > 0), 'A change is empty')
+  .refine(
+    (all) => all.every(({ band, channel }) => band !== 'guest' || channel === undefined),
+    'The guest network has no channel of its own',
+  );
+
+const wifi = z.object({
+  kind: z.literal('wifi'),
+  /** Sent in this order, so put the band that the phone uses last. */
+  changes: changesSchema,
+  /** Switches the guest network off again after this long. */
+  guestHours: z.int().min(GUEST_HOURS.min).max(GUEST_HOURS.max).optional(),
+});
+const restore = z.object({
+  kind: z.literal('restore'),
+  backupId: z.string().max(64),
+  changes: changesSchema,
+  skipped: z.array(wifiBandSchema).max(wifiBandSchema.options.length),
+});
+const optimise = z.object({
+  kind: z.literal('optimise'),
+  /** Default: every band that is on. */
+  bands: z.array(radioBandSchema).min(1).max(radioBandSchema.options.length).optional(),
+});
+const restart = z.object({ kind: z.literal('restart') });
+const firmware = z.object({ kind: z.literal('firmware'), version: z.string().min(1).max(128) });
+const block = z.object({
+  kind: z.literal('block'),
+  mac: macSchema,
+  blocked: z.boolean(),
+  /** Unblocks the device again after this long. */
+  pauseMinutes: z.int().min(1).max(MAX_PAUSE_MINUTES).optional(),
+  /** What the activity list calls the device. */
+  name: z.string().max(128).optional(),
+});
+
+/** What a customer asks of the modem. It can hold passphrases. */
+export const operationRequestSchema = z.discriminatedUnion('kind', [
+  wifi.refine(
+    ({ changes, guestHours }) =>
+      !guestHours || changes.some(({ band, enabled }) => band === 'guest' && enabled),
+    'A duration needs the guest network switched on',
+  ),
+  restore,
+  optimise,
+  restart,
+  firmware,
+  block.refine(({ blocked, pauseMinutes }) => blocked || !pauseMinutes, 'A pause needs a block'),
+]);
+export type OperationRequest = z.infer<typeof operationRequestSchema>;
+export type OperationKind = OperationRequest['kind'];
+
+const changes = z
+  .array(wifiChangeSchema.omit({ password: true }).extend({ newPassword: z.boolean() }))
+  .max(wifiBandSchema.options.length);
+
+/** A request with its passphrases taken out, which is safe to list, cache and log. */
+export const requestSummarySchema = z.discriminatedUnion('kind', [
+  wifi.extend({ changes }),
+  restore.extend({ changes }),
+  optimise,
+  restart,
+  firmware,
+  block,
+]);
+export type RequestSummary = z.infer<typeof requestSummarySchema>;
+
+export function summariseRequest(request: OperationRequest): RequestSummary {
+  if (!('changes' in request)) return request;
+  return {
+    ...request,
+    changes: request.changes.map(({ password, ...rest }) => ({
+      ...rest,
+      newPassword: password !== undefined,
+    })),
+  };
+}
+
+const WIFI_FIELDS = ['ssid', 'password', 'security', 'enabled', 'channel'] as const;
+export type WifiField = (typeof WIFI_FIELDS)[number];
+
+export function changedFields(change: WifiChange): WifiField[] {
+  return WIFI_FIELDS.filter((field) => change[field] !== undefined);
+}

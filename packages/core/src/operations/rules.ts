@@ -1,0 +1,86 @@
+import type { Capability } from '../modem';
+import { HOUR, MINUTE, SECOND } from '../time';
+import type { Operation } from './operation';
+import type { OperationKind, OperationRequest, RequestSummary } from './request';
+
+type AnyRequest = OperationRequest | RequestSummary;
+
+export const FIRMWARE_MIN_BATTERY = 0.2;
+export const OPERATION_POLL_MS = 10 * SECOND;
+/** How long a Wi-Fi change or block is watched closely, before it is left to settle. */
+export const CLOSE_WATCH_MS = 60 * SECOND;
+
+/** How long after sending the modem has to show a change. A radar check can take 10 minutes. */
+export const OPERATION_LIMIT_MS: Record<OperationKind, number> = {
+  wifi: 15 * MINUTE,
+  restore: 15 * MINUTE,
+  optimise: 15 * MINUTE,
+  block: 5 * MINUTE,
+  restart: 5 * MINUTE,
+  firmware: 30 * MINUTE,
+};
+
+export const changesWifi = ({ kind }: AnyRequest): boolean =>
+  kind === 'wifi' || kind === 'restore' || kind === 'optimise';
+
+export const takesModemDown = ({ kind }: AnyRequest): boolean =>
+  kind === 'restart' || kind === 'firmware';
+
+/** Whether two requests are about the same settings, so that the later one must win. */
+export function requestsOverlap(a: AnyRequest, b: AnyRequest): boolean {
+  if (a.kind === 'block' && b.kind === 'block') return a.mac === b.mac;
+  return changesWifi(a) && changesWifi(b);
+}
+
+/** The `reason` of the API's `conflict`. */
+export const OPERATION_CONFLICTS = ['update-running', 'restart-running', 'change-running'] as const;
+export type OperationConflict = (typeof OPERATION_CONFLICTS)[number];
+
+/** Why a request must wait for the line's other operations; null if it need not. */
+export function operationConflict(
+  request: AnyRequest,
+  others: readonly Operation[],
+): OperationConflict | null {
+  const busy = others.filter(({ state, stage }) => state === 'running' && stage !== 'settling');
+  if (busy.some((other) => other.request.kind === 'firmware')) return 'update-running';
+  if (busy.some((other) => other.request.kind === 'restart')) return 'restart-running';
+  const clash = busy.some(
+    (other) => takesModemDown(request) || requestsOverlap(request, other.request),
+  );
+  return clash ? 'change-running' : null;
+}
+
+/** What Home's badge says while an operation has the modem down. */
+export function modemBusyState(operations: readonly Operation[]): 'restarting' | 'updating' | null {
+  const sent = operations.filter(({ state, sentAt }) => state === 'running' && sentAt);
+  if (sent.some(({ request }) => request.kind === 'firmware')) return 'updating';
+  return sent.some(({ request }) => request.kind === 'restart') ? 'restarting' : null;
+}
+
+/** What a driver must be able to do to carry out a request. */
+export function capabilitiesNeeded(request: AnyRequest): Capability[] {
+  if (request.kind === 'optimise') return ['wifi-channel'];
+  if (!('changes' in request)) return [request.kind];
+  const needs = request.changes.flatMap(({ band, channel }): Capability[] => [
+    band === 'guest' ? 'guest' : 'wifi',
+    ...(channel === undefined ? [] : (['wifi-channel'] as const)),
+  ]);
+  return [...new Set(needs)];
+}
+
+export const GUEST_TIMER = 'guest';
+
+/** The timer that a request replaces, and the new one's length: null only cancels. */
+export function timerChange(
+  request: AnyRequest,
+): { target: string; durationMs: number | null } | null {
+  if (request.kind === 'block') {
+    const { mac, pauseMinutes } = request;
+    return { target: mac, durationMs: pauseMinutes ? pauseMinutes * MINUTE : null };
+  }
+  if (!('changes' in request)) return null;
+  const guest = request.changes.find(({ band }) => band === 'guest');
+  if (guest?.enabled === undefined) return null;
+  const hours = request.kind === 'wifi' ? request.guestHours : undefined;
+  return { target: GUEST_TIMER, durationMs: hours ? hours * HOUR : null };
+}

@@ -1,0 +1,80 @@
+import { z } from 'zod';
+import { securitySchema, wifiBandSchema } from '../modem';
+import { instantSchema } from '../time';
+import {
+  passphraseOf,
+  passphrasesRead,
+  storedPasswordSchema,
+  type WifiPassphrase,
+  type WifiState,
+} from './passphrases';
+
+export const backupNetworkSchema = z.object({
+  band: wifiBandSchema,
+  ssid: z.string(),
+  /** Null when it was not known. Never empty or guessed. */
+  password: storedPasswordSchema.nullable(),
+  security: securitySchema.nullable(),
+  enabled: z.boolean().nullable(),
+  channel: z.union([z.literal('auto'), z.number()]).nullable(),
+});
+export type BackupNetwork = z.infer<typeof backupNetworkSchema>;
+
+/** What is stored. A later format must still open this one. */
+export const backupContentSchema = z.object({
+  format: z.literal(1),
+  model: z.string().nullable(),
+  serial: z.string().nullable(),
+  networks: z.array(backupNetworkSchema),
+});
+export type BackupContent = z.infer<typeof backupContentSchema>;
+
+export const backupReasonSchema = z.enum(['manual', 'before-restore', 'after-change']);
+export type BackupReason = z.infer<typeof backupReasonSchema>;
+
+export const wifiBackupSchema = backupContentSchema.extend({
+  id: z.string(),
+  lineId: z.string(),
+  createdAt: instantSchema,
+  reason: backupReasonSchema,
+});
+export type WifiBackup = z.infer<typeof wifiBackupSchema>;
+
+/** A backup without its secrets, for lists. */
+export const wifiBackupSummarySchema = wifiBackupSchema.extend({
+  networks: z.array(
+    backupNetworkSchema.omit({ password: true }).extend({ hasPassword: z.boolean() }),
+  ),
+});
+export type WifiBackupSummary = z.infer<typeof wifiBackupSummarySchema>;
+
+export function toBackupContent(state: WifiState, copies: WifiPassphrase[]): BackupContent {
+  const known = [...copies, ...passphrasesRead(state)];
+  const networks = state.networks.flatMap((network): BackupNetwork[] => {
+    const { band, ssid, security, enabled, autoChannel, channel } = network;
+    if (!network.main || !ssid) return [];
+    const password = passphraseOf(network, state.serial, known).current?.password ?? null;
+    // Unless the modem says that the channel is fixed, it may be only today's automatic choice.
+    const fixed = autoChannel === false ? channel : null;
+    const choice = band === 'guest' ? null : autoChannel ? 'auto' : fixed;
+    return [{ band, ssid, password, security, enabled, channel: choice }];
+  });
+  return { format: 1, model: state.model, serial: state.serial, networks };
+}
+
+export function summariseBackup(backup: WifiBackup): WifiBackupSummary {
+  const networks = backup.networks.map(({ password, ...rest }) => ({
+    ...rest,
+    hasPassword: password !== null,
+  }));
+  return { ...backup, networks };
+}
+
+/** The backup to offer when the line's modem has been replaced. `backups` is newest first. */
+export function backupToOffer(
+  backups: readonly WifiBackupSummary[],
+  serial: string | null,
+): WifiBackupSummary | null {
+  const latest = backups.find(({ reason }) => reason !== 'before-restore');
+  return serial && latest?.serial && latest.serial !== serial ? latest : null;
+}

@@ -1,0 +1,98 @@
+import type { Capability, Network, Security, SecurityChoice, WifiBand } from '../modem';
+import type { BackupContent, BackupNetwork } from './backup';
+import {
+  mainNetwork,
+  securityStrength,
+  ssidSchema,
+  wifiPasswordSchema,
+  type ChannelChoice,
+  type WifiChange,
+} from './rules';
+
+export interface RestoreTarget {
+  networks: readonly Network[];
+  capabilities: readonly Capability[];
+  /** The passphrases that the modem is known to have now. */
+  passwords: Partial<Record<WifiBand, string>>;
+}
+
+export interface RestorePlan {
+  /** Only what differs. Do not send them while `missingPasswords` has any. */
+  changes: WifiChange[];
+  /** Bands that this modem lacks, or whose saved name it could not take. */
+  skipped: WifiBand[];
+  /** Bands to ask a passphrase for; plan again with the answers as `typed`. */
+  missingPasswords: WifiBand[];
+  /** Bands that would end up weaker than they were or are. The customer must agree first. */
+  weaker: { band: WifiBand; from: Security; to: Security }[];
+}
+
+/** The weakest mode that is at least as strong as the saved one, or else the strongest there is. */
+function nearestSecurity(saved: Security | null, network: Network): SecurityChoice | undefined {
+  const floor = saved ?? network.security;
+  if (floor === null) return undefined;
+  const choices = [...network.securityChoices].sort(
+    (a, b) => securityStrength(a) - securityStrength(b),
+  );
+  // WPA3 alone would lock out the older devices that a mixed network admitted.
+  const usable = floor === 'mixed' && choices.includes('WPA2') && !choices.includes('mixed');
+  if (usable) return 'WPA2';
+  const strongEnough = choices.find((each) => securityStrength(each) >= securityStrength(floor));
+  return strongEnough ?? choices.at(-1);
+}
+
+function channelToSet(saved: BackupNetwork, network: Network): ChannelChoice | undefined {
+  if (saved.channel === null) return undefined;
+  const possible = saved.channel !== 'auto' && network.possibleChannels?.includes(saved.channel);
+  const wanted = possible === false ? 'auto' : saved.channel;
+  const already =
+    wanted === 'auto' ? network.autoChannel : !network.autoChannel && network.channel === wanted;
+  return already ? undefined : wanted;
+}
+
+function weakening(saved: BackupNetwork, network: Network, to: Security): Security | undefined {
+  return [saved.security, network.security]
+    .filter((from) => from !== null)
+    .find((from) => securityStrength(from) > securityStrength(to));
+}
+
+/** Works out how to bring a backup onto a modem, which may be of another make. */
+export function planRestore(
+  backup: Pick<BackupContent, 'networks'>,
+  target: RestoreTarget,
+  typed: Partial<Record<WifiBand, string>> = {},
+): RestorePlan {
+  const plan: RestorePlan = { changes: [], skipped: [], missingPasswords: [], weaker: [] };
+  for (const saved of backup.networks) {
+    const { band } = saved;
+    const network = mainNetwork(target.networks, band);
+    if (!network || !ssidSchema.safeParse(saved.ssid).success) {
+      plan.skipped.push(band);
+      continue;
+    }
+
+    const change: WifiChange = { band };
+    if (saved.enabled !== null && saved.enabled !== network.enabled) change.enabled = saved.enabled;
+    const password = [saved.password, typed[band]].find(
+      (each): each is string => wifiPasswordSchema.safeParse(each).success,
+    );
+    // A network that stays off is not worth asking a passphrase for.
+    if (password || saved.enabled !== false) {
+      if (!password) plan.missingPasswords.push(band);
+      const security = nearestSecurity(saved.security, network);
+      if (saved.ssid !== network.ssid) change.ssid = saved.ssid;
+      if (security && security !== network.security) change.security = security;
+      if (password && (change.security || password !== target.passwords[band])) {
+        change.password = password;
+      }
+      const channel = channelToSet(saved, network);
+      if (channel && target.capabilities.includes('wifi-channel')) change.channel = channel;
+
+      const to = security ?? network.security;
+      const from = to && weakening(saved, network, to);
+      if (from) plan.weaker.push({ band, from, to });
+    }
+    if (Object.keys(change).length > 1) plan.changes.push(change);
+  }
+  return plan;
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { route } from '../api';
+import { wifiBackupSchema, wifiBackupSummarySchema } from './backup';
+import { wifiPassphraseSchema, wifiStateSchema } from './passphrases';
+
+export const wifiRoutes = {
+  passphrases: route({
+    method: 'GET',
+    path: '/lines/:id/wifi/passphrases',
+    summary: "The dated copies of the line's Wi-Fi passphrases",
+    response: z.array(wifiPassphraseSchema),
+  }),
+  savePassphrases: route({
+    method: 'POST',
+    path: '/lines/:id/wifi/passphrases',
+    summary: 'Record passphrases that a phone read or the customer typed; the newest copy wins',
+    body: z.object({ passphrases: z.array(wifiPassphraseSchema).max(8) }),
+  }),
+  backups: route({
+    method: 'GET',
+    path: '/lines/:id/wifi/backups',
+    summary: "List the line's Wi-Fi backups, newest first, without their passphrases",
+    response: z.array(wifiBackupSummarySchema),
+  }),
+  backup: route({
+    method: 'GET',
+    path: '/lines/:id/wifi/backups/:backupId',
+    summary: 'One backup, with its passphrases',
+    response: wifiBackupSchema,
+  }),
+  createBackup: route({
+    method: 'PUT',
+    path: '/lines/:id/wifi/backups/:backupId',
+    summary: 'Back up the given state, with passphrases filled in from the copies',
+    body: wifiStateSchema,
+    response: wifiBackupSummarySchema,
+    limits: { bodyBytes: 32 * 1024, perMinute: 30 },
+  }),
+  deleteBackup: route({
+    method: 'DELETE',
+    path: '/lines/:id/wifi/backups/:backupId',
+    summary: 'Delete a backup',
+  }),
+};
