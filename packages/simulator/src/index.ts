@@ -1,1 +1,14 @@
-export {};
+export * from './clocks';
+export * from './faces/hilink';
+export * from './faces/nbi';
+export * from './faces/tr064';
+export * from './home/faults';
+export * from './home/home';
+export type * from './home/spec';
+export type * from './home/views';
+export * from './lan/connect-face';
+export type { Drop, Face, FaceReply, FaceRequest, Link, LinkOptions } from './lan/face';
+export * from './lan/lan';
+export * from './lan/serve-face';
+export * from './presets/homes';
+export * from './presets/modems';
