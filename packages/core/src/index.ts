@@ -11,6 +11,7 @@ export * from './line-tests';
 export * from './modem';
 export * from './operations';
 export * from './operator';
+export * from './periods';
 export * from './push';
 export * from './support';
 export * from './time';
