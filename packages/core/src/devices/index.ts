@@ -1,3 +1,13 @@
+export * from './advice';
 export * from './counters';
-
-export const deviceRoutes = {};
+export * from './identity';
+export * from './ledger';
+export * from './list';
+export * from './quality';
+export * from './records';
+export * from './rooms';
+export * from './routes';
+export * from './schemas';
+export * from './speed';
+export * from './tally';
+export { DEVICE_GAP_MS, isDeviceOnline } from './track';

@@ -1,0 +1,73 @@
+import type { Repeater } from '../modem';
+import { localHour, periodAround } from '../periods';
+import type { DeviceEntry } from './list';
+import { gradeDeviceSignal, type QualityReason } from './quality';
+import { dayPartSchema, type DevicePoint, type WeakSpell } from './schemas';
+
+export type DeviceAdvice =
+  | { code: 'weak-spell'; spell: WeakSpell }
+  | { code: 'drops'; count: number }
+  | { code: 'interference'; retryPercent: number }
+  | { code: 'weak' | 'weak-on-repeater' | 'weak-backhaul' | 'move-to-5' | 'try-2.4' | 'use-cable' };
+
+const MIN_WEAK_DAYS = 3;
+const MIN_WEAK_HOURS = 2;
+
+/** Finds, in a week of hours, the time of day at which a device is weak on most days. */
+export function findWeakSpell(hours: DevicePoint[], timeZone: string): WeakSpell | null {
+  const parts = dayPartSchema.options.map((when) => ({
+    when,
+    weakHoursByDay: new Map<number, number>(),
+  }));
+  for (const hour of hours) {
+    const grade = gradeDeviceSignal(hour);
+    if (grade === 'unknown') continue;
+    const at = Date.parse(hour.startAt);
+    const byDay = parts[Math.floor(localHour(at, timeZone) / 6)]?.weakHoursByDay;
+    const day = periodAround('day', at, timeZone).start;
+    byDay?.set(day, (byDay.get(day) ?? 0) + (grade === 'poor' ? 1 : 0));
+  }
+
+  const spells = parts.flatMap(({ when, weakHoursByDay }) => {
+    const days = [...weakHoursByDay.values()].filter((count) => count >= MIN_WEAK_HOURS).length;
+    return days >= MIN_WEAK_DAYS && days * 2 > weakHoursByDay.size ? { when, days } : [];
+  });
+  // On a tie the later part of the day wins, since that is when people notice.
+  const worst = spells.reverse().sort((a, b) => b.days - a.days)[0];
+  return worst && spells.length >= 3 ? { when: 'always', days: worst.days } : (worst ?? null);
+}
+
+/** What would help a device's Wi-Fi, most useful first. */
+export function adviseDevice(
+  { reading, record, quality, type }: DeviceEntry,
+  repeater: Repeater | null,
+  spell: WeakSpell | null,
+): DeviceAdvice[] {
+  if (reading?.link === 'cable') return [];
+  const advice: DeviceAdvice[] = spell ? [{ code: 'weak-spell', spell }] : [];
+  if (!reading || !quality) return advice;
+
+  const faulty = (factor: QualityReason['factor']): QualityReason | undefined =>
+    quality.reasons.find((reason) => reason.factor === factor && reason.grade !== 'good');
+  const signal = gradeDeviceSignal(reading);
+  const seenOn = record?.bestLinkKbps ?? {};
+
+  if (signal === 'poor') {
+    if (repeater) advice.push({ code: 'weak-on-repeater' });
+    else if (!spell) advice.push({ code: 'weak' });
+    if (reading.band === '5' || reading.band === '6') advice.push({ code: 'try-2.4' });
+    if (type === 'tv' || type === 'console') advice.push({ code: 'use-cable' });
+  }
+  if (signal === 'good' && reading.band === '2.4' && ('5' in seenOn || '6' in seenOn)) {
+    advice.push({ code: 'move-to-5' });
+  }
+  if (repeater?.backhaul !== 'cable' && repeater) {
+    const backhaul = { rssiDbm: repeater.backhaulRssiDbm, signalPercent: repeater.backhaulPercent };
+    if (gradeDeviceSignal(backhaul) === 'poor') advice.push({ code: 'weak-backhaul' });
+  }
+  const [retries, drops] = [faulty('retries'), faulty('drops')];
+  if (retries && signal !== 'poor')
+    advice.push({ code: 'interference', retryPercent: retries.value });
+  if (drops) advice.push({ code: 'drops', count: drops.value });
+  return advice;
+}

@@ -1,0 +1,185 @@
+// A line's running account of its devices. Each sample moves it on, and yields what is final.
+import type { DeviceReading } from '../modem';
+import { periodAround, type PeriodSpan } from '../periods';
+import { DAY, SECOND, toInstant } from '../time';
+import { beganAgain, meterDevice, readCounters } from './meter';
+import type { MeteredBytes, MeterInterval } from './meter';
+import type { DeviceEvent, DeviceSpan } from './schemas';
+import { addTally, type DevicePeriod, type DeviceTally } from './tally';
+import { connectionChange, continuityOf, DEVICE_GAP_MS, newTrack, updateTrack } from './track';
+import type { DeviceTrack } from './track';
+
+export interface DeviceSample {
+  /** The modem's time of reading, in ms. */
+  at: number;
+  timeZone: string;
+  modemUptimeS: number | null;
+  /** The most that the line carries either way, which bounds how fast a counter can wrap. */
+  lineKbps: number | null;
+  devices: DeviceReading[];
+}
+
+export interface DeviceLedger {
+  startedAt: number;
+  at: number;
+  uptimeS: number | null;
+  tracks: Record<string, DeviceTrack>;
+  /** The hour, day and month that are still being counted. */
+  open: Record<PeriodSpan, DevicePeriod>;
+}
+
+export interface LedgerEntries {
+  periods: (DevicePeriod & { span: DeviceSpan })[];
+  events: (DeviceEvent & { mac: string })[];
+}
+
+const SPANS: PeriodSpan[] = ['hour', 'day', 'month'];
+const GIGABIT_KBPS = 1_000_000;
+const FORGET_AFTER_MS = 90 * DAY;
+export const MAX_TRACKED_DEVICES = 5000;
+
+const openPeriod = (span: PeriodSpan, { at, timeZone }: DeviceSample): DevicePeriod => ({
+  ...periodAround(span, at, timeZone),
+  tallies: {},
+});
+
+export function openLedger(first: DeviceSample): DeviceLedger {
+  const open = Object.fromEntries(SPANS.map((span) => [span, openPeriod(span, first)]));
+  const startedAt = first.at;
+  return { startedAt, at: startedAt - 1, uptimeS: null, tracks: {}, open } as DeviceLedger;
+}
+
+function intervalOf(ledger: DeviceLedger, sample: DeviceSample): MeterInterval {
+  const { at, modemUptimeS: uptimeS } = sample;
+  const elapsedS = (at - ledger.at) / SECOND;
+  const rebooted =
+    uptimeS !== null && uptimeS <= elapsedS && beganAgain(ledger.uptimeS, uptimeS, elapsedS);
+  // After a clock is set back, the uptime shows that more time passed than the stamps say.
+  const stretch = Math.max(1, ((uptimeS ?? 0) - (ledger.uptimeS ?? Infinity)) / elapsedS);
+  return {
+    since: ledger.at,
+    at,
+    rebootedAt: rebooted ? at - uptimeS * SECOND : null,
+    maxBytesPerS: (sample.lineKbps ?? GIGABIT_KBPS) * 125 * stretch,
+  };
+}
+
+/** The part of a device's bytes that belongs to a period. */
+function shareOf(
+  bytes: MeteredBytes,
+  at: number,
+  span: PeriodSpan,
+  period: DevicePeriod,
+): DeviceTally {
+  const { rx, tx, from, exact } = bytes;
+  const overlap = Math.min(at, period.end) - Math.max(from, period.start);
+  const lossy = exact ? undefined : true;
+  if (from >= period.start && at <= period.end) return { rx, tx, lossy };
+  if (overlap <= 0) return at > period.end ? { lossy } : { rx: 0, tx: 0 };
+  // Hours only shape a chart. A day or a month is a figure, and must never exceed the truth.
+  if (span !== 'hour' || at - from > DEVICE_GAP_MS)
+    return { rx: 0, tx: 0, unplaced: rx + tx, lossy };
+  const share = overlap / (at - from);
+  return { rx: Math.floor(rx * share), tx: Math.floor(tx * share), lossy };
+}
+
+function signalOf(reading: DeviceReading | undefined): DeviceTally {
+  const tally: DeviceTally = {};
+  if (!reading || reading.active === false) return tally;
+  if (reading.rssiDbm !== null) tally.dbm = [reading.rssiDbm, 1];
+  if (reading.signalPercent !== null) tally.percent = [reading.signalPercent, 1];
+  return tally;
+}
+
+/** Null when the device has no counters, or was away throughout. */
+function bytesOf(
+  track: DeviceTrack,
+  reading: DeviceReading | undefined,
+  change: DeviceEvent['kind'] | null,
+  interval: MeterInterval,
+): MeteredBytes | null {
+  const { since, at } = interval;
+  const { base } = track;
+  const uncounted = { rx: 0, tx: 0, from: since, exact: false };
+  const counters = reading && readCounters(reading, base, at);
+  if (!reading || !counters) {
+    const mayHaveUsed = track.online || change !== null || at - since > DEVICE_GAP_MS;
+    if (base && interval.rebootedAt !== null) track.base = { ...base, rx: 0, tx: 0 };
+    return base && mayHaveUsed ? uncounted : null;
+  }
+  const continuity = continuityOf(track, reading, change, interval);
+  track.base = counters;
+  // An absent device's last counters can stay listed, even across a restart of the modem.
+  const frozen = reading.active === false && counters.rx === base?.rx && counters.tx === base.tx;
+  if (frozen && change === null) return null;
+  return base ? meterDevice(base, counters, reading.counterBits, continuity, interval) : uncounted;
+}
+
+function forgetOldDevices({ tracks, at }: DeviceLedger, listed: Map<string, unknown>): void {
+  for (const [mac, { lastSeen, firstSeen }] of Object.entries(tracks)) {
+    if (!listed.has(mac) && at - (lastSeen ?? firstSeen) > FORGET_AFTER_MS) delete tracks[mac];
+  }
+}
+
+/**
+ * Adds a sample to the ledger, in place. A sample that is not newer than the last changes nothing,
+ * so two collectors or two phones never count the same bytes twice.
+ */
+export function advanceLedger(ledger: DeviceLedger, sample: DeviceSample): LedgerEntries {
+  const { at } = sample;
+  if (at <= ledger.at) return { periods: [], events: [] };
+
+  const first = ledger.at < ledger.startedAt;
+  const interval = intervalOf(ledger, sample);
+  const readings = new Map(sample.devices.map((device) => [device.mac, device]));
+  let room = MAX_TRACKED_DEVICES - Object.keys(ledger.tracks).length;
+  for (const mac of readings.keys()) {
+    if (!ledger.tracks[mac] && room-- > 0) ledger.tracks[mac] = newTrack(at);
+  }
+
+  const raw: DevicePeriod = { start: ledger.at, end: at, tallies: {} };
+  const entries: LedgerEntries = { periods: [{ ...raw, span: 'raw' }], events: [] };
+  for (const span of SPANS) {
+    if (at < ledger.open[span].end) continue;
+    entries.periods.push({ ...ledger.open[span], span });
+    ledger.open[span] = openPeriod(span, sample);
+  }
+  const open = SPANS.map((span) => ({ ...ledger.open[span], span }));
+  const touched = [...entries.periods, ...open];
+
+  for (const [mac, track] of Object.entries(ledger.tracks)) {
+    const reading = readings.get(mac);
+    const change = connectionChange(track, reading, interval);
+    const bytes = bytesOf(track, reading, change, interval);
+    updateTrack(track, reading, change, at);
+    if (change && !first) {
+      const { band, repeaterId } = track;
+      entries.events.push({ mac, at: toInstant(at), kind: change, band, repeaterId });
+    }
+
+    const live = bytes && !first && at - Math.min(bytes.from, ledger.at) <= DEVICE_GAP_MS;
+    const elapsedS = (at - Math.min(bytes?.from ?? at, ledger.at)) / SECOND;
+    track.rate = live
+      ? {
+          downBytesPerS: Math.round(bytes.rx / elapsedS),
+          upBytesPerS: Math.round(bytes.tx / elapsedS),
+          atLeast: !bytes.exact,
+        }
+      : null;
+    if (!bytes && !track.online) continue;
+
+    const signal = signalOf(reading);
+    for (const period of touched) {
+      const tally = (period.tallies[mac] ??= {});
+      if (period.span === 'raw' || at < period.end) addTally(tally, signal);
+      if (!bytes) continue;
+      if (period.span !== 'raw') addTally(tally, shareOf(bytes, at, period.span, period));
+      else if (live) addTally(tally, shareOf(bytes, at, 'hour', period));
+    }
+  }
+
+  ledger.at = at;
+  ledger.uptimeS = sample.modemUptimeS;
+  if (entries.periods.some(({ span }) => span === 'day')) forgetOldDevices(ledger, readings);
+  return entries;
+}

@@ -1,0 +1,147 @@
+import type { DeviceReading, Reading } from '../modem';
+import { guessDeviceType, readableHostName } from './identity';
+import { signalScore, wifiQuality, type WifiQuality } from './quality';
+import type { Room } from './rooms';
+import type { DeviceDirectory } from './routes';
+import type { DeviceRecord, DeviceType } from './schemas';
+import { usageBytes } from './tally';
+import { isDeviceOnline } from './track';
+
+/** One device as the customer knows it: what the modem says now, and what the backend remembers. */
+export interface DeviceEntry {
+  mac: string;
+  /** `mac` and the addresses merged into it. */
+  macs: string[];
+  /** Null when nothing names it: call it by its maker and type. */
+  name: string | null;
+  type: DeviceType;
+  room: Room | null;
+  online: boolean;
+  blocked: boolean;
+  quality: WifiQuality | null;
+  /** Of the address in use. Null once the modem no longer lists it. */
+  reading: DeviceReading | null;
+  /** Null without the backend, and until it has sampled the device. */
+  record: DeviceRecord | null;
+}
+
+export function listDevices(
+  { devices, repeaters }: Pick<Reading, 'devices' | 'repeaters'>,
+  directory: DeviceDirectory | null,
+): DeviceEntry[] {
+  const unclaimed = new Map(devices?.map((reading) => [reading.mac, reading]));
+  const rooms = new Map(directory?.rooms.map((room) => [room.id, room]));
+  const repeaterMacs = new Set(repeaters?.flatMap((repeater) => repeater.macs));
+
+  const toEntry = (mac: string, record: DeviceRecord | null): DeviceEntry => {
+    const macs = [mac, ...(record?.aliases ?? [])];
+    const readings = macs.flatMap((address) => unclaimed.get(address) ?? []);
+    macs.forEach((address) => unclaimed.delete(address));
+    const reading = readings.find(isDeviceOnline) ?? readings[0] ?? null;
+    const hostName = reading?.name ?? record?.hostName ?? null;
+    return {
+      mac,
+      macs,
+      name: record?.label.name ?? readableHostName(hostName),
+      type: record?.label.type ?? guessDeviceType(hostName, record?.maker ?? null),
+      room: rooms.get(record?.label.roomId ?? '') ?? null,
+      online: isDeviceOnline(reading),
+      blocked: reading?.blocked === true,
+      quality: reading && wifiQuality(reading, record),
+      reading,
+      record,
+    };
+  };
+  const remembered = directory?.devices.map((record) => toEntry(record.mac, record)) ?? [];
+  const others = [...unclaimed.keys()].map((mac) => toEntry(mac, null));
+  return [...remembered, ...others].filter(({ mac }) => !repeaterMacs.has(mac));
+}
+
+export const DEVICE_FILTERS = {
+  all: () => true,
+  online: (entry) => entry.online,
+  weak: (entry) => entry.quality?.grade === 'poor',
+  guest: (entry) => entry.reading?.guest === true,
+  blocked: (entry) => entry.blocked,
+} satisfies Record<string, (entry: DeviceEntry) => boolean>;
+export type DeviceFilter = keyof typeof DEVICE_FILTERS;
+
+const fold = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
+
+/** Every word must be in the device's name, room, maker or an address. */
+export function searchDevices(
+  entries: DeviceEntry[],
+  query: string,
+  nameOf: (entry: DeviceEntry) => string,
+): DeviceEntry[] {
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return entries;
+  return entries.filter((entry) => {
+    const { room, record, reading, macs } = entry;
+    const fields = [nameOf(entry), room?.name, record?.maker, reading?.name, reading?.ip, ...macs];
+    const text = fold(fields.join(' '));
+    return words.every((word) => text.includes(word));
+  });
+}
+
+export type UsageWindow = 'now' | 'today' | 'month';
+
+/** Bytes a second for `now`, otherwise bytes. */
+export function deviceTraffic({ record, online }: DeviceEntry, window: UsageWindow): number | null {
+  if (window !== 'now') return usageBytes(record?.[window] ?? null);
+  return online && record?.rate ? record.rate.downBytesPerS + record.rate.upBytesPerS : null;
+}
+
+export const DEVICE_SORTS = ['traffic', 'signal', 'name'] as const;
+export type DeviceSort = (typeof DEVICE_SORTS)[number];
+
+const LAST = Number.MAX_SAFE_INTEGER;
+const RANK: Record<DeviceSort, (entry: DeviceEntry) => number> = {
+  traffic: (entry) => -(deviceTraffic(entry, 'today') ?? -LAST),
+  signal: ({ reading, online }) => (online && reading ? signalScore(reading) : null) ?? LAST,
+  name: () => 0,
+};
+
+/** Connected devices come first: the heaviest, the weakest, or by name. */
+export function sortDevices(
+  entries: DeviceEntry[],
+  sort: DeviceSort,
+  nameOf: (entry: DeviceEntry) => string,
+): DeviceEntry[] {
+  const { compare } = new Intl.Collator(undefined, { numeric: true });
+  return entries
+    .map((entry) => ({ entry, rank: RANK[sort](entry), name: nameOf(entry) }))
+    .sort(
+      (a, b) =>
+        Number(b.entry.online) - Number(a.entry.online) ||
+        a.rank - b.rank ||
+        compare(a.name, b.name) ||
+        compare(a.entry.mac, b.entry.mac),
+    )
+    .map(({ entry }) => entry);
+}
+
+/** Keeps devices where they were, so that no row moves under a finger. Newcomers go last. */
+export function keepDeviceOrder(entries: DeviceEntry[], shownMacs: string[]): DeviceEntry[] {
+  const places = new Map(shownMacs.map((mac, place) => [mac, place]));
+  return [...entries].sort((a, b) => (places.get(a.mac) ?? LAST) - (places.get(b.mac) ?? LAST));
+}
+
+export function topDeviceUsers(
+  entries: DeviceEntry[],
+  window: UsageWindow,
+  count: number,
+): DeviceEntry[] {
+  const used = (entry: DeviceEntry): number => deviceTraffic(entry, window) ?? 0;
+  return entries
+    .filter((entry) => used(entry) > 0)
+    .sort((a, b) => used(b) - used(a))
+    .slice(0, count);
+}
+
+/** The device with the lowest score, unless every one is good. */
+export function weakestDevice(entries: DeviceEntry[]): DeviceEntry | null {
+  const score = (entry: DeviceEntry): number => entry.quality?.score ?? LAST;
+  const troubled = entries.filter(({ quality }) => quality && quality.grade !== 'good');
+  return troubled.sort((a, b) => score(a) - score(b))[0] ?? null;
+}
