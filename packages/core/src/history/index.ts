@@ -1,1 +1,6 @@
-export const historyRoutes = {};
+export * from './facts';
+export * from './interruptions';
+export * from './metrics';
+export * from './schemas';
+export * from './summary';
+export * from './track';

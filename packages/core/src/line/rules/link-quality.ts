@@ -1,4 +1,5 @@
 // How good a link is while it holds. A lost link is the connection rule's to report.
+import { HOUR } from '../../time';
 import { recentDrops } from '../facts';
 import {
   cellLegs,
@@ -16,6 +17,7 @@ import { fault, note, type Situation } from './rule';
 
 /** The lowest margin, in dB, that operators set as a line's target. */
 const LOWEST_TARGET_MARGIN_DB = 3;
+const STEADY_AFTER_MS = HOUR;
 
 /** Light is fair near both ends of its range; only the dim end is a warning. */
 const MID_RANGE_DBM = -18;
@@ -29,7 +31,10 @@ export function copperNoise({ line, facts, nowMs }: Situation): Finding[] {
 
   if (hasGrade(margins, 'poor')) {
     // A line that runs clean at a low target is as its operator set it.
+    const since = facts.since['low-margin'];
     const steady =
+      since &&
+      nowMs - Date.parse(since) >= STEADY_AFTER_MS &&
       hasGrade(errors, 'good') &&
       recentDrops(facts, nowMs)?.every(({ cause }) => cause === 'session' || cause === 'reboot') &&
       margins.every(({ value }) => value >= LOWEST_TARGET_MARGIN_DB);

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { isLinkLost, type LineLoad } from '../line';
+import type { LineReading } from '../modem';
+import { periodAround } from '../periods';
+import { DAY, HOUR } from '../time';
+
+export const lineMetricSchema = z.enum([
+  'syncDown',
+  'syncUp',
+  'marginDown',
+  'rxPower',
+  'rsrp',
+  'sinr',
+  'trafficDown',
+  'trafficUp',
+]);
+export type LineMetric = z.infer<typeof lineMetricSchema>;
+
+export type LineSpan = 'sample' | 'hour' | 'day';
+
+export const LINE_RETENTION_MS: Record<LineSpan, number> = {
+  sample: 48 * HOUR,
+  hour: 35 * DAY,
+  day: 397 * DAY,
+};
+
+/** Of the samples that reported a metric. */
+export type MetricTotals = Partial<
+  Record<LineMetric, [count: number, sum: number, lowest: number]>
+>;
+
+/** A sample, or all the samples of one hour or one day. */
+export interface LineStats {
+  span: LineSpan;
+  start: number;
+  totals: MetricTotals;
+}
+
+const toKbps = (bytesPerS: number | null | undefined): number | null =>
+  typeof bytesPerS === 'number' ? Math.round(bytesPerS / 125) : null;
+
+/** A lost link has no figures, so it leaves a gap in the charts. Rates are in kbit/s. */
+export function sampleTotals(line: LineReading, load: LineLoad | null): MetricTotals {
+  if (isLinkLost(line)) return {};
+  const synced = line.access === 'dsl' || line.access === 'cable';
+  const values: Record<LineMetric, number | null> = {
+    syncDown: synced ? line.downKbps : null,
+    syncUp: synced ? line.upKbps : null,
+    marginDown: line.snrDownDb,
+    rxPower: line.rxPowerDbm,
+    rsrp: line.rsrpDbm,
+    sinr: line.sinrDb,
+    trafficDown: toKbps(load?.downBytesPerS),
+    trafficUp: toKbps(load?.upBytesPerS),
+  };
+  const totals: MetricTotals = {};
+  for (const metric of lineMetricSchema.options) {
+    const value = values[metric];
+    if (value !== null) totals[metric] = [1, value, value];
+  }
+  return totals;
+}
+
+function addTotals(first: MetricTotals, second: MetricTotals): MetricTotals {
+  const totals = { ...first, ...second };
+  for (const metric of lineMetricSchema.options) {
+    const [a, b] = [first[metric], second[metric]];
+    if (a && b) totals[metric] = [a[0] + b[0], a[1] + b[1], Math.min(a[2], b[2])];
+  }
+  return totals;
+}
+
+/** Adds a sample to the running hour and day, and hands back those that it has ended. */
+export function rollUp(
+  running: LineStats[],
+  sample: LineStats,
+  timeZone: string,
+): { running: LineStats[]; ended: LineStats[] } {
+  const next = (['hour', 'day'] as const).map((span) => {
+    const { start } = periodAround(span, sample.start, timeZone);
+    const current = running.find((stats) => stats.span === span && stats.start === start);
+    return { span, start, totals: addTotals(current?.totals ?? {}, sample.totals) };
+  });
+  const ended = running.filter(
+    (old) => !next.some(({ span, start }) => span === old.span && start === old.start),
+  );
+  return { running: next, ended };
+}

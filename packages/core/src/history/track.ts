@@ -1,0 +1,176 @@
+// The little that history remembers of a line from one reading to the next.
+import { counterStep, type CounterSample } from '../devices';
+import { partObservedMs, STALE_AFTER_MS, type DropCause, type LineLoad } from '../line';
+import type { Reading } from '../modem';
+import { DAY, MINUTE, SECOND, toInstant } from '../time';
+import {
+  inferInterruptions,
+  observeLine,
+  type Interruption,
+  type Observation,
+  type Silence,
+} from './interruptions';
+import { rollUp, sampleTotals, type LineStats } from './metrics';
+
+interface Counters {
+  at: number;
+  rx: number | null;
+  tx: number | null;
+}
+
+/** Times are in ms. */
+export interface LineTrack {
+  firstAt: number | null;
+  last: Observation | null;
+  silence: Silence | null;
+  open: Interruption | null;
+  restartAskedAt: number | null;
+  /** The last day's. Null until two observations could be compared. */
+  drops: { at: number; cause: DropCause }[] | null;
+  /** CRC totals that cover the last quarter of an hour, oldest first. */
+  crcTotals: [at: number, total: number][];
+  crcPer15Min: number | null;
+  counters: Counters | null;
+  load: LineLoad | null;
+  sampledAt: number | null;
+  running: LineStats[];
+}
+
+export const NEW_LINE_TRACK: LineTrack = {
+  firstAt: null,
+  last: null,
+  silence: null,
+  open: null,
+  restartAskedAt: null,
+  drops: null,
+  crcTotals: [],
+  crcPer15Min: null,
+  counters: null,
+  load: null,
+  sampledAt: null,
+  running: [],
+};
+
+export interface TrackStep {
+  track: LineTrack;
+  /** New rows to store. */
+  stats: LineStats[];
+  /** New or changed ones, by their start. */
+  interruptions: Interruption[];
+}
+
+/** A watched modem is read every few seconds; its charts need no more than this. */
+const MIN_SAMPLE_GAP_MS = MINUTE;
+/** Over less than this, the one-second stamps would distort a mean rate. */
+const MIN_LOAD_SPELL_MS = 20 * SECOND;
+const CRC_WINDOW_MS = 15 * MINUTE;
+const MIN_CRC_SPELL_MS = 4 * MINUTE;
+const MAX_RECENT_DROPS = 100;
+/** Where neither a plan nor a link rate bounds the traffic: 10 Gbit/s. */
+const FASTEST_LINE_KBPS = 10_000_000;
+
+function followErrors(
+  { crcTotals }: LineTrack,
+  at: number,
+  total: number | null,
+): Pick<LineTrack, 'crcTotals' | 'crcPer15Min'> {
+  if (total === null) return { crcTotals: [], crcPer15Min: null };
+  const usable = crcTotals.every(([, earlier]) => earlier <= total) ? crcTotals : [];
+  const kept = usable.filter((_, i) => at - (usable[i + 1]?.[0] ?? at) < CRC_WINDOW_MS);
+  const [baseAt, base] = kept[0] ?? [at, total];
+  const spellMs = at - baseAt;
+  const due = at - (kept.at(-1)?.[0] ?? -Infinity) >= MIN_CRC_SPELL_MS;
+  return {
+    crcTotals: due ? [...kept, [at, total]] : kept,
+    crcPer15Min:
+      spellMs < MIN_CRC_SPELL_MS ? null : Math.round(((total - base) * CRC_WINDOW_MS) / spellMs),
+  };
+}
+
+function followTraffic(track: LineTrack, reading: Reading, lineKbps: number | null): LineTrack {
+  const { traffic } = reading;
+  const at = partObservedMs(reading, 'traffic');
+  const { counters: before } = track;
+  if (!traffic || at === null || at - (before?.at ?? -Infinity) < MIN_LOAD_SPELL_MS) return track;
+
+  const limits = {
+    bits: traffic.counterBits ?? 32,
+    maxBytesPerS: 125 * (lineKbps ?? FASTEST_LINE_KBPS),
+  };
+  const bootedAt = observeLine(reading)?.modem?.startedAt ?? -Infinity;
+  const mean = (earlier: number | null | undefined, counter: number | null): number | null => {
+    if (!before || typeof earlier !== 'number' || counter === null) return null;
+    // A mean over hours says nothing of now, and a reboot has cleared the counters.
+    if (at - before.at > STALE_AFTER_MS || bootedAt > before.at) return null;
+    const sample = (ms: number, value: number): CounterSample => ({
+      timeS: ms / SECOND,
+      counter: value,
+      uptimeS: null,
+    });
+    const step = counterStep(sample(before.at, earlier), sample(at, counter), limits);
+    return step.kind === 'exact' ? (step.bytes * SECOND) / (at - before.at) : null;
+  };
+  return {
+    ...track,
+    counters: { at, rx: traffic.rxBytes, tx: traffic.txBytes },
+    load: {
+      at: toInstant(at),
+      downBytesPerS: mean(before?.rx, traffic.rxBytes) ?? traffic.downBytesPerS,
+      upBytesPerS: mean(before?.tx, traffic.txBytes) ?? traffic.upBytesPerS,
+      busiest: [],
+    },
+  };
+}
+
+function followDrops(track: LineTrack, at: number, found: Interruption[]): LineTrack['drops'] {
+  const added = found.flatMap(({ start, cause }) =>
+    cause === 'unobserved' || start === track.open?.start ? [] : { at: start, cause },
+  );
+  if (!track.last && !added.length) return null;
+  return [...(track.drops ?? []), ...added]
+    .filter((drop) => at - drop.at < DAY)
+    .slice(-MAX_RECENT_DROPS);
+}
+
+/** Takes in a line's next reading. One that is not newer than the last changes nothing. */
+export function advanceTrack(
+  previous: LineTrack,
+  reading: Reading,
+  { timeZone, lineKbps }: { timeZone: string; lineKbps: number | null },
+): TrackStep {
+  const track = followTraffic(previous, reading, lineKbps);
+  const after = observeLine(reading);
+  if (!reading.line || !after || after.at <= (track.last?.at ?? -Infinity)) {
+    return { track, stats: [], interruptions: [] };
+  }
+
+  const interruptions = inferInterruptions({ ...track, before: track.last, after });
+  const next: LineTrack = {
+    ...track,
+    ...followErrors(track, after.at, reading.line.crcErrors),
+    firstAt: track.firstAt ?? after.at,
+    last: after,
+    silence: null,
+    open: interruptions.find(({ end }) => end === null) ?? null,
+    drops: followDrops(track, after.at, interruptions),
+  };
+  if (after.at - (track.sampledAt ?? -Infinity) < MIN_SAMPLE_GAP_MS) {
+    return { track: next, stats: [], interruptions };
+  }
+
+  const loadIsNew = track.load && Date.parse(track.load.at) > (track.sampledAt ?? -Infinity);
+  const totals = sampleTotals(reading.line, loadIsNew ? track.load : null);
+  const sample: LineStats = { span: 'sample', start: after.at, totals };
+  const { running, ended } = rollUp(track.running, sample, timeZone);
+  return {
+    track: { ...next, sampledAt: after.at, running },
+    stats: [sample, ...ended],
+    interruptions,
+  };
+}
+
+/** Notes that the modem was asked for, or expected, and did not answer. */
+export const trackSilence = (track: LineTrack, at: number): LineTrack => ({
+  ...track,
+  silence: { from: track.silence?.from ?? at, to: at },
+});
