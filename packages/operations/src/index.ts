@@ -1,1 +1,2 @@
-export {};
+export * from './job';
+export * from './runner';

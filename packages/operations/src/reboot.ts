@@ -1,0 +1,110 @@
+// A restart and a firmware update are sent at most once, whatever happens to the reply.
+import { HOUR, MINUTE, OPERATION_POLL_MS, SECOND, type Command, type Reading } from '@modem/core';
+import type { Uptime } from './job';
+import { orNull, requirePart, type Procedure, type Step } from './step';
+
+const KEY = 'modem';
+/** Readings take time to arrive, so a start time worked out from them wobbles by seconds. */
+const SLACK_MS = 10 * SECOND;
+/** Some modems restart twice in an update, so the old version counts only after this long up. */
+const STABLE_S = (5 * MINUTE) / SECOND;
+
+function uptimeIn(reading: Reading, nowMs: number): Uptime {
+  return {
+    at: Date.parse(reading.parts.modem?.observedAt ?? '') || nowMs,
+    modemS: reading.modem?.uptimeS ?? null,
+    sessionS: reading.line?.sessionUptimeS ?? null,
+  };
+}
+
+/** Whether a counter of seconds has started again since the command; null if it is not reported. */
+function hasReset(step: Step, now: Uptime, counter: 'modemS' | 'sessionS'): boolean | null {
+  const before = step.job.uptime;
+  const [was, is] = [before?.[counter] ?? null, now[counter]];
+  if (!before || was === null || is === null) return null;
+  if (is < was) return true;
+  // It has since run for longer than it had before, as after two restarts in a row.
+  const startedLater = now.at - is * SECOND > before.at - was * SECOND + SLACK_MS;
+  return startedLater && is * SECOND <= step.now - step.sentMs + SLACK_MS;
+}
+
+async function sendOnce(step: Step, command: Command): Promise<void> {
+  const delivery = await step.send(KEY, command);
+  if (delivery === 'not-sent') return step.end('failed', 'unreachable');
+  if (step.job.refusal) {
+    // It was refused outright, so the modem must not be shown as restarting.
+    step.operation.sentAt = null;
+    return step.end('failed', step.job.refusal);
+  }
+  step.wait('waiting', OPERATION_POLL_MS);
+}
+
+async function readUptime(step: Step): Promise<Reading> {
+  const reading = await step.deps.driver.read(['modem']);
+  if (requirePart(reading, 'modem').uptimeS !== null) return reading;
+  return { ...reading, line: (await step.deps.driver.read(['line'])).line };
+}
+
+export const restartProcedure: Procedure = {
+  async begin(step) {
+    step.job.uptime = uptimeIn(await readUptime(step), step.now);
+    await sendOnce(step, { type: 'restart' });
+  },
+
+  async follow(step) {
+    const direct = await orNull(readUptime(step));
+    const reading = direct ?? (await step.witnessed('modem'));
+    const uptime = reading && uptimeIn(reading, step.now);
+    const reset = uptime && hasReset(step, uptime, 'modemS');
+    if (uptime && reset) {
+      // A start long after the command is some other restart, such as a power cut.
+      const startedMs = step.now - (uptime.modemS ?? 0) * SECOND;
+      return startedMs - step.sentMs > HOUR ? step.end('unknown', 'unverifiable') : step.succeed();
+    }
+    if (!direct || !uptime) return step.missed('away', OPERATION_POLL_MS, 'failed');
+
+    // Older firmware has no uptime: going silent and dialling anew together stand in for it.
+    const { wentAway, sends } = step.job;
+    const redialled = wentAway && sends[KEY]?.accepted && hasReset(step, uptime, 'sessionS');
+    if (reset === null && redialled) return step.succeed();
+    if (step.overdueMs < 0) return step.wait('waiting', OPERATION_POLL_MS);
+    if (reset === null) return step.end('unknown', 'unverifiable');
+    step.end('failed', 'not-applied');
+  },
+};
+
+export function firmwareProcedure({ version }: { version: string }): Procedure {
+  return {
+    async begin(step) {
+      const reading = await step.deps.driver.read(['modem']);
+      const before = requirePart(reading, 'modem').firmware;
+      step.operation.result.firmware = { before, after: before };
+      // This is what makes Retry safe after an update whose end nobody saw.
+      if (before === version) return step.succeed();
+      if (before === null) return step.end('failed', 'unsupported');
+      step.job.uptime = uptimeIn(reading, step.now);
+      await sendOnce(step, { type: 'firmware', file: step.job.file });
+    },
+
+    async follow(step) {
+      const { driver } = step.deps;
+      const direct = await orNull(driver.read(['modem']));
+      const reading = direct?.modem ? direct : await step.witnessed('modem');
+      const before = step.operation.result.firmware?.before ?? null;
+      const after = reading?.modem?.firmware;
+      if (after && after !== before) {
+        step.operation.result.firmware = { before, after };
+        return step.succeed();
+      }
+      if (!direct?.modem?.firmware) return step.missed('away', OPERATION_POLL_MS, 'unknown');
+
+      const uptime = uptimeIn(direct, step.now);
+      const rolledBack = hasReset(step, uptime, 'modemS') && (uptime.modemS ?? 0) > STABLE_S;
+      const downloadFailed = driver.firmwareFailure && (await orNull(driver.firmwareFailure()));
+      if (rolledBack || downloadFailed || step.overdueMs >= 0) {
+        return step.end('failed', 'not-applied');
+      }
+      step.wait('waiting', OPERATION_POLL_MS);
+    },
+  };
+}
