@@ -1,2 +1,3 @@
+export * from './recognise';
 export * from './routes';
 export * from './schemas';

@@ -1,0 +1,61 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { root } from '../../scripts/lib/run.mjs';
+
+const KINDS = { office: 'business', company: 'company' };
+
+/** Starts the built demo on a free port. */
+export async function startDemo(args = []) {
+  const child = spawn(process.execPath, ['scripts/modemctl.mjs', 'demo', '--port', '0', ...args], {
+    cwd: root,
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  const exited = once(child, 'exit');
+  let output = '';
+  child.stderr.on('data', (chunk) => (output += chunk));
+  const url = await new Promise((resolve, reject) => {
+    child.stdout.on('data', (chunk) => {
+      output += chunk;
+      const printed = output.match(/http:\/\/127\.0\.0\.1:\d+(?=\s)/);
+      if (printed) resolve(printed[0]);
+    });
+    exited.then(() => reject(new Error(`The demo stopped:\n${output}`)));
+  });
+
+  /** Calls the API and gives the answer's JSON. */
+  async function call(method, path, { token, body } = {}) {
+    const response = await fetch(url + path, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body && { 'content-type': 'application/json' }),
+      },
+      body: body && JSON.stringify(body),
+    });
+    if (!response.ok) throw new Error(`${method} ${path}: ${await response.text()}`);
+    return response.status === 204 ? undefined : response.json();
+  }
+
+  /** A customer's line, to flip its switches and call its routes from outside the app. */
+  async function line(username, technology) {
+    const body = { kind: KINDS[username] ?? 'residential', username, password: 'demo' };
+    const { token } = await call('POST', '/auth/login', { body });
+    const lines = await call('GET', '/lines', { token });
+    const record = lines.find((each) => !technology || each.technology === technology);
+    return {
+      ...record,
+      flip: (switchId, value) =>
+        call('PUT', `/demo/lines/${record.id}/switches/${switchId}`, {
+          body: { value: String(value) },
+        }),
+      call: (method, path, body) => call(method, `/lines/${record.id}${path}`, { token, body }),
+    };
+  }
+
+  async function stop() {
+    child.kill('SIGKILL');
+    await exited;
+  }
+
+  return { url, call, line, stop, output: () => output };
+}

@@ -1,0 +1,62 @@
+import { test as base, expect } from '@playwright/test';
+import { startDemo } from './demo.js';
+import { signInOn } from './phone.js';
+
+export { expect };
+
+const isElsewhere = ({ protocol, hostname }) => /^http/.test(protocol) && hostname !== '127.0.0.1';
+
+export const test = base.extend({
+  /** `test.use({ demoArgs: [] })` gives a demo with its 30 days of history. */
+  demoArgs: [['--no-history'], { option: true }],
+
+  demo: async ({ demoArgs }, use) => {
+    const demo = await startDemo(demoArgs);
+    await use(demo);
+    await demo.stop();
+  },
+
+  baseURL: async ({ demo }, use) => use(demo.url),
+
+  /** Fails any test in which the app throws or reaches beyond loopback. */
+  page: async ({ page }, use) => {
+    const faults = [];
+    page.on('pageerror', (error) => faults.push(error.stack));
+    await page.route(isElsewhere, (route) => {
+      faults.push(`Request to ${route.request().url()}`);
+      return route.abort();
+    });
+    await use(page);
+    expect(faults).toEqual([]);
+  },
+
+  /**
+   * `await signIn('family', { technology: 'FWA', switches: { phone: 'away' }, path: '/modem/wifi' })`
+   * sets the demo's switches, signs in, opens the screen and gives the line (see `demo.line`).
+   */
+  signIn: async ({ page, demo }, use) =>
+    use(async (username = 'home', { technology, switches = {}, path } = {}) => {
+      const line = await demo.line(username, technology);
+      for (const [id, value] of Object.entries(switches)) await line.flip(id, value);
+      await page.goto('/');
+      await signInOn(page, username, { technology });
+      if (path) await page.goto(path);
+      return line;
+    }),
+});
+
+/** What is on the top screen: the screens beneath it stay in the page, hidden. */
+export const shown = (page, text, options) =>
+  page.getByText(text, options).filter({ visible: true });
+
+/** Leaves the app and comes back to it, which makes it look for the modem again. */
+export async function returnToApp(page) {
+  for (const state of ['hidden', 'visible']) {
+    await page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+    }, state);
+  }
+}
+
+export const modeBadge = (page) => page.getByTestId('mode').filter({ visible: true });

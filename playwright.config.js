@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { browserOptions } from './scripts/lib/browser.mjs';
+import { PHONE } from './e2e/support/phone.js';
+
+export default defineConfig({
+  testDir: 'e2e',
+  // Each test has a demo of its own.
+  fullyParallel: true,
+  workers: 2,
+  timeout: 150_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: !!process.env.CI,
+  reporter: 'list',
+  use: {
+    ...PHONE,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: browserOptions(),
+  },
+});
