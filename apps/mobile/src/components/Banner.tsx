@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, type Tone, useTheme } from '@/theme';
+import { type Action, Button } from './Button';
+import { Icon, type IconName, TONE_ICONS } from './Icon';
+import { Text } from './Text';
+
+interface BannerProps {
+  tone?: Tone;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  action?: Action;
+  children?: ReactNode;
+}
+
+export function Banner({
+  tone = 'accent',
+  icon,
+  title,
+  message,
+  action,
+  children,
+}: BannerProps): ReactElement {
+  const { tint, fill } = useTheme().colors[tone];
+  return (
+    <View
+      role={tone === 'bad' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: tint, borderColor: `${fill}40` }]}
+    >
+      <View style={styles.words}>
+        <Icon name={icon ?? TONE_ICONS[tone]} size={20} tone={tone} />
+        <View style={styles.body}>
+          {!!title && <Text variant="label">{title}</Text>}
+          {!!message && <Text>{message}</Text>}
+          {children}
+        </View>
+      </View>
+      {action && (
+        <View style={styles.action}>
+          <Button {...action} variant="ghost" compact />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { padding: space.gap, borderRadius: radius.md, borderWidth: 1 },
+  words: { flexDirection: 'row', gap: 10 },
+  body: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-end', marginBottom: -space.sm, marginRight: -space.xs },
+});

@@ -1,0 +1,47 @@
+import { type Href, router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CONTENT_WIDTH, space, type Tone } from '@/theme';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ShortcutProps {
+  icon: IconName;
+  label: string;
+  href: Href;
+  tone?: Tone;
+  disabled?: boolean;
+}
+
+/** The room that the longest one-word label needs at normal text size. */
+const LABEL_WIDTH = 76;
+
+export function Shortcut({ icon, label, href, tone, disabled }: ShortcutProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const inCard = Math.min(width, CONTENT_WIDTH) - 4 * space.md;
+  const columns = Math.max(2, Math.min(5, Math.floor(inCard / (LABEL_WIDTH * fontScale))));
+  return (
+    <Touchable
+      disabled={disabled}
+      onPress={() => router.push(href)}
+      style={[styles.shortcut, { width: `${Math.floor(1000 / columns) / 10}%` }]}
+    >
+      <IconTile round icon={icon} tone={tone} size={52} />
+      <Text variant="caption" center style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function ShortcutGrid({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
+  shortcut: { alignItems: 'center', gap: 6, paddingHorizontal: 2 },
+  label: { fontWeight: '600' },
+});

@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { AppLanguage } from '@/i18n/resources';
+
+export interface Preferences {
+  theme: 'system' | 'light' | 'dark';
+  language: 'system' | AppLanguage;
+  notifications: boolean;
+  /** By each card's `collapseId`. */
+  collapsed: Record<string, boolean>;
+}
+
+/** The phone's own choices. They hold nothing of the account, and outlive sign-out. */
+export const usePreferences = create<Preferences>()(
+  persist(
+    (): Preferences => ({
+      theme: 'system',
+      language: 'system',
+      notifications: true,
+      collapsed: {},
+    }),
+    { name: 'preferences', version: 1, storage: createJSONStorage(() => AsyncStorage) },
+  ),
+);
+
+export function setCollapsed(id: string, collapsed: boolean): void {
+  usePreferences.setState((state) => ({ collapsed: { ...state.collapsed, [id]: collapsed } }));
+}

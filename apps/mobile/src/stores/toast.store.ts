@@ -1,0 +1,20 @@
+import { create } from 'zustand';
+import type { Tone } from '@/theme';
+
+export interface Toast {
+  message: string;
+  tone: Tone;
+}
+
+export const useToasts = create<{ queue: Toast[] }>(() => ({ queue: [] }));
+
+/** Queues a short message. One that is already waiting is not repeated. */
+export function toast(message: string, tone: Tone = 'good'): void {
+  useToasts.setState(({ queue }) => ({
+    queue: queue.some((each) => each.message === message) ? queue : [...queue, { message, tone }],
+  }));
+}
+
+export function dismissToast(shown: Toast): void {
+  useToasts.setState(({ queue }) => ({ queue: queue.filter((each) => each !== shown) }));
+}
