@@ -1,0 +1,82 @@
+CREATE TABLE "accounts" (
+	"id" text PRIMARY KEY NOT NULL,
+	"username" text NOT NULL,
+	"kind" text NOT NULL,
+	"display_name" text NOT NULL,
+	"contact_number" text,
+	"password_hash" text,
+	CONSTRAINT "accounts_username_unique" UNIQUE("username")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"account_id" text NOT NULL,
+	"generation" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_attempts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lines" (
+	"id" text PRIMARY KEY NOT NULL,
+	"account_id" text NOT NULL,
+	"number" text NOT NULL,
+	"address_label" text NOT NULL,
+	"technology" text NOT NULL,
+	"has_tv" boolean NOT NULL,
+	"has_voip" boolean NOT NULL,
+	"plan_down_kbps" integer,
+	"plan_up_kbps" integer,
+	"area" text,
+	"time_zone" text NOT NULL,
+	"acs_id" text,
+	"lan_url" text,
+	"lan_driver" text,
+	"lan_username" text,
+	"sealed_lan_password" text,
+	"modem_serial" text,
+	"modem_since" timestamp with time zone NOT NULL,
+	CONSTRAINT "lines_number_unique" UNIQUE("number"),
+	CONSTRAINT "lines_acsId_unique" UNIQUE("acs_id")
+);
+--> statement-breakpoint
+CREATE TABLE "push_messages" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"line_id" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"data" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_registrations" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"token" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "key_checks" (
+	"id" text PRIMARY KEY NOT NULL,
+	"sealed" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "socket_io_attachments" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now(),
+	"payload" "bytea"
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lines" ADD CONSTRAINT "lines_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_session_id_push_registrations_session_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."push_registrations"("session_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "lines_account_id_index" ON "lines" USING btree ("account_id");--> statement-breakpoint
+CREATE INDEX "lines_area_index" ON "lines" USING btree ("area");--> statement-breakpoint
+CREATE INDEX "push_messages_session_id_index" ON "push_messages" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "push_messages_line_id_index" ON "push_messages" USING btree ("line_id");

@@ -1,0 +1,89 @@
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import { ApiError, MINUTE, SECOND, type Route } from '@modem/core';
+import Fastify, { type FastifyInstance } from 'fastify';
+import type { z } from 'zod';
+import { features } from './features';
+import { createApi, type Api } from './platform/http/api';
+import { sendError } from './platform/http/errors';
+import { openApiDocument } from './platform/http/openapi';
+import { serveWebApp, type WebApp } from './platform/http/web-app';
+import type { Services } from './platform/services';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    route?: Route;
+  }
+}
+
+export interface AppOptions {
+  /** Browser origins allowed besides those in the settings. */
+  origins?: RegExp[];
+  web?: WebApp;
+  /** Adds hooks and routes ahead of the features'. */
+  extend?(app: FastifyInstance, api: Api): void;
+}
+
+function validate(schema: z.ZodType, data: unknown): { value: unknown } | { error: Error } {
+  const { data: value, error } = schema.safeParse(data);
+  if (!error) return { value };
+  const { path, message } = error.issues[0]!;
+  return { error: new ApiError('invalid', `${path.join('.') || 'request'}: ${message}`) };
+}
+
+/** The whole API, not yet listening. */
+export async function buildApp(
+  services: Services,
+  { origins = [], web, extend }: AppOptions = {},
+): Promise<FastifyInstance> {
+  const { settings, realtime } = services;
+  const app: FastifyInstance = Fastify({
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    requestTimeout: 2 * MINUTE,
+    routerOptions: { maxParamLength: 256 },
+    frameworkErrors: sendError,
+  });
+  app.log = services.log;
+  app.decorateRequest('caller', null).decorateRequest('line', null);
+  app.setValidatorCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        validate(schema, data),
+  );
+  app.setErrorHandler(sendError);
+
+  const origin = [...settings.CORS_ORIGINS, ...origins];
+  if (origin.length) {
+    await app.register(cors, { origin, methods: 'GET,POST,PUT,PATCH,DELETE', maxAge: 3600 });
+  }
+  await app.register(rateLimit, {
+    global: false,
+    timeWindow: MINUTE,
+    keyGenerator: ({ caller, ip }) => caller?.sessionId ?? ip,
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+    errorResponseBuilder: (_, { ttl }) =>
+      new ApiError('throttled', 'too many calls', { retryAfterS: Math.ceil(ttl / SECOND) }),
+  });
+
+  const routes = new Set<Route>();
+  app.addHook('onRoute', ({ config }) => void (config?.route && routes.add(config.route)));
+  const api = createApi(app, services);
+  extend?.(app, api);
+  for (const feature of features) feature(api, services);
+
+  let document: string | undefined;
+  app.get('/openapi.json', async (_, reply) => {
+    reply.type('application/json');
+    return (document ??= JSON.stringify(openApiDocument([...routes])));
+  });
+
+  serveWebApp(app, web);
+
+  realtime.io.attach(app.server, { cors: { origin } });
+  app.addHook('preClose', () => realtime.close());
+  return app;
+}

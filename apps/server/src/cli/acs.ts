@@ -1,0 +1,1 @@
+export async function installPreset(_options: { url: string }): Promise<void> {}

@@ -1,0 +1,77 @@
+import { createHmac } from 'node:crypto';
+import { DAY, type Session } from '@modem/core';
+import { and, between, eq, gt } from 'drizzle-orm';
+import type { Services } from '../../platform';
+import { unauthenticated } from '../../platform/guard';
+import { isSameSecret } from '../../platform/secrets';
+import { linesOf } from '../lines/records';
+import { accounts, sessions, type AccountRecord } from './schema';
+
+const IDLE_LIFE_MS = 90 * DAY;
+
+/** Signed, not random, so that a repeated refresh gets the same successor and none is stored. */
+function refreshToken({ secrets }: Services, sessionId: string, generation: number): string {
+  const claim = `${sessionId}.${generation}`;
+  const signature = createHmac('sha256', secrets.deriveKey('refresh-token')).update(claim);
+  return `${claim}.${signature.digest('base64url')}`;
+}
+
+function readRefreshToken(
+  services: Services,
+  token: string,
+): { id: string; generation: number } | null {
+  const [id = '', number] = token.split('.');
+  const generation = Number(number);
+  return isSameSecret(token, refreshToken(services, id, generation)) ? { id, generation } : null;
+}
+
+async function grant(
+  services: Services,
+  { id, kind, displayName }: AccountRecord,
+  sessionId: string,
+  generation: number,
+): Promise<Session> {
+  const lineIds = (await linesOf(services.db, id)).map((line) => line.id);
+  return {
+    token: services.guard.issueToken({ accountId: id, kind, sessionId }),
+    refreshToken: refreshToken(services, sessionId, generation),
+    account: { id, kind, displayName, lineIds },
+  };
+}
+
+export async function openSession(services: Services, account: AccountRecord): Promise<Session> {
+  const [session] = await services.db
+    .insert(sessions)
+    .values({ accountId: account.id, expiresAt: new Date(services.clock.now() + IDLE_LIFE_MS) })
+    .returning();
+  return grant(services, account, session!.id, session!.generation);
+}
+
+/** Using a token retires its predecessor but not itself, so a lost reply signs nobody out. */
+export async function refreshSession(services: Services, token: string): Promise<Session> {
+  const used = readRefreshToken(services, token);
+  if (!used) throw unauthenticated();
+  const now = services.clock.now();
+  const [row] = await services.db
+    .update(sessions)
+    .set({ generation: used.generation, expiresAt: new Date(now + IDLE_LIFE_MS) })
+    .from(accounts)
+    .where(
+      and(
+        eq(sessions.id, used.id),
+        eq(accounts.id, sessions.accountId),
+        between(sessions.generation, used.generation - 1, used.generation),
+        gt(sessions.expiresAt, new Date(now)),
+      ),
+    )
+    .returning({ account: accounts });
+  if (!row) throw unauthenticated();
+  return grant(services, row.account, used.id, used.generation + 1);
+}
+
+export async function endSession(services: Services, token: string): Promise<void> {
+  const sessionId = readRefreshToken(services, token)?.id;
+  if (!sessionId) return;
+  await services.db.delete(sessions).where(eq(sessions.id, sessionId));
+  services.realtime.evict({ sessionId });
+}

@@ -1,0 +1,35 @@
+import { API_ERROR_STATUS, ApiError, ModemError, type ApiErrorBody } from '@modem/core';
+import { AcsError } from '../../platform/acs';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseAway, sqlState } from '../database/errors';
+
+function toApiError(error: FastifyError): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error instanceof AcsError) {
+    return new ApiError('unavailable', 'the ACS is not answering', { reason: 'acs' });
+  }
+  if (error instanceof ModemError) {
+    const code = error.code === 'unsupported' ? 'unsupported' : 'modem-away';
+    return new ApiError(code, error.message, { reason: error.code });
+  }
+  if (isDatabaseAway(error)) {
+    return new ApiError('unavailable', 'the database is not answering', { reason: 'database' });
+  }
+  // The class for bad data, such as NUL in text or a number beyond its column.
+  if (sqlState(error)?.startsWith('22')) return new ApiError('invalid', 'a value cannot be stored');
+
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) return new ApiError('too-large', error.message);
+  if (statusCode < 500) return new ApiError('invalid', error.message);
+  return new ApiError('internal', 'the server failed');
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message, details } = toApiError(error);
+  if (!(error instanceof ApiError) && (code === 'internal' || code === 'unavailable')) {
+    request.server.log.error({ err: error, route: request.routeOptions.url }, message);
+  }
+  if (details.retryAfterS) reply.header('retry-after', details.retryAfterS);
+  const body: ApiErrorBody = { code, message, ...details };
+  reply.code(API_ERROR_STATUS[code]).type('application/json').send(JSON.stringify(body));
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+
+export type Env = Record<string, string | undefined>;
+
+/** Reads environment variables, naming each wrong one but never its value. Blank means unset. */
+export function readSettings<Shape extends z.ZodRawShape>(
+  env: Env,
+  shape: Shape,
+): z.output<z.ZodObject<Shape>> {
+  const given = Object.fromEntries(
+    Object.keys(shape).map((name) => [name, env[name] || undefined]),
+  );
+  const result = z.object(shape).safeParse(given);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path: [name], message }) =>
+    given[String(name)] ? `${String(name)}: ${message}` : `${String(name)} must be set`,
+  );
+  throw new Error(`invalid settings: ${problems.join('; ')}`);
+}
+
+export const httpUrlSetting = z.url({ protocol: /^https?$/ });
+export const secretSetting = z.string().min(32, 'must have at least 32 characters');
+const listSetting = z
+  .string()
+  .transform((text) => text.split(',').map((item) => item.trim()))
+  .default([]);
+
+export const platformSettings = {
+  SECRET_KEY: secretSetting,
+  OPERATOR_TOKEN: secretSetting,
+  /** GenieACS's northbound interface. */
+  ACS_URL: httpUrlSetting.optional(),
+  /** The addresses of reverse proxies whose X-Forwarded-For is believed. */
+  TRUSTED_PROXIES: listSetting,
+  /** Origins that may call the API from a browser, besides its own. */
+  CORS_ORIGINS: listSetting,
+  RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+};
+export type Settings = z.output<z.ZodObject<typeof platformSettings>>;
