@@ -1,0 +1,195 @@
+import {
+  CHAIN_LINKS,
+  EMPTY_READING,
+  FINDINGS,
+  HOUR,
+  judgeLine,
+  MINUTE,
+  readingTimeMs,
+  toInstant,
+  UNKNOWN_FACTS,
+  UNKNOWN_TRAFFIC,
+  verdictSchema,
+} from '@modem/core';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { deviceOf, macOf, NOW, readingOf } from './readings';
+
+const UP = { state: 'up', online: true };
+const DSL = { ...UP, access: 'dsl', downKbps: 100_000, upKbps: 20_000, snrDownDb: 12 };
+const FIBRE = { ...UP, access: 'fibre', downKbps: 2_500_000, rxPowerDbm: -19 };
+const ago = (ms) => toInstant(NOW - ms);
+const cell = (rsrpDbm, sinrDb, rsrqDb = -9) => ({ rsrpDbm, sinrDb, rsrqDb, bands: [], bounds: {} });
+const mobile = (lte, nr = null) => ({ ...UP, access: 'cellular', lte, nr });
+const drops = (cause, ...hours) => hours.map((h) => ({ at: ago(h * HOUR), cause }));
+const traffic = (mbps) => ({ ...UNKNOWN_TRAFFIC, downBytesPerS: mbps * 125_000 });
+const load = (mbps, ...devices) => ({
+  at: ago(MINUTE),
+  downBytesPerS: mbps * 125_000,
+  upBytesPerS: 0,
+  busiest: devices.map((own, n) => ({
+    mac: macOf(n),
+    downBytesPerS: own * 125_000,
+    upBytesPerS: 0,
+  })),
+});
+const counted = [0, 1, 2].map((n) => deviceOf(n, { rxBytes: 1 }));
+const OUTAGE = { id: 'o', area: 'north', startedAt: ago(HOUR), expectedFix: null };
+const judge = (parts, facts, at, source) =>
+  judgeLine(readingOf(parts, at, source), facts ? { ...UNKNOWN_FACTS, ...facts } : null, NOW);
+
+describe('the fault and its culprit', () => {
+  // prettier-ignore
+  test.each([
+    ['a margin at its 6 dB target', { line: { ...DSL, snrDownDb: 6 } }, null, 'healthy'],
+    ['a large error total', { line: { ...DSL, crcErrors: 9e6, resyncs: 40 } }, null, 'healthy'],
+    ['a thin margin with no past', { line: { ...DSL, snrDownDb: 4 } }, null, 'low-margin'],
+    ['a thin upstream margin', { line: { ...DSL, snrUpDb: 2 } }, null, 'low-margin'],
+    ['a thin margin that has run clean', { line: { ...DSL, snrDownDb: 4 } }, { crcPer15Min: 2, drops: [], since: { 'low-margin': ago(5 * HOUR) } }, 'healthy'],
+    ['a margin that has just fallen', { line: { ...DSL, snrDownDb: 4 } }, { crcPer15Min: 2, drops: [] }, 'low-margin'],
+    ['errors despite a good margin', { line: DSL }, { crcPer15Min: 400 }, 'line-errors'],
+    ['sync far under the plan', { line: DSL }, { planDownKbps: 300_000 }, 'slow-sync'],
+    ['a long ADSL line', { line: { ...DSL, downKbps: 4000, attenuationDownDb: 55 } }, { technology: 'ADSL', planDownKbps: 20_000 }, 'healthy'],
+    ['strong light on a working line', { line: { ...FIBRE, rxPowerDbm: -3 } }, null, 'healthy'],
+    ['strong light and no session', { line: { ...FIBRE, rxPowerDbm: -3, online: false } }, null, 'no-session'],
+    ['dim light', { line: { ...FIBRE, rxPowerDbm: -28 } }, null, 'weak-light'],
+    ['a session on a link that is not reported', { line: { online: true } }, null, 'healthy'],
+    ['no session on a link that is not reported', { line: { online: false } }, null, 'no-internet'],
+    ['no session just after power-on', { line: { ...DSL, online: false }, modem: { uptimeS: 50 } }, null, 'connecting'],
+    ['failing DNS', { line: { ...DSL, dnsWorks: false } }, null, 'dns-failing'],
+    ['no DNS because the line is down', { line: { state: 'down', online: false, dnsWorks: false } }, null, 'link-down'],
+    ['weak 5G on a sound 4G anchor', { line: mobile(cell(-95, 3), cell(-115, 4)) }, null, 'healthy'],
+    ['weak 4G and weak 5G', { line: mobile(cell(-110, 3), cell(-115, 4)) }, null, 'weak-cell'],
+    ['a strong but drowned cell', { line: mobile(cell(-80, -4)) }, null, 'noisy-cell'],
+    ['a busy mast', { line: mobile(cell(-80, 12, -17)) }, null, 'healthy'],
+    ['an online cell with no figures', { line: mobile(cell(null, null, null)) }, null, 'healthy'],
+    ['a refused line part', { modem: { model: 'X' } }, null, 'line-unreadable'],
+    ['four drops, the last one recent', { line: DSL }, { drops: drops('link', 9, 7, 5, 1) }, 'line-drops'],
+    ['four drops that have stopped', { line: DSL }, { drops: drops('link', 9, 8, 7, 6) }, 'healthy'],
+    ['four lost sessions', { line: DSL }, { drops: drops('session', 9, 7, 5, 1) }, 'session-drops'],
+    ['four reboots', { line: DSL }, { drops: drops('reboot', 9, 7, 5, 1) }, 'modem-reboots'],
+    ['four restarts that were asked for', { line: DSL }, { drops: drops('restart', 4, 3, 2, 1) }, 'healthy'],
+    ['a weak device that has left', { line: DSL, devices: [deviceOf(1, { active: false, rssiDbm: -90 })] }, null, 'healthy'],
+    ['a weak device at home', { line: DSL, devices: [deviceOf(1), deviceOf(2, { rssiDbm: -75 })] }, null, 'weak-wifi'],
+    ['one weak device in a hundred', { line: DSL, devices: Array.from({ length: 100 }, (_, n) => deviceOf(n, n ? {} : { rssiDbm: -85 })) }, null, 'healthy'],
+    ['retries despite a strong signal', { line: DSL, devices: [1, 2].map((n) => deviceOf(n, { retryPercent: 35 })) }, null, 'wifi-interference'],
+    ['this phone blocked', { line: DSL, devices: [deviceOf(1, { isCaller: true, blocked: true })] }, null, 'device-blocked'],
+    ['one device filling the line', { line: DSL, devices: counted }, { load: load(93, 90) }, 'device-saturating'],
+    ['three devices sharing a full line', { line: DSL, devices: counted }, { load: load(93, 31, 31, 31) }, 'healthy'],
+    ['a full line with no counters for devices', { line: DSL, traffic: traffic(93), devices: [deviceOf(1), deviceOf(2)] }, null, 'line-full'],
+    ['a full line with one device on it', { line: DSL, traffic: traffic(93), devices: [deviceOf(1)] }, null, 'device-saturating'],
+    ['a download that has ended', { line: DSL, traffic: traffic(1), devices: counted }, { load: load(93, 90) }, 'healthy'],
+    ['a large copy within the home', { line: DSL, devices: counted }, { load: load(2, 300) }, 'healthy'],
+    ['fibre full at its plan, not its nominal rate', { line: FIBRE, devices: counted }, { planDownKbps: 300_000, load: load(280, 270) }, 'device-saturating'],
+    ['an outage over a cut line', { line: { state: 'down' } }, { outage: OUTAGE }, 'area-outage'],
+    ['a restart that was asked for', { line: DSL }, { contact: 'silent', restartAskedAt: ago(MINUTE) }, 'restarting'],
+    ['a restart that never came back', { line: DSL }, { contact: 'silent', restartAskedAt: ago(6 * MINUTE) }, 'modem-silent'],
+  ])('%s', (_, parts, facts, code) => {
+    const culprit = code === 'healthy' ? 'none' : FINDINGS[code].link;
+    expect(judge(parts, facts)).toMatchObject({ code, culprit });
+  });
+});
+
+test('two faults are both marked, and the upstream one is explained', () => {
+  const verdict = judge(
+    { line: { ...DSL, snrDownDb: 2 }, devices: [deviceOf(1, { rssiDbm: -84 })] },
+    { since: { 'low-margin': ago(HOUR) } },
+  );
+  expect(verdict).toMatchObject({
+    culprit: 'line',
+    evidence: [{ id: 'marginDown', value: 2, grade: 'poor' }],
+    since: ago(HOUR),
+    nextStep: 'check-filters',
+  });
+  expect(verdict.chain.map(({ link, state }) => `${link} ${state}`)).toEqual([
+    'device ok',
+    'wifi fault',
+    'modem ok',
+    'line fault',
+    'operator ok',
+  ]);
+});
+
+describe('a reading of the past', () => {
+  const silent = { contact: 'silent', lastContactAt: ago(10 * MINUTE) };
+
+  test("a silent modem's last figures are not used to guess", () => {
+    const verdict = judge({ line: { ...DSL, snrDownDb: 1 } }, silent, NOW - 10 * MINUTE);
+    expect(verdict).toMatchObject({ culprit: 'unknown', since: silent.lastContactAt });
+    expect(verdict.chain.every(({ state }) => state === 'unknown')).toBe(true);
+  });
+
+  test('a phone at home sees what the backend cannot, but only while it is there', () => {
+    const cut = { line: { state: 'down' } };
+    expect(judge(cut, silent, NOW, 'local')).toMatchObject({
+      culprit: 'line',
+      since: silent.lastContactAt,
+    });
+    expect(judge({ line: DSL }, silent, NOW - 5 * MINUTE, 'local').code).toBe('modem-silent');
+  });
+
+  test('an old reading says nothing of now, yet can be judged at its own time', () => {
+    const old = readingOf({ line: { state: 'down' } }, NOW - HOUR);
+    expect(judgeLine(old, null, NOW)).toMatchObject({ culprit: 'unknown', since: ago(HOUR) });
+    expect(judgeLine(old, null, readingTimeMs(old)).culprit).toBe('line');
+  });
+
+  test('no reading at all is unknown', () => {
+    expect(judgeLine(EMPTY_READING, null, NOW).culprit).toBe('unknown');
+  });
+});
+
+describe('whatever the modem reports', () => {
+  const maybe = (arbitrary) => fc.option(arbitrary, { freq: 3 });
+  const between = (min, max) => maybe(fc.integer({ min, max }));
+  const lines = fc.record({
+    access: fc.constantFrom('dsl', 'fibre', 'cellular', 'ethernet', null),
+    state: fc.constantFrom('up', 'up', 'training', 'down', null),
+    online: fc.constantFrom(true, true, false, null),
+    dnsWorks: fc.constantFrom(true, false, null),
+    downKbps: between(0, 300_000),
+    snrDownDb: between(-5, 30),
+    rxPowerDbm: between(-40, 0),
+    rsrpDbm: between(-130, -60),
+    sessionUptimeS: between(-1, 2 ** 40),
+  });
+  const devices = fc
+    .array(fc.record({ rssiDbm: between(-95, -30), retryPercent: between(0, 60) }), {
+      maxLength: 8,
+    })
+    .map((list) => list.map((fields, n) => deviceOf(n, fields)));
+  const homes = fc.record({ line: lines, devices, traffic: fc.nat(400).map(traffic) });
+  const holds = (check) => fc.assert(fc.property(homes, check), { numRuns: 300 });
+
+  test('the verdict fits its schema, and a fault has a next step', () =>
+    holds((home) => {
+      const verdict = verdictSchema.parse(judge(home));
+      expect(verdict.nextStep === null).toBe(verdict.culprit === 'none');
+    }));
+
+  test('the culprit is the marked link furthest upstream', () =>
+    holds((home) => {
+      const { culprit, chain } = judge(home);
+      const marked = chain.findLast(({ state }) => state === 'fault')?.link ?? 'none';
+      if (culprit !== 'unknown') expect(culprit).toBe(marked);
+    }));
+
+  test('a weak device never takes the blame from the line or the operator', () =>
+    holds((home) => {
+      const { culprit } = judge(home);
+      const worse = { ...home, devices: [...home.devices, deviceOf(99, { rssiDbm: -90 })] };
+      if (CHAIN_LINKS.indexOf(culprit) > 1) expect(judge(worse).culprit).toBe(culprit);
+    }));
+
+  test('the order of the devices does not matter', () =>
+    holds((home) => {
+      expect(judge({ ...home, devices: home.devices.toReversed() })).toEqual(judge(home));
+    }));
+
+  test('a line that is not known to work is never called healthy', () =>
+    holds((home) => {
+      const { state, online } = home.line;
+      const works = (state === 'up' && online !== false) || (state === null && online);
+      if (!works) expect(judge(home).culprit).not.toBe('none');
+    }));
+});
