@@ -1,6 +1,123 @@
-import { ModemError } from '@modem/core';
+import {
+  ModemError,
+  type Capability,
+  type Command,
+  type ModemIdentity,
+  type PartName,
+  type Reading,
+} from '@modem/core';
 import type { LanDriverOptions, ModemDriver } from '../driver';
+import { readParts } from '../shared/read-parts';
+import { serialQueue } from '../shared/serial-queue';
+import { toText } from '../shared/values';
+import { blockDevice, readDevices, toMac } from './devices';
+import { ENDPOINTS, MAX_AGE_MS } from './endpoints';
+import { hasCode, HilinkFault, optional } from './errors';
+import { updateFirmware } from './firmware';
+import { isBlocked, readFilters } from './mac-filter';
+import { readNetworks, readPassphrases } from './networks';
+import { readUsb, readVoice } from './services';
+import { Session } from './session';
+import { readLine, readModem, readTraffic } from './status';
+import { writeWifi } from './wifi-write';
+import { plainPayload } from './wire';
 
-export function createHilinkDriver({ url }: LanDriverOptions): ModemDriver {
-  throw new ModemError('unsupported', `no driver for ${url} yet`);
+/** The neighbours of this value are a factory reset (2) and power off (4). */
+const CONTROL_RESTART = 1;
+
+const notHilink = (): ModemError =>
+  new ModemError('malformed', 'what answers at this address is not a HiLink modem');
+
+async function identify({ wire }: Session): Promise<ModemIdentity> {
+  const path = 'device/basic_information';
+  const ask = () => wire.get(path, ENDPOINTS[path]);
+  const reply = await ask().catch(async (error: unknown) => {
+    if (!(error instanceof HilinkFault) && !hasCode(error, 'unsupported', 'forbidden')) throw error;
+    // Some firmware answers nothing before it has given out a cookie.
+    await wire.fetchToken();
+    return optional(ask());
+  });
+  if (!wire.recognised) throw notHilink();
+  return { model: toText(reply?.devicename), serial: null, mac: null };
+}
+
+async function read(
+  session: Session,
+  parts: readonly PartName[],
+  brief: boolean,
+): Promise<Reading> {
+  await session.open();
+  const readers = {
+    modem: () => readModem(session, brief),
+    line: () => readLine(session, brief),
+    traffic: () => readTraffic(session),
+    networks: () => readNetworks(session, brief),
+    devices: () => readDevices(session, brief),
+    voice: () => readVoice(session),
+    usb: () => readUsb(session),
+  };
+  const reading = await readParts(parts, readers, session.options.clock);
+  if (!session.wire.recognised) throw notHilink();
+  return reading;
+}
+
+async function detectCapabilities(session: Session): Promise<Capability[]> {
+  await session.open();
+  const networks = (await optional(readNetworks(session, false))) ?? [];
+  const found: Partial<Record<Capability, unknown>> = {
+    restart: true,
+    wifi: networks.length > 0,
+    'wifi-channel': networks.some(({ autoChannel }) => autoChannel !== null),
+    guest: networks.some(({ band }) => band === 'guest'),
+    'read-passphrase': Object.keys((await optional(readPassphrases(session))) ?? {}).length > 0,
+    firmware: await optional(session.get('online-update/status', MAX_AGE_MS.rare)),
+    block: await optional(readFilters(session, MAX_AGE_MS.rare)),
+  };
+  return (Object.keys(found) as Capability[]).filter((capability) => found[capability]);
+}
+
+function carryOut(session: Session, command: Command): Promise<void> {
+  switch (command.type) {
+    case 'wifi':
+      return writeWifi(session, command.networkId, command.settings);
+    case 'block':
+      return blockDevice(session, toMac(command.mac), command.blocked);
+    case 'restart':
+      return session.change('device/control', plainPayload({ Control: CONTROL_RESTART }));
+    case 'firmware':
+      return updateFirmware(session);
+  }
+}
+
+/** A command takes several requests, and its failure must say whether any change went out. */
+async function execute(session: Session, command: Command): Promise<void> {
+  try {
+    await carryOut(session, command);
+  } catch (error) {
+    if (!(error instanceof ModemError)) throw error;
+    if (session.changesSent > 0) throw new ModemError('no-answer', error.message);
+    throw error.code === 'no-answer' ? new ModemError('unreachable', error.message) : error;
+  }
+}
+
+export function createHilinkDriver(options: LanDriverOptions): ModemDriver {
+  const session = new Session(options);
+  const queue = serialQueue();
+  const run = <T>(task: () => Promise<T>): Promise<T> =>
+    queue(() => {
+      session.beginTask();
+      return task();
+    });
+  let capabilities: Capability[] | undefined;
+
+  return {
+    identify: () => run(() => identify(session)),
+    capabilities: () => run(async () => (capabilities ??= await detectCapabilities(session))),
+    read: (parts, { brief = false }: { brief?: boolean } = {}) =>
+      run(() => read(session, parts, brief)),
+    readPassphrases: () => run(() => readPassphrases(session)),
+    readBlocked: (mac) => run(async () => isBlocked(await readFilters(session), toMac(mac))),
+    execute: (command) => run(() => execute(session, command)),
+    close: () => run(() => session.close()),
+  };
 }
