@@ -21,6 +21,45 @@ CREATE TABLE "sign_in_attempts" (
 	"resets_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "collector_turns" (
+	"line_id" text PRIMARY KEY NOT NULL,
+	"due_at" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "line_interruptions" (
+	"line_id" text NOT NULL,
+	"start" bigint NOT NULL,
+	"cause" text NOT NULL,
+	"end" bigint,
+	"at_least" boolean NOT NULL,
+	CONSTRAINT "line_interruptions_line_id_start_cause_pk" PRIMARY KEY("line_id","start","cause")
+);
+--> statement-breakpoint
+CREATE TABLE "line_states" (
+	"line_id" text PRIMARY KEY NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"reading" json NOT NULL,
+	"facts" json NOT NULL,
+	"capabilities" json NOT NULL,
+	"track" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "line_stats" (
+	"line_id" text NOT NULL,
+	"span" text NOT NULL,
+	"start" bigint NOT NULL,
+	"totals" json NOT NULL,
+	CONSTRAINT "line_stats_line_id_span_start_pk" PRIMARY KEY("line_id","span","start")
+);
+--> statement-breakpoint
+CREATE TABLE "outages" (
+	"id" text PRIMARY KEY NOT NULL,
+	"area" text NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"expected_fix" timestamp with time zone,
+	"resolved_at" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "lines" (
 	"id" text PRIMARY KEY NOT NULL,
 	"account_id" text NOT NULL,
@@ -70,12 +109,20 @@ CREATE TABLE "socket_io_attachments" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "collector_turns" ADD CONSTRAINT "collector_turns_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "line_interruptions" ADD CONSTRAINT "line_interruptions_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "line_states" ADD CONSTRAINT "line_states_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "line_stats" ADD CONSTRAINT "line_stats_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lines" ADD CONSTRAINT "lines_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_session_id_push_registrations_session_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."push_registrations"("session_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "collector_turns_due_at_index" ON "collector_turns" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "line_interruptions_end_index" ON "line_interruptions" USING btree ("end");--> statement-breakpoint
+CREATE INDEX "line_stats_span_start_index" ON "line_stats" USING btree ("span","start");--> statement-breakpoint
+CREATE UNIQUE INDEX "outages_area_index" ON "outages" USING btree ("area") WHERE resolved_at is null;--> statement-breakpoint
 CREATE INDEX "lines_account_id_index" ON "lines" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "lines_area_index" ON "lines" USING btree ("area");--> statement-breakpoint
 CREATE INDEX "push_messages_session_id_index" ON "push_messages" USING btree ("session_id");--> statement-breakpoint

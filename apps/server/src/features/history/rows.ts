@@ -1,0 +1,40 @@
+import type { TrackStep } from '@modem/core';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Db } from '../../platform';
+import { lineInterruptions, lineStats } from './schema';
+
+export type LineRows = { lineId: string } & Pick<TrackStep, 'stats' | 'interruptions'>;
+
+const arrayOf = <Row>(rows: Row[], type: string, value: (row: Row) => unknown): SQL =>
+  sql`${sql.param(rows.map(value))}::${sql.raw(type)}[]`;
+
+/** Stores what many lines' readings added to their history, in one statement for each table. */
+export async function storeLineRows(tx: Db, added: LineRows[]): Promise<void> {
+  const stats = added.flatMap(({ lineId, stats }) => stats.map((row) => ({ lineId, ...row })));
+  if (stats.length) {
+    await tx.execute(sql`
+      insert into ${lineStats} (line_id, span, start, totals)
+      select * from unnest(
+        ${arrayOf(stats, 'text', (row) => row.lineId)},
+        ${arrayOf(stats, 'text', (row) => row.span)},
+        ${arrayOf(stats, 'bigint', (row) => row.start)},
+        ${arrayOf(stats, 'json', (row) => JSON.stringify(row.totals))}
+      ) on conflict do nothing`);
+  }
+
+  const gaps = added.flatMap(({ lineId, interruptions }) =>
+    interruptions.map((row) => ({ lineId, ...row })),
+  );
+  if (gaps.length) {
+    await tx.execute(sql`
+      insert into ${lineInterruptions} (line_id, start, cause, "end", at_least)
+      select * from unnest(
+        ${arrayOf(gaps, 'text', (row) => row.lineId)},
+        ${arrayOf(gaps, 'bigint', (row) => row.start)},
+        ${arrayOf(gaps, 'text', (row) => row.cause)},
+        ${arrayOf(gaps, 'bigint', (row) => row.end)},
+        ${arrayOf(gaps, 'boolean', (row) => row.atLeast)}
+      ) on conflict (line_id, start, cause)
+      do update set "end" = excluded."end", at_least = excluded.at_least`);
+  }
+}
