@@ -1,9 +1,10 @@
+import type { Grade } from '@modem/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space, TARGET } from '@/theme';
 import { UNKNOWN } from '@/utils/format';
-import { GradeBadge, type GradeName } from './GradeBadge';
+import { GradeBadge } from './GradeBadge';
 import { useRowFrame } from './Group';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,7 +14,7 @@ interface FigureProps {
   label: string;
   /** Null, or a formatter's dash, reads "Not reported". */
   value: string | null;
-  grade?: GradeName | null;
+  grade?: Grade | null;
   gradeLabel?: string;
   /** One line, shown on tap. */
   explanation?: string;
@@ -46,7 +47,7 @@ export function Figure({
             {value}
           </Text>
         )}
-        {grade && <GradeBadge grade={grade} label={gradeLabel} />}
+        {grade && grade !== 'unknown' && <GradeBadge grade={grade} label={gradeLabel} />}
       </View>
     </View>
   );

@@ -27,6 +27,7 @@ export interface Format {
   /** `6 Jan`, with the year when it is not this one. */
   date(at: Moment): string;
   time(at: Moment): string;
+  timeWithSeconds(at: Moment): string;
   dateTime(at: Moment): string;
   weekday(at: Moment): string;
   month(at: Moment): string;
@@ -103,6 +104,7 @@ function createFormat(language: AppLanguage): Format {
     bytes: (bytes) => scaled(bytes, BYTE_UNITS),
     date: moment(day),
     time: moment((at) => at.format('HH:mm')),
+    timeWithSeconds: moment((at) => at.format('HH:mm:ss')),
     dateTime: moment((at) => `${day(at)}, ${at.format('HH:mm')}`),
     weekday: moment((at) => at.format('ddd')),
     month: moment((at) => at.format('MMM')),
