@@ -3,7 +3,7 @@ import type { DeviceType } from './schemas';
 /** Phones and laptops invent an address for each network, which names no maker and can change. */
 export const isPrivateMac = (mac: string): boolean => (parseInt(mac.slice(0, 2), 16) & 2) !== 0;
 
-const MAX_HOST_NAME_LENGTH = 253;
+export const MAX_HOST_NAME_LENGTH = 253;
 const LOCAL_DOMAIN = /\.(local|lan|home|localdomain|fritz\.box|home\.arpa)\.?$/i;
 const MEANINGLESS = [
   /^(unknown.*|localhost|\*|n\/a|null|none|wlan\d|espressif|)$/i,
@@ -54,7 +54,9 @@ const TYPE_BY_MAKER: [DeviceType, RegExp][] = [
 ];
 
 export function guessDeviceType(hostName: string | null, maker: string | null): DeviceType {
-  const words = hostName?.slice(0, MAX_HOST_NAME_LENGTH).toLowerCase().replace(/[-_.]/g, ' ') ?? '';
+  // A FRITZ!Box calls every nameless device "PC-" and its address.
+  const own = hostName?.slice(0, MAX_HOST_NAME_LENGTH).replace(/^PC-(?=[0-9a-f]+-)/i, '') ?? '';
+  const words = own.toLowerCase().replace(/[-_.]/g, ' ');
   const match =
     TYPE_BY_HOST_NAME.find(([, pattern]) => pattern.test(words)) ??
     TYPE_BY_MAKER.find(([, pattern]) => pattern.test(maker ?? ''));

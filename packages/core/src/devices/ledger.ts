@@ -4,7 +4,7 @@ import { periodAround, type PeriodSpan } from '../periods';
 import { DAY, SECOND, toInstant } from '../time';
 import { beganAgain, meterDevice, readCounters } from './meter';
 import type { MeteredBytes, MeterInterval } from './meter';
-import type { DeviceEvent, DeviceSpan } from './schemas';
+import type { DeviceEvent, DeviceRate, DeviceSpan } from './schemas';
 import { addTally, type DevicePeriod, type DeviceTally } from './tally';
 import { connectionChange, continuityOf, DEVICE_GAP_MS, newTrack, updateTrack } from './track';
 import type { DeviceTrack } from './track';
@@ -76,11 +76,22 @@ function shareOf(
   const lossy = exact ? undefined : true;
   if (from >= period.start && at <= period.end) return { rx, tx, lossy };
   if (overlap <= 0) return at > period.end ? { lossy } : { rx: 0, tx: 0 };
-  // Hours only shape a chart. A day or a month is a figure, and must never exceed the truth.
-  if (span !== 'hour' || at - from > DEVICE_GAP_MS)
-    return { rx: 0, tx: 0, unplaced: rx + tx, lossy };
+  if (at - from > DEVICE_GAP_MS) return { rx: 0, tx: 0, unplaced: rx + tx, lossy };
   const share = overlap / (at - from);
+  // Hours only shape a chart. A day or a month is a figure, and must never exceed the truth.
+  if (span !== 'hour') return { rx: 0, tx: 0, unplaced: Math.ceil((rx + tx) * share), lossy };
   return { rx: Math.floor(rx * share), tx: Math.floor(tx * share), lossy };
+}
+
+function rateOf(
+  { rx, tx, from, exact }: MeteredBytes,
+  { since, at }: MeterInterval,
+): DeviceRate | null {
+  const elapsedMs = at - Math.min(from, since);
+  // "At least nothing" would look like an idle device.
+  if (elapsedMs > DEVICE_GAP_MS || (!exact && rx === 0)) return null;
+  const perSecond = (bytes: number): number => Math.round((bytes * SECOND) / elapsedMs);
+  return { downBytesPerS: perSecond(rx), upBytesPerS: perSecond(tx), atLeast: !exact };
 }
 
 function signalOf(reading: DeviceReading | undefined): DeviceTally {
@@ -157,15 +168,7 @@ export function advanceLedger(ledger: DeviceLedger, sample: DeviceSample): Ledge
       entries.events.push({ mac, at: toInstant(at), kind: change, band, repeaterId });
     }
 
-    const live = bytes && !first && at - Math.min(bytes.from, ledger.at) <= DEVICE_GAP_MS;
-    const elapsedS = (at - Math.min(bytes?.from ?? at, ledger.at)) / SECOND;
-    track.rate = live
-      ? {
-          downBytesPerS: Math.round(bytes.rx / elapsedS),
-          upBytesPerS: Math.round(bytes.tx / elapsedS),
-          atLeast: !bytes.exact,
-        }
-      : null;
+    track.rate = bytes && rateOf(bytes, interval);
     if (!bytes && !track.online) continue;
 
     const signal = signalOf(reading);
@@ -174,7 +177,7 @@ export function advanceLedger(ledger: DeviceLedger, sample: DeviceSample): Ledge
       if (period.span === 'raw' || at < period.end) addTally(tally, signal);
       if (!bytes) continue;
       if (period.span !== 'raw') addTally(tally, shareOf(bytes, at, period.span, period));
-      else if (live) addTally(tally, shareOf(bytes, at, 'hour', period));
+      else if (track.rate) addTally(tally, shareOf(bytes, at, 'hour', period));
     }
   }
 

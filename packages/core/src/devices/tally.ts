@@ -8,7 +8,7 @@ type Mean = [sum: number, count: number];
 export interface DeviceTally {
   rx?: number;
   tx?: number;
-  /** Bytes that passed either in this period or in a neighbouring one, and are in neither. */
+  /** Bytes left out because they passed across the edge of the period and may not be its own. */
   unplaced?: number;
   /** An unknown number of bytes went uncounted. */
   lossy?: true;
@@ -40,8 +40,8 @@ export function tallyOf(period: DevicePeriod, macs: string[], metered: boolean):
   return found.reduce(addTally, {});
 }
 
-/** A total that is this close to the truth is shown without "at least". */
-const TOLERANCE = 0.01;
+/** A total within 1% of the truth needs no "at least". `unplaced` is an estimate, hence less. */
+const TOLERANCE = 0.009;
 
 export function tallyUsage({ rx, tx, unplaced = 0, lossy }: DeviceTally): DeviceUsage | null {
   if (rx === undefined || tx === undefined) return null;

@@ -1,0 +1,32 @@
+import { advanceLedger, openLedger, tallyOf, tallyUsage, UNKNOWN_DEVICE } from '@modem/core';
+
+export const ROME = 'Europe/Rome';
+export const MAC = '00:11:32:00:00:01';
+
+export const reading = (fields) => ({
+  ...UNKNOWN_DEVICE,
+  mac: MAC,
+  active: true,
+  link: 'wifi',
+  ...fields,
+});
+
+/** A ledger with everything that it has yielded. */
+export function createBooks(lineKbps = 100_000) {
+  const books = {
+    ledger: null,
+    periods: [],
+    events: [],
+    add(at, modemUptimeS, devices) {
+      const sample = { at, timeZone: ROME, modemUptimeS, lineKbps, devices };
+      books.ledger ??= openLedger(sample);
+      const { periods, events } = advanceLedger(books.ledger, sample);
+      books.periods.push(...periods);
+      books.events.push(...events);
+    },
+    closed: (span) => books.periods.filter((period) => period.span === span),
+    usage: (period, mac = MAC) => tallyUsage(tallyOf(period, [mac], true)),
+    today: (mac) => books.usage(books.ledger.open.day, mac),
+  };
+  return books;
+}
