@@ -1,0 +1,122 @@
+import type { Verdict } from '@modem/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useVerdictWords } from '@/hooks/line/useVerdictWords';
+import { radius, space, useTheme } from '@/theme';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Icon, TONE_ICONS } from '../Icon';
+import { Text } from '../Text';
+import { GradedFigure } from './GradedFigure';
+import { VerdictChain } from './VerdictChain';
+
+interface VerdictCardProps {
+  snapshot: { verdict: Verdict };
+  /** Also lists the lesser faults and the notes. */
+  detailed?: boolean;
+  /** False on a screen that offers steps of its own. */
+  withStep?: boolean;
+}
+
+/** The answer to "is it my line or my Wi-Fi?", with its evidence and one thing to do. */
+export function VerdictCard({
+  snapshot: { verdict },
+  detailed = false,
+  withStep = true,
+}: VerdictCardProps): ReactElement {
+  const { t } = useTranslation('line');
+  const { colors } = useTheme();
+  const words = useVerdictWords();
+  const { tone, title, detail } = words.headline(verdict);
+  const since = words.since(verdict);
+  const step = withStep ? words.step(verdict) : null;
+  const action = step?.action;
+  const others = detailed ? verdict.findings.slice(1) : [];
+
+  return (
+    <Card testID="verdict">
+      <View aria-live="polite" style={styles.sentence}>
+        <View style={styles.icon}>
+          <Icon name={TONE_ICONS[tone]} size={24} tone={tone} />
+        </View>
+        <View style={styles.words}>
+          <Text variant="lead" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          <Text muted>{detail}</Text>
+        </View>
+      </View>
+
+      <View style={styles.chain}>
+        <VerdictChain chain={verdict.chain} culprit={verdict.culprit} />
+      </View>
+
+      {verdict.culprit !== 'none' && verdict.evidence.length > 0 && (
+        <View style={styles.evidence}>
+          {verdict.evidence.map((figure) => (
+            <GradedFigure key={figure.id} figure={figure} />
+          ))}
+        </View>
+      )}
+
+      {since && (
+        <View style={styles.since}>
+          <Icon name="schedule" size={16} />
+          <Text variant="caption" muted style={styles.words}>
+            {since}
+          </Text>
+        </View>
+      )}
+
+      {step && (
+        <View style={[styles.step, { borderColor: colors.divider }]}>
+          <Text variant="overline" muted>
+            {t('verdict.nextStep')}
+          </Text>
+          <Text>{step.advice}</Text>
+          {action && (
+            <Button
+              label={action.label}
+              variant="secondary"
+              compact
+              onPress={() => router.push(action.href)}
+            />
+          )}
+        </View>
+      )}
+
+      {others.length > 0 && (
+        <Text variant="overline" muted>
+          {t('verdict.also')}
+        </Text>
+      )}
+      {others.map((finding) => {
+        const sentences = words.finding(finding);
+        const isFault = finding.severity === 'fault';
+        return (
+          <View key={finding.code} style={styles.sentence}>
+            <Icon name={isFault ? 'error' : 'info'} size={20} tone={isFault ? 'bad' : 'warn'} />
+            <View style={styles.words}>
+              <Text variant="label">{sentences.title}</Text>
+              <Text variant="caption" muted>
+                {sentences.detail}
+              </Text>
+            </View>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  sentence: { flexDirection: 'row', gap: 10 },
+  icon: { paddingTop: 1 },
+  words: { flex: 1, gap: space.xs },
+  chain: { paddingTop: space.sm },
+  evidence: { marginVertical: -space.xs },
+  since: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  step: { gap: space.sm, padding: space.gap, borderWidth: 1, borderRadius: radius.md },
+});

@@ -1,0 +1,100 @@
+import type { ChainLink, LinkState, Verdict } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space, useTheme, type Tone } from '@/theme';
+import { Icon, type IconName } from '../Icon';
+import { Text } from '../Text';
+
+const LINK_ICONS: Record<ChainLink, IconName> = {
+  device: 'devices',
+  wifi: 'wifi',
+  repeater: 'wifi-tethering',
+  modem: 'router',
+  line: 'cable',
+  operator: 'public',
+};
+
+const STATE_LOOKS: Record<LinkState, { tone: Tone; mark: IconName }> = {
+  ok: { tone: 'good', mark: 'check-circle' },
+  note: { tone: 'warn', mark: 'info' },
+  fault: { tone: 'bad', mark: 'error' },
+  unknown: { tone: 'neutral', mark: 'help' },
+};
+
+const NODE = 38;
+const MARK = 16;
+
+type Link = Verdict['chain'][number];
+
+/** Half of the wire between two links. It is whole only where both of them are known to work. */
+function Wire({ own, other }: { own: Link; other: Link | undefined }): ReactElement {
+  const { colors } = useTheme();
+  const works = ({ state }: Link): boolean => state === 'ok' || state === 'note';
+  const backgroundColor = other && (works(own) && works(other) ? colors.good.fill : colors.track);
+  return <View style={[styles.wire, { backgroundColor }]} />;
+}
+
+/** From the customer's devices to the operator, with the link at fault filled in. */
+export function VerdictChain({ chain, culprit }: Pick<Verdict, 'chain' | 'culprit'>): ReactElement {
+  const { t } = useTranslation('line');
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.chain}>
+      {chain.map((own, index) => {
+        const { link, state } = own;
+        const { tone, mark } = STATE_LOOKS[state];
+        const blamed = link === culprit;
+        const backgroundColor = blamed ? colors.solidDanger : colors[tone].tint;
+        return (
+          <View
+            key={link}
+            accessible
+            role="img"
+            aria-label={`${t(`link.${link}`)}: ${t(`linkState.${state}`)}`}
+            style={styles.link}
+          >
+            <View style={styles.row}>
+              <Wire own={own} other={chain[index - 1]} />
+              <View style={[styles.node, { backgroundColor }]}>
+                <Icon
+                  name={LINK_ICONS[link]}
+                  size={20}
+                  color={blamed ? colors.onSolid : colors[tone].ink}
+                />
+                <View style={[styles.mark, { backgroundColor: colors.surface }]}>
+                  <Icon name={mark} size={MARK} tone={tone} />
+                </View>
+              </View>
+              <Wire own={own} other={chain[index + 1]} />
+            </View>
+            <Text variant="micro" muted tone={state === 'fault' ? 'bad' : undefined} center>
+              {t(`link.${link}`)}
+            </Text>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chain: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: space.gap,
+    marginHorizontal: -space.gap,
+  },
+  link: { flexGrow: 1, gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wire: { flexGrow: 1, minWidth: 2, height: 2 },
+  node: {
+    width: NODE,
+    height: NODE,
+    borderRadius: NODE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  mark: { position: 'absolute', top: -4, right: -4, borderRadius: MARK / 2 },
+});

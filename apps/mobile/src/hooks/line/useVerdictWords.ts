@@ -1,0 +1,132 @@
+import {
+  FIGURE_UNITS,
+  FINDINGS,
+  readableHostName,
+  type Finding,
+  type LineFigure,
+  type NextStep,
+  type Verdict,
+} from '@modem/core';
+import type { Href } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import type { Tone } from '@/theme';
+import { useFormat } from '../useFormat';
+
+interface Sentences {
+  title: string;
+  detail: string;
+}
+
+export interface VerdictWords {
+  /** The answer in a sentence or two, and what it means. */
+  headline(verdict: Verdict): Sentences & { tone: Tone };
+  finding(finding: Finding): Sentences;
+  since(verdict: Verdict): string | null;
+  /** What to do, and the screen for it where there is one. */
+  step(verdict: Verdict): { advice: string; action: { label: string; href: Href } | null } | null;
+  figure(figure: LineFigure): { label: string; value: string; explanation: string };
+}
+
+const STEP_SCREENS = {
+  wait: null,
+  'join-wifi': null,
+  'follow-outage': ['outage', '/support/outages'],
+  'check-power': ['help', '/support/diagnose'],
+  'check-supply': ['help', '/support/diagnose'],
+  'check-cables': ['help', '/support/diagnose'],
+  'check-fibre': ['help', '/support/diagnose'],
+  'check-filters': ['help', '/support/diagnose'],
+  'restart-modem': ['help', '/support/diagnose'],
+  'report-fault': ['report', '/support/diagnose'],
+  'aim-antenna': ['signal', '/modem/signal'],
+  'check-repeater': ['repeaters', '/modem/repeaters'],
+  'move-repeater': ['repeaters', '/modem/repeaters'],
+  'turn-on-wifi': ['wifi', '/modem/wifi'],
+  'optimise-wifi': ['wifi', '/modem/wifi'],
+  'move-closer': ['device', '/modem/device'],
+  'see-device': ['device', '/modem/device'],
+  'see-devices': ['devices', '/modem/devices'],
+  'run-tests': ['tests', '/modem/tests'],
+} as const satisfies Record<NextStep, readonly [label: string, path: string] | null>;
+
+const BOUND_SIGNS = { 'upper-end': '≥ ', 'lower-end': '≤ ' };
+
+const isInHome = ({ culprit }: Verdict): boolean =>
+  culprit === 'device' || culprit === 'wifi' || culprit === 'repeater';
+
+/** "Your line is fine" is said only of a line that was seen, with nothing to note on it. */
+const isLineClear = ({ chain }: Verdict): boolean =>
+  chain.some(({ link, state }) => link === 'line' && state === 'ok');
+
+function toneOf(verdict: Verdict): Tone {
+  if (verdict.culprit === 'none') return 'good';
+  if (verdict.code === 'restarting' || verdict.code === 'connecting') return 'accent';
+  if (verdict.code === 'no-recent-reading' || verdict.code === 'line-unreadable') return 'neutral';
+  if (verdict.code === 'no-internet') return 'bad';
+  return isInHome(verdict) || verdict.culprit === 'unknown' ? 'warn' : 'bad';
+}
+
+/** Puts a verdict into words. `nameOf` gives the name that the customer chose for a device. */
+export function useVerdictWords(nameOf?: (mac: string) => string | undefined): VerdictWords {
+  const { t } = useTranslation('line');
+  const format = useFormat();
+
+  function finding({ code, subject }: Finding): Sentences {
+    const nameless = t(
+      FINDINGS[code].link === 'repeater' ? 'verdict.aRepeater' : 'verdict.aDevice',
+    );
+    const name = (subject && (nameOf?.(subject.id) ?? readableHostName(subject.name))) ?? nameless;
+    const others = subject?.others ? ` ${t('verdict.others', { count: subject.others })}` : '';
+    return {
+      title: t(`finding.${code}.title`, { name }),
+      detail: t(`finding.${code}.detail`) + others,
+    };
+  }
+
+  return {
+    finding,
+    headline(verdict) {
+      const tone = toneOf(verdict);
+      const [first] = verdict.findings;
+      if (!first || verdict.code === 'healthy') {
+        const detail = first ? finding(first).title : t('finding.healthy.detail');
+        const title = t(isLineClear(verdict) ? 'verdict.lineFine' : 'verdict.lineWorks');
+        return { tone, title, detail };
+      }
+      const { title, detail } = finding(first);
+      const reassure = isInHome(verdict) && isLineClear(verdict);
+      return { tone, title: reassure ? `${t('verdict.lineFine')} ${title}` : title, detail };
+    },
+    since({ code, since }) {
+      if (!since) return null;
+      const when = format.dateTime(since);
+      if (code === 'healthy') return t('verdict.connectedSince', { when });
+      const unheard = code === 'modem-silent' || code === 'no-recent-reading';
+      return t(unheard ? 'verdict.lastHeard' : 'verdict.since', { when });
+    },
+    step({ nextStep, findings }) {
+      if (!nextStep) return null;
+      const advice = t(`step.${nextStep}`);
+      const screen = STEP_SCREENS[nextStep];
+      if (!screen) return { advice, action: null };
+      const [label, path] = screen;
+      const href = label === 'device' ? `${path}/${findings[0]?.subject?.id}` : path;
+      return { advice, action: { label: t(`action.${label}`), href } };
+    },
+    figure({ id, value, bound }) {
+      const unit = FIGURE_UNITS[id];
+      const written = {
+        kbps: () => format.rate(value),
+        count: () => format.number(value, 0),
+        '%': () => format.percent(value),
+        dB: () => format.unit(value, unit),
+        dBm: () => format.unit(value, unit),
+      }[unit]();
+      return {
+        label: t(`figure.${id}.label`),
+        value: (bound ? BOUND_SIGNS[bound] : '') + written,
+        explanation: t(`figure.${id}.about`),
+      };
+    },
+  };
+}
