@@ -1,4 +1,4 @@
-import type { Capability } from '../modem';
+import { radioBandSchema, type Capability } from '../modem';
 import { HOUR, MINUTE, SECOND } from '../time';
 import type { Operation } from './operation';
 import type { OperationKind, OperationRequest, RequestSummary } from './request';
@@ -26,10 +26,15 @@ export const changesWifi = ({ kind }: AnyRequest): boolean =>
 export const takesModemDown = ({ kind }: AnyRequest): boolean =>
   kind === 'restart' || kind === 'firmware';
 
-/** Whether two requests are about the same settings, so that the later one must win. */
+function subjectsOf(request: AnyRequest): readonly string[] {
+  if (request.kind === 'block') return [request.mac];
+  if (request.kind === 'optimise') return request.bands ?? radioBandSchema.options;
+  return 'changes' in request ? request.changes.map(({ band }) => band) : [];
+}
+
+/** Whether two requests are about the same band or device, so that the later one must win. */
 export function requestsOverlap(a: AnyRequest, b: AnyRequest): boolean {
-  if (a.kind === 'block' && b.kind === 'block') return a.mac === b.mac;
-  return changesWifi(a) && changesWifi(b);
+  return subjectsOf(a).some((subject) => subjectsOf(b).includes(subject));
 }
 
 /** The `reason` of the API's `conflict`. */
@@ -45,7 +50,10 @@ export function operationConflict(
   if (busy.some((other) => other.request.kind === 'firmware')) return 'update-running';
   if (busy.some((other) => other.request.kind === 'restart')) return 'restart-running';
   const clash = busy.some(
-    (other) => takesModemDown(request) || requestsOverlap(request, other.request),
+    (other) =>
+      takesModemDown(request) ||
+      (changesWifi(request) && changesWifi(other.request)) ||
+      requestsOverlap(request, other.request),
   );
   return clash ? 'change-running' : null;
 }
@@ -83,4 +91,17 @@ export function timerChange(
   if (guest?.enabled === undefined) return null;
   const hours = request.kind === 'wifi' ? request.guestHours : undefined;
   return { target: GUEST_TIMER, durationMs: hours ? hours * HOUR : null };
+}
+
+const isLater = (a: Operation, b: Operation): boolean =>
+  a.revision > b.revision || (a.revision === b.revision && a.state !== 'running');
+
+/** The latest copy of each operation, newest operation first. Copies may arrive in any order. */
+export function mergeOperations(...lists: (readonly Operation[])[]): Operation[] {
+  const latest = new Map<string, Operation>();
+  for (const operation of lists.flat()) {
+    const known = latest.get(operation.id);
+    if (!known || isLater(operation, known)) latest.set(operation.id, operation);
+  }
+  return [...latest.values()].sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
 }

@@ -3,7 +3,6 @@ import { securitySchema, wifiBandSchema } from '../modem';
 import { instantSchema } from '../time';
 import {
   passphraseOf,
-  passphrasesRead,
   storedPasswordSchema,
   type WifiPassphrase,
   type WifiState,
@@ -29,6 +28,8 @@ export const backupContentSchema = z.object({
 });
 export type BackupContent = z.infer<typeof backupContentSchema>;
 
+export const MAX_MANUAL_BACKUPS = 20;
+
 export const backupReasonSchema = z.enum(['manual', 'before-restore', 'after-change']);
 export type BackupReason = z.infer<typeof backupReasonSchema>;
 
@@ -49,11 +50,11 @@ export const wifiBackupSummarySchema = wifiBackupSchema.extend({
 export type WifiBackupSummary = z.infer<typeof wifiBackupSummarySchema>;
 
 export function toBackupContent(state: WifiState, copies: WifiPassphrase[]): BackupContent {
-  const known = [...copies, ...passphrasesRead(state)];
   const networks = state.networks.flatMap((network): BackupNetwork[] => {
     const { band, ssid, security, enabled, autoChannel, channel } = network;
     if (!network.main || !ssid) return [];
-    const password = passphraseOf(network, state.serial, known).current?.password ?? null;
+    const copy = passphraseOf(network, state.serial, copies).current;
+    const password = state.passwords[band] ?? copy?.password ?? null;
     // Unless the modem says that the channel is fixed, it may be only today's automatic choice.
     const fixed = autoChannel === false ? channel : null;
     const choice = band === 'guest' ? null : autoChannel ? 'auto' : fixed;
