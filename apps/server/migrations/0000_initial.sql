@@ -21,6 +21,50 @@ CREATE TABLE "sign_in_attempts" (
 	"resets_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "device_events" (
+	"line_id" text NOT NULL,
+	"mac" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	"kind" text NOT NULL,
+	"band" text,
+	"repeater_id" text,
+	CONSTRAINT "device_events_line_id_mac_at_pk" PRIMARY KEY("line_id","mac","at")
+);
+--> statement-breakpoint
+CREATE TABLE "device_labels" (
+	"line_id" text NOT NULL,
+	"mac" text NOT NULL,
+	"name" text,
+	"type" text,
+	"room_id" uuid,
+	"merged_into" text,
+	CONSTRAINT "device_labels_line_id_mac_pk" PRIMARY KEY("line_id","mac")
+);
+--> statement-breakpoint
+CREATE TABLE "device_ledgers" (
+	"line_id" text PRIMARY KEY NOT NULL,
+	"ledger" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "device_periods" (
+	"line_id" text NOT NULL,
+	"span" text NOT NULL,
+	"start_at" timestamp with time zone NOT NULL,
+	"end_at" timestamp with time zone NOT NULL,
+	"tallies" jsonb NOT NULL,
+	CONSTRAINT "device_periods_line_id_span_end_at_pk" PRIMARY KEY("line_id","span","end_at")
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"line_id" text NOT NULL,
+	"name" text NOT NULL,
+	"x" integer,
+	"y" integer,
+	"w" integer,
+	"h" integer
+);
+--> statement-breakpoint
 CREATE TABLE "collector_turns" (
 	"line_id" text PRIMARY KEY NOT NULL,
 	"due_at" bigint NOT NULL
@@ -109,6 +153,12 @@ CREATE TABLE "socket_io_attachments" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_events" ADD CONSTRAINT "device_events_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_labels" ADD CONSTRAINT "device_labels_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_labels" ADD CONSTRAINT "device_labels_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_ledgers" ADD CONSTRAINT "device_ledgers_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_periods" ADD CONSTRAINT "device_periods_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "collector_turns" ADD CONSTRAINT "collector_turns_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "line_interruptions" ADD CONSTRAINT "line_interruptions_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "line_states" ADD CONSTRAINT "line_states_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -119,6 +169,10 @@ ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_line_id_lines_id_fk" F
 ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "device_events_at_index" ON "device_events" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "device_labels_room_id_index" ON "device_labels" USING btree ("room_id");--> statement-breakpoint
+CREATE INDEX "device_periods_span_end_at_index" ON "device_periods" USING btree ("span","end_at");--> statement-breakpoint
+CREATE INDEX "rooms_line_id_index" ON "rooms" USING btree ("line_id");--> statement-breakpoint
 CREATE INDEX "collector_turns_due_at_index" ON "collector_turns" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "line_interruptions_end_index" ON "line_interruptions" USING btree ("end");--> statement-breakpoint
 CREATE INDEX "line_stats_span_start_index" ON "line_stats" USING btree ("span","start");--> statement-breakpoint

@@ -1,3 +1,42 @@
+import { ApiError, deviceRoutes, macSchema, MINUTE } from '@modem/core';
 import type { Feature } from '../../platform';
+import { deviceDirectory } from './directory';
+import { deviceActivity, deviceHistory, expireDeviceHistory } from './history';
+import { labelDevice, mergeDevices, unmergeDevice } from './labels';
+import { forgetModem } from './record';
+import { addRoom, deleteRoom, listRooms } from './rooms';
 
-export const devicesFeature: Feature = () => {};
+export { deviceDirectory } from './directory';
+export { recordDevices } from './record';
+
+function checkedMac(text: string): string {
+  if (macSchema.safeParse(text).success) return text;
+  throw new ApiError('invalid', 'a MAC address is written as aa:bb:cc:dd:ee:ff');
+}
+
+export const devicesFeature: Feature = (api, { db, clock, jobs, onModemReplaced }) => {
+  api.handle(deviceRoutes.directory, ({ line }) => deviceDirectory(db, line.id, clock.now()));
+  api.handle(deviceRoutes.history, ({ line, params, query }) =>
+    deviceHistory(db, line, checkedMac(params.mac), query.span, clock.now()),
+  );
+  api.handle(deviceRoutes.activity, ({ line, params }) =>
+    deviceActivity(db, line, checkedMac(params.mac), clock.now()),
+  );
+
+  api.handle(deviceRoutes.label, ({ line, params, body }) =>
+    labelDevice(db, line.id, checkedMac(params.mac), body),
+  );
+  api.handle(deviceRoutes.merge, ({ line, params, body }) =>
+    mergeDevices(db, line.id, checkedMac(params.mac), body.mac),
+  );
+  api.handle(deviceRoutes.unmerge, ({ line, params }) =>
+    unmergeDevice(db, line.id, checkedMac(params.mac), checkedMac(params.alias)),
+  );
+
+  api.handle(deviceRoutes.rooms, ({ line }) => listRooms(db, line.id));
+  api.handle(deviceRoutes.addRoom, ({ line, body }) => addRoom(db, line.id, body.name));
+  api.handle(deviceRoutes.deleteRoom, ({ line, params }) => deleteRoom(db, line.id, params.roomId));
+
+  onModemReplaced.push(forgetModem);
+  jobs.every('expire-device-history', 10 * MINUTE, () => expireDeviceHistory(db, clock.now()));
+};

@@ -1,0 +1,88 @@
+import { ApiError, MAX_TRACKED_DEVICES, NO_DEVICE_LABEL } from '@modem/core';
+import type { DeviceLabel, StoredDeviceLabel } from '@modem/core';
+import { and, eq, or } from 'drizzle-orm';
+import type { Db } from '../../platform';
+import { listRooms, withLineLocked } from './rooms';
+import { deviceLabels } from './schema';
+
+export const listLabels = (db: Db, lineId: string): Promise<StoredDeviceLabel[]> =>
+  db.select().from(deviceLabels).where(eq(deviceLabels.lineId, lineId));
+
+/** The label of the device that an address belongs to, which may be one that it was merged into. */
+function mainLabel(labels: StoredDeviceLabel[], mac: string): StoredDeviceLabel {
+  const find = (address: string): StoredDeviceLabel | undefined =>
+    labels.find((label) => label.mac === address);
+  const label = find(find(mac)?.mergedInto ?? mac);
+  if (!label && labels.length >= MAX_TRACKED_DEVICES) {
+    throw new ApiError('conflict', `a line has at most ${MAX_TRACKED_DEVICES} named devices`);
+  }
+  return label ?? { ...NO_DEVICE_LABEL, mac, mergedInto: null };
+}
+
+const saveLabel = (tx: Db, lineId: string, label: StoredDeviceLabel): Promise<unknown> =>
+  tx
+    .insert(deviceLabels)
+    .values({ ...label, lineId })
+    .onConflictDoUpdate({ target: [deviceLabels.lineId, deviceLabels.mac], set: label });
+
+export const labelDevice = (
+  db: Db,
+  lineId: string,
+  mac: string,
+  changes: Partial<DeviceLabel>,
+): Promise<void> =>
+  withLineLocked(db, lineId, async (tx) => {
+    if (changes.roomId && !(await listRooms(tx, lineId)).some(({ id }) => id === changes.roomId)) {
+      throw new ApiError('not-found', 'this line has no such room', { reason: 'no-such-room' });
+    }
+    await saveLabel(tx, lineId, { ...mainLabel(await listLabels(tx, lineId), mac), ...changes });
+  });
+
+/** Nothing is added up in storage, so a merge can be undone without loss. */
+export const mergeDevices = (
+  db: Db,
+  lineId: string,
+  mac: string,
+  otherMac: string,
+): Promise<void> =>
+  withLineLocked(db, lineId, async (tx) => {
+    if (mac === otherMac) throw new ApiError('invalid', 'a device cannot be merged with itself');
+    const labels = await listLabels(tx, lineId);
+    const [main, other] = [mainLabel(labels, mac), mainLabel(labels, otherMac)];
+    if (main.mac === other.mac) return;
+    await saveLabel(tx, lineId, {
+      ...main,
+      name: main.name ?? other.name,
+      type: main.type ?? other.type,
+      roomId: main.roomId ?? other.roomId,
+    });
+    await saveLabel(tx, lineId, other);
+    await tx
+      .update(deviceLabels)
+      .set({ mergedInto: main.mac })
+      .where(
+        and(
+          eq(deviceLabels.lineId, lineId),
+          or(eq(deviceLabels.mac, other.mac), eq(deviceLabels.mergedInto, other.mac)),
+        ),
+      );
+  });
+
+export const unmergeDevice = (
+  db: Db,
+  lineId: string,
+  mac: string,
+  alias: string,
+): Promise<unknown> =>
+  withLineLocked(db, lineId, (tx) =>
+    tx
+      .update(deviceLabels)
+      .set({ mergedInto: null })
+      .where(
+        and(
+          eq(deviceLabels.lineId, lineId),
+          eq(deviceLabels.mac, alias),
+          eq(deviceLabels.mergedInto, mac),
+        ),
+      ),
+  );

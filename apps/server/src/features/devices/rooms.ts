@@ -1,0 +1,38 @@
+import { ApiError, MAX_ROOMS, type Room } from '@modem/core';
+import { and, eq, sql } from 'drizzle-orm';
+import type { Db } from '../../platform';
+import { lines } from '../lines/schema';
+import { rooms } from './schema';
+
+/** Makes changes to one line's rooms and labels take turns. */
+export const withLineLocked = <T>(
+  db: Db,
+  lineId: string,
+  work: (tx: Db) => Promise<T>,
+): Promise<T> =>
+  db.transaction(async (tx) => {
+    await tx.select({ id: lines.id }).from(lines).where(eq(lines.id, lineId)).for('no key update');
+    return work(tx);
+  });
+
+export const listRooms = (db: Db, lineId: string): Promise<Room[]> =>
+  db.select().from(rooms).where(eq(rooms.lineId, lineId)).orderBy(rooms.name);
+
+export const addRoom = (db: Db, lineId: string, name: string): Promise<Room> =>
+  withLineLocked(db, lineId, async (tx) => {
+    const existing = await listRooms(tx, lineId);
+    const namesake = existing.find((room) => room.name.toLowerCase() === name.toLowerCase());
+    if (namesake) return namesake;
+    if (existing.length >= MAX_ROOMS) {
+      throw new ApiError('conflict', `a line has at most ${MAX_ROOMS} rooms`, {
+        reason: 'too-many-rooms',
+      });
+    }
+    const [room] = await tx.insert(rooms).values({ lineId, name }).returning();
+    return room!;
+  });
+
+export const deleteRoom = (db: Db, lineId: string, roomId: string): Promise<unknown> =>
+  withLineLocked(db, lineId, (tx) =>
+    tx.delete(rooms).where(and(eq(rooms.lineId, lineId), eq(sql`${rooms.id}::text`, roomId))),
+  );
