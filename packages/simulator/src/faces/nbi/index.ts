@@ -1,1 +1,69 @@
-export {};
+import type { Clock } from '@modem/core';
+import type { HttpTransport } from '@modem/drivers';
+import { isNode, parseDump } from '@modem/drivers/tr069';
+import type { Home } from '../../home/home';
+import { connectFace } from '../../lan/connect-face';
+import type { Face } from '../../lan/face';
+import { serveFace, type FaceServer } from '../../lan/serve-face';
+import type { Cpe } from './cpe';
+import { createDumpCpe } from './dump-cpe';
+import { createHomeCpe } from './home-cpe';
+import { ManagedDevice } from './managed-device';
+import { createNbiFace, type AcsState } from './routes';
+
+export interface HomeOnAcs {
+  /** The modem's own by default. */
+  dataModel?: 'TR-181' | 'TR-098';
+  id?: string;
+}
+
+/** A GenieACS with our preset installed. Both `add` calls give the modem's id on it. */
+export interface SimulatedAcs {
+  addHome(home: Home, options?: HomeOnAcs): string;
+  /** Takes the text of a CSV or JSON export. Writes change the dump's values. */
+  addDump(text: string): string;
+  remove(id: string): void;
+  /** For `connectFace` or `serveFace`, to count requests or drop them. */
+  face: Face;
+  /** Reaches it with no socket, at any address. */
+  transport: HttpTransport;
+  listen(port?: number): Promise<FaceServer>;
+}
+
+/** GenieACS escapes all but letters, digits and `_` in each third of an id. */
+function deviceId({ _OUI, _ProductClass, _SerialNumber }: Record<string, unknown>): string {
+  const escape = (part: unknown): string =>
+    encodeURIComponent(String(part ?? 'unknown')).replace(
+      /[^\w%]/g,
+      (mark) => `%${mark.charCodeAt(0).toString(16).toUpperCase()}`,
+    );
+  return [_OUI, _ProductClass, _SerialNumber].map(escape).join('-');
+}
+
+export function createSimulatedAcs(clock: Clock): SimulatedAcs {
+  const state: AcsState = {
+    clock,
+    devices: new Map(),
+    stored: { files: new Map(), presets: new Map(), provisions: new Map() },
+  };
+  const face = createNbiFace(state);
+
+  function versionOf(file: string): string | undefined {
+    const metadata = state.stored.files.get(file)?.metadata;
+    return isNode(metadata) ? String(metadata.version) : undefined;
+  }
+
+  function add(cpe: Cpe, id: string = deviceId(cpe.identity())): string {
+    state.devices.set(id, new ManagedDevice(id, cpe, clock, versionOf));
+    return id;
+  }
+
+  return {
+    addHome: (home, { dataModel, id } = {}) => add(createHomeCpe(home, dataModel), id),
+    addDump: (text) => add(createDumpCpe(parseDump(text), clock)),
+    remove: (id) => void state.devices.delete(id),
+    face,
+    transport: connectFace(face).http,
+    listen: (port) => serveFace(face, { port }),
+  };
+}

@@ -1,0 +1,41 @@
+import { ALL_PARTS, type PartName } from '@modem/core';
+import { storeFirmware, type FirmwareFile } from './commands/firmware';
+import { createRemoteDriver, type RemoteDriver } from './driver';
+import { findDevices, ManagedModem } from './managed-modem';
+import { mapDevice, type CachedModem } from './mapping';
+import { CAPABILITY_PATHS } from './mapping/capabilities';
+import { pathsOf } from './mapping/paths';
+import { Nbi, type AcsOptions } from './nbi';
+import { installPreset } from './preset';
+
+export interface AcsClient {
+  /** Wakes no modem, and answers for dead ones too. Ids that the ACS lacks are left out. */
+  readCached(ids: readonly string[], parts?: readonly PartName[]): Promise<CachedModem[]>;
+  driver(id: string): RemoteDriver;
+  storeFirmware(file: FirmwareFile): Promise<void>;
+  /** Makes every modem report every 5 minutes, and refreshes what we read when it does. */
+  installPreset(): Promise<void>;
+}
+
+/** Keeps a query's address under Node's 16 KiB limit for headers, and its reply to megabytes. */
+const BATCH_SIZE = 50;
+
+export function createAcsClient(options: AcsOptions): AcsClient {
+  const nbi = new Nbi(options);
+  return {
+    async readCached(ids, parts = ALL_PARTS) {
+      const paths = [...pathsOf(parts), ...CAPABILITY_PATHS];
+      const modems: CachedModem[] = [];
+      for (let start = 0; start < ids.length; start += BATCH_SIZE) {
+        const batch = ids.slice(start, start + BATCH_SIZE);
+        for (const device of await findDevices(nbi, batch, paths)) {
+          if (batch.includes(String(device._id))) modems.push(mapDevice(device, parts));
+        }
+      }
+      return modems;
+    },
+    driver: (id) => createRemoteDriver(new ManagedModem(nbi, id)),
+    storeFirmware: (file) => storeFirmware(nbi, file),
+    installPreset: () => installPreset(nbi),
+  };
+}

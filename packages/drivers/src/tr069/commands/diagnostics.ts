@@ -1,0 +1,170 @@
+// Tests that run on the modem itself: TR-143, IP ping and the scan for neighbouring networks.
+import { ModemError, SECOND, type Neighbour } from '@modem/core';
+import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
+import { SCANNERS, STATE, TESTS } from '../mapping/diagnostics';
+import { band, bandOfChannel, dbm } from '../mapping/units';
+import { findWlans, WLAN_PATHS } from '../mapping/wlans';
+import { ownAddresses } from '../mapping/networks';
+import {
+  child,
+  isWritable,
+  mac,
+  number,
+  positive,
+  rows,
+  text,
+  time,
+  type Branch,
+  type ParameterValue,
+} from '../tree';
+import { assignAll, assignAny } from './assignments';
+
+export type TestOutcome = 'ok' | 'dns-failure' | 'no-answer' | 'failed';
+
+export interface TransferResult {
+  outcome: TestOutcome;
+  mbps: number | null;
+  bytes: number | null;
+  durationMs: number | null;
+}
+
+export interface PingResult {
+  outcome: TestOutcome;
+  sent: number;
+  received: number;
+  avgMs: number | null;
+  minMs: number | null;
+  maxMs: number | null;
+}
+
+const TEST_LIMIT_MS = 120 * SECOND;
+const SLOWEST_POLL_MS = 5 * SECOND;
+/** One stream cannot fill a fast line, and most modems run no more than this. */
+const STREAMS = 4;
+
+const OUTCOMES: [RegExp, TestOutcome][] = [
+  [/^Completed?$/i, 'ok'],
+  [/CannotResolve/i, 'dns-failure'],
+  [/InitConnectionFailed|NoResponse|NoRouteToHost|Timeout/i, 'no-answer'],
+];
+const outcomeOf = (state: string | null): TestOutcome =>
+  OUTCOMES.find(([words]) => words.test(state ?? ''))?.[1] ?? 'failed';
+
+/** The cache keeps saying `Requested` after the modem has finished, so each poll refreshes. */
+async function awaitResult(modem: ManagedModem, path: string, stateLeaf: string): Promise<Branch> {
+  const deadline = modem.clock.now() + TEST_LIMIT_MS;
+  let pause = READ_GAP_MS;
+  while (modem.clock.now() < deadline) {
+    await modem.clock.sleep(pause);
+    const test = child(await modem.refresh([path]), path);
+    if (test && /^(Complete|Error|Cancel)/i.test(text(test, stateLeaf) ?? '')) return test;
+    pause = Math.min(pause * 1.5, SLOWEST_POLL_MS);
+  }
+  throw new ModemError('no-answer', 'the modem did not finish the test in time');
+}
+
+type Values = Record<string, ParameterValue>;
+
+async function runTest(
+  modem: ManagedModem,
+  kind: keyof typeof TESTS,
+  required: Values,
+  optional: (test: Branch) => Values = () => ({}),
+): Promise<Branch> {
+  const root = await modem.prepare(TESTS[kind]);
+  const test = TESTS[kind].map((path) => child(root, path)).find(Boolean);
+  if (!test) throw new ModemError('unsupported', `this modem has no ${kind} test`);
+  // The ACS would not send a second `Requested`, and the other test's result is not ours.
+  if (text(test, STATE) === 'Requested') {
+    throw new ModemError('busy', `the modem is already running a ${kind} test`, 10);
+  }
+  await modem.write([
+    ...assignAll(test, required),
+    ...assignAny(test, optional(test)),
+    ...assignAll(test, { [STATE]: 'Requested' }),
+  ]);
+  return awaitResult(modem, test.path, STATE);
+}
+
+function transferResult(test: Branch, bytes: number | null): TransferResult {
+  const outcome = outcomeOf(text(test, STATE));
+  const [begun, ended] = [time(test, 'BOMTime'), time(test, 'EOMTime')];
+  if (outcome !== 'ok' || !bytes || !begun || !ended || ended <= begun) {
+    const failure = outcome === 'ok' ? 'failed' : outcome;
+    return { outcome: failure, mbps: null, bytes: null, durationMs: null };
+  }
+  const durationMs = ended - begun;
+  return { outcome, mbps: (bytes * 8) / durationMs / 1000, bytes, durationMs };
+}
+
+export async function testDownload(modem: ManagedModem, url: string): Promise<TransferResult> {
+  const test = await runTest(modem, 'download', { DownloadURL: url }, (object): Values => {
+    const most = positive(object, 'DownloadDiagnosticMaxConnections');
+    return most ? { NumberOfConnections: Math.min(most, STREAMS) } : {};
+  });
+  return transferResult(test, positive(test, 'TestBytesReceived'));
+}
+
+export async function testUpload(
+  modem: ManagedModem,
+  url: string,
+  bytes: number,
+): Promise<TransferResult> {
+  // Older modems do not count what they sent, which is then the file, once.
+  const required = { UploadURL: url, TestFileLength: bytes };
+  const test = await runTest(modem, 'upload', required, () => ({ NumberOfConnections: 1 }));
+  return transferResult(test, positive(test, 'TestBytesSent', 'TestFileLength'));
+}
+
+export async function ping(modem: ManagedModem, host: string, count: number): Promise<PingResult> {
+  const test = await runTest(modem, 'ping', { Host: host }, () => ({
+    NumberOfRepetitions: count,
+    Timeout: SECOND,
+  }));
+  const ended = outcomeOf(text(test, STATE));
+  // After an error the counts may be an earlier test's.
+  const counted = (leaf: string): number => (ended === 'ok' && number(test, leaf)) || 0;
+  const received = counted('SuccessCount');
+  const ms = (kind: string): number | null => {
+    const microseconds = positive(test, `${kind}ResponseTimeDetailed`);
+    if (!received) return null;
+    return microseconds ? microseconds / 1000 : number(test, `${kind}ResponseTime`);
+  };
+  return {
+    outcome: ended === 'ok' && !received ? 'no-answer' : ended,
+    sent: received + counted('FailureCount'),
+    received,
+    avgMs: ms('Average'),
+    minMs: ms('Minimum'),
+    maxMs: ms('Maximum'),
+  };
+}
+
+function readNeighbour(result: Branch): Neighbour[] {
+  const channel = positive(result, 'Channel');
+  const radio = band(result, 'OperatingFrequencyBand') ?? bandOfChannel(channel);
+  const rssiDbm = dbm(result, 'SignalStrength', 'RSSI');
+  return channel && radio ? [{ band: radio, channel, rssiDbm }] : [];
+}
+
+/** Some modems scan each radio apart. The modem's own networks are left out. */
+export async function scanNeighbours(modem: ManagedModem): Promise<Neighbour[]> {
+  const switches = SCANNERS.map(({ object, start }) => `${object}.${start[0]}`);
+  const root = await modem.prepare([...WLAN_PATHS, ...switches]);
+  const scans = SCANNERS.flatMap((scanner) =>
+    rows(root, scanner.object)
+      .filter((object) => isWritable(child(object, scanner.start[0])))
+      .map((object) => ({ ...scanner, object })),
+  );
+  if (!scans.length) throw new ModemError('unsupported', 'this modem cannot scan for neighbours');
+  const own = ownAddresses(findWlans(root));
+  const neighbours: Neighbour[] = [];
+  for (const { object, start, state, results } of scans) {
+    await modem.write(assignAll(object, Object.fromEntries([start])));
+    const scan = await awaitResult(modem, object.path, state);
+    if (outcomeOf(text(scan, state)) !== 'ok') throw new ModemError('busy', 'the scan failed');
+    const others = rows(scan, `${results}.*`).filter((row) => !own.has(mac(row, 'BSSID') ?? ''));
+    neighbours.push(...others.flatMap(readNeighbour));
+  }
+  return neighbours;
+}

@@ -1,0 +1,128 @@
+import { DAY, ModemError, SECOND, type WifiSettings } from '@modem/core';
+import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
+import { NETWORK_PATHS, readPossibleChannels } from '../mapping/networks';
+import {
+  disclosedPassphrase,
+  PASSPHRASE_LEAVES,
+  passphraseLeaf,
+  readSecurity,
+  SAE_PASSPHRASE,
+  securityValues,
+} from '../mapping/security';
+import {
+  ACCESS_POINTS,
+  EXTRA_SSIDS,
+  findWlans,
+  GUEST_SWITCHES,
+  WLAN_CONFIGURATIONS,
+  type Wlan,
+} from '../mapping/wlans';
+import { queueTask, type Assignment } from '../tasks';
+import { child, flag, isWritable, under, writableLeaves } from '../tree';
+import { assignAll, assignAny } from './assignments';
+
+const [TR181_PASSPHRASE = '', ...TR098_PASSPHRASES] = PASSPHRASE_LEAVES;
+const PASSPHRASE_PATHS = [
+  ...under(ACCESS_POINTS, TR181_PASSPHRASE, SAE_PASSPHRASE),
+  ...under(WLAN_CONFIGURATIONS, ...TR098_PASSPHRASES, `${EXTRA_SSIDS}.PreSharedKey`),
+];
+
+const refusal = (reason: string): ModemError => new ModemError('rejected', reason);
+
+function assignPassphrase({ accessPoint }: Wlan, password: string): Assignment[] {
+  const leaves = [passphraseLeaf(accessPoint), child(accessPoint, SAE_PASSPHRASE)];
+  const assignments = leaves.filter(isWritable).map(({ path }): Assignment => [path, password]);
+  if (assignments.length) return assignments;
+  throw new ModemError('unsupported', 'this modem does not let its passphrase be changed');
+}
+
+function assignSecurity({ accessPoint }: Wlan, { security, password }: WifiSettings): Assignment[] {
+  const present = readSecurity(accessPoint);
+  // A passphrase on an open network would protect nothing.
+  const wanted = security ?? (present === 'open' && password ? 'WPA2' : undefined);
+  if (!wanted || wanted === present) return [];
+  const values = securityValues(accessPoint, wanted);
+  if (!values) throw refusal(`this modem does not offer ${wanted} security`);
+  // WPA3 keeps a passphrase of its own, which may never have been set.
+  const changesKey = present !== 'mixed' && (wanted !== 'WPA2' || present === 'WPA3');
+  const keyUnknown = present === 'open' || (changesKey && child(accessPoint, SAE_PASSPHRASE));
+  if (keyUnknown && !password) throw refusal('this change of security needs the passphrase too');
+  return assignAll(accessPoint, values);
+}
+
+function assignEnabled({ ssid, accessPoint, radio, role }: Wlan, enabled: boolean): Assignment[] {
+  const switches = [ssid, accessPoint].flatMap((branch) => assignAny(branch, { Enable: enabled }));
+  if (!switches.length) {
+    throw new ModemError('unsupported', 'this modem does not let the network be switched');
+  }
+  if (!enabled) return switches;
+  if (role !== 'guest')
+    return [...switches, ...assignAny(radio, { Enable: true, RadioEnabled: true })];
+  if ([flag(radio, 'Enable'), flag(radio, 'RadioEnabled')].includes(false)) {
+    throw refusal("the guest network's radio is switched off");
+  }
+  const marks = writableLeaves(accessPoint, ...GUEST_SWITCHES);
+  return [...switches, ...marks.map(({ path }): Assignment => [path, true])];
+}
+
+function assignChannel(wlan: Wlan, channel: number | 'auto'): Assignment[] {
+  if (channel === 'auto') return assignAll(wlan.radio, { AutoChannelEnable: true });
+  if (readPossibleChannels(wlan)?.includes(channel) === false) {
+    throw refusal(`this modem does not offer channel ${channel}`);
+  }
+  return [
+    ...assignAny(wlan.radio, { AutoChannelEnable: false }),
+    ...assignAll(wlan.radio, { Channel: channel }),
+  ];
+}
+
+/**
+ * A passphrase stays readable in the ACS until it is read again, and most modems then give none.
+ * Where one does give it, it must be ours. The change is made by now, so silence is no failure.
+ */
+async function rereadPassphrase(modem: ManagedModem, secrets: Assignment[]): Promise<void> {
+  const parameterNames = secrets.map(([path]) => path) as [string, ...string[]];
+  const root = await modem.refresh(parameterNames).catch(async () => {
+    const later = { name: 'getParameterValues', parameterNames } as const;
+    await queueTask(modem.nbi, modem.id, later, (30 * DAY) / SECOND).catch(() => undefined);
+  });
+  for (const [path, password] of secrets) {
+    const kept = root && disclosedPassphrase(child(root, path));
+    if (kept && kept !== password) throw refusal('the modem kept its old passphrase');
+  }
+}
+
+/** Sends every change to a network in one write, which the modem takes or refuses whole. */
+export async function changeWifi(
+  modem: ManagedModem,
+  networkId: string,
+  settings: WifiSettings,
+): Promise<void> {
+  const { ssid, password, enabled, channel } = settings;
+  const root = await modem.prepare([...NETWORK_PATHS, ...PASSPHRASE_PATHS]);
+  const wlan = findWlans(root).find((candidate) => candidate.ssid.path === networkId);
+  if (!wlan) throw new ModemError('unsupported', 'this modem has no such Wi-Fi network');
+  const secrets = password === undefined ? [] : assignPassphrase(wlan, password);
+  const assignments = new Map([
+    ...(ssid === undefined ? [] : assignAll(wlan.ssid, { SSID: ssid })),
+    ...secrets,
+    ...assignSecurity(wlan, settings),
+    ...(enabled === undefined ? [] : assignEnabled(wlan, enabled)),
+    ...(channel === undefined ? [] : assignChannel(wlan, channel)),
+  ]);
+  await modem.write([...assignments]);
+  // Until then a read would give back what we wrote, not what the modem has.
+  await modem.clock.sleep(READ_GAP_MS);
+  if (secrets.length) await rereadPassphrase(modem, secrets);
+}
+
+export async function readPassphrases(modem: ManagedModem): Promise<Record<string, string>> {
+  const wlans = findWlans(await modem.refresh([...NETWORK_PATHS, ...PASSPHRASE_PATHS]));
+  return Object.fromEntries(
+    wlans.flatMap(({ ssid, accessPoint }) => {
+      const sae = readSecurity(accessPoint) === 'WPA3' && child(accessPoint, SAE_PASSPHRASE);
+      const passphrase = disclosedPassphrase(sae || passphraseLeaf(accessPoint));
+      return passphrase ? [[ssid.path, passphrase]] : [];
+    }),
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  ALL_PARTS,
+  EMPTY_READING,
+  updateReading,
+  type Command,
+  type Neighbour,
+  type PartName,
+  type Reading,
+} from '@modem/core';
+import type { ModemDriver } from '../driver';
+import { isBlocked, setBlocked } from './commands/block';
+import {
+  ping,
+  scanNeighbours,
+  testDownload,
+  testUpload,
+  type PingResult,
+  type TransferResult,
+} from './commands/diagnostics';
+import { firmwareFailure, installFirmware } from './commands/firmware';
+import { changeWifi, readPassphrases } from './commands/wifi';
+import type { ManagedModem } from './managed-modem';
+import { mapDevice } from './mapping';
+import { CAPABILITY_PATHS } from './mapping/capabilities';
+import { pathsOf } from './mapping/paths';
+import { COLLECTED_PATHS } from './preset';
+import { TaskFault } from './tasks';
+import { readAt, rows } from './tree';
+
+/** `identify` and `capabilities` answer from the ACS's cache, so they work for a dead modem too. */
+export interface RemoteDriver extends ModemDriver {
+  scanNeighbours(): Promise<Neighbour[]>;
+  testDownload(url: string): Promise<TransferResult>;
+  testUpload(url: string, bytes: number): Promise<TransferResult>;
+  ping(host: string, count?: number): Promise<PingResult>;
+  /** Why the last firmware update failed, which the modem reports long after accepting it. */
+  firmwareFailure(): Promise<string | null>;
+}
+
+const DEFAULT_PINGS = 4;
+
+/** One subtree that the modem faults on fails the whole task, so the parts are then read apart. */
+async function read(modem: ManagedModem, parts: readonly PartName[]): Promise<Reading> {
+  try {
+    return mapDevice((await modem.refresh(pathsOf(parts))).node, parts).reading;
+  } catch (error) {
+    if (!(error instanceof TaskFault)) throw error;
+  }
+  let reading: Reading = EMPTY_READING;
+  for (const part of parts) {
+    const refused = { source: 'remote', observedAt: null, absent: 'refused' } as const;
+    const next =
+      parts.length > 1
+        ? await read(modem, [part])
+        : { ...EMPTY_READING, parts: { [part]: refused } };
+    reading = updateReading(reading, next);
+  }
+  return reading;
+}
+
+async function execute(modem: ManagedModem, command: Command): Promise<void> {
+  switch (command.type) {
+    case 'wifi':
+      return changeWifi(modem, command.networkId, command.settings);
+    case 'block':
+      return setBlocked(modem, command.mac, command.blocked);
+    case 'firmware':
+      return installFirmware(modem, command.file);
+    case 'restart':
+      await modem.run({ name: 'reboot', uniqueKey: 'restart' });
+  }
+}
+
+export function createRemoteDriver(modem: ManagedModem): RemoteDriver {
+  return {
+    async identify() {
+      const { node } = await modem.cached(pathsOf(['modem']));
+      const info = mapDevice(node, ['modem']).reading.modem;
+      return { model: info?.model ?? null, serial: info?.serial ?? null, mac: info?.mac ?? null };
+    },
+    async capabilities() {
+      const cached = await modem.cached(COLLECTED_PATHS);
+      // Of a modem that has only informed, the ACS does not yet know what it has.
+      const explored = CAPABILITY_PATHS.some((path) => rows(cached, path).some(readAt));
+      const root = explored ? cached : await modem.refresh(COLLECTED_PATHS);
+      return mapDevice(root.node, ALL_PARTS).capabilities;
+    },
+    read: (parts) => read(modem, parts),
+    readPassphrases: () => readPassphrases(modem),
+    readBlocked: (mac) => isBlocked(modem, mac),
+    execute: (command) => execute(modem, command),
+    scanNeighbours: () => scanNeighbours(modem),
+    testDownload: (url) => testDownload(modem, url),
+    testUpload: (url, bytes) => testUpload(modem, url, bytes),
+    ping: (host, count = DEFAULT_PINGS) => ping(modem, host, count),
+    firmwareFailure: () => firmwareFailure(modem),
+    close: async () => undefined,
+  };
+}

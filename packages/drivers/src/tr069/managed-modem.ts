@@ -1,0 +1,73 @@
+import { ModemError, type Clock } from '@modem/core';
+import { UPTIME_PATHS } from './mapping/modem';
+import { toProjection } from './mapping/paths';
+import { AcsError, unknownDevice, type Nbi } from './nbi';
+import { runTask, type Assignment, type QueuedTask, type Task } from './tasks';
+import { child, readAt, rootOf, type Branch, type ParameterNode } from './tree';
+
+/** GenieACS skips a read of anything that it read or wrote within the same second. */
+export const READ_GAP_MS = 1100;
+
+export const findDevices = (
+  nbi: Nbi,
+  ids: readonly string[],
+  paths: readonly string[],
+): Promise<ParameterNode[]> => {
+  const projection = ['_id', '_deviceId', '_lastInform', '_lastBoot', ...toProjection(paths)];
+  return nbi.find('devices', { _id: ids.length === 1 ? `${ids[0]}` : { $in: ids } }, projection);
+};
+
+/** One modem behind the ACS, as a tree of parameters. */
+export class ManagedModem {
+  readonly clock: Clock;
+
+  constructor(
+    readonly nbi: Nbi,
+    readonly id: string,
+  ) {
+    this.clock = nbi.clock;
+  }
+
+  /** What the ACS holds, without contacting the modem. */
+  async cached(paths: readonly string[]): Promise<Branch> {
+    const devices = await findDevices(this.nbi, [this.id], paths);
+    const device = devices.find(({ _id }) => _id === this.id);
+    if (!device) throw unknownDevice(this.id);
+    return rootOf(device);
+  }
+
+  /** Reads the paths from the modem itself. The uptime's date shows that this really happened. */
+  async refresh(paths: readonly string[]): Promise<Branch> {
+    const before = await this.cached(UPTIME_PATHS.map((path) => path.replace('.UpTime', '')));
+    const all = [...new Set([...UPTIME_PATHS, ...paths])];
+    const inModel = all.filter((path) => child(before, path.slice(0, path.indexOf('.'))));
+    const parameterNames = (inModel.length ? inModel : all) as [string, ...string[]];
+    for (let tries = 0; tries < 2; tries += 1) {
+      if (tries) await this.clock.sleep(READ_GAP_MS);
+      const task = await this.run({ name: 'getParameterValues', parameterNames });
+      const root = await this.cached(parameterNames);
+      const uptime = UPTIME_PATHS.map((path) => child(root, path)).find(Boolean);
+      if ((readAt(uptime) ?? task.at) >= task.at) return root;
+    }
+    throw new ModemError('no-answer', 'the ACS did not read the modem again');
+  }
+
+  /** A read that precedes a change: if it fails, the change was never sent. */
+  async prepare(paths: readonly string[]): Promise<Branch> {
+    return this.refresh(paths).catch((error: unknown) => {
+      if (!(error instanceof ModemError) || error.code !== 'no-answer') throw error;
+      throw new (error instanceof AcsError ? AcsError : ModemError)('unreachable', error.message);
+    });
+  }
+
+  run(task: Task): Promise<QueuedTask> {
+    return runTask(this.nbi, this.id, task);
+  }
+
+  /** Refresh first: the ACS sends nothing for a leaf that is unknown, or equal in its cache. */
+  async write([first, ...others]: Assignment[]): Promise<void> {
+    if (!first) return;
+    const parameterValues: [Assignment, ...Assignment[]] = [first, ...others];
+    await this.run({ name: 'setParameterValues', parameterValues, uniqueKey: `set ${first[0]}` });
+  }
+}

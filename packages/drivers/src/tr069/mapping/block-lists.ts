@@ -1,0 +1,114 @@
+// Only lists that deny. The standard MAC filter is an allow list, which can lock everyone out.
+import {
+  child,
+  flag,
+  isWritable,
+  mac,
+  number,
+  rows,
+  text,
+  TR181,
+  under,
+  type Branch,
+  type ParameterValue,
+} from '../tree';
+import { isOnAir } from './networks';
+import { WLAN_CONFIGURATIONS, type Wlan } from './wlans';
+
+type Values = Record<string, ParameterValue>;
+
+interface ListKind {
+  table: string;
+  addressLeaf: string;
+  /** What a row holds besides the address, when it denies. */
+  entry: Values;
+  /** What the table's owner holds while the list denies. */
+  switches: Values;
+  /** Whether the list is in force as an allow list. */
+  allows(owner: Branch): boolean;
+}
+
+const HOST_LIST: ListKind = {
+  table: 'AccessControl',
+  addressLeaf: 'PhysAddress',
+  entry: { AccessPolicy: 'Deny', Enable: true },
+  switches: {},
+  allows: () => false,
+};
+
+/** One list for each network, so these do not reach devices on a cable. */
+const WIFI_LISTS: ListKind[] = [
+  {
+    table: 'X_ZTE-COM_AccessControl',
+    addressLeaf: 'MACAddress',
+    entry: {},
+    switches: { 'X_ZTE-COM_AccessControlMode': 'Ban' },
+    allows: (owner) => !/^(Ban|Disabled)$/.test(text(owner, 'X_ZTE-COM_AccessControlMode') ?? ''),
+  },
+  {
+    table: 'X_TP_MACTableEntry',
+    addressLeaf: 'MACAddress',
+    entry: { Enabled: true },
+    switches: { X_TP_MACAddressControlRule: 'deny', MACAddressControlEnabled: true },
+    allows: (owner) =>
+      flag(owner, 'MACAddressControlEnabled') !== false &&
+      text(owner, 'X_TP_MACAddressControlRule') !== 'deny',
+  },
+];
+
+export const BLOCK_PATHS = [
+  `${TR181}.Hosts.${HOST_LIST.table}`,
+  ...WIFI_LISTS.flatMap(({ table, switches }) =>
+    under(WLAN_CONFIGURATIONS, table, ...Object.keys(switches)),
+  ),
+];
+
+export interface BlockList {
+  kind: ListKind;
+  owner: Branch;
+  table: Branch;
+  /** A list of a network that is off keeps nobody out, and lets nobody in. */
+  inUse: boolean;
+}
+
+export function findBlockLists(root: Branch, wlans: Wlan[]): BlockList[] {
+  const list = (kind: ListKind, owner: Branch | undefined, inUse: boolean): BlockList[] => {
+    const table = child(owner, kind.table);
+    return owner && isWritable(table) ? [{ kind, owner, table, inUse }] : [];
+  };
+  return [
+    ...list(HOST_LIST, child(root, `${TR181}.Hosts`), true),
+    ...wlans.flatMap((wlan) =>
+      WIFI_LISTS.flatMap((kind) =>
+        list(kind, wlan.accessPoint, wlan.role === 'main' || isOnAir(wlan) === true),
+      ),
+    ),
+  ];
+}
+
+export const isWifiOnly = ({ kind }: BlockList): boolean => kind !== HOST_LIST;
+
+const holds = (branch: Branch, values: Values): boolean =>
+  Object.entries(values).every(
+    ([leaf, value]) => (typeof value === 'boolean' ? flag : text)(branch, leaf) === value,
+  );
+
+export const isDenying = ({ kind, owner }: BlockList): boolean => holds(owner, kind.switches);
+
+/** The rows that deny at all hours. One with a schedule is a parental rule, not a block. */
+export function denyingRows({ kind, table }: BlockList): { row: Branch; address: string }[] {
+  return rows(table, '*').flatMap((row) => {
+    const address = mac(row, kind.addressLeaf);
+    const scheduled = number(row, 'ScheduleNumberOfEntries') || rows(row, 'Schedule.*').length;
+    return address && !scheduled && holds(row, kind.entry) ? [{ row, address }] : [];
+  });
+}
+
+/** The devices that every list in use denies; null where the modem has no such list. */
+export function readBlocked(lists: BlockList[]): Set<string> | null {
+  const [first, ...others] = lists
+    .filter(({ inUse }) => inUse)
+    .map((list) => new Set(isDenying(list) ? denyingRows(list).map((row) => row.address) : []));
+  if (!first) return null;
+  return new Set([...first].filter((address) => others.every((other) => other.has(address))));
+}

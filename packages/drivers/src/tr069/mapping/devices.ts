@@ -1,0 +1,217 @@
+import { normaliseMac, type DeviceReading, type Repeater } from '@modem/core';
+import { address, firstKnown, flag, mac, rows, text, TR098, TR181, type Branch } from '../tree';
+import { BLOCK_PATHS, findBlockLists, readBlocked } from './block-lists';
+import { MESH_PATHS, readMesh } from './mesh';
+import { readUptime } from './modem';
+import { ownAddresses } from './networks';
+import { hostName, readStation, type Sighting } from './stations';
+import {
+  band,
+  counters,
+  dbm,
+  NO_COUNTERS,
+  stationDbm,
+  wifiKbps,
+  type CounterLeaves,
+} from './units';
+import { ACCESS_POINTS, WLAN_CONFIGURATIONS, WLAN_PATHS, type Wlan } from './wlans';
+
+export const HOST_TABLES = [`${TR181}.Hosts.Host`, `${TR098}.LANDevice.*.Hosts.Host`];
+export const STATION_TABLES = [ACCESS_POINTS, WLAN_CONFIGURATIONS].map(
+  (path) => `${path}.AssociatedDevice`,
+);
+export const DEVICE_PATHS = [
+  ...HOST_TABLES,
+  ...STATION_TABLES,
+  ...WLAN_PATHS,
+  ...MESH_PATHS,
+  ...BLOCK_PATHS,
+];
+
+/** Both count from the host's side. */
+const HOST_BYTES: CounterLeaves[] = [
+  ['WANStats.BytesReceived', 'WANStats.BytesSent'],
+  ['X_HW_Stats.BytesReceived', 'X_HW_Stats.BytesSent'],
+];
+/** The DHCP vendor class of Huawei's repeaters, which may be in no mesh table. */
+const REPEATER_CLASS = 'HWAP';
+const TP_LINK_MEDIA: Record<number, Sighting['link']> = { 0: 'cable', 1: 'wifi' };
+
+interface Host extends Sighting {
+  isRepeater: boolean;
+}
+
+function hostLink(host: Branch, layer: string): Sighting['link'] {
+  const type = text(host, 'InterfaceType') ?? layer;
+  if (/802\.11|wi-?fi|wlan/i.test(type)) return 'wifi';
+  if (/ethernet|802\.3/i.test(type)) return 'cable';
+  return TP_LINK_MEDIA[Number(text(host, 'X_TP_LanConnType') ?? NaN)] ?? null;
+}
+
+function readHosts(root: Branch, wlans: Wlan[]): Host[] {
+  const wlanByPath = new Map<string | undefined, Wlan>();
+  for (const wlan of wlans.toReversed()) {
+    for (const branch of [wlan.radio, wlan.accessPoint, wlan.ssid]) {
+      wlanByPath.set(branch?.path, wlan);
+    }
+  }
+  return HOST_TABLES.flatMap((table) => rows(root, `${table}.*`)).flatMap((host) => {
+    const own = mac(host, 'PhysAddress', 'MACAddress');
+    if (!own) return [];
+    const layer = text(host, 'Layer1Interface', 'Layer2Interface')?.replace(/\.$/, '') ?? '';
+    const wlan = wlanByPath.get(layer);
+    return {
+      mac: own,
+      name: hostName(host, 'HostName'),
+      ip: address(host, 'IPAddress'),
+      active: flag(host, 'Active'),
+      link: hostLink(host, layer),
+      band: wlan?.band ?? band(host, 'X_TP_ConnIntf'),
+      guest: wlan ? wlan.role === 'guest' : null,
+      rssiDbm: dbm(host, 'X_HW_RSSI', 'X_TP_Rssi'),
+      linkDownKbps: wifiKbps(host, 'X_HW_NegotiatedRate'),
+      linkUpKbps: null,
+      retryPercent: null,
+      connectedS: null,
+      repeaterId: null,
+      counters: counters(host, HOST_BYTES),
+      isRepeater: text(host, 'VendorClassID') === REPEATER_CLASS,
+    };
+  });
+}
+
+const readOwnStations = (wlans: Wlan[], uptimeS: number | null): Sighting[] =>
+  wlans.flatMap(({ accessPoint, band: radio, role }) => {
+    const place = { link: 'wifi', band: radio, guest: role === 'guest', repeaterId: null } as const;
+    return rows(accessPoint, 'AssociatedDevice.*').flatMap((station) =>
+      readStation(station, place, stationDbm(station), uptimeS),
+    );
+  });
+
+const samePlace = (a: Sighting, b: Sighting): boolean =>
+  a.link === b.link && a.repeaterId === b.repeaterId && (a.band === b.band || !a.band || !b.band);
+
+/**
+ * A station table outranks the host list, which misses devices behind repeaters. Being listed there
+ * means connected, unless a table for the same access point says that the device has left.
+ */
+function toDevice(own: string, stations: Sighting[], hosts: Host[]): DeviceReading {
+  const left = stations.filter(({ active }) => active === false);
+  const live = stations.find(
+    (seen) => seen.active ?? !left.some((other) => samePlace(seen, other)),
+  );
+  const activeHosts = hosts.filter(({ active }) => active);
+  const where = live ?? (activeHosts.length ? undefined : stations[0]);
+  const current = stations.filter((seen) => where && samePlace(seen, where));
+  const views = [
+    ...current.filter((seen) => !live || seen.active !== false),
+    ...activeHosts,
+    ...hosts,
+  ];
+  const link = firstKnown(views, 'link');
+  const radioViews = link === 'cable' ? [] : views;
+  const names = [...activeHosts, ...hosts, ...stations].map(({ name }) => name);
+  return {
+    mac: own,
+    name: names.find((name) => name && normaliseMac(name) !== own) ?? null,
+    ip: firstKnown([...activeHosts, ...views], 'ip'),
+    active: live || activeHosts.length ? true : firstKnown([...hosts, ...left], 'active'),
+    link,
+    band: firstKnown(radioViews, 'band'),
+    guest: firstKnown(views, 'guest'),
+    rssiDbm: firstKnown(radioViews, 'rssiDbm'),
+    signalPercent: null,
+    linkDownKbps: firstKnown(views, 'linkDownKbps'),
+    linkUpKbps: firstKnown(views, 'linkUpKbps'),
+    retryPercent: firstKnown(radioViews, 'retryPercent'),
+    // A host's counters run on when it roams, so they come before any station's.
+    ...(firstKnown([...activeHosts, ...hosts, ...views], 'counters') ?? NO_COUNTERS),
+    connectedS: live ? firstKnown(views, 'connectedS') : null,
+    blocked: null,
+    repeaterId: where?.repeaterId ?? null,
+    isCaller: null,
+  };
+}
+
+function groupBy<T>(items: T[], key: (item: T) => string | null): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const item of items) {
+    const name = key(item);
+    if (name !== null && !groups.get(name)?.push(item)) groups.set(name, [item]);
+  }
+  return groups;
+}
+
+const unlistedRepeater = ({ mac: id, active }: Host): Repeater => ({
+  id,
+  name: null,
+  model: null,
+  parentId: null,
+  online: active,
+  backhaul: null,
+  backhaulRssiDbm: null,
+  backhaulPercent: null,
+  backhaulKbps: null,
+  macs: [id],
+});
+
+export interface HomeNetwork {
+  devices: DeviceReading[] | null;
+  repeaters: Repeater[] | null;
+}
+
+export function readHomeNetwork(root: Branch, wlans: Wlan[]): HomeNetwork {
+  const uptimeS = readUptime(root);
+  const mesh = readMesh(root, wlans, uptimeS);
+  const hosts = readHosts(root, wlans);
+  const stations = [...readOwnStations(wlans, uptimeS), ...mesh.sightings];
+  const hostsByMac = groupBy(hosts, (host) => host.mac);
+  const stationsByMac = groupBy(stations, (station) => station.mac);
+  const hostlessByIp = groupBy(stations, ({ mac: own, ip }) => (hostsByMac.has(own) ? null : ip));
+
+  /** A repeater's backhaul radio is a station with its own MAC, but with the repeater's IP. */
+  function withBackhaul(repeater: Repeater): Repeater {
+    const asHost = repeater.macs.flatMap((own) => hostsByMac.get(own) ?? []);
+    const radios = [
+      ...repeater.macs.flatMap((own) => stationsByMac.get(own) ?? []),
+      ...asHost.flatMap(({ ip, active }) => (active && hostlessByIp.get(ip ?? '')) || []),
+    ].filter(({ active }) => active !== false);
+    const views = repeater.online === false ? [] : [...radios, ...asHost];
+    const backhaul = repeater.backhaul ?? firstKnown(views, 'link');
+    const wireless = backhaul === 'wifi' ? views : [];
+    return {
+      ...repeater,
+      name: repeater.name ?? firstKnown(asHost, 'name'),
+      parentId:
+        repeater.parentId ?? radios.find((r) => r.repeaterId !== repeater.id)?.repeaterId ?? null,
+      backhaul,
+      backhaulRssiDbm: repeater.backhaulRssiDbm ?? firstKnown(wireless, 'rssiDbm'),
+      backhaulKbps: repeater.backhaulKbps ?? firstKnown(wireless, 'linkDownKbps'),
+      macs: [...new Set([...repeater.macs, ...radios.map((radio) => radio.mac)])],
+    };
+  }
+
+  const listed = new Set(mesh.repeaters?.flatMap(({ macs }) => macs));
+  const unlisted = [...hostsByMac.values()].flatMap(([host]) =>
+    host?.isRepeater && !listed.has(host.mac) ? unlistedRepeater(host) : [],
+  );
+  const repeaters = [...(mesh.repeaters ?? []), ...unlisted].map(withBackhaul);
+  const notDevices = new Set([...ownAddresses(wlans), ...repeaters.flatMap(({ macs }) => macs)]);
+  const blocked = readBlocked(findBlockLists(root, wlans));
+  const devices = [...new Set([...hostsByMac.keys(), ...stationsByMac.keys()])]
+    .filter((own) => !notDevices.has(own))
+    .map((own) => ({
+      ...toDevice(own, stationsByMac.get(own) ?? [], hostsByMac.get(own) ?? []),
+      blocked: blocked?.has(own) ?? null,
+    }));
+
+  // A table whose rows were never read says nothing, while one with no rows says "nobody".
+  const emptyTable = HOST_TABLES.flatMap((table) => rows(root, table)).some(
+    (table) => !rows(table, '*').length,
+  );
+  const known = hosts.length > 0 || stations.length > 0 || emptyTable;
+  return {
+    devices: known ? devices : null,
+    repeaters: mesh.repeaters || unlisted.length ? repeaters : null,
+  };
+}

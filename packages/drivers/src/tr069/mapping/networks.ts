@@ -1,0 +1,89 @@
+import type { Network, WifiBand } from '@modem/core';
+import { exactText, flag, mac, text, under } from '../tree';
+import {
+  readSecurity,
+  readSecurityChoices,
+  TR098_SECURITY_LEAVES,
+  TR181_SECURITY_LEAVES,
+} from './security';
+import {
+  ACCESS_POINTS,
+  EXTRA_SSIDS,
+  RADIOS,
+  readChannel,
+  WLAN_CONFIGURATIONS,
+  WLAN_PATHS,
+  type Wlan,
+} from './wlans';
+
+const BAND_ORDER: WifiBand[] = ['2.4', '5', '6', 'guest'];
+const ADVERTISED = ['SSIDAdvertisementEnabled', 'SSIDAdvertisementEnable'];
+
+export const NETWORK_PATHS = [
+  ...WLAN_PATHS,
+  ...under(WLAN_CONFIGURATIONS, 'RadioEnabled', 'AutoChannelEnable'),
+  ...[WLAN_CONFIGURATIONS, `${WLAN_CONFIGURATIONS}.${EXTRA_SSIDS}`].flatMap((path) =>
+    under(path, ...ADVERTISED, ...TR098_SECURITY_LEAVES),
+  ),
+  ...under(ACCESS_POINTS, ...ADVERTISED, ...TR181_SECURITY_LEAVES),
+  ...under(RADIOS, 'Enable', 'AutoChannelEnable'),
+];
+
+const inSteps = (first: number, last: number, step: number): number[] =>
+  Array.from({ length: (last - first) / step + 1 }, (_, index) => first + index * step);
+
+/** What a range such as `36-165` can mean on each band. */
+const CHANNELS = {
+  '2.4': inSteps(1, 14, 1),
+  '5': [...inSteps(36, 64, 4), ...inSteps(100, 144, 4), ...inSteps(149, 177, 4)],
+  '6': inSteps(1, 233, 4),
+};
+
+/** Nokia lists one group for each channel width, of which the first holds every channel. */
+export function readPossibleChannels({ radio, band }: Wlan): number[] | null {
+  const list = text(radio, 'PossibleChannels')?.split(';')[0] ?? '';
+  const ranges = list.split(',').map((item) => item.split('-').map(Number));
+  const channels = CHANNELS[band].filter((channel) =>
+    ranges.some(([first = NaN, last = first]) => channel >= first && channel <= last),
+  );
+  return channels.length ? channels : null;
+}
+
+/** TP-Link keeps `SSID.Enable` true on networks that are off, so every switch must agree. */
+export function isOnAir({ ssid, accessPoint, radio }: Wlan): boolean | null {
+  const own = [flag(ssid, 'Enable'), flag(accessPoint, 'Enable')];
+  if ([...own, flag(radio, 'Enable'), flag(radio, 'RadioEnabled')].includes(false)) return false;
+  return own.includes(true) || null;
+}
+
+function toNetwork(wlan: Wlan, main: boolean): Network {
+  const advertised = flag(wlan.accessPoint, ...ADVERTISED);
+  return {
+    id: wlan.ssid.path,
+    band: wlan.role === 'guest' ? 'guest' : wlan.band,
+    radio: wlan.band,
+    main,
+    ssid: exactText(wlan.ssid, 'SSID'),
+    enabled: isOnAir(wlan),
+    security: readSecurity(wlan.accessPoint),
+    securityChoices: readSecurityChoices(wlan.accessPoint),
+    hidden: advertised === null ? null : !advertised,
+    channel: readChannel(wlan.radio),
+    autoChannel: flag(wlan.radio, 'AutoChannelEnable'),
+    possibleChannels: readPossibleChannels(wlan),
+    bssid: mac(wlan.ssid, 'BSSID'),
+  };
+}
+
+export function readNetworks(wlans: Wlan[]): Network[] | null {
+  if (!wlans.length) return null;
+  const firstGuest = wlans.find(({ role }) => role === 'guest');
+  const rank = ({ main, band }: Network): number =>
+    (main ? 0 : BAND_ORDER.length) + BAND_ORDER.indexOf(band);
+  return wlans
+    .map((wlan) => toNetwork(wlan, wlan.role === 'main' || wlan === firstGuest))
+    .sort((a, b) => rank(a) - rank(b));
+}
+
+export const ownAddresses = (wlans: Wlan[]): Set<string> =>
+  new Set(wlans.flatMap(({ ssid }) => mac(ssid, 'BSSID') ?? []));

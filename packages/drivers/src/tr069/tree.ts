@@ -1,0 +1,135 @@
+// GenieACS keeps a modem as nested objects. Keys that start with `_` are attributes, and the rest
+// are children. Nothing about a tree is trusted: any key may be missing or of another type.
+import { normaliseMac } from '@modem/core';
+import { toFlag, toNumber, toText } from '../shared/values';
+
+export interface ParameterNode {
+  [key: string]: unknown;
+}
+
+/** A node with its full path, which writes need. */
+export interface Branch {
+  path: string;
+  node: ParameterNode;
+}
+
+export type ParameterValue = string | number | boolean;
+
+export const TR181 = 'Device';
+export const TR098 = 'InternetGatewayDevice';
+
+export const isNode = (value: unknown): value is ParameterNode =>
+  typeof value === 'object' && value !== null;
+
+export const rootOf = (node: ParameterNode): Branch => ({ path: '', node });
+
+export const childNames = (node: ParameterNode): string[] =>
+  Object.keys(node).filter((key) => !key.startsWith('_'));
+
+function descend(start: ParameterNode, path: string): ParameterNode | undefined {
+  let node: unknown = start;
+  for (let from = 0; isNode(node);) {
+    const dot = path.indexOf('.', from);
+    if (dot < 0) {
+      const last = node[from ? path.slice(from) : path];
+      return isNode(last) ? last : undefined;
+    }
+    node = node[path.slice(from, dot)];
+    from = dot + 1;
+  }
+  return undefined;
+}
+
+export function child(parent: Branch | undefined, path: string): Branch | undefined {
+  const node = parent && descend(parent.node, path);
+  return node && { path: parent.path ? `${parent.path}.${path}` : path, node };
+}
+
+/** Every branch that fits a pattern, where `*` is any instance, in instance order. */
+export function rows(parent: Branch | undefined, pattern: string): Branch[] {
+  const star = pattern.indexOf('*');
+  if (star < 0) return [child(parent, pattern) ?? []].flat();
+  const table = star ? child(parent, pattern.slice(0, star - 1)) : parent;
+  if (!table) return [];
+  const rest = pattern.slice(star + 2);
+  const found: Branch[] = [];
+  for (const [key, node] of Object.entries(table.node)) {
+    if (!isNode(node) || !/^\d+$/.test(key)) continue;
+    const row = { path: `${table.path}.${key}`, node };
+    for (const match of rest ? rows(row, rest) : [row]) found.push(match);
+  }
+  return found;
+}
+
+/** Makes a reader that gives the first of several leaves that holds a usable value. */
+export function reader<T>(convert: (value: unknown) => T | null) {
+  return (branch: Branch | undefined, ...paths: string[]): T | null => {
+    if (!branch) return null;
+    for (const path of paths) {
+      const raw = descend(branch.node, path)?._value;
+      const value = raw === undefined || isNode(raw) ? null : convert(raw);
+      if (value !== null) return value;
+    }
+    return null;
+  };
+}
+
+/** Some vendors append the unit, as in `-43.70dBm`. */
+export function toQuantity(value: unknown): number | null {
+  if (typeof value === 'number') return Number.isFinite(value) ? value : null;
+  const digits = toText(value)?.slice(0, 40);
+  return toNumber(digits?.replace(/ ?(dBm?|Mbps)$/i, ''));
+}
+
+export const text = reader(toText);
+/** For names whose spaces count. */
+export const exactText = reader((value) => (value === null ? null : `${value}` || null));
+export const number = reader(toQuantity);
+export const flag = reader(toFlag);
+export const mac = reader((value) => normaliseMac(toText(value)));
+
+export const between = (min: number, max: number) =>
+  reader((value) => {
+    const quantity = toQuantity(value);
+    return quantity !== null && quantity >= min && quantity <= max ? quantity : null;
+  });
+
+/** For leaves that modems leave at 0 when they have no reading. */
+export const positive = between(Number.MIN_VALUE, Infinity);
+
+export const address = reader((value) => {
+  const ip = toText(value);
+  return ip === '0.0.0.0' || ip === '::' ? null : ip;
+});
+
+/** Milliseconds since 1970. Unset times appear as empty, year 1 or 1970. */
+export function toTime(value: unknown): number | null {
+  const ms = typeof value === 'string' ? Date.parse(value) : NaN;
+  return ms > Date.UTC(1971, 0) && ms < Date.UTC(9999, 0) ? ms : null;
+}
+export const time = reader(toTime);
+
+/** When the ACS last had this leaf, or this table's list of rows, from the modem. */
+export const readAt = (branch: Branch | undefined): number | null =>
+  toTime(branch?.node._timestamp);
+
+export const isWritable = (branch: Branch | undefined): branch is Branch =>
+  branch?.node._writable === true;
+
+export const writableLeaves = (branch: Branch | undefined, ...paths: string[]): Branch[] =>
+  paths.map((path) => child(branch, path)).filter(isWritable);
+
+/** Follows the first path in a reference such as `LowerLayers`, which may end in a dot. */
+export function follow(root: Branch, from: Branch | undefined, leaf: string): Branch | undefined {
+  const path = text(from, leaf)?.split(',')[0]?.replace(/\.$/, '');
+  return path ? (child(root, path) ?? child(root, `${TR181}.${path}`)) : undefined;
+}
+
+export const under = (prefix: string, ...paths: string[]): string[] =>
+  paths.map((path) => `${prefix}.${path}`);
+
+/** The first value that a list of readings holds for a field. */
+export function firstKnown<T, K extends keyof T>(items: T[], key: K): NonNullable<T[K]> | null {
+  for (const item of items) if (item[key] != null) return item[key];
+  return null;
+}
