@@ -15,7 +15,8 @@ import {
   type PartName,
   type Reading,
 } from '@modem/core';
-import type { Services } from '../../platform';
+import type { Db, Services } from '../../platform';
+import { recordDevices } from '../devices';
 import { storeLineRows, type LineRows } from './rows';
 import { changeStates, type HeldState } from './states';
 
@@ -76,6 +77,30 @@ function takeNewParts(state: HeldState, entry: ReadingEntry, nowMs: number): Par
   return fresh;
 }
 
+async function recordTheirDevices(tx: Db, states: HeldState[]): Promise<void> {
+  const batch = states.flatMap((state) => {
+    const { line, reading } = state;
+    const at = partObservedMs(reading, 'devices');
+    if (!reading.devices || at === null) return [];
+    const uptimeS = reading.modem?.uptimeS ?? null;
+    const uptimeLagS = (at - (partObservedMs(reading, 'modem') ?? at)) / SECOND;
+    return {
+      lineId: line.id,
+      timeZone: line.timeZone,
+      at,
+      modemUptimeS: uptimeS === null ? null : Math.max(0, Math.round(uptimeS + uptimeLagS)),
+      lineKbps: fastestKbps(state),
+      devices: reading.devices,
+    };
+  });
+  if (!batch.length) return;
+  const busiest = await recordDevices(tx, batch);
+  for (const state of states) {
+    const { load } = state.track;
+    if (load) state.track.load = { ...load, busiest: busiest.get(state.line.id) ?? [] };
+  }
+}
+
 /**
  * Records readings from the ACS's cache, from wakes and from phones, one for each line. What was
  * seen before is dropped, and the devices' bytes are counted in the same transaction, so a batch can
@@ -91,6 +116,7 @@ export async function recordReadings(
     const nowMs = clock.now();
     const rows: LineRows[] = [];
     const renewed: HeldState[] = [];
+    const withDevices: HeldState[] = [];
 
     for (const state of states) {
       const entry = entries.get(state.line.id)!;
@@ -105,11 +131,13 @@ export async function recordReadings(
         state.track = step.track;
         rows.push({ lineId, ...step });
         renewed.push(state);
+        if (fresh.includes('devices')) withDevices.push(state);
       }
       const quietMs = nowMs - (Date.parse(state.facts.lastContactAt ?? '') || 0);
       if (quietMs > SILENT_AFTER_MS) markSilent(state, nowMs);
     }
 
+    await recordTheirDevices(tx, withDevices);
     await storeLineRows(tx, rows);
     for (const { reading, facts, track } of renewed) {
       facts.since = datedFindings(reading, { ...facts, ...trackedFacts(track) }, track);
