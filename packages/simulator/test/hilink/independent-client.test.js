@@ -1,0 +1,73 @@
+import { createHttpTransport } from '@modem/drivers';
+import { Connection, Device, Monitoring, WLan } from 'huawei-lte-api';
+import { expect, onTestFinished, test } from 'vitest';
+import { createHilinkFace, createHome, createTestClock, fwaHome, serveFace } from '../../src';
+import { driverFor } from './support';
+
+async function serve(options) {
+  const home = createHome(fwaHome(), createTestClock());
+  const server = await serveFace(createHilinkFace(home, options));
+  onTestFinished(() => server.close());
+  async function connect(password = home.modem().credential.password) {
+    const url = Object.assign(new URL(server.url), { username: 'admin', password });
+    const connection = new Connection(url.href, 5000);
+    await connection.ready;
+    return connection;
+  }
+  const driver = driverFor({ url: server.url, http: createHttpTransport() }, home);
+  return { home, server, connect, driver };
+}
+
+test.each([0, 3, 4, 'scram-or-4'])('huawei-lte-api logs in by method %s', async (login) => {
+  const { home, connect } = await serve({ login });
+  const connection = await connect();
+  expect((await new Device(connection).information()).SerialNumber).toBe(home.modem().serial);
+  expect((await new Device(connection).signal()).rsrp).toBe(`${home.line().cell.lte.rsrpDbm}dBm`);
+  expect((await new Monitoring(connection).status()).ConnectionStatus).toBe('901');
+  const onWifi = home.devices().filter(({ active, link }) => active && link === 'wifi');
+  expect((await new WLan(connection).hostList()).Hosts.Host).toHaveLength(onWifi.length);
+});
+
+test('it is refused with a wrong password, and by a box that wants SCRAM', async () => {
+  await expect((await serve({})).connect('wrong')).rejects.toThrow('108006');
+  await expect((await serve({ login: 'scram' })).connect()).rejects.toThrow('108006');
+});
+
+test('it sees what our driver changes', async () => {
+  const { home, connect, driver } = await serve({ firmware: 'old' });
+  const settings = { ssid: "Ann's <R&D>", password: 'north;south9' };
+  const { mac } = home.devices().find(({ link, role }) => link === 'wifi' && role !== 'phone');
+  await driver.execute({ type: 'wifi', networkId: '0', settings });
+  await driver.execute({ type: 'block', mac, blocked: true });
+
+  const wlan = new WLan(await connect());
+  expect((await wlan.multiBasicSettings()).Ssids.Ssid[0]).toMatchObject({
+    WifiSsid: settings.ssid,
+    WifiWpapsk: settings.password,
+  });
+  expect((await wlan.multiMacfilterSettings()).Ssids.Ssid[0]).toMatchObject({
+    WifiMacFilterStatus: '2',
+    WifiMacFilterMac0: mac.toUpperCase(),
+  });
+});
+
+test('our driver sees the restart that it asks for', async () => {
+  const { home, connect, driver } = await serve({});
+  await new Device(await connect()).reboot();
+  await home.clock.advance(50_000);
+  expect((await driver.read(['modem'])).modem.uptimeS).toBe(50);
+});
+
+test('a token works once', async () => {
+  const { server } = await serve({ sessions: 'shared' });
+  const api = async (path, init) => (await fetch(`${server.url}/api/${path}`, init)).text();
+  const [, token] = /<TokInfo>(\w+)</.exec(await api('webserver/SesTokInfo'));
+  const logout = () =>
+    api('user/logout', {
+      method: 'POST',
+      headers: { __RequestVerificationToken: token },
+      body: '<request><Logout>1</Logout></request>',
+    });
+  expect(await logout()).toContain('<response>OK</response>');
+  expect(await logout()).toContain('<code>125003</code>');
+});
