@@ -17,9 +17,10 @@ export interface ModemDriver {
   capabilities(): Promise<Capability[]>;
   /**
    * Reads from the modem itself. A part that it refuses is absent and does not fail the rest; the
-   * call fails only when the modem cannot be reached or logged in to.
+   * call fails only when the modem cannot be reached or logged in to. `brief` may leave out, as
+   * null, details that cost requests of their own.
    */
-  read(parts: readonly PartName[]): Promise<Reading>;
+  read(parts: readonly PartName[], options?: { brief?: boolean }): Promise<Reading>;
   /** Passphrases by network id, for the networks whose passphrase the modem discloses. */
   readPassphrases(): Promise<Record<string, string>>;
   /** Whether a device is blocked right now, which host lists can be slow to show. */

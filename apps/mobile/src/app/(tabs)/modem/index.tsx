@@ -1,0 +1,68 @@
+import { MINUTE, SECOND } from '@modem/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { DemoControls } from '@/components/demo/Demo';
+import { ErrorState } from '@/components/ErrorState';
+import { IconButton } from '@/components/IconButton';
+import { VerdictCard } from '@/components/line/VerdictCard';
+import { LanPrompt } from '@/components/modem/LanPrompt';
+import { ModemCard } from '@/components/modem/ModemCard';
+import { Shortcuts } from '@/components/modem/Shortcuts';
+import { Screen } from '@/components/Screen';
+import { SkeletonCard } from '@/components/Skeleton';
+import { useSnapshot } from '@/hooks/modem/useSnapshot';
+import { useAccount } from '@/hooks/session/useAccount';
+import { useLine } from '@/hooks/session/useLine';
+import { useErrorText } from '@/hooks/useErrorText';
+
+export default function ModemHome(): ReactNode {
+  const { t } = useTranslation('shell');
+  const errorText = useErrorText();
+  const line = useLine();
+  const severalLines = useAccount().lineIds.length > 1;
+  const { snapshot, facts, loading, error, refresh } = useSnapshot({
+    traffic: 5 * SECOND,
+    line: MINUTE,
+    devices: 3 * MINUTE,
+    networks: Infinity,
+    repeaters: Infinity,
+    modem: Infinity,
+  });
+
+  return (
+    <Screen
+      back={false}
+      title={t('home.title')}
+      subtitle={`${line.addressLabel} · ${line.technology}`}
+      onRefresh={refresh}
+      actions={
+        <>
+          <DemoControls />
+          {severalLines && (
+            <IconButton
+              icon="swap-horiz"
+              label={t('lines.switch')}
+              onPress={() => router.push('/choose-line')}
+            />
+          )}
+        </>
+      }
+    >
+      {snapshot && <ConnectionBanner />}
+      <LanPrompt />
+      {snapshot ? (
+        <>
+          <ModemCard snapshot={snapshot} facts={facts} busy={null} />
+          <VerdictCard snapshot={snapshot} />
+        </>
+      ) : loading ? (
+        <SkeletonCard rows={5} />
+      ) : (
+        <ErrorState message={errorText(error)} onRetry={refresh} />
+      )}
+      <Shortcuts />
+    </Screen>
+  );
+}

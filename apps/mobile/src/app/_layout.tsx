@@ -1,0 +1,37 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { UiProviders } from '@/components/UiProviders';
+import { boot } from '@/services/boot.service';
+import { queryClient } from '@/services/query.service';
+import { useLineStore } from '@/stores/line.store';
+import { useSessionStore } from '@/stores/session.store';
+
+export { CrashScreen as ErrorBoundary } from '@/components/session/CrashScreen';
+
+export default function RootLayout(): ReactNode {
+  const [booted, setBooted] = useState(false);
+  const signedIn = useSessionStore((state) => state.tokens !== null);
+  const hasLine = useLineStore((state) => state.line !== null);
+  useEffect(() => void boot().then(() => setBooted(true)), []);
+  if (!booted) return null;
+
+  return (
+    <QueryClientProvider client={queryClient}>
+      <UiProviders>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="index" />
+          <Stack.Protected guard={signedIn && hasLine}>
+            <Stack.Screen name="(tabs)" />
+          </Stack.Protected>
+          <Stack.Protected guard={signedIn}>
+            <Stack.Screen name="choose-line" />
+          </Stack.Protected>
+          <Stack.Protected guard={!signedIn}>
+            <Stack.Screen name="sign-in" />
+          </Stack.Protected>
+        </Stack>
+      </UiProviders>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Line } from '@modem/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { QueryState } from '@/components/connection/QueryState';
+import { EmptyState } from '@/components/EmptyState';
+import { Group } from '@/components/Group';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { useLines } from '@/hooks/session/useLines';
+import { FRESH } from '@/services/query.service';
+import { signOut } from '@/services/session.service';
+import { useLineStore } from '@/stores/line.store';
+
+const ICONS = { FTTH: 'bolt', FTTC: 'cable', ADSL: 'call', FWA: 'cell-tower' } as const;
+
+function choose(line: Line): void {
+  useLineStore.setState({ line });
+  // The tabs become reachable with the render that follows.
+  setTimeout(() => router.dismissTo('/modem'));
+}
+
+export default function LinePickerScreen(): ReactNode {
+  const { t } = useTranslation('shell');
+  const lines = useLines(FRESH.briefly);
+  const chosen = useLineStore((state) => state.line);
+
+  return (
+    <Screen
+      title={t('lines.title')}
+      back={chosen !== null}
+      tabBar={false}
+      onRefresh={lines.refetch}
+    >
+      <QueryState query={lines}>
+        {(all) =>
+          all.length === 0 ? (
+            <EmptyState icon="router" title={t('lines.none')} message={t('lines.noneAdvice')} />
+          ) : (
+            <Group>
+              {all.map((line) => (
+                <Row
+                  key={line.id}
+                  icon={ICONS[line.technology]}
+                  title={line.addressLabel}
+                  subtitle={`${line.number} · ${line.technology}`}
+                  trailing={
+                    line.id === chosen?.id ? <Icon name="check" tone="accent" /> : undefined
+                  }
+                  onPress={() => choose(line)}
+                />
+              ))}
+            </Group>
+          )
+        }
+      </QueryState>
+      {!chosen && <Button variant="ghost" label={t('lines.signOut')} onPress={signOut} />}
+    </Screen>
+  );
+}

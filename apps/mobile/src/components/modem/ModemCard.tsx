@@ -1,0 +1,94 @@
+import { readingTimeMs, type LineFacts, type Snapshot } from '@modem/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { IconTile } from '@/components/IconTile';
+import { Stat, StatGrid } from '@/components/Stat';
+import { Text } from '@/components/Text';
+import { useConnection } from '@/hooks/modem/useConnection';
+import { useFormat } from '@/hooks/useFormat';
+import { space } from '@/theme';
+import { ModeBadge } from './ModeBadge';
+
+const STATES = {
+  online: { tone: 'good', icon: 'check-circle' },
+  noInternet: { tone: 'bad', icon: 'error' },
+  offline: { tone: 'bad', icon: 'power-off' },
+  restarting: { tone: 'warn', icon: 'restart-alt' },
+  updating: { tone: 'warn', icon: 'system-update-alt' },
+  unknown: { tone: 'neutral', icon: 'help-outline' },
+} as const;
+
+const kbps = (bytesPerS: number | null | undefined) =>
+  typeof bytesPerS === 'number' ? (bytesPerS * 8) / 1000 : null;
+
+interface Props {
+  snapshot: Snapshot;
+  facts: LineFacts | null;
+  busy: 'restarting' | 'updating' | null;
+}
+
+export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
+  const { t } = useTranslation(['shell', 'common']);
+  const format = useFormat();
+  const { mode } = useConnection();
+  const { modem, line, traffic, parts, verdict } = snapshot;
+
+  const answering = mode === 'local' || (mode === 'remote' && facts?.contact !== 'silent');
+  const current = answering && verdict.code !== 'no-recent-reading';
+  const down = line?.online === false || line?.state === 'down' || line?.state === 'training';
+  const reported = down ? 'noInternet' : line ? 'online' : 'unknown';
+  const state =
+    busy ?? (current ? reported : mode === 'remote' && !answering ? 'offline' : 'unknown');
+  const live = mode === 'local' && parts.traffic?.source === 'local';
+  const readAt = readingTimeMs(snapshot);
+  const hasRates = current && !busy && typeof traffic?.downBytesPerS === 'number';
+
+  return (
+    <Card>
+      <View style={styles.identity}>
+        <IconTile icon="router" size={48} />
+        <View style={styles.names}>
+          <Text variant="heading" role="heading" aria-level={2}>
+            {modem?.model ?? t('home.unknownModel')}
+          </Text>
+          <Text variant="caption" muted>
+            {t('home.firmware', { version: modem?.firmware ?? t('common:unknown') })}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.badges}>
+        {(state !== 'unknown' || current) && (
+          <Badge label={t(`home.state.${state}`)} {...STATES[state]} />
+        )}
+        <ModeBadge />
+        <Text variant="caption" muted style={styles.age} testID={live ? 'live' : undefined}>
+          {live ? t('home.live') : readAt && t('home.readAt', { time: format.ago(readAt) })}
+        </Text>
+      </View>
+      {hasRates && (
+        <StatGrid>
+          <Stat
+            icon="arrow-downward"
+            label={t('home.downloading')}
+            value={format.rate(kbps(traffic.downBytesPerS))}
+          />
+          <Stat
+            icon="arrow-upward"
+            label={t('home.uploading')}
+            value={format.rate(kbps(traffic.upBytesPerS))}
+          />
+        </StatGrid>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
+  names: { flex: 1 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  age: { marginLeft: 'auto' },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/Card';
+import { Shortcut, ShortcutGrid } from '@/components/Shortcut';
+
+const SHORTCUTS = [
+  ['line', 'timeline'],
+  ['tests', 'speed'],
+  ['wifi', 'wifi'],
+  ['devices', 'devices'],
+  ['guest', 'group-add'],
+  ['repeaters', 'hub'],
+  ['coverage', 'radar'],
+  ['floor-plan', 'grid-view'],
+  ['checkup', 'health-and-safety'],
+  ['managed', 'auto-fix-high'],
+  ['usb', 'usb'],
+  ['voice', 'call'],
+] as const;
+
+export function Shortcuts(): ReactNode {
+  const { t } = useTranslation('shell');
+  return (
+    <Card title={t('home.shortcuts')} collapseId="shortcuts">
+      <ShortcutGrid>
+        {SHORTCUTS.map(([name, icon]) => (
+          <Shortcut key={name} icon={icon} label={t(`shortcuts.${name}`)} href={`/modem/${name}`} />
+        ))}
+      </ShortcutGrid>
+    </Card>
+  );
+}

@@ -1,0 +1,19 @@
+import { accountRoutes, HOUR, type Line } from '@modem/core';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api } from '@/services/api.service';
+import { routeKey } from '@/services/query.service';
+import { settleLine } from '@/services/session.service';
+
+/** The account's lines. Each answer also brings the chosen line's record up to date. */
+export function useLines(staleTime = HOUR): UseQueryResult<Line[]> {
+  return useQuery({
+    queryKey: routeKey(accountRoutes.lines),
+    queryFn: async ({ signal }) => {
+      const lines = await api(accountRoutes.lines, {}, { signal });
+      settleLine(lines);
+      return lines;
+    },
+    staleTime,
+    meta: { persist: true },
+  });
+}

@@ -1,0 +1,3 @@
+import { phoneApiUrl } from '@/config';
+
+export const apiUrl = (path: string): string => phoneApiUrl + path;

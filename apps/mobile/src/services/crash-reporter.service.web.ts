@@ -1,0 +1,3 @@
+export function sendCrashReport(error: Error, context: string): void {
+  console.error(context, error);
+}

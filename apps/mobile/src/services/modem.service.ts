@@ -1,0 +1,122 @@
+// The one place that chooses between the LAN and the backend.
+import {
+  lineRoutes,
+  mergeReadings,
+  readingTimeMs,
+  toSnapshot,
+  type Capability,
+  type LineSnapshot,
+  type PartName,
+  type Reading,
+  type Snapshot,
+  type Source,
+} from '@modem/core';
+import { queryOptions, replaceEqualDeep } from '@tanstack/react-query';
+import { currentLine } from '@/stores/line.store';
+import { modeOf, readsLocally, useModeStore, type ModeState } from '@/stores/mode.store';
+import { api } from './api.service';
+import { reportUnexpected } from './errors.service';
+import { lanDriver } from './lan.service';
+import { localReadingQuery } from './local-reading.service';
+import { queryClient, routeKey } from './query.service';
+
+export { onLocalReading } from './local-reading.service';
+
+/** Lines whose modem was woken since launch. */
+const woken = new Set<string>();
+
+export const remoteSnapshotQuery = (lineId: string) =>
+  queryOptions({
+    queryKey: routeKey(lineRoutes.snapshot, lineId),
+    queryFn: async (): Promise<LineSnapshot> => {
+      // The first answer must be instant. Later ones replace data on screen, and can wait.
+      const patient = woken.has(lineId) && modeOf(useModeStore.getState()) === 'remote';
+      woken.add(lineId);
+      const query = { wake: patient ? 'now' : 'watch' } as const;
+      return api(lineRoutes.snapshot, { params: { id: lineId }, query });
+    },
+    meta: { persist: true },
+    gcTime: Infinity,
+  });
+
+let last: { inputs: unknown[]; snapshot: Snapshot } | undefined;
+
+/** Merges both routes' readings and judges them. Parts that did not change keep their identity. */
+export function combine(
+  local: Reading | undefined,
+  remote: LineSnapshot | undefined,
+  mode: ModeState,
+): Snapshot | null {
+  if (!local && !remote) return null;
+  const live = ['local', 'remote'].includes(modeOf(mode));
+  const inputs = [local, remote, live];
+  if (last?.inputs.every((input, index) => input === inputs[index])) return last.snapshot;
+
+  // What was read from a modem since replaced says nothing of the present one.
+  const [ours, theirs] = [local?.modem?.serial, remote?.modem?.serial];
+  const outdated = !readsLocally(mode) && ours && theirs && ours !== theirs;
+  const reading = mergeReadings(outdated ? null : (local ?? null), remote ?? null);
+  // A cached reading is judged as of its own time, which the screen shows beside it.
+  const nowMs = (live ? null : readingTimeMs(reading)) ?? Date.now();
+  const fresh = toSnapshot(reading, remote?.facts ?? null, nowMs);
+  last = { inputs, snapshot: replaceEqualDeep(last?.snapshot, fresh) };
+  return last.snapshot;
+}
+
+const cachedRemote = (lineId: string) =>
+  queryClient.getQueryData(remoteSnapshotQuery(lineId).queryKey);
+
+export function currentSnapshot(): Snapshot | null {
+  const line = currentLine();
+  if (!line) return null;
+  const local = queryClient.getQueryData(localReadingQuery(line.id).queryKey);
+  return combine(local, cachedRemote(line.id), useModeStore.getState());
+}
+
+export function chooseRoute(
+  capability: Capability,
+  { lan, backend }: ModeState,
+  remoteCapabilities: Capability[] | undefined,
+): Source | null {
+  if (lan.status === 'local' && lan.capabilities?.includes(capability)) return 'local';
+  return backend === 'up' && remoteCapabilities?.includes(capability) ? 'remote' : null;
+}
+
+/** The route that can do something right now: the LAN where it can, otherwise the backend. */
+export function routeFor(capability: Capability): Source | null {
+  const line = currentLine();
+  const remote = line ? cachedRemote(line.id) : undefined;
+  return chooseRoute(capability, useModeStore.getState(), remote?.capabilities);
+}
+
+const askedAtMs = new Map<string, number>();
+
+/** When a part was last asked of the LAN, whatever came of it. */
+export const lastAskedMs = (lineId: string, part: PartName): number =>
+  askedAtMs.get(`${lineId} ${part}`) ?? 0;
+
+export const forgetAsked = (): void => askedAtMs.clear();
+
+/** Reads parts on the LAN if it is there. A failure shows through the mode, so none is thrown. */
+export async function readLocally(lineId: string, parts: readonly PartName[]): Promise<void> {
+  if (parts.length === 0 || !readsLocally(useModeStore.getState())) return;
+  // A part never seen before is read briefly, to fill the screen, and stays due for a full read.
+  const seen = queryClient.getQueryData(localReadingQuery(lineId).queryKey)?.parts ?? {};
+  const brief = parts.every((part) => !(part in seen) && !askedAtMs.has(`${lineId} ${part}`));
+  for (const part of parts) {
+    askedAtMs.set(`${lineId} ${part}`, brief && part !== 'traffic' ? 0 : Date.now());
+  }
+  await lanDriver(lineId)
+    .read(parts, { brief })
+    .catch((error: unknown) => reportUnexpected(error, 'read the modem'));
+}
+
+const EVERYDAY_PARTS: readonly PartName[] = ['modem', 'line', 'traffic', 'networks', 'devices'];
+
+/** Reads again by both routes, as after a change. It waits only for the route in use. */
+export async function refreshModem(parts = EVERYDAY_PARTS): Promise<void> {
+  const line = currentLine();
+  if (!line) return;
+  const remote = queryClient.prefetchQuery({ ...remoteSnapshotQuery(line.id), staleTime: 0 });
+  await (readsLocally(useModeStore.getState()) ? readLocally(line.id, parts) : remote);
+}

@@ -1,0 +1,12 @@
+// A browser chooses its own route and tells nothing of the Wi-Fi that it is on.
+
+/** A page cannot send a modem's cookie itself, so the browser must. */
+export const LAN_HTTP = { adapter: 'fetch', withCredentials: true };
+
+export const overLan = <T>(call: () => Promise<T>): Promise<T> => call();
+export const overInternet = overLan;
+export const lanAvailability = async (): Promise<'ready' | 'no-lan'> =>
+  navigator.onLine ? 'ready' : 'no-lan';
+export const requestLanPermission = async (): Promise<boolean> => true;
+export const phoneBssid = async (): Promise<string | null> => null;
+export const phoneAddress = async (): Promise<string | null> => null;

@@ -1,0 +1,73 @@
+import { ApiError, routeUrl, type Route, type RouteInput } from '@modem/core';
+import { serialQueue } from '@modem/drivers/serial-queue';
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+import { api, refusedAs } from './api.service';
+import { reportError } from './crash.service';
+import { inBackground } from './errors.service';
+import { queryClient } from './query.service';
+import { accountStorage } from './storage.service';
+
+interface Letter {
+  key: string;
+  id: string;
+  method: Route['method'];
+  path: string;
+  answers: boolean;
+  query: unknown;
+  body: unknown;
+}
+
+const editing = serialQueue();
+const sending = serialQueue();
+
+const readLetters = async () => (await accountStorage.get<Letter[]>('outbox')) ?? [];
+const edit = (change: (letters: Letter[]) => Letter[]) =>
+  editing(async () => accountStorage.set('outbox', change(await readLetters())));
+
+/** False when the letter should be tried again later. */
+async function deliver({ method, path, answers, query, body }: Letter): Promise<boolean> {
+  const anything = z.unknown();
+  const route = { method, path, summary: '', query: anything, body: anything };
+  try {
+    await api(answers ? { ...route, response: anything } : route, { query, body });
+    return true;
+  } catch (error) {
+    if (!(error instanceof ApiError) || refusedAs(error, 'unauthenticated')) throw error;
+    if (refusedAs(error, 'invalid', 'too-large')) reportError(error, 'outbox');
+    return refusedAs(error, 'invalid', 'too-large', 'not-found', 'conflict', 'unsupported');
+  }
+}
+
+/** Sends what is waiting, in order. A path that fails holds back only its own later letters. */
+export const flushOutbox = (): Promise<void> =>
+  sending(async () => {
+    const stuck = new Set<string>();
+    for (const letter of await editing(readLetters)) {
+      if (stuck.has(letter.path) || !(await deliver(letter))) {
+        stuck.add(letter.path);
+        continue;
+      }
+      await edit((letters) => letters.filter(({ id }) => id !== letter.id));
+      void queryClient.invalidateQueries({
+        predicate: ({ meta }) => typeof meta?.url === 'string' && letter.path.startsWith(meta.url),
+      });
+    }
+  });
+
+/**
+ * Stores a call and sends it when the backend answers, however much later. The route must be
+ * idempotent, since a lost reply means a second delivery. Resolves once the call is stored.
+ */
+export async function enqueue<R extends Route>(
+  route: R,
+  { params, query, body }: RouteInput<R>,
+  { replaces }: { replaces?: string } = {},
+): Promise<void> {
+  const id = randomUUID();
+  const key = replaces ?? id;
+  const path = routeUrl(route, params);
+  const letter = { id, key, method: route.method, path, answers: !!route.response, query, body };
+  await edit((letters) => [...letters.filter((other) => other.key !== key), letter]);
+  inBackground(flushOutbox(), 'outbox');
+}
