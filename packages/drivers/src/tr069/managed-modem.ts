@@ -1,7 +1,7 @@
 import { ModemError, type Clock } from '@modem/core';
 import { UPTIME_PATHS } from './mapping/modem';
 import { toProjection } from './mapping/paths';
-import { AcsError, unknownDevice, type Nbi } from './nbi';
+import { recoded, unknownDevice, type Nbi } from './nbi';
 import { runTask, type Assignment, type QueuedTask, type Task } from './tasks';
 import { child, readAt, rootOf, type Branch, type ParameterNode } from './tree';
 
@@ -55,8 +55,7 @@ export class ManagedModem {
   /** A read that precedes a change: if it fails, the change was never sent. */
   async prepare(paths: readonly string[]): Promise<Branch> {
     return this.refresh(paths).catch((error: unknown) => {
-      if (!(error instanceof ModemError) || error.code !== 'no-answer') throw error;
-      throw new (error instanceof AcsError ? AcsError : ModemError)('unreachable', error.message);
+      throw recoded(error, 'no-answer', 'unreachable');
     });
   }
 

@@ -1,6 +1,6 @@
 // GenieACS's northbound interface. It checks little and dies on a malformed call, so every call is
 // made here.
-import { ModemError, SECOND, type Clock } from '@modem/core';
+import { ModemError, SECOND, type Clock, type ModemErrorCode } from '@modem/core';
 import { bodyText, type HttpRequest, type HttpResponse, type HttpTransport } from '../shared/http';
 import { describeMarkup, parseJson } from './json';
 import { isNode, type ParameterNode } from './tree';
@@ -14,6 +14,12 @@ export interface AcsOptions {
 
 /** The ACS itself failed, which says nothing about the modem. */
 export class AcsError extends ModemError {}
+
+/** Whether a change may have been sent depends on the step that failed, not only on how. */
+export function recoded(error: unknown, from: ModemErrorCode, to: ModemErrorCode): unknown {
+  if (!(error instanceof ModemError) || error.code !== from) return error;
+  return new (error instanceof AcsError ? AcsError : ModemError)(to, error.message);
+}
 
 const TIMEOUT_MS = 15 * SECOND;
 const MAX_REPLY_BYTES = 64 * 1024 * 1024;

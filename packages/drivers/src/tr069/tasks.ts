@@ -94,6 +94,7 @@ async function awaitTask(nbi: Nbi, deviceId: string, taskId: string): Promise<vo
   const startedAt = nbi.clock.now();
   const callBackBy = startedAt + ((await wake(nbi, deviceId)) ? CALL_BACK_MS : 0);
   let wokenAgain = false;
+  let mayHaveRun = false;
   for (let pause = FIRST_POLL_MS; ; pause = Math.min(pause * 1.5, SLOWEST_POLL_MS)) {
     const faultId = `${deviceId}:task_${taskId}`;
     const [fault] = await nbi.find('faults', { _id: faultId }, ['code', 'detail']);
@@ -106,11 +107,13 @@ async function awaitTask(nbi: Nbi, deviceId: string, taskId: string): Promise<vo
       if ((await withdraw(nbi, taskId)) !== 'in-session' || givenUp) throw faultError(fault);
     } else if (now >= callBackBy) {
       const outcome = await withdraw(nbi, taskId);
-      if (outcome === 'withdrawn') {
+      if (outcome === 'withdrawn' && !mayHaveRun) {
         throw new ModemError('unreachable', 'the modem does not answer the ACS');
       }
-      if (outcome === 'gone') continue;
-      if (givenUp) throw new ModemError('no-answer', 'the modem did not finish in time');
+      if (outcome === 'withdrawn' || givenUp) {
+        throw new ModemError('no-answer', 'the modem did not finish in time');
+      }
+      mayHaveRun = true;
     } else if (!wokenAgain && now >= startedAt + CALL_BACK_MS / 3) {
       // A modem that was already in a session may have ignored the first call.
       wokenAgain = true;

@@ -14,7 +14,8 @@ describe.each([
   ['FWA', 'TR-181', fwaHome()],
 ])('a %s home over %s', (_name, dataModel, spec) => {
   it('reads as the home is', async () => {
-    const { home, driver } = homeOnAcs(spec, dataModel);
+    const { home, driver, clock } = homeOnAcs(spec, dataModel);
+    await clock.advance(30 * MINUTE);
     const reading = readingSchema.parse(await driver.read(ALL_PARTS));
     const line = home.line();
 

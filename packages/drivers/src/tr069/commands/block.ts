@@ -12,6 +12,7 @@ import {
 import { DEVICE_PATHS, readHomeNetwork } from '../mapping/devices';
 import { NETWORK_PATHS } from '../mapping/networks';
 import { findWlans } from '../mapping/wlans';
+import { recoded } from '../nbi';
 import { child, rows, type Branch } from '../tree';
 import { assignAll } from './assignments';
 
@@ -95,7 +96,10 @@ async function unblock(modem: ManagedModem, root: Branch, mac: string): Promise<
 
 export async function setBlocked(modem: ManagedModem, mac: string, on: boolean): Promise<void> {
   const root = await modem.prepare([...LIST_PATHS, ...DEVICE_PATHS]);
-  await (on ? block : unblock)(modem, root, mac);
+  await (on ? block : unblock)(modem, root, mac).catch((error: unknown) => {
+    // This takes several tasks, and an earlier one may have been done.
+    throw recoded(error, 'unreachable', 'no-answer');
+  });
 }
 
 export async function isBlocked(modem: ManagedModem, mac: string): Promise<boolean> {

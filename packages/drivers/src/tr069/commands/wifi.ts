@@ -50,19 +50,30 @@ function assignSecurity({ accessPoint }: Wlan, { security, password }: WifiSetti
   return assignAll(accessPoint, values);
 }
 
-function assignEnabled({ ssid, accessPoint, radio, role }: Wlan, enabled: boolean): Assignment[] {
+/** In TR-098 each network has a `RadioEnabled` of its own, and the main one's tells of the radio. */
+function isRadioOff({ radio, ssid, band }: Wlan, wlans: Wlan[]): boolean {
+  const main = wlans.find((other) => other.role === 'main' && other.band === band);
+  const shared = radio === ssid ? undefined : radio;
+  return flag(shared, 'Enable') === false || flag(main?.radio, 'RadioEnabled') === false;
+}
+
+function assignEnabled(wlan: Wlan, wlans: Wlan[], enabled: boolean): Assignment[] {
+  const { ssid, accessPoint, radio, role } = wlan;
   const switches = [ssid, accessPoint].flatMap((branch) => assignAny(branch, { Enable: enabled }));
   if (!switches.length) {
     throw new ModemError('unsupported', 'this modem does not let the network be switched');
   }
   if (!enabled) return switches;
-  if (role !== 'guest')
-    return [...switches, ...assignAny(radio, { Enable: true, RadioEnabled: true })];
-  if ([flag(radio, 'Enable'), flag(radio, 'RadioEnabled')].includes(false)) {
+  // Switching the radio on for a guest would bring the main network up too.
+  if (role === 'guest' && isRadioOff(wlan, wlans)) {
     throw refusal("the guest network's radio is switched off");
   }
-  const marks = writableLeaves(accessPoint, ...GUEST_SWITCHES);
-  return [...switches, ...marks.map(({ path }): Assignment => [path, true])];
+  const marks = role === 'guest' ? writableLeaves(accessPoint, ...GUEST_SWITCHES) : [];
+  return [
+    ...switches,
+    ...assignAny(radio, { Enable: true, RadioEnabled: true }),
+    ...marks.map(({ path }): Assignment => [path, true]),
+  ];
 }
 
 function assignChannel(wlan: Wlan, channel: number | 'auto'): Assignment[] {
@@ -100,14 +111,15 @@ export async function changeWifi(
 ): Promise<void> {
   const { ssid, password, enabled, channel } = settings;
   const root = await modem.prepare([...NETWORK_PATHS, ...PASSPHRASE_PATHS]);
-  const wlan = findWlans(root).find((candidate) => candidate.ssid.path === networkId);
+  const wlans = findWlans(root);
+  const wlan = wlans.find((candidate) => candidate.ssid.path === networkId);
   if (!wlan) throw new ModemError('unsupported', 'this modem has no such Wi-Fi network');
   const secrets = password === undefined ? [] : assignPassphrase(wlan, password);
   const assignments = new Map([
     ...(ssid === undefined ? [] : assignAll(wlan.ssid, { SSID: ssid })),
     ...secrets,
     ...assignSecurity(wlan, settings),
-    ...(enabled === undefined ? [] : assignEnabled(wlan, enabled)),
+    ...(enabled === undefined ? [] : assignEnabled(wlan, wlans, enabled)),
     ...(channel === undefined ? [] : assignChannel(wlan, channel)),
   ]);
   await modem.write([...assignments]);

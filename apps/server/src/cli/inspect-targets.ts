@@ -1,0 +1,112 @@
+import { randomBytes } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { unescape } from 'node:querystring';
+import { buffer } from 'node:stream/consumers';
+import {
+  ALL_PARTS,
+  lanDriverKindSchema,
+  ModemError,
+  systemClock,
+  UNKNOWN_FACTS,
+  type LanDriverKind,
+  type LineFacts,
+  type Reading,
+} from '@modem/core';
+import { createHttpTransport, lanDrivers } from '@modem/drivers';
+import {
+  AcsError,
+  createAcsClient,
+  mapDevice,
+  MAX_DUMP_BYTES,
+  parseDump,
+} from '@modem/drivers/tr069';
+
+export interface Inspection {
+  reading: Reading;
+  facts?: LineFacts;
+  notice?: string;
+}
+
+const DEFAULT_PORTS = { tr064: 49000, hilink: 80, genieacs: 7557 };
+const USAGE =
+  'give tr064://HOST:PORT, hilink://HOST:PORT, genieacs://HOST:PORT/DEVICE_ID or a file';
+const FILE_ERRORS: Record<string, string> = {
+  ENOENT: 'there is no such file',
+  EISDIR: 'it is a folder',
+  EACCES: 'permission is denied',
+};
+
+export async function readDumpFile(path: string): Promise<string> {
+  // One byte past the limit is enough to refuse it.
+  const bytes = await buffer(createReadStream(path, { end: MAX_DUMP_BYTES })).catch(
+    ({ code = '' }: NodeJS.ErrnoException) => {
+      throw new Error(`cannot read ${path}: ${FILE_ERRORS[code] ?? code}`);
+    },
+  );
+  if (bytes.length <= MAX_DUMP_BYTES) return bytes.toString();
+  throw new Error(`the dump is too large (over ${MAX_DUMP_BYTES / 2 ** 20} MiB)`);
+}
+
+async function readLan(kind: LanDriverKind, url: string): Promise<Inspection> {
+  const { MODEM_USER, MODEM_PASSWORD: password } = process.env;
+  const driver = lanDrivers[kind]({
+    url,
+    credential: password ? { username: MODEM_USER || null, password } : null,
+    http: createHttpTransport(),
+    clock: systemClock,
+    randomBytes,
+  });
+  try {
+    return { reading: await driver.read(ALL_PARTS) };
+  } catch (error) {
+    if (error instanceof ModemError && /^login-(required|refused)$/.test(error.code)) {
+      error.message += ': the login comes from MODEM_USER and MODEM_PASSWORD';
+    }
+    throw error;
+  } finally {
+    // A failed logout takes nothing from what was read.
+    await driver.close().catch(() => undefined);
+  }
+}
+
+/** Like the app, falls back on what the ACS last heard when the modem cannot be read now. */
+async function readRemote(url: string, typedId: string): Promise<Inspection> {
+  const acs = createAcsClient({ url, http: createHttpTransport(), clock: systemClock });
+  // An id has `%` in it, so it may have been typed as it is or encoded as part of an address.
+  const cachedAs = async (id: string) => (await acs.readCached([id]))[0];
+  const decodedId = unescape(typedId);
+  const cached = (await cachedAs(typedId)) ?? (await cachedAs(decodedId));
+  if (!cached) throw new Error(`the ACS has no device with the id ${typedId}`);
+  try {
+    return { reading: await acs.driver(cached.id).read(ALL_PARTS) };
+  } catch (error) {
+    if (!(error instanceof ModemError)) throw error;
+    const silent = error.code === 'unreachable' && !(error instanceof AcsError);
+    const { reading, lastInformAt: lastContactAt } = cached;
+    return {
+      reading,
+      facts: silent ? { ...UNKNOWN_FACTS, contact: 'silent', lastContactAt } : undefined,
+      notice: `${error.message}, so this is what the ACS last heard (${lastContactAt ?? 'undated'})`,
+    };
+  }
+}
+
+export async function readTarget(target: string): Promise<Inspection> {
+  const [, scheme, authority = '', id = ''] =
+    /^(\w[\w+-]*):\/\/([^/]*)\/?(.*)$/s.exec(target) ?? [];
+  if (!scheme) return { reading: mapDevice(parseDump(await readDumpFile(target))).reading };
+  if (target.includes('@')) {
+    throw new Error('the target takes no login: set MODEM_USER and MODEM_PASSWORD');
+  }
+  const kind =
+    scheme.toLowerCase() === 'genieacs'
+      ? 'genieacs'
+      : lanDriverKindSchema.safeParse(scheme.toLowerCase()).data;
+  if (!kind) throw new Error(`${scheme}:// is not a kind of target: ${USAGE}`);
+  const address = `http://${authority}${/:\d+$/.test(authority) ? '' : `:${DEFAULT_PORTS[kind]}`}`;
+  if (!URL.canParse(address)) throw new Error(`the target has no valid host and port: ${USAGE}`);
+  const { origin } = new URL(address);
+  if (kind !== 'genieacs') return readLan(kind, origin);
+  if (!id) throw new Error('the target has no device id: give genieacs://HOST:PORT/DEVICE_ID');
+  return readRemote(origin, id);
+}
