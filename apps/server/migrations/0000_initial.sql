@@ -21,6 +21,29 @@ CREATE TABLE "sign_in_attempts" (
 	"resets_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "guides" (
+	"id" text PRIMARY KEY NOT NULL,
+	"guide" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "service_links" (
+	"id" text PRIMARY KEY NOT NULL,
+	"link" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shops" (
+	"id" text PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"address" text NOT NULL,
+	"city" text NOT NULL,
+	"postcode" text NOT NULL,
+	"phone" text,
+	"hours" text,
+	"latitude" double precision NOT NULL,
+	"longitude" double precision NOT NULL,
+	"search_text" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "device_events" (
 	"line_id" text NOT NULL,
 	"mac" text NOT NULL,

@@ -4,10 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedTo } from '@/hooks/useAnimatedTo';
 import { dismissToast, type Toast, useToasts } from '@/stores/toast.store';
 import { radius, space, useTheme } from '@/theme';
+import { Button } from './Button';
 import { Icon, TONE_ICONS } from './Icon';
 import { Text } from './Text';
 
-const readingTimeMs = (message: string): number => 2000 + 45 * message.length;
+const showForMs = ({ message, action }: Toast): number =>
+  (action ? 6000 : 2000) + 45 * message.length;
 
 export function ToastView(): ReactElement {
   const { top } = useSafeAreaInsets();
@@ -25,7 +27,7 @@ function ShownToast({ toast }: { toast: Toast }): ReactElement {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => dismissToast(toast), readingTimeMs(toast.message));
+    const timer = setTimeout(() => dismissToast(toast), showForMs(toast));
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -33,6 +35,7 @@ function ShownToast({ toast }: { toast: Toast }): ReactElement {
     <Animated.View
       style={[
         styles.toast,
+        !toast.action && styles.untouchable,
         { backgroundColor: colors.surface, borderColor: colors.track, transform: [{ translateY }] },
       ]}
     >
@@ -40,6 +43,17 @@ function ShownToast({ toast }: { toast: Toast }): ReactElement {
       <Text variant="label" style={styles.message}>
         {toast.message}
       </Text>
+      {toast.action && (
+        <Button
+          compact
+          variant="secondary"
+          label={toast.action.label}
+          onPress={() => {
+            dismissToast(toast);
+            toast.action?.onPress();
+          }}
+        />
+      )}
     </Animated.View>
   );
 }
@@ -50,7 +64,7 @@ const styles = StyleSheet.create({
     left: space.md,
     right: space.md,
     alignItems: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
     maxWidth: '100%',
@@ -63,5 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.lg,
     boxShadow: '0 8px 24px #00000033',
   },
+  untouchable: { pointerEvents: 'none' },
   message: { flexShrink: 1 },
 });

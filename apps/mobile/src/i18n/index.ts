@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { createInstance } from 'i18next';
+import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { type Preferences, usePreferences } from '@/stores/preferences.store';
 import { type AppLanguage, resources } from './resources';
@@ -11,7 +11,7 @@ function languageFor({ language }: Preferences): AppLanguage {
 }
 
 /** For code outside React. Components call `useTranslation`. */
-export const i18n = createInstance();
+export const i18n = i18next;
 
 void i18n.use(initReactI18next).init({
   resources,

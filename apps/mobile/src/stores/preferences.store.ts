@@ -20,9 +20,18 @@ export const usePreferences = create<Preferences>()(
       notifications: true,
       collapsed: {},
     }),
-    { name: 'preferences', version: 1, storage: createJSONStorage(() => AsyncStorage) },
+    {
+      skipHydration: true,
+      name: 'preferences',
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+    },
   ),
 );
+
+export async function loadPreferences(): Promise<void> {
+  await usePreferences.persist.rehydrate();
+}
 
 export function setCollapsed(id: string, collapsed: boolean): void {
   usePreferences.setState((state) => ({ collapsed: { ...state.collapsed, [id]: collapsed } }));

@@ -1,1 +1,2 @@
-export const contentRoutes = {};
+export * from './routes';
+export * from './schemas';

@@ -1,0 +1,36 @@
+/** Packages that ship syntax or modules that Jest cannot load as they are. */
+const UNTRANSPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@noble',
+  '@scure',
+];
+
+const project = (platform) => {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    rootDir: __dirname,
+    testMatch: ['<rootDir>/test/**/*.test.js'],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/src/$1' },
+    transform: {
+      ...preset.transform,
+      // Named, so that it also applies to the workspace's packages.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { ...preset.transform['\\.[jt]sx?$'][1], configFile: `${__dirname}/babel.config.js` },
+      ],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED.join('|')}))`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.js'],
+  };
+};
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
