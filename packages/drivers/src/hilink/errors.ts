@@ -38,6 +38,9 @@ export class HilinkFault extends ModemError {
 export const isFault = (error: unknown, ...faults: string[]): boolean =>
   error instanceof HilinkFault && faults.includes(error.fault);
 
+/** The cookie or token was not accepted, so the modem did nothing. */
+export const isStale = (error: unknown): boolean => isFault(error, '125001', '125002', '125003');
+
 export const hasCode = (error: unknown, ...codes: ModemErrorCode[]): error is ModemError =>
   error instanceof ModemError && codes.includes(error.code);
 

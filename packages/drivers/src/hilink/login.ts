@@ -4,8 +4,8 @@ import type { LanDriverOptions } from '../driver';
 import { toFlag, toText } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { hashedPassword, hexField, scramProof, stretch, toBase64 } from './crypto';
-import { hasCode, HilinkFault, isFault } from './errors';
-import { expectKind, lockWaitS } from './reply';
+import { hasCode, HilinkFault, isFault, isStale } from './errors';
+import { lockWaitS } from './reply';
 import { plainPayload, type Wire } from './wire';
 
 /** Three failures lock the login, and a try whose answer was lost may have been one. */
@@ -52,21 +52,31 @@ export class Login {
     throw new ModemError('login-locked', 'two logins went unanswered; a third could lock', waitS);
   }
 
-  /** False if the modem has no SCRAM. */
-  private async byScram(credential: ModemCredential): Promise<boolean> {
-    if (!this.hasScram) return false;
-    const path = 'user/challenge_login';
-    const firstnonce = bytesToHex(this.options.randomBytes(32));
-    const request = plainPayload({ username: userOf(credential), firstnonce, mode: 1 });
-    let challenge: XmlElement;
+  /** Null if the modem has no SCRAM, which old firmware says with any error but a login's. */
+  private async challenge(username: string, firstnonce: string): Promise<XmlElement | null> {
+    const request = plainPayload({ username, firstnonce, mode: 1 });
+    const ask = async (): Promise<XmlElement> =>
+      this.wire.post('user/challenge_login', request, await this.wire.takeToken());
     try {
-      challenge = await this.wire.post(path, request, await this.wire.takeToken());
+      const reply = await ask().catch(async (error: unknown) => {
+        if (!isStale(error)) throw error;
+        await this.wire.fetchToken();
+        return ask();
+      });
+      return 'servernonce' in reply ? reply : null;
     } catch (error) {
-      if (!hasCode(error, 'unsupported', 'rejected') && !isFault(error, '100003')) throw error;
-      this.hasScram = false;
-      return false;
+      if (hasCode(error, 'unsupported')) this.hasScram = false;
+      if (hasCode(error, 'unsupported', 'rejected', 'forbidden') || isFault(error, '-1'))
+        return null;
+      throw error;
     }
-    const finalnonce = toText(expectKind(path, challenge, ['servernonce']).servernonce) ?? '';
+  }
+
+  private async byScram(credential: ModemCredential): Promise<boolean> {
+    const firstnonce = bytesToHex(this.options.randomBytes(32));
+    const challenge = this.hasScram && (await this.challenge(userOf(credential), firstnonce));
+    if (!challenge) return false;
+    const finalnonce = toText(challenge.servernonce) ?? '';
     const salt = hexField(challenge.salt, 'login salt');
     const salted = stretch(credential.password, salt, challenge.iterations);
     const clientproof = scramProof(salted, firstnonce, finalnonce);

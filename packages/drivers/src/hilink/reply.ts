@@ -63,7 +63,7 @@ export function parseReply(path: string, reply: HttpResponse): XmlElement {
   const text = bodyText({ ...reply, bytes: repairEmoji(reply.bytes) });
   // A missing feature can redirect to the home page, and phones follow redirects by themselves.
   const sentHome = status >= 300 && status < 400;
-  if (sentHome || status === 404 || homePageToken(text)) {
+  if (sentHome || [404, 405, 501].includes(status) || homePageToken(text)) {
     throw new ModemError('unsupported', `${path}: not on this model`);
   }
   if (status === 200) return parseEnvelope(path, text);

@@ -4,12 +4,11 @@ import { toText } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { rsaEncrypt, toRsaKey } from './crypto';
 import { ENDPOINTS, MAX_AGE_MS, type Endpoint } from './endpoints';
-import { hasCode, isFault } from './errors';
+import { hasCode, isFault, isStale } from './errors';
 import { Login } from './login';
 import { expectKind } from './reply';
 import { plainPayload, Wire, type Payload } from './wire';
 
-const STALE = ['125001', '125002', '125003'];
 const NO_RIGHT = '100003';
 const BUSY_WAITS_MS = [500, 1500];
 const UNSUPPORTED_MEMORY_MS = 60 * 60_000;
@@ -43,11 +42,11 @@ export class Session {
     if (this.access !== 'closed') return;
     if (this.login.refusal) throw this.login.refusal;
     try {
-      await this.enter();
+      await this.enter('first');
     } catch (error) {
-      if (!isFault(error, ...STALE)) throw error;
+      if (!isStale(error)) throw error;
       this.wire.dropSession();
-      await this.enter();
+      await this.enter('last');
     }
   }
 
@@ -72,14 +71,9 @@ export class Session {
     if (known && (known.task === this.task || clock.now() - known.at < maxAgeMs)) {
       return known.reply;
     }
-    try {
-      const reply = await this.remembering(path, () => this.wire.get(path, ENDPOINTS[path]));
-      this.replies.set(path, { reply, at: clock.now(), task: this.task });
-      return reply;
-    } catch (error) {
-      // A read has no outcome to be unsure of, and one such reply must not fail the other parts.
-      throw isFault(error, '-1') ? new ModemError('rejected', (error as Error).message) : error;
-    }
+    const reply = await this.remembering(path, () => this.wire.get(path, ENDPOINTS[path]));
+    this.replies.set(path, { reply, at: clock.now(), task: this.task });
+    return reply;
   }
 
   /** The last reply, however old, without asking. */
@@ -121,7 +115,7 @@ export class Session {
     return (text) => rsaEncrypt(text, key, this.options.randomBytes);
   }
 
-  private async enter(): Promise<void> {
+  private async enter(attempt: 'first' | 'last'): Promise<void> {
     this.forget('webserver/publickey');
     await this.wire.fetchToken();
     try {
@@ -129,7 +123,7 @@ export class Session {
     } catch (error) {
       // Sticks and the oldest routers have no login.
       if (!hasCode(error, 'unsupported', 'forbidden', 'rejected')) throw error;
-      if (isFault(error, ...STALE)) throw error;
+      if (isStale(error) && attempt === 'first') throw error;
       this.loginState = {};
       this.access = 'no-login';
       return;
@@ -152,7 +146,8 @@ export class Session {
         const memory = error.code === 'unsupported' ? UNSUPPORTED_MEMORY_MS : FORBIDDEN_MEMORY_MS;
         this.refusals.set(key, { error, until: clock.now() + memory });
       }
-      throw error;
+      // A read has no outcome to be unsure of, and one such reply must not fail the other parts.
+      throw isFault(error, '-1') ? new ModemError('rejected', (error as Error).message) : error;
     }
   }
 
@@ -168,7 +163,7 @@ export class Session {
           await this.options.clock.sleep(waits.shift()!);
           continue;
         }
-        if (!isFault(error, NO_RIGHT, ...STALE)) throw error;
+        if (!isFault(error, NO_RIGHT) && !isStale(error)) throw error;
         if (this.access === 'logged-out' && (mended || isFault(error, NO_RIGHT))) {
           throw new ModemError('login-required', 'the modem asks for its password');
         }

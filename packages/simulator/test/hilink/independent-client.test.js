@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { createHttpTransport } from '@modem/drivers';
 import { Connection, Device, Monitoring, WLan } from 'huawei-lte-api';
 import { expect, onTestFinished, test } from 'vitest';
@@ -25,7 +26,7 @@ test.each([0, 3, 4, 'scram-or-4'])('huawei-lte-api logs in by method %s', async 
   expect((await new Device(connection).signal()).rsrp).toBe(`${home.line().cell.lte.rsrpDbm}dBm`);
   expect((await new Monitoring(connection).status()).ConnectionStatus).toBe('901');
   const onWifi = home.devices().filter(({ active, link }) => active && link === 'wifi');
-  expect((await new WLan(connection).hostList()).Hosts.Host).toHaveLength(onWifi.length);
+  expect(await new WLan(connection).hostList()).toHaveLength(onWifi.length);
 });
 
 test('it is refused with a wrong password, and by a box that wants SCRAM', async () => {
@@ -70,4 +71,37 @@ test('a token works once', async () => {
     });
   expect(await logout()).toContain('<response>OK</response>');
   expect(await logout()).toContain('<code>125003</code>');
+});
+
+test('with shared sessions, a page that sends no cookie logs in and reads', async () => {
+  const { server, home } = await serve({ sessions: 'shared' });
+  const api = async (path, init) => (await fetch(`${server.url}/api/${path}`, init)).text();
+  const hash = (text) => btoa(createHash('sha256').update(text).digest('hex'));
+  expect(await api('device/information')).toContain('<error>');
+  const [, token] = /<TokInfo>(\w+)</.exec(await api('webserver/SesTokInfo'));
+  const Password = hash(`admin${hash(home.modem().credential.password)}${token}`);
+  const body = `<?xml version="1.0" encoding="UTF-8"?>
+    <request>
+      <Username>admin</Username>
+      <Password>${Password}</Password>
+      <password_type>4</password_type>
+    </request>`;
+  const headers = { __RequestVerificationToken: token };
+  expect(await api('user/login', { method: 'POST', headers, body })).toContain('>OK<');
+  for (const path of [
+    'device/information',
+    'device/signal',
+    'dialup/mobile-dataswitch',
+    'monitoring/month_statistics',
+    'monitoring/status',
+    'monitoring/traffic-statistics',
+    'net/current-plmn',
+    'net/net-mode',
+    'wlan/host-list',
+    'wlan/multi-basic-settings',
+    'wlan/multi-macfilter-settings-ex',
+  ]) {
+    expect(await api(path)).toContain('<response>');
+  }
+  expect(await api('system/HostInfo')).toContain('<code>100002</code>');
 });
