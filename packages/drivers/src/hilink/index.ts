@@ -113,8 +113,7 @@ export function createHilinkDriver(options: LanDriverOptions): ModemDriver {
   return {
     identify: () => run(() => identify(session)),
     capabilities: () => run(async () => (capabilities ??= await detectCapabilities(session))),
-    read: (parts, { brief = false }: { brief?: boolean } = {}) =>
-      run(() => read(session, parts, brief)),
+    read: (parts, { brief = false } = {}) => run(() => read(session, parts, brief)),
     readPassphrases: () => run(() => readPassphrases(session)),
     readBlocked: (mac) => run(async () => isBlocked(await readFilters(session), toMac(mac))),
     execute: (command) => run(() => execute(session, command)),
