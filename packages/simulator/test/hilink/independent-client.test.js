@@ -105,3 +105,9 @@ test('with shared sessions, a page that sends no cookie logs in and reads', asyn
   }
   expect(await api('system/HostInfo')).toContain('<code>100002</code>');
 });
+
+test.each(['fields', 'body'])('a passphrase encrypted by %s crosses a socket', async (secrets) => {
+  const { home, driver } = await serve({ secrets });
+  await driver.execute({ type: 'wifi', networkId: '0', settings: { password: 'north;south9' } });
+  expect(home.networks()[0].password).toBe('north;south9');
+});
