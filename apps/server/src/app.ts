@@ -1,11 +1,12 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import { ApiError, MINUTE, SECOND, type Route } from '@modem/core';
+import { ApiError, MINUTE, operatorRoutes, SECOND, type Route } from '@modem/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { z } from 'zod';
 import { features } from './features';
-import { createApi, type Api } from './platform/http/api';
+import { createApi, SerialisedJson, type Api } from './platform/http/api';
 import { sendError } from './platform/http/errors';
+import { monitor } from './platform/http/monitor';
 import { openApiDocument } from './platform/http/openapi';
 import { serveWebApp, type WebApp } from './platform/http/web-app';
 import type { Services } from './platform/services';
@@ -41,6 +42,8 @@ export async function buildApp(
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     requestTimeout: 2 * MINUTE,
     routerOptions: { maxParamLength: 256 },
+    // That answer lacks our error body, and a closing instance can still serve what reaches it.
+    return503OnClosing: false,
     frameworkErrors: sendError,
   });
   app.log = services.log;
@@ -72,14 +75,15 @@ export async function buildApp(
   const routes = new Set<Route>();
   app.addHook('onRoute', ({ config }) => void (config?.route && routes.add(config.route)));
   const api = createApi(app, services);
+  monitor(app, api, services);
   extend?.(app, api);
   for (const feature of features) feature(api, services);
 
   let document: string | undefined;
-  app.get('/openapi.json', async (_, reply) => {
-    reply.type('application/json');
-    return (document ??= JSON.stringify(openApiDocument([...routes])));
-  });
+  api.handle(
+    operatorRoutes.openApi,
+    () => new SerialisedJson((document ??= JSON.stringify(openApiDocument([...routes])))),
+  );
 
   serveWebApp(app, web);
 

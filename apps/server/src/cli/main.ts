@@ -1,5 +1,5 @@
 #!/usr/bin/env node
-import { Command, InvalidArgumentError, Option } from 'commander';
+import { Argument, Command, InvalidArgumentError, Option } from 'commander';
 import { version } from '../../../../package.json';
 import { projectPath } from '../platform/paths';
 
@@ -22,6 +22,17 @@ const webOption = (): Option =>
     'the one included',
   );
 
+/** A command that works on the database. */
+const dataCommand = (parent: Command, name: string, description: string): Command =>
+  parent
+    .command(name)
+    .description(description)
+    .addOption(
+      new Option('--data <folder>', "the embedded database's folder, unless DATABASE_URL is set")
+        .env('DATA_DIR')
+        .default('modem-data'),
+    );
+
 // Each command loads its code only when it runs.
 const program = new Command('modemctl').description('The Modem Manager backend').version(version);
 
@@ -34,6 +45,66 @@ program
   .option('--no-history', 'start without the 30 days of history')
   .option('--lan-latency <ms>', "delay the simulated modems' answers", wholeNumber(60_000))
   .action(async (flags) => (await import('../demo/frame/command')).runDemo(flags));
+
+dataCommand(program, 'serve', 'run the API and the web app')
+  .addOption(new Option('--host <address>', 'where to listen').env('HOST').default('127.0.0.1'))
+  .addOption(portOption())
+  .addOption(webOption())
+  .action(async (flags) => (await import('./serve')).serve(flags));
+
+dataCommand(program, 'import', 'load lines with their accounts, or shops, from a CSV file')
+  .addArgument(new Argument('<what>').choices(['lines', 'shops']))
+  .argument('<file>')
+  .option('--dry-run', 'check the file and say what would change')
+  .action(async (what, file, flags) => (await import('./import')).importFile(what, file, flags));
+
+const account = program.command('account').description("manage customers' accounts");
+
+dataCommand(account, 'add', 'add an account, with the password in ACCOUNT_PASSWORD or a random one')
+  .argument('<username>')
+  .option('--kind <kind>', 'residential, business or company', 'residential')
+  .option('--name <name>', 'the name that the app shows')
+  .option('--contact <number>', 'the number for text messages')
+  .action(async (username, flags) => (await import('./customers')).addAccount(username, flags));
+
+dataCommand(account, 'reset-password', 'set the password in ACCOUNT_PASSWORD, or a random one')
+  .argument('<username>')
+  .action(async (username, flags) => (await import('./customers')).resetPassword(username, flags));
+
+dataCommand(account, 'delete', 'delete a customer with their lines and all their data')
+  .argument('<username>')
+  .option('--yes', 'confirm')
+  .action(async (username, flags) => (await import('./customers')).deleteAccount(username, flags));
+
+const modem = program.command('modem').description("manage lines' modems");
+
+dataCommand(
+  modem,
+  'replace',
+  "replace a line's modem; its login is in MODEM_USER and MODEM_PASSWORD",
+)
+  .argument('<line-number>')
+  .option('--acs-id <id>', "the modem's id in GenieACS")
+  .option('--serial <serial>', 'its serial number')
+  .option('--lan-url <url>', 'its address in the home')
+  .option('--lan-driver <driver>', 'tr064 or hilink')
+  .addOption(
+    new Option('--none', 'leave the line with no modem').conflicts([
+      'acsId',
+      'serial',
+      'lanUrl',
+      'lanDriver',
+    ]),
+  )
+  .action(async (number, flags) => (await import('./customers')).replaceModem(number, flags));
+
+dataCommand(program, 'backup', 'write the database and its keys to a new folder')
+  .argument('<folder>')
+  .action(async (folder, flags) => (await import('./backup')).backUp(folder, flags));
+
+dataCommand(program, 'restore', 'load a backup into a new data folder or an empty database')
+  .argument('<folder>')
+  .action(async (folder, flags) => (await import('./backup')).restore(folder, flags));
 
 program
   .command('inspect')
@@ -57,6 +128,7 @@ program
 try {
   await program.parseAsync();
 } catch (error) {
-  console.error(`modemctl: ${error instanceof Error ? error.message : error}`);
+  const { withoutQuery } = await import('../platform/database/errors');
+  console.error(`modemctl: ${(withoutQuery(error) as Error).message}`);
   process.exit(1);
 }

@@ -15,6 +15,8 @@ export interface Jobs {
   spawn(name: string, work: Work): void;
   /** Aborted at shutdown, so that long work can stop early. */
   stopping: AbortSignal;
+  /** When each sweep last ended well on this instance. */
+  succeededAt: Map<string, number>;
   /** Runs the sweeps by the real time, shared between instances. */
   start(): Promise<void>;
   /** Runs here and now each sweep whose interval has passed on the clock. Rejects if one fails. */
@@ -38,6 +40,7 @@ export function createJobs({ pool, kind }: Database, clock: Clock, log: Logger):
   const sweeps: Sweep[] = [];
   const running = new Set<Promise<unknown>>();
   const timers: NodeJS.Timeout[] = [];
+  const succeededAt = new Map<string, number>();
   const shutdown = new AbortController();
   let starting: Promise<PgBoss> | undefined;
 
@@ -67,7 +70,11 @@ export function createJobs({ pool, kind }: Database, clock: Clock, log: Logger):
     const worker = await boss.work(
       name,
       { pollingIntervalSeconds: Math.min(singletonSeconds, 30) },
-      () => run().catch((err: unknown) => log.error({ err, job: name }, 'job failed')),
+      () =>
+        run().then(
+          () => void succeededAt.set(name, clock.now()),
+          (err: unknown) => log.error({ err, job: name }, 'job failed'),
+        ),
     );
     const offer = (): void =>
       spawn(name, async () => {
@@ -96,6 +103,7 @@ export function createJobs({ pool, kind }: Database, clock: Clock, log: Logger):
   return {
     spawn,
     settled,
+    succeededAt,
     stopping: shutdown.signal,
     every: (name, intervalMs, run) => void sweeps.push({ name, intervalMs, run, dueAt: 0 }),
     start: async () => void (await (starting = startBoss())),

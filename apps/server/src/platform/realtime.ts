@@ -8,7 +8,10 @@ import {
   type TopicMessage,
   type TopicWatch,
 } from '@modem/core';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import type { Logger } from 'pino';
 import { Server, type Socket } from 'socket.io';
+import type { Database } from './database/database';
 import type { Guard } from './guard';
 
 export interface Realtime {
@@ -35,8 +38,13 @@ const topicRoom = ({ topic, lineId }: TopicWatch): string => `topic:${topic}\n${
 // Unlike `disconnect()`, this makes the client connect again by itself.
 const drop = (socket: Socket): void => void socket.conn.close();
 
-export function createRealtime(guard: Guard): Realtime {
+export function createRealtime(guard: Guard, { kind, pool }: Database, log: Logger): Realtime {
   const io = new Server({ serveClient: false, maxHttpBufferSize: MAX_MESSAGE_BYTES });
+  const shared = kind === 'postgres';
+  if (shared) {
+    const errorHandler = (err: Error): void => log.warn({ err }, 'other instances were not told');
+    io.adapter(createAdapter(pool, { errorHandler }));
+  }
   const watchListeners: { name: string; listener(lineId: string): void }[] = [];
   const callerOf = (socket: Socket) => guard.identify(socket.handshake.auth.token);
 
@@ -118,7 +126,7 @@ export function createRealtime(guard: Guard): Realtime {
     evict(who) {
       const room = 'sessionId' in who ? `session:${who.sessionId}` : `account:${who.accountId}`;
       evictHere(room);
-      if (io.sockets.adapter.constructor.name !== 'Adapter') io.serverSideEmit(EVICT_EVENT, room);
+      if (shared) io.serverSideEmit(EVICT_EVENT, room);
     },
     async close() {
       io.engine?.close();

@@ -1,5 +1,5 @@
 import type { Clock } from '@modem/core';
-import type { AcsClient } from './acs';
+import type { AcsClient } from '@modem/drivers/tr069';
 import type { Logger } from 'pino';
 import { createPush, type Push } from '../features/push/push';
 import type { Database, Db } from './database/database';
@@ -38,7 +38,7 @@ export function createServices(foundations: Foundations): Services {
   const { db } = database;
   const secrets = createSecrets(settings.SECRET_KEY);
   const guard = createGuard(db, secrets, clock);
-  const realtime = createRealtime(guard);
+  const realtime = createRealtime(guard, database, log);
   return {
     ...foundations,
     db,

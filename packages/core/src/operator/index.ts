@@ -1,1 +1,2 @@
-export const operatorRoutes = {};
+export * from './routes';
+export * from './schemas';

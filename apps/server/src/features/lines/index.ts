@@ -1,9 +1,41 @@
-import { accountRoutes } from '@modem/core';
+import { setTimeout as delay } from 'node:timers/promises';
+import { accountRoutes, lineRoutes, SECOND } from '@modem/core';
+import { eq } from 'drizzle-orm';
 import type { Feature } from '../../platform';
-import { linesOf, toLine } from './records';
+import { readLanAccess } from './lan-access';
+import { isManaged, linesOf, toLine } from './records';
+import { lineWakes } from './schema';
+import { createSnapshotReader } from './snapshots';
+import { createWake } from './wake';
+
+/** The least time between two wakes of one modem. */
+const WAKE_GAP_MS = { watch: 30 * SECOND, now: 3 * SECOND };
+const MAX_WAIT_MS = { watch: 2 * SECOND, now: 5 * SECOND };
 
 export const linesFeature: Feature = (api, services) => {
+  const { db, clock, onModemReplaced } = services;
+  const readSnapshot = createSnapshotReader(services);
+  const wake = createWake(services);
+
   api.handle(accountRoutes.lines, async ({ caller }) =>
-    (await linesOf(services.db, caller.accountId)).map((line) => toLine(services, line)),
+    (await linesOf(db, caller.accountId)).map((line) => toLine(services, line)),
   );
+
+  api.handle(accountRoutes.lanAccess, ({ line, request }) =>
+    readLanAccess(services, line, request.ip),
+  );
+
+  api.handle(lineRoutes.snapshot, async ({ line, query: { wake: urgency } }) => {
+    const { body, observedMs } = await readSnapshot(line);
+    if (urgency === 'never' || !isManaged(services, line)) return body;
+    if (urgency === 'watch' && clock.now() - (observedMs ?? 0) < WAKE_GAP_MS.watch) return body;
+
+    const woken = wake(line, WAKE_GAP_MS[urgency]);
+    // A watcher waits only when there is nothing at all to show.
+    if (urgency === 'watch' && observedMs !== null) return body;
+    await Promise.race([woken, delay(MAX_WAIT_MS[urgency], null, { ref: false })]);
+    return (await readSnapshot(line)).body;
+  });
+
+  onModemReplaced.push((tx, lineId) => tx.delete(lineWakes).where(eq(lineWakes.lineId, lineId)));
 };

@@ -1,5 +1,5 @@
 import { ApiError, lineSchema, type Line } from '@modem/core';
-import type { RemoteDriver } from '../../platform/acs';
+import type { RemoteDriver } from '@modem/drivers/tr069';
 import { eq } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { lines, type LineRecord } from './schema';

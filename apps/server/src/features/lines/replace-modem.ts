@@ -1,16 +1,7 @@
-import { ApiError, type LanDriverKind } from '@modem/core';
+import { ApiError, type ModemDetails } from '@modem/core';
 import { eq } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { lines, type LineRecord } from './schema';
-
-export interface ModemDetails {
-  acsId: string | null;
-  modemSerial: string | null;
-  lanUrl: string | null;
-  lanDriver: LanDriverKind | null;
-  lanUsername: string | null;
-  lanPassword: string | null;
-}
 
 type ModemColumns = Pick<
   LineRecord,

@@ -37,3 +37,9 @@ export const lineReference = () =>
   text()
     .notNull()
     .references(() => lines.id, { onDelete: 'cascade' });
+
+/** When each line's modem was last woken, so that watchers on all instances share one read. */
+export const lineWakes = pgTable('line_wakes', {
+  lineId: lineReference().primaryKey(),
+  at: timestamp({ withTimezone: true }).notNull(),
+});

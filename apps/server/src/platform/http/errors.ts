@@ -1,9 +1,9 @@
 import { API_ERROR_STATUS, ApiError, ModemError, type ApiErrorBody } from '@modem/core';
-import { AcsError } from '../../platform/acs';
+import { AcsError } from '@modem/drivers/tr069';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseAway, sqlState } from '../database/errors';
 
-function toApiError(error: FastifyError): ApiError {
+function classify(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof AcsError) {
     return new ApiError('unavailable', 'the ACS is not answering', { reason: 'acs' });
@@ -24,12 +24,17 @@ function toApiError(error: FastifyError): ApiError {
   return new ApiError('internal', 'the server failed');
 }
 
-export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const { code, message, details } = toApiError(error);
+/** What the caller is told of a failure. One that is not the caller's fault is also logged. */
+export function explainError(error: unknown, request: FastifyRequest): ApiErrorBody {
+  const { code, message, details } = classify(error as FastifyError);
   if (!(error instanceof ApiError) && (code === 'internal' || code === 'unavailable')) {
     request.server.log.error({ err: error, route: request.routeOptions.url }, message);
   }
-  if (details.retryAfterS) reply.header('retry-after', details.retryAfterS);
-  const body: ApiErrorBody = { code, message, ...details };
-  reply.code(API_ERROR_STATUS[code]).type('application/json').send(JSON.stringify(body));
+  return { code, message, ...details };
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const body = explainError(error, request);
+  if (body.retryAfterS) reply.header('retry-after', body.retryAfterS);
+  reply.code(API_ERROR_STATUS[body.code]).type('application/json').send(JSON.stringify(body));
 }

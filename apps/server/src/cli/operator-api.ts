@@ -1,0 +1,50 @@
+import type { Route, RouteInput } from '@modem/core';
+import { liveHolder, readKeys } from '../platform/data-folder';
+import { readAnswer, requestApi } from '../platform/http/client';
+
+export interface DataFlags {
+  data: string;
+}
+
+/** Sends one request with the operator's credential. */
+export type OperatorRequest = (
+  route: Route,
+  input?: Parameters<typeof requestApi>[3],
+) => Promise<Response>;
+
+/**
+ * Commands work through the operator's API: that of the server which has the data folder open, or
+ * else of one that runs on loopback for the length of the command.
+ */
+export async function withOperatorApi<Result>(
+  { data }: DataFlags,
+  use: (request: OperatorRequest) => Promise<Result>,
+): Promise<Result> {
+  const run = (url: string, token: string | null): Promise<Result> =>
+    use((route, input) => requestApi(url, token, route, input));
+
+  const running = process.env.DATABASE_URL ? null : await liveHolder(data);
+  if (running?.url) {
+    return run(
+      running.url,
+      process.env.OPERATOR_TOKEN ?? (await readKeys(data))?.OPERATOR_TOKEN ?? null,
+    );
+  }
+
+  const { startServer } = await import('../server');
+  const env = { ...process.env, LOG_LEVEL: 'error' };
+  const server = await startServer({ env, dataFolder: data, host: '127.0.0.1', port: 0 });
+  try {
+    return await run(server.url, server.services.settings.OPERATOR_TOKEN);
+  } finally {
+    await server.close();
+  }
+}
+
+export async function callOperatorApi<R extends Route>(
+  flags: DataFlags,
+  route: R,
+  input: RouteInput<R>,
+): Promise<void> {
+  await withOperatorApi(flags, async (request) => readAnswer(route, await request(route, input)));
+}

@@ -1,0 +1,26 @@
+import { partObservedMs, STALE_AFTER_MS, type LanAccess } from '@modem/core';
+import type { Services } from '../../platform';
+import { readLineState } from '../history';
+import type { LineRecord } from './schema';
+
+export async function readLanAccess(
+  { db, secrets, clock }: Services,
+  line: LineRecord,
+  callerAddress: string,
+): Promise<LanAccess> {
+  const { reading } = await readLineState(db, line.id);
+  const macs = [reading.modem?.mac, ...(reading.networks ?? []).map(({ bssid }) => bssid)];
+  // An address that the line had long ago may be a neighbour's by now.
+  const isRecent = clock.now() - (partObservedMs(reading, 'line') ?? 0) < STALE_AFTER_MS;
+  return {
+    url: line.lanUrl,
+    driver: line.lanDriver,
+    credential:
+      line.sealedLanPassword === null
+        ? null
+        : { username: line.lanUsername, password: secrets.open(line.sealedLanPassword) },
+    serial: reading.modem?.serial ?? line.modemSerial,
+    macs: [...new Set(macs.filter((mac) => typeof mac === 'string'))],
+    callerAtHome: isRecent && callerAddress.replace(/^::ffff:/, '') === reading.line?.wanAddress,
+  };
+}

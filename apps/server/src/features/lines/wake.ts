@@ -1,0 +1,73 @@
+import { ALL_PARTS, ModemError } from '@modem/core';
+import { AcsError } from '@modem/drivers/tr069';
+import { lte } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import type { Services } from '../../platform';
+import { recordReadings, recordSilence } from '../history';
+import type { ReadingEntry } from '../history/record';
+import { findLine, remoteDriver } from './records';
+import { lineWakes, type LineRecord } from './schema';
+
+/** Reads the modem unless it was woken within `gapMs`. Resolves when any read here has ended. */
+export type Wake = (line: LineRecord, gapMs: number) => Promise<void>;
+
+async function claim({ db, clock }: Services, lineId: string, gapMs: number): Promise<boolean> {
+  const at = new Date(clock.now());
+  const { rowCount } = await db
+    .insert(lineWakes)
+    .values({ lineId, at })
+    .onConflictDoUpdate({
+      target: lineWakes.lineId,
+      set: { at },
+      setWhere: lte(lineWakes.at, new Date(at.getTime() - gapMs)),
+    });
+  return rowCount === 1;
+}
+
+/** Null: the modem did not answer. */
+async function ask(services: Services, line: LineRecord): Promise<ReadingEntry | null> {
+  const driver = remoteDriver(services, line);
+  try {
+    const reading = await driver.read(ALL_PARTS);
+    return { lineId: line.id, reading, capabilities: await driver.capabilities() };
+  } catch (error) {
+    const isSilence =
+      error instanceof ModemError && !(error instanceof AcsError) && error.code === 'unreachable';
+    if (isSilence) return null;
+    throw error;
+  }
+}
+
+async function readAndRecord(services: Services, line: LineRecord): Promise<void> {
+  const entry = await ask(services, line);
+  // The modem may have been replaced while it was being read.
+  if ((await findLine(services.db, line.id))?.acsId !== line.acsId) return;
+  await (entry ? recordReadings(services, [entry]) : recordSilence(services, line.id));
+}
+
+export function createWake(services: Services): Wake {
+  const { clock, jobs } = services;
+  const tries = new LRUCache<string, { at: number; busy: boolean; ended: Promise<void> }>({
+    max: 50_000,
+  });
+
+  return (line, gapMs) => {
+    const key = `${line.id} ${line.acsId}`;
+    const last = tries.get(key);
+    if (last && (last.busy || clock.now() - last.at < gapMs)) return last.ended;
+
+    const attempt = { at: clock.now(), busy: true, ended: Promise.resolve() };
+    attempt.ended = new Promise((resolve) =>
+      jobs.spawn('wake', async () => {
+        try {
+          if (await claim(services, line.id, gapMs)) await readAndRecord(services, line);
+        } finally {
+          attempt.busy = false;
+          resolve();
+        }
+      }),
+    );
+    tries.set(key, attempt);
+    return attempt.ended;
+  };
+}

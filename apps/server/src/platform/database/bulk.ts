@@ -1,0 +1,27 @@
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Db } from './database';
+
+/** Unlike `inArray`, takes any number of values as one parameter. */
+export const isAnyOf = (column: PgColumn, values: string[]): SQL =>
+  sql`${column} = any(${sql.param(values)})`;
+
+/** Inserts whole rows, or overwrites those with the same `id`, through one array a column. */
+export async function upsertRows<Table extends PgTable & { id: PgColumn }>(
+  db: Db,
+  table: Table,
+  rows: Table['$inferSelect'][],
+): Promise<void> {
+  if (!rows.length) return;
+  const columns = Object.entries(getTableColumns(table)).map(([key, column]) => ({
+    name: sql.identifier(toSnakeCase(key)),
+    values: sql`${sql.param(rows.map((row) => row[key]))}::${sql.raw(column.getSQLType())}[]`,
+  }));
+  const list = (item: (column: (typeof columns)[number]) => SQL): SQL =>
+    sql.join(columns.map(item), sql`, `);
+  await db.execute(sql`
+    insert into ${table} (${list(({ name }) => sql`${name}`)})
+    select * from unnest(${list(({ values }) => values)})
+    on conflict (id) do update set ${list(({ name }) => sql`${name} = excluded.${name}`)}`);
+}
