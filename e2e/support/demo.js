@@ -1,11 +1,10 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { root } from '../../scripts/lib/run.mjs';
 
 const KINDS = { office: 'business', company: 'company' };
 
 /** Starts the built demo on a free port. */
-export async function startDemo(args = []) {
+export async function startDemo(args = [], root = '.') {
   const child = spawn(process.execPath, ['scripts/modemctl.mjs', 'demo', '--port', '0', ...args], {
     cwd: root,
     stdio: ['ignore', 'pipe', 'pipe'],

@@ -1,0 +1,46 @@
+// The whole app, on each phone platform's code paths, against the real demo.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { ExpoRoot, router } from 'expo-router';
+import { requireContext } from 'expo-router/build/testing-library/context-stubs';
+import { join } from 'node:path';
+import { startDemo } from '../../../../e2e/support/demo';
+import { queryClient } from '@/services/query.service';
+
+// Under Jest, only axios's Node build reaches a real server.
+jest.mock('axios', () => {
+  const axios = jest.requireActual('../../../../node_modules/axios/dist/node/axios.cjs');
+  axios.defaults.adapter = 'http';
+  return axios;
+});
+jest.mock('@/services/api-address.service', () => ({ apiUrl: (path) => mockDemo.url + path }));
+jest.mock('socket.io-client', () => ({ io: () => ({ on() {}, emit() {}, disconnect() {} }) }));
+
+let mockDemo;
+beforeAll(async () => {
+  mockDemo = await startDemo(['--no-history'], join(__dirname, '../../../..'));
+}, 120_000);
+afterAll(async () => {
+  queryClient.clear();
+  await mockDemo.stop();
+});
+
+const WAIT = { timeout: 40_000 };
+
+test('signs in, picks a line, and shows the modem, its line and its devices', async () => {
+  render(<ExpoRoot context={requireContext(join(__dirname, '../../src/app'))} location="/" />);
+  fireEvent.changeText(await screen.findByLabelText('Username', {}, WAIT), 'family');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'demo');
+  fireEvent.press(screen.getByText('Sign in'));
+
+  fireEvent.press(await screen.findByText(/FTTC/, {}, WAIT));
+  expect(await screen.findByText('Local', {}, WAIT)).toBeOnTheScreen();
+  expect(screen.getByText(/^FRITZ!Box/)).toBeOnTheScreen();
+  expect(await screen.findByTestId('live', {}, WAIT)).toBeOnTheScreen();
+  expect(screen.getAllByRole('tab')).toHaveLength(3);
+
+  act(() => router.push('/modem/line'));
+  expect((await screen.findAllByText(/\d dB$/, {}, WAIT)).length).toBeGreaterThan(0);
+
+  act(() => router.push('/modem/devices'));
+  expect((await screen.findAllByText(/5 GHz/, {}, WAIT)).length).toBeGreaterThan(0);
+}, 200_000);

@@ -1,0 +1,45 @@
+import * as Notifications from 'expo-notifications';
+import * as TaskManager from 'expo-task-manager';
+import '@/services/push-task.service';
+import { accountStorage } from '@/services/storage.service';
+import { onNoticeTapped } from '@/services/system-notices.service';
+import { answerWith } from '../support/backend';
+
+const [[, backgroundTask]] = TaskManager.defineTask.mock.calls;
+const message = {
+  id: 'm1',
+  at: '2027-01-06T10:00:00.000Z',
+  lineId: 'line',
+  kind: 'ticket',
+  data: { ticketId: 't1', state: 'scheduled' },
+};
+
+test('a closed app catches up in the background, and notifies once', async () => {
+  await accountStorage.set('session', { account: { id: 'a' }, tokens: { token: 'token' } });
+  // The first acknowledgement is lost, so the backend offers the message again.
+  let acknowledgements = 0;
+  answerWith(({ path }) => {
+    if (path.endsWith('/messages')) return { data: [message] };
+    const lost = path.endsWith('/acknowledgements') && ++acknowledgements === 1;
+    return lost ? undefined : { status: 204 };
+  });
+  await backgroundTask();
+  await backgroundTask();
+
+  expect(acknowledgements).toBe(2);
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  expect(Notifications.scheduleNotificationAsync.mock.calls[0][0].content).toMatchObject({
+    body: 'A visit has been scheduled.',
+    data: { href: '/support/report/t1', lineId: 'line' },
+  });
+});
+
+test('the tap that launched the app opens its screen', () => {
+  const content = { data: { href: '/support/report/t1', lineId: 'line' } };
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: { request: { content } },
+  });
+  const open = jest.fn();
+  onNoticeTapped(open)();
+  expect(open).toHaveBeenCalledWith('/support/report/t1', 'line');
+});
