@@ -1,10 +1,13 @@
+import { loadPreferences } from '@/stores/preferences.store';
 import { reportError } from './crash.service';
 import { restoreSession } from './session.service';
 
-let booted: Promise<void> | undefined;
+let booted: Promise<unknown> | undefined;
 
 /** Loads what the phone has stored, once. It needs no network. */
-export function boot(): Promise<void> {
-  booted ??= restoreSession().catch((error: unknown) => reportError(error, 'boot'));
+export function boot(): Promise<unknown> {
+  booted ??= Promise.all([loadPreferences(), restoreSession()]).catch((error: unknown) =>
+    reportError(error, 'boot'),
+  );
   return booted;
 }

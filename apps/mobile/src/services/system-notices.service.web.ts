@@ -11,7 +11,7 @@ export async function showNotice({ title, body, href }: Notice, lineId?: string)
     label: i18n.t('shell:push.open'),
     onPress: () => openScreen?.(href, lineId),
   };
-  toast(`${title}. ${body}`, open ? 'accent' : 'neutral');
+  toast(`${title}. ${body}`, 'accent', open || undefined);
 }
 
 export function onNoticeTapped(open: (href: string, lineId?: string) => void): () => void {

@@ -1,4 +1,5 @@
 import axios, { AxiosError } from 'axios';
+import { apiUrl } from '@/services/api-address.service';
 
 export const refusal = (status, code) => ({ status, data: { code, message: code } });
 
@@ -10,7 +11,7 @@ export function answerWith(answer) {
   const calls = [];
   axios.defaults.adapter = async (config) => {
     const call = {
-      path: config.url.replace(/^\w+:\/\/[^/]+/, ''),
+      path: config.url.replace(apiUrl(''), ''),
       token: config.headers.Authorization?.replace('Bearer ', ''),
       body: config.data && JSON.parse(config.data),
     };
