@@ -88,6 +88,15 @@ CREATE TABLE "rooms" (
 	"h" integer
 );
 --> statement-breakpoint
+CREATE TABLE "firmware_images" (
+	"file" text PRIMARY KEY NOT NULL,
+	"version" text NOT NULL,
+	"models" text[] NOT NULL,
+	"from_versions" text[] NOT NULL,
+	"notes" text,
+	"listed_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "collector_turns" (
 	"line_id" text PRIMARY KEY NOT NULL,
 	"due_at" bigint NOT NULL
@@ -155,6 +164,31 @@ CREATE TABLE "lines" (
 	CONSTRAINT "lines_acsId_unique" UNIQUE("acs_id")
 );
 --> statement-breakpoint
+CREATE TABLE "operation_timers" (
+	"line_id" text NOT NULL,
+	"target" text NOT NULL,
+	"device_name" text,
+	"set_at" timestamp with time zone NOT NULL,
+	"ends_at" timestamp with time zone NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
+	"tries" integer DEFAULT 0 NOT NULL,
+	"operation_id" text,
+	CONSTRAINT "operation_timers_line_id_target_pk" PRIMARY KEY("line_id","target")
+);
+--> statement-breakpoint
+CREATE TABLE "operations" (
+	"line_id" text NOT NULL,
+	"id" text NOT NULL,
+	"route" text NOT NULL,
+	"state" text NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"operation" jsonb NOT NULL,
+	"sealed_job" text,
+	"due_at" timestamp with time zone NOT NULL,
+	"claim" uuid,
+	CONSTRAINT "operations_line_id_id_pk" PRIMARY KEY("line_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "push_messages" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"session_id" uuid NOT NULL,
@@ -167,6 +201,22 @@ CREATE TABLE "push_messages" (
 CREATE TABLE "push_registrations" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"token" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "wifi_backups" (
+	"line_id" text NOT NULL,
+	"id" text NOT NULL,
+	"position" bigserial NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"reason" text NOT NULL,
+	"sealed_content" text NOT NULL,
+	CONSTRAINT "wifi_backups_line_id_id_pk" PRIMARY KEY("line_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "wifi_memory" (
+	"line_id" text PRIMARY KEY NOT NULL,
+	"sealed_passphrases" text NOT NULL,
+	"chosen_channels" text[] NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "key_checks" (
@@ -193,9 +243,13 @@ ALTER TABLE "line_states" ADD CONSTRAINT "line_states_line_id_lines_id_fk" FOREI
 ALTER TABLE "line_stats" ADD CONSTRAINT "line_stats_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "line_wakes" ADD CONSTRAINT "line_wakes_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lines" ADD CONSTRAINT "lines_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operation_timers" ADD CONSTRAINT "operation_timers_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "operations" ADD CONSTRAINT "operations_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_session_id_push_registrations_session_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."push_registrations"("session_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wifi_backups" ADD CONSTRAINT "wifi_backups_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wifi_memory" ADD CONSTRAINT "wifi_memory_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "device_events_at_index" ON "device_events" USING btree ("at");--> statement-breakpoint
@@ -208,5 +262,8 @@ CREATE INDEX "line_stats_span_start_index" ON "line_stats" USING btree ("span","
 CREATE UNIQUE INDEX "outages_area_index" ON "outages" USING btree ("area") WHERE resolved_at is null;--> statement-breakpoint
 CREATE INDEX "lines_account_id_index" ON "lines" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "lines_area_index" ON "lines" USING btree ("area");--> statement-breakpoint
+CREATE INDEX "operation_timers_due_at_index" ON "operation_timers" USING btree ("due_at");--> statement-breakpoint
+CREATE INDEX "operations_line_id_started_at_index" ON "operations" USING btree ("line_id","started_at");--> statement-breakpoint
+CREATE INDEX "operations_due_at_index" ON "operations" USING btree ("due_at") WHERE "operations"."state" = 'running';--> statement-breakpoint
 CREATE INDEX "push_messages_session_id_index" ON "push_messages" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "push_messages_line_id_index" ON "push_messages" USING btree ("line_id");

@@ -1,3 +1,74 @@
-import type { Feature } from '../../platform';
+import {
+  ApiError,
+  DAY,
+  HOUR,
+  mergeOperations,
+  operationIdSchema,
+  operationRoutes,
+  SECOND,
+} from '@modem/core';
+import { and, eq, lt, ne } from 'drizzle-orm';
+import type { Db, Feature, Services } from '../../platform';
+import { firmwareOffer } from '../firmware/catalogue';
+import { endDueTimers } from './end-timers';
+import { acceptReport, expireLeases, grantLease } from './phone';
+import { findOperation, listOperations, runningOn, supersede } from './records';
+import { operations, operationTimers } from './schema';
+import { submitOperation } from './service';
+import { timersOf } from './timers';
+import { resumeOperations } from './worker';
 
-export const operationsFeature: Feature = () => {};
+const SWEEP_MS = 5 * SECOND;
+const KEEP_MS = 400 * DAY;
+const LATEST = 5;
+
+/** What was meant for the old modem must not reach the new one. */
+async function dropOldModemsWork(services: Services, tx: Db, lineId: string): Promise<void> {
+  for (const row of await runningOn(tx, lineId)) {
+    await supersede({ services, tx, announcements: [] }, row);
+  }
+  await tx.delete(operationTimers).where(eq(operationTimers.lineId, lineId));
+}
+
+export const operationsFeature: Feature = (api, services) => {
+  const { db, clock, jobs } = services;
+
+  api.handle(operationRoutes.submit, ({ line, params, body }) => {
+    const id = operationIdSchema.safeParse(params.operationId).data;
+    if (!id) throw new ApiError('invalid', 'an operation id is 8 to 48 letters, digits or dashes');
+    return submitOperation(services, { id, lineId: line.id, request: body, origin: 'customer' });
+  });
+
+  api.handle(operationRoutes.get, async ({ line, params }) => {
+    const row = await findOperation(db, { lineId: line.id, id: params.operationId });
+    if (!row) throw new ApiError('not-found', 'no such operation');
+    return row.operation;
+  });
+
+  api.handle(operationRoutes.list, ({ line, query }) => listOperations(db, line.id, query));
+
+  api.handle(operationRoutes.status, async ({ line }) => {
+    const [running, latest, timers, firmware] = await Promise.all([
+      runningOn(db, line.id),
+      listOperations(db, line.id, { limit: LATEST }),
+      timersOf(db, line.id),
+      firmwareOffer(db, line.id),
+    ]);
+    const current = running.map((row) => row.operation);
+    return { operations: mergeOperations(current, latest), timers, firmware };
+  });
+
+  api.handle(operationRoutes.lease, ({ line, body }) => grantLease(services, line.id, body));
+  api.handle(operationRoutes.report, ({ line, body }) => acceptReport(services, line.id, body));
+
+  jobs.every('operations', SWEEP_MS, async () => {
+    await expireLeases(services);
+    await resumeOperations(services);
+    await endDueTimers(services);
+  });
+  jobs.every('prune-operations', 6 * HOUR, async () => {
+    const old = lt(operations.startedAt, new Date(clock.now() - KEEP_MS));
+    await db.delete(operations).where(and(old, ne(operations.state, 'running')));
+  });
+  services.onModemReplaced.push((tx, lineId) => dropOldModemsWork(services, tx, lineId));
+};

@@ -1,3 +1,66 @@
+import {
+  ApiError,
+  mergePassphrases,
+  operationIdSchema,
+  summariseBackup,
+  toBackupContent,
+  wifiRoutes,
+} from '@modem/core';
+import { eq } from 'drizzle-orm';
 import type { Feature } from '../../platform';
+import { withLine } from '../operations/records';
+import { backupsOf, deleteBackups, storeBackup } from './backups';
+import { readMemory, writeMemory } from './memory';
+import { wifiMemory } from './schema';
 
-export const wifiFeature: Feature = () => {};
+export { userChosenChannelBands } from './memory';
+
+export const wifiFeature: Feature = (api, services) => {
+  const { db, clock } = services;
+
+  api.handle(
+    wifiRoutes.passphrases,
+    async ({ line }) => (await readMemory(services, db, line.id)).passphrases,
+  );
+
+  api.handle(wifiRoutes.savePassphrases, ({ line, body }) =>
+    withLine(services, line.id, async ({ tx }) => {
+      const memory = await readMemory(services, tx, line.id);
+      const passphrases = mergePassphrases(memory.passphrases, body.passphrases);
+      await writeMemory(services, tx, line.id, { ...memory, passphrases });
+    }),
+  );
+
+  api.handle(wifiRoutes.backups, async ({ line }) =>
+    (await backupsOf(services, db, line.id)).map(summariseBackup),
+  );
+
+  api.handle(wifiRoutes.backup, async ({ line, params }) => {
+    const all = await backupsOf(services, db, line.id);
+    const backup = all.find(({ id }) => id === params.backupId);
+    if (!backup) throw new ApiError('not-found', 'no such backup');
+    return backup;
+  });
+
+  api.handle(wifiRoutes.createBackup, ({ line, params, body }) => {
+    const id = operationIdSchema.safeParse(params.backupId).data;
+    if (!id) throw new ApiError('invalid', 'a backup id is 8 to 48 letters, digits or dashes');
+    return withLine(services, line.id, async ({ tx }) => {
+      const { passphrases } = await readMemory(services, tx, line.id);
+      const content = toBackupContent(body, passphrases);
+      if (content.networks.length === 0)
+        throw new ApiError('invalid', 'there is no network to back up');
+      const backup = { id, lineId: line.id, reason: 'manual', content, atMs: clock.now() } as const;
+      return summariseBackup(await storeBackup(services, tx, backup));
+    });
+  });
+
+  api.handle(wifiRoutes.deleteBackup, ({ line, params }) =>
+    deleteBackups(db, line.id, [params.backupId]),
+  );
+
+  // Backups stay: they are what brings the old Wi-Fi onto the new modem.
+  services.onModemReplaced.push((tx, lineId) =>
+    tx.delete(wifiMemory).where(eq(wifiMemory.lineId, lineId)),
+  );
+};

@@ -1,0 +1,156 @@
+import {
+  ACTIVITY_PAGE_SIZE,
+  ApiError,
+  operationConflict,
+  operationTopic,
+  requestsOverlap,
+  takesModemDown,
+  type Operation,
+  type OperationRecord,
+} from '@modem/core';
+import { jobRecord, supersedeJob, type Job } from '@modem/operations';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import type { Db, Services } from '../../platform';
+import { noteRestartAsked } from '../history';
+import { lines } from '../lines/schema';
+import { absorbOperation } from '../wifi/absorb';
+import { operations, type OperationRow } from './schema';
+import { settleTimer } from './timers';
+
+type Key = Pick<Operation, 'lineId' | 'id'>;
+
+export const byKey = ({ lineId, id }: Key): SQL | undefined =>
+  and(eq(operations.lineId, lineId), eq(operations.id, id));
+
+export const isRunning = eq(operations.state, 'running');
+
+/** A transaction that holds one line's lock, and what to announce once it has committed. */
+export interface LineWork {
+  services: Services;
+  tx: Db;
+  announcements: (() => void)[];
+}
+
+/** Every write to a line's operations goes through here, so instances take turns. */
+export async function withLine<T>(
+  services: Services,
+  lineId: string,
+  work: (context: LineWork) => Promise<T>,
+): Promise<T> {
+  const announcements: LineWork['announcements'] = [];
+  const result = await services.db.transaction(async (tx) => {
+    await tx.select({ id: lines.id }).from(lines).where(eq(lines.id, lineId)).for('no key update');
+    return work({ services, tx, announcements });
+  });
+  for (const announce of announcements) announce();
+  return result;
+}
+
+export async function findOperation(db: Db, key: Key): Promise<OperationRow | undefined> {
+  const [row] = await db.select().from(operations).where(byKey(key));
+  return row;
+}
+
+export const runningOn = (db: Db, lineId: string): Promise<OperationRow[]> =>
+  db
+    .select()
+    .from(operations)
+    .where(and(eq(operations.lineId, lineId), isRunning));
+
+export async function listOperations(
+  db: Db,
+  lineId: string,
+  {
+    before,
+    beforeId = '',
+    limit = ACTIVITY_PAGE_SIZE,
+  }: { before?: string; beforeId?: string; limit?: number },
+): Promise<Operation[]> {
+  const { startedAt, id, operation } = operations;
+  const older = before ? sql`(${startedAt}, ${id}) < (${before}, ${beforeId})` : undefined;
+  const rows = await db
+    .select({ operation })
+    .from(operations)
+    .where(and(eq(operations.lineId, lineId), older))
+    .orderBy(desc(startedAt), desc(id))
+    .limit(limit);
+  return rows.map((row) => row.operation);
+}
+
+type Columns = Pick<OperationRow, 'dueAt'> & Partial<Pick<OperationRow, 'sealedJob' | 'claim'>>;
+
+export async function writeOperation(
+  { services, tx, announcements }: LineWork,
+  operation: Operation,
+  columns: Columns,
+): Promise<void> {
+  const { lineId, id, route, state } = operation;
+  const set = { ...columns, state, operation };
+  await tx
+    .insert(operations)
+    .values({ lineId, id, route, startedAt: new Date(operation.startedAt), ...set })
+    .onConflictDoUpdate({ target: [operations.lineId, operations.id], set });
+  announcements.push(() => services.realtime.publish(operationTopic, lineId, operation));
+}
+
+/** Stores an operation's new state with all that follows from it, whoever is carrying it out. */
+export async function recordProgress(
+  work: LineWork,
+  record: OperationRecord,
+  columns: Columns,
+): Promise<void> {
+  const { services, tx, announcements } = work;
+  const { operation } = record;
+  const { id, lineId, request, state, stage, sentAt } = operation;
+  await writeOperation(work, operation, columns);
+  await absorbOperation(services, tx, record);
+
+  const ended = state !== 'running';
+  if (ended) await settleTimer(tx, operation, services.clock.now());
+  if (!takesModemDown(request) || !sentAt || (stage === 'sending' && !ended)) return;
+  await noteRestartAsked(tx, lineId, Date.parse(sentAt));
+  // A phone announces the end of its own operation.
+  if (ended && operation.route === 'remote') {
+    const data = {
+      operationId: id,
+      kind: request.kind,
+      state: state === 'done' ? state : 'failed',
+    };
+    announcements.push(await services.push.stage(tx, lineId, { kind: 'operation', data }));
+  }
+}
+
+export const openJob = ({ secrets }: Services, sealed: string): Job =>
+  JSON.parse(secrets.open(sealed));
+
+/** A finished job's passphrases are kept by the Wi-Fi feature alone. */
+export const sealJob = ({ secrets }: Services, job: Job): string | null =>
+  job.operation.state === 'running' ? secrets.seal(JSON.stringify(job)) : null;
+
+export async function supersede(work: LineWork, { sealedJob }: OperationRow): Promise<void> {
+  if (!sealedJob) return;
+  const now = work.services.clock.now();
+  const job = supersedeJob(openJob(work.services, sealedJob), now);
+  await recordProgress(work, jobRecord(job), {
+    dueAt: new Date(now),
+    sealedJob: null,
+    claim: null,
+  });
+}
+
+/** Refuses a new operation that must wait, and otherwise stops those that it replaces. */
+export async function makeWayFor(
+  work: LineWork,
+  { lineId, request, origin }: Operation,
+): Promise<void> {
+  const now = work.services.clock.now();
+  const live = (await runningOn(work.tx, lineId)).filter(
+    ({ route, dueAt }) => route === 'remote' || dueAt.getTime() > now,
+  );
+  const replaced = live.filter((row) => requestsOverlap(request, row.operation.request));
+  const others = live.map((row) => row.operation);
+  const yields = origin === 'optimiser' && live.length > 0;
+  const reason = operationConflict(request, others) ?? (yields ? 'change-running' : null);
+  if (reason) throw new ApiError('conflict', 'another change to this modem is running', { reason });
+  for (const row of replaced) await supersede(work, row);
+}

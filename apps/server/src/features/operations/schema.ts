@@ -1,0 +1,57 @@
+import type { Operation, OperationState, Source } from '@modem/core';
+import { sql } from 'drizzle-orm';
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { lineReference } from '../lines/schema';
+
+export const operations = pgTable(
+  'operations',
+  {
+    lineId: lineReference(),
+    id: text().notNull(),
+    route: text().$type<Source>().notNull(),
+    state: text().$type<OperationState>().notNull(),
+    startedAt: timestamp({ withTimezone: true }).notNull(),
+    operation: jsonb().$type<Operation>().notNull(),
+    /** The runner's state, while the server is carrying the operation out. */
+    sealedJob: text(),
+    /** When the server's next step is due, or when a phone's lease runs out. */
+    dueAt: timestamp({ withTimezone: true }).notNull(),
+    /** Held for one step. Only its holder can store progress. */
+    claim: uuid(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.lineId, table.id] }),
+    index().on(table.lineId, table.startedAt),
+    index()
+      .on(table.dueAt)
+      .where(sql`${table.state} = 'running'`),
+  ],
+);
+export type OperationRow = typeof operations.$inferSelect;
+
+export const operationTimers = pgTable(
+  'operation_timers',
+  {
+    lineId: lineReference(),
+    target: text().notNull(),
+    deviceName: text(),
+    setAt: timestamp({ withTimezone: true }).notNull(),
+    endsAt: timestamp({ withTimezone: true }).notNull(),
+    /** `endsAt` at first, then the time of the next try. */
+    dueAt: timestamp({ withTimezone: true }).notNull(),
+    tries: integer().notNull().default(0),
+    /** The latest try. */
+    operationId: text(),
+  },
+  (table) => [primaryKey({ columns: [table.lineId, table.target] }), index().on(table.dueAt)],
+);
+export type TimerRow = typeof operationTimers.$inferSelect;
