@@ -55,6 +55,13 @@ export const historyRoutes = {
     query: z.object({ range: lineRangeSchema.default('24h') }),
     response: lineHistorySchema,
   }),
+  checkDns: route({
+    method: 'POST',
+    path: '/lines/:id/dns-check',
+    summary: 'Have the modem look up a name, unless it just has; the verdict takes in the result',
+    response: z.object({ works: z.boolean().nullable() }),
+    limits: { perMinute: 12 },
+  }),
   upload: route({
     method: 'POST',
     path: '/lines/:id/readings',

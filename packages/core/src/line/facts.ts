@@ -51,6 +51,8 @@ export const lineFactsSchema = z.object({
   drops: z.array(z.object({ at: instantSchema, cause: dropCauseSchema })).nullable(),
   crcPer15Min: z.number().nullable(),
   load: lineLoadSchema.nullable(),
+  /** The last time that the modem was made to look up a name. */
+  dns: z.object({ at: instantSchema, works: z.boolean() }).nullable(),
   /** When each present finding was first seen. */
   since: z.partialRecord(findingCodeSchema, instantSchema),
 });
@@ -68,6 +70,7 @@ export const UNKNOWN_FACTS: LineFacts = {
   drops: null,
   crcPer15Min: null,
   load: null,
+  dns: null,
   since: {},
 };
 

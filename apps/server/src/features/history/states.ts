@@ -9,8 +9,9 @@ import {
   type LineTrack,
   type Reading,
 } from '@modem/core';
-import { and, eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform';
+import { isAnyOf } from '../../platform/database/bulk';
 import { lines, type LineRecord } from '../lines/schema';
 import { lineStates, outages, type OutageRecord } from './schema';
 
@@ -37,7 +38,11 @@ export interface HeldState extends LineState {
   changed: boolean;
 }
 
-const isAnyOf = (column: Column, ids: string[]): SQL => sql`${column} = any(${sql.param(ids)})`;
+const asJson = (documents: unknown[]): SQL =>
+  sql.join(
+    documents.map((document) => sql`${JSON.stringify(document)}::json`),
+    sql`, `,
+  );
 
 export const toAreaOutage = ({ id, area, startedAt, expectedFix }: OutageRecord): AreaOutage => ({
   id,
@@ -87,12 +92,9 @@ export async function readLineState(
 
 /** Rows are always locked in the order of their ids, so that two batches cannot deadlock. */
 async function hold(tx: Db, lineIds: string[]): Promise<HeldState[]> {
-  const blank = [EMPTY_READING, UNKNOWN_FACTS, [], NEW_LINE_TRACK].map(
-    (value) => sql`${JSON.stringify(value)}::json`,
-  );
   await tx.execute(sql`
     insert into ${lineStates} (line_id, reading, facts, capabilities, track)
-    select id, ${sql.join(blank, sql`, `)} from ${lines}
+    select id, ${asJson([EMPTY_READING, UNKNOWN_FACTS, [], NEW_LINE_TRACK])} from ${lines}
     where ${isAnyOf(lines.id, lineIds)}
       and not exists (select from ${lineStates} where line_id = ${lines.id})
     order by id on conflict do nothing`);
@@ -120,18 +122,15 @@ async function hold(tx: Db, lineIds: string[]): Promise<HeldState[]> {
 
 async function write(tx: Db, states: HeldState[]): Promise<void> {
   if (!states.length) return;
-  const column = (value: (state: HeldState) => unknown): SQL =>
-    sql`${sql.param(states.map((state) => JSON.stringify(value(state))))}::json[]`;
+  // Not arrays: escaping every quote of every document cost a tenth of the collector's time.
+  const rows = states.map(({ line, reading, facts, capabilities, track }) => {
+    const documents = [reading, { ...facts, ...trackedFacts(track) }, capabilities, track];
+    return sql`(${line.id}, ${asJson(documents)})`;
+  });
   await tx.execute(sql`
     update ${lineStates} set version = version + 1, reading = new.reading, facts = new.facts,
       capabilities = new.capabilities, track = new.track
-    from unnest(
-      ${sql.param(states.map(({ line }) => line.id))}::text[],
-      ${column(({ reading }) => reading)},
-      ${column(({ facts, track }) => ({ ...facts, ...trackedFacts(track) }))},
-      ${column(({ capabilities }) => capabilities)},
-      ${column(({ track }) => track)}
-    ) as new(line_id, reading, facts, capabilities, track)
+    from (values ${sql.join(rows, sql`, `)}) as new(line_id, reading, facts, capabilities, track)
     where ${lineStates.lineId} = new.line_id`);
 }
 
@@ -169,7 +168,7 @@ export function resetModemState(db: Db, lineId: string, nowMs: number): Promise<
       Object.assign(state, {
         reading: EMPTY_READING,
         capabilities: [],
-        facts: { ...facts, since: {} },
+        facts: { ...facts, dns: null, since: {} },
         track: { ...track, ...fresh, restartAskedAt: nowMs },
         changed: true,
       });

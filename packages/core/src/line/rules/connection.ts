@@ -1,6 +1,6 @@
 // Whether the line is connected at all, and whether it stays so.
 import { HOUR, MINUTE } from '../../time';
-import { recentDrops, type DropCause } from '../facts';
+import { recentDrops, STALE_AFTER_MS, type DropCause } from '../facts';
 import {
   cellLegs,
   figureOf,
@@ -30,7 +30,7 @@ export function isRestarting({ line, facts: { restartAskedAt }, nowMs }: Situati
   return !line || isLinkLost(line) || line.online === false;
 }
 
-export function connection({ line, modem, facts }: Situation): Finding[] {
+export function connection({ line, modem, facts, nowMs }: Situation): Finding[] {
   if (!line) return [];
   const evidence = linkHealthFigures(line, facts);
 
@@ -53,8 +53,9 @@ export function connection({ line, modem, facts }: Situation): Finding[] {
     if (starting) return fault('connecting');
     return fault(line.state === 'up' ? 'no-session' : 'no-internet', evidence);
   }
-  if (line.dnsWorks === false) return fault('dns-failing', evidence);
-  return [];
+  const { dns } = facts;
+  const checked = dns && nowMs - Date.parse(dns.at) <= STALE_AFTER_MS ? dns.works : null;
+  return (line.dnsWorks ?? checked) === false ? fault('dns-failing', evidence) : [];
 }
 
 const DROP_FINDINGS: [FindingCode, DropCause[]][] = [

@@ -1,0 +1,62 @@
+import { isLinkLost, type LineReading, type ModemInfo } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { Card } from '../Card';
+import { TONE_ICONS } from '../Icon';
+import { Stat, StatGrid } from '../Stat';
+import { Text } from '../Text';
+
+interface ConnectionCardProps {
+  line: LineReading;
+  modem: ModemInfo | null;
+  readAt: number | null;
+}
+
+const LINK_TONES = { up: 'good', training: 'warn', down: 'bad', unknown: 'neutral' } as const;
+const SESSION_TONES = { online: 'good', offline: 'bad', unknown: 'neutral' } as const;
+
+export function ConnectionCard({ line, modem, readAt }: ConnectionCardProps): ReactElement {
+  const { t } = useTranslation('line');
+  const format = useFormat();
+  const link = line.state ?? 'unknown';
+  const session = line.online === null ? 'unknown' : line.online ? 'online' : 'offline';
+  const lasting = (seconds: number | null | undefined): string | undefined =>
+    seconds ? t('connection.for', { duration: format.duration(seconds) }) : undefined;
+
+  return (
+    <Card
+      title={t('connection.title')}
+      icon="settings-ethernet"
+      accessory={
+        <Text variant="caption" muted>
+          {t('connection.readAt', { when: format.time(readAt) })}
+        </Text>
+      }
+    >
+      <StatGrid>
+        <Stat
+          label={t('connection.link')}
+          value={t(
+            link === 'up' && line.access !== 'dsl' ? 'connection.linked' : `connection.${link}`,
+          )}
+          detail={isLinkLost(line) ? undefined : lasting(line.linkUptimeS)}
+          icon={TONE_ICONS[LINK_TONES[link]]}
+          tone={LINK_TONES[link]}
+        />
+        <Stat
+          label={t('connection.internet')}
+          value={t(`connection.${session}`)}
+          detail={line.online ? lasting(line.sessionUptimeS) : undefined}
+          icon={TONE_ICONS[SESSION_TONES[session]]}
+          tone={SESSION_TONES[session]}
+        />
+      </StatGrid>
+      {!!modem?.uptimeS && (
+        <Text variant="caption" muted>
+          {t('connection.running', { duration: format.duration(modem.uptimeS) })}
+        </Text>
+      )}
+    </Card>
+  );
+}

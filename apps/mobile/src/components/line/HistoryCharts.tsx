@@ -1,0 +1,79 @@
+import { FIGURE_UNITS, type LineHistory, type LinePoint, type LineRange } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
+import { Card } from '../Card';
+import { TimeChart, type TimeSeries } from '../charts/TimeChart';
+import { Text } from '../Text';
+
+const SIGNALS = ['marginDown', 'rxPower', 'rsrp', 'sinr'] as const;
+const RATE_PAIRS = [
+  ['rate', 'syncDown', 'syncUp'],
+  ['traffic', 'trafficDown', 'trafficUp'],
+] as const;
+
+const seriesOf = (
+  label: string,
+  points: LinePoint[] = [],
+  key: 'mean' | 'lowest' = 'mean',
+): TimeSeries => ({
+  label,
+  points: points.map((point) => ({ at: point.at, value: point[key] })),
+});
+
+interface HistoryChartsProps {
+  history: LineHistory;
+  range: LineRange;
+}
+
+/** One chart for each thing that this line's modem reports. */
+export function HistoryCharts({ history, range }: HistoryChartsProps): ReactElement {
+  const { t } = useTranslation('line');
+  const format = useFormat();
+  const { series } = history;
+  const axis = {
+    from: Date.parse(history.from),
+    to: Date.parse(history.to),
+    formatTime: range === '30d' ? format.date : undefined,
+  };
+
+  return (
+    <>
+      {SIGNALS.filter((metric) => series[metric]).map((metric) => {
+        const label = t(`figure.${metric}.label`);
+        const mean = seriesOf(
+          t(range === '24h' ? 'history.chart.reading' : 'history.chart.mean'),
+          series[metric],
+        );
+        const lowest = seriesOf(t('history.chart.lowest'), series[metric], 'lowest');
+        return (
+          <Card key={metric} title={label}>
+            <TimeChart
+              {...axis}
+              label={label}
+              area={false}
+              series={range === '30d' ? [mean, lowest] : [mean]}
+              formatValue={(value) => format.unit(value, FIGURE_UNITS[metric])}
+            />
+            <Text variant="caption" muted>
+              {t(`figure.${metric}.about`)}
+            </Text>
+          </Card>
+        );
+      })}
+      {RATE_PAIRS.filter(([, down]) => series[down]).map(([name, down, up]) => (
+        <Card key={name} title={t(`history.chart.${name}`)}>
+          <TimeChart
+            {...axis}
+            label={t(`history.chart.${name}`)}
+            series={[
+              seriesOf(t('traffic.down'), series[down]),
+              seriesOf(t('traffic.up'), series[up]),
+            ]}
+            formatValue={format.rate}
+          />
+        </Card>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { NEW_LINE_TRACK, summariseLine, toSnapshot, UNKNOWN_FACTS } from '@modem/core';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
+import LineScreen from '@/app/(tabs)/modem/line';
+import { useSnapshot } from '@/hooks/modem/useSnapshot';
+import { LineContext } from '@/hooks/session/useLine';
+import { useLineQuery } from '@/hooks/useLineQuery';
+import { deviceOf, NOW, readingOf } from '../../../../packages/core/test/line/readings';
+import { renderScreen } from '../support/render';
+
+jest.mock('@/hooks/modem/useSnapshot');
+jest.mock('@/hooks/useLineQuery');
+jest.mock('@/hooks/modem/useConnection', () => ({ useConnection: () => ({ mode: 'local' }) }));
+
+const PLAN = { technology: 'FTTC', planDownKbps: 100_000, planUpKbps: 20_000 };
+const DSL = {
+  access: 'dsl',
+  state: 'up',
+  online: true,
+  downKbps: 96_400,
+  snrDownDb: 12.5,
+  wanAddress: '203.0.113.9',
+};
+
+function show(parts) {
+  const facts = { ...UNKNOWN_FACTS, ...PLAN };
+  useSnapshot.mockReturnValue({ snapshot: toSnapshot(readingOf(parts), facts, NOW), facts });
+  const nothing = { track: NEW_LINE_TRACK, interruptions: [], stats: [] };
+  useLineQuery.mockReturnValue({ data: summariseLine(nothing, '24h', NOW) });
+  renderScreen(
+    <LineContext value={{ id: 'line', number: '0655504321', managed: true, ...PLAN }}>
+      <LineScreen />
+    </LineContext>,
+  );
+}
+
+test('clears the line, names the weak device and explains a figure on tap', async () => {
+  show({ line: DSL, devices: [deviceOf(1, { name: 'Bedroom-TV', rssiDbm: -82 })] });
+  await screen.findByText('Your line is fine. Bedroom TV has a weak Wi-Fi signal.');
+  expect(screen.getByLabelText('Wi-Fi: problem')).toBeTruthy();
+  expect(screen.getByText(/96% of your plan’s 100.Mbit\/s/)).toBeTruthy();
+
+  fireEvent.press(screen.getByText('Noise margin, download'));
+  expect(screen.getByText(/How far the signal stands above the noise/)).toBeTruthy();
+});
+
+test('shows no rate or margin for a line that is down', async () => {
+  show({ line: { ...DSL, state: 'down', online: false, downKbps: 0, snrDownDb: 0 } });
+  await screen.findByText('Your line is down.');
+  expect(screen.queryByText(/sync rate|Noise margin/)).toBeNull();
+});
+
+test('an online modem with empty signal figures gets no grade', async () => {
+  show({ line: { access: 'cellular', state: 'up', online: true } });
+  await screen.findByText('This modem reports no signal figures right now.');
+  expect(screen.queryByText('Good')).toBeNull();
+});
+
+test("shares a report through the phone's sheet, without names or addresses", async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  show({ line: DSL, devices: [deviceOf(1, { name: 'Annas-phone', rssiDbm: -82 })] });
+  fireEvent.press(await screen.findByText('Share a line report'));
+  const [{ message }] = share.mock.calls[0];
+  expect(message).toMatch(/Noise margin, download: 12\.5.dB \(Good\)/);
+  expect(message).not.toMatch(/Anna|203\.0|02:00/);
+});
