@@ -70,6 +70,11 @@ describe('sessions', () => {
     expect(await statusOfLines(third.token)).toBe(200);
   });
 
+  test('signing in works at any millisecond', async () => {
+    server.clock.advance(123);
+    expect(await statusOfLines((await login('residential', 'home')).token)).toBe(200);
+  });
+
   test('an altered refresh token is refused', async () => {
     const { refreshToken } = await login('residential', 'home');
     for (const token of [refreshToken.replace('.0.', '.1.'), '', 'a.b.c']) {

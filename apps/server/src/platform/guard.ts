@@ -8,7 +8,7 @@ import { batched } from './batch';
 import type { Db } from './database/database';
 import type { Secrets } from './secrets';
 
-export const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE;
+const ACCESS_TOKEN_LIFE_MS = 15 * MINUTE;
 
 export interface Caller {
   accountId: string;
@@ -74,7 +74,8 @@ export function createGuard(db: Db, secrets: Secrets, clock: Clock): Guard {
   }
 
   return {
-    issueToken: (caller) => sign({ ...caller, exp: (clock.now() + ACCESS_TOKEN_LIFE_MS) / SECOND }),
+    issueToken: (caller) =>
+      sign({ ...caller, exp: Math.floor((clock.now() + ACCESS_TOKEN_LIFE_MS) / SECOND) }),
     identify(token) {
       const claims = claimsOf(token);
       if (!claims || claims.exp * SECOND <= clock.now()) throw unauthenticated();
