@@ -1,0 +1,55 @@
+import type { Operation } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button, ButtonRow } from '@/components/Button';
+import { Text } from '@/components/Text';
+import { useOperationWords } from '@/hooks/operations/useOperationWords';
+import { space } from '@/theme';
+import { OperationSteps } from './OperationSteps';
+
+interface Props {
+  operation: Operation;
+  onRetry?: () => void;
+  onDismiss?: () => void;
+}
+
+/** An operation's stages while it runs, then its outcome. It has no frame: put it in a card. */
+export function OperationProgress({ operation, onRetry, onDismiss }: Props): ReactElement {
+  const { t } = useTranslation();
+  const outcome = useOperationWords().outcome(operation);
+  const { state, stage, problem } = operation;
+
+  if (state === 'running') {
+    return (
+      <View style={styles.stack} testID="operation">
+        {stage === 'settling' ? (
+          <Banner {...outcome} />
+        ) : (
+          <View>
+            <Text variant="lead">{outcome.title}</Text>
+            <Text muted>{outcome.message}</Text>
+          </View>
+        )}
+        <OperationSteps operation={operation} />
+      </View>
+    );
+  }
+
+  const retry = state !== 'done' && problem !== 'superseded' && onRetry;
+  const close = onDismiss && { label: t('close'), onPress: onDismiss };
+  return (
+    <View style={styles.stack} testID="operation">
+      <Banner {...outcome} action={retry ? undefined : close} />
+      {retry && (
+        <ButtonRow>
+          {close && <Button {...close} variant="secondary" />}
+          <Button label={t('retry')} icon="refresh" onPress={retry} />
+        </ButtonRow>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: space.gap } });

@@ -1,0 +1,93 @@
+import { FIRMWARE_MIN_BATTERY, takesModemDown, type FirmwareOffer } from '@modem/core';
+import { getBatteryLevelAsync } from 'expo-battery';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { inBackground } from '@/services/errors.service';
+import { allowNotifications } from '@/services/notifications.service';
+import { routeForRequest } from '@/services/operation-route.service';
+import { confirm } from '@/stores/confirm.store';
+import { useSnapshot } from '../modem/useSnapshot';
+import { useOperation, type OperationControl } from './useOperation';
+import { useOperationAbility, type OperationAbility } from './useOperationAbility';
+import { useOperationStatus } from './useOperationStatus';
+import { useRouteFacts } from './useRouteFacts';
+
+export interface ModemActionsState extends Pick<
+  OperationControl,
+  'operation' | 'running' | 'starting' | 'error' | 'dismiss'
+> {
+  offer: FirmwareOffer | null;
+  canRestart: OperationAbility;
+  canUpdate: OperationAbility;
+  restart(): Promise<void>;
+  update(): Promise<void>;
+  retry(): Promise<void>;
+}
+
+const askToNotify = (): void => inBackground(allowNotifications(), 'allow notifications');
+
+/** The operator's catalogue comes first; at home, what the modem has found by itself also counts. */
+function useFirmwareOffer(): FirmwareOffer | null {
+  const installed = useSnapshot().snapshot?.modem?.firmware;
+  const listed = useOperationStatus().firmware;
+  const facts = useRouteFacts();
+  if (listed && listed.version !== installed) return listed;
+  const version = facts.foundFirmware;
+  if (!version || version === installed) return null;
+  const atHand = routeForRequest({ kind: 'firmware', version }, facts) === 'local';
+  return atHand ? { version, notes: null } : null;
+}
+
+export function useModemActions(): ModemActionsState {
+  const { t } = useTranslation('operations');
+  const { start, ...control } = useOperation(({ request }) => takesModemDown(request));
+  const offer = useFirmwareOffer();
+  const [batteryLow, setBatteryLow] = useState(false);
+
+  async function hasBattery(): Promise<boolean> {
+    // A device that does not report its level gives -1. Levels are floats, so 20% can be 0.1999.
+    const level = Math.round((await getBatteryLevelAsync()) * 100) / 100;
+    const low = level >= 0 && level < FIRMWARE_MIN_BATTERY;
+    setBatteryLow(low);
+    return !low;
+  }
+
+  async function restart(): Promise<void> {
+    setBatteryLow(false);
+    const agreed = await confirm({
+      title: t('actions.confirmRestart.title'),
+      message: t('actions.confirmRestart.message'),
+      confirmLabel: t('actions.restart'),
+    });
+    if (agreed && (await start({ kind: 'restart' }))) askToNotify();
+  }
+
+  async function update(): Promise<void> {
+    if (!offer || !(await hasBattery())) return;
+    const { version, notes } = offer;
+    const agreed = await confirm({
+      title: t('actions.confirmUpdate.title', { version }),
+      message: [t('actions.confirmUpdate.message'), notes].filter(Boolean).join('\n\n'),
+      confirmLabel: t('actions.confirmUpdate.confirm'),
+    });
+    if (agreed && (await start({ kind: 'firmware', version }))) {
+      askToNotify();
+    }
+  }
+
+  async function retry(): Promise<void> {
+    if (control.operation?.request.kind !== 'firmware' || (await hasBattery())) control.retry?.();
+  }
+
+  const percent = FIRMWARE_MIN_BATTERY * 100;
+  return {
+    ...control,
+    error: batteryLow ? t('actions.battery', { percent }) : control.error,
+    offer,
+    canRestart: useOperationAbility({ kind: 'restart' }),
+    canUpdate: useOperationAbility({ kind: 'firmware', version: offer?.version ?? '' }),
+    restart,
+    update,
+    retry,
+  };
+}

@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+import { localReadingQuery } from '@/services/local-reading.service';
+import { remoteSnapshotQuery } from '@/services/modem.service';
+import type { RouteFacts } from '@/services/operation-route.service';
+import { useModeStore } from '@/stores/mode.store';
+import { useLine } from '../session/useLine';
+
+export function useRouteFacts(): RouteFacts {
+  const { id } = useLine();
+  const mode = useModeStore();
+  const { data: remoteCapabilities } = useQuery({
+    ...remoteSnapshotQuery(id),
+    enabled: false,
+    select: (snapshot) => snapshot.capabilities,
+  });
+  const { data: foundFirmware } = useQuery({
+    ...localReadingQuery(id),
+    select: (reading) => reading.modem?.offeredFirmware,
+  });
+  return { mode, remoteCapabilities, foundFirmware };
+}

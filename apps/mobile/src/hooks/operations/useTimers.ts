@@ -1,0 +1,19 @@
+import { canRemotely } from '@/services/operation-route.service';
+import { useOperationStatus } from './useOperationStatus';
+import { useRouteFacts } from './useRouteFacts';
+
+export interface Timers {
+  /** For `GUEST_TIMER` or a MAC address. A past time means that the backend is still trying. */
+  endsAt(target: string): string | null;
+  /** Whether something can enforce a duration. Offer one only then. */
+  canTime(subject: 'guest' | 'block'): boolean;
+}
+
+export function useTimers(): Timers {
+  const { timers } = useOperationStatus();
+  const facts = useRouteFacts();
+  return {
+    endsAt: (target) => timers.find((timer) => timer.target === target)?.endsAt ?? null,
+    canTime: (subject) => canRemotely(subject, facts),
+  };
+}

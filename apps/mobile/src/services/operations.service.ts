@@ -1,0 +1,138 @@
+import {
+  ApiError,
+  ModemError,
+  operationConflict,
+  operationRequestSchema,
+  takesModemDown,
+  type Operation,
+  type OperationRequest,
+} from '@modem/core';
+import { serialQueue } from '@modem/drivers/serial-queue';
+import { randomUUID } from 'expo-crypto';
+import { i18n } from '@/i18n';
+import { modeOf, useModeStore } from '@/stores/mode.store';
+import {
+  knownOperations,
+  NO_OPERATIONS,
+  onOperationEnded,
+  useOperationsStore,
+} from '@/stores/operations.store';
+import { NetworkError } from './api.service';
+import { keepAwake } from './background-work.service';
+import { inBackground } from './errors.service';
+import { currentSnapshot, refreshModem, remoteSnapshotQuery } from './modem.service';
+import { notify } from './notifications.service';
+import { routeForRequest } from './operation-route.service';
+import { flushOutbox } from './outbox.service';
+import { createPhoneRunner, type PhoneRunner } from './phone-runner.service';
+import { queryClient } from './query.service';
+import { submitToServer, watchServerOperations } from './server-operations.service';
+import { accountStorage } from './storage.service';
+
+const DISMISSED_KEY = 'operations.dismissed';
+const DISMISSED_KEPT = 20;
+
+let open: { lineId: string; runner: PhoneRunner; submitted: Set<string> } | undefined;
+const oneStartAtATime = serialQueue();
+
+/** This phone's unfinished work: what it runs itself, and restarts and updates that it asked for. */
+function followedOperation(): Operation | undefined {
+  return knownOperations().find(
+    ({ id, state, request }) =>
+      state === 'running' &&
+      (open?.runner.owns(id) || (open?.submitted.has(id) && takesModemDown(request))),
+  );
+}
+
+let awakeFor: string | null = null;
+
+function stayAwakeIfNeeded(): void {
+  const kind = followedOperation()?.request.kind;
+  const title = kind ? i18n.t(`operations:running.${kind}`) : null;
+  if (title === awakeFor) return;
+  awakeFor = title;
+  inBackground(keepAwake(title), 'keep awake');
+}
+
+async function afterEnd({ id, lineId, request, state, sentAt }: Operation): Promise<void> {
+  const reload = () =>
+    queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[1] === lineId });
+  inBackground(refreshModem(), 'read after a change');
+  void reload();
+  if (!open?.runner.owns(id)) return;
+
+  // The backend announces its own operations by push.
+  if (sentAt && (request.kind === 'restart' || request.kind === 'firmware')) {
+    const words = `shell:push.${request.kind}.${state === 'done' ? 'done' : 'failed'}` as const;
+    const [title, body] = [i18n.t(`${words}.title`), i18n.t(`${words}.body`)];
+    await notify({ id, title, body, href: '/modem' }, lineId);
+  }
+  // Backups and the activity list change once the report is in.
+  await flushOutbox();
+  await reload();
+}
+
+/** Resumes and follows a line's operations. Returns the function that stops. */
+export function startOperations(lineId: string): () => void {
+  const runner = createPhoneRunner(lineId);
+  open = { lineId, runner, submitted: new Set() };
+  inBackground(runner.ready, 'resume operations');
+  inBackground(
+    accountStorage
+      .get<string[]>(DISMISSED_KEY)
+      .then((dismissed) => dismissed && useOperationsStore.setState({ dismissed })),
+    'load dismissed outcomes',
+  );
+  const stops = [
+    runner.stop,
+    watchServerOperations(lineId, runner.owns),
+    onOperationEnded((operation) => inBackground(afterEnd(operation), 'end an operation')),
+    useOperationsStore.subscribe(stayAwakeIfNeeded),
+  ];
+  return () => {
+    stops.forEach((stop) => stop());
+    open = undefined;
+    useOperationsStore.setState(NO_OPERATIONS);
+    stayAwakeIfNeeded();
+  };
+}
+
+async function begin(request: OperationRequest): Promise<Operation> {
+  if (!open) throw new ModemError('unreachable', 'no line is open');
+  const { lineId, runner, submitted } = open;
+  await runner.ready;
+
+  const mode = useModeStore.getState();
+  const route = routeForRequest(request, {
+    mode,
+    remoteCapabilities: queryClient.getQueryData(remoteSnapshotQuery(lineId).queryKey)
+      ?.capabilities,
+    foundFirmware: currentSnapshot()?.modem?.offeredFirmware,
+  });
+  if (!route && modeOf(mode) === 'offline') throw new NetworkError('offline');
+  if (!route) throw new ModemError('unsupported', 'no route can do this now');
+  const reason = operationConflict(request, knownOperations());
+  if (reason) throw new ApiError('conflict', 'another change is running', { reason });
+
+  if (route === 'local') return runner.run(randomUUID(), request);
+  const operation = await submitToServer(lineId, request);
+  submitted.add(operation.id);
+  stayAwakeIfNeeded();
+  await runner.makeWayFor(request);
+  return operation;
+}
+
+/** Starts a change by the best route, and resolves once it is stored and will be carried out. */
+export function startOperation(request: OperationRequest): Promise<Operation> {
+  return oneStartAtATime(async () => {
+    const checked = operationRequestSchema.safeParse(request);
+    if (!checked.success) throw new ApiError('invalid', 'the request breaks a rule');
+    return begin(checked.data);
+  });
+}
+
+export function dismissOperation(id: string): void {
+  const dismissed = [id, ...useOperationsStore.getState().dismissed].slice(0, DISMISSED_KEPT);
+  useOperationsStore.setState({ dismissed });
+  inBackground(accountStorage.set(DISMISSED_KEY, dismissed), 'store dismissed outcomes');
+}

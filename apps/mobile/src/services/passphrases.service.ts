@@ -1,0 +1,110 @@
+// The phone's copies of Wi-Fi passphrases. They live in encrypted storage and in memory only.
+import {
+  changesWifi,
+  mergePassphrases,
+  passphrasesAfter,
+  passphrasesRead,
+  passwordsByBand,
+  toInstant,
+  wifiRoutes,
+  type Network,
+  type OperationRecord,
+  type WifiPassphrase,
+} from '@modem/core';
+import { serialQueue } from '@modem/drivers/serial-queue';
+import { queryOptions } from '@tanstack/react-query';
+import { knownOperations } from '@/stores/operations.store';
+import { api } from './api.service';
+import { reportUnexpected } from './errors.service';
+import { lanDriver } from './lan.service';
+import { currentSnapshot, routeFor } from './modem.service';
+import { enqueue } from './outbox.service';
+import { queryClient } from './query.service';
+import { accountStorage } from './storage.service';
+
+const inTurn = serialQueue();
+const queryKey = (lineId: string): string[] => ['passphrases', lineId];
+
+function edit(
+  lineId: string,
+  change: (copies: WifiPassphrase[]) => WifiPassphrase[],
+): Promise<WifiPassphrase[]> {
+  const name = `passphrases.${lineId}`;
+  return inTurn(async () => {
+    const copies = change((await accountStorage.get<WifiPassphrase[]>(name)) ?? []);
+    await accountStorage.set(name, copies);
+    queryClient.setQueryData(queryKey(lineId), copies);
+    return copies;
+  });
+}
+
+export async function keepPassphrasesOf(record: OperationRecord): Promise<void> {
+  if (record.before) await edit(record.operation.lineId, (all) => passphrasesAfter(all, record));
+}
+
+/** Keeps what was learnt just now, which outranks every copy whatever this phone's clock says. */
+async function learn(lineId: string, fresh: Omit<WifiPassphrase, 'at'>[]): Promise<void> {
+  if (fresh.length === 0) return;
+  let passphrases: WifiPassphrase[] = [];
+  await edit(lineId, (copies) => {
+    const at = toInstant(Math.max(Date.now(), ...copies.map((copy) => Date.parse(copy.at) + 1)));
+    passphrases = fresh.map((copy) => ({ ...copy, at }));
+    return mergePassphrases(copies, passphrases);
+  });
+  const replaces = `passphrases.${lineId}.${fresh.map(({ band }) => band).join()}`;
+  const input = { params: { id: lineId }, body: { passphrases } };
+  await enqueue(wifiRoutes.savePassphrases, input, { replaces });
+}
+
+export function rememberTypedPassphrase(
+  lineId: string,
+  { band, ssid }: Pick<Network, 'band' | 'ssid'>,
+  password: string,
+): Promise<void> {
+  const serial = currentSnapshot()?.modem?.serial ?? null;
+  return learn(lineId, [{ band, ssid: ssid ?? '', serial, password, source: 'typed' }]);
+}
+
+/** A read taken in the middle of a change could hide the passphrase that is on its way. */
+const wifiIsChanging = (): boolean =>
+  knownOperations().some(({ state, request }) => state === 'running' && changesWifi(request));
+
+async function readFromModem(lineId: string): Promise<void> {
+  if (routeFor('read-passphrase') !== 'local' || wifiIsChanging()) return;
+  const driver = lanDriver(lineId);
+  const networks = (await driver.read(['networks'])).networks ?? [];
+  const passwords = passwordsByBand(networks, await driver.readPassphrases());
+  const serial = currentSnapshot()?.modem?.serial ?? null;
+  const state = { at: toInstant(Date.now()), model: null, serial, networks, passwords };
+  if (!wifiIsChanging()) await learn(lineId, passphrasesRead(state));
+}
+
+async function readFromBackend(lineId: string): Promise<void> {
+  const theirs = await api(wifiRoutes.passphrases, { params: { id: lineId } });
+  await edit(lineId, (ours) => mergePassphrases(withoutOthersDoubts(ours), theirs));
+}
+
+/** Drops unconfirmed copies that came from the backend's operations; it sends those still open. */
+function withoutOthersDoubts(copies: WifiPassphrase[]): WifiPassphrase[] {
+  const ownSends = knownOperations()
+    .filter(({ route, state }) => route === 'local' && state !== 'done')
+    .map(({ sentAt }) => Date.parse(sentAt ?? ''));
+  return copies.filter(
+    ({ source, at }) =>
+      source !== 'unconfirmed' || ownSends.some((ms) => Math.abs(Date.parse(at) - ms) <= 1),
+  );
+}
+
+/** Never persisted by the query cache: it has no `persist`. */
+export const passphrasesQuery = (lineId: string) =>
+  queryOptions({
+    queryKey: queryKey(lineId),
+    queryFn: async (): Promise<WifiPassphrase[]> => {
+      await Promise.all(
+        [readFromBackend(lineId), readFromModem(lineId)].map((source) =>
+          source.catch((error: unknown) => reportUnexpected(error, 'read passphrases')),
+        ),
+      );
+      return edit(lineId, (copies) => copies);
+    },
+  });

@@ -1,0 +1,158 @@
+import {
+  modemErrorCodeSchema,
+  type ChannelResult,
+  type Operation,
+  type RequestSummary,
+  type WifiBand,
+} from '@modem/core';
+import { i18n } from '@/i18n';
+import type { Tone } from '@/theme';
+
+export interface Outcome {
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+type Change = Extract<RequestSummary, { kind: 'wifi' }>['changes'][number];
+
+const t = i18n.getFixedT(null, 'operations');
+
+const bandName = (band: WifiBand): string => (band === 'guest' ? t('guest') : `${band} GHz`);
+const bandNames = (bands: { band: WifiBand }[]): string =>
+  bands.map(({ band }) => bandName(band)).join(', ');
+const sentences = (...all: (string | false | undefined)[]): string => all.filter(Boolean).join(' ');
+
+export const subjectOf = ({ kind }: RequestSummary): 'restart' | 'firmware' | 'settings' =>
+  kind === 'restart' || kind === 'firmware' ? kind : 'settings';
+
+const verbOf = (
+  request: Extract<RequestSummary, { kind: 'block' }>,
+): 'pause' | 'block' | 'unblock' =>
+  request.pauseMinutes ? 'pause' : request.blocked ? 'block' : 'unblock';
+
+export function describeRequest({ request }: Operation): string {
+  if (request.kind === 'block') {
+    return t(`title.${verbOf(request)}`, { name: request.name ?? request.mac });
+  }
+  const guestOnly = request.kind === 'wifi' && request.changes.every((c) => c.band === 'guest');
+  return t(`title.${guestOnly ? 'guest' : request.kind}`);
+}
+
+function describeChange({ band, ssid, newPassword, security, enabled, channel }: Change): string {
+  const parts = [
+    enabled !== undefined && t(enabled ? 'change.on' : 'change.off'),
+    ssid !== undefined && t('change.ssid', { ssid }),
+    newPassword && t('change.password'),
+    security === 'mixed' ? 'WPA2 + WPA3' : security,
+    channel === 'auto' ? t('change.auto') : channel && t('change.channel', { channel }),
+  ];
+  return `${bandName(band)}: ${parts.filter(Boolean).join(', ')}`;
+}
+
+function describeChannel({ band, before, after, method }: ChannelResult): string {
+  if (before === null || after === null) return `${bandName(band)}: ${t('change.auto')}`;
+  const key = before !== after ? 'moved' : method === 'scan' ? 'best' : 'kept';
+  return t(`channel.${key}`, { band: bandName(band), before, after });
+}
+
+export function describeChanges({ request, result, state }: Operation): string[] {
+  switch (request.kind) {
+    case 'wifi': {
+      const limit = request.guestHours ? [t('change.hours', { count: request.guestHours })] : [];
+      return [...request.changes.map(describeChange), ...limit];
+    }
+    case 'restore': {
+      const skipped = request.skipped.map((band) => t('change.skipped', { band: bandName(band) }));
+      return [...request.changes.map(describeChange), ...skipped];
+    }
+    case 'optimise':
+      return state === 'done' ? result.channels.map(describeChannel) : [];
+    case 'firmware': {
+      const version = (state === 'done' && result.firmware?.after) || request.version;
+      const before = result.firmware?.before;
+      return [before && before !== version ? `${before} → ${version}` : version];
+    }
+    case 'block':
+      return request.pauseMinutes ? [t('change.minutes', { count: request.pauseMinutes })] : [];
+    case 'restart':
+      return [];
+  }
+}
+
+function describeSuccess({ request, result }: Operation): Omit<Outcome, 'tone'> {
+  if (request.kind === 'block') {
+    return { title: t(`done.${verbOf(request)}`), message: t('done.readBack') };
+  }
+  if (request.kind === 'optimise') {
+    const scanned = result.channels.some(({ method }) => method === 'scan');
+    const key = result.unchanged ? (scanned ? 'best' : 'alreadyAuto') : 'optimise';
+    const message = result.channels.map((each) => `${describeChannel(each)}.`).join('\n');
+    return { title: t(`done.${key}`), message };
+  }
+  if (request.kind === 'firmware') {
+    const message = t('done.version', { version: result.firmware?.after ?? request.version });
+    return { title: t(result.unchanged ? 'done.current' : 'done.firmware'), message };
+  }
+  if (request.kind === 'restart') return { title: t('done.restart'), message: t('done.back') };
+  const writeOnly = result.bands.some(({ password }) => password === 'accepted');
+  const message = result.unchanged ? 'unchanged' : writeOnly ? 'writeOnly' : 'readBack';
+  return { title: t(`done.${request.kind}`), message: t(`done.${message}`) };
+}
+
+function describeProblem({ request, problem, route, retryAfterS }: Operation): string {
+  switch (problem) {
+    case 'silent':
+    case 'not-applied':
+    case 'unverifiable':
+      return t(`problem.${problem}.${subjectOf(request)}`);
+    case 'unreachable':
+      return t(`problem.unreachable.${route}`);
+    case 'partly-applied':
+    case 'band-missing':
+    case 'radio-off':
+    case 'expired':
+    case 'superseded':
+    case 'phone-silent':
+      return t(`problem.${problem}`);
+    default: {
+      const code = modemErrorCodeSchema.catch('malformed').parse(problem);
+      const wait = retryAfterS ? t('problem.wait', { count: Math.ceil(retryAfterS / 60) }) : '';
+      return sentences(i18n.t(`shell:errors.modem.${code}`), wait);
+    }
+  }
+}
+
+/** What is known of each band, where that differs from "nothing changed". */
+function describeBands({ result: { bands } }: Operation): string {
+  const applied = bands.filter((each) => each.applied);
+  const open = bands.filter((each) => !each.applied);
+  const doubtful = open.filter(({ password }) => password === 'unconfirmed');
+  const taken = open.filter(({ password }) => password && password !== 'unconfirmed');
+  return sentences(
+    applied.length > 0 && open.length > 0 && t('bands.applied', { bands: bandNames(applied) }),
+    taken.length > 0 && t('bands.newPassword', { bands: bandNames(taken) }),
+    doubtful.length > 0 && t('bands.eitherPassword', { bands: bandNames(doubtful) }),
+  );
+}
+
+export function describeOutcome(operation: Operation): Outcome {
+  const { request, state, stage, route } = operation;
+  if (state === 'done') return { tone: 'good', ...describeSuccess(operation) };
+  if (state === 'running' && stage === 'settling') {
+    const advice = request.kind === 'block' ? 'block' : route;
+    const message = sentences(describeBands(operation), t(`settling.${advice}`));
+    return { tone: 'warn', title: t('settling.title'), message };
+  }
+  if (state === 'running') {
+    return {
+      tone: 'accent',
+      title: t(`running.${request.kind}`),
+      message: t(`meanwhile.${subjectOf(request)}`),
+    };
+  }
+  const message = sentences(describeProblem(operation), describeBands(operation));
+  return state === 'failed'
+    ? { tone: 'bad', title: t(`failed.${request.kind}`), message }
+    : { tone: 'warn', title: t('unknown'), message };
+}
