@@ -22,7 +22,7 @@ export function keepAwake(title: string | null): Promise<void> {
         taskDesc: i18n.t('operations:background'),
         taskIcon: { name: 'ic_launcher', type: 'mipmap' },
         progressBar: { max: 1, value: 0, indeterminate: true },
-        foregroundServiceType: ['dataSync'],
+        foregroundServiceType: ['connectedDevice'],
       });
     }
   });
