@@ -1,0 +1,170 @@
+import { ModemError, type ModemErrorCode, type ModemIdentity } from '@modem/core';
+import type { LanDriverOptions } from '../driver';
+import { bodyText, type HttpRequest, type HttpResponse } from '../shared/http';
+import { onModem, parseActions, parseDescription } from './description';
+import type { Description, Service } from './description';
+import { ifGiven } from './failures';
+import { createLogin, type Login } from './login';
+import { createMemo, SETTLED_MS, type Memo } from './memo';
+import { FAULT, parseSoapReply, SoapFault, toSoapRequest } from './soap';
+import type { Call, Fields, SoapReply } from './soap';
+
+/** Every modem has these, so "no such action" means that it has been told to ignore apps. */
+const UNIVERSAL_ACTIONS = new Set([
+  'DeviceInfo#GetInfo',
+  'DeviceConfig#Reboot',
+  'WANCommonInterfaceConfig#GetCommonLinkProperties',
+  'WLANConfiguration#GetInfo',
+  'Hosts#GetHostNumberOfEntries',
+]);
+
+/** One modem's services: finds them, logs in, and remembers what seldom changes. */
+export class Box {
+  private readonly memo: Memo;
+  private readonly login: Login;
+  private description: Description | null = null;
+  /** The connection broke, so the phone may now be on another network with another modem. */
+  private inDoubt = false;
+
+  constructor(private readonly options: LanDriverOptions) {
+    this.memo = createMemo(options.clock);
+    this.login = createLogin({
+      credential: options.credential,
+      post: (call, header) => this.post(call, header),
+      readUserList: () => this.readUserList(),
+      onForgotten: () => this.confirmSameModem(),
+    });
+  }
+
+  /** From here on, the driver talks only to the modem that this found. */
+  async identify(): Promise<ModemIdentity> {
+    return this.adopt(await this.fetchDescription()).identity;
+  }
+
+  async describe(): Promise<Description> {
+    if (!this.description) {
+      return this.memo.get('description', Infinity, async () =>
+        this.adopt(await this.fetchDescription()),
+      );
+    }
+    if (this.inDoubt) await this.confirmSameModem();
+    return this.description;
+  }
+
+  async services(name: string): Promise<Service[]> {
+    return (await this.describe()).services.filter((service) => service.name === name);
+  }
+
+  /** A service of the UPnP gateway set, which is gone when status reporting is switched off. */
+  async gatewayService(name: string): Promise<Service> {
+    await this.describe();
+    const { services } = await this.memo.get('gateway', SETTLED_MS, async () => {
+      const what = 'the UPnP description';
+      return parseDescription(await this.download('/igddesc.xml', what), what);
+    });
+    return required(services, name);
+  }
+
+  async service(name: string): Promise<Service> {
+    return required((await this.describe()).services, name);
+  }
+
+  /** Calls an action that changes nothing. An answer up to `maxAgeMs` old will do. */
+  async read(
+    from: Service | string,
+    action: string,
+    { args, maxAgeMs = 0 }: { args?: Call['args']; maxAgeMs?: number } = {},
+  ): Promise<Fields> {
+    const service = typeof from === 'string' ? await this.service(from) : from;
+    if (args) return this.call({ service, action, args });
+    return this.memo.get(`${service.type}#${action}`, maxAgeMs, () =>
+      this.call({ service, action }),
+    );
+  }
+
+  async call(call: Call): Promise<Fields> {
+    const { service, action } = call;
+    await this.describe();
+    const { fault, fields } = await (service.open ? this.post(call) : this.login.send(call));
+    if (fault === null) return fields;
+    if (fault === FAULT.invalidAction && UNIVERSAL_ACTIONS.has(`${service.name}#${action}`)) {
+      this.memo.clear();
+      throw new ModemError('apps-disabled', "access for apps is off in the modem's settings");
+    }
+    throw new SoapFault(action, fault);
+  }
+
+  /** Whether a service's SCPD lists all of these actions. */
+  async offers(name: string, ...actions: string[]): Promise<boolean> {
+    const path = (await this.services(name))[0]?.scpdPath;
+    if (!path) return false;
+    const what = `the action list of ${name}`;
+    const listed = await ifGiven(
+      this.memo.get(path, Infinity, async () =>
+        parseActions(await this.download(path, what), what),
+      ),
+    );
+    return actions.every((action) => listed?.has(action));
+  }
+
+  async download(
+    path: string,
+    what: string,
+    ifMissing: ModemErrorCode = 'unsupported',
+  ): Promise<string> {
+    const response = await this.send({ method: 'GET', url: onModem(this.options.url, path) });
+    if (response.status === 200) return bodyText(response);
+    const code = response.status === 404 ? ifMissing : 'malformed';
+    throw new ModemError(code, `${what} is not there (HTTP ${response.status})`);
+  }
+
+  private adopt(description: Description): Description {
+    this.description = description;
+    this.inDoubt = false;
+    this.memo.clear();
+    return description;
+  }
+
+  private async fetchDescription(): Promise<Description> {
+    const what = 'the TR-064 description';
+    const text = await this.download('/tr64desc.xml', what, 'malformed');
+    return parseDescription(text, what);
+  }
+
+  private async confirmSameModem(): Promise<void> {
+    this.inDoubt = true;
+    const found = await ifGiven(this.fetchDescription());
+    const known = this.description?.identity;
+    if (!found || found.identity.mac !== known?.mac || found.identity.serial !== known.serial) {
+      throw new ModemError('unreachable', 'something other than the modem answers at its address');
+    }
+    this.adopt(found);
+  }
+
+  private async readUserList(): Promise<string | undefined> {
+    const [service] = await this.services('LANConfigSecurity');
+    const reply =
+      service && (await ifGiven(this.post({ service, action: 'X_AVM-DE_GetUserList' })));
+    return reply?.fields.X_UserList;
+  }
+
+  private async post(call: Call, header?: object): Promise<SoapReply> {
+    const url = onModem(this.options.url, call.service.controlPath);
+    return parseSoapReply(await this.send(toSoapRequest(url, call, header)), call.action);
+  }
+
+  private async send(request: HttpRequest): Promise<HttpResponse> {
+    try {
+      return await this.options.http(request);
+    } catch (error) {
+      this.inDoubt = true;
+      throw error;
+    }
+  }
+}
+
+function required(services: Service[], name: string): Service {
+  const service = services.find((candidate) => candidate.name === name);
+  if (!service) throw new ModemError('unsupported', `this modem has no ${name} service`);
+  return service;
+}

@@ -1,0 +1,38 @@
+import type { RadioBand } from '@modem/core';
+import { toNumber, toText } from '../shared/values';
+
+/** For figures where 0 stands for "none", divided by `unit`. */
+export function toPositive(value: unknown, unit: number = 1): number | null {
+  const number = toNumber(value);
+  return number !== null && number > 0 ? number / unit : null;
+}
+
+/** Signal levels are negative. 0 and 255 both mean that there is no reading. */
+export function toDbm(value: unknown): number | null {
+  const number = toNumber(value);
+  return number !== null && number < 0 && number > -160 ? number : null;
+}
+
+export function toIpv4(value: unknown): string | null {
+  const address = toText(value);
+  return address && /^[1-9]\d{0,2}(\.\d{1,3}){3}$/.test(address) ? address : null;
+}
+
+/** Looks a modem's word up in a table; null for any that the table lacks. */
+export function lookUp<T>(table: Record<string, T>, word: unknown): T | null {
+  const key = toText(word) ?? '';
+  return Object.hasOwn(table, key) ? (table[key] as T) : null;
+}
+
+const FREQUENCIES: Record<string, RadioBand> = { 2400: '2.4', 5000: '5', 6000: '6' };
+
+/** Firmware that names no band is older than 6 GHz, so its channel number settles the band. */
+export function toBand(frequency: unknown, channel: unknown): RadioBand | null {
+  const number = toPositive(channel);
+  return lookUp(FREQUENCIES, frequency) ?? (number === null ? null : number <= 14 ? '2.4' : '5');
+}
+
+export function toKbps(mbps: unknown): number | null {
+  const rate = toPositive(mbps);
+  return rate && rate * 1000;
+}

@@ -1,0 +1,61 @@
+import { ModemError } from '@modem/core';
+import { toNumber, toText } from '../shared/values';
+import { parseXml, xmlList } from '../shared/xml';
+import type { Box } from './box';
+import { ifAllowed, ifGiven, ifListed } from './failures';
+import type { Service } from './description';
+import { SETTLED_MS } from './memo';
+import { toFields, type Fields } from './soap';
+
+const MAX_ENTRIES = 4096;
+
+/** Downloads the file whose path `action` gives. The path holds a session id, which can lapse. */
+export async function readFile<T>(
+  box: Box,
+  service: Service,
+  action: string,
+  parse: (text: string) => T,
+): Promise<T> {
+  const load = async (maxAgeMs: number): Promise<T> => {
+    const path = toText(Object.values(await box.read(service, action, { maxAgeMs }))[0]);
+    if (!path) throw new ModemError('unsupported', `${action} gave no path`);
+    return parse(await box.download(path, `the file from ${action}`));
+  };
+  return (await ifGiven(load(SETTLED_MS))) ?? load(0);
+}
+
+/** A list that newer firmware gives as one file, and older firmware entry by entry. */
+export interface ListSource {
+  what: string;
+  pathAction: string;
+  countAction: string;
+  entryAction: string;
+  indexArgument: string;
+}
+
+function parseItems(xml: string, what: string): Fields[] {
+  const { List } = parseXml(xml, what);
+  if (List === undefined) throw new ModemError('malformed', `${what} is XML, but not a list`);
+  return xmlList(xmlList(List)[0]?.Item).map(toFields);
+}
+
+async function readEntries(box: Box, service: Service, source: ListSource): Promise<Fields[]> {
+  const count = toNumber(Object.values(await box.read(service, source.countAction))[0]);
+  if (count === null || count > MAX_ENTRIES) {
+    throw new ModemError('malformed', `${source.what} gives no length of up to ${MAX_ENTRIES}`);
+  }
+  const entries: Fields[] = [];
+  while (entries.length < count) {
+    const args = { [source.indexArgument]: entries.length };
+    const entry = await ifListed(box.read(service, source.entryAction, { args }));
+    // The list can shrink while it is read.
+    if (!entry) break;
+    entries.push(entry);
+  }
+  return entries;
+}
+
+export async function readList(box: Box, service: Service, source: ListSource): Promise<Fields[]> {
+  const file = readFile(box, service, source.pathAction, (xml) => parseItems(xml, source.what));
+  return (await ifAllowed(file)) ?? readEntries(box, service, source);
+}

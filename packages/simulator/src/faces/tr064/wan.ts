@@ -1,0 +1,161 @@
+import type { Home } from '../../home/home';
+import type { LineView } from '../../home/views';
+import { fail, getter, type Action, type Outputs, type Service } from './actions';
+import type { Family } from './descriptions';
+
+const ACCESS_TYPES = { dsl: 'DSL', fibre: 'X_AVM-DE_Fiber', cellular: 'X_AVM-DE_LTE' };
+
+const wrap32 = (bytes: number): number => bytes % 2 ** 32;
+const linkStatus = ({ state }: LineView, down: string): string =>
+  ({ up: 'Up', training: 'Initializing', down })[state];
+
+/** Multi-gigabit boxes give a false 1 Mbit/s here, and the truth only in the 64-bit fields. */
+const narrowRate = (kbps: number): number => (kbps > 1_000_000 ? 1_000_000 : kbps * 1000);
+
+function commonActions(home: Home): Record<string, Action> {
+  const traffic = () => home.traffic();
+  return {
+    GetCommonLinkProperties: getter(() => home.line(), {
+      WANAccessType: (line) => ACCESS_TYPES[line.access],
+      Layer1UpstreamMaxBitRate: (line) => narrowRate(line.upKbps),
+      Layer1DownstreamMaxBitRate: (line) => narrowRate(line.downKbps),
+      PhysicalLinkStatus: (line) => linkStatus(line, 'Down'),
+    }),
+    GetTotalBytesSent: getter(traffic, { TotalBytesSent: ({ txBytes }) => wrap32(txBytes) }),
+    GetTotalBytesReceived: getter(traffic, {
+      TotalBytesReceived: ({ rxBytes }) => wrap32(rxBytes),
+    }),
+  };
+}
+
+/** Listed on every box, and refused on those with another kind of line. */
+function dslService(home: Home): Service {
+  const dsl = () => {
+    const line = home.line();
+    return { line, ...(line.dsl ?? fail(401)) };
+  };
+  const tenths = (db: number): number => Math.round(db * 10);
+  return {
+    name: 'WANDSLInterfaceConfig',
+    idDomain: 'WANDSLIfConfig',
+    control: 'wandslifconfig1',
+    scpd: 'wandslifconfig',
+    actions: {
+      GetInfo: getter(dsl, {
+        Enable: true,
+        Status: ({ line }) => linkStatus(line, 'NoSignal'),
+        UpstreamCurrRate: ({ line }) => line.upKbps,
+        DownstreamCurrRate: ({ line }) => line.downKbps,
+        UpstreamMaxRate: (link) => link.attainableUpKbps,
+        DownstreamMaxRate: (link) => link.attainableDownKbps,
+        UpstreamNoiseMargin: (link) => tenths(link.snrUpDb),
+        DownstreamNoiseMargin: (link) => tenths(link.snrDownDb),
+        UpstreamAttenuation: (link) => tenths(link.attenuationUpDb),
+        DownstreamAttenuation: (link) => tenths(link.attenuationDownDb),
+      }),
+      GetStatisticsTotal: getter(dsl, {
+        LinkRetrain: (link) => link.resyncs,
+        CRCErrors: (link) => link.crcErrors,
+      }),
+    },
+  };
+}
+
+function fibreService(home: Home): Service {
+  return {
+    name: 'X_AVM-DE_WANFiber',
+    control: 'x_wanfiber',
+    scpd: 'x_wanfiber',
+    actions: {
+      GetInfo: getter(() => home.line().fibre ?? fail(401), {
+        OpticalSignalLevel: (light) => Math.round(light.rxPowerDbm * 1000),
+        TransmitOpticalLevel: (light) => Math.round(light.txPowerDbm * 1000),
+        FiberMode: 'GPON',
+      }),
+      GetStatistics: getter(() => home.line(), {
+        MinutesInShowtime: (line) => Math.floor(line.linkUptimeS / 60),
+      }),
+    },
+  };
+}
+
+const STATUS: Outputs<LineView> = {
+  ConnectionStatus: ({ online, state }) =>
+    online ? 'Connected' : state === 'up' ? 'Connecting' : 'Disconnected',
+  LastConnectionError: 'ERROR_NONE',
+  Uptime: (line) => line.sessionUptimeS,
+};
+const ADDRESS: Outputs<LineView> = { ExternalIPAddress: (line) => line.wanAddress ?? '0.0.0.0' };
+
+function connectionActions(home: Home, inUse: boolean): Record<string, Action> {
+  const line = (): LineView =>
+    inUse
+      ? home.line()
+      : { ...home.line(), state: 'down', online: false, sessionUptimeS: 0, wanAddress: null };
+  return {
+    GetInfo: getter(line, { Enable: inUse, ...STATUS, ...ADDRESS }),
+    GetStatusInfo: getter(line, STATUS),
+    GetExternalIPAddress: getter(line, ADDRESS),
+  };
+}
+
+export function wanServices(home: Home): Pick<Family['services'], 'wan' | 'connection'> {
+  const { access } = home.line();
+  const usesPpp = access !== 'cellular';
+  return {
+    wan: [
+      {
+        name: 'WANCommonInterfaceConfig',
+        idDomain: 'WANCIfConfig',
+        control: 'wancommonifconfig1',
+        scpd: 'wancommonifconfig',
+        actions: commonActions(home),
+      },
+      dslService(home),
+      ...(access === 'fibre' ? [fibreService(home)] : []),
+    ],
+    connection: [
+      {
+        name: 'WANPPPConnection',
+        control: 'wanpppconn1',
+        scpd: 'wanpppconn',
+        actions: connectionActions(home, usesPpp),
+      },
+      {
+        name: 'WANIPConnection',
+        control: 'wanipconnection1',
+        scpd: 'wanipconn',
+        actions: connectionActions(home, !usesPpp),
+      },
+    ],
+  };
+}
+
+export function gatewayServices(home: Home): Family['services'] {
+  const GetAddonInfos = getter(() => ({ line: home.line(), ...home.traffic() }), {
+    ByteSendRate: (wan) => wan.upBytesPerS,
+    ByteReceiveRate: (wan) => wan.downBytesPerS,
+    TotalBytesSent: (wan) => wrap32(wan.txBytes),
+    TotalBytesReceived: (wan) => wrap32(wan.rxBytes),
+    X_AVM_DE_TotalBytesSent64: (wan) => wan.txBytes,
+    X_AVM_DE_TotalBytesReceived64: (wan) => wan.rxBytes,
+    X_AVM_DE_Layer1UpstreamMaxBitRate64: ({ line }) => line.upKbps * 1000,
+    X_AVM_DE_Layer1DownstreamMaxBitRate64: ({ line }) => line.downKbps * 1000,
+  });
+  const { GetInfo: _tr064Only, ...connection } = connectionActions(home, true);
+  return {
+    root: [],
+    lan: [],
+    wan: [
+      {
+        name: 'WANCommonInterfaceConfig',
+        control: 'WANCommonIFC1',
+        scpd: 'igdicfg',
+        actions: { ...commonActions(home), GetAddonInfos },
+      },
+    ],
+    connection: [
+      { name: 'WANIPConnection', control: 'WANIPConn1', scpd: 'igdconn', actions: connection },
+    ],
+  };
+}
