@@ -1,12 +1,18 @@
-import { ModemError, type Clock } from '@modem/core';
+import { DAY, ModemError, type Clock } from '@modem/core';
 import { UPTIME_PATHS } from './mapping/modem';
-import { toProjection } from './mapping/paths';
+import { stemOf, toProjection } from './mapping/paths';
 import { recoded, unknownDevice, type Nbi } from './nbi';
 import { runTask, type Assignment, type QueuedTask, type Task } from './tasks';
-import { child, readAt, rootOf, type Branch, type ParameterNode } from './tree';
+import { child, readAt, rootOf, toTime, type Branch, type ParameterNode } from './tree';
 
 /** GenieACS skips a read of anything that it read or wrote within the same second. */
 export const READ_GAP_MS = 1100;
+
+/** How long the ACS's list of an object's children is trusted. The preset renews it daily. */
+const LISTING_LASTS_MS = 2 * DAY;
+
+const ancestorsOf = (path: string): string[] =>
+  [...path.matchAll(/\./g)].map(({ index }) => path.slice(0, index));
 
 export const findDevices = (
   nbi: Nbi,
@@ -36,12 +42,30 @@ export class ManagedModem {
     return rootOf(device);
   }
 
+  /**
+   * Leaves out what the modem is known to lack. Asking for that would make GenieACS list all the
+   * modem's parameters again, which takes a real one many seconds.
+   */
+  async #possible(paths: readonly string[]): Promise<string[]> {
+    const stems = [...new Set(paths.map(stemOf))];
+    const outline = await this.cached([
+      ...stems.flatMap(ancestorsOf).map((path) => `${path}._timestamp`),
+      ...stems.map((stem) => `${stem}._object`),
+    ]);
+    const listedSince = (toTime(outline.node._lastInform) ?? 0) - LISTING_LASTS_MS;
+    const possible = stems.filter((stem) => {
+      const parent = ancestorsOf(stem)
+        .map((path) => child(outline, path))
+        .findLast(Boolean);
+      return parent && (child(outline, stem) || (readAt(parent) ?? -Infinity) < listedSince);
+    });
+    return paths.filter((path) => possible.includes(stemOf(path)));
+  }
+
   /** Reads the paths from the modem itself. The uptime's date shows that this really happened. */
   async refresh(paths: readonly string[]): Promise<Branch> {
-    const before = await this.cached(UPTIME_PATHS.map((path) => path.replace('.UpTime', '')));
-    const all = [...new Set([...UPTIME_PATHS, ...paths])];
-    const inModel = all.filter((path) => child(before, path.slice(0, path.indexOf('.'))));
-    const parameterNames = (inModel.length ? inModel : all) as [string, ...string[]];
+    const wanted = await this.#possible([...new Set([...UPTIME_PATHS, ...paths])]);
+    const parameterNames = (wanted.length ? wanted : UPTIME_PATHS) as [string, ...string[]];
     for (let tries = 0; tries < 2; tries += 1) {
       if (tries) await this.clock.sleep(READ_GAP_MS);
       const task = await this.run({ name: 'getParameterValues', parameterNames });

@@ -1,7 +1,7 @@
 // Tests that run on the modem itself: TR-143, IP ping and the scan for neighbouring networks.
 import { ModemError, SECOND, type Neighbour } from '@modem/core';
 import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
-import { SCANNERS, STATE, TESTS } from '../mapping/diagnostics';
+import { SCAN_SWITCHES, SCANNERS, STATE, TESTS } from '../mapping/diagnostics';
 import { band, bandOfChannel, dbm } from '../mapping/units';
 import { findWlans, WLAN_PATHS } from '../mapping/wlans';
 import { ownAddresses } from '../mapping/networks';
@@ -149,8 +149,7 @@ function readNeighbour(result: Branch): Neighbour[] {
 
 /** Some modems scan each radio apart. The modem's own networks are left out. */
 export async function scanNeighbours(modem: ManagedModem): Promise<Neighbour[]> {
-  const switches = SCANNERS.map(({ object, start }) => `${object}.${start[0]}`);
-  const root = await modem.prepare([...WLAN_PATHS, ...switches]);
+  const root = await modem.prepare([...WLAN_PATHS, ...SCAN_SWITCHES]);
   const scans = SCANNERS.flatMap((scanner) =>
     rows(root, scanner.object)
       .filter((object) => isWritable(child(object, scanner.start[0])))

@@ -56,11 +56,13 @@ const WIFI_LISTS: ListKind[] = [
   },
 ];
 
-export const BLOCK_PATHS = [
+export const BLOCK_TABLES = [
   `${TR181}.Hosts.${HOST_LIST.table}`,
-  ...WIFI_LISTS.flatMap(({ table, switches }) =>
-    under(WLAN_CONFIGURATIONS, table, ...Object.keys(switches)),
-  ),
+  ...WIFI_LISTS.map(({ table }) => `${WLAN_CONFIGURATIONS}.${table}`),
+];
+export const BLOCK_PATHS = [
+  ...BLOCK_TABLES,
+  ...WIFI_LISTS.flatMap(({ switches }) => under(WLAN_CONFIGURATIONS, ...Object.keys(switches))),
 ];
 
 export interface BlockList {

@@ -1,5 +1,6 @@
 import type { CellSignal, LineReading } from '@modem/core';
-import { between, text, type Branch } from '../tree';
+import { parseBands, toCellSignal } from '../../shared/signal';
+import { reader, text, type Branch } from '../tree';
 
 // TR-181 has no SINR or band, so those come from vendors alone.
 const RSRP = ['RSRP', 'X_ZYXEL_RSRP'];
@@ -9,15 +10,8 @@ const BAND = ['X_ZYXEL_CurrentBand'];
 
 export const CELL_LEAVES = ['CurrentAccessTechnology', ...RSRP, ...RSRQ, ...SINR, ...BAND];
 
-const rsrp = between(-156, -30);
-const rsrq = between(-43, -0.5);
-const sinr = between(-30, 50);
-
-/** `LTE_BC28` is `B28`, and `n78` is `N78`. */
-function readBands(cell: Branch): string[] {
-  const names = text(cell, ...BAND)?.matchAll(/(BC?|N)(\d{1,3})/gi) ?? [];
-  return [...names].map(([, kind = '', digits]) => `${kind.charAt(0).toUpperCase()}${digits}`);
-}
+/** Modems that fill in a vendor's leaf leave the standard one at 0. */
+const nonZero = reader((value) => (Number(value) === 0 ? null : `${value}`));
 
 /** In non-standalone 5G, an interface's figures are those of its 4G anchor. */
 function isNr(cell: Branch): boolean {
@@ -26,10 +20,15 @@ function isNr(cell: Branch): boolean {
 }
 
 function readSignal(cell: Branch): CellSignal | null {
-  const rsrpDbm = rsrp(cell, ...RSRP);
-  if (rsrpDbm === null) return null;
-  const figures = { rsrpDbm, rsrqDb: rsrq(cell, ...RSRQ), sinrDb: sinr(cell, ...SINR) };
-  return { ...figures, bands: readBands(cell), bounds: {} };
+  // Zyxel writes B28 as `LTE_BC28`.
+  const bands = parseBands(
+    text(cell, ...BAND)
+      ?.replaceAll('_', ' ')
+      .replace(/\bBC/g, 'B'),
+  );
+  const rsrp = nonZero(cell, ...RSRP);
+  const figures = { rsrp, rsrq: nonZero(cell, ...RSRQ), sinr: text(cell, ...SINR) };
+  return rsrp === null ? null : toCellSignal(figures, bands);
 }
 
 export function readCells(cells: Branch[]): Partial<LineReading> {

@@ -83,12 +83,17 @@ const OPERATING_CLASS = 'CurrentOperatingClassProfile.*';
 
 const joined = (...segments: string[]): string => segments.filter(Boolean).join('.');
 
+export const MESH_STATION_TABLES = TABLES.flatMap((table) => [
+  joined(table.nodes, table.radios, table.accessPoints, table.stations),
+  ...(table.wiredStations ? [joined(table.nodes, table.wiredStations)] : []),
+]);
 export const MESH_PATHS = [
   `${DATA_ELEMENTS}.ControllerID`,
-  ...TABLES.flatMap(({ nodes, radios, accessPoints, stations, wiredStations }) => [
-    ...under(nodes, ...Object.values(LEAVES).flat(), ...(wiredStations ? [wiredStations] : [])),
+  ...MESH_STATION_TABLES,
+  ...TABLES.flatMap(({ nodes, radios, accessPoints }) => [
+    ...under(nodes, ...Object.values(LEAVES).flat()),
     ...under(joined(nodes, radios), ...RADIO_BAND, 'MACAddress', `${OPERATING_CLASS}.Class`),
-    ...under(joined(nodes, radios, accessPoints), 'BSSID', 'SSID', stations),
+    ...under(joined(nodes, radios, accessPoints), 'BSSID', 'SSID'),
   ]),
 ];
 export const MESH_NODE_PATHS = TABLES.flatMap(({ nodes }) => under(nodes, ...LEAVES.id));

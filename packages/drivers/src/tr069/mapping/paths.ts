@@ -1,7 +1,8 @@
 import type { PartName } from '@modem/core';
+import { BLOCK_TABLES } from './block-lists';
 import { DEVICE_PATHS, HOST_TABLES, STATION_TABLES } from './devices';
 import { LINK_PATHS, LINK_STATE_PATHS } from './link';
-import { MESH_NODE_PATHS } from './mesh';
+import { MESH_NODE_PATHS, MESH_STATION_TABLES } from './mesh';
 import { MODEM_PATHS, UPTIME_PATHS } from './modem';
 import { NETWORK_PATHS } from './networks';
 import { USB_PATHS, VOICE_PATHS, VOICE_STATE_PATHS } from './services';
@@ -41,8 +42,18 @@ export const pathsOf = (parts: readonly PartName[]): string[] => [
   ...new Set([...UPTIME_PATHS, ...parts.flatMap((part) => PART_PATHS[part].reads)]),
 ];
 
-/** A projection takes no `*`, so it ends at the first table. */
+/** The paths that are read with all that is below them. The rest are leaves. */
+export const WHOLE_TABLES = [
+  ...HOST_TABLES,
+  ...STATION_TABLES,
+  ...MESH_STATION_TABLES,
+  ...BLOCK_TABLES,
+];
+
+/** A path up to its first `*`, which is as much as a projection can name. */
+export const stemOf = (path: string): string => path.replace(/\.\*.*/, '');
+
 export function toProjection(paths: readonly string[]): string[] {
-  const prefixes = [...new Set(paths.map((path) => path.replace(/\.\*.*/, '')))];
-  return prefixes.filter((path) => !prefixes.some((other) => path.startsWith(`${other}.`)));
+  const stems = [...new Set(paths.map(stemOf))];
+  return stems.filter((stem) => !stems.some((other) => stem.startsWith(`${other}.`)));
 }
