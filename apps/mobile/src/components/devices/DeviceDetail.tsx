@@ -1,0 +1,105 @@
+import {
+  adviseDevice,
+  deviceRoutes,
+  MINUTE,
+  wifiSpeedCeilingKbps,
+  type DeviceEntry,
+} from '@modem/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import type { DevicesState } from '@/hooks/devices/useDevices';
+import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
+import { useLabelDevice } from '@/hooks/devices/useLabelDevice';
+import { useThisPhone } from '@/hooks/devices/useThisPhone';
+import { useConnection } from '@/hooks/modem/useConnection';
+import { useLine } from '@/hooks/session/useLine';
+import { useLineQuery } from '@/hooks/useLineQuery';
+import { ConnectionFacts } from './ConnectionFacts';
+import { DeviceEvents } from './DeviceEvents';
+import { DeviceHero } from './DeviceHero';
+import { DeviceIdentity } from './DeviceIdentity';
+import { DevicesNotice } from './DevicesNotice';
+import { NameSheet } from './NameSheet';
+import { QualityCard } from './QualityCard';
+import { SpeedCard } from './SpeedCard';
+import { TrafficCard } from './TrafficCard';
+
+interface DeviceDetailProps {
+  state: DevicesState;
+  entry: DeviceEntry;
+}
+
+export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement {
+  const { t } = useTranslation('devices');
+  const words = useDeviceWords();
+  const line = useLine();
+  const { backendUp } = useConnection();
+  const label = useLabelDevice();
+  const [renaming, setRenaming] = useState(false);
+  const { mac, reading, record } = entry;
+  const { snapshot, directory } = state;
+  const activity = useLineQuery(deviceRoutes.activity, { params: { mac }, pollMs: MINUTE }).data;
+
+  const isThisPhone = entry.macs.includes(useThisPhone()?.mac ?? '');
+  const repeaters = snapshot?.repeaters ?? [];
+  const repeater = repeaters.find(({ id }) => id === reading?.repeaterId) ?? null;
+  const wireless = reading?.link !== 'cable';
+
+  return (
+    <Screen
+      title={words.name(entry)}
+      subtitle={[t(`type.${entry.type}`), entry.room?.name].filter(Boolean).join(' · ')}
+      actions={
+        <IconButton
+          icon="edit"
+          label={t('edit.rename')}
+          disabled={!backendUp}
+          onPress={() => setRenaming(true)}
+        />
+      }
+      onRefresh={state.refresh}
+    >
+      <DevicesNotice state={state} />
+      <DeviceHero
+        entry={entry}
+        isThisPhone={isThisPhone}
+        advice={adviseDevice(entry, repeater, activity?.weakSpell ?? null)}
+      />
+      {record?.today && <TrafficCard entry={entry} />}
+      {!record?.today && directory.isSuccess && (
+        <Banner tone="neutral" message={t('notice.noBytesHere')} />
+      )}
+      {wireless && <QualityCard entry={entry} />}
+      {wireless && entry.online && reading && (
+        <SpeedCard
+          reading={reading}
+          repeater={repeater}
+          lineKbps={wifiSpeedCeilingKbps(snapshot?.line ?? null, line.planDownKbps)}
+          isThisPhone={isThisPhone}
+          onCheck={state.refresh}
+        />
+      )}
+      <DeviceIdentity
+        entry={entry}
+        entries={state.entries ?? []}
+        rooms={directory.data?.rooms ?? []}
+        editable={backendUp}
+        onRename={() => setRenaming(true)}
+      />
+      <ConnectionFacts entry={entry} repeater={repeater} />
+      {activity && <DeviceEvents events={activity.events} repeaters={repeaters} />}
+      {renaming && (
+        <NameSheet
+          title={t('edit.rename')}
+          initial={record?.label.name ?? entry.name ?? ''}
+          emptyHint={t('edit.emptyName')}
+          onSave={(name) => label.mutateAsync({ params: { mac }, body: { name: name || null } })}
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import type { DeviceAdvice, DeviceEntry } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { ScoreRing } from '@/components/charts/ScoreRing';
+import { GRADE_TONES } from '@/components/GradeBadge';
+import { Text } from '@/components/Text';
+import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
+import { space } from '@/theme';
+import { AdviceRow } from './AdviceRow';
+import { DeviceBadges } from './DeviceBadges';
+import { DeviceIcon } from './DeviceIcon';
+
+interface DeviceHeroProps {
+  entry: DeviceEntry;
+  isThisPhone: boolean;
+  advice: DeviceAdvice[];
+}
+
+type Status = 'blocked' | 'away' | 'cable' | 'unknown' | 'good' | 'fair' | 'poor';
+
+function statusOf({ blocked, online, reading, quality }: DeviceEntry): Status {
+  if (blocked) return 'blocked';
+  if (!online) return 'away';
+  return reading?.link === 'cable' ? 'cable' : (quality?.grade ?? 'unknown');
+}
+
+export function DeviceHero({ entry, isThisPhone, advice }: DeviceHeroProps): ReactElement {
+  const { t } = useTranslation('devices');
+  const words = useDeviceWords();
+  const { quality } = entry;
+  const status = statusOf(entry);
+  return (
+    <Card>
+      <View style={styles.hero}>
+        {quality ? (
+          <ScoreRing
+            label={t('quality.title')}
+            score={quality.score}
+            tone={GRADE_TONES[quality.grade]}
+            size={80}
+          />
+        ) : (
+          <DeviceIcon type={entry.type} tone={entry.online ? 'accent' : 'neutral'} size={64} />
+        )}
+        <View style={styles.words}>
+          <Text variant="lead">{t(`status.${status}`)}</Text>
+          <Text muted>{status === 'away' ? words.lastSeen(entry) : t(`meaning.${status}`)}</Text>
+          <View style={styles.badges}>
+            <DeviceBadges entry={entry} isThisPhone={isThisPhone} />
+          </View>
+        </View>
+      </View>
+      {advice.map((each) => (
+        <AdviceRow key={each.code} advice={each} room={entry.room} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: space.xs },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+});

@@ -1,0 +1,83 @@
+import type { DeviceEntry } from '@modem/core';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { EmptyState } from '@/components/EmptyState';
+import { useListInsets } from '@/components/Screen';
+import { useDeviceList } from '@/hooks/devices/useDeviceList';
+import type { DevicesState } from '@/hooks/devices/useDevices';
+import { useThisPhone } from '@/hooks/devices/useThisPhone';
+import { space } from '@/theme';
+import { DeviceListControls } from './DeviceListControls';
+import { DeviceRow } from './DeviceRow';
+import { DevicesNotice } from './DevicesNotice';
+import { DevicesSummary } from './DevicesSummary';
+import { TopUsers } from './TopUsers';
+
+interface DeviceListProps {
+  state: DevicesState;
+  entries: DeviceEntry[];
+}
+
+export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
+  const { t } = useTranslation('devices');
+  const list = useDeviceList(entries);
+  const phoneMac = useThisPhone()?.mac ?? '';
+  const [refreshing, setRefreshing] = useState(false);
+  const metered = entries.some(({ record }) => record?.today);
+
+  async function refresh(): Promise<void> {
+    setRefreshing(true);
+    await state.refresh();
+    list.resort();
+    setRefreshing(false);
+  }
+  function showAll(): void {
+    list.setQuery('');
+    list.setFilter('all');
+  }
+
+  return (
+    <FlashList
+      data={list.rows}
+      keyExtractor={({ mac }) => mac}
+      renderItem={({ item }) => (
+        <DeviceRow entry={item} isThisPhone={item.macs.includes(phoneMac)} />
+      )}
+      contentContainerStyle={useListInsets()}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+      refreshing={refreshing}
+      onRefresh={() => void refresh()}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <DevicesNotice state={state} />
+          {/* While searching, the results need the room above the keyboard. */}
+          {list.query === '' && (
+            <>
+              <DevicesSummary entries={entries} />
+              {metered && <TopUsers entries={entries} />}
+              {!metered && state.directory.isSuccess && (
+                <Banner tone="neutral" message={t('notice.noBytes')} />
+              )}
+            </>
+          )}
+          <DeviceListControls entries={entries} list={list} />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="search-off"
+          title={t(list.query ? 'noMatch.search' : `noMatch.${list.filter}`)}
+          action={{ label: t('noMatch.showAll'), onPress: showAll }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: space.md, paddingBottom: space.sm } });

@@ -1,0 +1,30 @@
+import { DEVICE_FILTERS, topDeviceUsers, type DeviceEntry } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/Text';
+import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
+import { space } from '@/theme';
+
+export function DevicesSummary({ entries }: { entries: DeviceEntry[] }): ReactElement {
+  const { t } = useTranslation('devices');
+  const { name } = useDeviceWords();
+  const [heaviest] = topDeviceUsers(entries, 'today', 1);
+  const weak = entries.filter(DEVICE_FILTERS.weak);
+  const judged = entries.some(({ quality }) => quality);
+  const sentences = [
+    heaviest && t('summary.heaviest', { name: name(heaviest) }),
+    weak[0]
+      ? t('summary.weak', { count: weak.length, name: name(weak[0]) })
+      : judged && t('summary.noneWeak'),
+  ].filter(Boolean);
+
+  return (
+    <View style={{ gap: space.xs, paddingHorizontal: space.xs }}>
+      <Text variant="lead">
+        {t('summary.online', { count: entries.filter(DEVICE_FILTERS.online).length })}
+      </Text>
+      {sentences.length > 0 && <Text muted>{sentences.join(' ')}</Text>}
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import { DEVICE_FILTERS, keepDeviceOrder, searchDevices, sortDevices } from '@modem/core';
+import type { DeviceEntry, DeviceFilter, DeviceSort } from '@modem/core';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeviceWords } from './useDeviceWords';
+
+export interface DeviceListState {
+  rows: DeviceEntry[];
+  query: string;
+  setQuery(query: string): void;
+  filter: DeviceFilter;
+  setFilter(filter: DeviceFilter): void;
+  sort: DeviceSort;
+  setSort(sort: DeviceSort): void;
+  /** Sorts again by the latest figures. */
+  resort(): void;
+}
+
+/**
+ * Rows keep their places while their figures change. They are sorted again only when the customer
+ * asks, and once when the traffic figures first arrive.
+ */
+export function useDeviceList(entries: DeviceEntry[]): DeviceListState {
+  const { name } = useDeviceWords();
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<DeviceFilter>('all');
+  const [sort, setSort] = useState<DeviceSort>('traffic');
+  const [order, setOrder] = useState<{ basis: string; macs: string[] } | null>(null);
+
+  const basis = `${sort} ${filter} ${entries.some(({ record }) => record)}`;
+  const settled = order?.basis === basis ? order.macs : null;
+  const ordered = useMemo(
+    () => (settled ? keepDeviceOrder(entries, settled) : sortDevices(entries, sort, name)),
+    [entries, settled, sort, name],
+  );
+  if (settled?.length !== ordered.length) setOrder({ basis, macs: ordered.map(({ mac }) => mac) });
+
+  const wanted = useDeferredValue(query);
+  const rows = useMemo(
+    () => searchDevices(ordered.filter(DEVICE_FILTERS[filter]), wanted, name),
+    [ordered, filter, wanted, name],
+  );
+  return { rows, query, setQuery, filter, setFilter, sort, setSort, resort: () => setOrder(null) };
+}

@@ -1,0 +1,53 @@
+import type { DeviceEntry, DeviceReading, DeviceUsage, UsageWindow } from '@modem/core';
+import { deviceTraffic } from '@modem/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../useFormat';
+
+export interface DeviceWords {
+  name(entry: DeviceEntry): string;
+  /** In the modem's own unit: a percentage is never shown as dBm. */
+  signal(reading: Pick<DeviceReading, 'rssiDbm' | 'signalPercent'>): string | null;
+  /** The band, or "Cable". */
+  link(reading: Pick<DeviceReading, 'link' | 'band'>): string | null;
+  lastSeen(entry: DeviceEntry): string;
+  bytes(bytes: number, atLeast: boolean): string;
+  rate(bytesPerS: number, atLeast?: boolean): string;
+  usage(usage: DeviceUsage): string;
+  traffic(entry: DeviceEntry, window: UsageWindow): string | null;
+}
+
+export function useDeviceWords(): DeviceWords {
+  const { t } = useTranslation('devices');
+  const format = useFormat();
+  return useMemo(() => {
+    const hedged = (amount: string, atLeast = false): string =>
+      atLeast ? t('atLeast', { amount }) : amount;
+    const words: DeviceWords = {
+      name({ name, type, record, mac }) {
+        if (name) return name;
+        if (record?.maker) return t(`byMaker.${type}`, { maker: record.maker });
+        return `${t(type === 'other' ? 'unnamed' : `type.${type}`)} ${mac.slice(-5).toUpperCase()}`;
+      },
+      signal({ rssiDbm, signalPercent }) {
+        if (rssiDbm !== null) return format.unit(rssiDbm, 'dBm', 0);
+        return signalPercent === null ? null : format.percent(signalPercent);
+      },
+      link: ({ link, band }) =>
+        band ? format.unit(Number(band), 'GHz') : link && t(`link.${link}`),
+      lastSeen: ({ record }) =>
+        record?.lastSeenAt ? t('lastSeen', { ago: format.ago(record.lastSeenAt) }) : t('offline'),
+      bytes: (bytes, atLeast) => hedged(format.bytes(bytes), atLeast),
+      rate: (bytesPerS, atLeast) => hedged(format.rate(bytesPerS / 125), atLeast),
+      usage: ({ rxBytes, txBytes, atLeast }) => words.bytes(rxBytes + txBytes, atLeast),
+      traffic(entry, window) {
+        const amount = deviceTraffic(entry, window);
+        if (amount === null) return null;
+        return window === 'now'
+          ? words.rate(amount, entry.record?.rate?.atLeast)
+          : words.bytes(amount, entry.record?.[window]?.atLeast ?? false);
+      },
+    };
+    return words;
+  }, [t, format]);
+}

@@ -1,0 +1,60 @@
+import {
+  deviceRoutes,
+  listDevices,
+  SECOND,
+  type DeviceDirectory,
+  type DeviceEntry,
+} from '@modem/core';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useSnapshot, type SnapshotState } from '../modem/useSnapshot';
+import { useLineQuery } from '../useLineQuery';
+
+export const DIRECTORY_EVERY_MS = 15 * SECOND;
+const LIVE = { devices: 30 * SECOND, repeaters: Infinity };
+const GLANCE_EVERY_MS = 60 * SECOND;
+
+export interface DevicesState extends SnapshotState {
+  /** Null until the modem's list is known, by either route. */
+  entries: DeviceEntry[] | null;
+  directory: UseQueryResult<DeviceDirectory>;
+}
+
+/** A rate that can no longer be refreshed would look live. */
+const withoutRates = (directory: DeviceDirectory): DeviceDirectory => ({
+  ...directory,
+  devices: directory.devices.map((record) => ({ ...record, rate: null })),
+});
+
+/**
+ * The line's devices, joined with their names, rooms and traffic where the backend answers.
+ * `live` keeps the modem's list fresh too; a card on another screen leaves that to its screen.
+ */
+export function useDevices({ live }: { live: boolean }): DevicesState {
+  const state = useSnapshot(live ? LIVE : undefined);
+  const { devices = null, repeaters = null } = state.snapshot ?? {};
+  const everyMs = live ? DIRECTORY_EVERY_MS : GLANCE_EVERY_MS;
+  const directory = useLineQuery(deviceRoutes.directory, {
+    persist: true,
+    pollMs: everyMs,
+    staleMs: everyMs,
+    enabled: live || devices !== null,
+  });
+
+  const { data, isError } = directory;
+  const entries = useMemo(
+    () =>
+      devices &&
+      listDevices({ devices, repeaters }, (data && isError ? withoutRates(data) : data) ?? null),
+    [devices, repeaters, data, isError],
+  );
+  return {
+    ...state,
+    entries,
+    directory,
+    refresh: async () => {
+      await state.refresh();
+      await directory.refetch();
+    },
+  };
+}
