@@ -1,3 +1,3 @@
-import { phoneApiUrl } from '@/config';
+import Constants from 'expo-constants';
 
-export const apiUrl = (path: string): string => phoneApiUrl + path;
+export const apiUrl = (path: string): string => `${Constants.expoConfig?.extra?.apiUrl}${path}`;

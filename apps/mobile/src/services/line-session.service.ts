@@ -7,7 +7,9 @@ import { onBackendUp, useModeStore } from '@/stores/mode.store';
 import { pingBackend } from './backend.service';
 import { inBackground } from './errors.service';
 import { connectLan, probeAgain, releaseModem } from './lan.service';
+import { startReadingUploads } from './line-history.service';
 import { forgetAsked, readLocally } from './modem.service';
+import { startOperations } from './operations.service';
 import { flushOutbox } from './outbox.service';
 import { startPushes } from './push.service';
 import { connectSocket } from './socket.service';
@@ -63,7 +65,14 @@ function startBackgroundWork(): Stop[] {
 
 export function openLine(lineId: string): Stop {
   forgetAsked();
-  const stops = [connectLan(lineId), followTheApp(), followTheNetwork(), followTheBackend(lineId)];
+  const stops = [
+    connectLan(lineId),
+    followTheApp(),
+    followTheNetwork(),
+    followTheBackend(lineId),
+    startOperations(lineId),
+    startReadingUploads(lineId),
+  ];
   const settled = setTimeout(() => stops.push(...startBackgroundWork()), SETTLED_MS);
   return () => {
     clearTimeout(settled);

@@ -4,7 +4,9 @@ import {
   mergeReadings,
   readingTimeMs,
   toSnapshot,
+  UNKNOWN_FACTS,
   type Capability,
+  type Line,
   type LineSnapshot,
   type PartName,
   type Reading,
@@ -43,13 +45,14 @@ let last: { inputs: unknown[]; snapshot: Snapshot } | undefined;
 
 /** Merges both routes' readings and judges them. Parts that did not change keep their identity. */
 export function combine(
+  line: Line,
   local: Reading | undefined,
   remote: LineSnapshot | undefined,
   mode: ModeState,
 ): Snapshot | null {
   if (!local && !remote) return null;
   const live = ['local', 'remote'].includes(modeOf(mode));
-  const inputs = [local, remote, live];
+  const inputs = [line, local, remote, live];
   if (last?.inputs.every((input, index) => input === inputs[index])) return last.snapshot;
 
   // What was read from a modem since replaced says nothing of the present one.
@@ -58,7 +61,9 @@ export function combine(
   const reading = mergeReadings(outdated ? null : (local ?? null), remote ?? null);
   // A cached reading is judged as of its own time, which the screen shows beside it.
   const nowMs = (live ? null : readingTimeMs(reading)) ?? Date.now();
-  const fresh = toSnapshot(reading, remote?.facts ?? null, nowMs);
+  const { technology, planDownKbps, planUpKbps } = line;
+  const facts = remote?.facts ?? { ...UNKNOWN_FACTS, technology, planDownKbps, planUpKbps };
+  const fresh = toSnapshot(reading, facts, nowMs);
   last = { inputs, snapshot: replaceEqualDeep(last?.snapshot, fresh) };
   return last.snapshot;
 }
@@ -70,7 +75,7 @@ export function currentSnapshot(): Snapshot | null {
   const line = currentLine();
   if (!line) return null;
   const local = queryClient.getQueryData(localReadingQuery(line.id).queryKey);
-  return combine(local, cachedRemote(line.id), useModeStore.getState());
+  return combine(line, local, cachedRemote(line.id), useModeStore.getState());
 }
 
 export function chooseRoute(

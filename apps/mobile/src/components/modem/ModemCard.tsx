@@ -42,7 +42,8 @@ export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
   const reported = down ? 'noInternet' : line ? 'online' : 'unknown';
   const state =
     busy ?? (current ? reported : mode === 'remote' && !answering ? 'offline' : 'unknown');
-  const live = mode === 'local' && parts.traffic?.source === 'local';
+  const live =
+    mode === 'local' && parts.traffic?.source === 'local' && parts.line?.source === 'local';
   const readAt = readingTimeMs(snapshot);
   const hasRates = current && !busy && typeof traffic?.downBytesPerS === 'number';
 

@@ -36,7 +36,8 @@ export interface SnapshotState {
  * is visible; a card on that screen passes nothing.
  */
 export function useSnapshot(polling?: Polling): SnapshotState {
-  const { id } = useLine();
+  const line = useLine();
+  const { id } = line;
   const active = useVisible() && polling !== undefined;
   const mode = useModeStore();
   const local = readsLocally(mode);
@@ -54,7 +55,7 @@ export function useSnapshot(polling?: Polling): SnapshotState {
   const { data: localReading } = useQuery(localReadingQuery(id));
   useLanPolling(id, polling ?? {}, active);
 
-  const snapshot = combine(localReading, remote.data, mode);
+  const snapshot = combine(line, localReading, remote.data, mode);
   const error = local ? null : remote.error;
   return {
     snapshot,

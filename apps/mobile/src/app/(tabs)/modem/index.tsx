@@ -10,9 +10,11 @@ import { VerdictCard } from '@/components/line/VerdictCard';
 import { LanPrompt } from '@/components/modem/LanPrompt';
 import { ModemCard } from '@/components/modem/ModemCard';
 import { Shortcuts } from '@/components/modem/Shortcuts';
+import { ModemActions } from '@/components/operations/ModemActions';
 import { Screen } from '@/components/Screen';
 import { SkeletonCard } from '@/components/Skeleton';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
+import { useModemBusy } from '@/hooks/operations/useModemBusy';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
@@ -21,6 +23,7 @@ export default function ModemHome(): ReactNode {
   const { t } = useTranslation('shell');
   const errorText = useErrorText();
   const line = useLine();
+  const busy = useModemBusy();
   const severalLines = useAccount().lineIds.length > 1;
   const { snapshot, facts, loading, error, refresh } = useSnapshot({
     traffic: 5 * SECOND,
@@ -54,8 +57,8 @@ export default function ModemHome(): ReactNode {
       <LanPrompt />
       {snapshot ? (
         <>
-          <ModemCard snapshot={snapshot} facts={facts} busy={null} />
-          <VerdictCard snapshot={snapshot} />
+          <ModemCard snapshot={snapshot} facts={facts} busy={busy} />
+          {!busy && <VerdictCard snapshot={snapshot} />}
         </>
       ) : loading ? (
         <SkeletonCard rows={5} />
@@ -63,6 +66,7 @@ export default function ModemHome(): ReactNode {
         <ErrorState message={errorText(error)} onRetry={refresh} />
       )}
       <Shortcuts />
+      <ModemActions />
     </Screen>
   );
 }
