@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { DemoControls } from '@/components/demo/Demo';
+import { DevicesCard } from '@/components/devices/DevicesCard';
 import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
 import { VerdictCard } from '@/components/line/VerdictCard';
@@ -59,6 +60,7 @@ export default function ModemHome(): ReactNode {
         <>
           <ModemCard snapshot={snapshot} facts={facts} busy={busy} />
           {!busy && <VerdictCard snapshot={snapshot} />}
+          <DevicesCard />
         </>
       ) : loading ? (
         <SkeletonCard rows={5} />
