@@ -1,0 +1,241 @@
+import { readFileSync } from 'node:fs';
+import { accountRoutes, ApiError, lineRoutes, MINUTE, operatorRoutes } from '@modem/core';
+import { eq } from 'drizzle-orm';
+import fc from 'fast-check';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { shops } from '../src/features/content/schema';
+import { lines } from '../src/features/lines/schema';
+import { readLineRows } from '../src/features/operator/line-rows';
+import { createApiClient, readAnswer, requestApi } from '../src/platform/http/client';
+import { dumpTables, lineRow, tablesHolding, toCsv } from './support/records';
+import { startTestServer } from './support/server';
+
+let server;
+beforeAll(async () => (server = await startTestServer()));
+afterAll(() => server.close());
+
+const example = (name) => readFileSync(`docs/examples/${name}.csv`, 'utf8');
+
+async function send(route, file, dryRun = false) {
+  const body = Buffer.from(Array.isArray(file) ? toCsv(file) : file);
+  const token = server.services.settings.OPERATOR_TOKEN;
+  const response = await requestApi(server.url, token, route, { query: { dryRun }, body });
+  await readAnswer(route, response);
+  const { counts, error } = JSON.parse((await response.text()).trim().split('\n').at(-1));
+  if (error) throw new Error(error.message);
+  return Object.fromEntries(Object.entries(counts).filter(([, count]) => count));
+}
+const importLines = (file, dryRun) => send(operatorRoutes.importLines, file, dryRun);
+const importShops = (file, dryRun) => send(operatorRoutes.importShops, file, dryRun);
+const stored = async (number) =>
+  (await server.db.select().from(lines).where(eq(lines.number, number)))[0];
+const dump = () => dumpTables(server.services.database);
+
+async function signIn(username, password) {
+  const body = { kind: 'residential', username, password };
+  const { token, account } = await server.call(accountRoutes.login, { body });
+  const call = createApiClient(server.url, token);
+  return (route, query) => call(route, { params: { id: account.lineIds[0] }, query });
+}
+
+describe('importing lines', () => {
+  test('a dry run counts the same and changes nothing; a repeat changes nothing', async () => {
+    const before = await dump();
+    const added = { 'accounts added': 2, 'lines added': 3 };
+    expect(await importLines(example('lines'), true)).toEqual(added);
+    expect(await dump()).toEqual(before);
+    expect(await importLines(example('lines'))).toEqual(added);
+    const after = await dump();
+    server.clock.advance(MINUTE);
+    expect(await importLines(example('lines'))).toEqual({ 'lines unchanged': 3 });
+    expect(await dump()).toEqual(after);
+  });
+
+  test('every field reaches the customer as it was written', async () => {
+    const address = 'L\'Aquila, "int. 3"; {a,b} \\ NULL';
+    const row = lineRow({
+      username: 'Full.Record',
+      password: ' spaced pass ',
+      contact_number: '0039 333 000',
+      line_number: '007 12-34',
+      address,
+      technology: 'fwa',
+      has_tv: 'Yes',
+      has_voip: '0',
+      plan_down_kbps: '100000',
+      plan_up_kbps: '20000',
+      area: 'NULL',
+      time_zone: 'europe/lisbon',
+      acs_id: 'A-B-007',
+      modem_serial: '007',
+      lan_url: 'http://127.0.0.1:9/',
+      lan_driver: 'HiLink',
+      lan_username: 'admin',
+      lan_password: ' 0123 ',
+    });
+    await importLines([row]);
+    const call = await signIn('full.record', ' spaced pass ');
+    expect(await call(accountRoutes.lines)).toEqual([
+      {
+        id: expect.any(String),
+        number: '0071234',
+        addressLabel: address,
+        technology: 'FWA',
+        hasTv: true,
+        hasVoip: false,
+        planDownKbps: 100000,
+        planUpKbps: 20000,
+        timeZone: 'Europe/Lisbon',
+        managed: true,
+      },
+    ]);
+    expect(await call(accountRoutes.lanAccess)).toMatchObject({
+      url: 'http://127.0.0.1:9',
+      driver: 'hilink',
+      serial: '007',
+      credential: { username: 'admin', password: ' 0123 ' },
+    });
+    expect(await stored('0071234')).toMatchObject({ area: 'NULL', acsId: 'A-B-007' });
+    expect(tablesHolding(await dump(), '"0039333000"')).toEqual(['accounts']);
+    expect(await importLines([row])).toEqual({ 'lines unchanged': 1 });
+  });
+
+  test('a missing column keeps its values, a blank cell clears one, and no password is undone', async () => {
+    const row = lineRow({ username: 'kept', line_number: '0300' });
+    await importLines([{ ...row, area: 'Pisa', plan_up_kbps: '512', password: 'first-password' }]);
+    await importLines([{ ...row, plan_up_kbps: '', password: 'second-password' }]);
+    expect(await stored('0300')).toMatchObject({ area: 'Pisa', planUpKbps: null });
+    await expect(signIn('kept', 'first-password')).resolves.toBeDefined();
+  });
+
+  test.each([
+    [{ technology: 'cable' }, 'row 3, column technology: must be one of FTTH'],
+    [{ line_number: '3.9E+11' }, 'row 3, column line_number: must be a phone number'],
+    [{ line_number: '02 0000 0001' }, 'row 3, column line_number: repeats row 2'],
+    [{ plan_down_kbps: '1.000' }, 'row 3, column plan_down_kbps: must be a whole number'],
+    [{ time_zone: 'Rome' }, 'row 3, column time_zone: must be a time zone'],
+    [{ address: ' ' }, 'row 3, column address: is empty'],
+    [{ kind: 'business' }, 'row 3, column kind: differs from row 2'],
+    [{ acs_id: 'A-B-007' }, 'row 3, column acs_id: is the modem of line 0071234'],
+  ])('%o names its row and column, and imports nothing', async (fault, message) => {
+    const good = lineRow({ plan_down_kbps: '', acs_id: '' });
+    await expect(
+      importLines([good, { ...good, line_number: '0200000002', ...fault }]),
+    ).rejects.toThrow(message);
+    expect(await stored(good.line_number)).toBeUndefined();
+  });
+
+  test.each([
+    ['', 'column username: is missing'],
+    [toCsv([lineRow()]).split('\n')[0], 'no rows'],
+    [toCsv([lineRow()]).replace('Via Prima 1', 'Via Prima, 1'), 'row 2: has 8 cells'],
+    [toCsv([lineRow()]).slice(0, -12), 'row 2: has 6 cells'],
+    [toCsv([lineRow()]).replace('Via', '"Via'), 'row 2: has a stray or unclosed quote'],
+    [Buffer.from(toCsv([lineRow({ address: 'Forlì' })]), 'latin1'), 'not UTF-8'],
+  ])('a damaged file is refused with its cause (%#)', async (file, message) => {
+    await expect(importLines(file)).rejects.toThrow(message);
+  });
+
+  test('a line that changes owner keeps nothing, and its old owner loses it at once', async () => {
+    const former = await server.signIn('home');
+    await former.call(lineRoutes.snapshot, { query: { wake: 'now' } });
+    const { number, id } = await stored('0255501234');
+    server.clock.advance(MINUTE);
+    await importLines([
+      lineRow({ username: 'next', password: 'next-password', line_number: number }),
+    ]);
+
+    expect(tablesHolding(await dump(), `"${id}"`)).toEqual([]);
+    await expect(former.call(lineRoutes.snapshot)).rejects.toMatchObject({ code: 'not-found' });
+    const call = await signIn('next', 'next-password');
+    expect((await call(lineRoutes.snapshot, { wake: 'never' })).devices).toBeNull();
+    expect((await call(accountRoutes.lanAccess)).credential).toBeNull();
+  });
+
+  test("two lines can swap modems, and neither sees what the other's reported", async () => {
+    const pair = [await stored('0655504321'), await stored('0746555018')];
+    const phone = await server.signIn('family');
+    const snapshotOf = ({ id }, wake) =>
+      phone.call(lineRoutes.snapshot, { params: { id }, query: { wake } });
+    const { serial } = (await snapshotOf(pair[1], 'now')).modem;
+    server.clock.advance(10_000);
+    const rows = pair.map(({ number }, index) =>
+      lineRow({ username: 'family', line_number: number, acs_id: pair[1 - index].acsId }),
+    );
+    expect(await importLines(rows)).toMatchObject({ 'lines with a new modem': 2 });
+
+    expect((await snapshotOf(pair[0], 'never')).modem).toBeNull();
+    expect((await snapshotOf(pair[0], 'now')).modem.serial).toBe(serial);
+    expect((await stored(pair[0].number)).sealedLanPassword).toBeNull();
+  });
+
+  test('thousands of rows go in, or with one fault at the end none does', async () => {
+    const rows = Array.from({ length: 2500 }, (_, index) =>
+      lineRow({ username: `user${index}`, line_number: `0400${index}`, acs_id: `bulk-${index}` }),
+    );
+    await expect(importLines([...rows, lineRow({ acs_id: 'A-B-007' })])).rejects.toThrow(
+      'row 2502',
+    );
+    expect(await importLines(rows)).toEqual({ 'accounts added': 2500, 'lines added': 2500 });
+  });
+});
+
+describe('reading a file', () => {
+  const read = async (text) =>
+    (await readLineRows(Buffer.from(text))).rows.map(({ row, ...cells }) => cells);
+
+  test('any delimiter, line ending, title and heading case give the same rows', async () => {
+    const address = fc.stringMatching(/^[a-zà][a-zà ,;|"'\t\n]{0,20}[a-z]$/);
+    const layout = fc.record({
+      delimiter: fc.constantFrom(',', ';', '\t', '|'),
+      newline: fc.constantFrom('\n', '\r\n'),
+      quotes: fc.boolean(),
+    });
+    const preamble = fc.constantFrom('', '\uFEFF', 'sep=;\n', 'Customers, March\n\n');
+    await fc.assert(
+      fc.asyncProperty(address, layout, preamble, async (text, options, before) => {
+        const row = lineRow({ address: text });
+        const file = toCsv([row], options).replace('line_number', 'Line Number');
+        expect(await read(`${before}${file}\n\n`)).toEqual([row]);
+      }),
+    );
+  });
+
+  test('a mangled file is read or refused, and never crashes the reader', async () => {
+    const file = example('lines');
+    const edit = fc.tuple(
+      fc.nat(file.length),
+      fc.nat(40),
+      fc.string({ unit: fc.constantFrom(...'",;\n\r\0é 1') }),
+    );
+    await fc.assert(
+      fc.asyncProperty(edit, async ([at, cut, inserted]) => {
+        const outcome = await read(file.slice(0, at) + inserted + file.slice(at + cut)).catch(
+          (error) => error,
+        );
+        expect(Array.isArray(outcome) || outcome instanceof ApiError).toBe(true);
+      }),
+    );
+  });
+});
+
+describe('importing shops', () => {
+  test('the file becomes the list, with its zeros and decimal commas', async () => {
+    const file = example('shops').replace('41.9084', '"41,9084"');
+    expect(await importShops(file)).toMatchObject({ 'shops added': 3 });
+    expect(await importShops(file)).toEqual({ 'shops kept': 3 });
+    const list = await server.db.select().from(shops);
+    expect(list).toHaveLength(3);
+    expect(list.find(({ id }) => id === 'rm-01')).toMatchObject({
+      postcode: '00192',
+      phone: '0655508002',
+      latitude: 41.9084,
+    });
+  });
+
+  test('a coordinate off the globe is named', async () => {
+    await expect(importShops(example('shops').replace('45.4630', '454630'))).rejects.toThrow(
+      'row 2, column latitude',
+    );
+  });
+});
