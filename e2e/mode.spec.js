@@ -83,7 +83,7 @@ for (const [family, { username, technology, login }] of Object.entries(MODEMS)) 
       expect(logins).toHaveLength(tries);
 
       await page.getByLabel('Modem password', { exact: true }).fill('on-the-label');
-      await page.getByRole('button', { name: 'Connect' }).click();
+      await page.getByRole('button', { name: 'Connect', exact: true }).click();
       await expect(modeBadge(page)).toHaveText(/Local/);
       await page.reload();
       await expect(modeBadge(page)).toHaveText(/Local/);

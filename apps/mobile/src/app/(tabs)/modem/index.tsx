@@ -60,7 +60,6 @@ export default function ModemHome(): ReactNode {
         <>
           <ModemCard snapshot={snapshot} facts={facts} busy={busy} />
           {!busy && <VerdictCard snapshot={snapshot} />}
-          <DevicesCard />
         </>
       ) : loading ? (
         <SkeletonCard rows={5} />
@@ -68,6 +67,7 @@ export default function ModemHome(): ReactNode {
         <ErrorState message={errorText(error)} onRetry={refresh} />
       )}
       <Shortcuts />
+      {snapshot && <DevicesCard />}
       <ModemActions />
     </Screen>
   );
