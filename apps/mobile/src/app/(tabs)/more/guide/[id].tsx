@@ -1,0 +1,48 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/Card';
+import { QueryState } from '@/components/connection/QueryState';
+import { EmptyState } from '@/components/EmptyState';
+import { GuideVideo } from '@/components/more/GuideVideo';
+import { NumberedList } from '@/components/NumberedList';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useGuides } from '@/hooks/more/useContent';
+import { useLanguage } from '@/hooks/useLanguage';
+
+export default function GuideScreen(): ReactElement {
+  const { t } = useTranslation('more');
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const language = useLanguage();
+  const query = useGuides();
+
+  return (
+    <Screen title={t('guides.one')}>
+      <QueryState query={query}>
+        {(guides) => {
+          const guide = guides.find((each) => each.id === id);
+          if (!guide) {
+            const action = {
+              label: t('guides.seeAll'),
+              onPress: () => router.dismissTo('/more/guides'),
+            };
+            return <EmptyState icon="menu-book" title={t('guides.gone')} action={action} />;
+          }
+          return (
+            <>
+              <Text variant="title" role="heading" aria-level={2}>
+                {guide.title[language]}
+              </Text>
+              <Text muted>{guide.summary[language]}</Text>
+              {guide.video && <GuideVideo video={guide.video} title={guide.title[language]} />}
+              <Card>
+                <NumberedList items={guide.steps[language]} />
+              </Card>
+            </>
+          );
+        }}
+      </QueryState>
+    </Screen>
+  );
+}

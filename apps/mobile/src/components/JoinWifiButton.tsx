@@ -1,0 +1,39 @@
+import type { WifiQrNetwork } from '@modem/core';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { JoinOutcome } from '@/services/wifi-join';
+import { canJoinWifi, joinWifi } from '@/services/wifi-join.service';
+import { Banner } from './Banner';
+import { Button } from './Button';
+
+const TONES = {
+  joined: 'good',
+  suggested: 'accent',
+  declined: 'warn',
+  failed: 'bad',
+  unsupported: 'neutral',
+} as const;
+
+/** Joins this phone to a network and says how it went, or says how to join it by hand. */
+export function JoinWifiButton({ network }: { network: WifiQrNetwork }): ReactElement {
+  const { t } = useTranslation('more');
+  const [outcome, setOutcome] = useState<JoinOutcome | null>(canJoinWifi ? null : 'unsupported');
+  const [busy, setBusy] = useState(false);
+
+  async function join(): Promise<void> {
+    setBusy(true);
+    setOutcome(await joinWifi(network));
+    setBusy(false);
+  }
+
+  return (
+    <>
+      {outcome && (
+        <Banner tone={TONES[outcome]} message={t(`join.${outcome}`, { ssid: network.ssid })} />
+      )}
+      {outcome !== 'unsupported' && outcome !== 'joined' && (
+        <Button icon="wifi" label={t('join.action')} busy={busy} onPress={join} />
+      )}
+    </>
+  );
+}

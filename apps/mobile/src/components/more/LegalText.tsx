@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { operator } from '@/config';
+import { openLink } from '@/services/links.service';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Screen } from '../Screen';
+import { Text } from '../Text';
+
+export function LegalText({ name }: { name: 'privacy' | 'terms' }): ReactElement {
+  const { t } = useTranslation('more');
+  const sections = t(`${name}.sections`, { returnObjects: true });
+  const fullText = operator.links[name];
+  return (
+    <Screen title={t(`${name}.title`)}>
+      {sections.map(({ title, body }) => (
+        <Card key={title} title={title}>
+          <Text>{body}</Text>
+        </Card>
+      ))}
+      {fullText && (
+        <Button
+          variant="secondary"
+          icon="open-in-new"
+          label={t('settings.fullText')}
+          onPress={() => openLink(fullText)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { openSettings } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { allowNotifications } from '@/services/notifications.service';
+import { usePreferences } from '@/stores/preferences.store';
+import { toast } from '@/stores/toast.store';
+import { PickerRow } from '../PickerRow';
+import { SwitchRow } from '../SwitchRow';
+
+export function PreferenceRows(): ReactElement {
+  const { t } = useTranslation(['more', 'common']);
+  const preferences = usePreferences();
+
+  async function setNotifications(notifications: boolean): Promise<void> {
+    usePreferences.setState({ notifications });
+    if (notifications && !(await allowNotifications())) {
+      toast(t('settings.notificationsBlocked'), 'warn', {
+        label: t('common:openSettings'),
+        onPress: openSettings,
+      });
+    }
+  }
+
+  return (
+    <>
+      <PickerRow
+        icon="translate"
+        title={t('settings.language')}
+        options={[
+          { value: 'system', label: t('settings.system') },
+          { value: 'en', label: 'English' },
+          { value: 'it', label: 'Italiano' },
+        ]}
+        value={preferences.language}
+        onChange={(language) => usePreferences.setState({ language })}
+      />
+      <PickerRow
+        icon="contrast"
+        title={t('settings.theme')}
+        options={[
+          { value: 'system', label: t('settings.system') },
+          { value: 'light', label: t('settings.light') },
+          { value: 'dark', label: t('settings.dark') },
+        ]}
+        value={preferences.theme}
+        onChange={(theme) => usePreferences.setState({ theme })}
+      />
+      <SwitchRow
+        icon="notifications"
+        title={t('settings.notifications')}
+        subtitle={t('settings.notificationsAbout')}
+        value={preferences.notifications}
+        onChange={setNotifications}
+      />
+    </>
+  );
+}

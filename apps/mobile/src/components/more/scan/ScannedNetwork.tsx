@@ -1,0 +1,44 @@
+import type { WifiQrCode } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { JoinWifiButton } from '@/components/JoinWifiButton';
+import { Row } from '@/components/Row';
+import { TextField } from '@/components/TextField';
+import { copyText } from '@/services/share.service';
+
+const SECURITY = { WPA: 'WPA2', SAE: 'WPA3', nopass: 'open' } as const;
+
+export function ScannedNetwork({ code }: { code: WifiQrCode }): ReactElement {
+  const { t } = useTranslation('more');
+  const { ssid, password, type, hidden } = code;
+  return (
+    <>
+      <Card>
+        <Row
+          icon="wifi"
+          title={ssid}
+          subtitle={t(type === 'nopass' ? 'scan.open' : 'scan.protected')}
+        />
+        {type !== 'nopass' && (
+          <>
+            <TextField secret readOnly label={t('scan.password')} value={password} />
+            <Button
+              variant="secondary"
+              icon="content-copy"
+              label={t('scan.copyPassword')}
+              onPress={() => copyText(password)}
+            />
+          </>
+        )}
+      </Card>
+      {type === 'WEP' ? (
+        <Banner tone="warn" message={t('scan.wep')} />
+      ) : (
+        <JoinWifiButton network={{ ssid, password, hidden, security: SECURITY[type] }} />
+      )}
+    </>
+  );
+}

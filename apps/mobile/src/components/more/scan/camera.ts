@@ -1,0 +1,8 @@
+/** `refused` can be asked again. `blocked` is changed only in the system's settings. */
+export type CameraProblem = 'refused' | 'blocked' | 'unavailable';
+
+export interface QrCameraProps {
+  /** Called for as long as a code is in view. */
+  onCode: (text: string) => void;
+  onProblem: (problem: CameraProblem) => void;
+}
