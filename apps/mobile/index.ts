@@ -1,1 +1,2 @@
+import '@/services/push-task.service';
 import 'expo-router/entry';
