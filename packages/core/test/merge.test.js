@@ -60,6 +60,12 @@ describe('mergeReadings', () => {
     expect(mergeReadings(local, reading('remote', 1, line())).line.state).toBe('up');
   });
 
+  test("keeps a live local part when the backend's clock runs ahead", () => {
+    const local = reading('local', 0, line({ state: 'down' }));
+    const remote = reading('remote', -60, line());
+    expect(mergeReadings(local, remote, NOW - MINUTE).line.state).toBe('down');
+  });
+
   test('takes a part that the LAN refused from the remote route', () => {
     const local = reading('local', 0, { line: null }, 'refused');
     expect(mergeReadings(local, reading('remote', 1, line())).parts.line.source).toBe('remote');

@@ -2,6 +2,7 @@
 import {
   lineRoutes,
   mergeReadings,
+  MINUTE,
   readingTimeMs,
   toSnapshot,
   UNKNOWN_FACTS,
@@ -41,6 +42,9 @@ export const remoteSnapshotQuery = (lineId: string) =>
     gcTime: Infinity,
   });
 
+/** Longer than any screen's polling, so that a part does not alternate between the routes. */
+const LOCAL_HOLDS_MS = 4 * MINUTE;
+
 let last: { inputs: unknown[]; snapshot: Snapshot } | undefined;
 
 /** Merges both routes' readings and judges them. Parts that did not change keep their identity. */
@@ -52,13 +56,14 @@ export function combine(
 ): Snapshot | null {
   if (!local && !remote) return null;
   const live = ['local', 'remote'].includes(modeOf(mode));
-  const inputs = [line, local, remote, live];
+  const inputs = [line, local, remote, live, readsLocally(mode)];
   if (last?.inputs.every((input, index) => input === inputs[index])) return last.snapshot;
 
   // What was read from a modem since replaced says nothing of the present one.
   const [ours, theirs] = [local?.modem?.serial, remote?.modem?.serial];
   const outdated = !readsLocally(mode) && ours && theirs && ours !== theirs;
-  const reading = mergeReadings(outdated ? null : (local ?? null), remote ?? null);
+  const liveSinceMs = readsLocally(mode) ? Date.now() - LOCAL_HOLDS_MS : Infinity;
+  const reading = mergeReadings(outdated ? null : (local ?? null), remote ?? null, liveSinceMs);
   // A cached reading is judged as of its own time, which the screen shows beside it.
   const nowMs = (live ? null : readingTimeMs(reading)) ?? Date.now();
   const { technology, planDownKbps, planUpKbps } = line;

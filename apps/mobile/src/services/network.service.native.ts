@@ -47,8 +47,8 @@ export async function lanAvailability(): Promise<'ready' | 'no-lan' | 'no-permis
   const { type } = await Network.getNetworkStateAsync();
   const wired = type === Network.NetworkStateType.ETHERNET;
   if (!wired && !(await WifiManager.connectionStatus())) return 'no-lan';
-  if (Number(Platform.Version) < 37) return 'ready';
-  return (await PermissionsAndroid.check(LOCAL_NETWORK)) ? 'ready' : 'no-permission';
+  const guarded = Number(Platform.Version) >= 37;
+  return guarded && !(await PermissionsAndroid.check(LOCAL_NETWORK)) ? 'no-permission' : 'ready';
 }
 
 export const requestLanPermission = async (): Promise<boolean> =>

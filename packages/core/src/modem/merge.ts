@@ -32,16 +32,21 @@ const MAX_REMOTE_LAG_MS = 11 * 60_000;
 /**
  * Joins what the phone read on the LAN with what the backend knows. Each part comes from the
  * route that saw it last, and a fresh local part takes the values that it lacks from the remote.
+ * Local parts read after `liveSinceMs` win outright, since the two clocks may disagree.
  */
-export function mergeReadings(local: Reading | null, remote: Reading | null): Reading {
+export function mergeReadings(
+  local: Reading | null,
+  remote: Reading | null,
+  liveSinceMs = Infinity,
+): Reading {
   if (!local || !remote) return local ?? remote ?? EMPTY_READING;
 
   const merged: Reading = { ...EMPTY_READING, parts: {} };
   const fillable = new Set<PartName>();
   for (const part of ALL_PARTS) {
     const lag = observedMs(local, part) - observedMs(remote, part);
-    // A minute's grace keeps a polled local part from alternating with the remote one.
-    const useLocal = local[part] ? !remote[part] || lag > -60_000 : !remote.parts[part];
+    const fresher = lag >= 0 || observedMs(local, part) >= liveSinceMs;
+    const useLocal = local[part] ? !remote[part] || fresher : !remote.parts[part];
     const winner = useLocal ? local : remote;
     Object.assign(merged, { [part]: winner[part] });
     if (winner.parts[part]) merged.parts[part] = winner.parts[part];
