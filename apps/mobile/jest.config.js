@@ -22,7 +22,11 @@ const project = (platform) => {
       // Named, so that it also applies to the workspace's packages.
       '\\.[jt]sx?$': [
         'babel-jest',
-        { ...preset.transform['\\.[jt]sx?$'][1], configFile: `${__dirname}/babel.config.js` },
+        {
+          ...preset.transform['\\.[jt]sx?$'][1],
+          configFile: `${__dirname}/babel.config.js`,
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
       ],
     },
     transformIgnorePatterns: [
