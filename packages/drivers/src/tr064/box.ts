@@ -23,7 +23,7 @@ export class Box {
   private readonly memo: Memo;
   private readonly login: Login;
   private description: Description | null = null;
-  /** The connection broke, so the phone may now be on another network with another modem. */
+  /** The connection or the login was lost, so another network's modem may be answering now. */
   private inDoubt = false;
 
   constructor(private readonly options: LanDriverOptions) {
@@ -32,7 +32,7 @@ export class Box {
       credential: options.credential,
       post: (call, header) => this.post(call, header),
       readUserList: () => this.readUserList(),
-      onForgotten: () => this.confirmSameModem(),
+      onForgotten: () => (this.inDoubt = true),
     });
   }
 
@@ -84,7 +84,6 @@ export class Box {
 
   async call(call: Call): Promise<Fields> {
     const { service, action } = call;
-    await this.describe();
     const { fault, fields } = await (service.open ? this.post(call) : this.login.send(call));
     if (fault === null) return fields;
     if (fault === FAULT.invalidAction && UNIVERSAL_ACTIONS.has(`${service.name}#${action}`)) {
@@ -132,7 +131,6 @@ export class Box {
   }
 
   private async confirmSameModem(): Promise<void> {
-    this.inDoubt = true;
     const found = await ifGiven(this.fetchDescription());
     const known = this.description?.identity;
     if (!found || found.identity.mac !== known?.mac || found.identity.serial !== known.serial) {
@@ -149,6 +147,7 @@ export class Box {
   }
 
   private async post(call: Call, header?: object): Promise<SoapReply> {
+    await this.describe();
     const url = onModem(this.options.url, call.service.controlPath);
     return parseSoapReply(await this.send(toSoapRequest(url, call, header)), call.action);
   }

@@ -33,8 +33,8 @@ export interface LoginOptions {
   credential: ModemCredential | null;
   post(call: Call, header: object): Promise<SoapReply>;
   readUserList(): Promise<string | undefined>;
-  /** Called before a modem that has forgotten the login is given another proof. May throw. */
-  onForgotten(): Promise<void>;
+  /** Called before a modem that has forgotten the login is given another proof. */
+  onForgotten(): void;
 }
 
 export interface Login {
@@ -81,11 +81,7 @@ export function createLogin({ credential, post, readUserList, onForgotten }: Log
         if (!first.challenge) {
           throw new ModemError('malformed', 'the modem asks for a login but gives no challenge');
         }
-        if (wasLoggedIn) {
-          challenge = null;
-          await onForgotten();
-          challenge = first.challenge;
-        }
+        if (wasLoggedIn) onForgotten();
         const second = await attempt(call, user);
         if (second.fault !== FAULT.login) return second;
         refusal = new ModemError('login-refused', 'the modem refused the user name or password');
