@@ -25,6 +25,8 @@ export class Box {
   private description: Description | null = null;
   /** The connection or the login was lost, so another network's modem may be answering now. */
   private inDoubt = false;
+  /** While apps are shut out, "no such action" says nothing about what the modem can do. */
+  private shutOut = false;
 
   constructor(private readonly options: LanDriverOptions) {
     this.memo = createMemo(options.clock);
@@ -85,8 +87,12 @@ export class Box {
   async call(call: Call): Promise<Fields> {
     const { service, action } = call;
     const { fault, fields } = await (service.open ? this.post(call) : this.login.send(call));
+    if (!service.open) {
+      const mustExist = this.shutOut || UNIVERSAL_ACTIONS.has(`${service.name}#${action}`);
+      this.shutOut = fault === FAULT.invalidAction && mustExist;
+    }
     if (fault === null) return fields;
-    if (fault === FAULT.invalidAction && UNIVERSAL_ACTIONS.has(`${service.name}#${action}`)) {
+    if (this.shutOut && !service.open) {
       this.memo.clear();
       throw new ModemError('apps-disabled', "access for apps is off in the modem's settings");
     }

@@ -21,14 +21,18 @@ export async function serveFace(face: Face, options: ServeOptions = {}): Promise
   const server: FaceServer = { ...options, url: '', requests: [], close: () => app.close() };
 
   await app.register(cors, { origin: true, credentials: true, maxAge: 7200 });
+  // Fastify refuses a content type that is not valid MIME, as HiLink's `;enp` is not.
+  app.addHook('onRequest', async (request) => {
+    request.headers = { 'content-type': 'text/plain' };
+  });
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'string' }, (_request, body, done) => done(null, body));
   app.route<{ Body: string | undefined }>({
     method: ['GET', 'POST', 'PUT', 'DELETE'],
     url: '/*',
-    async handler({ method, url, headers, body = '', socket }, reply) {
+    async handler({ method, url, raw, body = '', socket }, reply) {
       if (server.latencyMs) await delay(server.latencyMs);
-      const answer = await deliver(face, server, toFaceRequest(method, url, headers, body));
+      const answer = await deliver(face, server, toFaceRequest(method, url, raw.headers, body));
       if (typeof answer === 'string') {
         reply.hijack();
         socket.destroy();

@@ -1,5 +1,12 @@
 import { bodyText, createHttpTransport } from '@modem/drivers';
-import { createHome, createTestClock, ftthHome, modemOf, serveLan } from '@modem/simulator';
+import {
+  createHome,
+  createTestClock,
+  ftthHome,
+  modemOf,
+  serveFace,
+  serveLan,
+} from '@modem/simulator';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { driverFor } from '../tr064/support.js';
 
@@ -52,4 +59,16 @@ test('a browser may send SOAP with credentials', async () => {
     'access-control-allow-credentials': 'true',
     'access-control-allow-headers': 'soapaction',
   });
+});
+
+test.each([
+  ['is too large', () => ({ body: 'x'.repeat(9 * 1024 * 1024) })],
+  ['no answer within', () => new Promise(() => {})],
+  ['HTTP 401', () => ({ status: 401, headers: { 'www-authenticate': 'Digest realm="box"' } })],
+])('the TR-064 driver ends with "%s"', async (cause, face) => {
+  const server = await serveFace(face);
+  const timeoutMs = cause === 'no answer within' ? 50 : 30_000;
+  const link = { url: server.url, http: (request) => http({ ...request, timeoutMs }) };
+  await expect(driverFor(home, link).identify()).rejects.toThrow(cause);
+  await server.close();
 });

@@ -20,15 +20,13 @@ describe('reading', () => {
     });
     expect(reading.traffic.downBytesPerS).toBe(home.traffic().downBytesPerS);
     expect(reading.networks).toMatchObject(
-      home
-        .networks()
-        .map(({ band, ssid, enabled, bssid, security }) => ({
-          band,
-          ssid,
-          enabled,
-          bssid,
-          security,
-        })),
+      home.networks().map(({ band, ssid, enabled, bssid, security }) => ({
+        band,
+        ssid,
+        enabled,
+        bssid,
+        security,
+      })),
     );
     expect(reading.devices).toMatchObject(
       home
