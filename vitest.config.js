@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['packages/*/test/**/*.test.{js,ts}', 'apps/server/test/**/*.test.{js,ts}'],
+    globalSetup: ['apps/server/test/support/build.js'],
     setupFiles: ['test-support/seed-properties.js'],
     testTimeout: 60_000,
     hookTimeout: 120_000,

@@ -1,12 +1,10 @@
 // Runs the server's tests, or those named, on a throwaway PostgreSQL.
 import { delimiter } from 'node:path';
-import { buildServer } from './build-server.mjs';
 import { install } from './lib/install.mjs';
 import { startPostgres } from './lib/postgres.mjs';
 import { attempt, toolEnv } from './lib/run.mjs';
 
 install();
-await buildServer();
 const postgres = await startPostgres();
 // Interrupting stops the tests alone, so that the cluster is still removed.
 process.on('SIGINT', () => {});

@@ -20,10 +20,16 @@ export function readSettings<Shape extends z.ZodRawShape>(
 
 export const httpUrlSetting = z.url({ protocol: /^https?$/ });
 export const secretSetting = z.string().min(32, 'must have at least 32 characters');
-const listSetting = z
-  .string()
-  .transform((text) => text.split(',').map((item) => item.trim()))
-  .default([]);
+const listSetting = (item: z.ZodType<string, string>): z.ZodType<string[]> =>
+  z
+    .string()
+    .transform((text) => text.split(',').map((entry) => entry.trim()))
+    .pipe(z.array(item))
+    .default([]);
+const addressRange = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'must list addresses or ranges',
+);
 
 export const platformSettings = {
   SECRET_KEY: secretSetting,
@@ -31,9 +37,9 @@ export const platformSettings = {
   /** GenieACS's northbound interface. */
   ACS_URL: httpUrlSetting.optional(),
   /** The addresses of reverse proxies whose X-Forwarded-For is believed. */
-  TRUSTED_PROXIES: listSetting,
+  TRUSTED_PROXIES: listSetting(addressRange),
   /** Origins that may call the API from a browser, besides its own. */
-  CORS_ORIGINS: listSetting,
+  CORS_ORIGINS: listSetting(httpUrlSetting),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 };

@@ -1,0 +1,61 @@
+import { writeFileSync } from 'node:fs';
+import { createHome, createLiveClock, createSimulatedAcs, fttcHome } from '@modem/simulator';
+import { startPostgres } from '../../../../scripts/lib/postgres.mjs';
+import { createSandbox, KEYS, signInAt } from './modemctl';
+import { lineRow, toCsv } from './records';
+
+const PASSWORD = 'cluster-password';
+const QUICK_MODEM = { rebootMs: 1500, trainMs: 200, sessionMs: 100 };
+
+/** Two `modemctl serve` on a PostgreSQL of their own, and one customer whose lines have an ACS. */
+export async function startCluster(lineCount, env = {}) {
+  const postgres = await startPostgres();
+  const clock = createLiveClock();
+  const simulated = createSimulatedAcs(clock);
+  const acs = await simulated.listen();
+  const homes = Array.from({ length: lineCount }, (_, index) =>
+    createHome({ ...fttcHome(100 + index), timings: QUICK_MODEM }, clock),
+  );
+  const box = createSandbox({
+    ...KEYS,
+    DATABASE_URL: postgres.url,
+    ACS_URL: acs.url,
+    RATE_LIMIT_FACTOR: '1000',
+    ...env,
+  });
+
+  // Started together on an empty database, as a deployment would.
+  const instances = await Promise.all([box.serve(), box.serve()]);
+  const rows = homes.map((home, index) =>
+    lineRow({
+      password: PASSWORD,
+      contact_number: '+393335550199',
+      line_number: `0${9000 + index}`,
+      technology: 'FTTC',
+      area: 'Pisa',
+      acs_id: simulated.addHome(home),
+    }),
+  );
+  writeFileSync(box.path('lines.csv'), toCsv(rows));
+  const { code, stderr } = await box.run(['import', 'lines', 'lines.csv']);
+  if (code) throw new Error(stderr);
+  const phone = await signInAt(instances[0].url, 'ada', PASSWORD);
+
+  return {
+    postgres,
+    acs,
+    instances,
+    lines: phone.session.account.lineIds.map((id, index) => ({ id, home: homes[index] })),
+    /** The customer's phone, talking to instance 0 or 1. */
+    phoneOn: (index) => phone.at(instances[index].url),
+    async killAndRestart(index) {
+      await instances[index].stop('SIGKILL');
+      instances[index] = await box.serve();
+    },
+    async close() {
+      await box.remove();
+      await acs.close();
+      postgres.remove();
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import {
+  deviceRoutes,
+  lineRoutes,
+  MINUTE,
+  operationRoutes,
+  pushRoutes,
+  SECOND,
+  toInstant,
+  wifiRoutes,
+} from '@modem/core';
+
+export const WIFI_PASSWORD = 'a-new-wifi-secret-4471';
+
+/**
+ * Has a customer use every feature that stores something. Gives the ids of what they made, by the
+ * name that routes have for each, and a mark that their own texts carry.
+ */
+export async function useEveryFeature(server, phone) {
+  const mark = `Mark-${phone.lineId}`;
+  await phone.call(pushRoutes.register, { params: { token: mark } });
+  await server.advance(6 * MINUTE);
+  const { modem, networks, devices } = await phone.call(lineRoutes.snapshot, {
+    query: { wake: 'now' },
+  });
+  const [{ mac }, { mac: alias }] = devices;
+
+  const room = await phone.call(deviceRoutes.addRoom, { body: { name: mark } });
+  const ids = {
+    mac,
+    alias,
+    roomId: room.id,
+    backupId: 'first-backup',
+    operationId: 'first-change',
+  };
+  const params = ids;
+  await phone.call(deviceRoutes.label, { params, body: { name: mark, roomId: room.id } });
+  await phone.call(deviceRoutes.merge, { params, body: { mac: alias } });
+
+  const changes = [{ band: '2.4', ssid: mark, password: WIFI_PASSWORD }];
+  await phone.call(operationRoutes.submit, { params, body: { kind: 'wifi', changes } });
+  while ((await phone.call(operationRoutes.get, { params })).state === 'running') {
+    await server.advance(SECOND);
+  }
+
+  const state = {
+    at: toInstant(server.clock.now()),
+    model: modem.model,
+    serial: modem.serial,
+    networks,
+  };
+  await phone.call(wifiRoutes.createBackup, {
+    params,
+    body: { ...state, passwords: { 2.4: WIFI_PASSWORD } },
+  });
+  return { ids, mark };
+}
