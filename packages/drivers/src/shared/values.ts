@@ -6,7 +6,7 @@ export function toText(value: unknown): string | null {
 
 export function toNumber(value: unknown): number | null {
   const text = toText(value);
-  return text !== null && /^[+-]?\d+(\.\d+)?$/.test(text) ? Number(text) : null;
+  return text !== null && /^[+-]?\d{1,30}(\.\d+)?$/.test(text) ? Number(text) : null;
 }
 
 export function toFlag(value: unknown): boolean | null {
