@@ -36,7 +36,7 @@ const FILE_ERRORS: Record<string, string> = {
   EACCES: 'permission is denied',
 };
 
-export async function readDumpFile(path: string): Promise<string> {
+async function readDumpFile(path: string): Promise<string> {
   // One byte past the limit is enough to refuse it.
   const bytes = await buffer(createReadStream(path, { end: MAX_DUMP_BYTES })).catch(
     ({ code = '' }: NodeJS.ErrnoException) => {

@@ -47,7 +47,7 @@ const isHeader = (row: string[]): boolean =>
 
 function readTable(text: string): { header: string[]; records: string[][]; firstRow: number } {
   // A title may stand above the header, whose own punctuation shows the separator.
-  const delimiter = /\b(?:parameter|value)"? *([,;\t|])/i.exec(text)?.[1] ?? ',';
+  const delimiter = /\b(?:parameter|value)"? *([,;\t|] ?)/i.exec(text)?.[1] ?? ',';
   const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), { delimiter });
   const headerAt = data.slice(0, 20).findIndex(isHeader);
   const header = data[headerAt]?.map(columnName);

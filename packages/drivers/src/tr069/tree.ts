@@ -26,18 +26,27 @@ export const rootOf = (node: ParameterNode): Branch => ({ path: '', node });
 export const childNames = (node: ParameterNode): string[] =>
   Object.keys(node).filter((key) => !key.startsWith('_'));
 
-function descend(start: ParameterNode, path: string): ParameterNode | undefined {
-  let node: unknown = start;
-  for (let from = 0; isNode(node);) {
-    const dot = path.indexOf('.', from);
-    if (dot < 0) {
-      const last = node[from ? path.slice(from) : path];
-      return isNode(last) ? last : undefined;
-    }
-    node = node[path.slice(from, dot)];
-    from = dot + 1;
+// Splitting the same few hundred paths for every modem would be most of the collector's work.
+const MAX_SPLIT_PATHS = 4096;
+const splitPaths = new Map<string, string[]>();
+
+function segmentsOf(path: string): string[] {
+  let segments = splitPaths.get(path);
+  if (!segments) {
+    if (splitPaths.size >= MAX_SPLIT_PATHS) splitPaths.clear();
+    splitPaths.set(path, (segments = path.split('.')));
   }
-  return undefined;
+  return segments;
+}
+
+function descend(start: ParameterNode, path: string): ParameterNode | undefined {
+  let node = start;
+  for (const segment of segmentsOf(path)) {
+    const next = node[segment];
+    if (!isNode(next)) return undefined;
+    node = next;
+  }
+  return node;
 }
 
 export function child(parent: Branch | undefined, path: string): Branch | undefined {
@@ -47,17 +56,20 @@ export function child(parent: Branch | undefined, path: string): Branch | undefi
 
 /** Every branch that fits a pattern, where `*` is any instance, in instance order. */
 export function rows(parent: Branch | undefined, pattern: string): Branch[] {
-  const star = pattern.indexOf('*');
-  if (star < 0) return [child(parent, pattern) ?? []].flat();
-  const table = star ? child(parent, pattern.slice(0, star - 1)) : parent;
-  if (!table) return [];
-  const rest = pattern.slice(star + 2);
+  const segments = segmentsOf(pattern);
   const found: Branch[] = [];
-  for (const [key, node] of Object.entries(table.node)) {
-    if (!isNode(node) || !/^\d+$/.test(key)) continue;
-    const row = { path: `${table.path}.${key}`, node };
-    for (const match of rest ? rows(row, rest) : [row]) found.push(match);
+  function walk(node: unknown, path: string, depth: number): void {
+    if (!isNode(node)) return;
+    const segment = segments[depth];
+    if (segment === undefined) found.push({ path, node });
+    else if (segment !== '*') walk(node[segment], path ? `${path}.${segment}` : segment, depth + 1);
+    else {
+      for (const key of Object.keys(node)) {
+        if (Number(key) >= 0) walk(node[key], `${path}.${key}`, depth + 1);
+      }
+    }
   }
+  if (parent) walk(parent.node, parent.path, 0);
   return found;
 }
 

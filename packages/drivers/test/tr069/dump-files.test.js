@@ -25,6 +25,7 @@ it('reads values as text or numbers by their type', () => {
 it.each([
   ['a byte-order mark and CRLF', `\uFEFF${CSV.replaceAll('\n', '\r\n')}`],
   ['semicolons', CSV.replace(/,(?! "")/g, ';')],
+  ['a space after each comma', CSV.replace(/,(?! "")/g, ', ')],
   ['tabs', CSV.replace(/,(?! "")/g, '\t')],
   ["a spreadsheet's TRUE and FALSE", CSV.replace(/true|false/g, (word) => word.toUpperCase())],
   ['a title and blank rows', `My modem\n\n${CSV}\n,,,,\n`],

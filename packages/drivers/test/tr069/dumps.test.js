@@ -45,10 +45,11 @@ describe.skipIf(noCaptures)('real dumps', () => {
     }
 
     expect(devices?.filter(({ active }) => active).length ?? null).toBe(expected.activeHosts);
-    for (const station of expected.stations ?? []) {
+    for (const { mac, band, rssiDbm } of expected.stations ?? []) {
+      const station = { mac, band, rssiDbm };
       const repeater = repeaters?.find(({ macs }) => macs.includes(station.mac));
       const listed = devices.filter(({ mac }) => mac === station.mac);
-      expect(listed).toMatchObject(repeater ? [] : [station].map(({ path, ...rest }) => rest));
+      expect(listed).toMatchObject(repeater ? [] : [station]);
       if (repeater) expect(repeater.backhaulRssiDbm).toBe(station.rssiDbm);
     }
   });

@@ -223,6 +223,20 @@ describe("ZTE's filter", () => {
     expect(await driver.readBlocked(block.mac)).toBe(true);
   });
 
+  it('is put back as it was when another network refuses', async () => {
+    const second = WLAN.replace(/1$/, '5');
+    const { driver, list } = zte(
+      'Ban',
+      `${second}.SSID,false,true,Home,xsd:string`,
+      `${second}.Channel,false,true,36,xsd:unsignedInt`,
+      `${second}.X_ZTE-COM_AccessControlMode,false,false,Disabled,xsd:string`,
+      `${second}.X_ZTE-COM_AccessControl,true,true,,`,
+    );
+    await expect(driver.execute(block)).rejects.toMatchObject({ code: 'unsupported' });
+    expect(await driver.readBlocked(block.mac)).toBe(false);
+    expect(JSON.stringify(await list('devices'))).not.toContain(block.mac.toUpperCase());
+  });
+
   it.each(['Permit', 'Disabled'])('is left alone when it is %s and lists others', async (mode) => {
     const { driver, link } = zte(mode, OTHER);
     await expect(driver.execute(block)).rejects.toMatchObject({ code: 'rejected' });

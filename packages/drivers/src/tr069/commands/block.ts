@@ -24,6 +24,9 @@ function requireLists(root: Branch): BlockList[] {
   return lists;
 }
 
+const isRefusal = (error: unknown): boolean =>
+  error instanceof ModemError && error.code !== 'no-answer' && error.code !== 'unreachable';
+
 const rowsFor = (list: BlockList, mac: string): Branch[] =>
   denyingRows(list).flatMap(({ row, address }) => (address === mac ? row : []));
 
@@ -60,8 +63,7 @@ async function deny(modem: ManagedModem, list: BlockList, mac: string): Promise<
     const entry = assignAll(row, { [kind.addressLeaf]: mac.toUpperCase(), ...kind.entry });
     await modem.write([...entry, ...switches]);
   } catch (error) {
-    const unsent = error instanceof ModemError && error.code !== 'no-answer';
-    if (unsent) await deleteRow(modem, row).catch(() => undefined);
+    if (isRefusal(error)) await deleteRow(modem, row);
     throw error;
   }
 }
@@ -73,11 +75,18 @@ async function block(modem: ManagedModem, root: Branch, mac: string): Promise<vo
     throw new ModemError('unsupported', 'this modem can block only Wi-Fi devices');
   }
   for (const list of lists) checkSafe(list, mac);
+  const listedBefore = lists.some((list) => rowsFor(list, mac).length);
   for (const [index, { table }] of lists.entries()) {
     // Some modems show one list under every network.
-    const now = index ? requireLists(await modem.refresh(LIST_PATHS)) : lists;
-    const list = now.find((candidate) => candidate.table.path === table.path);
-    if (list) await deny(modem, list, mac);
+    const now = index ? await modem.refresh(LIST_PATHS) : root;
+    const list = requireLists(now).find((candidate) => candidate.table.path === table.path);
+    try {
+      if (list) await deny(modem, list, mac);
+    } catch (error) {
+      // A block that is reported as refused must not stay in force on the other networks.
+      if (isRefusal(error) && !listedBefore) await unblock(modem, now, mac);
+      throw error;
+    }
     await modem.clock.sleep(READ_GAP_MS);
   }
 }
