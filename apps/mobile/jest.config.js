@@ -8,6 +8,7 @@ const UNTRANSPILED = [
   '@shopify/flash-list',
   '@noble',
   '@scure',
+  'micro-rsa-dsa-dh',
 ];
 
 const project = (platform) => {
