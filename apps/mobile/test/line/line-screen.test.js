@@ -10,6 +10,8 @@ import { renderScreen } from '../support/render';
 
 jest.mock('@/hooks/modem/useSnapshot');
 jest.mock('@/hooks/useLineQuery');
+jest.mock('@/hooks/devices/useGivenNames', () => ({ useGivenNames: () => () => null }));
+jest.mock('@/hooks/session/useAccount', () => ({ useAccount: () => ({ kind: 'residential' }) }));
 jest.mock('@/hooks/modem/useConnection', () => ({ useConnection: () => ({ mode: 'local' }) }));
 
 const PLAN = { technology: 'FTTC', planDownKbps: 100_000, planUpKbps: 20_000 };
@@ -40,14 +42,14 @@ test('clears the line, names the weak device and explains a figure on tap', asyn
   expect(screen.getByLabelText('Wi-Fi: problem')).toBeTruthy();
   expect(screen.getByText(/96% of your plan’s 100.Mbit\/s/)).toBeTruthy();
 
-  fireEvent.press(screen.getByText('Noise margin, download'));
-  expect(screen.getByText(/How far the signal stands above the noise/)).toBeTruthy();
+  fireEvent.press(screen.getByText('Download margin'));
+  expect(screen.getByText(/how far the signal stands above the noise/)).toBeTruthy();
 });
 
 test('shows no rate or margin for a line that is down', async () => {
   show({ line: { ...DSL, state: 'down', online: false, downKbps: 0, snrDownDb: 0 } });
   await screen.findByText('Your line is down.');
-  expect(screen.queryByText(/sync rate|Noise margin/)).toBeNull();
+  expect(screen.queryByText(/sync rate|margin/)).toBeNull();
 });
 
 test('an online modem with empty signal figures gets no grade', async () => {
@@ -61,6 +63,6 @@ test("shares a report through the phone's sheet, without names or addresses", as
   show({ line: DSL, devices: [deviceOf(1, { name: 'Annas-phone', rssiDbm: -82 })] });
   fireEvent.press(await screen.findByText('Share a line report'));
   const [{ message }] = share.mock.calls[0];
-  expect(message).toMatch(/Noise margin, download: 12\.5.dB \(Good\)/);
+  expect(message).toMatch(/Download margin: 12\.5.dB \(Good\)/);
   expect(message).not.toMatch(/Anna|203\.0|02:00/);
 });

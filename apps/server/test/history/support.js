@@ -9,8 +9,10 @@ let added = 0;
 /** Gives the `home` account one more line, in an area of its own, with a simulated home behind it. */
 export async function addLine(server, spec, record = {}) {
   const id = `line-${++added}`;
-  // The presets' TV fades every evening, which would be one more fault than a test asked for.
-  const devices = spec.devices.map((device) => ({ ...device, eveningLossDb: 0 }));
+  // A preset's TV can be weak, which would be one more fault than a test asked for.
+  const devices = spec.devices.map((device) =>
+    device.role === 'weak' ? { ...device, rssiDbm: -58, eveningLossDb: 0 } : device,
+  );
   const home = createHome({ ...spec, devices }, server.clock);
   await server.db.insert(lines).values({
     id,

@@ -78,16 +78,28 @@ function beganAgain(before: Observation, after: Observation, what: Aged): number
   return moved ? Math.min(Math.max(age.startedAt, before.at), after.at) : null;
 }
 
-function causeOf(
-  before: Observation,
-  after: Observation,
-  askedAt: number | null,
-): DropCause | null {
+const startsBetween = (before: Observation, after: Observation): number[] =>
+  (['modem', 'link', 'session'] as const).flatMap((what) => beganAgain(before, after, what) ?? []);
+
+/** Whether what happened between the two followed the customer's request for a restart. */
+function followsRequest(before: Observation, after: Observation, askedAt: number): boolean {
   const bootedAt = beganAgain(before, after, 'modem');
-  if (bootedAt !== null) {
-    const sinceAsked = bootedAt - (askedAt ?? -Infinity);
-    return sinceAsked >= -JITTER_MS && sinceAsked <= RESTART_WITHIN_MS ? 'restart' : 'reboot';
+  // With no uptime to show the reboot, only the first gap after the request can be put down to it.
+  const unproven = askedAt >= before.at - JITTER_MS && (after.down !== null || !after.modem);
+  const wentAt = bootedAt ?? (unproven ? Math.min(...startsBetween(before, after), after.at) : NaN);
+  return wentAt >= askedAt - JITTER_MS && wentAt <= askedAt + RESTART_WITHIN_MS;
+}
+
+function causeOf(between: Between & { before: Observation }): DropCause | null {
+  const { before, after, silence, restartAskedAt: askedAt } = between;
+  const starts = startsBetween(before, after);
+  if ((starts.length || after.down) && askedAt !== null && followsRequest(before, after, askedAt)) {
+    // A restart during a fault, or one that the line did not come back from, excuses nothing.
+    const wasSilent = silence !== null && silence.from < askedAt;
+    const slow = Math.max(...starts) > askedAt + RESTART_WITHIN_MS;
+    return wasSilent || slow ? 'connection' : 'restart';
   }
+  if (beganAgain(before, after, 'modem') !== null) return 'reboot';
   const counted = before.resyncs !== null && after.resyncs !== null;
   const resynced = counted && (after.resyncs ?? 0) > (before.resyncs ?? 0);
   if (resynced || beganAgain(before, after, 'link') !== null) return 'link';
@@ -113,20 +125,23 @@ export interface Between {
  * under the same start. A session that is older than the gap proves that the line held through it.
  */
 export function inferInterruptions(between: Between): Interruption[] {
-  const { before, after, open, silence, restartAskedAt } = between;
+  const { before, after, open, silence } = between;
   if (!before) {
     return after.down ? [{ start: after.at, end: null, cause: after.down, atLeast: true }] : [];
   }
 
-  const cause = causeOf(before, after, restartAskedAt);
+  if (open?.cause === 'restart' && after.down && after.at - open.start > RESTART_WITHIN_MS) {
+    const fault = { start: before.at, end: null, cause: after.down, atLeast: false };
+    return [{ ...open, end: before.at }, ...inferInterruptions({ ...between, open: fault })];
+  }
+
+  const cause = causeOf({ ...between, before });
   if (!open && !cause) {
     const proven = after.at - before.at <= SILENT_AFTER_MS || freshAge(before, after, 'session');
     return proven ? [] : unobserved(before.at, after.at);
   }
 
-  const starts = (['modem', 'link', 'session'] as const).flatMap(
-    (what) => beganAgain(before, after, what) ?? [],
-  );
+  const starts = startsBetween(before, after);
   const end = after.down ? null : starts.length ? Math.max(...starts) : after.at;
   // The line is known to have been down from here to `end`.
   const downFrom = Math.min(...starts, after.at);

@@ -47,14 +47,14 @@ export function readingTimeMs(reading: Reading): number | null {
 }
 
 function present(reading: Reading, facts: LineFacts, nowMs: number): Situation {
-  const current = <Part extends PartName>(part: Part): Reading[Part] | null => {
-    const ageMs = nowMs - (partObservedMs(reading, part) ?? nowMs);
-    const holds =
-      facts.contact === 'silent'
-        ? reading.parts[part]?.source === 'local' && ageMs <= LIVE_WITHIN_MS
-        : ageMs <= STALE_AFTER_MS;
-    return holds ? reading[part] : null;
-  };
+  const ageMs = (part: PartName): number => nowMs - (partObservedMs(reading, part) ?? nowMs);
+  const isLocal = (part: PartName): boolean => reading.parts[part]?.source === 'local';
+  const silent = facts.contact === 'silent';
+  const atHome =
+    silent &&
+    ALL_PARTS.some((part) => reading[part] && isLocal(part) && ageMs(part) <= LIVE_WITHIN_MS);
+  const current = <Part extends PartName>(part: Part): Reading[Part] | null =>
+    ageMs(part) <= STALE_AFTER_MS && (!silent || (atHome && isLocal(part))) ? reading[part] : null;
   return {
     modem: current('modem'),
     line: current('line'),
@@ -135,7 +135,8 @@ export function judgeLine(reading: Reading, known: LineFacts | null, nowMs: numb
   if (first?.severity === 'fault') {
     const { link: culprit, step: nextStep } = FINDINGS[first.code];
     const { code, evidence, since } = first;
-    return { culprit, code, chain, findings, evidence, since, nextStep };
+    const expectedFix = facts.outage?.expectedFix ?? null;
+    return { culprit, code, chain, findings, evidence, since, expectedFix, nextStep };
   }
   return {
     culprit: 'none',
@@ -144,6 +145,7 @@ export function judgeLine(reading: Reading, known: LineFacts | null, nowMs: numb
     findings,
     evidence: situation.line ? linkHealthFigures(situation.line, facts) : [],
     since: connectedSince(situation, reading),
+    expectedFix: null,
     nextStep: null,
   };
 }

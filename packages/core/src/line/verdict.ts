@@ -106,6 +106,8 @@ export const verdictSchema = z.object({
   evidence: z.array(lineFigureSchema),
   /** When the fault began, or the healthy line last connected. */
   since: instantSchema.nullable(),
+  /** Of the area's outage. */
+  expectedFix: instantSchema.nullable(),
   nextStep: nextStepSchema.nullable(),
 });
 export type Verdict = z.infer<typeof verdictSchema>;

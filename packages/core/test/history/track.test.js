@@ -85,6 +85,18 @@ describe('between two readings', () => {
     expect(told(events, { restartAskedAt: at(1.5) })).toEqual(['restart 0-2']);
     expect(told(events, { restartAskedAt: at(-60) })).toEqual(['reboot 0-2']);
   });
+
+  const blindToBoots = { boot: null, link: null };
+  // prettier-ignore
+  test.each([
+    ['on a modem with no uptime of its own', 1, [seen(0, { ...blindToBoots, session: -9 }), seen(5, { ...blindToBoots, session: 3 })], ['restart 0-3']],
+    ['that changed nothing', 1, [seen(0, blindToBoots), seen(5, blindToBoots)], []],
+    ['in the middle of a fault', 50, [seen(0), 13, 55, seen(60, { boot: 51, link: 57 })], ['connection 0-57']],
+    ['after which the line stayed away', 1, [seen(0), 13, 115, seen(120, { boot: 2, link: 118 })], ['connection 0-118']],
+    ['after which a phone saw the line stay down', 1, [seen(0), cut(3), cut(12), cut(20)], ['restart 0-12', 'link 12-open']],
+  ])('a restart %s', (_, asked, events, expected) => {
+    expect(told(events, { restartAskedAt: at(asked) })).toEqual(expected);
+  });
 });
 
 test('errors are a rate of differences, and begin again when the total does', () => {

@@ -21,6 +21,8 @@ export function ConnectionCard({ line, modem, readAt }: ConnectionCardProps): Re
   const format = useFormat();
   const link = line.state ?? 'unknown';
   const session = line.online === null ? 'unknown' : line.online ? 'online' : 'offline';
+  // The link's uptime may come from an older, remote reading, but no session outlives its link.
+  const linkUptimeS = line.linkUptimeS && Math.max(line.linkUptimeS, line.sessionUptimeS ?? 0);
   const lasting = (seconds: number | null | undefined): string | undefined =>
     seconds ? t('connection.for', { duration: format.duration(seconds) }) : undefined;
 
@@ -40,7 +42,7 @@ export function ConnectionCard({ line, modem, readAt }: ConnectionCardProps): Re
           value={t(
             link === 'up' && line.access !== 'dsl' ? 'connection.linked' : `connection.${link}`,
           )}
-          detail={isLinkLost(line) ? undefined : lasting(line.linkUptimeS)}
+          detail={isLinkLost(line) ? undefined : lasting(linkUptimeS)}
           icon={TONE_ICONS[LINK_TONES[link]]}
           tone={LINK_TONES[link]}
         />

@@ -1,42 +1,9 @@
-import {
-  gradeAdslAttenuation,
-  gradeDslMargin,
-  gradeRsrp,
-  gradeRsrq,
-  gradeRxPower,
-  gradeSinr,
-  type FigureId,
-  type Grade,
-  type Grader,
-  type LineFigure,
-} from '@modem/core';
+import type { LineFigure } from '@modem/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme';
 import { GRADE_TONES } from '../GradeBadge';
-
-/** The ends of each scale, in whole units, the worse on the left. */
-const SCALES: Partial<Record<FigureId, [from: number, to: number, grader: Grader]>> = {
-  marginDown: [0, 20, gradeDslMargin],
-  marginUp: [0, 20, gradeDslMargin],
-  attenuationDown: [65, 10, gradeAdslAttenuation],
-  rxPower: [-31, -5, gradeRxPower],
-  rsrp: [-125, -65, gradeRsrp],
-  sinr: [-10, 30, gradeSinr],
-  rsrq: [-20, -3, gradeRsrq],
-};
-
-/** Walks the scale with its grader, so that the picture cannot disagree with the badge. */
-function zonesOf(from: number, to: number, grader: Grader): { grade: Grade; units: number }[] {
-  const zones: { grade: Grade; units: number }[] = [];
-  for (let unit = 0; unit < Math.abs(to - from); unit++) {
-    const grade = grader(from + Math.sign(to - from) * (unit + 0.5));
-    const last = zones.at(-1);
-    if (last?.grade === grade) last.units += 1;
-    else zones.push({ grade, units: 1 });
-  }
-  return zones;
-}
+import { SCALES, zonesOf } from './scales';
 
 /** Where a figure lies between poor and good. The figure beside it carries the meaning. */
 export function FigureScale({ figure: { id, value, grade } }: { figure: LineFigure }): ReactNode {

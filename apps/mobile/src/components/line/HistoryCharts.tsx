@@ -5,6 +5,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { Card } from '../Card';
 import { TimeChart, type TimeSeries } from '../charts/TimeChart';
 import { Text } from '../Text';
+import { poorLimit } from './scales';
 
 const SIGNALS = ['marginDown', 'rxPower', 'rsrp', 'sinr'] as const;
 const RATE_PAIRS = [
@@ -45,6 +46,7 @@ export function HistoryCharts({ history, range }: HistoryChartsProps): ReactElem
           t(range === '24h' ? 'history.chart.reading' : 'history.chart.mean'),
           series[metric],
         );
+        const limit = poorLimit(metric);
         const lowest = seriesOf(t('history.chart.lowest'), series[metric], 'lowest');
         return (
           <Card key={metric} title={label}>
@@ -52,6 +54,11 @@ export function HistoryCharts({ history, range }: HistoryChartsProps): ReactElem
               {...axis}
               label={label}
               area={false}
+              guides={
+                limit === null
+                  ? []
+                  : [{ value: limit, label: t('history.chart.poor'), tone: 'bad' }]
+              }
               series={range === '30d' ? [mean, lowest] : [mean]}
               formatValue={(value) => format.unit(value, FIGURE_UNITS[metric])}
             />

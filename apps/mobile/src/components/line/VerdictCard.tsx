@@ -3,7 +3,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useGivenNames } from '@/hooks/devices/useGivenNames';
 import { useVerdictWords } from '@/hooks/line/useVerdictWords';
+import { useAccount } from '@/hooks/session/useAccount';
 import { radius, space, useTheme } from '@/theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -14,7 +16,7 @@ import { VerdictChain } from './VerdictChain';
 
 interface VerdictCardProps {
   snapshot: { verdict: Verdict };
-  /** Also lists the lesser faults and the notes. */
+  /** Also lists all the evidence, the lesser faults and the notes. */
   detailed?: boolean;
   /** False on a screen that offers steps of its own. */
   withStep?: boolean;
@@ -28,11 +30,16 @@ export function VerdictCard({
 }: VerdictCardProps): ReactElement {
   const { t } = useTranslation('line');
   const { colors } = useTheme();
-  const words = useVerdictWords();
+  const words = useVerdictWords(useGivenNames());
+  const residential = useAccount().kind === 'residential';
   const { tone, title, detail } = words.headline(verdict);
   const since = words.since(verdict);
   const step = withStep ? words.step(verdict) : null;
-  const action = step?.action;
+  // The outages screen is for residential accounts.
+  const action = residential || verdict.nextStep !== 'follow-outage' ? step?.action : null;
+  const evidence = detailed
+    ? verdict.evidence
+    : verdict.evidence.filter(({ grade }) => grade === 'poor').slice(0, 1);
   const others = detailed ? verdict.findings.slice(1) : [];
 
   return (
@@ -53,9 +60,9 @@ export function VerdictCard({
         <VerdictChain chain={verdict.chain} culprit={verdict.culprit} />
       </View>
 
-      {verdict.culprit !== 'none' && verdict.evidence.length > 0 && (
+      {verdict.culprit !== 'none' && evidence.length > 0 && (
         <View style={styles.evidence}>
-          {verdict.evidence.map((figure) => (
+          {evidence.map((figure) => (
             <GradedFigure key={figure.id} figure={figure} />
           ))}
         </View>

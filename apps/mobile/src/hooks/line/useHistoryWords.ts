@@ -38,6 +38,6 @@ export function useHistoryWords(): HistoryWords {
       when: format.dateTime(drop.startedAt),
       length: length(drop),
     }),
-    downtime: ({ downS }) => (downS ? minutes(downS, Math.round) : t('history.none')),
+    downtime: ({ downS }) => (downS ? minutes(downS, Math.ceil) : t('history.none')),
   };
 }

@@ -67,7 +67,7 @@ function toneOf(verdict: Verdict): Tone {
 }
 
 /** Puts a verdict into words. `nameOf` gives the name that the customer chose for a device. */
-export function useVerdictWords(nameOf?: (mac: string) => string | undefined): VerdictWords {
+export function useVerdictWords(nameOf?: (mac: string) => string | null): VerdictWords {
   const { t } = useTranslation('line');
   const format = useFormat();
 
@@ -89,13 +89,19 @@ export function useVerdictWords(nameOf?: (mac: string) => string | undefined): V
       const tone = toneOf(verdict);
       const [first] = verdict.findings;
       if (!first || verdict.code === 'healthy') {
-        const detail = first ? finding(first).title : t('finding.healthy.detail');
+        const note = first && finding(first);
+        const detail = note ? `${note.title} ${note.detail}` : t('finding.healthy.detail');
         const title = t(isLineClear(verdict) ? 'verdict.lineFine' : 'verdict.lineWorks');
         return { tone, title, detail };
       }
       const { title, detail } = finding(first);
       const reassure = isInHome(verdict) && isLineClear(verdict);
-      return { tone, title: reassure ? `${t('verdict.lineFine')} ${title}` : title, detail };
+      const when = verdict.expectedFix && format.dateTime(verdict.expectedFix);
+      return {
+        tone,
+        title: reassure ? `${t('verdict.lineFine')} ${title}` : title,
+        detail: when ? `${detail} ${t('verdict.expectedFix', { when })}` : detail,
+      };
     },
     since({ code, since }) {
       if (!since) return null;

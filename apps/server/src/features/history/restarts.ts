@@ -1,5 +1,5 @@
 import { RESTART_WITHIN_MS, SILENT_AFTER_MS } from '@modem/core';
-import { and, eq, gte, lte, sql } from 'drizzle-orm';
+import { and, between, eq, gte, lte, sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import { lineInterruptions } from './schema';
 import { changeStates } from './states';
@@ -21,7 +21,7 @@ export function noteRestartAsked(db: Db, lineId: string, atMs: number): Promise<
           eq(cause, 'reboot'),
           gte(start, atMs - SILENT_AFTER_MS),
           lte(start, atMs + RESTART_WITHIN_MS),
-          gte(sql`coalesce(${end}, ${atMs})`, atMs),
+          between(sql`coalesce(${end}, ${atMs})`, atMs, atMs + RESTART_WITHIN_MS),
         ),
       )
       .returning({ start });

@@ -16,8 +16,8 @@ import { useLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
 
 const POLLING = {
-  line: 15 * SECOND,
   traffic: 3 * SECOND,
+  line: 15 * SECOND,
   modem: MINUTE,
   networks: Infinity,
   devices: MINUTE,
