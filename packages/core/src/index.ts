@@ -14,5 +14,6 @@ export * from './operator';
 export * from './periods';
 export * from './push';
 export * from './support';
+export * from './text';
 export * from './time';
 export * from './wifi';

@@ -95,6 +95,7 @@ jest.mock('react-native-background-actions', () => ({
 jest.mock('react-native-wifi-reborn', () => ({
   connectionStatus: mockResolving(true),
   connectToProtectedWifiSSID: mockResolving(),
+  suggestWifiNetwork: mockResolving('suggestions_added'),
   forceWifiUsageWithOptions: mockResolving(),
   getBSSID: mockResolving('02:00:00:00:00:00'),
   getCurrentSignalStrength: mockResolving(-55),

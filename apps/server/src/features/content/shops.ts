@@ -1,18 +1,11 @@
-import { type Shop, SHOP_RESULT_LIMIT } from '@modem/core';
-import { and, desc, getTableColumns, like, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
+import { foldForSearch, type Shop, SHOP_RESULT_LIMIT } from '@modem/core';
+import { and, desc, like } from 'drizzle-orm';
 import type { Db } from '../../platform';
+import { upsertRows } from '../../platform/database/bulk';
 import { shops } from './schema';
 
-const ROWS_PER_INSERT = 1000;
-
 /** Lower-case letters and digits with no accents, so none of them is a LIKE wildcard. */
-const plainWords = (text: string): string[] =>
-  text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .toLowerCase()
-    .match(/[\p{L}\p{N}]+/gu) ?? [];
+const plainWords = (text: string): string[] => foldForSearch(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
 const spaced = (words: string[]): string => ` ${words.join(' ')}`;
 
@@ -22,18 +15,7 @@ export async function saveShops(db: Db, list: Shop[]): Promise<void> {
     ...shop,
     searchText: spaced(plainWords([shop.city, shop.postcode, shop.address, shop.name].join(' '))),
   }));
-  const set = Object.fromEntries(
-    Object.keys(getTableColumns(shops)).map((key) => [
-      key,
-      sql`excluded.${sql.identifier(toSnakeCase(key))}`,
-    ]),
-  );
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await db
-      .insert(shops)
-      .values(rows.slice(start, start + ROWS_PER_INSERT))
-      .onConflictDoUpdate({ target: shops.id, set });
-  }
+  await upsertRows(db, shops, rows);
 }
 
 /** Each word of the query must start a word of the shop. Shops in the town of that name lead. */

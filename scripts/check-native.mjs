@@ -1,0 +1,157 @@
+// Checks a release of the phone app as far as that goes with no SDK: it exports both bundles and
+// generates both native projects, in a temporary folder.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { root, toolEnv } from './lib/run.mjs';
+
+const ANDROID_PERMISSIONS = [
+  'ACCESS_COARSE_LOCATION',
+  'ACCESS_FINE_LOCATION',
+  'ACCESS_LOCAL_NETWORK',
+  'ACCESS_NETWORK_STATE',
+  'ACCESS_WIFI_STATE',
+  'CAMERA',
+  'CHANGE_NETWORK_STATE',
+  'CHANGE_WIFI_STATE',
+  'FOREGROUND_SERVICE',
+  'FOREGROUND_SERVICE_CONNECTED_DEVICE',
+  'INTERNET',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+  'WAKE_LOCK',
+];
+const IOS_PURPOSES = ['Camera', 'LocalNetwork', 'LocationWhenInUse'];
+const DEMO_TEXTS = ['Demo controls', 'The password is demo'];
+
+const source = join(root, 'apps/mobile');
+const scratch = mkdtempSync(join(tmpdir(), 'modem-native-'));
+const app = join(scratch, 'apps/mobile');
+const releaseEnv = { ...toolEnv, CI: '1', APP_ENV: undefined, EXPO_PUBLIC_DEMO: undefined };
+
+const read = (...path) => readFileSync(join(...path), 'utf8');
+const tool = (cwd, command, line, ...more) =>
+  execFileSync(command, [...line.split(' '), ...more], {
+    cwd,
+    env: releaseEnv,
+    encoding: 'utf8',
+    stdio: 'pipe',
+    maxBuffer: 2 ** 26,
+  });
+
+function checkBundles() {
+  const output = join(scratch, 'export');
+  // Hermes's compiler is not published for Linux on Arm.
+  const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : '';
+  tool(source, 'expo', `export -p android -p ios${bytecode} --output-dir`, output);
+  const { fileMetadata } = JSON.parse(read(output, 'metadata.json'));
+  for (const platform of ['android', 'ios']) {
+    const { bundle, assets } = fileMetadata[platform];
+    const code = readFileSync(join(output, bundle));
+    assert(code.includes('/auth/login'), `The ${platform} bundle cannot be searched for text`);
+    for (const text of DEMO_TEXTS)
+      assert(!code.includes(text), `The ${platform} bundle holds "${text}"`);
+    const bytes = assets.reduce(
+      (sum, { path }) => sum + readFileSync(join(output, path)).length,
+      code.length,
+    );
+    console.log(
+      `${platform}: ${(bytes / 1e6).toFixed(2)} MB of code and assets, with no demo code`,
+    );
+  }
+}
+
+function copyApp() {
+  mkdirSync(app, { recursive: true });
+  for (const name of readdirSync(source)) {
+    if (name === 'node_modules') symlinkSync(join(source, name), join(app, name), 'junction');
+    else if (!['dist', 'android', 'ios'].includes(name))
+      cpSync(join(source, name), join(app, name), { recursive: true });
+  }
+  symlinkSync(join(root, 'node_modules'), join(scratch, 'node_modules'), 'junction');
+}
+
+/** The source folders of the native libraries that an Android build would link. */
+function androidLibraries() {
+  const linking = (command) =>
+    JSON.parse(tool(source, 'expo-modules-autolinking', `${command} -p android --json`));
+  return [
+    ...linking('resolve').modules.flatMap(({ projects = [] }) =>
+      projects.map((each) => each.sourceDir),
+    ),
+    ...Object.values(linking('react-native-config').dependencies).map(
+      (each) => each.platforms.android.sourceDir,
+    ),
+  ];
+}
+
+function checkAndroid(backendHost) {
+  const libraries = androidLibraries();
+  const manifests = [join(app, 'android/app'), ...libraries]
+    .map((folder) => join(folder, 'src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .map((file) => read(file));
+  const tags = manifests.flatMap((text) => text.match(/<uses-permission[^>]*>/g) ?? []);
+  const nameIn = (tag) => /android:name="(?:android\.permission\.)?(.*?)"/.exec(tag)[1];
+  const asked = new Set(tags.map(nameIn));
+  for (const tag of tags) if (tag.includes('tools:node="remove"')) asked.delete(nameIn(tag));
+  assert.deepEqual([...asked].sort(), ANDROID_PERMISSIONS);
+
+  assert.match(manifests[0], /networkSecurityConfig="@xml\/network_security_config"/);
+  assert.match(
+    manifests[0],
+    /RNBackgroundActionsTask" android:foregroundServiceType="connectedDevice"/,
+  );
+  const policy = read(app, 'android/app/src/main/res/xml/network_security_config.xml');
+  assert.match(policy, /<base-config cleartextTrafficPermitted="true"/);
+  assert.equal(
+    /<domain-config cleartextTrafficPermitted="false">\s*<domain[^>]*>(.*?)</.exec(policy)?.[1],
+    backendHost,
+  );
+  assert.equal(
+    libraries.some((folder) => folder.includes('@react-native-firebase')),
+    existsSync(join(source, 'google-services.json')),
+    'Firebase is linked when, and only when, its files are present',
+  );
+}
+
+function checkIos() {
+  const file = readdirSync(join(app, 'ios'), { recursive: true }).find((name) =>
+    /[\\/]Info\.plist$/.test(name),
+  );
+  const plist = read(app, 'ios', file);
+  assert.deepEqual(plist.match(/(?<=<key>NS)\w+(?=UsageDescription<)/g).sort(), IOS_PURPOSES);
+  assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false/);
+  assert.match(plist, /NSAllowsLocalNetworking<\/key>\s*<true/);
+}
+
+try {
+  copyApp();
+  const operator = JSON.parse(read(app, 'operator.json'));
+  tool(app, 'expo', 'prebuild --no-install');
+  checkAndroid(new URL(operator.apiUrl).hostname);
+  checkIos();
+  writeFileSync(
+    join(app, 'operator.json'),
+    JSON.stringify({ ...operator, apiUrl: 'http://127.0.0.1' }),
+  );
+  assert.throws(() => tool(app, 'expo', 'config'), /needs an https apiUrl/);
+  console.log(
+    'The native projects ask only for the expected permissions, and need an https backend',
+  );
+  checkBundles();
+} finally {
+  rmSync(scratch, { recursive: true, force: true });
+}
