@@ -10,7 +10,8 @@ import {
 } from '@modem/core';
 import { QUICK_POLL_MS, type Step } from './step';
 
-const MAX_SENDS = 4;
+/** Over TR-064 each of the five fields can drop the link, and so need a send of its own. */
+const MAX_SENDS = 8;
 /** A write with no answer may still be on its way for this long. */
 const RESEND_AFTER_MS = 5 * SECOND;
 
@@ -51,7 +52,6 @@ async function sendGoals(step: Step, goals: Goal[], onChange?: () => void): Prom
       return step.wait(...pace(step, 'waiting'));
     }
     const delivery = await step.send(key, command, onChange);
-    if (delivery === 'not-sent' && !step.operation.sentAt) return step.end('failed', 'unreachable');
     if (delivery === 'refused' && step.job.refusal === 'busy') {
       if ((step.job.sends[key]?.count ?? 0) < MAX_SENDS) step.job.refusal = null;
       return step.wait(...pace(step, 'waiting'));

@@ -29,8 +29,7 @@ function hasReset(step: Step, now: Uptime, counter: 'modemS' | 'sessionS'): bool
 }
 
 async function sendOnce(step: Step, command: Command): Promise<void> {
-  const delivery = await step.send(KEY, command);
-  if (delivery === 'not-sent') return step.end('failed', 'unreachable');
+  await step.send(KEY, command);
   if (step.job.refusal) {
     // It was refused outright, so the modem must not be shown as restarting.
     step.operation.sentAt = null;
@@ -41,6 +40,8 @@ async function sendOnce(step: Step, command: Command): Promise<void> {
 
 async function readUptime(step: Step): Promise<Reading> {
   const reading = await step.deps.driver.read(['modem']);
+  // A modem that withholds its details says why when it is asked to restart.
+  if (reading.parts.modem?.absent === 'refused') return reading;
   if (requirePart(reading, 'modem').uptimeS !== null) return reading;
   return { ...reading, line: (await step.deps.driver.read(['line'])).line };
 }

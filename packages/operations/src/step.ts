@@ -118,10 +118,11 @@ export class Step {
   /**
    * Sends a command, having first stored that it may have been sent: a crash at any point then
    * looks like a lost reply, which is settled by reading back. `onChange` is called whenever that
-   * account changes.
+   * account changes. If the operation's first command cannot go out, that failure is thrown.
    */
   async send(key: string, command: Command, onChange?: () => void): Promise<Delivery> {
     const { job, operation } = this;
+    const { misses } = job;
     const earlier = job.sends[key];
     const sends = {
       count: (earlier?.count ?? 0) + 1,
@@ -152,6 +153,7 @@ export class Step {
     if (failure?.code === 'unreachable') {
       if (earlier) job.sends[key] = earlier;
       else delete job.sends[key];
+      job.misses = misses;
       if (Object.keys(job.sends).length === 0) operation.sentAt = null;
     } else if (failure) {
       job.refusal = failure.code;
@@ -159,6 +161,7 @@ export class Step {
     }
     onChange?.();
     if (!failure) return 'accepted';
+    if (!operation.sentAt) throw failure;
     return failure.code === 'unreachable' ? 'not-sent' : 'refused';
   }
 }

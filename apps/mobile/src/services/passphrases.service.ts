@@ -86,13 +86,13 @@ async function readFromBackend(lineId: string): Promise<void> {
 
 /** Drops unconfirmed copies that came from the backend's operations; it sends those still open. */
 function withoutOthersDoubts(copies: WifiPassphrase[]): WifiPassphrase[] {
-  const ownSends = knownOperations()
-    .filter(({ route, state }) => route === 'local' && state !== 'done')
-    .map(({ sentAt }) => Date.parse(sentAt ?? ''));
-  return copies.filter(
-    ({ source, at }) =>
-      source !== 'unconfirmed' || ownSends.some((ms) => Math.abs(Date.parse(at) - ms) <= 1),
-  );
+  const own = knownOperations().filter(({ route, state }) => route === 'local' && state !== 'done');
+  const raisedHere = (ms: number): boolean =>
+    own.some(
+      ({ startedAt, finishedAt }) =>
+        ms > Date.parse(startedAt) && (!finishedAt || ms <= Date.parse(finishedAt) + 1),
+    );
+  return copies.filter(({ source, at }) => source !== 'unconfirmed' || raisedHere(Date.parse(at)));
 }
 
 /** Never persisted by the query cache: it has no `persist`. */

@@ -12,12 +12,16 @@ export function passphrasesAfter(
 ): WifiPassphrase[] {
   if (!before) return [...copies];
   const read = [before, after].flatMap((state) => (state ? passphrasesRead(state) : []));
-  if (!operation.sentAt || !('changes' in request)) return mergePassphrases(copies, read);
+  if (!('changes' in request)) return mergePassphrases(copies, read);
 
-  // Strictly after the first read, even on a clock that has not moved since.
-  const at = toInstant(Math.max(Date.parse(operation.sentAt), Date.parse(before.at) + 1));
   const { serial } = before;
-  let kept = copies.filter((copy) => copy.source !== 'unconfirmed' || copy.at !== at);
+  const beforeMs = Date.parse(before.at);
+  const isOwnDoubt = ({ source, band, password, at }: WifiPassphrase): boolean =>
+    source === 'unconfirmed' &&
+    Date.parse(at) > beforeMs &&
+    request.changes.some((change) => change.band === band && change.password === password);
+  let kept = copies.filter((copy) => !isOwnDoubt(copy));
+
   const written: WifiPassphrase[] = [];
   for (const change of request.changes) {
     const { band, password } = change;
@@ -30,10 +34,13 @@ export function passphrasesAfter(
       );
     }
     const proof = operation.result.bands.find((result) => result.band === band)?.password;
-    if (password && proof) {
-      const source = proof === 'unconfirmed' ? proof : 'written';
-      written.push({ band, ssid, serial, password, at, source });
-    }
+    if (!password || !proof) continue;
+    // A doubt is dated after the last read, which may have come before the write that raised it.
+    const [source, sinceMs] =
+      proof === 'unconfirmed'
+        ? ([proof, Date.parse((after ?? before).at)] as const)
+        : (['written', beforeMs] as const);
+    written.push({ band, ssid, serial, password, at: toInstant(sinceMs + 1), source });
   }
   return mergePassphrases(kept, written, read);
 }
