@@ -29,8 +29,10 @@ export function findWeakSpell(hours: DevicePoint[], timeZone: string): WeakSpell
   }
 
   const spells = parts.flatMap(({ when, weakHoursByDay }) => {
-    const days = [...weakHoursByDay.values()].filter((count) => count >= MIN_WEAK_HOURS).length;
-    return days >= MIN_WEAK_DAYS && days * 2 > weakHoursByDay.size ? { when, days } : [];
+    // A week of hours can touch eight dates.
+    const week = [...weakHoursByDay.values()].slice(-7);
+    const days = week.filter((count) => count >= MIN_WEAK_HOURS).length;
+    return days >= MIN_WEAK_DAYS && days * 2 > week.length ? { when, days } : [];
   });
   // On a tie the later part of the day wins, since that is when people notice.
   const worst = spells.reverse().sort((a, b) => b.days - a.days)[0];

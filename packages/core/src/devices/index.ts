@@ -1,4 +1,5 @@
 export * from './advice';
+export * from './blocking';
 export * from './counters';
 export * from './identity';
 export * from './ledger';

@@ -22,16 +22,19 @@ export interface WifiQuality {
 type Signal = Pick<DeviceReading, 'rssiDbm' | 'signalPercent'>;
 type Curve = [value: number, score: number][];
 
+/** Where a signal turns weak, on each scale. */
+export const WEAK_SIGNAL = { rssiDbm: -75, signalPercent: 30 };
+
 // The curves cross 80 and 50 where the signal's own grade changes.
 const RSSI_CURVE: Curve = [
   [-90, 0],
-  [-75, 49],
+  [WEAK_SIGNAL.rssiDbm, 49],
   [-60, 80],
   [-50, 100],
 ];
 const PERCENT_CURVE: Curve = [
   [0, 0],
-  [30, 50],
+  [WEAK_SIGNAL.signalPercent, 50],
   [60, 80],
   [85, 100],
 ];

@@ -9,6 +9,7 @@ import {
   guessDeviceType,
   HOUR,
   isPrivateMac,
+  lanBlockObstacle,
   listDevices,
   measuredSpeedLimit,
   readableHostName,
@@ -258,4 +259,16 @@ describe('the list', () => {
       { name: 'Bedroom TV', type: 'tv', record: null, quality: { grade: 'poor' } },
     ]);
   });
+});
+
+it('knows which devices a LAN protocol cannot block', () => {
+  const [unaddressed, wired] = [reading({}), reading({ link: 'cable', ip: '192.168.8.20' })];
+  expect([unaddressed, wired].map((each) => lanBlockObstacle(each, 'tr064'))).toEqual([
+    'no-address',
+    null,
+  ]);
+  expect([unaddressed, wired].map((each) => lanBlockObstacle(each, 'hilink'))).toEqual([
+    null,
+    'wifi-only',
+  ]);
 });

@@ -17,6 +17,7 @@ import { useThisPhone } from '@/hooks/devices/useThisPhone';
 import { useConnection } from '@/hooks/modem/useConnection';
 import { useLine } from '@/hooks/session/useLine';
 import { useLineQuery } from '@/hooks/useLineQuery';
+import { AccessCard } from './AccessCard';
 import { ConnectionFacts } from './ConnectionFacts';
 import { DeviceEvents } from './DeviceEvents';
 import { DeviceHero } from './DeviceHero';
@@ -72,6 +73,7 @@ export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement 
       {!record?.today && directory.isSuccess && (
         <Banner tone="neutral" message={t('notice.noBytesHere')} />
       )}
+      <AccessCard entry={entry} />
       {wireless && <QualityCard entry={entry} />}
       {wireless && entry.online && reading && (
         <SpeedCard

@@ -1,6 +1,6 @@
-import type { DeviceEntry } from '@modem/core';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { MINUTE, type DeviceEntry } from '@modem/core';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -16,6 +16,8 @@ import { DevicesNotice } from './DevicesNotice';
 import { DevicesSummary } from './DevicesSummary';
 import { TopUsers } from './TopUsers';
 
+const CURRENT_MS = 5 * MINUTE;
+
 interface DeviceListProps {
   state: DevicesState;
   entries: DeviceEntry[];
@@ -23,10 +25,17 @@ interface DeviceListProps {
 
 export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
   const { t } = useTranslation('devices');
-  const list = useDeviceList(entries);
+  const [openedAt] = useState(Date.now);
+  const list = useDeviceList(entries, state.directory.dataUpdatedAt > openedAt - CURRENT_MS);
+  const scroller = useRef<FlashListRef<DeviceEntry>>(null);
+  const searching = list.query !== '';
   const phoneMac = useThisPhone()?.mac ?? '';
   const [refreshing, setRefreshing] = useState(false);
   const metered = entries.some(({ record }) => record?.today);
+
+  useEffect(() => {
+    if (searching) scroller.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searching]);
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
@@ -41,6 +50,7 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
 
   return (
     <FlashList
+      ref={scroller}
       data={list.rows}
       keyExtractor={({ mac }) => mac}
       renderItem={({ item }) => (
@@ -57,7 +67,7 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
         <View style={styles.header}>
           <DevicesNotice state={state} />
           {/* While searching, the results need the room above the keyboard. */}
-          {list.query === '' && (
+          {!searching && (
             <>
               <DevicesSummary entries={entries} />
               {metered && <TopUsers entries={entries} />}

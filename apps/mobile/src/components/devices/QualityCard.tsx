@@ -1,4 +1,4 @@
-import type { DeviceEntry, DevicePoint, QualityReason } from '@modem/core';
+import { WEAK_SIGNAL, type DeviceEntry, type DevicePoint, type QualityReason } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,25 +8,29 @@ import { Figure } from '@/components/Figure';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { middleOf, useDeviceHistory } from '@/hooks/devices/useDeviceHistory';
+import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
 import { useFormat } from '@/hooks/useFormat';
 import { HistoryState } from './HistoryState';
 
 const SPANS = ['raw', 'hour', 'day'] as const;
-const WEAK = { rssiDbm: -75, signalPercent: 30 };
 
 function SignalChart({ points, byDay }: { points: DevicePoint[]; byDay: boolean }): ReactElement {
   const { t } = useTranslation('devices');
   const format = useFormat();
+  const words = useDeviceWords();
   const scale = points.some(({ rssiDbm }) => rssiDbm !== null) ? 'rssiDbm' : 'signalPercent';
+  const formatValue = (value: number): string =>
+    scale === 'rssiDbm' ? format.unit(value, 'dBm', 0) : format.percent(value);
+  const weak = WEAK_SIGNAL[scale];
   return (
     <TimeChart
       label={t('quality.history')}
       area={false}
-      formatValue={(value) =>
-        scale === 'rssiDbm' ? format.unit(value, 'dBm', 0) : format.percent(value)
-      }
-      formatTime={byDay ? format.date : undefined}
-      guides={[{ value: WEAK[scale], label: t('quality.weakBelow'), tone: 'bad' }]}
+      formatValue={formatValue}
+      formatTime={byDay ? words.day : undefined}
+      guides={[
+        { value: weak, label: t('quality.weakAt', { signal: formatValue(weak) }), tone: 'bad' },
+      ]}
       series={[
         {
           label: t('signal'),

@@ -46,7 +46,7 @@ export function UsageChart({
   function caption(point: DevicePoint): { label: string; title?: string } {
     if (span === 'month') return { label: format.month(middleOf(point)) };
     if (span === 'day') {
-      const label = format.date(middleOf(point));
+      const label = words.day(middleOf(point));
       return { label, title: `${format.weekday(middleOf(point))} ${label}` };
     }
     const title = `${format.dateTime(point.startAt)}–${format.time(point.endAt)}`;

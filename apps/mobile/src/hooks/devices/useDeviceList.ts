@@ -17,16 +17,16 @@ export interface DeviceListState {
 
 /**
  * Rows keep their places while their figures change. They are sorted again only when the customer
- * asks, and once when the traffic figures first arrive.
+ * asks, and once if the screen opened before the traffic figures were `current`.
  */
-export function useDeviceList(entries: DeviceEntry[]): DeviceListState {
+export function useDeviceList(entries: DeviceEntry[], current: boolean): DeviceListState {
   const { name } = useDeviceWords();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<DeviceFilter>('all');
   const [sort, setSort] = useState<DeviceSort>('traffic');
   const [order, setOrder] = useState<{ basis: string; macs: string[] } | null>(null);
 
-  const basis = `${sort} ${filter} ${entries.some(({ record }) => record)}`;
+  const basis = `${sort} ${filter} ${current}`;
   const settled = order?.basis === basis ? order.macs : null;
   const ordered = useMemo(
     () => (settled ? keepDeviceOrder(entries, settled) : sortDevices(entries, sort, name)),

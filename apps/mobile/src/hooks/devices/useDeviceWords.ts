@@ -1,4 +1,4 @@
-import type { DeviceEntry, DeviceReading, DeviceUsage, UsageWindow } from '@modem/core';
+import type { DeviceEntry, DeviceReading, UsageWindow } from '@modem/core';
 import { deviceTraffic } from '@modem/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,9 +11,11 @@ export interface DeviceWords {
   /** The band, or "Cable". */
   link(reading: Pick<DeviceReading, 'link' | 'band'>): string | null;
   lastSeen(entry: DeviceEntry): string;
+  /** A date with no year, to fit an axis. */
+  day(at: number): string;
   bytes(bytes: number, atLeast: boolean): string;
   rate(bytesPerS: number, atLeast?: boolean): string;
-  usage(usage: DeviceUsage): string;
+
   traffic(entry: DeviceEntry, window: UsageWindow): string | null;
 }
 
@@ -37,9 +39,10 @@ export function useDeviceWords(): DeviceWords {
         band ? format.unit(Number(band), 'GHz') : link && t(`link.${link}`),
       lastSeen: ({ record }) =>
         record?.lastSeenAt ? t('lastSeen', { ago: format.ago(record.lastSeenAt) }) : t('offline'),
+      day: (at) => `${new Date(at).getDate()} ${format.month(at)}`,
       bytes: (bytes, atLeast) => hedged(format.bytes(bytes), atLeast),
       rate: (bytesPerS, atLeast) => hedged(format.rate(bytesPerS / 125), atLeast),
-      usage: ({ rxBytes, txBytes, atLeast }) => words.bytes(rxBytes + txBytes, atLeast),
+
       traffic(entry, window) {
         const amount = deviceTraffic(entry, window);
         if (amount === null) return null;

@@ -1,6 +1,7 @@
 import { toInstant, type DeviceLedger, type LedgerEntries } from '@modem/core';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
+import { isAnyOf } from '../../platform/database/bulk';
 import { deviceEvents, deviceLedgers, devicePeriods } from './schema';
 
 export interface LedgerChange extends LedgerEntries {
@@ -9,27 +10,24 @@ export interface LedgerChange extends LedgerEntries {
 }
 
 export async function readLedgers(db: Db, lineIds: string[]): Promise<Map<string, DeviceLedger>> {
-  const rows = await db
-    .select()
-    .from(deviceLedgers)
-    .where(sql`${deviceLedgers.lineId} = any(${sql.param(lineIds)})`);
+  const rows = await db.select().from(deviceLedgers).where(isAnyOf(deviceLedgers.lineId, lineIds));
   return new Map(rows.map(({ lineId, ledger }) => [lineId, ledger]));
 }
 
 export const readLedger = async (db: Db, lineId: string): Promise<DeviceLedger | null> =>
   (await readLedgers(db, [lineId])).get(lineId) ?? null;
 
-/** Stores any number of lines' ledgers, periods and events in three statements. */
+/** Stores a batch of lines' ledgers, periods and events in three statements. */
 export async function writeLedgers(tx: Db, changes: LedgerChange[]): Promise<void> {
+  if (changes.length === 0) return;
   const periods = changes.flatMap(({ lineId, periods }) => periods.map((p) => ({ lineId, ...p })));
   const events = changes.flatMap(({ lineId, events }) => events.map((e) => ({ lineId, ...e })));
 
-  await tx.execute(sql`
-    insert into ${deviceLedgers} (line_id, ledger)
-    select * from unnest(
-      ${sql.param(changes.map(({ lineId }) => lineId))}::text[],
-      ${sql.param(changes.map(({ ledger }) => JSON.stringify(ledger)))}::jsonb[])
-    on conflict (line_id) do update set ledger = excluded.ledger`);
+  // Ledgers go as parameters of their own, since escaping them into an array costs more.
+  await tx
+    .insert(deviceLedgers)
+    .values(changes.map(({ lineId, ledger }) => ({ lineId, ledger })))
+    .onConflictDoUpdate({ target: deviceLedgers.lineId, set: { ledger: sql`excluded.ledger` } });
   if (periods.length > 0) {
     await tx.execute(sql`
       insert into ${devicePeriods} (line_id, span, start_at, end_at, tallies)

@@ -1,0 +1,71 @@
+import { lanBlockObstacle, type DeviceEntry } from '@modem/core';
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { recallLan } from '@/services/lan-memory.service';
+import { confirm } from '@/stores/confirm.store';
+import { useConnection } from '../modem/useConnection';
+import { useOperation } from '../operations/useOperation';
+import { useOperationAbility } from '../operations/useOperationAbility';
+import { useTimers } from '../operations/useTimers';
+import { useLine } from '../session/useLine';
+import { useDeviceWords } from './useDeviceWords';
+import { useThisPhone } from './useThisPhone';
+
+export interface DeviceAccess {
+  task: ReturnType<typeof useOperation>;
+  /** When a pause ends. */
+  endsAt: string | null;
+  canSwitch: boolean;
+  canPause: boolean;
+  /** Why a button is disabled, in words. */
+  refusal: string | null;
+  block(pauseMinutes?: number): void;
+  unblock(): void;
+}
+
+export function useDeviceAccess(entry: DeviceEntry): DeviceAccess {
+  const { t } = useTranslation('devices');
+  const name = useDeviceWords().name(entry);
+  const phone = useThisPhone();
+  const { atHome } = useConnection();
+  const timers = useTimers();
+  const mac = entry.reading?.mac ?? entry.mac;
+  const request = { kind: 'block', mac, name, blocked: !entry.blocked } as const;
+  const task = useOperation((op) => op.request.kind === 'block' && op.request.mac === mac);
+  const { allowed, reason, route } = useOperationAbility(request);
+  const { id } = useLine();
+  const { data: driver = null } = useQuery({
+    queryKey: ['lan-driver', id],
+    queryFn: async () => (await recallLan(id)).access?.driver ?? null,
+  });
+  const obstacle = route === 'local' && !entry.blocked && lanBlockObstacle(entry.reading, driver);
+  const free = allowed && !task.running && !task.starting;
+  const timed = timers.canTime('block');
+  const limit = obstacle || (allowed && !timed && !entry.blocked && 'no-timer');
+
+  async function block(pauseMinutes?: number): Promise<void> {
+    const action = pauseMinutes ? 'pause' : 'block';
+    const isThisPhone = phone?.mac === mac;
+    const mayBeThisPhone = !phone && atHome && entry.online && entry.reading?.link !== 'cable';
+    const warning = isThisPhone ? 'thisPhone' : mayBeThisPhone ? 'maybeThisPhone' : null;
+    const agreed = await confirm({
+      title: t(`access.ask.${action}`, { name: isThisPhone ? t('access.ask.you') : name }),
+      message: [t(`access.effect.${action}`), warning && t(`access.warn.${warning}`)]
+        .filter(Boolean)
+        .join(' '),
+      confirmLabel: t(`access.${action}`),
+      destructive: true,
+    });
+    if (agreed) await task.start({ ...request, blocked: true, pauseMinutes });
+  }
+
+  return {
+    task,
+    endsAt: timers.endsAt(mac),
+    canSwitch: free && !obstacle,
+    canPause: free && timed,
+    refusal: task.running ? null : limit ? t(`access.cannot.${limit}`) : reason,
+    block: (pauseMinutes) => void block(pauseMinutes),
+    unblock: () => void task.start({ ...request, blocked: false }),
+  };
+}

@@ -1,0 +1,168 @@
+import { expect, shown, test } from './support/fixtures.js';
+
+const visible = (locator) => locator.filter({ visible: true });
+const button = (page, name) =>
+  visible(page.getByRole('button', { name, exact: typeof name === 'string' }));
+const row = (page, name) => visible(page.getByTestId('device-row')).filter({ hasText: name });
+const title = (page) => visible(page.getByRole('heading', { level: 1 }));
+const answer = (page, name) =>
+  page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
+
+async function openDevice(page, name) {
+  await visible(page.getByLabel('Search devices')).fill(name);
+  await row(page, name).click();
+  await expect(title(page)).toHaveText(name);
+}
+
+test.describe('with a month of history', () => {
+  test.use({ demoArgs: [] });
+
+  test('the heaviest user and the weak TV are each within two taps of Home', async ({
+    page,
+    signIn,
+  }) => {
+    const line = await signIn('home');
+    await button(page, /Bedroom TV.*Weakest Wi-Fi/).click();
+    await expect(title(page)).toHaveText('Bedroom TV');
+    await expect(shown(page, 'Its Wi-Fi is weak')).toBeVisible();
+    await expect(shown(page, /7 of the last 7 days. A repeater/)).toBeVisible();
+    await button(page, 'Back').click();
+
+    // Which device leads today depends on the hour; the console always has a place on the chart.
+    const { devices } = await line.call('GET', '/devices');
+    const used = ({ today }) => (today ? today.rxBytes + today.txBytes : 0);
+    const leader = devices.toSorted((a, b) => used(b) - used(a))[0].hostName.replaceAll('-', ' ');
+    await expect(button(page, /Used the most today/)).toContainText(leader);
+    await button(page, /\d+ devices connected/).click();
+    await page.getByRole('group', { name: 'Top users' }).getByText('PlayStation 5').click();
+    await expect(title(page)).toHaveText('PlayStation 5');
+
+    await expect(page.getByRole('img', { name: /^Traffic in the last hour/ })).toBeVisible();
+    await page.getByRole('radiogroup', { name: 'Traffic period' }).getByText('Days').click();
+    await expect(
+      page.getByRole('img', { name: /^Traffic by day: highest .*\d+.GB/ }),
+    ).toBeVisible();
+  });
+
+  test('a gigabit line with 32-bit counters ranks its users, as "at least"', async ({
+    page,
+    signIn,
+  }) => {
+    await signIn('office', { path: '/modem/devices' });
+    await page.getByRole('radio', { name: 'This month' }).click();
+    await expect(page.getByRole('group', { name: 'Top users' })).toContainText(
+      /Office NAS\s*at least \d/,
+    );
+  });
+});
+
+test('a name and a room are kept, and a failed save loses nothing', async ({ page, signIn }) => {
+  const line = await signIn('home', { path: '/modem/devices' });
+  await openDevice(page, 'Bedroom TV');
+  await button(page, 'Rename').click();
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await name.fill('Nonna’s <TV>');
+  await page.route('**/devices/*', (route) => route.abort(), { times: 1 });
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await expect(name).toHaveValue('Nonna’s <TV>');
+  await button(page, 'Save').click();
+  await expect(title(page)).toHaveText('Nonna’s <TV>');
+
+  await button(page, /^Room/).click();
+  await page.getByRole('radio', { name: 'New room…' }).click();
+  await name.fill('Attic');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Room/)).toContainText('Attic');
+
+  await button(page, 'Back').click();
+  await expect(row(page, 'Nonna’s <TV>')).toContainText('Attic');
+  await line.flip('phone', 'away');
+  await page.reload();
+  await visible(page.getByLabel('Search devices')).fill('attic');
+  await expect(row(page, /./)).toHaveText([/Nonna’s <TV>/]);
+});
+
+test('two entries are merged, and separated again', async ({ page, signIn }) => {
+  await signIn('home', { path: '/modem/devices' });
+  await openDevice(page, 'Pixel 8');
+  await expect(shown(page, /hides behind a private address/)).toBeVisible();
+  await button(page, /^Merge with another entry/).click();
+  await button(page, /^Sofias iPad/).click();
+  await answer(page, 'Merge');
+  await expect(button(page, /^Separate/)).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('radio', { name: 'All 14' })).toBeVisible();
+
+  await row(page, 'Pixel 8').click();
+  await button(page, /^Separate/).click();
+  await expect(button(page, /^Separate/)).toBeHidden();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('radio', { name: 'All 15' })).toBeVisible();
+});
+
+for (const [route, username, technology, switches, name] of [
+  ['TR-064', 'home', undefined, {}, 'PlayStation 5'],
+  ['HiLink', 'family', 'FWA', {}, 'Chromecast'],
+  ['the backend', 'home', undefined, { phone: 'away' }, 'PlayStation 5'],
+]) {
+  test(`a device is blocked and unblocked through ${route}`, async ({ page, signIn }) => {
+    await signIn(username, { technology, switches, path: '/modem/devices' });
+    await openDevice(page, name);
+    await button(page, 'Block').click();
+    await answer(page, 'Block');
+    await expect(shown(page, 'Blocked until you unblock it.')).toBeVisible({ timeout: 20_000 });
+    await button(page, 'Unblock').click();
+    await expect(shown(page, 'It can use the Internet.')).toBeVisible({ timeout: 20_000 });
+  });
+}
+
+test('a pause is ended by the backend', async ({ page, signIn, demo }) => {
+  const line = await signIn('home', { path: '/modem/devices' });
+  const blocked = async () => {
+    const { devices } = await (await demo.line('home')).call('GET', '/snapshot?wake=now');
+    return devices.filter((device) => device.blocked).map((device) => device.name);
+  };
+  await openDevice(page, 'PlayStation 5');
+  await button(page, 'Pause').click();
+  await page.getByRole('radio', { name: /^15.min/ }).click();
+  await answer(page, 'Pause');
+  await expect(shown(page, /^Paused until \d\d:\d\d/)).toBeVisible({ timeout: 20_000 });
+  await expect.poll(blocked).toEqual(['PlayStation-5']);
+
+  await page.goto('about:blank');
+  await line.flip('clock', 15 * 60 + 5);
+
+  await expect.poll(blocked, { timeout: 20_000 }).toEqual([]);
+});
+
+test('blocking this phone comes with a warning', async ({ page, signIn }) => {
+  await signIn('home', { path: '/modem/devices' });
+  await openDevice(page, 'Giulias iPhone');
+  await expect(shown(page, 'This phone', { exact: true })).toBeVisible();
+  await button(page, 'Block').click();
+  await expect(page.getByRole('alertdialog')).toContainText(
+    /Block this phone\?.*You are using it now/,
+  );
+  await answer(page, 'Cancel');
+  await expect(shown(page, 'It can use the Internet.')).toBeVisible();
+});
+
+test('a wired device that a HiLink modem cannot block says so', async ({ page, signIn }) => {
+  await signIn('family', { technology: 'FWA', path: '/modem/devices' });
+  await openDevice(page, 'ThinkPad T14');
+  await expect(shown(page, 'This modem can block only Wi-Fi devices.')).toBeVisible();
+  await expect(button(page, 'Block')).toBeDisabled();
+});
+
+test('the list works at home with no backend', async ({ page, signIn }) => {
+  const line = await signIn('home', { path: '/modem/devices' });
+  await expect(shown(page, /devices are connected/)).toBeVisible();
+  await line.flip('backend', 'unreachable');
+  await page.reload();
+  await expect(shown(page, /[Oo]ur service can(not)? be reached/)).toBeVisible({ timeout: 25_000 });
+  await openDevice(page, 'Bedroom TV');
+  await expect(button(page, 'Rename')).toBeDisabled();
+  await expect(button(page, 'Pause')).toBeDisabled();
+  await expect(button(page, 'Block')).toBeEnabled();
+});
