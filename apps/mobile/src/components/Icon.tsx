@@ -28,7 +28,7 @@ export function Icon({ name, size = 22, tone, color }: IconProps): ReactElement 
       aria-hidden
       name={name}
       size={size}
-      color={color ?? (tone ? colors[tone].ink : colors.muted)}
+      color={color ?? (tone ? colors[tone].icon : colors.muted)}
       selectable={false}
     />
   );

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.gap,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: space.gap,
   },
   titles: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -26,8 +26,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const translateX = Animated.multiply(useAnimatedTo(state.index), slot);
 
   return (
-    <View style={[styles.dock, { bottom: Math.max(insets.bottom, TAB_BAR.margin) }]}>
-      <View style={[styles.pill, { borderColor: colors.cardBorder }]}>
+    <View
+      role="navigation"
+      style={[styles.dock, { bottom: Math.max(insets.bottom, TAB_BAR.margin) }]}
+    >
+      <View style={[styles.pill, { borderColor: dark ? colors.track : colors.cardBorder }]}>
         <BlurView intensity={40} tint={dark ? 'dark' : 'light'} style={styles.blur} />
         <View
           role="tablist"

@@ -5,7 +5,9 @@ export type Tone = 'neutral' | 'accent' | 'good' | 'warn' | 'bad';
 export interface ToneColors {
   /** Shapes: bars, lines, dots. */
   fill: string;
-  /** Text and icons. Meets WCAG AA on the ground, on cards and on `tint`. */
+  /** Brighter than `ink`: an icon needs a contrast of 3, where text needs 4.5. */
+  icon: string;
+  /** Text. Meets WCAG AA on the ground, on cards and on `tint`. */
   ink: string;
   /** A wash behind `ink`. */
   tint: string;
@@ -37,7 +39,12 @@ export interface Colors extends Record<Tone, ToneColors> {
 
 export const BLOB_OPACITY = 0.12;
 
-const tone = (fill: string, ink: string): ToneColors => ({ fill, ink, tint: `${fill}1F` });
+const tone = (fill: string, ink: string, icon = ink): ToneColors => ({
+  fill,
+  ink,
+  icon,
+  tint: `${fill}1F`,
+});
 
 const { brand, light, dark } = operator.colors;
 const solids = { solid: brand, solidDanger: '#C81E1E', onSolid: '#FFFFFF' };
@@ -58,9 +65,9 @@ export const lightColors: Colors = {
   muted: '#434F63',
   neutral: tone('#64748B', '#3B475A'),
   accent: tone(light.accent, light.accentText),
-  good: tone('#10B981', '#05573F'),
-  warn: tone('#F59E0B', '#7A3E06'),
-  bad: tone('#EF4444', '#941A1A'),
+  good: tone('#10B981', '#05573F', '#047857'),
+  warn: tone('#F59E0B', '#7A3E06', '#B45309'),
+  bad: tone('#EF4444', '#941A1A', '#C81E1E'),
   series: [light.accent, '#C026D3', '#0D9488', '#D97706'],
 };
 
@@ -82,6 +89,6 @@ export const darkColors: Colors = {
   accent: tone(dark.accent, dark.accentText),
   good: tone('#32D74B', '#5BE370'),
   warn: tone('#FF9F0A', '#FFB845'),
-  bad: tone('#FF453A', '#FFA099'),
+  bad: tone('#FF453A', '#FFA099', '#FF7369'),
   series: [dark.accent, '#E879F9', '#2DD4BF', '#FBBF24'],
 };

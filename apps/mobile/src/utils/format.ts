@@ -26,6 +26,8 @@ export interface Format {
   duration(seconds: Amount): string;
   /** `6 Jan`, with the year when it is not this one. */
   date(at: Moment): string;
+  /** `6 Jan`, whatever the year. */
+  dayMonth(at: Moment): string;
   time(at: Moment): string;
   timeWithSeconds(at: Moment): string;
   dateTime(at: Moment): string;
@@ -103,6 +105,7 @@ function createFormat(language: AppLanguage): Format {
     rate: (kbps) => scaled(kbps, RATE_UNITS),
     bytes: (bytes) => scaled(bytes, BYTE_UNITS),
     date: moment(day),
+    dayMonth: moment((at) => at.format('D MMM')),
     time: moment((at) => at.format('HH:mm')),
     timeWithSeconds: moment((at) => at.format('HH:mm:ss')),
     dateTime: moment((at) => `${day(at)}, ${at.format('HH:mm')}`),

@@ -31,8 +31,9 @@ describe.each([
   const papers = [...grounds, ...cards, channels(colors.surface)];
 
   test.each(['neutral', 'accent', 'good', 'warn', 'bad'])('around the %s tone', (name) => {
-    const { ink, tint } = colors[name];
+    const { ink, icon, tint } = colors[name];
     const backgrounds = [...papers, ...papers.map((paper) => over(paper, tint))];
+    expect(worstContrast(icon, backgrounds)).toBeGreaterThanOrEqual(3);
     for (const text of [ink, colors.text, colors.muted]) {
       expect(worstContrast(text, backgrounds)).toBeGreaterThanOrEqual(4.5);
     }

@@ -104,7 +104,7 @@ export function TimeChart({
     const { step, ticks } = timeTicks(from, to, Math.max(2, width / TIME_LABEL_WIDTH));
     const word =
       formatTime ??
-      (step >= DAY ? format.date : step >= MINUTE ? format.time : format.timeWithSeconds);
+      (step >= DAY ? format.dayMonth : step >= MINUTE ? format.time : format.timeWithSeconds);
     return ticks.map((at) => ({ share: share(at), label: word(at) }));
   }
   const wordCursor =
