@@ -52,6 +52,10 @@ const SITUATIONS = [
   ['fibre', ['weak-device'], 'wifi', 'wifi', 'wifi'],
   ['ADSL', ['weak-device'], null, 'wifi', 'wifi'],
   ['VDSL', ['wifi-off'], null, 'wifi', 'wifi'],
+  ['fibre', ['wifi-off'], null, 'wifi', 'wifi'],
+  // Neither LAN protocol reports retries, and HiLink reports no signal for devices.
+  ['VDSL', ['crowded-channel'], 'none', 'wifi', 'wifi'],
+  ['FWA', ['weak-device'], 'none', 'wifi', 'wifi'],
   ['fibre', ['repeater-offline'], 'repeater', 'repeater', 'repeater'],
   ['fibre', ['weak-backhaul'], 'repeater', 'repeater', 'repeater'],
   // A LAN driver sees a full DSL line but not who fills it.

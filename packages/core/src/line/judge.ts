@@ -3,7 +3,14 @@ import { MINUTE, SECOND, toInstant } from '../time';
 import { STALE_AFTER_MS, UNKNOWN_FACTS, type LineFacts } from './facts';
 import { isLinkLost, linkHealthFigures } from './figures';
 import { areaOutage, connection, isRestarting, repeatedDrops } from './rules/connection';
-import { blockedCaller, repeaterLinks, wifiInterference, wifiOff, wifiSignal } from './rules/home';
+import {
+  blockedCaller,
+  isWifiMeasured,
+  repeaterLinks,
+  wifiInterference,
+  wifiOff,
+  wifiSignal,
+} from './rules/home';
 import { cellSignal, copperNoise, fibreLight, rateAgainstPlan } from './rules/link-quality';
 import { fault, type Rule, type Situation } from './rules/rule';
 import { saturation } from './rules/saturation';
@@ -91,10 +98,10 @@ function find(situation: Situation, reading: Reading): Finding[] {
 
 /** Whether the readings show a link at all. One that cannot be seen is never called fine. */
 function isSeen(link: ChainLink, situation: Situation): boolean {
-  const { line, networks, devices, repeaters } = situation;
+  const { line, devices, repeaters } = situation;
   const seen: Record<ChainLink, unknown> = {
     device: devices,
-    wifi: networks?.length || devices?.some((device) => device.link === 'wifi'),
+    wifi: isWifiMeasured(situation),
     repeater: repeaters?.some(({ online }) => online),
     modem: isHeard(situation),
     line: isLinkKnown(situation),

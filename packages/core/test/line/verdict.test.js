@@ -110,6 +110,11 @@ test('two faults are both marked, and the upstream one is explained', () => {
   ]);
 });
 
+test('Wi-Fi whose signals the modem does not report is not called fine', () => {
+  const { chain } = judge({ line: DSL, devices: [deviceOf(1, { rssiDbm: null })] });
+  expect(chain).toContainEqual({ link: 'wifi', state: 'unknown' });
+});
+
 describe('a reading of the past', () => {
   const silent = { contact: 'silent', lastContactAt: ago(10 * MINUTE) };
 

@@ -30,8 +30,16 @@ const onWifi = (devices: DeviceReading[] | null): DeviceReading[] =>
     ({ active, link, blocked }) => active !== false && link !== 'cable' && !blocked,
   );
 
-export function repeaterLinks({ repeaters }: Situation): Finding[] {
-  const all = repeaters ?? [];
+function isWifiOff({ networks }: Situation): boolean {
+  const own = (networks ?? []).filter(({ band, main }) => main && band !== 'guest');
+  return own.length > 0 && own.every(({ enabled }) => enabled === false);
+}
+
+export function repeaterLinks(situation: Situation): Finding[] {
+  // With the Wi-Fi off, a wireless repeater is a victim and not the cause.
+  const all = (situation.repeaters ?? []).filter(
+    ({ backhaul }) => backhaul === 'cable' || !isWifiOff(situation),
+  );
   const offline = all.filter(({ online }) => online === false);
   // One that hangs off a dead repeater is cut off by it, so name the one nearest the modem.
   const dead = offline.find(({ parentId }) => !offline.some(({ id }) => id === parentId));
@@ -53,9 +61,14 @@ export function repeaterLinks({ repeaters }: Situation): Finding[] {
   ];
 }
 
-export function wifiOff({ networks }: Situation): Finding[] {
-  const own = (networks ?? []).filter(({ band, main }) => main && band !== 'guest');
-  return own.length && own.every(({ enabled }) => enabled === false) ? fault('wifi-off') : [];
+export const wifiOff = (situation: Situation): Finding[] =>
+  isWifiOff(situation) ? fault('wifi-off') : [];
+
+/** Being on the air does not show that the Wi-Fi is good: that takes a signal from its users. */
+export function isWifiMeasured({ networks, devices }: Situation): boolean {
+  const users = onWifi(devices);
+  if (!users.length) return Boolean(devices && networks?.length);
+  return users.some(({ rssiDbm, signalPercent }) => (rssiDbm ?? signalPercent) !== null);
 }
 
 export function wifiSignal({ devices }: Situation): Finding[] {
