@@ -53,9 +53,10 @@ const tool = (cwd, command, line, ...more) =>
 
 function checkBundles() {
   const output = join(scratch, 'export');
+  // As in a store build, source maps move the debug tables out of the bytecode.
   // Hermes's compiler is not published for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : '';
-  tool(source, 'expo', `export -p android -p ios${bytecode} --output-dir`, output);
+  tool(source, 'expo', `export -p android -p ios --source-maps${bytecode} --output-dir`, output);
   const { fileMetadata } = JSON.parse(read(output, 'metadata.json'));
   for (const platform of ['android', 'ios']) {
     const { bundle, assets } = fileMetadata[platform];

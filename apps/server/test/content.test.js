@@ -90,7 +90,9 @@ describe('shop search', () => {
     ['Cefalu\u0300', ['Cefalù']],
     [' citta, MILANO ', ['Milano Città Studi']],
     ['001', ['Roma EUR', 'Roma Prati']],
-    ['torino', ['Torino Centro', 'Milano Centro']],
+    ['tori', ['Torino Centro', 'Milano Centro']],
+    ['torino', ['Torino Centro']],
+    ['via torino milano', ['Milano Centro']],
     ["R_ma%' --", []],
     ['atlantis\0', []],
   ])('%j finds %j', async (q, names) => expect(await search(q)).toEqual(names));

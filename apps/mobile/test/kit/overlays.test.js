@@ -13,7 +13,7 @@ import { usePreferences } from '@/stores/preferences.store';
 import { dismissToast, toast, useToasts } from '@/stores/toast.store';
 import { renderScreen } from '../support/render';
 
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const press = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
 
 test('a question asked twice is confirmed once', async () => {
   renderScreen(<Screen />);

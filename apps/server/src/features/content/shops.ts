@@ -18,13 +18,15 @@ export async function saveShops(db: Db, list: Shop[]): Promise<void> {
   await upsertRows(db, shops, rows);
 }
 
-/** Each word of the query must start a word of the shop. Shops in the town of that name lead. */
-export function searchShops(db: Db, query: string): Promise<Shop[]> {
+/** Each word of the query must start a word of the shop. A town's name finds that town alone. */
+export async function searchShops(db: Db, query: string): Promise<Shop[]> {
   const words = plainWords(query);
-  return db
+  const found = await db
     .select()
     .from(shops)
     .where(and(...words.map((word) => like(shops.searchText, `% ${word}%`))))
     .orderBy(desc(like(shops.searchText, `${spaced(words)}%`)), shops.searchText)
     .limit(SHOP_RESULT_LIMIT);
+  const inTown = found.filter(({ city }) => spaced(plainWords(city)) === spaced(words));
+  return inTown.length > 0 ? inTown : found;
 }
