@@ -136,6 +136,31 @@ CREATE TABLE "outages" (
 	"resolved_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "modem_tests" (
+	"line_id" text PRIMARY KEY NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"phase" text,
+	"failure" text,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "test_results" (
+	"line_id" text NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"ran_on" text NOT NULL,
+	"status" text NOT NULL,
+	"data" jsonb NOT NULL,
+	CONSTRAINT "test_results_line_id_id_pk" PRIMARY KEY("line_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "test_setups" (
+	"area" text PRIMARY KEY NOT NULL,
+	"setup" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "line_wakes" (
 	"line_id" text PRIMARY KEY NOT NULL,
 	"at" timestamp with time zone NOT NULL
@@ -241,6 +266,8 @@ ALTER TABLE "collector_turns" ADD CONSTRAINT "collector_turns_line_id_lines_id_f
 ALTER TABLE "line_interruptions" ADD CONSTRAINT "line_interruptions_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "line_states" ADD CONSTRAINT "line_states_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "line_stats" ADD CONSTRAINT "line_stats_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "modem_tests" ADD CONSTRAINT "modem_tests_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "test_results" ADD CONSTRAINT "test_results_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "line_wakes" ADD CONSTRAINT "line_wakes_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lines" ADD CONSTRAINT "lines_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operation_timers" ADD CONSTRAINT "operation_timers_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -260,6 +287,7 @@ CREATE INDEX "collector_turns_due_at_index" ON "collector_turns" USING btree ("d
 CREATE INDEX "line_interruptions_end_index" ON "line_interruptions" USING btree ("end");--> statement-breakpoint
 CREATE INDEX "line_stats_span_start_index" ON "line_stats" USING btree ("span","start");--> statement-breakpoint
 CREATE UNIQUE INDEX "outages_area_index" ON "outages" USING btree ("area") WHERE resolved_at is null;--> statement-breakpoint
+CREATE INDEX "test_results_line_id_started_at_index" ON "test_results" USING btree ("line_id","started_at");--> statement-breakpoint
 CREATE INDEX "lines_account_id_index" ON "lines" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "lines_area_index" ON "lines" USING btree ("area");--> statement-breakpoint
 CREATE INDEX "operation_timers_due_at_index" ON "operation_timers" USING btree ("due_at");--> statement-breakpoint

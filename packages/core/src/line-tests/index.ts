@@ -1,1 +1,3 @@
-export const lineTestRoutes = {};
+export * from './results';
+export * from './routes';
+export * from './setup';

@@ -1,0 +1,17 @@
+import { lineTestRoutes, toInstant, type TestFinding, type TestResult } from '@modem/core';
+import { randomUUID } from 'expo-crypto';
+import { enqueue } from './outbox.service';
+import { queryClient, routeKey } from './query.service';
+
+/** Puts a result in History. It is kept on the phone until the backend has it. */
+export async function saveTestResult<Finding extends TestFinding>(
+  lineId: string,
+  finding: Finding,
+  { ranOn, startedAtMs = Date.now() }: { ranOn: TestResult['ranOn']; startedAtMs?: number },
+): Promise<Finding & TestResult> {
+  const stamp = { id: randomUUID(), lineId, ranOn, startedAt: toInstant(startedAtMs) };
+  const result = { ...finding, ...stamp } as Finding & TestResult;
+  await enqueue(lineTestRoutes.save, { params: { id: lineId }, body: result });
+  void queryClient.invalidateQueries({ queryKey: routeKey(lineTestRoutes.history, lineId) });
+  return result;
+}

@@ -1,0 +1,49 @@
+import {
+  KEPT_TESTS_PER_KIND,
+  type TestKind,
+  type TestResult,
+  type TestResultOf,
+} from '@modem/core';
+import { and, desc, eq, notInArray } from 'drizzle-orm';
+import type { Db } from '../../platform';
+import { testResults } from './schema';
+
+const NEWEST_FIRST = [desc(testResults.startedAt), desc(testResults.id)];
+
+const ofLine = (lineId: string, kind?: TestKind) =>
+  and(eq(testResults.lineId, lineId), kind && eq(testResults.kind, kind));
+
+/** False: a result with this id was already stored, and stays as it was. */
+export async function storeTestResult(db: Db, result: TestResult): Promise<boolean> {
+  const { rowCount } = await db
+    .insert(testResults)
+    .values({ ...result, startedAt: new Date(result.startedAt) })
+    .onConflictDoNothing();
+  if (!rowCount) return false;
+
+  const siblings = ofLine(result.lineId, result.kind);
+  const kept = db
+    .select({ id: testResults.id })
+    .from(testResults)
+    .where(siblings)
+    .orderBy(...NEWEST_FIRST)
+    .limit(KEPT_TESTS_PER_KIND);
+  await db.delete(testResults).where(and(siblings, notInArray(testResults.id, kept)));
+  return true;
+}
+
+export async function listTestResults<Kind extends TestKind>(
+  db: Db,
+  lineId: string,
+  { kind, id, limit }: { kind?: Kind; id?: string; limit: number },
+): Promise<TestResultOf<Kind>[]> {
+  const rows = await db
+    .select()
+    .from(testResults)
+    .where(and(ofLine(lineId, kind), id ? eq(testResults.id, id) : undefined))
+    .orderBy(...NEWEST_FIRST)
+    .limit(limit);
+  return rows.map(
+    (row) => ({ ...row, startedAt: row.startedAt.toISOString() }) as TestResultOf<Kind>,
+  );
+}

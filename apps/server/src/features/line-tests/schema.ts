@@ -1,0 +1,38 @@
+import type { ModemTestKind, SpeedPhase, TestFailure, TestResult, TestSetup } from '@modem/core';
+import { index, jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import { lineReference } from '../lines/schema';
+
+export const testResults = pgTable(
+  'test_results',
+  {
+    lineId: lineReference(),
+    id: uuid().notNull(),
+    kind: text().$type<TestResult['kind']>().notNull(),
+    startedAt: timestamp({ withTimezone: true }).notNull(),
+    ranOn: text().$type<TestResult['ranOn']>().notNull(),
+    status: text().$type<TestResult['status']>().notNull(),
+    data: jsonb().$type<TestResult['data']>().notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.lineId, table.id] }),
+    index().on(table.lineId, table.startedAt),
+  ],
+);
+
+/** Each line's latest test on the modem, which can run only one at a time. */
+export const modemTests = pgTable('modem_tests', {
+  lineId: lineReference().primaryKey(),
+  id: uuid().notNull(),
+  kind: text().$type<ModemTestKind>().notNull(),
+  /** Null once the test has ended. */
+  phase: text().$type<SpeedPhase>(),
+  failure: text().$type<TestFailure>(),
+  /** A test that has not moved on by then died with its server. */
+  expiresAt: timestamp({ withTimezone: true }).notNull(),
+});
+
+export const testSetups = pgTable('test_setups', {
+  /** Empty for the lines whose area has none. */
+  area: text().primaryKey(),
+  setup: jsonb().$type<TestSetup>().notNull(),
+});
