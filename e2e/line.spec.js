@@ -76,6 +76,11 @@ test.describe('with a month behind it', () => {
     await signIn('home', { path });
     await page.getByRole('button', { name: 'See history and drops' }).click();
     await expect(shown(page, 'Your line dropped once in the last 24 hours.')).toBeVisible();
+    await page
+      .getByRole('img', { name: /Availability/ })
+      .filter({ visible: true })
+      .click();
+    await expect(shown(page, /\d\d:\d\d – \d\d:\d\d: Connected/)).toBeVisible();
     await page.getByRole('radio', { name: '30 days' }).click();
     await expect(shown(page, 'Your line dropped 3 times in the last 30 days.')).toBeVisible();
     await expect(shown(page, 'The modem lost power or restarted')).toBeVisible();

@@ -1,7 +1,7 @@
 import { DAY, type Availability, type LineHistory } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { space, TARGET, useTheme } from '@/theme';
 import { Legend } from '../charts/Legend';
@@ -66,11 +66,14 @@ export function AvailabilityStrip({ history }: { history: LineHistory }): ReactE
 
   return (
     <View style={styles.strip}>
-      <Pressable
+      <View
+        accessible
         role="img"
         aria-label={`${t('history.strip')}. ${t('history.availability')}: ${format.percent(history.availabilityPercent, 2)}`}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onPressIn={touch}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={touch}
+        onResponderMove={touch}
       >
         <View style={styles.cells}>
           {cells.map(({ from, state }, index) => (
@@ -84,7 +87,7 @@ export function AvailabilityStrip({ history }: { history: LineHistory }): ReactE
             />
           ))}
         </View>
-      </Pressable>
+      </View>
       <View style={styles.axis}>
         <Text variant="micro" muted>
           {format.dateTime(history.from)}

@@ -35,7 +35,7 @@ export function HistoryCharts({ history, range }: HistoryChartsProps): ReactElem
   const axis = {
     from: Date.parse(history.from),
     to: Date.parse(history.to),
-    formatTime: range === '30d' ? format.date : undefined,
+    formatTime: range === '30d' ? format.dayMonth : undefined,
   };
 
   return (
