@@ -100,7 +100,7 @@ test('settings lead to the legal texts, another line and sign-out', async ({ pag
   await button(page, 'FWA').click();
   await page.waitForURL('**/modem');
   await page.getByRole('tab', { name: 'More' }).click();
-  await button(page, 'Settings').click();
+  await expect(button(page, 'Switch line')).toContainText('Bolsena');
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(button(page, 'Sign in')).toBeVisible();
