@@ -36,7 +36,7 @@ const OPERATIONS = {
   },
   restart: {
     request: () => ({ kind: 'restart' }),
-    happened: ({ home }) => home.counts.restarts > 0,
+    happened: ({ home }) => home.counts.restarts > 0 && home.modem().running,
   },
   firmware: {
     request: ({ home }) => ({ kind: 'firmware', version: home.modem().offeredFirmware }),

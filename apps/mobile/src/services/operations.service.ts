@@ -10,7 +10,7 @@ import {
 import { serialQueue } from '@modem/drivers/serial-queue';
 import { randomUUID } from 'expo-crypto';
 import { i18n } from '@/i18n';
-import { modeOf, useModeStore } from '@/stores/mode.store';
+import { modeOf, useModeStore, type ModeState } from '@/stores/mode.store';
 import {
   knownOperations,
   NO_OPERATIONS,
@@ -20,6 +20,7 @@ import {
 import { NetworkError } from './api.service';
 import { keepAwake } from './background-work.service';
 import { inBackground } from './errors.service';
+import { lanDriver } from './lan.service';
 import { currentSnapshot, refreshModem, remoteSnapshotQuery } from './modem.service';
 import { notify } from './notifications.service';
 import { routeForRequest } from './operation-route.service';
@@ -97,12 +98,22 @@ export function startOperations(lineId: string): () => void {
   };
 }
 
+/** Just after the first login they are not known yet, which must not send the change the long way. */
+async function modeWithCapabilities(lineId: string): Promise<ModeState> {
+  const mode = useModeStore.getState();
+  if (mode.lan.status !== 'local' || mode.lan.capabilities?.length !== 0) return mode;
+  const capabilities = await lanDriver(lineId)
+    .capabilities()
+    .catch(() => []);
+  return { ...mode, lan: { ...mode.lan, capabilities } };
+}
+
 async function begin(request: OperationRequest): Promise<Operation> {
   if (!open) throw new ModemError('unreachable', 'no line is open');
   const { lineId, runner, submitted } = open;
   await runner.ready;
 
-  const mode = useModeStore.getState();
+  const mode = await modeWithCapabilities(lineId);
   const route = routeForRequest(request, {
     mode,
     remoteCapabilities: queryClient.getQueryData(remoteSnapshotQuery(lineId).queryKey)

@@ -74,13 +74,17 @@ export class ManagedDevice {
       this.#recordFault(this.#download, { code: FILE_CORRUPTED });
       this.#download = undefined;
     }
+    let reboots = false;
     for (const task of this.tasks) {
       const expired = task.expiry !== undefined && task.expiry <= now;
       if (!expired && this.faults.has(task._id)) continue;
+      reboots ||= !expired && task.name === 'reboot';
       const fault = expired ? undefined : this.#run(task);
       if (fault) this.#recordFault(task, fault);
       else this.withdraw(task._id);
     }
+    // A modem finishes its session first.
+    if (reboots) this.cpe.reboot();
     return true;
   }
 
@@ -98,8 +102,8 @@ export class ManagedDevice {
       this.#download = fault ? undefined : task;
       return fault;
     }
-    if (name === 'reboot') this.cpe.reboot();
-    else if (name === 'addObject') this.cpe.addRow(objectName);
+    if (name === 'reboot') return undefined;
+    if (name === 'addObject') this.cpe.addRow(objectName);
     else if (name === 'deleteObject') this.cpe.deleteRow(objectName);
     else refreshCache(this.cache, this.cpe.tree(), select(parameterNames), this.clock.now());
     return undefined;
