@@ -132,7 +132,9 @@ async function withDriver<T>(
   call: (driver: ModemDriver) => Promise<T>,
 ): Promise<T> {
   const owner = connection?.lineId === lineId ? connection : undefined;
-  if (owner && !owner.link && !owner.probing) void probe(owner, null, true);
+  // Screens read only while Local, so a call after the modem was lost is an operation's.
+  const resuming = useModeStore.getState().lan.status !== 'local';
+  if (owner && !owner.link && !owner.probing) void probe(owner, null, resuming);
   while (owner?.probing) await owner.probing;
   const link = owner?.link;
   if (!owner || !link) throw new ModemError('unreachable', 'the modem is not on this network');

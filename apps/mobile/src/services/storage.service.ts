@@ -3,6 +3,7 @@ import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { base64 } from '@scure/base';
 import { getRandomBytes } from 'expo-crypto';
+import { useSessionStore } from '@/stores/session.store';
 import { readStorageKey, writeStorageKey } from './storage-key.service';
 
 /** Everything under this prefix is the signed-in account's. The 1 is the format version. */
@@ -17,7 +18,6 @@ async function loadKey(): Promise<Uint8Array> {
 }
 
 let key: Promise<Uint8Array> | undefined;
-let wipes = 0;
 
 async function cipher() {
   key ??= loadKey().catch((error: unknown) => {
@@ -45,10 +45,11 @@ export const accountStorage = {
   },
 
   async set(name: string, value: unknown): Promise<void> {
-    const wipesBefore = wipes;
     const plain = new TextEncoder().encode(JSON.stringify(value));
     const sealed = base64.encode((await cipher()).encrypt(plain));
-    if (wipes === wipesBefore) await AsyncStorage.setItem(ACCOUNT_PREFIX + name, sealed);
+    // Work that was under way at sign-out must not write the account's data back.
+    if (useSessionStore.getState().account)
+      await AsyncStorage.setItem(ACCOUNT_PREFIX + name, sealed);
   },
 
   async remove(name: string): Promise<void> {
@@ -58,7 +59,6 @@ export const accountStorage = {
   },
 
   async wipe(): Promise<void> {
-    wipes += 1;
     const names = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(names.filter((name) => name.startsWith(ACCOUNT_PREFIX)));
   },

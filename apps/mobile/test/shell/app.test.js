@@ -17,6 +17,8 @@ jest.mock('socket.io-client', () => ({ io: () => ({ on() {}, emit() {}, disconne
 
 let mockDemo;
 beforeAll(async () => {
+  // Real replies arrive when they will, outside any act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   mockDemo = await startDemo(['--no-history'], join(__dirname, '../../../..'));
 }, 120_000);
 afterAll(async () => {

@@ -3,6 +3,7 @@ import * as TaskManager from 'expo-task-manager';
 import '@/services/push-task.service';
 import { accountStorage } from '@/services/storage.service';
 import { onNoticeTapped } from '@/services/system-notices.service';
+import { useSessionStore } from '@/stores/session.store';
 import { answerWith } from '../support/backend';
 
 const [[, backgroundTask]] = TaskManager.defineTask.mock.calls;
@@ -15,7 +16,10 @@ const message = {
 };
 
 test('a closed app catches up in the background, and notifies once', async () => {
-  await accountStorage.set('session', { account: { id: 'a' }, tokens: { token: 'token' } });
+  const session = { account: { id: 'a' }, tokens: { token: 'token' } };
+  useSessionStore.setState(session);
+  await accountStorage.set('session', session);
+  useSessionStore.setState({ account: null, tokens: null });
   // The first acknowledgement is lost, so the backend offers the message again.
   let acknowledgements = 0;
   answerWith(({ path }) => {

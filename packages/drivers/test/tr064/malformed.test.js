@@ -93,7 +93,7 @@ const value = fc.oneof(
     'guest',
     'constructor',
     '02:00:00:00:01:01',
-    '9'.repeat(30),
+    '9'.repeat(400),
     { a: 1 },
     [1, 2],
   ),
