@@ -71,3 +71,7 @@ export async function enqueue<R extends Route>(
   await edit((letters) => [...letters.filter((other) => other.key !== key), letter]);
   inBackground(flushOutbox(), 'outbox');
 }
+
+/** The bodies of the calls to a path that have not been sent yet. */
+export const waitingBodies = async (path: string): Promise<unknown[]> =>
+  (await editing(readLetters)).filter((letter) => letter.path === path).map(({ body }) => body);
