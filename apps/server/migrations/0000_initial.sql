@@ -85,7 +85,8 @@ CREATE TABLE "rooms" (
 	"x" integer,
 	"y" integer,
 	"w" integer,
-	"h" integer
+	"h" integer,
+	"revision" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "firmware_images" (
@@ -134,6 +135,41 @@ CREATE TABLE "outages" (
 	"started_at" timestamp with time zone NOT NULL,
 	"expected_fix" timestamp with time zone,
 	"resolved_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "checkup_schedules" (
+	"line_id" text PRIMARY KEY NOT NULL,
+	"frequency" text NOT NULL,
+	"set_at" timestamp with time zone NOT NULL,
+	"next_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "coverage_samples" (
+	"room_id" uuid PRIMARY KEY NOT NULL,
+	"line_id" text NOT NULL,
+	"rssi_dbm" integer NOT NULL,
+	"source" text NOT NULL,
+	"band" text,
+	"correction_db" double precision,
+	"taken_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "managed_wifi" (
+	"line_id" text PRIMARY KEY NOT NULL,
+	"next_at" timestamp with time zone,
+	"operation_id" text,
+	"last_at" timestamp with time zone,
+	"last_outcome" text
+);
+--> statement-breakpoint
+CREATE TABLE "plan_pins" (
+	"line_id" text NOT NULL,
+	"kind" text NOT NULL,
+	"id" text NOT NULL,
+	"room_id" uuid NOT NULL,
+	"x" double precision NOT NULL,
+	"y" double precision NOT NULL,
+	CONSTRAINT "plan_pins_line_id_kind_id_pk" PRIMARY KEY("line_id","kind","id")
 );
 --> statement-breakpoint
 CREATE TABLE "modem_tests" (
@@ -266,6 +302,12 @@ ALTER TABLE "collector_turns" ADD CONSTRAINT "collector_turns_line_id_lines_id_f
 ALTER TABLE "line_interruptions" ADD CONSTRAINT "line_interruptions_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "line_states" ADD CONSTRAINT "line_states_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "line_stats" ADD CONSTRAINT "line_stats_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkup_schedules" ADD CONSTRAINT "checkup_schedules_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coverage_samples" ADD CONSTRAINT "coverage_samples_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coverage_samples" ADD CONSTRAINT "coverage_samples_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "managed_wifi" ADD CONSTRAINT "managed_wifi_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_pins" ADD CONSTRAINT "plan_pins_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_pins" ADD CONSTRAINT "plan_pins_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "modem_tests" ADD CONSTRAINT "modem_tests_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "test_results" ADD CONSTRAINT "test_results_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "line_wakes" ADD CONSTRAINT "line_wakes_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -287,6 +329,11 @@ CREATE INDEX "collector_turns_due_at_index" ON "collector_turns" USING btree ("d
 CREATE INDEX "line_interruptions_end_index" ON "line_interruptions" USING btree ("end");--> statement-breakpoint
 CREATE INDEX "line_stats_span_start_index" ON "line_stats" USING btree ("span","start");--> statement-breakpoint
 CREATE UNIQUE INDEX "outages_area_index" ON "outages" USING btree ("area") WHERE resolved_at is null;--> statement-breakpoint
+CREATE INDEX "checkup_schedules_next_at_index" ON "checkup_schedules" USING btree ("next_at");--> statement-breakpoint
+CREATE INDEX "coverage_samples_line_id_index" ON "coverage_samples" USING btree ("line_id");--> statement-breakpoint
+CREATE INDEX "managed_wifi_next_at_index" ON "managed_wifi" USING btree ("next_at");--> statement-breakpoint
+CREATE INDEX "managed_wifi_operation_id_index" ON "managed_wifi" USING btree ("operation_id");--> statement-breakpoint
+CREATE INDEX "plan_pins_room_id_index" ON "plan_pins" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "test_results_line_id_started_at_index" ON "test_results" USING btree ("line_id","started_at");--> statement-breakpoint
 CREATE INDEX "lines_account_id_index" ON "lines" USING btree ("account_id");--> statement-breakpoint
 CREATE INDEX "lines_area_index" ON "lines" USING btree ("area");--> statement-breakpoint

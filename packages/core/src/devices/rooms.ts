@@ -14,8 +14,13 @@ export const roomSchema = z.object({
   y: gridUnits,
   w: gridUnits,
   h: gridUnits,
+  /** Rises with every change, so that a phone cannot overwrite one that it has not seen. */
+  revision: z.number(),
 });
 export type Room = z.infer<typeof roomSchema>;
+
+export const findRoomNamed = (rooms: Room[], name: string): Room | undefined =>
+  rooms.find((room) => room.name.toLowerCase() === name.toLowerCase());
 
 export const roomRoutes = {
   rooms: route({
@@ -35,5 +40,6 @@ export const roomRoutes = {
     method: 'DELETE',
     path: '/lines/:id/rooms/:roomId',
     summary: 'Delete a room, leaving its devices without one',
+    query: z.object({ revision: z.coerce.number().int().optional() }),
   }),
 };

@@ -1,1 +1,7 @@
-export const homeRoutes = {};
+export * from './checkup';
+export * from './coverage';
+export * from './managed';
+export * from './mesh';
+export * from './plan';
+export * from './routes';
+export * from './schedule';

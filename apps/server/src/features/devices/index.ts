@@ -35,7 +35,9 @@ export const devicesFeature: Feature = (api, { db, clock, jobs, onModemReplaced 
 
   api.handle(deviceRoutes.rooms, ({ line }) => listRooms(db, line.id));
   api.handle(deviceRoutes.addRoom, ({ line, body }) => addRoom(db, line.id, body.name));
-  api.handle(deviceRoutes.deleteRoom, ({ line, params }) => deleteRoom(db, line.id, params.roomId));
+  api.handle(deviceRoutes.deleteRoom, ({ line, params, query }) =>
+    deleteRoom(db, line.id, params.roomId, query.revision),
+  );
 
   onModemReplaced.push(forgetModem);
   jobs.every('expire-device-history', 10 * MINUTE, () => expireDeviceHistory(db, clock.now()));

@@ -1,5 +1,5 @@
-import { ApiError, MAX_ROOMS, type Room } from '@modem/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { ApiError, findRoomNamed, MAX_ROOMS, type Room } from '@modem/core';
+import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import { lines } from '../lines/schema';
 import { rooms } from './schema';
@@ -21,7 +21,7 @@ export const listRooms = (db: Db, lineId: string): Promise<Room[]> =>
 export const addRoom = (db: Db, lineId: string, name: string): Promise<Room> =>
   withLineLocked(db, lineId, async (tx) => {
     const existing = await listRooms(tx, lineId);
-    const namesake = existing.find((room) => room.name.toLowerCase() === name.toLowerCase());
+    const namesake = findRoomNamed(existing, name);
     if (namesake) return namesake;
     if (existing.length >= MAX_ROOMS) {
       throw new ApiError('conflict', `a line has at most ${MAX_ROOMS} rooms`, {
@@ -32,7 +32,20 @@ export const addRoom = (db: Db, lineId: string, name: string): Promise<Room> =>
     return room!;
   });
 
-export const deleteRoom = (db: Db, lineId: string, roomId: string): Promise<unknown> =>
-  withLineLocked(db, lineId, (tx) =>
-    tx.delete(rooms).where(and(eq(rooms.lineId, lineId), eq(sql`${rooms.id}::text`, roomId))),
-  );
+export function requireRevision(room: Room, revision: number): void {
+  if (room.revision === revision) return;
+  throw new ApiError('conflict', 'the room has changed since it was read', { reason: 'changed' });
+}
+
+export const deleteRoom = (
+  db: Db,
+  lineId: string,
+  roomId: string,
+  revision: number | undefined,
+): Promise<void> =>
+  withLineLocked(db, lineId, async (tx) => {
+    const room = (await listRooms(tx, lineId)).find(({ id }) => id === roomId);
+    if (!room) return;
+    if (revision !== undefined) requireRevision(room, revision);
+    await tx.delete(rooms).where(eq(rooms.id, room.id));
+  });

@@ -51,6 +51,7 @@ export const rooms = pgTable(
     y: integer(),
     w: integer(),
     h: integer(),
+    revision: integer().notNull().default(0),
   },
   (table) => [index().on(table.lineId)],
 );
