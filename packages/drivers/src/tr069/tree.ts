@@ -54,22 +54,32 @@ export function child(parent: Branch | undefined, path: string): Branch | undefi
   return node && { path: parent.path ? `${parent.path}.${path}` : path, node };
 }
 
-/** Every branch that fits a pattern, where `*` is any instance, in instance order. */
-export function rows(parent: Branch | undefined, pattern: string): Branch[] {
-  const segments = segmentsOf(pattern);
-  const found: Branch[] = [];
-  function walk(node: unknown, path: string, depth: number): void {
-    if (!isNode(node)) return;
-    const segment = segments[depth];
-    if (segment === undefined) found.push({ path, node });
-    else if (segment !== '*') walk(node[segment], path ? `${path}.${segment}` : segment, depth + 1);
-    else {
-      for (const key of Object.keys(node)) {
-        if (Number(key) >= 0) walk(node[key], `${path}.${key}`, depth + 1);
-      }
+function walk(
+  node: unknown,
+  path: string,
+  segments: string[],
+  depth: number,
+  found: Branch[],
+): void {
+  if (!isNode(node)) return;
+  const segment = segments[depth];
+  if (segment === undefined) {
+    found.push({ path, node });
+  } else if (segment !== '*') {
+    // Most patterns are another vendor's, so no path is built for a child that is not there.
+    const next = node[segment];
+    if (next) walk(next, path ? `${path}.${segment}` : segment, segments, depth + 1, found);
+  } else {
+    for (const key of Object.keys(node)) {
+      if (Number(key) >= 0) walk(node[key], `${path}.${key}`, segments, depth + 1, found);
     }
   }
-  if (parent) walk(parent.node, parent.path, 0);
+}
+
+/** Every branch that fits a pattern, where `*` is any instance, in instance order. */
+export function rows(parent: Branch | undefined, pattern: string): Branch[] {
+  const found: Branch[] = [];
+  if (parent) walk(parent.node, parent.path, segmentsOf(pattern), 0, found);
   return found;
 }
 
