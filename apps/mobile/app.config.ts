@@ -43,6 +43,9 @@ const UNUSED_PERMISSIONS = android([
   'WRITE_EXTERNAL_STORAGE',
   'SYSTEM_ALERT_WINDOW',
   'VIBRATE',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'READ_APP_BADGE',
 ]);
 
 const firebasePlugins: Plugins = [
