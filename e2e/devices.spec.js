@@ -5,8 +5,8 @@ const button = (page, name) =>
   visible(page.getByRole('button', { name, exact: typeof name === 'string' }));
 const row = (page, name) => visible(page.getByTestId('device-row')).filter({ hasText: name });
 const title = (page) => visible(page.getByRole('heading', { level: 1 }));
-const answer = (page, name) =>
-  page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
+const question = (page) => page.getByRole('dialog', { name: /\?$/ });
+const answer = (page, name) => question(page).getByRole('button', { name, exact: true }).click();
 
 async function openDevice(page, name) {
   await visible(page.getByLabel('Search devices')).fill(name);
@@ -141,9 +141,7 @@ test('blocking this phone comes with a warning', async ({ page, signIn }) => {
   await openDevice(page, 'Giulias iPhone');
   await expect(shown(page, 'This phone', { exact: true })).toBeVisible();
   await button(page, 'Block').click();
-  await expect(page.getByRole('alertdialog')).toContainText(
-    /Block this phone\?.*You are using it now/,
-  );
+  await expect(question(page)).toContainText(/Block this phone\?.*You are using it now/);
   await answer(page, 'Cancel');
   await expect(shown(page, 'It can use the Internet.')).toBeVisible();
 });

@@ -12,7 +12,16 @@ jest.mock('@/hooks/modem/useConnection', () => ({ useConnection: () => ({ mode: 
 jest.mock('@/hooks/devices/useThisPhone', () => ({
   useThisPhone: () => ({ mac: '00:00:00:00:00:02' }),
 }));
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+// FlashList draws only what fits, and nothing has a size here.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const size = (height) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: size(844),
+    measureFirstChildLayout: size(844),
+    measureItemLayout: size(90),
+  };
+});
 
 const mac = (n) => `00:00:00:00:00:0${n}`;
 const DEVICES = [

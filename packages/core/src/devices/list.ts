@@ -1,4 +1,5 @@
 import type { DeviceReading, Reading } from '../modem';
+import { foldForSearch } from '../text';
 import { guessDeviceType, readableHostName } from './identity';
 import { signalScore, wifiQuality, type WifiQuality } from './quality';
 import type { Room } from './rooms';
@@ -66,20 +67,18 @@ export const DEVICE_FILTERS = {
 } satisfies Record<string, (entry: DeviceEntry) => boolean>;
 export type DeviceFilter = keyof typeof DEVICE_FILTERS;
 
-const fold = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-
 /** Every word must be in the device's name, room, maker or an address. */
 export function searchDevices(
   entries: DeviceEntry[],
   query: string,
   nameOf: (entry: DeviceEntry) => string,
 ): DeviceEntry[] {
-  const words = fold(query).split(/\s+/).filter(Boolean);
+  const words = foldForSearch(query).split(/\s+/).filter(Boolean);
   if (words.length === 0) return entries;
   return entries.filter((entry) => {
     const { room, record, reading, macs } = entry;
     const fields = [nameOf(entry), room?.name, record?.maker, reading?.name, reading?.ip, ...macs];
-    const text = fold(fields.join(' '));
+    const text = foldForSearch(fields.join(' '));
     return words.every((word) => text.includes(word));
   });
 }
