@@ -35,20 +35,24 @@ export function periodAround(span: PeriodSpan, ms: number, timeZone: string): Pe
   return period;
 }
 
+const lastRuns = new Map<string, readonly Period[]>();
+
 /** The `count` periods up to the one that holds `ms`, oldest first. */
 export function periodsUpTo(
   span: PeriodSpan,
   count: number,
   ms: number,
   timeZone: string,
-): Period[] {
-  const periods: Period[] = [];
-  for (let within = ms; periods.length < count;) {
-    const period = periodAround(span, within, timeZone);
-    periods.push(period);
-    within = period.start - 1;
-  }
-  return periods.reverse();
+): readonly Period[] {
+  const key = `${span} ${count} ${timeZone}`;
+  const latest = periodAround(span, ms, timeZone);
+  const last = lastRuns.get(key);
+  if (last?.at(-1)?.start === latest.start) return last;
+
+  const periods = [latest];
+  while (periods.length < count) periods.unshift(findPeriod(span, periods[0]!.start - 1, timeZone));
+  lastRuns.set(key, periods);
+  return periods;
 }
 
 /** The hour on the zone's clocks, 0-23. */

@@ -23,6 +23,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 
+jest.useFakeTimers();
+
 const mac = (n) => `00:00:00:00:00:0${n}`;
 const DEVICES = [
   { name: 'Bedroom-TV', band: '5', rssiDbm: -81 },
@@ -58,7 +60,14 @@ async function show(directory, devices = DEVICES) {
   await screen.findByText('Devices');
   return (next) => act(() => useDirectory.setState(next));
 }
-const rows = () => screen.getAllByTestId('device-row').map((row) => within(row));
+
+// FlashList recycles its cells, so their order in the tree is not their order on screen.
+const placeOf = (node) => node.props.index ?? placeOf(node.parent);
+const rows = () =>
+  screen
+    .getAllByTestId('device-row')
+    .sort((a, b) => placeOf(a) - placeOf(b))
+    .map((row) => within(row));
 const names = () =>
   rows().map((row) => row.getByText(/^(Bedroom TV|Pixel|Tablet)$/).props.children);
 
