@@ -22,13 +22,15 @@ export function Banner({
   action,
   children,
 }: BannerProps): ReactElement {
-  const { tint, fill } = useTheme().colors[tone];
+  const { colors } = useTheme();
+  const { tint, fill } = colors[tone];
   return (
     <View
       role={tone === 'bad' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, { backgroundColor: tint, borderColor: `${fill}40` }]}
+      style={[styles.banner, { backgroundColor: colors.card, borderColor: `${fill}66` }]}
     >
+      <View style={[StyleSheet.absoluteFill, { backgroundColor: tint }]} />
       <View style={styles.words}>
         <Icon name={icon ?? TONE_ICONS[tone]} size={20} tone={tone} />
         <View style={styles.body}>
@@ -47,7 +49,7 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: { padding: space.gap, borderRadius: radius.md, borderWidth: 1 },
+  banner: { padding: space.gap, borderRadius: radius.md, borderWidth: 1, overflow: 'hidden' },
   words: { flexDirection: 'row', gap: 10 },
   body: { flex: 1, gap: 2 },
   action: { alignSelf: 'flex-end', marginBottom: -space.sm, marginRight: -space.xs },
