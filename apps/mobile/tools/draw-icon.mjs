@@ -22,6 +22,6 @@ const ground = `
 
 // Android crops an adaptive icon to its middle, so its mark is smaller.
 for (const [name, body] of Object.entries({ icon: ground + mark(1), 'icon-mark': mark(0.72) })) {
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" viewBox="0 0 100 100">${body}</svg>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="1024" height="1024" viewBox="0 0 100 100">${body}</svg>`;
   writeFileSync(new URL(`../assets/${name}.png`, import.meta.url), new Resvg(svg).render().asPng());
 }
