@@ -12,7 +12,9 @@ import {
   pushRoutes,
   SECOND,
 } from '@modem/core';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { deviceLabels } from '../src/features/devices/schema';
+import { openPostgres } from '../src/platform/database/database';
 import { startCluster } from './support/cluster';
 import { POSTGRES_URL } from './support/database';
 
@@ -26,6 +28,7 @@ describe.skipIf(!POSTGRES_URL)('two instances', { timeout: 5 * MINUTE }, () => {
     cluster = await startCluster(KILLS + 3);
     spare = cluster.lines.slice(KILLS);
   });
+  afterEach(() => (cluster.acs.reachable = undefined));
   afterAll(() => cluster.close());
 
   const restart = (index, { id }) =>
@@ -63,7 +66,8 @@ describe.skipIf(!POSTGRES_URL)('two instances', { timeout: 5 * MINUTE }, () => {
   test('watchers on both share one wake', async () => {
     cluster.acs.requests.length = 0;
     const params = { id: spare[1].id };
-    const wakes = () => cluster.acs.requests.filter(({ method }) => method === 'POST').length;
+    const wakes = () =>
+      cluster.acs.requests.filter(({ query }) => query.has('connection_request')).length;
     await Promise.all(
       [...BOTH, ...BOTH].map((index) =>
         cluster.phoneOn(index).call(lineRoutes.snapshot, { params, query: { wake: 'now' } }),
@@ -81,7 +85,7 @@ describe.skipIf(!POSTGRES_URL)('two instances', { timeout: 5 * MINUTE }, () => {
     const { output } = cluster.instances[0];
 
     cluster.acs.reachable = () => false;
-    await expect.poll(() => read('now').then(() => output.stdout), patiently).toContain('ACS');
+    await expect.poll(() => read('now').then(() => output.stdout), patiently).toContain('AcsError');
     expect(await read('now')).toMatchObject({
       modem: { serial: before.modem.serial },
       facts: { contact: 'answering' },
@@ -152,12 +156,11 @@ describe.skipIf(!POSTGRES_URL)('two instances', { timeout: 5 * MINUTE }, () => {
     running = false;
     await Promise.all(writers);
 
-    const directories = await Promise.all(
-      lines.map(({ id }) => cluster.phoneOn(0).call(deviceRoutes.directory, { params: { id } })),
-    );
-    const stored = new Set(directories.flatMap(({ devices }) => devices.map(({ name }) => name)));
+    const database = openPostgres(cluster.postgres.url);
+    const labels = await database.db.select().from(deviceLabels).finally(database.close);
+    const stored = new Set(labels.map(({ name }) => name));
     expect(acknowledged.length).toBeGreaterThan(KILLS * 10);
-    expect(acknowledged.filter((name) => !stored.has(name))).toEqual([]);
+    expect(acknowledged.filter((name) => !stored.has(name))).toHaveLength(0);
 
     // A kill between noting a restart and sending it leaves it unsent, to fail at its deadline.
     const standing = async (line) => {

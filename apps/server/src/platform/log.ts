@@ -5,8 +5,8 @@ import { withoutQuery } from './database/errors';
 function describeError(error: unknown): object {
   const cause = withoutQuery(error);
   if (!(cause instanceof Error)) return { message: String(cause) };
-  const { name, message, stack, code } = cause as NodeJS.ErrnoException;
-  return { name, message, code, stack };
+  const { message, stack, code } = cause as NodeJS.ErrnoException;
+  return { type: cause.constructor.name, message, code, stack };
 }
 
 export const createLog = (level: string, destination?: DestinationStream): Logger =>

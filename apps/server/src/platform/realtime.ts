@@ -8,11 +8,11 @@ import {
   type TopicMessage,
   type TopicWatch,
 } from '@modem/core';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { Logger } from 'pino';
 import { Server, type Socket } from 'socket.io';
 import type { Database } from './database/database';
 import type { Guard } from './guard';
+import { shareSockets } from './socket-adapter';
 
 export interface Realtime {
   io: Server;
@@ -40,11 +40,7 @@ const drop = (socket: Socket): void => void socket.conn.close();
 
 export function createRealtime(guard: Guard, { kind, pool }: Database, log: Logger): Realtime {
   const io = new Server({ serveClient: false, maxHttpBufferSize: MAX_MESSAGE_BYTES });
-  const shared = kind === 'postgres';
-  if (shared) {
-    const errorHandler = (err: Error): void => log.warn({ err }, 'other instances were not told');
-    io.adapter(createAdapter(pool, { errorHandler }));
-  }
+  const stopSharing = kind === 'postgres' ? shareSockets(io, pool, log) : null;
   const watchListeners: { name: string; listener(lineId: string): void }[] = [];
   const callerOf = (socket: Socket) => guard.identify(socket.handshake.auth.token);
 
@@ -126,11 +122,11 @@ export function createRealtime(guard: Guard, { kind, pool }: Database, log: Logg
     evict(who) {
       const room = 'sessionId' in who ? `session:${who.sessionId}` : `account:${who.accountId}`;
       evictHere(room);
-      if (shared) io.serverSideEmit(EVICT_EVENT, room);
+      if (stopSharing) io.serverSideEmit(EVICT_EVENT, room);
     },
     async close() {
       io.engine?.close();
-      await io.sockets.adapter.close();
+      await stopSharing?.();
     },
   };
 }

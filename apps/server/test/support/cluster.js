@@ -24,22 +24,34 @@ export async function startCluster(lineCount, env = {}) {
     ...env,
   });
 
-  // Started together on an empty database, as a deployment would.
-  const instances = await Promise.all([box.serve(), box.serve()]);
-  const rows = homes.map((home, index) =>
-    lineRow({
-      password: PASSWORD,
-      contact_number: '+393335550199',
-      line_number: `0${9000 + index}`,
-      technology: 'FTTC',
-      area: 'Pisa',
-      acs_id: simulated.addHome(home),
-    }),
+  async function close() {
+    await box.remove();
+    await acs.close();
+    postgres.remove();
+  }
+
+  async function launch() {
+    // Started together on an empty database, as a deployment would.
+    const instances = await Promise.all([box.serve(), box.serve()]);
+    const rows = homes.map((home, index) =>
+      lineRow({
+        password: PASSWORD,
+        contact_number: '+393335550199',
+        line_number: `0${9000 + index}`,
+        technology: 'FTTC',
+        area: 'Pisa',
+        acs_id: simulated.addHome(home),
+      }),
+    );
+    writeFileSync(box.path('lines.csv'), toCsv(rows));
+    const { code, stderr } = await box.run(['import', 'lines', 'lines.csv']);
+    if (code) throw new Error(stderr);
+    return { instances, phone: await signInAt(instances[0].url, 'ada', PASSWORD) };
+  }
+
+  const { instances, phone } = await launch().catch((error) =>
+    close().then(() => Promise.reject(error)),
   );
-  writeFileSync(box.path('lines.csv'), toCsv(rows));
-  const { code, stderr } = await box.run(['import', 'lines', 'lines.csv']);
-  if (code) throw new Error(stderr);
-  const phone = await signInAt(instances[0].url, 'ada', PASSWORD);
 
   return {
     postgres,
@@ -52,10 +64,6 @@ export async function startCluster(lineCount, env = {}) {
       await instances[index].stop('SIGKILL');
       instances[index] = await box.serve();
     },
-    async close() {
-      await box.remove();
-      await acs.close();
-      postgres.remove();
-    },
+    close,
   };
 }

@@ -29,7 +29,10 @@ const flag = z.stringbool({
 // "1.000" is one in some places and a thousand in others, so no separator is taken.
 const kbps = z
   .string()
-  .regex(/^[1-9]\d{0,8}$/, 'must be a whole number of kbit/s with no separators, such as 100000')
+  .regex(
+    /^[1-9]\d{0,8}(\.00?)?$/,
+    'must be a whole number of kbit/s with no separators, such as 100000',
+  )
   .transform(Number);
 
 const zoneNames = new LRUCache<string, string>({

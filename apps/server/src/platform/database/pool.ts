@@ -20,10 +20,14 @@ export class Pool extends pg.Pool {
 /** Neither drizzle, when BEGIN fails, nor socket.io's adapter gives a dead connection back. */
 function releasingOnEnd(client: pg.PoolClient): pg.PoolClient {
   const { release } = client;
-  const onEnd = (): void => client.release(true);
-  client.release = (error) => {
-    client.off('end', onEnd).release = ignore;
+  let held = true;
+  const onEnd = (): void => releaseOnce(true);
+  function releaseOnce(error?: Error | boolean): void {
+    if (!held) return;
+    held = false;
+    client.off('end', onEnd);
     release(error);
-  };
+  }
+  client.release = releaseOnce;
   return client.once('end', onEnd);
 }
