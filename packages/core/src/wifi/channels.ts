@@ -1,4 +1,4 @@
-import type { Neighbour, Network, RadioBand } from '../modem';
+import type { Neighbour, Network, RadioBand, WifiBand } from '../modem';
 
 /**
  * The channels worth moving to: those that do not overlap on 2.4 GHz, those with no radar check
@@ -12,6 +12,19 @@ const CANDIDATES: Record<RadioBand, readonly number[]> = {
 
 /** Where the modem lists no channels, only those allowed in every region. */
 const HIGHEST_EVERYWHERE: Record<RadioBand, number> = { '2.4': 11, '5': 48, '6': 85 };
+
+/** The channels that a customer may choose. */
+export function channelOptions({
+  band,
+  possibleChannels,
+}: Pick<Network, 'band' | 'possibleChannels'>): number[] {
+  if (band === 'guest') return [];
+  return possibleChannels ?? CANDIDATES[band].filter((each) => each <= HIGHEST_EVERYWHERE[band]);
+}
+
+/** On these a modem must listen for radar before it may transmit. */
+export const checksForRadar = (band: WifiBand, channel: number): boolean =>
+  band === '5' && channel >= 52 && channel <= 144;
 
 /** A move drops every device for a moment, so it has to be clearly better. */
 const MIN_GAIN = { share: 0.25, load: 0.1 };
@@ -51,8 +64,9 @@ export function betterChannel(
   neighbours: readonly Neighbour[],
 ): number | null {
   const load = (candidate: number): number => channelLoad(band, candidate, neighbours);
+  const allowed = channelOptions({ band, possibleChannels });
   const [best] = CANDIDATES[band]
-    .filter((each) => possibleChannels?.includes(each) ?? each <= HIGHEST_EVERYWHERE[band])
+    .filter((each) => allowed.includes(each))
     .sort((a, b) => load(a) - load(b));
   if (best === undefined || channel === null) return null;
   const gain = load(channel) - load(best);

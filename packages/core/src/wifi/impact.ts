@@ -45,13 +45,49 @@ export function devicesThatDrop<Device extends Station>(
   });
 }
 
-/** Of the addresses that were connected before a change, those that are not connected now. */
+const ANY_STATION: Station = {
+  active: true,
+  link: 'wifi',
+  band: null,
+  guest: null,
+  repeaterId: null,
+};
+
+/** What the changes do to a phone that is at home. `phone` is null if the modem does not say. */
+export function effectOnPhone(
+  changes: readonly WifiChange[],
+  networks: readonly Network[],
+  phone: Station | null,
+): DroppedDevice<Station> | undefined {
+  return devicesThatDrop(changes, networks, [phone ?? ANY_STATION])[0];
+}
+
+/** Keeps the phone on the Wi-Fi for as long as possible while it sends the changes. */
+export function phonesBandLast(
+  changes: readonly WifiChange[],
+  phone: Station | null,
+): WifiChange[] {
+  const used = (change: WifiChange): number => Number(mayUse(phone ?? ANY_STATION, change));
+  return [...changes].sort((a, b) => used(a) - used(b));
+}
+
+/**
+ * Of the addresses that were connected before a change, those that are not connected now. Phones
+ * take a new private address for a new network name, so a newcomer of the same name counts.
+ */
 export function macsNotBack(
   dropped: readonly string[],
-  devices: readonly Pick<DeviceReading, 'mac' | 'active'>[],
+  devices: readonly Pick<DeviceReading, 'mac' | 'active' | 'name'>[],
 ): string[] {
-  const back = new Set(devices.filter(({ active }) => active !== false).map(({ mac }) => mac));
-  return dropped.filter((mac) => !back.has(mac));
+  const before = new Set(dropped);
+  const names = new Map(devices.map(({ mac, name }) => [mac, name]));
+  const connected = devices.filter(({ active }) => active !== false);
+  const back = new Set(connected.map(({ mac }) => mac));
+  const newcomers = new Set(connected.map(({ mac, name }) => !before.has(mac) && name));
+  return dropped.filter((mac) => {
+    const name = names.get(mac);
+    return !back.has(mac) && !(name && newcomers.delete(name));
+  });
 }
 
 /** Whether no band would be left on the air, so that only a cable or the operator could undo it. */

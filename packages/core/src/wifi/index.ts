@@ -1,5 +1,6 @@
 export * from './backup';
 export * from './channels';
+export * from './draft';
 export * from './impact';
 export * from './passphrases';
 export * from './qr';

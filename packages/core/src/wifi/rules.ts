@@ -36,6 +36,11 @@ export const wifiPasswordSchema = z
   .min(WIFI_PASSWORD_LENGTH.min, error('password-too-short'))
   .max(WIFI_PASSWORD_LENGTH.max, error('password-too-long'));
 
+/** The first rule that a name or password breaks. */
+export function wifiFieldError(schema: z.ZodString, text?: string): WifiFieldError | undefined {
+  return schema.optional().safeParse(text).error?.issues[0]?.message as WifiFieldError | undefined;
+}
+
 export const channelChoiceSchema = z.union([z.literal('auto'), z.int().min(1).max(233)]);
 export type ChannelChoice = z.infer<typeof channelChoiceSchema>;
 
@@ -53,6 +58,13 @@ export type WifiChange = z.infer<typeof wifiChangeSchema>;
 /** The network that the customer manages on a band. */
 export function mainNetwork(networks: readonly Network[], band: WifiBand): Network | undefined {
   return networks.find((network) => network.band === band && network.main);
+}
+
+const BAND_ORDER: readonly WifiBand[] = ['2.4', '5', '6', 'guest'];
+
+/** Each band's main network, lowest band first and guests last. */
+export function managedNetworks(networks: readonly Network[]): Network[] {
+  return BAND_ORDER.flatMap((band) => mainNetwork(networks, band) ?? []);
 }
 
 /** Valid, but worth a warning: short, or little more than a repeated character. */

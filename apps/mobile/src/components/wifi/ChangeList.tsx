@@ -1,0 +1,87 @@
+import { mainNetwork, type WifiBand, type WifiChange } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Wifi } from '@/hooks/wifi/useWifi';
+import { useWifiWords } from '@/hooks/wifi/useWifiWords';
+import { Fact } from './Fact';
+import { NewPassword } from './NewPassword';
+import { Panel } from './Panel';
+
+interface Difference {
+  field: 'state' | 'ssid' | 'security' | 'channel' | 'duration';
+  to: string;
+  from?: string;
+}
+
+interface Group {
+  bands: WifiBand[];
+  differences: Difference[];
+  password?: string;
+}
+
+interface Props {
+  wifi: Wifi;
+  changes: readonly WifiChange[];
+  guestHours?: number;
+}
+
+/** Each setting before and after. Bands that change alike share a panel. */
+export function ChangeList({ wifi, changes, guestHours }: Props): ReactElement {
+  const { t } = useTranslation(['wifi', 'common']);
+  const words = useWifiWords();
+
+  function describe({ band, enabled, ssid, security, channel }: WifiChange): Difference[] {
+    const now = mainNetwork(wifi.networks ?? [], band);
+    const quoted = (name: string): string => `“${name}”`;
+    const all: (Difference | false | undefined)[] = [
+      enabled !== undefined && { field: 'state', to: t(enabled ? 'common:on' : 'common:off') },
+      band === 'guest' &&
+        enabled && {
+          field: 'duration',
+          to: guestHours ? t('guest.hours', { count: guestHours }) : t('guest.unlimited'),
+        },
+      ssid !== undefined && {
+        field: 'ssid',
+        to: quoted(ssid),
+        from: now?.ssid ? quoted(now.ssid) : undefined,
+      },
+      security && {
+        field: 'security',
+        to: words.security(security),
+        from: now?.security ? words.security(now.security) : undefined,
+      },
+      channel !== undefined && {
+        field: 'channel',
+        to: words.channel(channel),
+        from: now && words.channelInUse(now),
+      },
+    ];
+    return all.filter((each) => !!each);
+  }
+
+  const groups = new Map<string, Group>();
+  for (const change of changes) {
+    const password = change.password === wifi.passwords[change.band] ? undefined : change.password;
+    const alike = { differences: describe(change), password };
+    const key = JSON.stringify(alike);
+    groups.set(key, { ...alike, bands: [...(groups.get(key)?.bands ?? []), change.band] });
+  }
+
+  return (
+    <>
+      {[...groups.values()].map(({ bands, differences, password }) => (
+        <Panel key={bands.join()} title={words.bands(bands)}>
+          {differences.map(({ field, to, from }) => (
+            <Fact
+              key={field}
+              label={t(`field.${field}`)}
+              value={to}
+              note={from && t('review.was', { value: from })}
+            />
+          ))}
+          {password && <NewPassword label={t('review.newPassword')} password={password} />}
+        </Panel>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Text } from '@/components/Text';
+import { space } from '@/theme';
+
+interface FactProps {
+  label: string;
+  value: string;
+  /** For text that is copied by eye, where l, 1 and I must differ. */
+  exact?: boolean;
+  /** Said by screen readers in place of the value. */
+  spoken?: string;
+  note?: string;
+  testID?: string;
+  /** Controls, beside the value. */
+  children?: ReactNode;
+}
+
+/** One setting: a small label over its value. */
+export function Fact({
+  label,
+  value,
+  exact,
+  spoken,
+  note,
+  testID,
+  children,
+}: FactProps): ReactElement {
+  return (
+    <View style={styles.fact}>
+      <View style={styles.words}>
+        <Text variant="caption" muted>
+          {label}
+        </Text>
+        <Text
+          accessibilityLabel={spoken}
+          role={spoken ? 'img' : undefined}
+          testID={testID}
+          style={[styles.value, exact && styles.exact]}
+        >
+          {value}
+        </Text>
+        {!!note && (
+          <Text variant="caption" muted>
+            {note}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** Facts side by side, which stack when they need the room. */
+export function FactRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  fact: {
+    flexGrow: 1,
+    minWidth: '45%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  words: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  value: { fontSize: 17, lineHeight: 23, fontWeight: '500' },
+  exact: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
+});

@@ -1,0 +1,99 @@
+import { GUEST_HOURS, type Network } from '@modem/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PickerRow } from '@/components/PickerRow';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { useOperationAbility } from '@/hooks/operations/useOperationAbility';
+import { useTimers } from '@/hooks/operations/useTimers';
+import { useFormat } from '@/hooks/useFormat';
+import { useGuestEnd, useSecondsUntil } from '@/hooks/wifi/useGuestTime';
+
+const { min, max } = GUEST_HOURS;
+const HOURS = Array.from({ length: max - min + 1 }, (_, index) => min + index);
+
+const clockFace = (seconds: number): string =>
+  [seconds / 3600, (seconds / 60) % 60, seconds % 60]
+    .map((part, index) => String(Math.floor(part)).padStart(index ? 2 : 1, '0'))
+    .join(':');
+
+/** The guest network's state in a sentence, with the time that it has left. */
+export function GuestStatus({ network }: { network: Network }): ReactElement {
+  const { t } = useTranslation('wifi');
+  const endsAt = useGuestEnd(network);
+  const state = network.enabled ? 'on' : 'off';
+  if (endsAt) return <Countdown endsAt={endsAt} />;
+  return (
+    <View>
+      <Text variant="lead">{t(`guest.${state}.title`)}</Text>
+      <Text muted>{t(`guest.${state}.detail`)}</Text>
+    </View>
+  );
+}
+
+function Countdown({ endsAt }: { endsAt: string }): ReactElement {
+  const { t } = useTranslation('wifi');
+  const format = useFormat();
+  const left = useSecondsUntil(endsAt);
+  return (
+    <View>
+      <Text variant="lead">{t(left ? 'guest.on.title' : 'guest.ending.title')}</Text>
+      {left > 0 && (
+        <Text variant="display" tone="accent" role="timer" style={styles.figures}>
+          {clockFace(left)}
+        </Text>
+      )}
+      <Text muted>
+        {left ? t('guest.endsAt', { time: format.dateTime(endsAt) }) : t('guest.ending.detail')}
+      </Text>
+    </View>
+  );
+}
+
+/** On the Wi-Fi screen: when the guest network ends, and the way to its own screen. */
+export function GuestLink({ network }: { network: Network }): ReactElement {
+  const { t } = useTranslation('wifi');
+  const format = useFormat();
+  const endsAt = useGuestEnd(network);
+  return (
+    <Row
+      icon="timer"
+      title={t('guest.options')}
+      subtitle={endsAt ? t('guest.until', { time: format.dateTime(endsAt) }) : undefined}
+      href="/modem/guest"
+    />
+  );
+}
+
+interface DurationProps {
+  network: Network;
+  /** Chosen for the next time that it is switched on. 0 is no limit. */
+  hours: number;
+  onChange(hours: number): void;
+}
+
+/** Offered only where the backend can switch the network off again. */
+export function GuestDuration({ network, hours, onChange }: DurationProps): ReactNode {
+  const { t } = useTranslation('wifi');
+  const endsAt = useGuestEnd(network);
+  const { allowed } = useOperationAbility({ kind: 'wifi', changes: [{ band: 'guest' }] });
+  if (!useTimers().canTime('guest')) return null;
+  const running = network.enabled === true;
+  return (
+    <PickerRow
+      icon="timer"
+      title={t('field.duration')}
+      placeholder={t('guest.change')}
+      options={[
+        { value: 0, label: t('guest.unlimited') },
+        ...HOURS.map((count) => ({ value: count, label: t('guest.hours', { count }) })),
+      ]}
+      value={running ? (endsAt ? null : 0) : hours}
+      disabled={!allowed}
+      onChange={onChange}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ figures: { fontVariant: ['tabular-nums'], marginVertical: 4 } });

@@ -1,0 +1,60 @@
+import { mainNetwork, type Operation } from '@modem/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { JoinWifiButton } from '@/components/JoinWifiButton';
+import { Text } from '@/components/Text';
+import { useConnection } from '@/hooks/modem/useConnection';
+import type { WifiChangeControl } from '@/hooks/wifi/useWifiChange';
+import { Fact } from './Fact';
+import { NewPassword } from './NewPassword';
+import { Panel } from './Panel';
+
+interface Props {
+  change: WifiChangeControl;
+  operation: Operation;
+}
+
+/** The name and password that devices need after a change, and a way back on for this phone. */
+export function Rejoin({ change: { wifi, sent }, operation }: Props): ReactNode {
+  const { t } = useTranslation('wifi');
+  const { atHome } = useConnection();
+  const { request, state, stage, route, sentAt, result } = operation;
+  if (!sentAt || !('changes' in request)) return null;
+
+  // The phone's own band was sent last.
+  const last = request.changes.findLast(
+    ({ band, ssid, newPassword, security, enabled }) =>
+      (ssid !== undefined || newPassword || security) &&
+      (enabled ?? mainNetwork(wifi.networks ?? [], band)?.enabled) !== false,
+  );
+  const network = last && mainNetwork(wifi.networks ?? [], last.band);
+  if (!network) return null;
+  const outcome = result.bands.find(({ band }) => band === last.band);
+  if (state === 'failed' && !outcome?.applied && !outcome?.password) return null;
+
+  const renamed = state !== 'failed' || outcome?.applied;
+  const ssid = (renamed ? last.ssid : undefined) ?? network.ssid;
+  const asked = sent && 'changes' in sent.request ? sent.request.changes : [];
+  const { current, candidates } = wifi.passphrases.of(network);
+  // Until the modem has had the new password, the copy is still the old one.
+  const copy = last.newPassword && !outcome?.password ? undefined : (candidates[0] ?? current);
+  const password = asked.find(({ band }) => band === last.band)?.password ?? copy?.password;
+  if (!ssid) return null;
+
+  const dropped = sent?.phoneRejoins ?? (route === 'local' && last.band !== 'guest');
+  const joins = dropped && (state === 'running' || !atHome);
+  const stuck = state === 'unknown' || (state === 'running' && stage === 'settling');
+  const halfway = joins && stuck && last.newPassword && network.ssid && network.ssid !== ssid;
+  const { security = network.security } = last;
+
+  return (
+    <Panel title={t(joins ? 'rejoin.phone' : 'rejoin.devices')} testID="rejoin">
+      <Fact label={t('field.ssid')} value={ssid} />
+      {password && <NewPassword label={t('field.password')} password={password} />}
+      {joins && password && (
+        <JoinWifiButton network={{ ssid, password, security, hidden: network.hidden }} />
+      )}
+      {halfway && <Text>{t('rejoin.halfway', { ssid: network.ssid })}</Text>}
+    </Panel>
+  );
+}

@@ -1,0 +1,144 @@
+import {
+  channelOptions,
+  checksForRadar,
+  draftOf,
+  generateWifiPassword,
+  isWeakWifiPassword,
+  securityOptions,
+  SSID_MAX_BYTES,
+  ssidBytes,
+  WIFI_PASSWORD_LENGTH,
+  type ChannelChoice,
+  type DraftPlan,
+  type Network,
+  type WifiDraft,
+} from '@modem/core';
+import { getRandomBytes } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Group } from '@/components/Group';
+import { PickerRow } from '@/components/PickerRow';
+import { TextField } from '@/components/TextField';
+import { useConnection } from '@/hooks/modem/useConnection';
+import type { Wifi } from '@/hooks/wifi/useWifi';
+import { useWifiWords } from '@/hooks/wifi/useWifiWords';
+import { AS_TYPED, PasswordField } from './PasswordField';
+
+interface Props {
+  wifi: Wifi;
+  /** The networks that are being edited together. */
+  targets: Network[];
+  edits: Partial<WifiDraft>;
+  errors: DraftPlan['errors'];
+  onEdit(edits: Partial<WifiDraft>): void;
+}
+
+const LIMITS = { ...WIFI_PASSWORD_LENGTH, bytes: SSID_MAX_BYTES };
+
+export function WifiForm(props: Props): ReactElement {
+  const { wifi, targets, edits, errors, onEdit } = props;
+  const { t } = useTranslation('wifi');
+  const [generated, setGenerated] = useState(false);
+  const shown = draftOf(targets, wifi.passwords);
+  const { ssid, password } = { ...shown, ...edits };
+  const unknown = targets.some(({ band }) => !wifi.passwords[band]);
+  const open = targets.every(({ security }) => security === 'open');
+
+  function generate(): void {
+    setGenerated(true);
+    onEdit({ password: generateWifiPassword(getRandomBytes) });
+  }
+
+  return (
+    <>
+      <Card>
+        <TextField
+          {...AS_TYPED}
+          label={t('field.ssid')}
+          value={ssid}
+          onChangeText={(text) => onEdit({ ssid: text })}
+          error={errors.ssid && t(`invalid.${errors.ssid}`, { ...LIMITS, used: ssidBytes(ssid) })}
+          warning={ssid === ssid.trim() ? undefined : t('edit.spaces')}
+          hint={!shown.ssid && targets.length > 1 ? t('edit.namesDiffer') : undefined}
+        />
+        <PasswordField
+          secret={!generated}
+          label={t('field.password')}
+          value={password}
+          onChangeText={(text) => onEdit({ password: text })}
+          error={errors.password && t(`invalid.${errors.password}`, LIMITS)}
+          warning={password && isWeakWifiPassword(password) ? t('edit.weak', LIMITS) : undefined}
+          hint={
+            shown.password || password
+              ? undefined
+              : t(open ? 'edit.open' : unknown ? 'edit.passwordUnknown' : 'edit.passwordsDiffer')
+          }
+        />
+        <Button
+          compact
+          variant="secondary"
+          icon="casino"
+          label={t('edit.generate')}
+          onPress={generate}
+        />
+      </Card>
+      <Choices {...props} draft={{ ...shown, ...edits }} />
+    </>
+  );
+}
+
+function Choices({ targets, draft, onEdit }: Props & { draft: WifiDraft }): ReactElement {
+  const { t } = useTranslation('wifi');
+  const words = useWifiWords();
+  const setsChannels = useConnection().routeFor('wifi-channel') !== null;
+  const [first] = targets;
+  const radio = targets.length === 1 && first?.band !== 'guest' ? first : undefined;
+  const modes = securityOptions(targets);
+  const alike = targets.every(({ security }) => security === first?.security);
+  const keeping = targets.filter(
+    ({ securityChoices }) => draft.security && !securityChoices.includes(draft.security),
+  );
+
+  const notes = [
+    keeping.length > 0 &&
+      t('edit.keepsSecurity', { bands: words.bands(keeping.map((n) => n.band)) }),
+    targets.length > 1 && t('edit.channelPerBand'),
+  ];
+  return (
+    <Group footer={notes.filter(Boolean).join(' ')}>
+      <PickerRow
+        icon="lock"
+        title={t('field.security')}
+        placeholder={alike ? words.security(first?.security ?? null) : t('edit.differs')}
+        options={modes.map((value) => ({
+          value,
+          label: words.security(value),
+          detail: t(`securityAbout.${value}`),
+        }))}
+        value={draft.security}
+        disabled={modes.length === 0}
+        onChange={(security) => onEdit({ security })}
+      />
+      {radio && (
+        <PickerRow<ChannelChoice>
+          icon="tune"
+          title={t('field.channel')}
+          placeholder={words.channel(draft.channel)}
+          options={[
+            { value: 'auto', label: t('channel.auto'), detail: t('channel.autoAbout') },
+            ...channelOptions(radio).map((channel) => ({
+              value: channel,
+              label: t('channel.number', { channel }),
+              detail: checksForRadar(radio.band, channel) ? t('channel.radar') : undefined,
+            })),
+          ]}
+          value={draft.channel}
+          disabled={!setsChannels}
+          onChange={(channel) => onEdit({ channel })}
+        />
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,50 @@
+import { backupToOffer, wifiRoutes, type WifiBackupSummary } from '@modem/core';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { inBackground } from '@/services/errors.service';
+import { queryClient } from '@/services/query.service';
+import { accountStorage } from '@/services/storage.service';
+import { useSnapshot } from '../modem/useSnapshot';
+import { useLine } from '../session/useLine';
+import { useLineQuery } from '../useLineQuery';
+
+/** Serial numbers: the last modem that needed no restore, and one whose offer was declined. */
+interface Modems {
+  settled?: string;
+  declined?: string;
+}
+
+const storageName = (lineId: string): string => `restore-offer.${lineId}`;
+
+function remember(lineId: string, modems: Modems): void {
+  queryClient.setQueryData([storageName(lineId)], modems);
+  inBackground(accountStorage.set(storageName(lineId), modems), 'remember the modem');
+}
+
+export interface RestoreOfferState {
+  backup: WifiBackupSummary | null;
+  decline(): void;
+}
+
+/** Unless `eager`, it asks the backend only once this phone has seen the modem change. */
+export function useRestoreOffer(eager: boolean): RestoreOfferState {
+  const { id } = useLine();
+  const serial = useSnapshot().snapshot?.modem?.serial ?? undefined;
+  const { data: modems } = useQuery({
+    queryKey: [storageName(id)],
+    queryFn: async () => (await accountStorage.get<Modems>(storageName(id))) ?? {},
+    staleTime: Infinity,
+  });
+  const open = !!modems && !!serial && modems.declined !== serial;
+  const replaced = open && !!modems.settled && modems.settled !== serial;
+  const backups = useLineQuery(wifiRoutes.backups, { persist: true, enabled: eager || replaced });
+  const backup = open ? backupToOffer(backups.data ?? [], serial) : null;
+
+  const nothingToOffer = backups.isSuccess && backups.isFetchedAfterMount && !backup;
+  const settles = open && (!modems.settled || (replaced && nothingToOffer));
+  useEffect(() => {
+    if (settles) remember(id, { settled: serial });
+  }, [id, serial, settles]);
+
+  return { backup, decline: () => remember(id, { settled: serial, declined: serial }) };
+}
