@@ -11,6 +11,8 @@ const NEVER_RUN = [
   /node_modules[\\/]expo-symbols[\\/]/,
   // zod's messages in every language. It imports English separately.
   /node_modules[\\/]zod[\\/]v4[\\/]locales[\\/]index\./,
+  // A logo inside a QR code, which brings a CSS parser with it.
+  /node_modules[\\/]react-native-qrcode-svg[\\/]src[\\/]LogoSVG[\\/]/,
   ...(hasFirebase ? [] : [/node_modules[\\/]@react-native-firebase[\\/]/]),
 ];
 

@@ -10,7 +10,9 @@ import { Touchable } from './Touchable';
 interface ShortcutProps {
   icon: IconName;
   label: string;
-  href: Href;
+  href?: Href;
+  /** For an action, in place of `href`. */
+  onPress?: () => void;
   tone?: Tone;
   disabled?: boolean;
 }
@@ -18,14 +20,21 @@ interface ShortcutProps {
 /** The room that the longest one-word label needs at normal text size. */
 const LABEL_WIDTH = 76;
 
-export function Shortcut({ icon, label, href, tone, disabled }: ShortcutProps): ReactElement {
+export function Shortcut({
+  icon,
+  label,
+  href,
+  onPress,
+  tone,
+  disabled,
+}: ShortcutProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const inCard = Math.min(width, CONTENT_WIDTH) - 4 * space.md;
   const columns = Math.max(2, Math.min(5, Math.floor(inCard / (LABEL_WIDTH * fontScale))));
   return (
     <Touchable
       disabled={disabled}
-      onPress={() => router.push(href)}
+      onPress={() => (href ? router.push(href) : onPress?.())}
       style={[styles.shortcut, { width: `${Math.floor(1000 / columns) / 10}%` }]}
     >
       <IconTile round icon={icon} tone={tone} size={52} />
