@@ -228,7 +228,7 @@ CREATE TABLE "lines" (
 CREATE TABLE "operation_timers" (
 	"line_id" text NOT NULL,
 	"target" text NOT NULL,
-	"device_name" text,
+	"request" json NOT NULL,
 	"set_at" timestamp with time zone NOT NULL,
 	"ends_at" timestamp with time zone NOT NULL,
 	"due_at" timestamp with time zone NOT NULL,
@@ -243,7 +243,7 @@ CREATE TABLE "operations" (
 	"route" text NOT NULL,
 	"state" text NOT NULL,
 	"started_at" timestamp with time zone NOT NULL,
-	"operation" jsonb NOT NULL,
+	"operation" json NOT NULL,
 	"sealed_job" text,
 	"due_at" timestamp with time zone NOT NULL,
 	"claim" uuid,

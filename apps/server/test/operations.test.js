@@ -28,6 +28,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
+const ODD_NAME = 'Tablet \0 \ud83d';
 const RESTART = { kind: 'restart' };
 const conflict = (reason) => ({ code: 'conflict', details: { reason } });
 
@@ -223,7 +224,7 @@ describe('a timer', () => {
 
   test('keeps trying while the modem is away, as one entry in the activity list', async () => {
     const { mac } = family.wifiDevice();
-    await family.run({ kind: 'block', mac, blocked: true, pauseMinutes: 15, name: 'Tablet' });
+    await family.run({ kind: 'block', mac, blocked: true, pauseMinutes: 15, name: ODD_NAME });
     family.modem.setFault('line-cut');
     await server.advance(15 * MINUTE);
     const tries = async () =>
@@ -236,7 +237,7 @@ describe('a timer', () => {
     family.modem.setFault('line-cut', false);
     await family.until(async () => (await timers()).length === 0);
     expect(family.modem.blockedMacs()).toEqual([]);
-    expect(await tries()).toMatchObject([{ state: 'done', request: { name: 'Tablet' } }]);
+    expect(await tries()).toMatchObject([{ state: 'done', request: { name: ODD_NAME } }]);
   });
 
   test('is cancelled by a later change, but not by the late report of an earlier one', async () => {
@@ -250,6 +251,15 @@ describe('a timer', () => {
     expect(await timers()).toEqual([]);
     await server.advance(2 * HOUR);
     expect(guestOn()).toBe(true);
+  });
+
+  test('is cancelled from a phone whose clock is behind', async () => {
+    const job = phoneJob('family-fttc', guest(true));
+    await server.advance(HOUR);
+    await family.run({ ...guest(true), guestHours: 1 });
+    await family.call(routes.lease, { body: job.operation });
+    await family.call(routes.report, { body: doneReport(job) });
+    expect(await timers()).toEqual([]);
   });
 
   test('is not set by a change that failed', async () => {

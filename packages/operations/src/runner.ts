@@ -40,6 +40,16 @@ async function begin(step: Step, procedure: Procedure): Promise<void> {
   }
 }
 
+/** A fault of ours that keeps recurring must not hold the line for ever. */
+async function follow(step: Step, procedure: Procedure): Promise<void> {
+  try {
+    await procedure.follow(step);
+  } catch (error) {
+    if (step.overdueMs < 0) throw error;
+    step.end('unknown', 'unverifiable');
+  }
+}
+
 /**
  * Takes a job one step on, stores it and returns it. Call it again at `nextAt` while the operation
  * is running. If it throws or the process dies, carry on from the job that was last stored.
@@ -48,7 +58,7 @@ export async function advanceJob(job: Job, deps: RunnerDeps): Promise<Job> {
   if (job.operation.state !== 'running') return job;
   const step = new Step(job, deps);
   const procedure = procedureFor(job.request);
-  await (job.operation.sentAt ? procedure.follow(step) : begin(step, procedure));
+  await (job.operation.sentAt ? follow : begin)(step, procedure);
   await step.save();
   return step.job;
 }

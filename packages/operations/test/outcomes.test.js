@@ -181,6 +181,15 @@ describe('a restart', () => {
   });
 });
 
+test('a fault of ours that keeps recurring ends the operation at its limit', async () => {
+  const rig = await createRig('tr064');
+  await rig.run({ kind: 'restart' }, { until: sent });
+  const http = () => Promise.reject(new TypeError('a bug'));
+  await expect(rig.resume({ http })).rejects.toThrow('a bug');
+  await rig.clock.advance(5 * MINUTE);
+  expect((await rig.resume({ http })).state).toBe('unknown');
+});
+
 test('an update waits 30 minutes for a silent modem, and then does not guess', async () => {
   const rig = await createRig('tr064');
   rig.home.setFault('never-returns');

@@ -27,6 +27,8 @@ export function routeForRequest(request: OperationRequest, facts: RouteFacts): S
   // Only the backend is sure to be there when a timer runs out.
   if (timerChange(request)?.durationMs) return remote;
   if (request.kind === 'firmware' && request.version !== facts.foundFirmware) return remote;
+  // Only the backend knows whether another phone has started an update.
+  if (request.kind === 'firmware' && facts.mode.backend === 'down') return null;
   if (request.kind === 'optimise' && remote && canRemotely('neighbour-scan', facts)) return remote;
   const local = needs.every((need) => chooseRoute(need, facts.mode, undefined) === 'local');
   return local ? 'local' : remote;

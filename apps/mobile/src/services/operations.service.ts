@@ -10,14 +10,14 @@ import {
 import { serialQueue } from '@modem/drivers/serial-queue';
 import { randomUUID } from 'expo-crypto';
 import { i18n } from '@/i18n';
-import { modeOf, useModeStore, type ModeState } from '@/stores/mode.store';
+import { useModeStore, type ModeState } from '@/stores/mode.store';
 import {
   knownOperations,
   NO_OPERATIONS,
   onOperationEnded,
   useOperationsStore,
 } from '@/stores/operations.store';
-import { NetworkError } from './api.service';
+import { NetworkError, refusedAs } from './api.service';
 import { keepAwake } from './background-work.service';
 import { inBackground } from './errors.service';
 import { lanDriver } from './lan.service';
@@ -120,7 +120,7 @@ async function begin(request: OperationRequest): Promise<Operation> {
       ?.capabilities,
     foundFirmware: currentSnapshot()?.modem?.offeredFirmware,
   });
-  if (!route && modeOf(mode) === 'offline') throw new NetworkError('offline');
+  if (!route && mode.backend === 'down') throw new NetworkError('offline');
   if (!route) throw new ModemError('unsupported', 'no route can do this now');
   const reason = operationConflict(request, knownOperations());
   if (reason) throw new ApiError('conflict', 'another change is running', { reason });
@@ -138,7 +138,13 @@ export function startOperation(request: OperationRequest): Promise<Operation> {
   return oneStartAtATime(async () => {
     const checked = operationRequestSchema.safeParse(request);
     if (!checked.success) throw new ApiError('invalid', 'the request breaks a rule');
-    return begin(checked.data);
+    return begin(checked.data).catch(async (error: unknown) => {
+      const onlyBackendObjects = !operationConflict(request, knownOperations());
+      if (!refusedAs(error, 'conflict') || !onlyBackendObjects) throw error;
+      // It may not have heard yet that this phone's last change is over.
+      await flushOutbox();
+      return begin(checked.data);
+    });
   });
 }
 

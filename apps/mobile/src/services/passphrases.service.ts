@@ -13,6 +13,7 @@ import {
 } from '@modem/core';
 import { serialQueue } from '@modem/drivers/serial-queue';
 import { queryOptions } from '@tanstack/react-query';
+import { currentLine } from '@/stores/line.store';
 import { knownOperations } from '@/stores/operations.store';
 import { api } from './api.service';
 import { reportUnexpected } from './errors.service';
@@ -32,6 +33,8 @@ function edit(
   const name = `passphrases.${lineId}`;
   return inTurn(async () => {
     const copies = change((await accountStorage.get<WifiPassphrase[]>(name)) ?? []);
+    // A read can come back after sign-out has wiped the phone.
+    if (currentLine()?.id !== lineId) return copies;
     await accountStorage.set(name, copies);
     queryClient.setQueryData(queryKey(lineId), copies);
     return copies;
@@ -51,6 +54,7 @@ async function learn(lineId: string, fresh: Omit<WifiPassphrase, 'at'>[]): Promi
     passphrases = fresh.map((copy) => ({ ...copy, at }));
     return mergePassphrases(copies, passphrases);
   });
+  if (currentLine()?.id !== lineId) return;
   const replaces = `passphrases.${lineId}.${fresh.map(({ band }) => band).join()}`;
   const input = { params: { id: lineId }, body: { passphrases } };
   await enqueue(wifiRoutes.savePassphrases, input, { replaces });
@@ -69,14 +73,16 @@ export function rememberTypedPassphrase(
 const wifiIsChanging = (): boolean =>
   knownOperations().some(({ state, request }) => state === 'running' && changesWifi(request));
 
-async function readFromModem(lineId: string): Promise<void> {
-  if (routeFor('read-passphrase') !== 'local' || wifiIsChanging()) return;
+async function readFromModem(lineId: string): Promise<WifiPassphrase[]> {
+  if (routeFor('read-passphrase') !== 'local' || wifiIsChanging()) return [];
   const driver = lanDriver(lineId);
   const networks = (await driver.read(['networks'])).networks ?? [];
   const passwords = passwordsByBand(networks, await driver.readPassphrases());
   const serial = currentSnapshot()?.modem?.serial ?? null;
   const state = { at: toInstant(Date.now()), model: null, serial, networks, passwords };
-  if (!wifiIsChanging()) await learn(lineId, passphrasesRead(state));
+  const read = wifiIsChanging() ? [] : passphrasesRead(state);
+  await learn(lineId, read);
+  return read;
 }
 
 async function readFromBackend(lineId: string): Promise<void> {
@@ -100,11 +106,18 @@ export const passphrasesQuery = (lineId: string) =>
   queryOptions({
     queryKey: queryKey(lineId),
     queryFn: async (): Promise<WifiPassphrase[]> => {
-      await Promise.all(
-        [readFromBackend(lineId), readFromModem(lineId)].map((source) =>
-          source.catch((error: unknown) => reportUnexpected(error, 'read passphrases')),
-        ),
+      const skip = (error: unknown): undefined => void reportUnexpected(error, 'read passphrases');
+      const [read = []] = await Promise.all([
+        readFromModem(lineId).catch(skip),
+        readFromBackend(lineId).catch(skip),
+      ]);
+      // The modem is right even where the backend's clock makes its older copy look newer.
+      const merged = await edit(lineId, (copies) => copies);
+      const outranked = read.filter(({ band, password }) =>
+        merged.some((copy) => copy.band === band && copy.password !== password),
       );
+      if (outranked.length === 0 || wifiIsChanging()) return merged;
+      await learn(lineId, outranked);
       return edit(lineId, (copies) => copies);
     },
   });

@@ -19,6 +19,7 @@ import {
   supersedeJob,
   type Job,
 } from '@modem/operations';
+import { currentLine } from '@/stores/line.store';
 import { useModeStore } from '@/stores/mode.store';
 import { noteOperations } from '@/stores/operations.store';
 import { api, NetworkError, refusedAs } from './api.service';
@@ -85,22 +86,28 @@ export function createPhoneRunner(lineId: string): PhoneRunner {
   const find = (id: string): Job | undefined => stored.jobs.find((job) => job.operation.id === id);
   const all = (): Operation[] => [...stored.jobs.map((job) => job.operation), ...stored.ended];
 
+  /** Nothing may be written once the line is closed, as when sign-out has wiped the phone. */
+  function unlessStopped(write: () => Promise<void>): Promise<void> {
+    return stopped || currentLine()?.id !== lineId ? Promise.reject(new Stopped()) : write();
+  }
+
   const save = (job: Job): Promise<void> =>
     oneSaveAtATime(async () => {
       const { operation } = job;
-      if (stopped || stored.ended.some(({ id }) => id === operation.id)) throw new Stopped();
+      if (stored.ended.some(({ id }) => id === operation.id)) throw new Stopped();
       // The job goes last: a crash in between repeats these, and neither minds.
       if (operation.revision > (find(operation.id)?.operation.revision ?? 0)) {
         const report = { params: { id: lineId }, body: jobRecord(job) };
-        await keepPassphrasesOf(report.body);
-        await enqueue(operationRoutes.report, report, { replaces: `operation.${operation.id}` });
+        await unlessStopped(() => keepPassphrasesOf(report.body));
+        const replaces = `operation.${operation.id}`;
+        await unlessStopped(() => enqueue(operationRoutes.report, report, { replaces }));
       }
       const others = stored.jobs.filter((other) => other.operation.id !== operation.id);
       const next =
         operation.state === 'running'
           ? { jobs: [...others, job], ended: stored.ended }
           : { jobs: others, ended: [operation, ...stored.ended].slice(0, ENDED_KEPT) };
-      await accountStorage.set(key, next);
+      await unlessStopped(() => accountStorage.set(key, next));
       stored = next;
       if (!stopped) noteOperations([operation]);
     });

@@ -2,6 +2,7 @@
 import {
   MINUTE,
   OPERATION_POLL_MS,
+  operationHoldMs,
   operationRoutes,
   operationTopic,
   SECOND,
@@ -9,6 +10,7 @@ import {
   type OperationRequest,
   type OperationStatus,
 } from '@modem/core';
+import { endOperation } from '@modem/operations';
 import { focusManager, queryOptions } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { currentLine } from '@/stores/line.store';
@@ -24,7 +26,10 @@ const EARLY_POLLS_MS = [2, 5].map((seconds) => seconds * SECOND);
 
 let isPhones: (id: string) => boolean = () => false;
 
+let heardAtMs = 0;
+
 function hear(operations: Operation[]): void {
+  heardAtMs = Date.now();
   const lineId = currentLine()?.id;
   noteOperations(operations.filter((each) => each.lineId === lineId && !isPhones(each.id)));
 }
@@ -69,9 +74,22 @@ export async function submitToServer(lineId: string, body: OperationRequest): Pr
   }
 }
 
+const runningElsewhere = (): Operation[] =>
+  knownOperations().filter(({ id, state }) => state === 'running' && !isPhones(id));
+
+/** With the backend out of reach, its last word must not hold off changes at home for ever. */
+function giveUpOnUnheard(): void {
+  const now = Date.now();
+  const unheard = runningElsewhere().filter(
+    ({ request }) => now - heardAtMs > operationHoldMs(request),
+  );
+  if (unheard.length === 0) return;
+  noteOperations(unheard.map((each) => endOperation(each, 'unknown', 'backend-silent', now)));
+}
+
 function pollIfRunning(lineId: string): void {
-  const running = knownOperations().some(({ id, state }) => state === 'running' && !isPhones(id));
-  if (running && currentLine()?.id === lineId) void refreshStatus(lineId);
+  if (runningElsewhere().length === 0 || currentLine()?.id !== lineId) return;
+  void refreshStatus(lineId).then(giveUpOnUnheard);
 }
 
 /** Follows the line's operations by socket, and by polling while one runs. Returns its stop. */

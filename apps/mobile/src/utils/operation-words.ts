@@ -114,6 +114,7 @@ function describeProblem({ request, problem, route, retryAfterS }: Operation): s
     case 'expired':
     case 'superseded':
     case 'phone-silent':
+    case 'backend-silent':
       return t(`problem.${problem}`);
     default: {
       const code = modemErrorCodeSchema.catch('malformed').parse(problem);

@@ -47,6 +47,8 @@ export const operationProblemSchema = z.enum([
   'superseded',
   /** The phone that was carrying it out has not reported back. */
   'phone-silent',
+  /** The backend was carrying it out, and this phone has lost touch with the backend. */
+  'backend-silent',
 ]);
 export type OperationProblem = z.infer<typeof operationProblemSchema>;
 

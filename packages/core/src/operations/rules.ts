@@ -26,6 +26,13 @@ export const changesWifi = ({ kind }: AnyRequest): boolean =>
 export const takesModemDown = ({ kind }: AnyRequest): boolean =>
   kind === 'restart' || kind === 'firmware';
 
+/**
+ * How long an operation of which nothing more is heard still holds off others. A phone loses its
+ * way to the backend along with the modem, so it cannot be asked to renew a short lease.
+ */
+export const operationHoldMs = (request: AnyRequest): number =>
+  takesModemDown(request) ? OPERATION_LIMIT_MS[request.kind] + MINUTE : 2 * MINUTE;
+
 function subjectsOf(request: AnyRequest): readonly string[] {
   if (request.kind === 'block') return [request.mac];
   if (request.kind === 'optimise') return request.bands ?? radioBandSchema.options;

@@ -6,6 +6,7 @@ import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { useConnection } from '@/hooks/modem/useConnection';
 import { useModemActions } from '@/hooks/operations/useModemActions';
 import { OperationProgress } from './OperationProgress';
 
@@ -14,6 +15,7 @@ export function ModemActions(): ReactElement {
   const { t } = useTranslation('operations');
   const actions = useModemActions();
   const { operation, running, starting, error, offer, canRestart, canUpdate } = actions;
+  const { backendUp } = useConnection();
   const reason = canRestart.reason ?? (offer && canUpdate.reason);
   const idle = !operation || operation.state === 'done';
 
@@ -34,9 +36,8 @@ export function ModemActions(): ReactElement {
       {error && !running && <Banner tone="warn" message={error} />}
       {idle && (
         <>
-          <Text muted>
-            {offer ? t('actions.offered', { version: offer.version }) : t('actions.none')}
-          </Text>
+          {offer && <Text muted>{t('actions.offered', { version: offer.version })}</Text>}
+          {!offer && backendUp && !operation && <Text muted>{t('actions.none')}</Text>}
           <ButtonRow>
             <Button
               label={t('actions.restart')}

@@ -39,15 +39,17 @@ export function useOperation(match?: (operation: Operation) => boolean): Operati
   const [error, setError] = useState<string | null>(null);
   const pending = useRef<Promise<Operation | null> | null>(null);
 
-  const newest = operations.find((each) => each.id === own?.id || match?.(each));
-  const running = newest?.state === 'running';
-  if (running && watchedId !== newest.id) setWatchedId(newest.id);
+  const candidates = operations.filter((each) => each.id === own?.id || match?.(each));
+  const active = candidates.find(({ state }) => state === 'running');
+  if (active && watchedId !== active.id) setWatchedId(active.id);
+  const [newest] = candidates;
   const unseenTrouble =
     newest?.state !== 'done' &&
     newest?.origin === 'customer' &&
     openedAt - Date.parse(newest.finishedAt ?? '') < RECALL_MS;
-  const followed = newest && (newest.id === own?.id || newest.id === watchedId || unseenTrouble);
-  const operation = followed && (running || !dismissed.includes(newest.id)) ? newest : null;
+  const ended = candidates.find(({ id }) => id === watchedId) ?? (unseenTrouble ? newest : null);
+  const operation = active ?? (ended && !dismissed.includes(ended.id) ? ended : null);
+  const running = active !== undefined;
 
   async function attempt(request: OperationRequest): Promise<Operation | null> {
     setStarting(true);
@@ -55,6 +57,7 @@ export function useOperation(match?: (operation: Operation) => boolean): Operati
     try {
       const started = await startOperation(request);
       setOwn({ id: started.id, request });
+      setWatchedId(started.id);
       return started;
     } catch (cause) {
       reportUnexpected(cause, 'start an operation');

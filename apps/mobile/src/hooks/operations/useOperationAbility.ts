@@ -1,7 +1,6 @@
 import { operationConflict, type OperationRequest, type Source } from '@modem/core';
 import { useTranslation } from 'react-i18next';
 import { routeForRequest } from '@/services/operation-route.service';
-import { modeOf } from '@/stores/mode.store';
 import { useOperationsStore } from '@/stores/operations.store';
 import { useLine } from '../session/useLine';
 import { useRouteFacts } from './useRouteFacts';
@@ -30,7 +29,7 @@ export function useOperationAbility(request: OperationRequest): OperationAbility
     (mode.lan.status === 'local' && mode.lan.capabilities?.length === 0) ||
     (managed && mode.backend === 'up' && !remoteCapabilities?.length);
   let reason: 'offline' | 'needs-home' | 'unsupported' = 'unsupported';
-  if (modeOf(mode) === 'offline' || (managed && mode.backend === 'down')) reason = 'offline';
+  if (mode.backend === 'down') reason = 'offline';
   else if (mode.lan.status !== 'local' && !managed) reason = 'needs-home';
   return { allowed: false, reason: learning ? null : t(`refusal.${reason}`), route };
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, GUEST_TIMER, MINUTE, SECOND, type OperationRequest } from '@modem/core';
+import { ApiError, MINUTE, SECOND } from '@modem/core';
 import { and, eq, lte } from 'drizzle-orm';
 import type { Services } from '../../platform';
 import { byKey, findOperation, withLine, type LineWork } from './records';
@@ -8,12 +8,6 @@ import { enqueueOperation } from './service';
 
 const BATCH = 200;
 const retryMs = (tries: number): number => Math.min(15 * SECOND * 2 ** tries, 5 * MINUTE);
-
-function endingRequest({ target, deviceName }: TimerRow): OperationRequest {
-  return target === GUEST_TIMER
-    ? { kind: 'wifi', changes: [{ band: 'guest', enabled: false }] }
-    : { kind: 'block', mac: target, blocked: false, name: deviceName ?? undefined };
-}
 
 async function tryToEnd(work: LineWork, { lineId, target }: TimerRow): Promise<void> {
   const { tx, services } = work;
@@ -30,7 +24,7 @@ async function tryToEnd(work: LineWork, { lineId, target }: TimerRow): Promise<v
   if (last?.state === 'running') return;
   const id = randomUUID();
   try {
-    await enqueueOperation(work, { id, lineId, request: endingRequest(timer), origin: 'timer' });
+    await enqueueOperation(work, { id, lineId, request: timer.request, origin: 'timer' });
   } catch (error) {
     if (error instanceof ApiError) return;
     throw error;

@@ -1,11 +1,11 @@
 // Operations that a phone carries out on the LAN. The server only keeps their record.
 import {
   ApiError,
-  MINUTE,
-  OPERATION_LIMIT_MS,
+  operationHoldMs,
   summariseRequest,
   takesModemDown,
   timerChange,
+  toInstant,
   type Operation,
   type OperationRecord,
 } from '@modem/core';
@@ -22,14 +22,11 @@ import {
 } from './records';
 import { operations, type OperationRow } from './schema';
 
-const SETTINGS_LEASE_MS = 2 * MINUTE;
 const BATCH = 200;
 
-/** A phone loses its way to the backend along with the modem, so it cannot be asked to renew. */
-function leaseEnd({ request, sentAt }: Operation, nowMs: number): Date {
-  if (!takesModemDown(request)) return new Date(nowMs + SETTINGS_LEASE_MS);
-  const from = sentAt ? Math.min(Date.parse(sentAt), nowMs) : nowMs;
-  return new Date(from + OPERATION_LIMIT_MS[request.kind] + MINUTE);
+function leaseEnd({ request, startedAt }: Operation, nowMs: number): Date {
+  const from = takesModemDown(request) ? Date.parse(startedAt) : nowMs;
+  return new Date(from + operationHoldMs(request));
 }
 
 function checkIsPhones(lineId: string, operation: Operation, stored?: OperationRow): void {
@@ -53,7 +50,10 @@ export function grantLease(
     checkIsPhones(lineId, operation, stored);
     if (stored) return;
     await makeWayFor(work, operation);
-    await writeOperation(work, operation, { dueAt: leaseEnd(operation, services.clock.now()) });
+    // Our clock orders the line's changes, since a phone's can be wrong.
+    const now = services.clock.now();
+    const leased = { ...operation, startedAt: toInstant(now) };
+    await writeOperation(work, leased, { dueAt: leaseEnd(leased, now) });
   });
 }
 
@@ -62,13 +62,15 @@ export function acceptReport(
   lineId: string,
   report: OperationRecord,
 ): Promise<void> {
-  const operation = { ...report.operation, request: summariseRequest(report.request) };
+  const reported = { ...report.operation, request: summariseRequest(report.request) };
   return withLine(services, lineId, async (work) => {
-    const stored = await findOperation(work.tx, { lineId, id: operation.id });
-    checkIsPhones(lineId, operation, stored);
-    if (stored && stored.operation.revision >= operation.revision) return;
-    const dueAt = leaseEnd(operation, services.clock.now());
-    await recordProgress(work, { ...report, operation }, { dueAt });
+    const stored = await findOperation(work.tx, { lineId, id: reported.id });
+    checkIsPhones(lineId, reported, stored);
+    if (stored && stored.operation.revision >= reported.revision) return;
+    const now = services.clock.now();
+    const startedMs = stored?.startedAt.getTime() ?? Math.min(Date.parse(reported.startedAt), now);
+    const operation = { ...reported, startedAt: toInstant(startedMs) };
+    await recordProgress(work, { ...report, operation }, { dueAt: leaseEnd(operation, now) });
   });
 }
 

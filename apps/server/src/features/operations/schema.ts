@@ -1,9 +1,9 @@
-import type { Operation, OperationState, Source } from '@modem/core';
+import type { Operation, OperationRequest, OperationState, Source } from '@modem/core';
 import { sql } from 'drizzle-orm';
 import {
   index,
   integer,
-  jsonb,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -20,7 +20,8 @@ export const operations = pgTable(
     route: text().$type<Source>().notNull(),
     state: text().$type<OperationState>().notNull(),
     startedAt: timestamp({ withTimezone: true }).notNull(),
-    operation: jsonb().$type<Operation>().notNull(),
+    /** Not jsonb, which refuses some characters that a device's name can hold. */
+    operation: json().$type<Operation>().notNull(),
     /** The runner's state, while the server is carrying the operation out. */
     sealedJob: text(),
     /** When the server's next step is due, or when a phone's lease runs out. */
@@ -43,7 +44,8 @@ export const operationTimers = pgTable(
   {
     lineId: lineReference(),
     target: text().notNull(),
-    deviceName: text(),
+    /** What to ask of the modem when the time is up. */
+    request: json().$type<OperationRequest>().notNull(),
     setAt: timestamp({ withTimezone: true }).notNull(),
     endsAt: timestamp({ withTimezone: true }).notNull(),
     /** `endsAt` at first, then the time of the next try. */

@@ -1,4 +1,11 @@
-import { GUEST_TIMER, timerChange, type Operation, type OperationTimer } from '@modem/core';
+import {
+  GUEST_TIMER,
+  timerChange,
+  type Operation,
+  type OperationRequest,
+  type OperationTimer,
+  type RequestSummary,
+} from '@modem/core';
 import { and, eq, lte } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import { operationTimers } from './schema';
@@ -6,6 +13,12 @@ import { operationTimers } from './schema';
 export async function timersOf(db: Db, lineId: string): Promise<OperationTimer[]> {
   const rows = await db.select().from(operationTimers).where(eq(operationTimers.lineId, lineId));
   return rows.map(({ target, endsAt }) => ({ target, endsAt: endsAt.toISOString() }));
+}
+
+function undoing(request: RequestSummary): OperationRequest {
+  return request.kind === 'block'
+    ? { kind: 'block', mac: request.mac, name: request.name, blocked: false }
+    : { kind: 'wifi', changes: [{ band: 'guest', enabled: false }] };
 }
 
 /** Sets or cancels the timer that an ended operation concerns, in the transaction that ends it. */
@@ -31,7 +44,7 @@ export async function settleTimer(tx: Db, operation: Operation, nowMs: number): 
   if (!applied && state !== 'unknown' && operation.problem !== 'partly-applied') return;
   const endsAt = new Date(nowMs + durationMs);
   const set = {
-    deviceName: request.kind === 'block' ? (request.name ?? null) : null,
+    request: undoing(request),
     setAt: new Date(nowMs),
     endsAt,
     dueAt: endsAt,

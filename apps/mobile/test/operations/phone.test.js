@@ -1,0 +1,110 @@
+// The phone's operations on each platform's code paths, against the real demo.
+import { join } from 'node:path';
+import { passphraseOf } from '@modem/core';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
+import { scheduleNotificationAsync } from 'expo-notifications';
+import BackgroundService from 'react-native-background-actions';
+import { startDemo } from '../../../../e2e/support/demo';
+import { boot } from '@/services/boot.service';
+import { openLine } from '@/services/line-session.service';
+import { remoteSnapshotQuery } from '@/services/modem.service';
+import { startOperation } from '@/services/operations.service';
+import { passphrasesQuery } from '@/services/passphrases.service';
+import { queryClient } from '@/services/query.service';
+import { signIn, signOut } from '@/services/session.service';
+import { useModeStore } from '@/stores/mode.store';
+import { knownOperations } from '@/stores/operations.store';
+
+// Under Jest, only axios's Node build reaches a real server.
+jest.mock('axios', () => {
+  const axios = jest.requireActual('../../../../node_modules/axios/dist/node/axios.cjs');
+  axios.defaults.adapter = 'http';
+  return axios;
+});
+jest.mock('@/services/api-address.service', () => ({ apiUrl: (path) => mockDemo.url + path }));
+jest.mock('socket.io-client', () => ({ io: () => ({ on() {}, emit() {}, disconnect() {} }) }));
+
+const LINE = 'home-ftth';
+const PASSWORD = 'north;south9';
+const eventually = (check) => waitFor(check, { timeout: 45_000, interval: 100 });
+const latest = () => knownOperations()[0];
+
+let mockDemo;
+let closeLine;
+
+function flip(name, value) {
+  const url = `${mockDemo.url}/demo/lines/${LINE}/switches/${name}`;
+  return require('axios').put(url, { value: String(value) });
+}
+
+beforeAll(async () => {
+  mockDemo = await startDemo(['--no-history'], join(__dirname, '../../../..'));
+  let awake = false;
+  BackgroundService.start.mockImplementation(async () => (awake = true));
+  BackgroundService.stop.mockImplementation(async () => (awake = false));
+  BackgroundService.isRunning.mockImplementation(() => awake);
+
+  await boot();
+  await signIn({ kind: 'residential', username: 'home', password: 'demo' });
+  closeLine = openLine(LINE);
+  await queryClient.prefetchQuery(remoteSnapshotQuery(LINE));
+  await eventually(() => expect(useModeStore.getState().lan.status).toBe('local'));
+}, 120_000);
+
+afterAll(async () => {
+  closeLine();
+  queryClient.clear();
+  await mockDemo.stop();
+});
+
+test('a Wi-Fi change outlives the app, and its password is stored only encrypted', async () => {
+  const change = { band: '5', ssid: "Ann's <R&D>", password: PASSWORD };
+  const { id, route } = await startOperation({ kind: 'wifi', changes: [change] });
+  expect(route).toBe('local');
+  await eventually(() => expect(latest().stage).toBe('away'));
+  closeLine();
+  expect(knownOperations()).toEqual([]);
+
+  closeLine = openLine(LINE);
+  await eventually(() => expect(latest()).toMatchObject({ id, state: 'done' }));
+  const copies = await queryClient.fetchQuery({ ...passphrasesQuery(LINE), staleTime: 0 });
+  expect(passphraseOf(change, null, copies).current.password).toBe(PASSWORD);
+
+  const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(stored.some(([name]) => name.includes('.cache.'))).toBe(true);
+  expect(JSON.stringify(stored)).not.toMatch(/south9|olive-terrace/);
+}, 120_000);
+
+test('a restart keeps the app awake, refuses a second tap, and ends with a notification', async () => {
+  const taps = await Promise.allSettled([1, 2].map(() => startOperation({ kind: 'restart' })));
+  expect(taps[1].reason.details.reason).toBe('restart-running');
+  await eventually(() => expect(latest().stage).toBe('waiting'));
+  expect(BackgroundService.isRunning()).toBe(true);
+  expect(BackgroundService.start).toHaveBeenLastCalledWith(
+    expect.any(Function),
+    expect.objectContaining({ taskTitle: 'Restarting your modem' }),
+  );
+
+  await flip('clock', 60);
+  await eventually(() => expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1));
+  expect(scheduleNotificationAsync.mock.calls[0][0].content.title).toBe('Your modem is back');
+  expect(BackgroundService.isRunning()).toBe(false);
+}, 120_000);
+
+test('a change with a duration goes to the backend even at home', async () => {
+  const changes = [{ band: 'guest', enabled: true }];
+  expect((await startOperation({ kind: 'wifi', changes, guestHours: 1 })).route).toBe('remote');
+  await eventually(() => expect(latest().state).toBe('done'));
+}, 120_000);
+
+test('signing out in the middle of a change leaves nothing of it on the phone', async () => {
+  await startOperation({ kind: 'wifi', changes: [{ band: '2.4', password: PASSWORD }] });
+  const reading = queryClient.prefetchQuery({ ...passphrasesQuery(LINE), staleTime: 0 });
+  await signOut();
+  await reading;
+  await new Promise((resolve) => setTimeout(resolve, 2000));
+  expect(
+    (await AsyncStorage.getAllKeys()).filter((name) => /operations|passphrases/.test(name)),
+  ).toEqual([]);
+});
