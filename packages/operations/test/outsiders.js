@@ -87,7 +87,7 @@ async function overNbi({ acsId, clock }, { url }) {
     modem: async () => ({ firmware: SoftwareVersion._value, uptimeS: UpTime._value }),
     async blocked({ mac }) {
       const filters =
-        root.Hosts?.AccessControl ?? wlans.map(({ AssociatedDevice, ...rest }) => rest);
+        root.Hosts?.AccessControl ?? wlans.map((wlan) => ({ ...wlan, AssociatedDevice: null }));
       return JSON.stringify(filters).toLowerCase().includes(mac);
     },
   };
