@@ -1,5 +1,7 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 import type { Route, RouteInput } from '@modem/core';
-import { liveHolder, readKeys } from '../platform/data-folder';
+import { databasePath, liveHolder, readKeys } from '../platform/data-folder';
 import { readAnswer, requestApi } from '../platform/http/client';
 
 export interface DataFlags {
@@ -31,6 +33,9 @@ export async function withOperatorApi<Result>(
     );
   }
 
+  if (!process.env.DATABASE_URL && !existsSync(databasePath(data))) {
+    console.error(`Making a new database in ${resolve(data)}`);
+  }
   const { startServer } = await import('../server');
   const env = { ...process.env, LOG_LEVEL: 'error' };
   const server = await startServer({ env, dataFolder: data, host: '127.0.0.1', port: 0 });

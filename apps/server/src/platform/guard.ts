@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ApiError, MINUTE, SECOND, type AccountKind, type Clock } from '@modem/core';
 import { eq, sql } from 'drizzle-orm';
 import { createSigner, createVerifier } from 'fast-jwt';
@@ -74,8 +75,7 @@ export function createGuard(db: Db, secrets: Secrets, clock: Clock): Guard {
   }
 
   return {
-    issueToken: (caller) =>
-      sign({ ...caller, exp: Math.floor((clock.now() + ACCESS_TOKEN_LIFE_MS) / SECOND) }),
+    issueToken: ({ accountId, kind, sessionId }) => sign({ accountId, kind, sessionId, jti: randomUUID(), exp: Math.floor((clock.now() + ACCESS_TOKEN_LIFE_MS) / SECOND) }),
     identify(token) {
       const claims = claimsOf(token);
       if (!claims || claims.exp * SECOND <= clock.now()) throw unauthenticated();
