@@ -72,7 +72,10 @@ async function drain(app: FastifyInstance): Promise<void> {
 
 export async function startServer(options: ServerOptions): Promise<Server> {
   const { dataFolder, webFolder, host, port } = options;
-  const { DATABASE_URL, DATABASE_POOL_SIZE, DATABASE_TIMEOUT_S } = readSettings(options.env, databaseSettings);
+  const { DATABASE_URL, DATABASE_POOL_SIZE, DATABASE_TIMEOUT_S } = readSettings(
+    options.env,
+    databaseSettings,
+  );
   let lock: FolderLock | undefined;
   let database: Database | undefined;
   let services: Services | undefined;

@@ -27,7 +27,9 @@ test('simultaneous transactions stay apart, and a failed one leaves nothing behi
 test('a prepared query still runs after another has failed', async () => {
   const prepared = database.db.select().from(keyChecks).limit(0).prepare('none');
   expect(await prepared.execute()).toEqual([]);
-  await expect(database.db.execute(sql`select 1 / ${0}`)).rejects.toSatisfy((error) => !isDatabaseAway(error));
+  await expect(database.db.execute(sql`select 1 / ${0}`)).rejects.toSatisfy(
+    (error) => !isDatabaseAway(error),
+  );
   expect(await prepared.execute()).toEqual([]);
 });
 
@@ -37,12 +39,17 @@ test('megabytes pass both ways unchanged', async () => {
   expect(rows[0].echo === text).toBe(true);
 });
 
-test.skipIf(!POSTGRES_URL)('a silent connection is cut, and its place in the pool is freed', async () => {
-  const { db, close } = openPostgres(POSTGRES_URL, { poolSize: 1, silenceMs: 2000 });
-  await expect(db.transaction((tx) => tx.execute('select pg_sleep(30)'))).rejects.toSatisfy(isDatabaseAway);
-  expect((await db.execute('select 1 as one')).rows).toEqual([{ one: 1 }]);
-  await close();
-});
+test.skipIf(!POSTGRES_URL)(
+  'a silent connection is cut, and its place in the pool is freed',
+  async () => {
+    const { db, close } = openPostgres(POSTGRES_URL, { poolSize: 1, silenceMs: 2000 });
+    await expect(db.transaction((tx) => tx.execute('select pg_sleep(30)'))).rejects.toSatisfy(
+      isDatabaseAway,
+    );
+    expect((await db.execute('select 1 as one')).rows).toEqual([{ one: 1 }]);
+    await close();
+  },
+);
 
 test('a sealed value opens only unaltered, and with its own key', () => {
   const secrets = createSecrets('one key');

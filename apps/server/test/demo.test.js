@@ -24,9 +24,12 @@ const open = (path, headers = { accept: 'text/html' }) => fetch(server.url + pat
 const backend = (value) => server.flip(phone.lineId, 'backend', value);
 
 describe('the web app', () => {
-  test.each(['/', '/index.html', '/modem/device/aa:bb'])('%s is its page, marked as the demo', async (path) => {
-    expect(await (await open(path)).text()).toContain('<meta name="modem-demo">');
-  });
+  test.each(['/', '/index.html', '/modem/device/aa:bb'])(
+    '%s is its page, marked as the demo',
+    async (path) => {
+      expect(await (await open(path)).text()).toContain('<meta name="modem-demo">');
+    },
+  );
 
   test('its hashed files are compressed and cached for good, and a missing one is no page', async () => {
     const { headers } = await open(`/${SCRIPT}`, { 'accept-encoding': 'gzip' });
@@ -36,7 +39,8 @@ describe('the web app', () => {
   });
 
   test('only loopback may call from another origin', async () => {
-    const allowed = async (origin) => (await open('/healthz', { origin })).headers.get('access-control-allow-origin');
+    const allowed = async (origin) =>
+      (await open('/healthz', { origin })).headers.get('access-control-allow-origin');
     expect(await allowed('http://localhost:8081')).toBe('http://localhost:8081');
     expect(await allowed('http://localhost.example')).toBeNull();
   });
@@ -45,12 +49,15 @@ describe('the web app', () => {
 describe('the controls', () => {
   afterEach(() => backend('normal'));
 
-  test.each(['401', '403', '500'])('backend %s refuses calls and sockets, but not the page', async (status) => {
-    await backend(status);
-    expect((await phone.request(accountRoutes.lines)).status).toBe(Number(status));
-    await expect(phone.connect()).rejects.toThrow();
-    expect((await open('/')).status).toBe(200);
-  });
+  test.each(['401', '403', '500'])(
+    'backend %s refuses calls and sockets, but not the page',
+    async (status) => {
+      await backend(status);
+      expect((await phone.request(accountRoutes.lines)).status).toBe(Number(status));
+      await expect(phone.connect()).rejects.toThrow();
+      expect((await open('/')).status).toBe(200);
+    },
+  );
 
   test('an unreachable backend drops connections, health checks and sockets included', async () => {
     const socket = await phone.connect();
@@ -58,7 +65,9 @@ describe('the controls', () => {
     await expect(phone.request(accountRoutes.lines)).rejects.toThrow('fetch failed');
     await expect(phone.request(operatorRoutes.health)).rejects.toThrow('fetch failed');
     await expect.poll(() => socket.connected).toBe(false);
-    expect(await phone.call(demoRoutes.switches)).toContainEqual(expect.objectContaining({ id: 'backend', value: 'unreachable' }));
+    expect(await phone.call(demoRoutes.switches)).toContainEqual(
+      expect.objectContaining({ id: 'backend', value: 'unreachable' }),
+    );
   });
 
   test('every switch shows one of its own options, and takes no other value', async () => {
@@ -66,14 +75,18 @@ describe('the controls', () => {
     expect(new Set(switches.map(({ id }) => id)).size).toBe(switches.length);
     for (const { id, value, options } of switches) {
       expect([null, ...options.map((option) => option.value)], id).toContain(value);
-      await expect(server.flip(phone.lineId, id, 'toString'), id).rejects.toMatchObject({ code: 'invalid' });
+      await expect(server.flip(phone.lineId, id, 'toString'), id).rejects.toMatchObject({
+        code: 'invalid',
+      });
     }
   });
 
   test('an expired access token can be refreshed, and an expired session cannot', async () => {
     const { session } = await server.signIn('office');
-    const status = async (token) => (await requestApi(server.url, token, accountRoutes.lines)).status;
-    const refresh = () => server.call(accountRoutes.refresh, { body: { refreshToken: session.refreshToken } });
+    const status = async (token) =>
+      (await requestApi(server.url, token, accountRoutes.lines)).status;
+    const refresh = () =>
+      server.call(accountRoutes.refresh, { body: { refreshToken: session.refreshToken } });
     expect(await status(session.token)).toBe(200);
 
     await server.flip('office-ftth', 'session', 'expire-access');

@@ -75,7 +75,14 @@ export function createGuard(db: Db, secrets: Secrets, clock: Clock): Guard {
   }
 
   return {
-    issueToken: ({ accountId, kind, sessionId }) => sign({ accountId, kind, sessionId, jti: randomUUID(), exp: Math.floor((clock.now() + ACCESS_TOKEN_LIFE_MS) / SECOND) }),
+    issueToken: ({ accountId, kind, sessionId }) =>
+      sign({
+        accountId,
+        kind,
+        sessionId,
+        jti: randomUUID(),
+        exp: Math.floor((clock.now() + ACCESS_TOKEN_LIFE_MS) / SECOND),
+      }),
     identify(token) {
       const claims = claimsOf(token);
       if (!claims || claims.exp * SECOND <= clock.now()) throw unauthenticated();

@@ -9,6 +9,7 @@ export async function readLanAccess(
   callerAddress: string,
 ): Promise<LanAccess> {
   const { reading } = await readLineState(db, line.id);
+  const reported = reading.modem?.serial ?? null;
   const macs = [reading.modem?.mac, ...(reading.networks ?? []).map(({ bssid }) => bssid)];
   // An address that the line had long ago may be a neighbour's by now.
   const isRecent = clock.now() - (partObservedMs(reading, 'line') ?? 0) < STALE_AFTER_MS;
@@ -19,7 +20,8 @@ export async function readLanAccess(
       line.sealedLanPassword === null
         ? null
         : { username: line.lanUsername, password: secrets.open(line.sealedLanPassword) },
-    serial: reading.modem?.serial ?? line.modemSerial,
+    // With no ACS the reading is a phone's, and the operator's record is the better witness.
+    serial: (line.acsId && reported) || (line.modemSerial ?? reported),
     macs: [...new Set(macs.filter((mac) => typeof mac === 'string'))],
     callerAtHome: isRecent && callerAddress.replace(/^::ffff:/, '') === reading.line?.wanAddress,
   };

@@ -38,7 +38,10 @@ interface PostgresOptions {
   silenceMs?: number;
 }
 
-export function openPostgres(url: string, { poolSize, silenceMs = 0 }: PostgresOptions = {}): Database {
+export function openPostgres(
+  url: string,
+  { poolSize, silenceMs = 0 }: PostgresOptions = {},
+): Database {
   const pool = new Pool({
     connectionString: url,
     max: poolSize,
