@@ -264,6 +264,34 @@ CREATE TABLE "push_registrations" (
 	"token" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sms_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"outage_id" text NOT NULL,
+	"account_id" text NOT NULL,
+	"contact_number" text NOT NULL,
+	"language" text NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"due_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" text PRIMARY KEY NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "tickets_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"line_id" text NOT NULL,
+	"service" text NOT NULL,
+	"description" text NOT NULL,
+	"slot" text NOT NULL,
+	"state" text NOT NULL,
+	"events" json NOT NULL,
+	"evidence" json NOT NULL,
+	CONSTRAINT "tickets_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
+CREATE TABLE "tv_models" (
+	"id" text PRIMARY KEY NOT NULL,
+	"model" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "wifi_backups" (
 	"line_id" text NOT NULL,
 	"id" text NOT NULL,
@@ -317,6 +345,9 @@ ALTER TABLE "operations" ADD CONSTRAINT "operations_line_id_lines_id_fk" FOREIGN
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_session_id_push_registrations_session_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."push_registrations"("session_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_registrations" ADD CONSTRAINT "push_registrations_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_requests" ADD CONSTRAINT "sms_requests_outage_id_outages_id_fk" FOREIGN KEY ("outage_id") REFERENCES "public"."outages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sms_requests" ADD CONSTRAINT "sms_requests_account_id_accounts_id_fk" FOREIGN KEY ("account_id") REFERENCES "public"."accounts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wifi_backups" ADD CONSTRAINT "wifi_backups_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wifi_memory" ADD CONSTRAINT "wifi_memory_line_id_lines_id_fk" FOREIGN KEY ("line_id") REFERENCES "public"."lines"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id");--> statement-breakpoint
@@ -341,4 +372,9 @@ CREATE INDEX "operation_timers_due_at_index" ON "operation_timers" USING btree (
 CREATE INDEX "operations_line_id_started_at_index" ON "operations" USING btree ("line_id","started_at");--> statement-breakpoint
 CREATE INDEX "operations_due_at_index" ON "operations" USING btree ("due_at") WHERE "operations"."state" = 'running';--> statement-breakpoint
 CREATE INDEX "push_messages_session_id_index" ON "push_messages" USING btree ("session_id");--> statement-breakpoint
-CREATE INDEX "push_messages_line_id_index" ON "push_messages" USING btree ("line_id");
+CREATE INDEX "push_messages_line_id_index" ON "push_messages" USING btree ("line_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sms_requests_account_id_outage_id_index" ON "sms_requests" USING btree ("account_id","outage_id");--> statement-breakpoint
+CREATE INDEX "sms_requests_outage_id_index" ON "sms_requests" USING btree ("outage_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "tickets_line_id_service_index" ON "tickets" USING btree ("line_id","service") WHERE state in ('open', 'in_progress', 'scheduled');--> statement-breakpoint
+CREATE INDEX "tickets_line_id_number_index" ON "tickets" USING btree ("line_id","number");--> statement-breakpoint
+CREATE INDEX "tickets_state_number_index" ON "tickets" USING btree ("state","number");

@@ -1,19 +1,11 @@
 import { z } from 'zod';
-
-/** PostgreSQL can store no NUL, and no published text needs a control character. */
-const text = (max: number): z.ZodString =>
-  z
-    .string()
-    .trim()
-    .min(1)
-    .max(max)
-    .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'must not contain control characters');
+import { lineOfText } from '../text';
 
 const inBothLanguages = <Schema extends z.ZodType>(
   schema: Schema,
 ): z.ZodObject<{ en: Schema; it: Schema }> => z.object({ en: schema, it: schema });
 
-const httpsUrl = z.url({ protocol: /^https$/ }).pipe(text(2000));
+const httpsUrl = z.url({ protocol: /^https$/ }).pipe(lineOfText(2000));
 
 export const contentIdSchema = z
   .string()
@@ -24,9 +16,9 @@ export type GuideTopic = z.infer<typeof guideTopicSchema>;
 
 export const guideDraftSchema = z.object({
   topic: guideTopicSchema,
-  title: inBothLanguages(text(120)),
-  summary: inBothLanguages(text(300)),
-  steps: inBothLanguages(z.array(text(600)).min(1).max(20)),
+  title: inBothLanguages(lineOfText(120)),
+  summary: inBothLanguages(lineOfText(300)),
+  steps: inBothLanguages(z.array(lineOfText(600)).min(1).max(20)),
   /** An address, or the name of the video that comes with the app. */
   video: z
     .union([z.literal('modem-placement'), httpsUrl])
@@ -38,8 +30,8 @@ export type Guide = z.infer<typeof guideSchema>;
 
 export const serviceLinkDraftSchema = z.object({
   kind: z.enum(['account', 'bills', 'mobile', 'tv', 'mail', 'other']),
-  title: inBothLanguages(text(80)),
-  description: inBothLanguages(text(200)),
+  title: inBothLanguages(lineOfText(80)),
+  description: inBothLanguages(lineOfText(200)),
   url: httpsUrl,
   /** Lower comes first. */
   position: z.int().min(0).max(1000).default(0),
@@ -48,13 +40,13 @@ export const serviceLinkSchema = serviceLinkDraftSchema.extend({ id: contentIdSc
 export type ServiceLink = z.infer<typeof serviceLinkSchema>;
 
 export const shopSchema = z.object({
-  id: text(64),
-  name: text(120),
-  address: text(200),
-  city: text(100),
-  postcode: text(16),
-  phone: text(32).nullable(),
-  hours: text(200).nullable(),
+  id: lineOfText(64),
+  name: lineOfText(120),
+  address: lineOfText(200),
+  city: lineOfText(100),
+  postcode: lineOfText(16),
+  phone: lineOfText(32).nullable(),
+  hours: lineOfText(200).nullable(),
   latitude: z.number().min(-90).max(90),
   longitude: z.number().min(-180).max(180),
 });

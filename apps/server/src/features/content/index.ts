@@ -5,7 +5,7 @@ import { listGuides, saveGuide } from './guides';
 import { serviceLinks } from './schema';
 import { searchShops } from './shops';
 
-function checkedId(id: string): string {
+export function checkedId(id: string): string {
   const { error } = contentIdSchema.safeParse(id);
   if (error) throw new ApiError('invalid', `the id ${error.issues[0]?.message}`);
   return id;

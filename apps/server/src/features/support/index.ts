@@ -1,3 +1,83 @@
-import type { Feature } from '../../platform';
+import {
+  ApiError,
+  hasFullSupport,
+  SECOND,
+  supportedServices,
+  supportRoutes,
+  type AccountKind,
+  type LineService,
+} from '@modem/core';
+import { z } from 'zod';
+import { httpUrlSetting, readSettings, type Feature } from '../../platform';
+import { checkedId } from '../content';
+import type { LineRecord } from '../lines/schema';
+import { createAssistant } from './assistant/answer';
+import {
+  announceOutage,
+  chooseOutageSms,
+  endOutage,
+  listOutages,
+  readOutageStatus,
+} from './outages';
+import { sendDueSms } from './sms';
+import { listTickets, listTicketsForTechnicians, moveTicket, openTicket } from './tickets';
+import { listTvModels, saveTvModel, withdrawTvModel } from './tv-models';
 
-export const supportFeature: Feature = () => {};
+const SMS_SWEEP_MS = 30 * SECOND;
+
+const SETTINGS = {
+  /** Where each outage SMS is posted. Unset, the requests stay pending. */
+  SMS_WEBHOOK_URL: httpUrlSetting.optional(),
+  /** Sent to the webhook as a bearer token. */
+  SMS_WEBHOOK_TOKEN: z.string().optional(),
+};
+
+function requireService(kind: AccountKind, line: LineRecord, service: LineService): void {
+  if (supportedServices(kind, line).includes(service)) return;
+  throw hasFullSupport(kind)
+    ? new ApiError('unsupported', 'this line has no TV service', { reason: 'no-tv' })
+    : new ApiError('residential-only', 'available for residential accounts');
+}
+
+export const supportFeature: Feature = (api, services) => {
+  const { db, jobs, env } = services;
+  const { SMS_WEBHOOK_URL: url, SMS_WEBHOOK_TOKEN: token } = readSettings(env, SETTINGS);
+  const sendSms = url ? (): Promise<void> => sendDueSms(services, { url, token }) : null;
+  const answer = createAssistant(services);
+
+  api.handle(supportRoutes.tickets, ({ line }) => listTickets(db, line.id));
+  api.handle(supportRoutes.openTicket, ({ caller, line, body }) => {
+    requireService(caller.kind, line, body.service);
+    return openTicket(services, line, body);
+  });
+  api.handle(supportRoutes.allTickets, ({ query }) => listTicketsForTechnicians(db, query));
+  api.handle(supportRoutes.moveTicket, ({ params, body }) =>
+    moveTicket(services, params.ticketId, body),
+  );
+
+  api.handle(supportRoutes.outage, ({ line }) => readOutageStatus(db, line));
+  api.handle(supportRoutes.chooseOutageSms, ({ line, body }) =>
+    chooseOutageSms(services, line, body),
+  );
+  api.handle(supportRoutes.allOutages, () => listOutages(db));
+  api.handle(supportRoutes.declareOutage, ({ params, body: { expectedFix } }) =>
+    announceOutage(services, params.area, expectedFix ? new Date(expectedFix) : null),
+  );
+  api.handle(supportRoutes.resolveOutage, async ({ params }) => {
+    await endOutage(services, params.area);
+    if (sendSms) jobs.spawn('send-sms', sendSms);
+  });
+  if (sendSms) jobs.every('send-sms', SMS_SWEEP_MS, sendSms);
+
+  api.handle(supportRoutes.lineTvModels, ({ caller, line }) => {
+    requireService(caller.kind, line, 'tv');
+    return listTvModels(db);
+  });
+  api.handle(supportRoutes.tvModels, () => listTvModels(db));
+  api.handle(supportRoutes.saveTvModel, ({ params, body }) =>
+    saveTvModel(db, { ...body, id: checkedId(params.modelId) }),
+  );
+  api.handle(supportRoutes.withdrawTvModel, ({ params }) => withdrawTvModel(db, params.modelId));
+
+  api.handle(supportRoutes.ask, ({ line, body }) => answer(line, body.question));
+};

@@ -1,0 +1,43 @@
+import { setTimeout as delay } from 'node:timers/promises';
+import { isTicketOpen, SECOND, type AssistantAnswer } from '@modem/core';
+import type { Services } from '../../../platform';
+import { listGuides } from '../../content/guides';
+import { isManaged } from '../../lines/records';
+import type { LineRecord } from '../../lines/schema';
+import { createWake } from '../../lines/wake';
+import { examineLine } from '../examine';
+import { readOutageStatus } from '../outages';
+import { listTickets } from '../tickets';
+import { createMatcher } from './match';
+
+const FRESH_FOR_MS = 3 * SECOND;
+const WAIT_FOR_MODEM_MS = 5 * SECOND;
+
+type Assistant = (line: LineRecord, question: string) => Promise<AssistantAnswer>;
+
+export function createAssistant(services: Services): Assistant {
+  const { db } = services;
+  const wake = createWake(services);
+  const match = createMatcher();
+
+  return async (line, question) => {
+    const meaning = match(question, await listGuides(db));
+    if ('service' in meaning && meaning.service === 'tv' && !line.hasTv) return { kind: 'no-tv' };
+    switch (meaning.kind) {
+      case 'diagnosis': {
+        if (isManaged(services, line)) {
+          const patience = delay(WAIT_FOR_MODEM_MS, null, { ref: false });
+          await Promise.race([wake(line, FRESH_FOR_MS), patience]);
+        }
+        const { diagnosis, verdict } = await examineLine(services, line, meaning.service);
+        return { kind: 'diagnosis', diagnosis, verdict };
+      }
+      case 'outage':
+        return { kind: 'outage', outage: (await readOutageStatus(db, line)).outage };
+      case 'reports':
+        return { kind: 'reports', open: (await listTickets(db, line.id)).filter(isTicketOpen) };
+      default:
+        return meaning;
+    }
+  };
+}

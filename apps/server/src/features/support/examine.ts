@@ -1,0 +1,24 @@
+import { diagnoseService, toSnapshot, type LineService, type TicketEvidence } from '@modem/core';
+import type { Services } from '../../platform';
+import { readLineState } from '../history';
+import type { LineRecord } from '../lines/schema';
+import { listTvModels } from './tv-models';
+
+/** Diagnoses a service from the latest stored readings, and gives the figures behind that. */
+export async function examineLine(
+  { db, clock }: Services,
+  line: LineRecord,
+  service: LineService,
+): Promise<Omit<TicketEvidence, 'fromPhone'>> {
+  const { reading, facts } = await readLineState(db, line.id);
+  const snapshot = toSnapshot(reading, facts, clock.now());
+  const tvModels = service === 'tv' ? await listTvModels(db) : [];
+  return {
+    diagnosis: diagnoseService(service, { snapshot, line, tvModels }),
+    verdict: snapshot.verdict,
+    modem: reading.modem,
+    line: reading.line,
+    parts: reading.parts,
+    drops: facts.drops,
+  };
+}

@@ -1,0 +1,113 @@
+import {
+  ApiError,
+  type AreaOutage,
+  type OutageOverview,
+  type OutageStatus,
+  type SmsChoice,
+} from '@modem/core';
+import { and, count, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import type { Db, Services } from '../../platform';
+import { accounts } from '../accounts/schema';
+import { declareOutage, resolveOutage } from '../history';
+import { outages } from '../history/schema';
+import { toAreaOutage } from '../history/states';
+import { lines, type LineRecord } from '../lines/schema';
+import { smsRequests } from './schema';
+
+const requestOf = (accountId: string, outageId: string | typeof outages.id) =>
+  and(eq(smsRequests.accountId, accountId), eq(smsRequests.outageId, outageId));
+
+export async function readOutageStatus(db: Db, line: LineRecord): Promise<OutageStatus> {
+  const [row] = await db
+    .select({ own: accounts.contactNumber, outage: outages, asked: smsRequests.contactNumber })
+    .from(lines)
+    .innerJoin(accounts, eq(accounts.id, lines.accountId))
+    .leftJoin(outages, and(eq(outages.area, lines.area), isNull(outages.resolvedAt)))
+    .leftJoin(smsRequests, requestOf(line.accountId, outages.id))
+    .where(eq(lines.id, line.id));
+  return {
+    outage: row?.outage ? { ...toAreaOutage(row.outage), smsRequested: row.asked !== null } : null,
+    contactNumber: row?.asked ?? row?.own ?? null,
+  };
+}
+
+/** An account gets one message for an outage, however many of its lines are in the area. */
+export async function chooseOutageSms(
+  { db, clock }: Services,
+  line: LineRecord,
+  { wanted, language }: SmsChoice,
+): Promise<OutageStatus> {
+  const { accountId } = line;
+  const { outage, contactNumber } = await readOutageStatus(db, line);
+  if (!outage) throw new ApiError('conflict', 'the area has no outage', { reason: 'no-outage' });
+  if (!wanted) {
+    await db.delete(smsRequests).where(requestOf(accountId, outage.id));
+  } else if (contactNumber) {
+    const dueAt = new Date(clock.now());
+    await db
+      .insert(smsRequests)
+      .values({ outageId: outage.id, accountId, contactNumber, language, dueAt })
+      .onConflictDoNothing();
+  } else {
+    throw new ApiError('unsupported', 'the account has no contact number', { reason: 'no-number' });
+  }
+  return readOutageStatus(db, line);
+}
+
+export async function listOutages(db: Db): Promise<OutageOverview[]> {
+  const rows = await db
+    .select({ outage: outages, smsPending: count(smsRequests.id) })
+    .from(outages)
+    .leftJoin(smsRequests, eq(smsRequests.outageId, outages.id))
+    .where(or(isNull(outages.resolvedAt), isNotNull(smsRequests.id)))
+    .groupBy(outages.id)
+    .orderBy(outages.startedAt, outages.id);
+  return rows.map(({ outage, smsPending }) => ({
+    ...toAreaOutage(outage),
+    resolvedAt: outage.resolvedAt?.toISOString() ?? null,
+    smsPending,
+  }));
+}
+
+/** Alerts lead to the Outages screen, which only residential accounts have. */
+async function stageAlert(
+  { push }: Services,
+  tx: Db,
+  area: string,
+  state: 'active' | 'resolved',
+): Promise<() => void> {
+  const homes = await tx
+    .select({ id: lines.id })
+    .from(lines)
+    .innerJoin(accounts, eq(accounts.id, lines.accountId))
+    .where(and(eq(lines.area, area), eq(accounts.kind, 'residential')));
+  const lineIds = homes.map(({ id }) => id);
+  return push.stage(tx, lineIds, { kind: 'outage', data: { state } });
+}
+
+export async function announceOutage(
+  services: Services,
+  area: string,
+  expectedFix: Date | null,
+): Promise<AreaOutage & { lines: number }> {
+  const { db, clock } = services;
+  const { outage, lineIds, alert } = await db.transaction(async (tx) => {
+    const change = await declareOutage({ db: tx, clock }, { area, expectedFix });
+    // Areas are matched exactly, so a misspelt one would otherwise alert nobody, unnoticed.
+    if (change.lineIds.length === 0) throw new ApiError('not-found', 'no line is in that area');
+    const staged = change.isNew ? await stageAlert(services, tx, area, 'active') : null;
+    return { ...change, alert: staged };
+  });
+  alert?.();
+  return { ...outage, lines: lineIds.length };
+}
+
+export async function endOutage(services: Services, area: string): Promise<void> {
+  const { db, clock } = services;
+  const alert = await db.transaction(async (tx) => {
+    const change = await resolveOutage({ db: tx, clock }, area);
+    if (!change) throw new ApiError('not-found', 'that area has no outage');
+    return stageAlert(services, tx, area, 'resolved');
+  });
+  alert();
+}

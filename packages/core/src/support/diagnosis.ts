@@ -1,0 +1,163 @@
+import { z } from 'zod';
+import type { AccountKind, Line } from '../account';
+import { gradeDeviceSignal, isDeviceOnline } from '../devices';
+import type { FindingCode, NextStep, Snapshot, Verdict } from '../line';
+import { findTvBoxes, type TvModel } from './tv';
+
+export const LINE_SERVICES = ['internet', 'mail', 'phone', 'tv'] as const;
+export const lineServiceSchema = z.enum(LINE_SERVICES);
+export type LineService = z.infer<typeof lineServiceSchema>;
+
+/** Business and company accounts have only Diagnose line and My reports. */
+export const hasFullSupport = (kind: AccountKind): boolean => kind === 'residential';
+
+/** What a customer can diagnose and report on a line. */
+export const supportedServices = (kind: AccountKind, line: Pick<Line, 'hasTv'>): LineService[] =>
+  LINE_SERVICES.filter((service) => service !== 'tv' || (line.hasTv && hasFullSupport(kind)));
+
+export const selfFixSchema = z.enum([
+  'wait',
+  'join-wifi',
+  'power',
+  'cables',
+  'fibre',
+  'filters',
+  'antenna',
+  'restart',
+  'repeater',
+  'wifi-on',
+  'wifi-channel',
+  'wifi-signal',
+  'heavy-use',
+  'unblock',
+  'one-device',
+  'mail',
+  'voice',
+  'handset',
+  'phone-socket',
+  'tv-connect',
+  'tv-signal',
+  'tv-restart',
+]);
+export type SelfFix = z.infer<typeof selfFixSchema>;
+
+export const diagnosisSchema = z.object({
+  service: lineServiceSchema,
+  /** `line`: the line's verdict is the answer. */
+  outcome: z.enum([
+    'line',
+    'mail-unchecked',
+    'phone-analogue',
+    'voice-registered',
+    'voice-unregistered',
+    'voice-disabled',
+    'voice-unknown',
+    'tv-fine',
+    'tv-weak',
+    'tv-offline',
+    'tv-blocked',
+    'tv-missing',
+    'tv-unknown',
+  ]),
+  /** Null: there is nothing for the customer to try. */
+  fix: selfFixSchema.nullable(),
+});
+export type Diagnosis = z.infer<typeof diagnosisSchema>;
+type Result = Omit<Diagnosis, 'service'>;
+
+const FIX_BY_STEP: Record<NextStep, SelfFix | null> = {
+  wait: 'wait',
+  'follow-outage': null,
+  'check-power': 'power',
+  'check-supply': 'power',
+  'join-wifi': 'join-wifi',
+  'check-cables': 'cables',
+  'check-fibre': 'fibre',
+  'check-filters': 'filters',
+  'aim-antenna': 'antenna',
+  'restart-modem': 'restart',
+  'report-fault': null,
+  'check-repeater': 'repeater',
+  'move-repeater': 'repeater',
+  'turn-on-wifi': 'wifi-on',
+  'optimise-wifi': 'wifi-channel',
+  'move-closer': 'wifi-signal',
+  'see-device': 'heavy-use',
+  'see-devices': 'heavy-use',
+  'run-tests': 'restart',
+};
+
+/** With these no service can work, or nothing can be said of one. */
+const STOPS_EVERYTHING: Verdict['code'][] = [
+  'area-outage',
+  'restarting',
+  'modem-silent',
+  'no-recent-reading',
+  'connecting',
+  'no-session',
+  'dns-failing',
+  'link-down',
+  'no-light',
+  'no-cell',
+  'link-training',
+  'no-internet',
+] satisfies FindingCode[];
+
+function ofLine({ code, nextStep }: Verdict): Result {
+  if (code === 'device-blocked') return { outcome: 'line', fix: 'unblock' };
+  return { outcome: 'line', fix: nextStep ? FIX_BY_STEP[nextStep] : 'one-device' };
+}
+
+/** Calls and video also suffer on a poor line, which mail gets through. */
+const isLinePoor = ({ culprit }: Verdict): boolean =>
+  culprit === 'modem' || culprit === 'line' || culprit === 'operator';
+
+function ofVoice({ voice, verdict }: Snapshot): Result {
+  const states = voice?.map(({ state }) => state) ?? [];
+  if (states.includes('unregistered') || states.includes('registering')) {
+    return { outcome: 'voice-unregistered', fix: 'voice' };
+  }
+  if (states.length > 0 && states.every((state) => state === 'disabled')) {
+    return { outcome: 'voice-disabled', fix: null };
+  }
+  if (isLinePoor(verdict)) return ofLine(verdict);
+  const outcome = states.includes('registered') ? 'voice-registered' : 'voice-unknown';
+  return { outcome, fix: 'handset' };
+}
+
+function ofTv({ devices, verdict }: Snapshot, models: TvModel[]): Result {
+  if (isLinePoor(verdict)) return ofLine(verdict);
+  if (!devices || models.length === 0) return { outcome: 'tv-unknown', fix: 'tv-restart' };
+  const boxes = findTvBoxes(devices, models).map(({ device }) => device);
+  const online = boxes.filter(isDeviceOnline);
+  if (boxes.length === 0) return { outcome: 'tv-missing', fix: 'tv-connect' };
+  if (boxes.some(({ blocked }) => blocked)) return { outcome: 'tv-blocked', fix: 'unblock' };
+  // Modems go on listing a box that was replaced, so one that is off counts only if all are.
+  if (online.length === 0) return { outcome: 'tv-offline', fix: 'tv-connect' };
+  return online.some((box) => box.link !== 'cable' && gradeDeviceSignal(box) === 'poor')
+    ? { outcome: 'tv-weak', fix: 'tv-signal' }
+    : { outcome: 'tv-fine', fix: 'tv-restart' };
+}
+
+interface Evidence {
+  snapshot: Snapshot;
+  line: Pick<Line, 'hasVoip'>;
+  tvModels: TvModel[];
+}
+
+function resultOf(service: LineService, { snapshot, line, tvModels }: Evidence): Result {
+  const { verdict } = snapshot;
+  // A telephone on the copper pair works without the modem.
+  if (service === 'phone' && !line.hasVoip && verdict.code !== 'area-outage') {
+    return { outcome: 'phone-analogue', fix: 'phone-socket' };
+  }
+  if (service === 'internet' || STOPS_EVERYTHING.includes(verdict.code)) return ofLine(verdict);
+  if (service === 'mail') return { outcome: 'mail-unchecked', fix: 'mail' };
+  return service === 'phone' ? ofVoice(snapshot) : ofTv(snapshot, tvModels);
+}
+
+/** Says what the readings mean for one service, and what the customer can try. */
+export const diagnoseService = (service: LineService, evidence: Evidence): Diagnosis => ({
+  service,
+  ...resultOf(service, evidence),
+});
