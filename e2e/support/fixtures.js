@@ -4,7 +4,8 @@ import { signInOn } from './phone.js';
 
 export { expect };
 
-const isElsewhere = ({ protocol, hostname }) => /^http/.test(protocol) && hostname !== '127.0.0.1';
+const isElsewhere = ({ protocol, hostname }) =>
+  /^http/.test(protocol) && !['127.0.0.1', 'localhost'].includes(hostname);
 
 export const test = base.extend({
   /** `test.use({ demoArgs: [] })` gives a demo with its 30 days of history. */
