@@ -175,7 +175,6 @@ CREATE TABLE "plan_pins" (
 CREATE TABLE "modem_tests" (
 	"line_id" text PRIMARY KEY NOT NULL,
 	"id" uuid NOT NULL,
-	"kind" text NOT NULL,
 	"phase" text,
 	"failure" text,
 	"expires_at" timestamp with time zone NOT NULL

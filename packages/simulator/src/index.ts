@@ -10,5 +10,6 @@ export * from './lan/connect-face';
 export type { Drop, Face, FaceReply, FaceRequest, Link, LinkOptions } from './lan/face';
 export * from './lan/lan';
 export * from './lan/serve-face';
+export * from './lan/shaped-link';
 export * from './presets/homes';
 export * from './presets/modems';

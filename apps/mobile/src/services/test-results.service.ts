@@ -3,6 +3,9 @@ import { randomUUID } from 'expo-crypto';
 import { enqueue } from './outbox.service';
 import { queryClient, routeKey } from './query.service';
 
+export const refreshTestHistory = (lineId: string): void =>
+  void queryClient.invalidateQueries({ queryKey: routeKey(lineTestRoutes.history, lineId) });
+
 /** Puts a result in History. It is kept on the phone until the backend has it. */
 export async function saveTestResult<Finding extends TestFinding>(
   lineId: string,
@@ -12,6 +15,6 @@ export async function saveTestResult<Finding extends TestFinding>(
   const stamp = { id: randomUUID(), lineId, ranOn, startedAt: toInstant(startedAtMs) };
   const result = { ...finding, ...stamp } as Finding & TestResult;
   await enqueue(lineTestRoutes.save, { params: { id: lineId }, body: result });
-  void queryClient.invalidateQueries({ queryKey: routeKey(lineTestRoutes.history, lineId) });
+  refreshTestHistory(lineId);
   return result;
 }

@@ -1,3 +1,11 @@
+export * from './librespeed';
+export * from './meter';
 export * from './results';
 export * from './routes';
 export * from './setup';
+export * from './signal';
+export * from './speed-engine';
+export * from './speed-verdict';
+export * from './targets';
+export type { TestFetch } from './web-client';
+export * from './signal-survey';

@@ -128,6 +128,8 @@ export const testFailureSchema = z.enum([
   /** The test server's limits were reached, or the modem is running another test. */
   'busy',
   'not-at-home',
+  /** The app left the foreground, where the system slows or stops its transfers. */
+  'interrupted',
   'modem-away',
   'unsupported',
 ]);

@@ -20,7 +20,7 @@ export const testSetupSchema = z.object({
     .object({
       /** `backend`: an address of this server. `librespeed`: the folder that holds garbage.php. */
       kind: z.enum(['backend', 'librespeed']),
-      url: webUrl,
+      url: webUrl.overwrite((url) => url.replace(/\/$/, '')),
     })
     .nullable()
     .default(null),

@@ -1,13 +1,23 @@
 import { lineTestRoutes, toInstant } from '@modem/core';
 import type { Feature } from '../../platform';
-import { listTestResults, storeTestResult } from './results';
+import { serveModemTests } from './modem-tests';
+import { listTestResults, recordTestResult } from './results';
+import { serveSetups } from './setups';
+import { serveSignal } from './signal';
+import { serveSpeedEndpoints } from './speed-endpoints';
 
-export const lineTestsFeature: Feature = (api, { db, clock }) => {
+export const lineTestsFeature: Feature = (api, services) => {
+  const { db, clock } = services;
+
   api.handle(lineTestRoutes.history, ({ line, query }) => listTestResults(db, line.id, query));
 
   api.handle(lineTestRoutes.save, ({ line, body }) => {
     // A phone whose clock runs ahead must not keep its results on top of later ones.
     const startedAt = toInstant(Math.min(Date.parse(body.startedAt), clock.now()));
-    return storeTestResult(db, { ...body, lineId: line.id, startedAt });
+    return recordTestResult(db, { ...body, lineId: line.id, startedAt });
   });
+
+  for (const serve of [serveSetups, serveSpeedEndpoints, serveModemTests, serveSignal]) {
+    serve(api, services);
+  }
 };

@@ -1,4 +1,5 @@
 import {
+  dnsWorksFor,
   KEPT_TESTS_PER_KIND,
   type TestKind,
   type TestResult,
@@ -6,6 +7,7 @@ import {
 } from '@modem/core';
 import { and, desc, eq, notInArray } from 'drizzle-orm';
 import type { Db } from '../../platform';
+import { noteDnsResult } from '../history/dns';
 import { testResults } from './schema';
 
 const NEWEST_FIRST = [desc(testResults.startedAt), desc(testResults.id)];
@@ -30,6 +32,14 @@ export async function storeTestResult(db: Db, result: TestResult): Promise<boole
     .limit(KEPT_TESTS_PER_KIND);
   await db.delete(testResults).where(and(siblings, notInArray(testResults.id, kept)));
   return true;
+}
+
+/** Stores a result, and tells the verdict what it found out about DNS. */
+export async function recordTestResult(db: Db, result: TestResult): Promise<void> {
+  if (!(await storeTestResult(db, result))) return;
+  const works =
+    result.kind === 'reach' || result.kind === 'browse' ? dnsWorksFor(result.data.items) : null;
+  if (works !== null) await noteDnsResult(db, result.lineId, works, Date.parse(result.startedAt));
 }
 
 export async function listTestResults<Kind extends TestKind>(

@@ -1,4 +1,4 @@
-import type { ModemTestKind, SpeedPhase, TestFailure, TestResult, TestSetup } from '@modem/core';
+import type { SpeedPhase, TestFailure, TestResult, TestSetup } from '@modem/core';
 import { index, jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { lineReference } from '../lines/schema';
 
@@ -23,7 +23,6 @@ export const testResults = pgTable(
 export const modemTests = pgTable('modem_tests', {
   lineId: lineReference().primaryKey(),
   id: uuid().notNull(),
-  kind: text().$type<ModemTestKind>().notNull(),
   /** Null once the test has ended. */
   phase: text().$type<SpeedPhase>(),
   failure: text().$type<TestFailure>(),

@@ -1,0 +1,57 @@
+import { lineTestRoutes, MINUTE } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { TEST_ICONS } from '@/components/tests/looks';
+import { SpeedTestCard } from '@/components/tests/SpeedTestCard';
+import { TargetTestCard } from '@/components/tests/TargetTestCard';
+import { TestHistory } from '@/components/tests/TestHistory';
+import { useSnapshot } from '@/hooks/modem/useSnapshot';
+import { useLine } from '@/hooks/session/useLine';
+import { useSpeedTest } from '@/hooks/tests/useSpeedTest';
+import { useTargetTest } from '@/hooks/tests/useTargetTest';
+import { queryClient, routeKey } from '@/services/query.service';
+
+const POLLING = { line: MINUTE / 2, devices: Infinity, repeaters: Infinity };
+
+export default function TestsScreen(): ReactElement {
+  const { t } = useTranslation('tests');
+  const { id, technology } = useLine();
+  const { refresh } = useSnapshot(POLLING);
+  const speed = useSpeedTest();
+  const reach = useTargetTest('reach');
+  const browse = useTargetTest('browse');
+  const busy = speed.running || reach.running || browse.running;
+
+  const reload = (): Promise<unknown> =>
+    Promise.all([
+      refresh(),
+      ...[lineTestRoutes.history, lineTestRoutes.setup].map((route) =>
+        queryClient.invalidateQueries({ queryKey: routeKey(route, id) }),
+      ),
+    ]);
+
+  return (
+    <Screen title={t('title')} onRefresh={reload}>
+      <ConnectionBanner />
+      <SpeedTestCard test={speed} busy={busy} />
+      {technology === 'FWA' && (
+        <Group>
+          <Row
+            icon={TEST_ICONS.signal}
+            title={t('kind.signal')}
+            subtitle={t('signal.intro')}
+            href="/modem/signal"
+            disabled={busy}
+          />
+        </Group>
+      )}
+      <TargetTestCard test={reach} busy={busy} />
+      <TargetTestCard test={browse} busy={busy} />
+      <TestHistory />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { figureOf, gradeRsrp, gradeSinr, type TestResult } from '@modem/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
+import { Figure } from '../Figure';
+import { GradedFigure } from '../line/GradedFigure';
+import { Sheet } from '../Sheet';
+import { Text } from '../Text';
+import { SignalAdvice } from './signal/SignalAdvice';
+import { SpotList } from './signal/SpotList';
+import { SpeedResult } from './SpeedResult';
+import { SpeedStats } from './SpeedStats';
+import { TargetResults } from './TargetResults';
+
+function Details({ result }: { result: TestResult }): ReactNode {
+  const { t } = useTranslation('tests');
+  switch (result.kind) {
+    case 'speed':
+      return <SpeedResult result={result} />;
+    case 'reach':
+    case 'browse':
+      return <TargetResults result={result} />;
+    case 'signal': {
+      const { rsrp, sinr, band, setup, spots } = result.data;
+      const figures = [...figureOf('rsrp', rsrp, gradeRsrp), ...figureOf('sinr', sinr, gradeSinr)];
+      return (
+        <>
+          <SignalAdvice level={result.data} setup={setup} />
+          <View>
+            {figures.map((figure) => (
+              <GradedFigure key={figure.id} figure={figure} />
+            ))}
+            <Figure label={t('signal.band')} value={band} />
+          </View>
+          <SpotList spots={spots} />
+        </>
+      );
+    }
+    case 'wifi':
+      return (
+        <>
+          {!!result.data.name && <Text variant="heading">{result.data.name}</Text>}
+          <SpeedStats downMbps={result.data.downMbps} upMbps={result.data.upMbps} />
+          {!result.data.measured && <Text muted>{t('history.estimated')}</Text>}
+        </>
+      );
+    case 'checkup':
+      return null;
+  }
+}
+
+export function ResultSheet({
+  result,
+  onClose,
+}: {
+  result: TestResult | null;
+  onClose(): void;
+}): ReactNode {
+  const { t } = useTranslation('tests');
+  const format = useFormat();
+  if (!result) return null;
+  return (
+    <Sheet visible title={t(`kind.${result.kind}`)} onClose={onClose}>
+      <Text variant="caption" muted>
+        {`${format.dateTime(result.startedAt)} · ${t(`ranOn.${result.ranOn}`)}`}
+      </Text>
+      <Details result={result} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  figureOf,
+  gradeRsrp,
+  gradeSinr,
+  STEADY_READINGS,
+  steadySignal,
+  type SignalSetup,
+} from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { SignalTest } from '@/hooks/tests/useSignalTest';
+import { useTheme } from '@/theme';
+import { Card } from '../../Card';
+import { Gauge } from '../../charts/Gauge';
+import { Figure } from '../../Figure';
+import { GRADE_TONES } from '../../GradeBadge';
+import { GradedFigure } from '../../line/GradedFigure';
+import { Text } from '../../Text';
+import { Conclusion } from '../Conclusion';
+import { AimFeedback } from './AimFeedback';
+import { SignalAdvice } from './SignalAdvice';
+
+const RSRP_STOPS = [-125, -115, -105, -95, -85, -75, -65];
+
+const PAUSES = {
+  waiting: { tone: 'accent', icon: 'cell-tower' },
+  silent: { tone: 'neutral', icon: 'power' },
+  unreachable: { tone: 'neutral', icon: 'wifi-off' },
+  'no-signal': { tone: 'bad', icon: 'signal-cellular-off' },
+} as const;
+
+export function LiveSignalCard({
+  test,
+  setup,
+}: {
+  test: SignalTest;
+  setup: SignalSetup;
+}): ReactElement {
+  const { t } = useTranslation('tests');
+  const { colors } = useTheme();
+  const { level, survey, feed } = test;
+  const pause = feed === 'none' || survey.state === 'live' ? 'unreachable' : survey.state;
+  // Advice follows the steady level, so that it does not flicker on a boundary.
+  const steady = level && steadySignal(survey.levels.slice(-STEADY_READINGS));
+  const figures = level
+    ? [...figureOf('rsrp', level.rsrp, gradeRsrp), ...figureOf('sinr', level.sinr, gradeSinr)]
+    : [];
+
+  return (
+    <Card testID="live-signal">
+      {steady ? (
+        <SignalAdvice level={steady} setup={setup} />
+      ) : (
+        <Conclusion
+          {...PAUSES[pause]}
+          headline={t(`signal.pause.${pause}.title`)}
+          detail={t(`signal.pause.${pause}.message`)}
+        />
+      )}
+      <Gauge
+        label="RSRP"
+        unit="dBm"
+        size={220}
+        stops={RSRP_STOPS}
+        value={level && level.rsrp}
+        color={colors[GRADE_TONES[gradeRsrp(level && level.rsrp)]].fill}
+      />
+      {setup === 'antenna' && level && <AimFeedback test={test} level={level} />}
+      {level && (
+        <View>
+          {figures.map((figure) => (
+            <GradedFigure key={figure.id} figure={figure} />
+          ))}
+          <Figure label={t('signal.band')} value={level.band} explanation={t('signal.bandAbout')} />
+        </View>
+      )}
+      {feed !== 'none' && (
+        <Text variant="caption" muted center>
+          {t(`signal.feed.${feed}`)}
+        </Text>
+      )}
+    </Card>
+  );
+}

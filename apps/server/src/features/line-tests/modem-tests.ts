@@ -1,0 +1,154 @@
+// A test on the modem takes up to minutes, so the phone starts it and then asks how far it has got.
+import {
+  ApiError,
+  lineTestRoutes,
+  MINUTE,
+  ModemError,
+  TestError,
+  toInstant,
+  type ModemErrorCode,
+  type ModemTest,
+  type ModemTestKind,
+  type TestFailure,
+  type TestResult,
+} from '@modem/core';
+import { and, eq, isNotNull, isNull, lte, ne, or } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Feature, Services } from '../../platform';
+import { readLineState } from '../history/states';
+import { remoteDriver } from '../lines/records';
+import { testReachOnModem, testSpeedOnModem, type ModemRun } from './on-modem';
+import { listTestResults, recordTestResult } from './results';
+import { modemTests } from './schema';
+import { findTestSetup } from './setups';
+
+/** Longer than the driver waits for any one step. */
+const STEP_LIMIT_MS = 3 * MINUTE;
+
+const TESTS = {
+  speed: { needs: 'download-test', run: testSpeedOnModem },
+  reach: { needs: 'ping-test', run: testReachOnModem },
+} as const;
+
+const FAILURES: Partial<Record<ModemErrorCode, TestFailure>> = {
+  busy: 'busy',
+  unsupported: 'unsupported',
+  rejected: 'unsupported',
+};
+
+function failureOf(error: unknown): TestFailure {
+  if (error instanceof TestError) return error.failure;
+  return (error instanceof ModemError && FAILURES[error.code]) || 'modem-away';
+}
+
+const thisTest = (lineId: string, id: string) =>
+  and(eq(modemTests.lineId, lineId), eq(modemTests.id, id));
+
+function checkedId(id: string): string {
+  if (z.uuid().safeParse(id).success) return id;
+  throw new ApiError('invalid', 'the test id must be a UUID');
+}
+
+async function findTest(
+  { db, clock }: Services,
+  lineId: string,
+  id: string,
+): Promise<ModemTest | null> {
+  // In this order, a test that ends between the two reads is still found with its result.
+  const [row] = await db.select().from(modemTests).where(thisTest(lineId, id));
+  const [result] = await listTestResults(db, lineId, { id, limit: 1 });
+  if (result) return { state: 'done', result };
+  if (!row) return null;
+  if (row.phase && !row.failure && row.expiresAt.getTime() > clock.now()) {
+    return { state: 'running', phase: row.phase };
+  }
+  return { state: 'failed', failure: row.failure ?? 'modem-away' };
+}
+
+/** False while the modem is busy with another test, or if this one has already begun. */
+async function claim({ db, clock }: Services, lineId: string, id: string): Promise<boolean> {
+  const expiresAt = new Date(clock.now() + STEP_LIMIT_MS);
+  const test = { id, phase: 'ping' as const, failure: null, expiresAt };
+  const free = or(isNull(modemTests.phase), lte(modemTests.expiresAt, new Date(clock.now())));
+  const { rowCount } = await db
+    .insert(modemTests)
+    .values({ lineId, ...test })
+    .onConflictDoUpdate({
+      target: modemTests.lineId,
+      set: test,
+      setWhere: and(free, ne(modemTests.id, id)),
+    });
+  return rowCount === 1;
+}
+
+async function carryOut(
+  run: Omit<ModemRun, 'enter'>,
+  id: string,
+  kind: ModemTestKind,
+): Promise<void> {
+  const { db, clock, jobs } = run.services;
+  const lineId = run.line.id;
+  const startedAt = toInstant(clock.now());
+  const update = (changes: Partial<typeof modemTests.$inferInsert>) =>
+    db
+      .update(modemTests)
+      .set(changes)
+      .where(and(thisTest(lineId, id), isNull(modemTests.failure)));
+
+  const enter: ModemRun['enter'] = async (phase) => {
+    if (jobs.stopping.aborted) throw new TestError('modem-away');
+    const { rowCount } = await update({ phase, expiresAt: new Date(clock.now() + STEP_LIMIT_MS) });
+    if (!rowCount) throw new TestError('cancelled');
+  };
+
+  try {
+    const finding = await TESTS[kind].run({ ...run, enter });
+    // Finds the row only if the test was not cancelled during its last step.
+    if (!(await update({ id })).rowCount) return;
+    const result: TestResult = { ...finding, id, lineId, startedAt, ranOn: 'modem' };
+    await recordTestResult(db, result);
+  } catch (error) {
+    await update({ failure: failureOf(error) });
+    if (!(error instanceof TestError || error instanceof ModemError)) throw error;
+  } finally {
+    await db.update(modemTests).set({ phase: null }).where(thisTest(lineId, id));
+  }
+}
+
+export const serveModemTests: Feature = (api, services) => {
+  const { db, jobs } = services;
+
+  api.handle(lineTestRoutes.startOnModem, async ({ line, params, body: { kind } }) => {
+    const id = checkedId(params.testId);
+    const begun = await findTest(services, line.id, id);
+    if (begun) return begun;
+
+    const driver = remoteDriver(services, line);
+    const setup = await findTestSetup(db, line);
+    if (kind === 'speed' ? !setup.speedServer : !setup.services.length) {
+      throw new ApiError('unsupported', 'the test has no target', { reason: 'no-target' });
+    }
+    if (!(await readLineState(db, line.id)).capabilities.includes(TESTS[kind].needs)) {
+      throw new ApiError('unsupported', 'this modem cannot run the test');
+    }
+    if (await claim(services, line.id, id)) {
+      jobs.spawn('modem-test', () => carryOut({ services, line, driver, setup }, id, kind));
+    }
+    const test = await findTest(services, line.id, id);
+    if (test) return test;
+    throw new ApiError('conflict', 'the modem is running another test', { reason: 'test-running' });
+  });
+
+  api.handle(lineTestRoutes.onModem, async ({ line, params }) => {
+    const test = await findTest(services, line.id, checkedId(params.testId));
+    if (test) return test;
+    throw new ApiError('not-found', 'no such test');
+  });
+
+  api.handle(lineTestRoutes.cancelOnModem, ({ line, params }) =>
+    db
+      .update(modemTests)
+      .set({ failure: 'cancelled' })
+      .where(and(thisTest(line.id, checkedId(params.testId)), isNotNull(modemTests.phase))),
+  );
+};

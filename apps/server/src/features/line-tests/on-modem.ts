@@ -1,0 +1,95 @@
+// The tests themselves, as a modem runs them through the ACS: TR-143 transfers and IP ping.
+import {
+  checkTarget,
+  expectedSpeed,
+  hostOf,
+  judgeSpeed,
+  judgeTargets,
+  lineTestRoutes,
+  MEBIBYTE,
+  speedDownloadUrl,
+  speedUploadUrl,
+  TestError,
+  type SpeedPhase,
+  type TargetAnswer,
+  type TargetResult,
+  type TestFinding,
+  type TestSetup,
+} from '@modem/core';
+import type { RemoteDriver, TransferResult } from '@modem/drivers/tr069';
+import type { Services } from '../../platform';
+import { readLineState } from '../history/states';
+import type { LineRecord } from '../lines/schema';
+import { issueSpeedPath } from './passes';
+
+export interface ModemRun {
+  services: Services;
+  line: LineRecord;
+  driver: RemoteDriver;
+  setup: TestSetup;
+  /** Call before each step. It throws if the test was cancelled. */
+  enter(phase: SpeedPhase): Promise<void>;
+}
+
+/** A modem moves a file of fixed size, chosen to take about this long. */
+const TRANSFER_S = 8;
+/** Where neither the plan nor a sync rate is known. */
+const ASSUMED_MBPS = { down: 30, up: 5 };
+/** The modem may fetch the file on this many connections at once. */
+const DOWNLOAD_CONNECTIONS = 4;
+
+const bytesAt = (mbps: number): number => Math.round((mbps * 1e6 * TRANSFER_S) / 8);
+
+function rateOf({ outcome, mbps }: TransferResult): number {
+  if (outcome === 'ok' && mbps !== null) return mbps;
+  throw new TestError(outcome === 'dns-failure' || outcome === 'no-answer' ? outcome : 'refused');
+}
+
+export async function testSpeedOnModem(run: ModemRun): Promise<TestFinding> {
+  const { services, line, driver, setup, enter } = run;
+  const { kind, url } = setup.speedServer!;
+  const folder = kind === 'backend' ? url + issueSpeedPath(services, line.id) : url;
+  const { reading, capabilities } = await readLineState(services.db, line.id);
+  const expected = expectedSpeed(reading.line, line);
+
+  await enter('ping');
+  const ping = capabilities.includes('ping-test') ? await driver.ping(hostOf(url)) : null;
+
+  await enter('download');
+  const downBytes = bytesAt(expected?.downMbps ?? ASSUMED_MBPS.down) / DOWNLOAD_CONNECTIONS;
+  const mebibytes = Math.min(1024, Math.ceil(downBytes / MEBIBYTE));
+  const downMbps = rateOf(await driver.testDownload(speedDownloadUrl(folder, mebibytes)));
+
+  let upMbps = null;
+  if (capabilities.includes('upload-test')) {
+    await enter('upload');
+    const { bodyBytes } = lineTestRoutes.speedUploadByModem.limits;
+    const bytes = Math.min(bodyBytes, bytesAt(expected?.upMbps ?? ASSUMED_MBPS.up));
+    // Many LibreSpeed servers refuse a modem's PUT, which leaves the download worth having.
+    upMbps = (await driver.testUpload(speedUploadUrl(folder), bytes)).mbps;
+  }
+
+  const unmeasured = {
+    jitterMs: null,
+    downPingMs: null,
+    upPingMs: null,
+    downTrace: [],
+    upTrace: [],
+  };
+  return judgeSpeed(
+    { downMbps, upMbps, pingMs: ping?.avgMs ?? null, ...unmeasured },
+    expected,
+    null,
+  );
+}
+
+export async function testReachOnModem({ driver, setup, enter }: ModemRun): Promise<TestFinding> {
+  async function ping(url: string): Promise<TargetAnswer> {
+    await enter('ping');
+    const { outcome, avgMs } = await driver.ping(hostOf(url), 2);
+    return { outcome: outcome === 'failed' ? 'error' : outcome, ms: avgMs };
+  }
+  const items: TargetResult[] = [];
+  for (const target of setup.services) items.push(await checkTarget(target, ping));
+  return judgeTargets('reach', items);
+}

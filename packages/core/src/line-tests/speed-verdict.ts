@@ -1,0 +1,132 @@
+import { measuredSpeedLimit, type WifiSpeedEstimate } from '../devices';
+import {
+  gradeBufferbloat,
+  gradePlanShare,
+  lineCapacityKbps,
+  UNKNOWN_FACTS,
+  worstGrade,
+  type BufferbloatGrade,
+  type Grade,
+  type LineFacts,
+} from '../line';
+import { UNKNOWN_LINE, type LineReading } from '../modem';
+import { testStatusOf, type SpeedData, type SpeedMeasurement, type TestFinding } from './results';
+import { meanOf } from './statistics';
+
+type Plan = Pick<LineFacts, 'technology' | 'planDownKbps' | 'planUpKbps'>;
+
+/** The modem must beat the phone by this much to show that the Wi-Fi held it back. */
+const CLEARLY_FASTER = 1.25;
+
+/** The sync rate where that is below the plan, else the plan. Never a nominal fibre or cell rate. */
+export function expectedSpeed(line: LineReading | null, plan: Plan): SpeedData['expected'] {
+  const { technology, planDownKbps, planUpKbps } = plan;
+  const facts = { ...UNKNOWN_FACTS, technology, planDownKbps, planUpKbps };
+  const downKbps = lineCapacityKbps(line ?? UNKNOWN_LINE, facts, 'down');
+  const upKbps = lineCapacityKbps(line ?? UNKNOWN_LINE, facts, 'up');
+  if (downKbps === null) return null;
+  return {
+    basis: downKbps === planDownKbps ? 'plan' : 'sync',
+    downMbps: downKbps / 1000,
+    upMbps: upKbps && upKbps / 1000,
+  };
+}
+
+export interface SpeedShare {
+  percent: number | null;
+  grade: Grade;
+}
+
+function shareOf(mbps: number | null, expectedMbps: number | null | undefined): SpeedShare {
+  const percent = mbps !== null && expectedMbps ? (100 * mbps) / expectedMbps : null;
+  return { percent, grade: gradePlanShare(percent) };
+}
+
+/** Each direction against what the line could carry. */
+export const speedShares = ({
+  downMbps,
+  upMbps,
+  expected,
+}: Pick<SpeedData, 'downMbps' | 'upMbps' | 'expected'>): Record<'down' | 'up', SpeedShare> => ({
+  down: shareOf(downMbps, expected?.downMbps),
+  up: shareOf(upMbps, expected?.upMbps),
+});
+
+export interface DelayUnderLoad {
+  addedMs: number;
+  letter: BufferbloatGrade;
+  grade: Grade;
+}
+
+const DELAY_GRADES = {
+  'A+': 'good',
+  A: 'good',
+  B: 'good',
+  C: 'fair',
+  D: 'poor',
+  F: 'poor',
+} as const;
+
+export function delayUnderLoad({
+  pingMs,
+  downPingMs,
+  upPingMs,
+}: SpeedMeasurement): DelayUnderLoad | null {
+  if (pingMs === null || downPingMs === null || upPingMs === null) return null;
+  const addedMs = meanOf([downPingMs, upPingMs].map((ms) => Math.max(0, ms - pingMs)))!;
+  const letter = gradeBufferbloat(addedMs)!;
+  return { addedMs, letter, grade: DELAY_GRADES[letter] };
+}
+
+/** What is known of the Wi-Fi between a phone and the modem. */
+export interface PhonePath {
+  estimate: WifiSpeedEstimate | null;
+  /** What the modem itself has just measured, with no Wi-Fi in the way. */
+  modemMbps: number | null;
+}
+
+function limitOf(
+  downMbps: number,
+  expected: SpeedData['expected'],
+  { estimate, modemMbps }: PhonePath,
+): SpeedData['limit'] {
+  const lineKbps = expected && expected.downMbps * 1000;
+  const limit = measuredSpeedLimit(downMbps * 1000, lineKbps, estimate);
+  if (limit === 'line') return limit;
+  const wireless = estimate?.limit === 'repeater' ? 'repeater' : 'wifi';
+  if (modemMbps !== null) return modemMbps >= downMbps * CLEARLY_FASTER ? wireless : 'line';
+  return limit === 'wifi' ? wireless : limit;
+}
+
+/** `path` is null for a test on the modem, where only the line can be the limit. */
+export function judgeSpeed(
+  measurement: SpeedMeasurement,
+  expected: SpeedData['expected'],
+  path: PhonePath | null,
+): TestFinding<'speed'> {
+  const limit = path ? limitOf(measurement.downMbps, expected, path) : 'line';
+  const data = { ...measurement, expected, limit };
+  const { down, up } = speedShares(data);
+  const status = testStatusOf(worstGrade(down.grade, up.grade));
+  const heldByWifi = limit === 'wifi' || limit === 'repeater';
+  // Such a test never filled the line, so it cannot fail it.
+  return { kind: 'speed', status: heldByWifi && status === 'fail' ? 'warn' : status, data };
+}
+
+export type SpeedConclusion =
+  | 'as-expected'
+  | 'no-reference'
+  | 'wifi'
+  | 'repeater'
+  | 'slow-line'
+  | 'slow-upload'
+  | 'slow-somewhere';
+
+/** The one thing to tell the customer about a result. */
+export function concludeSpeed(data: SpeedData): SpeedConclusion {
+  const { down, up } = speedShares(data);
+  if (data.limit === 'wifi' || data.limit === 'repeater') return data.limit;
+  if (down.grade === 'unknown') return 'no-reference';
+  if (down.grade !== 'good') return data.limit === 'line' ? 'slow-line' : 'slow-somewhere';
+  return up.grade === 'fair' || up.grade === 'poor' ? 'slow-upload' : 'as-expected';
+}
