@@ -164,3 +164,26 @@ test('the list works at home with no backend', async ({ page, signIn }) => {
   await expect(button(page, 'Pause')).toBeDisabled();
   await expect(button(page, 'Block')).toBeEnabled();
 });
+
+test('this phone’s Wi-Fi is measured, and another device’s is only estimated', async ({
+  page,
+  signIn,
+}) => {
+  const line = await signIn('family', { technology: 'FTTC', path: '/modem/devices' });
+  await openDevice(page, 'Lucas iPhone');
+  await button(page, 'Measure Wi-Fi speed').click();
+  await expect(shown(page, /^Your line set the limit, not the Wi-Fi/)).toBeVisible({
+    timeout: 45_000,
+  });
+
+  await button(page, 'Back').click();
+  await openDevice(page, 'Chromecast');
+  await expect(shown(page, 'Not measured')).toBeVisible();
+  await button(page, 'Check Wi-Fi speed').click();
+  const saved = async () =>
+    (await line.call('GET', '/tests?kind=wifi')).map(({ data }) => [data.name, data.measured]);
+  await expect.poll(saved).toEqual([
+    ['Chromecast', false],
+    ['Lucas iPhone', true],
+  ]);
+});

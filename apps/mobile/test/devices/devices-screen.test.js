@@ -8,6 +8,11 @@ import { renderScreen } from '../support/render';
 
 jest.mock('@/hooks/modem/useSnapshot');
 jest.mock('@/hooks/useLineQuery');
+jest.mock('@/hooks/session/useLine', () => ({ useLine: () => ({ id: 'line' }) }));
+jest.mock('@tanstack/react-query', () => ({
+  ...jest.requireActual('@tanstack/react-query'),
+  useQuery: jest.fn(),
+}));
 jest.mock('@/hooks/modem/useConnection', () => ({ useConnection: () => ({ mode: 'local' }) }));
 jest.mock('@/hooks/devices/useThisPhone', () => ({
   useThisPhone: () => ({ mac: '00:00:00:00:00:02' }),

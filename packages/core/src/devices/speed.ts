@@ -1,4 +1,4 @@
-import type { DeviceReading, LineReading, Repeater } from '../modem';
+import type { DeviceReading, Repeater } from '../modem';
 
 /** Headers, acknowledgements and waiting for the air take the rest of a link rate. */
 const WIFI_EFFICIENCY = 0.6;
@@ -35,13 +35,4 @@ export function measuredSpeedLimit(
   if (lineKbps !== null && measuredKbps >= lineKbps * NEAR_LIMIT) return 'line';
   if (!estimate || estimate.limit === 'line') return 'unknown';
   return measuredKbps >= estimate.kbps / 2 ? 'wifi' : 'unknown';
-}
-
-/** What the line can deliver: a DSL line's sync rate, and otherwise the plan's rate. */
-export function wifiSpeedCeilingKbps(
-  line: LineReading | null,
-  planDownKbps: number | null,
-): number | null {
-  const syncKbps = line?.access === 'dsl' ? line.downKbps : null;
-  return syncKbps ? Math.min(syncKbps, planDownKbps ?? syncKbps) : planDownKbps;
 }

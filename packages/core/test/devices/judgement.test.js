@@ -16,6 +16,7 @@ import {
   shortMakerName,
   toInstant,
   wifiQuality,
+  withConfirmedBlocks,
   keepDeviceOrder,
   searchDevices,
   sortDevices,
@@ -271,4 +272,19 @@ it('knows which devices a LAN protocol cannot block', () => {
     null,
     'wifi-only',
   ]);
+});
+
+it('shows a confirmed block until the modem gives a newer list', () => {
+  const block = (blocked, minute, state = 'done') => ({
+    request: { kind: 'block', mac: MAC, blocked },
+    state,
+    finishedAt: toInstant(minute * 60_000),
+  });
+  const blockedAfter = (...operations) =>
+    withConfirmedBlocks([reading({ blocked: false })], toInstant(5 * 60_000), operations)[0]
+      .blocked;
+  expect(blockedAfter(block(true, 6))).toBe(true);
+  expect(blockedAfter(block(true, 4))).toBe(false);
+  expect(blockedAfter(block(true, 6, 'failed'))).toBe(false);
+  expect(blockedAfter(block(false, 7), block(true, 6))).toBe(false);
 });

@@ -1,10 +1,4 @@
-import {
-  adviseDevice,
-  deviceRoutes,
-  MINUTE,
-  wifiSpeedCeilingKbps,
-  type DeviceEntry,
-} from '@modem/core';
+import { adviseDevice, deviceRoutes, MINUTE, type DeviceEntry } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
@@ -15,7 +9,7 @@ import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
 import { useLabelDevice } from '@/hooks/devices/useLabelDevice';
 import { useThisPhone } from '@/hooks/devices/useThisPhone';
 import { useConnection } from '@/hooks/modem/useConnection';
-import { useLine } from '@/hooks/session/useLine';
+
 import { useLineQuery } from '@/hooks/useLineQuery';
 import { AccessCard } from './AccessCard';
 import { ConnectionFacts } from './ConnectionFacts';
@@ -25,7 +19,7 @@ import { DeviceIdentity } from './DeviceIdentity';
 import { DevicesNotice } from './DevicesNotice';
 import { NameSheet } from './NameSheet';
 import { QualityCard } from './QualityCard';
-import { SpeedCard } from './SpeedCard';
+import { EstimatedSpeedCard, MeasuredSpeedCard } from './SpeedCard';
 import { TrafficCard } from './TrafficCard';
 
 interface DeviceDetailProps {
@@ -36,7 +30,7 @@ interface DeviceDetailProps {
 export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement {
   const { t } = useTranslation('devices');
   const words = useDeviceWords();
-  const line = useLine();
+
   const { backendUp } = useConnection();
   const label = useLabelDevice();
   const [renaming, setRenaming] = useState(false);
@@ -47,6 +41,7 @@ export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement 
   const isThisPhone = entry.macs.includes(useThisPhone()?.mac ?? '');
   const repeaters = snapshot?.repeaters ?? [];
   const repeater = repeaters.find(({ id }) => id === reading?.repeaterId) ?? null;
+  const SpeedCard = isThisPhone ? MeasuredSpeedCard : EstimatedSpeedCard;
   const wireless = reading?.link !== 'cable';
 
   return (
@@ -75,15 +70,7 @@ export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement 
       )}
       <AccessCard entry={entry} />
       {wireless && <QualityCard entry={entry} />}
-      {wireless && entry.online && reading && (
-        <SpeedCard
-          reading={reading}
-          repeater={repeater}
-          lineKbps={wifiSpeedCeilingKbps(snapshot?.line ?? null, line.planDownKbps)}
-          isThisPhone={isThisPhone}
-          onCheck={state.refresh}
-        />
-      )}
+      {wireless && entry.online && <SpeedCard entry={entry} />}
       <DeviceIdentity
         entry={entry}
         entries={state.entries ?? []}

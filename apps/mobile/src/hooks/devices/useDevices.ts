@@ -2,16 +2,23 @@ import {
   deviceRoutes,
   listDevices,
   SECOND,
+  withConfirmedBlocks,
   type DeviceDirectory,
   type DeviceEntry,
 } from '@modem/core';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { remoteSnapshotQuery } from '@/services/modem.service';
+import { useOperationsStore } from '@/stores/operations.store';
 import { useSnapshot, type SnapshotState } from '../modem/useSnapshot';
+import { useLine } from '../session/useLine';
 import { useLineQuery } from '../useLineQuery';
+import { useVisible } from '../useVisible';
 
 export const DIRECTORY_EVERY_MS = 15 * SECOND;
 const LIVE = { devices: 30 * SECOND, repeaters: Infinity };
+/** Just over the least time that the backend leaves between two wakes of a modem. */
+const WAKE_EVERY_MS = 32 * SECOND;
 const GLANCE_EVERY_MS = 60 * SECOND;
 
 export interface DevicesState extends SnapshotState {
@@ -42,12 +49,20 @@ export function useDevices({ live }: { live: boolean }): DevicesState {
   });
 
   const { data, isError } = directory;
-  const entries = useMemo(
-    () =>
-      devices &&
-      listDevices({ devices, repeaters }, (data && isError ? withoutRates(data) : data) ?? null),
-    [devices, repeaters, data, isError],
-  );
+  // Rates come only from the backend's readings, which it takes while someone asks for them.
+  useQuery({
+    ...remoteSnapshotQuery(useLine().id),
+    enabled: useVisible() && live,
+    refetchInterval: WAKE_EVERY_MS,
+  });
+  const observedAt = state.snapshot?.parts.devices?.observedAt ?? null;
+  const operations = useOperationsStore((store) => store.operations);
+  const entries = useMemo(() => {
+    if (!devices) return null;
+    const remembered = data && isError ? withoutRates(data) : data;
+    const listed = withConfirmedBlocks(devices, observedAt, operations);
+    return listDevices({ devices: listed, repeaters }, remembered ?? null);
+  }, [devices, observedAt, operations, repeaters, data, isError]);
   return {
     ...state,
     entries,
