@@ -43,6 +43,9 @@ export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement 
   const repeater = repeaters.find(({ id }) => id === reading?.repeaterId) ?? null;
   const SpeedCard = isThisPhone ? MeasuredSpeedCard : EstimatedSpeedCard;
   const wireless = reading?.link !== 'cable';
+  const hasSignal = entry.online
+    ? entry.quality !== null
+    : Object.keys(record?.bestLinkKbps ?? {}).length > 0;
 
   return (
     <Screen
@@ -65,11 +68,11 @@ export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement 
         advice={adviseDevice(entry, repeater, activity?.weakSpell ?? null)}
       />
       {record?.today && <TrafficCard entry={entry} />}
-      {!record?.today && directory.isSuccess && (
+      {!record?.today && reading?.rxBytes === null && directory.isSuccess && (
         <Banner tone="neutral" message={t('notice.noBytesHere')} />
       )}
       <AccessCard entry={entry} />
-      {wireless && <QualityCard entry={entry} />}
+      {hasSignal && <QualityCard entry={entry} />}
       {wireless && entry.online && <SpeedCard entry={entry} />}
       <DeviceIdentity
         entry={entry}

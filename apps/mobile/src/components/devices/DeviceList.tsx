@@ -33,6 +33,9 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
   const [refreshing, setRefreshing] = useState(false);
   const metered = entries.some(({ record }) => record?.today);
 
+  const unreported =
+    !metered && entries.every(({ reading }) => !reading || reading.rxBytes === null);
+
   useEffect(() => {
     if (searching) scroller.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searching]);
@@ -71,7 +74,7 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
             <>
               <DevicesSummary entries={entries} />
               {metered && <TopUsers entries={entries} />}
-              {!metered && state.directory.isSuccess && (
+              {unreported && state.directory.isSuccess && (
                 <Banner tone="neutral" message={t('notice.noBytes')} />
               )}
             </>
