@@ -73,12 +73,11 @@ export function MeasuredSpeedCard({ entry }: { entry: DeviceEntry }): ReactEleme
     if (measurement) saveMeasurement(measurement);
   }
 
-  if (test.running) {
+  if (test.running && test.progress) {
     return (
-      <Card title={t('speed.title')} icon="speed">
-        <LiveSpeed progress={test.progress} />
+      <LiveSpeed progress={test.progress}>
         <Button variant="secondary" label={t('common:cancel')} onPress={test.cancel} />
-      </Card>
+      </LiveSpeed>
     );
   }
   return (
