@@ -1,4 +1,5 @@
 import type { DeviceReading, Network } from '../modem';
+import type { KnownPasswords } from './draft';
 import { mainNetwork, type WifiChange } from './rules';
 
 export interface DroppedDevice<Device> {
@@ -43,6 +44,13 @@ export function devicesThatDrop<Device extends Station>(
     const certain = device.guest === true || device.band !== null;
     return effect ? [{ device, effect, certain }] : [];
   });
+}
+
+/** The changes as devices will feel them: a password that is only sent again is no change. */
+export function feltChanges(changes: readonly WifiChange[], known: KnownPasswords): WifiChange[] {
+  return changes.map(({ password, ...rest }) =>
+    password === known[rest.band] ? rest : { ...rest, password },
+  );
 }
 
 const ANY_STATION: Station = {

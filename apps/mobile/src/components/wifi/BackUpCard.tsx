@@ -14,6 +14,7 @@ import type { WifiChangeControl } from '@/hooks/wifi/useWifiChange';
 import { useWifiWords } from '@/hooks/wifi/useWifiWords';
 import { backUpWifi } from '@/services/wifi-backup.service';
 import { toast } from '@/stores/toast.store';
+import { space } from '@/theme';
 import { AskPasswordSheet } from './AskPasswordSheet';
 
 export function BackUpCard({ change }: { change: WifiChangeControl }): ReactElement {
@@ -39,7 +40,7 @@ export function BackUpCard({ change }: { change: WifiChangeControl }): ReactElem
 
   return (
     <Card>
-      <View>
+      <View style={{ gap: space.xs }}>
         <Text variant="lead">{t('backups.lead')}</Text>
         <Text muted>{t('backups.about')}</Text>
       </View>

@@ -1,6 +1,7 @@
 import {
   devicesThatDrop,
   effectOnPhone,
+  feltChanges,
   isDeviceOnline,
   leavesNoWifi,
   type WifiChange,
@@ -36,7 +37,7 @@ export function PhoneWarning({ wifi, changes }: Props): ReactNode {
     return <Banner tone="bad" title={t('review.last.title')} message={message} />;
   }
   if (!atHome || phone?.link === 'cable') return null;
-  const drop = effectOnPhone(changes, networks, phone);
+  const drop = effectOnPhone(feltChanges(changes, wifi.passwords), networks, phone);
   if (!drop || drop.effect === 'blip') return <Text muted>{t('review.phone.blip')}</Text>;
   return (
     <Banner
@@ -51,10 +52,17 @@ export function PhoneWarning({ wifi, changes }: Props): ReactNode {
 export function DroppedDevices({ wifi, changes }: Props): ReactElement {
   const { t } = useTranslation('wifi');
   const devices = wifi.snapshot?.devices?.filter(isDeviceOnline);
-  const drops = devicesThatDrop(changes, wifi.networks ?? [], devices ?? []);
+  const drops = devicesThatDrop(
+    feltChanges(changes, wifi.passwords),
+    wifi.networks ?? [],
+    devices ?? [],
+  );
   return (
     <>
       {!devices && <Text muted>{t('review.devicesUnknown')}</Text>}
+      {devices && drops.length === 0 && changes.some(({ enabled }) => enabled === false) && (
+        <Text>{t('review.nobody')}</Text>
+      )}
       {EFFECTS.map((effect) => {
         const group = drops.filter((drop) => drop.effect === effect);
         return (

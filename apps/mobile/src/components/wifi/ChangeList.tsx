@@ -1,6 +1,7 @@
-import { mainNetwork, type WifiBand, type WifiChange } from '@modem/core';
+import { feltChanges, mainNetwork, type WifiBand, type WifiChange } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Text } from '@/components/Text';
 import type { Wifi } from '@/hooks/wifi/useWifi';
 import { useWifiWords } from '@/hooks/wifi/useWifiWords';
 import { Fact } from './Fact';
@@ -8,7 +9,7 @@ import { NewPassword } from './NewPassword';
 import { Panel } from './Panel';
 
 interface Difference {
-  field: 'state' | 'ssid' | 'security' | 'channel' | 'duration';
+  field: 'state' | 'ssid' | 'security' | 'channel';
   to: string;
   from?: string;
 }
@@ -22,11 +23,10 @@ interface Group {
 interface Props {
   wifi: Wifi;
   changes: readonly WifiChange[];
-  guestHours?: number;
 }
 
 /** Each setting before and after. Bands that change alike share a panel. */
-export function ChangeList({ wifi, changes, guestHours }: Props): ReactElement {
+export function ChangeList({ wifi, changes }: Props): ReactElement {
   const { t } = useTranslation(['wifi', 'common']);
   const words = useWifiWords();
 
@@ -35,11 +35,6 @@ export function ChangeList({ wifi, changes, guestHours }: Props): ReactElement {
     const quoted = (name: string): string => `“${name}”`;
     const all: (Difference | false | undefined)[] = [
       enabled !== undefined && { field: 'state', to: t(enabled ? 'common:on' : 'common:off') },
-      band === 'guest' &&
-        enabled && {
-          field: 'duration',
-          to: guestHours ? t('guest.hours', { count: guestHours }) : t('guest.unlimited'),
-        },
       ssid !== undefined && {
         field: 'ssid',
         to: quoted(ssid),
@@ -60,9 +55,8 @@ export function ChangeList({ wifi, changes, guestHours }: Props): ReactElement {
   }
 
   const groups = new Map<string, Group>();
-  for (const change of changes) {
-    const password = change.password === wifi.passwords[change.band] ? undefined : change.password;
-    const alike = { differences: describe(change), password };
+  for (const change of feltChanges(changes, wifi.passwords)) {
+    const alike = { differences: describe(change), password: change.password };
     const key = JSON.stringify(alike);
     groups.set(key, { ...alike, bands: [...(groups.get(key)?.bands ?? []), change.band] });
   }
@@ -80,6 +74,7 @@ export function ChangeList({ wifi, changes, guestHours }: Props): ReactElement {
             />
           ))}
           {password && <NewPassword label={t('review.newPassword')} password={password} />}
+          {!password && differences.length === 0 && <Text muted>{t('review.sentAgain')}</Text>}
         </Panel>
       ))}
     </>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button, ButtonRow } from '@/components/Button';
 import { OperationProgress } from '@/components/operations/OperationProgress';
+import { Text } from '@/components/Text';
 import { useOperationWords } from '@/hooks/operations/useOperationWords';
 import type { WifiChangeControl } from '@/hooks/wifi/useWifiChange';
 import { ChannelResults } from './ChannelResults';
@@ -18,7 +19,6 @@ interface Props {
 
 /** A change from the moment it is started: its steps, the way back on, and what came of it. */
 export function ChangeProgress({ change, operation }: Props): ReactElement {
-  const { title } = useOperationWords().outcome(operation);
   const { request, state, result } = operation;
   const done = state === 'done';
   const guestsOut =
@@ -28,18 +28,39 @@ export function ChangeProgress({ change, operation }: Props): ReactElement {
 
   return (
     <>
-      {done && request.kind === 'optimise' ? (
-        <>
-          <Banner tone="good" title={title} />
-          <ChannelResults channels={result.channels} />
-        </>
-      ) : (
-        <OperationProgress operation={operation} />
-      )}
+      <Standing operation={operation} />
       {done && request.kind === 'restore' && <SkippedBands bands={request.skipped} />}
       {state !== 'running' && dropped && <DevicesBack key={operation.id} operation={operation} />}
       <Rejoin change={change} operation={operation} />
       {change.error && <Banner tone="bad" message={change.error} />}
+    </>
+  );
+}
+
+function Standing({ operation }: Pick<Props, 'operation'>): ReactElement {
+  const { t } = useTranslation('wifi');
+  const { title } = useOperationWords().outcome(operation);
+  const { request, state, problem, result } = operation;
+  const changes = 'changes' in request ? request.changes : [];
+
+  if (state === 'done' && request.kind === 'optimise') {
+    return (
+      <>
+        <Banner tone="good" title={title} />
+        <ChannelResults channels={result.channels} />
+      </>
+    );
+  }
+  const guestsStay =
+    request.kind === 'wifi' && changes.every((c) => c.band === 'guest' && c.enabled);
+  if (state === 'done' && result.unchanged && guestsStay) {
+    return <Banner tone="good" title={t(request.guestHours ? 'guest.limited' : 'guest.freed')} />;
+  }
+  const unusualName = changes.some(({ ssid }) => ssid && /[^\w -]|^ | $/.test(ssid));
+  return (
+    <>
+      <OperationProgress operation={operation} />
+      {problem === 'rejected' && unusualName && <Text>{t('review.plainName')}</Text>}
     </>
   );
 }

@@ -17,6 +17,7 @@ import { DroppedDevices, PhoneWarning } from './ChangeImpact';
 import { ChangeList } from './ChangeList';
 import { ChangeProgress, OutcomeButtons } from './ChangeProgress';
 import { ChangeSheet } from './ChangeSheet';
+import { Fact } from './Fact';
 
 interface Props {
   change: WifiChangeControl;
@@ -70,7 +71,7 @@ function Review({ request, ...props }: Required<Props> & { request: WifiRequest 
   const { changes, guestHours } = request;
   const switched = changes.find(({ enabled }) => enabled !== undefined);
   const action = !switched ? 'save' : switched.enabled ? 'on' : 'off';
-  const opens = action === 'on' && mainNetwork(networks, switched!.band)?.security === 'open';
+  const waking = switched?.enabled ? mainNetwork(networks, switched.band) : undefined;
   return (
     <ChangeSheet
       {...sheet}
@@ -79,11 +80,18 @@ function Review({ request, ...props }: Required<Props> & { request: WifiRequest 
       danger={action === 'off'}
     >
       <PhoneWarning wifi={wifi} changes={changes} />
-      {opens && <Banner tone="warn" message={t('review.open')} />}
+      {waking?.security === 'open' && <Banner tone="warn" message={t('review.open')} />}
       {changes.some((each) => weakens(each, networks)) && (
         <Banner tone="warn" message={t('review.weaker')} />
       )}
-      <ChangeList wifi={wifi} changes={changes} guestHours={guestHours} />
+      {!switched && <ChangeList wifi={wifi} changes={changes} />}
+      {waking?.ssid && <Fact label={t('field.ssid')} value={waking.ssid} />}
+      {waking?.band === 'guest' && (
+        <Fact
+          label={t('field.duration')}
+          value={guestHours ? t('guest.hours', { count: guestHours }) : t('guest.unlimited')}
+        />
+      )}
       <DroppedDevices wifi={wifi} changes={changes} />
     </ChangeSheet>
   );

@@ -130,7 +130,7 @@ function Choices({ targets, draft, onEdit }: Props & { draft: WifiDraft }): Reac
             { value: 'auto', label: t('channel.auto'), detail: t('channel.autoAbout') },
             ...channelOptions(radio).map((channel) => ({
               value: channel,
-              label: t('channel.number', { channel }),
+              label: words.channel(channel),
               detail: checksForRadar(radio.band, channel) ? t('channel.radar') : undefined,
             })),
           ]}

@@ -1,6 +1,7 @@
 import {
   changesWifi,
   effectOnPhone,
+  feltChanges,
   phonesBandLast,
   type Operation,
   type OperationRequest,
@@ -39,8 +40,9 @@ export function useWifiChange(wifi: Wifi): WifiChangeControl {
   async function start(asked: OperationRequest): Promise<Operation | null> {
     const changes = 'changes' in asked ? phonesBandLast(asked.changes, phone) : [];
     const request = 'changes' in asked ? { ...asked, changes } : asked;
+    const felt = feltChanges(changes, wifi.passwords);
     const phoneRejoins =
-      atHome && effectOnPhone(changes, wifi.networks ?? [], phone)?.effect === 'rejoin';
+      atHome && effectOnPhone(felt, wifi.networks ?? [], phone)?.effect === 'rejoin';
     const operation = await control.start(request);
     if (operation) useSentChange.setState({ sent: { id: operation.id, request, phoneRejoins } });
     return operation;

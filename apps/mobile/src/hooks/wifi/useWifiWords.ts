@@ -16,7 +16,11 @@ export function useWifiWords(): WifiWords {
   const format = useFormat();
   const words: WifiWords = {
     band: (band) => (band === 'guest' ? t('guest.title') : format.unit(Number(band), 'GHz')),
-    bands: (bands) => bands.map(words.band).join(', '),
+    bands(bands) {
+      const names = bands.map(words.band);
+      const last = names.pop() ?? '';
+      return names.length > 0 ? t('and', { first: names.join(', '), last }) : last;
+    },
     security: (security) => (security ? t(`security.${security}`) : t('common:notReported')),
     channel: (choice) =>
       choice === 'auto' ? t('channel.auto') : (choice?.toString() ?? t('common:notReported')),

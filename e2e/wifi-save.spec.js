@@ -1,0 +1,141 @@
+import { expect, shown, test } from './support/fixtures.js';
+import {
+  button,
+  card,
+  confirmChange,
+  field,
+  networksOf,
+  sheet,
+  SLOW,
+  typeChange,
+} from './support/wifi.js';
+
+const PASSWORD = `<p&"q'> 007;x`;
+const edit = (page, band) => card(page, band).getByRole('button', { name: 'Edit' }).click();
+const lastOperation = async (line) => (await line.call('GET', '/operations'))[0];
+
+const DRIVERS = [
+  ['TR-064', 'local', 'family', { technology: 'FTTC' }],
+  ['HiLink', 'local', 'family', { technology: 'FWA' }],
+  ['TR-181', 'remote', 'home', { switches: { phone: 'away' } }],
+  ['TR-098', 'remote', 'family', { technology: 'ADSL' }],
+];
+
+for (const [driver, route, username, options] of DRIVERS) {
+  test(`awkward names and a password read back exactly over ${driver}`, async ({
+    page,
+    signIn,
+  }) => {
+    test.slow();
+    const line = await signIn(username, options);
+    if (route === 'local') await expect(page.getByTestId('mode')).toHaveText(/Local/);
+    await button(page, 'Wi-Fi').click();
+    const name = card(page, '2.4').getByTestId('wifi-name');
+
+    for (const ssid of ["Ann's <R&D>", '007', ' Casa ']) {
+      await edit(page, '2.4');
+      await typeChange(page, { ssid, password: ssid === '007' ? PASSWORD : undefined });
+      await confirmChange(page, 'Save changes', 'Wi-Fi saved');
+      await expect.poll(() => name.textContent()).toBe(ssid);
+      await expect.poll(async () => (await networksOf(line))['2.4'].ssid, SLOW).toBe(ssid);
+      await expect.poll(() => lastOperation(line)).toMatchObject({ route, state: 'done' });
+    }
+    await card(page, '2.4').getByRole('button', { name: 'Show password' }).click();
+    await expect(card(page, '2.4').getByTestId('wifi-password')).toHaveText(PASSWORD);
+    expect((await networksOf(line))['5'].ssid).toMatch(/^Casa \w/);
+  });
+}
+
+test('a save for all bands says who drops, offers to rejoin, and lists who is not back', async ({
+  page,
+  context,
+  signIn,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await signIn('home', { path: '/modem/wifi' });
+  await button(page, 'Name and password').click();
+  await button(page, 'Suggest a strong password').click();
+  const password = await field(page, 'Password').inputValue();
+  await button(page, 'Save').click();
+
+  await expect(sheet(page).getByText('This phone will lose the Wi-Fi')).toBeVisible();
+  await expect(sheet(page).getByText('2.4 GHz, 5 GHz and 6 GHz')).toBeVisible();
+  await expect(sheet(page).getByText(/devices will drop and need to join again/)).toBeVisible();
+  await button(sheet(page), 'Copy password').click();
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(password);
+
+  await button(sheet(page), 'Save changes').click();
+  await expect(sheet(page).getByTestId('rejoin')).toContainText(/Rejoin on this phone/);
+  await expect(sheet(page).getByTestId('rejoin')).toContainText(password);
+  await button(sheet(page), 'Continue in the background').click();
+
+  const progress = page.getByTestId('wifi-change').filter({ visible: true });
+  await expect(progress).toContainText('Wi-Fi saved', SLOW);
+  await expect(progress.getByTestId('not-back')).toContainText('HP DeskJet', SLOW);
+  await expect(progress.getByTestId('not-back')).not.toContainText('This phone');
+});
+
+test('a phone left off the Wi-Fi is told what is known, and finishes the change after a relaunch', async ({
+  page,
+  signIn,
+}) => {
+  test.slow();
+  const switches = { rejoin: 'stays', management: 'none' };
+  const line = await signIn('family', { technology: 'FWA', switches });
+  await expect(page.getByTestId('mode')).toHaveText(/Local/);
+  await page.goto('/modem/wifi-edit');
+  await typeChange(page, { password: 'harbour-lights-2044' });
+  await confirmChange(page, 'Save changes', 'Not confirmed yet', { stay: true });
+  await expect(sheet(page).getByText(/Join your Wi-Fi in the phone’s settings/)).toBeVisible();
+
+  await page.goto('/modem/wifi');
+  await expect(page.getByTestId('rejoin')).toContainText('harbour-lights-2044');
+  await line.flip('rejoin', 'follows');
+  await expect(shown(page, 'Wi-Fi saved')).toBeVisible(SLOW);
+});
+
+test('a refused write is not shown as saved, and what was typed stays', async ({
+  page,
+  signIn,
+}) => {
+  const line = await signIn('home');
+  await expect(page.getByTestId('mode')).toHaveText(/Local/);
+  await page.goto('/modem/wifi-edit?band=5');
+  await typeChange(page, { ssid: 'Caffè' });
+  await confirmChange(page, 'Save changes', 'The Wi-Fi change failed', { stay: true });
+  await expect(sheet(page).getByText('The modem did not accept that value.')).toBeVisible();
+  await expect(sheet(page).getByText(/only plain letters/)).toBeVisible();
+  await expect(page.getByTestId('rejoin')).toHaveCount(0);
+
+  await button(sheet(page), 'Close').last().click();
+  await expect(field(page, 'Network name')).toHaveValue('Caffè');
+  expect((await networksOf(line))['5'].ssid).toBe('Casa Rossi');
+});
+
+test('a switch that the modem ignores stays as it was read back, and Retry works', async ({
+  page,
+  signIn,
+}) => {
+  const switches = { phone: 'away', changes: 'ignored' };
+  const line = await signIn('home', { switches, path: '/modem/wifi' });
+  await card(page, '6').getByRole('switch').click();
+  await button(sheet(page), 'Switch off').click();
+  await expect.poll(() => lastOperation(line)).toMatchObject({ stage: 'waiting' });
+  await line.flip('clock', 120);
+  await expect(sheet(page).getByText('The modem still shows its old settings.')).toBeVisible(SLOW);
+  await expect(card(page, '6').getByRole('switch', { includeHidden: true })).toBeChecked();
+
+  await line.flip('changes', 'applied');
+  await confirmChange(page, 'Retry', 'Wi-Fi saved');
+  await expect(card(page, '6').getByRole('switch')).not.toBeChecked();
+});
+
+test('leaving the form with a typed name asks first', async ({ page, signIn }) => {
+  await signIn('home', { path: '/modem/wifi' });
+  await edit(page, '5');
+  await field(page, 'Network name').fill('🏠'.repeat(9));
+  await expect(page.getByRole('alert')).toHaveText(/36 of 32 bytes/);
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await expect(field(page, 'Network name')).toHaveValue('🏠'.repeat(9));
+});
