@@ -16,7 +16,12 @@ import { confirm } from '@/stores/confirm.store';
 import { toast } from '@/stores/toast.store';
 import { space } from '@/theme';
 
-const ICONS = { manual: 'backup', 'after-change': 'history', 'before-restore': 'undo' } as const;
+const ICONS = {
+  manual: 'backup',
+  'after-change': 'history',
+  'before-restore': 'undo',
+  'before-replacement': 'swap-horiz',
+} as const;
 
 interface Props {
   backups: WifiBackupSummary[];

@@ -37,7 +37,11 @@ export function useRestoreOffer(eager: boolean): RestoreOfferState {
   });
   const open = !!modems && !!serial && modems.declined !== serial;
   const replaced = open && !!modems.settled && modems.settled !== serial;
-  const backups = useLineQuery(wifiRoutes.backups, { persist: true, enabled: eager || replaced });
+  const backups = useLineQuery(wifiRoutes.backups, {
+    persist: true,
+    staleMs: 0,
+    enabled: eager || replaced,
+  });
   const backup = open ? backupToOffer(backups.data ?? [], serial) : null;
 
   const nothingToOffer = backups.isSuccess && backups.isFetchedAfterMount && !backup;

@@ -16,7 +16,7 @@ export default function BackupsScreen(): ReactElement {
   const { t } = useTranslation('wifi');
   const wifi = useWifi();
   const change = useWifiChange(wifi);
-  const backups = useLineQuery(wifiRoutes.backups, { persist: true });
+  const backups = useLineQuery(wifiRoutes.backups, { persist: true, staleMs: 0 });
   const [openId, setOpenId] = useState(useLocalSearchParams<{ open?: string }>().open);
 
   return (
