@@ -2,7 +2,12 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { install } from './lib/install.mjs';
-import { root, run, TO_STDERR, toolEnv } from './lib/run.mjs';
+import { fail, root, run, TO_STDERR, toolEnv } from './lib/run.mjs';
+
+const { npm_config_global, npm_config_install_links, _PACOTE_NO_PREPARE_: fromGit } = process.env;
+if (fromGit && npm_config_global && !npm_config_install_links) {
+  fail('Add --install-links: without it, npm installs a global link to a folder that it deletes.');
+}
 
 // npm hands its flags down, and those of the outer command must not steer the build's own install.
 for (const flag of ['global', 'prefix', 'location', 'dry_run'])
