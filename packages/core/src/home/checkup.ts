@@ -18,8 +18,8 @@ const checkSchema = z.object({
 export type CheckupCheck = z.infer<typeof checkSchema>;
 
 export const checkupDataSchema = z.object({
-  /** Out of 100, over the checks that could be made; null if the line's could not. */
-  score: z.int().min(0).max(100).nullable(),
+  /** Out of 100, over the checks that could be made. */
+  score: z.int().min(0).max(100),
   checks: z.array(checkSchema).max(AREAS.length),
 });
 export type CheckupData = z.infer<typeof checkupDataSchema>;
@@ -51,8 +51,8 @@ function securityAdvice({ networks }: Snapshot): CheckupAdvice[] {
   return onAir.some(({ security }) => security === 'legacy') ? ['old-security'] : [];
 }
 
-/** `newFirmware` is null when nothing could say whether there is any. */
-export function runCheckup(snapshot: Snapshot, newFirmware: boolean | null): CheckupData {
+/** Null if the line cannot be seen. `newFirmware` is null when nothing could say if there is any. */
+export function runCheckup(snapshot: Snapshot, newFirmware: boolean | null): CheckupData | null {
   const { chain, findings } = snapshot.verdict;
   const sees = (link: ChainLink): boolean =>
     chain.some((each) => each.link === link && each.state !== 'unknown');
@@ -78,11 +78,10 @@ export function runCheckup(snapshot: Snapshot, newFirmware: boolean | null): Che
   });
 
   const made = checks.filter(({ grade }) => grade !== 'unknown');
+  if (!made.some(({ area }) => area === 'line')) return null;
   const total = (share: (grade: Grade) => number): number =>
     made.reduce((sum, { area, grade }) => sum + WEIGHTS[area] * share(grade), 0);
-  const score = made.some(({ area }) => area === 'line')
-    ? Math.round((100 * total((grade) => SHARES[grade])) / total(() => 1))
-    : null;
+  const score = Math.round((100 * total((grade) => SHARES[grade])) / total(() => 1));
   return { score, checks };
 }
 

@@ -1,5 +1,6 @@
 // What a finished test leaves in History. Null always means "not measured".
 import { z } from 'zod';
+import { checkupDataSchema } from '../home';
 import type { Grade } from '../line';
 import { macSchema } from '../modem';
 import { instantSchema } from '../time';
@@ -84,8 +85,6 @@ const wifiDataSchema = transferSchema.extend({
   rssiDbm: level.nullable(),
   limit: speedLimitSchema,
 });
-
-const checkupDataSchema = z.object({ score: z.number().min(0).max(100) });
 
 const resultOf = <const Kind extends string, Data extends z.ZodType>(kind: Kind, data: Data) =>
   z.object({

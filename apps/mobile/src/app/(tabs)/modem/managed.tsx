@@ -1,0 +1,33 @@
+import { homeRoutes, MINUTE } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '@/components/connection/QueryState';
+import { EmptyState } from '@/components/EmptyState';
+import { ManagedWifiStatus } from '@/components/home/ManagedWifiStatus';
+import { Screen } from '@/components/Screen';
+import { useLine } from '@/hooks/session/useLine';
+import { useLineQuery } from '@/hooks/useLineQuery';
+
+export default function ManagedWifiScreen(): ReactElement {
+  const { t } = useTranslation('home');
+  const { managed } = useLine();
+  const query = useLineQuery(homeRoutes.managedWifi, {
+    persist: true,
+    pollMs: MINUTE,
+    staleMs: 0,
+    enabled: managed,
+  });
+  return (
+    <Screen title={t('managed.title')} onRefresh={query.refetch}>
+      {managed ? (
+        <QueryState query={query}>{(status) => <ManagedWifiStatus status={status} />}</QueryState>
+      ) : (
+        <EmptyState
+          icon="auto-fix-off"
+          title={t('managed.unavailable')}
+          message={t('managed.unavailableWhy')}
+        />
+      )}
+    </Screen>
+  );
+}

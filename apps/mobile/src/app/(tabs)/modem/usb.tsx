@@ -1,0 +1,36 @@
+import { SECOND } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
+import { PartState } from '@/components/home/PartState';
+import { UsbStatus } from '@/components/home/UsbStatus';
+import { LanPrompt } from '@/components/modem/LanPrompt';
+import { Screen } from '@/components/Screen';
+import { SkeletonCard } from '@/components/Skeleton';
+import { useSnapshot } from '@/hooks/modem/useSnapshot';
+import { useModeStore } from '@/stores/mode.store';
+
+export default function UsbScreen(): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
+  const lan = useModeStore((mode) => mode.lan.status);
+  const state = useSnapshot({ usb: 30 * SECOND });
+  return (
+    <Screen title={t('usb.title')} onRefresh={state.refresh}>
+      <LanPrompt />
+      {lan === 'local' ? (
+        <PartState state={state} part="usb">
+          {(usb) => <UsbStatus usb={usb} />}
+        </PartState>
+      ) : lan === 'probing' ? (
+        <SkeletonCard rows={4} />
+      ) : (
+        <EmptyState
+          icon="wifi"
+          title={t('usb.connect')}
+          message={t('usb.connectWhy')}
+          action={{ label: t('common:retry'), onPress: () => void state.refresh() }}
+        />
+      )}
+    </Screen>
+  );
+}

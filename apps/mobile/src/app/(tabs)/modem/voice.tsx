@@ -1,0 +1,37 @@
+import { SECOND } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/EmptyState';
+import { PartState } from '@/components/home/PartState';
+import { VoiceLine } from '@/components/home/VoiceLine';
+import { Screen } from '@/components/Screen';
+import { useSnapshot } from '@/hooks/modem/useSnapshot';
+import { useLine } from '@/hooks/session/useLine';
+
+export default function VoiceScreen(): ReactElement {
+  const { t } = useTranslation('home');
+  const { hasVoip } = useLine();
+  const state = useSnapshot({ voice: 30 * SECOND });
+  const none = (
+    <EmptyState
+      icon="phone-disabled"
+      title={t('voice.none')}
+      message={t(hasVoip ? 'voice.notSetUp' : 'voice.notInPlan')}
+    />
+  );
+  return (
+    <Screen title={t('voice.title')} onRefresh={state.refresh}>
+      {hasVoip || state.snapshot?.voice?.length ? (
+        <PartState state={state} part="voice">
+          {(accounts) =>
+            accounts.length === 0
+              ? none
+              : accounts.map((account, index) => <VoiceLine key={index} account={account} />)
+          }
+        </PartState>
+      ) : (
+        none
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import type { TestResultOf } from '@modem/core';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Group } from '@/components/Group';
+import { TONE_ICONS } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { useFormat } from '@/hooks/useFormat';
+import { CHECKUP_TONES, CheckupChecks, CheckupScore } from './CheckupReport';
+
+export function CheckupHistory({ results }: { results: TestResultOf<'checkup'>[] }): ReactElement {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const [opened, setOpened] = useState<TestResultOf<'checkup'> | null>(null);
+  // The sheet would cover the screen that one of its actions opens.
+  useFocusEffect(useCallback(() => () => setOpened(null), []));
+  return (
+    <Group title={t('checkup.history')}>
+      {results.map((result) => (
+        <Row
+          key={result.id}
+          testID="checkup-result"
+          icon={TONE_ICONS[CHECKUP_TONES[result.status]]}
+          tone={CHECKUP_TONES[result.status]}
+          title={format.dateTime(result.startedAt)}
+          value={t('checkup.outOf', { score: result.data.score })}
+          onPress={() => setOpened(result)}
+        />
+      ))}
+      {opened && (
+        <Sheet visible title={t('checkup.title')} onClose={() => setOpened(null)}>
+          <CheckupScore result={opened} />
+          <CheckupChecks checks={opened.data.checks} />
+        </Sheet>
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,75 @@
+import { homeRoutes, type ManagedWifi, type RadioBand } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Group } from '@/components/Group';
+import { Row } from '@/components/Row';
+import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
+import { useConnection } from '@/hooks/modem/useConnection';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useFormat } from '@/hooks/useFormat';
+import { useLineMutation } from '@/hooks/useLineQuery';
+import { toast } from '@/stores/toast.store';
+
+export function ManagedWifiStatus({ status }: { status: ManagedWifi }): ReactElement {
+  const { t } = useTranslation('home');
+  const format = useFormat();
+  const errorText = useErrorText();
+  const { backendUp } = useConnection();
+  const save = useLineMutation(homeRoutes.setManagedWifi, { refreshes: [homeRoutes.managedWifi] });
+  const { nextAt, lastNight, leftAlone, optimisations } = status;
+  const ghz = (band: RadioBand): string => format.unit(Number(band), 'GHz');
+
+  return (
+    <>
+      <Text variant="lead">{t(nextAt ? 'managed.on' : 'managed.off')}</Text>
+      <Group footer={t('managed.footer')}>
+        <SwitchRow
+          icon="auto-fix-high"
+          title={t('managed.switch')}
+          subtitle={nextAt ? t('managed.next', { when: format.dateTime(nextAt) }) : undefined}
+          value={nextAt !== null}
+          disabled={!backendUp || save.isPending}
+          onChange={(enabled) =>
+            save.mutate({ body: { enabled } }, { onError: (error) => toast(errorText(error), 'bad') })
+          }
+        />
+        {lastNight && (
+          <Row
+            icon="bedtime"
+            tone={lastNight.outcome === 'failed' ? 'warn' : 'good'}
+            title={t(`managed.outcome.${lastNight.outcome}`)}
+            subtitle={t('managed.last', { when: format.dateTime(lastNight.at) })}
+          />
+        )}
+        {leftAlone.map((band) => (
+          <Row
+            key={band}
+            icon="push-pin"
+            tone="neutral"
+            title={t('managed.leftAlone', { band: ghz(band) })}
+            subtitle={t('managed.leftAloneWhy')}
+            href="/modem/wifi"
+          />
+        ))}
+      </Group>
+      <Group title={t('managed.changes')}>
+        {optimisations.length === 0 && (
+          <Row title={t('managed.noChanges')} subtitle={t('managed.noChangesWhy')} />
+        )}
+        {optimisations.map(({ id, at, band, before, after }) => (
+          <Row
+            key={id}
+            icon="swap-horiz"
+            title={t('managed.moved', {
+              band: ghz(band),
+              before: format.number(before),
+              after: format.number(after),
+            })}
+            subtitle={format.dateTime(at)}
+          />
+        ))}
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { findPin, type FloorPlan, type PinTarget, type PlanPoint } from '@modem/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSnapshot } from '../modem/useSnapshot';
+import { useRepeaterName } from './useRepeaterName';
+
+export interface AccessPoint extends PinTarget {
+  kind: 'modem' | 'repeater';
+  name: string;
+  online: boolean;
+  /** Null until it is placed. */
+  at: PlanPoint | null;
+}
+
+/** The modem, then the repeaters that it lists now. */
+export function useAccessPoints({ pins }: FloorPlan): AccessPoint[] {
+  const { t } = useTranslation('home');
+  const nameOf = useRepeaterName();
+  const repeaters = useSnapshot().snapshot?.repeaters;
+  return useMemo(() => {
+    const all: Omit<AccessPoint, 'at'>[] = [{ kind: 'modem', id: '', name: t('modem'), online: true }];
+    for (const repeater of repeaters ?? []) {
+      const { id, online } = repeater;
+      all.push({ kind: 'repeater', id, name: nameOf(repeater), online: online !== false });
+    }
+    return all.map((point) => ({ ...point, at: findPin(pins, point) ?? null }));
+  }, [pins, repeaters, nameOf, t]);
+}
+
+/** Where the Wi-Fi comes from. */
+export const wifiSources = (points: Pick<AccessPoint, 'at' | 'online'>[]): PlanPoint[] =>
+  points.flatMap(({ at, online }) => (online && at) || []);

@@ -1,0 +1,2 @@
+/** A browser tells nothing of its Wi-Fi. */
+export const readPhoneSignal = async (): Promise<null> => null;
