@@ -1,9 +1,8 @@
-import { findThisPhone, isDeviceOnline, lineRoutes, SECOND, systemClock } from '@modem/core';
+import { isDeviceOnline, lineRoutes, SECOND, systemClock } from '@modem/core';
 import type { DeviceReading, Line, RoomReading } from '@modem/core';
 import { readsLocally, useModeStore } from '@/stores/mode.store';
 import { api } from './api.service';
 import { lanDriver } from './lan.service';
-import { phoneAddress } from './network.service';
 import { readPhoneSignal } from './phone-signal.service';
 
 export type SignalOutcome =
@@ -28,21 +27,22 @@ async function freshRemoteDevices(id: string): Promise<DeviceReading[] | null> {
   return null;
 }
 
-async function modemsReading({ id, managed }: Line): Promise<SignalOutcome> {
-  const address = await phoneAddress();
-  const local = readsLocally(useModeStore.getState()) ? await lanDriver(id).read(['devices']) : null;
-  let phone = findThisPhone(local?.devices, address);
-  if (phone?.link !== 'cable' && phone?.rssiDbm == null && managed && (phone || address)) {
-    const devices = await freshRemoteDevices(id);
-    const mac = phone?.mac;
-    phone = mac
-      ? devices?.find((device) => device.mac === mac && isDeviceOnline(device))
-      : findThisPhone(devices, address);
-  }
-  if (phone?.rssiDbm == null) return 'unavailable';
-  return { rssiDbm: Math.round(phone.rssiDbm), source: 'modem', band: phone.band };
+async function modemsReading({ id, managed }: Line, mac: string): Promise<SignalOutcome> {
+  const signalIn = (devices: DeviceReading[] | null): SignalOutcome | null => {
+    const phone = devices?.find((device) => device.mac === mac && isDeviceOnline(device));
+    if (!phone || phone.rssiDbm === null) return null;
+    return { rssiDbm: Math.round(phone.rssiDbm), source: 'modem', band: phone.band };
+  };
+  const local = readsLocally(useModeStore.getState())
+    ? signalIn((await lanDriver(id).read(['devices'])).devices)
+    : null;
+  return local ?? (managed ? signalIn(await freshRemoteDevices(id)) : null) ?? 'unavailable';
 }
 
-/** The signal where the phone is now: its own reading where it has one, otherwise the modem's. */
-export const measureWifiSignal = async (line: Line): Promise<SignalOutcome> =>
-  (await readPhoneSignal()) ?? modemsReading(line);
+/**
+ * The signal where the phone is now: its own reading where it has one, otherwise the modem's.
+ * `mac` is the phone's in the modem's list, if it can be told there.
+ */
+export async function measureWifiSignal(line: Line, mac?: string): Promise<SignalOutcome> {
+  return (await readPhoneSignal()) ?? (mac ? modemsReading(line, mac) : 'unavailable');
+}

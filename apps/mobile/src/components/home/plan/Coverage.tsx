@@ -27,7 +27,7 @@ interface CoverageProps {
 export function Coverage({ plan, onHold }: CoverageProps): ReactElement {
   const { t } = useTranslation('home');
   const format = useFormat();
-  const { snapshot } = useSnapshot({ networks: Infinity, repeaters: Infinity });
+  const { snapshot } = useSnapshot({ devices: Infinity, repeaters: Infinity, networks: Infinity });
   const sources = wifiSources(useAccessPoints(plan));
   const [chosen, choose] = useState<RadioBand>('5');
   const [testing, setTesting] = useState<Room>();

@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { GRADE_TONES } from '@/components/GradeBadge';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { useThisPhone } from '@/hooks/devices/useThisPhone';
 import { useAccessPoints, wifiSources } from '@/hooks/home/useAccessPoints';
 import { usePlanChanges } from '@/hooks/home/useFloorPlan';
 import { useConnection } from '@/hooks/modem/useConnection';
@@ -48,13 +49,14 @@ function Outcome({ outcome }: { outcome: SignalOutcome }): ReactElement {
 export function RoomTestSheet({ plan, room, onClose }: RoomTestSheetProps): ReactElement {
   const { t } = useTranslation('home');
   const line = useLine();
+  const phone = useThisPhone();
   const { atHome, backendUp } = useConnection();
   const { saveReading, wordError } = usePlanChanges();
   const sources = wifiSources(useAccessPoints(plan));
 
   const test = useMutation({
     async mutationFn(): Promise<SignalOutcome> {
-      const outcome = await measureWifiSignal(line);
+      const outcome = await measureWifiSignal(line, phone?.mac);
       if (typeof outcome === 'string') return outcome;
       const correctionDb = isDrawnRoom(room)
         ? readingCorrectionDb(outcome, room, plan.rooms.filter(isDrawnRoom), sources)
