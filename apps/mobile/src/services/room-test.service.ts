@@ -6,10 +6,7 @@ import { lanDriver } from './lan.service';
 import { readPhoneSignal } from './phone-signal.service';
 
 export type SignalOutcome =
-  | Omit<RoomReading, 'correctionDb'>
-  | 'no-permission'
-  | 'not-at-home'
-  | 'unavailable';
+  Omit<RoomReading, 'correctionDb'> | 'no-permission' | 'not-at-home' | 'unavailable';
 
 const WAKE_TRIES = 3;
 const WAKE_AGAIN_MS = 3 * SECOND;

@@ -99,6 +99,7 @@ jest.mock('react-native-wifi-reborn', () => ({
   forceWifiUsageWithOptions: mockResolving(),
   getBSSID: mockResolving('02:00:00:00:00:00'),
   getCurrentSignalStrength: mockResolving(-55),
+  getFrequency: mockResolving(5180),
 }));
 
 jest.mock('@react-native-firebase/crashlytics', () => ({

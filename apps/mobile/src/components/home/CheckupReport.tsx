@@ -23,7 +23,11 @@ const ADVICE_SCREENS: Record<CheckupAdvice, Href> = {
   'new-firmware': '/modem',
 };
 
-function Check({ check: { area, grade, findings, advice } }: { check: CheckupCheck }): ReactElement {
+function Check({
+  check: { area, grade, findings, advice },
+}: {
+  check: CheckupCheck;
+}): ReactElement {
   const { t } = useTranslation('home');
   const words = useVerdictWords(useGivenNames());
   const residential = useAccount().kind === 'residential';

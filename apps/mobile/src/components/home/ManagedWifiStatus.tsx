@@ -31,7 +31,10 @@ export function ManagedWifiStatus({ status }: { status: ManagedWifi }): ReactEle
           value={nextAt !== null}
           disabled={!backendUp || save.isPending}
           onChange={(enabled) =>
-            save.mutate({ body: { enabled } }, { onError: (error) => toast(errorText(error), 'bad') })
+            save.mutate(
+              { body: { enabled } },
+              { onError: (error) => toast(errorText(error), 'bad') },
+            )
           }
         />
         {lastNight && (

@@ -24,7 +24,8 @@ export function PartState<Part extends PartName>({
   const { t } = useTranslation('home');
   const errorText = useErrorText();
   const lanPending = useModeStore((mode) => readsLocally(mode) || mode.lan.status === 'probing');
-  const [value, status] = [snapshot?.[part], snapshot?.parts[part]];
+  const value: Snapshot[Part] | null = snapshot === null ? null : snapshot[part];
+  const status = snapshot?.parts[part];
 
   if (snapshot && value) {
     return (

@@ -18,7 +18,9 @@ export function useAccessPoints({ pins }: FloorPlan): AccessPoint[] {
   const nameOf = useRepeaterName();
   const repeaters = useSnapshot().snapshot?.repeaters;
   return useMemo(() => {
-    const all: Omit<AccessPoint, 'at'>[] = [{ kind: 'modem', id: '', name: t('modem'), online: true }];
+    const all: Omit<AccessPoint, 'at'>[] = [
+      { kind: 'modem', id: '', name: t('modem'), online: true },
+    ];
     for (const repeater of repeaters ?? []) {
       const { id, online } = repeater;
       all.push({ kind: 'repeater', id, name: nameOf(repeater), online: online !== false });

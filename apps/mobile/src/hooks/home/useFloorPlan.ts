@@ -74,12 +74,18 @@ export function usePlanChanges(): PlanChanges {
         api(deviceRoutes.deleteRoom, { ...inRoom(seen), query: { revision: seen.revision } }),
       ),
     movePin(seen, target, to) {
-      const body = { kind: target.kind, id: target.id, from: findPin(seen.pins, target) ?? null, to };
+      const body = {
+        kind: target.kind,
+        id: target.id,
+        from: findPin(seen.pins, target) ?? null,
+        to,
+      };
       return change(() => api(homeRoutes.movePin, { params: { id }, body }));
     },
     assignDevice: (mac, roomId) =>
       change(() => api(deviceRoutes.label, { params: { id, mac }, body: { roomId } })),
-    saveReading: (room, body) => change(() => api(homeRoutes.saveReading, { ...inRoom(room), body })),
+    saveReading: (room, body) =>
+      change(() => api(homeRoutes.saveReading, { ...inRoom(room), body })),
     wordError,
     showError: (error) => toast(wordError(error), 'bad'),
   };

@@ -23,7 +23,9 @@ export interface VerdictWords {
   finding(finding: Finding): Sentences;
   since(verdict: Verdict): string | null;
   /** What to do, and the screen for it where there is one. */
-  step(verdict: Pick<Verdict, 'nextStep' | 'findings'>): { advice: string; action: { label: string; href: Href } | null } | null;
+  step(
+    verdict: Pick<Verdict, 'nextStep' | 'findings'>,
+  ): { advice: string; action: { label: string; href: Href } | null } | null;
   figure(figure: LineFigure): { label: string; value: string; explanation: string };
 }
 

@@ -11,9 +11,7 @@ export default function CoverageScreen(): ReactElement {
   const [held, setHeld] = useState(false);
   return (
     <Screen title={t('coverage.title')} scrollEnabled={!held}>
-      <QueryState query={query}>
-        {(plan) => <Coverage plan={plan} onHold={setHeld} />}
-      </QueryState>
+      <QueryState query={query}>{(plan) => <Coverage plan={plan} onHold={setHeld} />}</QueryState>
     </Screen>
   );
 }

@@ -57,7 +57,9 @@ export function PlanCanvas({
         <>
           <Svg style={StyleSheet.absoluteFill} viewBox={`0 0 ${columns} ${rows}`}>
             <Path
-              d={lines(columns, (x) => `M${x} 0v${rows}`) + lines(rows, (y) => `M0 ${y}h${columns}`)}
+              d={
+                lines(columns, (x) => `M${x} 0v${rows}`) + lines(rows, (y) => `M0 ${y}h${columns}`)
+              }
               stroke={colors.track}
               strokeWidth={1 / scale}
             />

@@ -52,7 +52,9 @@ export function RoomSheet({ room, rect, rooms, onClose }: RoomSheetProps): React
     if (reason === 'name-taken') setError('name', { message: reason });
     if (reason === 'changed' || reason === 'no-such-room') setWarned(true);
   }
-  const save = handleSubmit((draft: RoomDraft) => changes.saveRoom(seen, draft).then(onClose, fail));
+  const save = handleSubmit((draft: RoomDraft) =>
+    changes.saveRoom(seen, draft).then(onClose, fail),
+  );
 
   async function remove(target: Room): Promise<void> {
     const agreed = await confirm({

@@ -1,0 +1,122 @@
+import { DAY, homeRoutes, HOUR, localHour, MINUTE, operationRoutes } from '@modem/core';
+import { eq } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { optimiseNightly } from '../../src/features/home/nightly';
+import { lines } from '../../src/features/lines/schema';
+import { createServices } from '../../src/platform/services';
+import { onLine, wifi } from '../support/operations';
+import { startTestServer } from '../support/server';
+
+let server, line;
+beforeAll(async () => {
+  server = await startTestServer();
+  line = await onLine(server, 'family', 'family-fttc');
+});
+afterAll(() => server.close());
+
+const status = () => line.call(homeRoutes.managedWifi);
+const optIn = (enabled) => line.call(homeRoutes.setManagedWifi, { body: { enabled } });
+const channels = () => line.modem.radios().map(({ channel }) => channel);
+const crowd = () => [false, true].forEach((on) => line.modem.setFault('crowded-channel', on));
+const untilNight = async () => Date.parse((await status()).nextAt) - server.clock.now();
+const nightlyActivity = async () =>
+  (await line.call(operationRoutes.list)).filter(({ origin }) => origin === 'optimiser');
+
+async function night(begin = server.advance) {
+  const { lastNight } = await status();
+  await begin(await untilNight());
+  const ended = async () => (await status()).lastNight?.at !== lastNight?.at;
+  await line.until(ended, () => server.advance(5000));
+  return status();
+}
+
+test('a line that has not opted in is left alone', async () => {
+  crowd();
+  const before = channels();
+  for (const hours of [8, 1, 3]) await server.advance(hours * HOUR);
+  expect(channels()).toEqual(before);
+  expect(await status()).toEqual({
+    nextAt: null,
+    lastNight: null,
+    leftAlone: [],
+    optimisations: [],
+  });
+});
+
+test("three instances move a crowded line once, in the line's own night", async () => {
+  const timeZone = 'Asia/Tokyo';
+  await server.db.update(lines).set({ timeZone }).where(eq(lines.id, 'family-fttc'));
+  await optIn(true);
+  const before = channels();
+  await server.advance((await untilNight()) - MINUTE);
+  expect(await nightlyActivity()).toEqual([]);
+
+  const { lastNight, optimisations } = await night(async (ms) => {
+    server.clock.advance(ms);
+    await Promise.all([1, 2, 3].map(() => optimiseNightly(createServices(server.services))));
+  });
+  expect(lastNight.outcome).toBe('changed');
+  expect(localHour(Date.parse(lastNight.at), timeZone)).toBe(3);
+  expect(channels()[0]).not.toBe(before[0]);
+  expect(optimisations).toMatchObject(
+    ['2.4', '5'].map((band, i) => ({ band, before: before[i], after: channels()[i] })),
+  );
+  expect(await nightlyActivity()).toHaveLength(1);
+});
+
+test('a night with nothing to do is in neither the list nor the activity', async () => {
+  expect(await night()).toMatchObject({
+    lastNight: { outcome: 'unchanged' },
+    leftAlone: [],
+    optimisations: { length: 2 },
+  });
+  expect(await nightlyActivity()).toHaveLength(1);
+});
+
+test('a channel that the customer set in the app stays, while the other band moves', async () => {
+  await line.run(wifi({ band: '2.4', channel: 3 }));
+  crowd();
+  const [, before] = channels();
+  const { leftAlone, optimisations } = await night();
+  expect(leftAlone).toEqual(['2.4']);
+  expect(channels()[0]).toBe(3);
+  expect(optimisations).toHaveLength(3);
+  expect(optimisations[0]).toMatchObject({ band: '5', before, after: channels()[1] });
+});
+
+test("so does one set on the modem's own pages", async () => {
+  line.modem.setWifi('5', { channel: 48 });
+  await server.advance(MINUTE);
+  crowd();
+  expect((await night()).lastNight.outcome).toBe('left-alone');
+  expect(channels()).toEqual([3, 48]);
+});
+
+test.each(['ignores-changes', 'powered-off'])('with %s, no change is claimed', async (fault) => {
+  await line.run(wifi({ band: '2.4', channel: 'auto' }));
+  crowd();
+  line.modem.setFault(fault, true);
+  expect(await night()).toMatchObject({
+    lastNight: { outcome: 'failed' },
+    optimisations: { length: 3 },
+  });
+  line.modem.setFault(fault, false);
+  await server.advance(10 * MINUTE);
+});
+
+test('a night missed by the server is not made up by day, and opting out ends it', async () => {
+  const [before, { lastNight }] = [channels(), await status()];
+  await server.advance((await untilNight()) + 8 * HOUR);
+  const wait = await untilNight();
+  expect(wait).toBe(DAY - 8 * HOUR);
+  await optIn(false);
+  await server.advance(wait);
+  await server.advance(MINUTE);
+  expect(await status()).toMatchObject({ nextAt: null, lastNight });
+  expect(channels()).toEqual(before);
+});
+
+test('a line with no ACS cannot opt in', async () => {
+  await server.flip('family-fttc', 'management', 'none');
+  await expect(optIn(true)).rejects.toMatchObject({ code: 'unsupported' });
+});
