@@ -96,7 +96,7 @@ test('the heatmap follows a dragged repeater, and a room is measured', async ({ 
   await button(page, /^Measure$/).click();
   await expect(shown(page, /This is the modem's reading of this phone/)).toBeVisible();
   await button(page, 'Close').click();
-  await expect(row('Study')).toContainText(/Measured by the modem −\d\d dBm/);
+  await expect(row('Study')).toContainText(/the modem measured −\d\d.dBm/);
   await stored(line, 'samples').toMatchObject([{ source: 'modem', band: '5' }]);
 });
 

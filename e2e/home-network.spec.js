@@ -39,7 +39,7 @@ test("the mesh shows a repeater's link, and what is wrong with it", async ({ pag
   const repeater = page
     .getByRole('group', { name: 'Modem' })
     .getByRole('group', { name: 'Upstairs' });
-  await expect(repeater).toContainText(/Wi-Fi link · −\d\d dBm.*Good/);
+  await expect(repeater).toContainText(/Wi-Fi link · −\d\d.dBm.*Good/);
   await line.flip('home-fault', 'weak-backhaul');
   await expect(shown(page, 'Upstairs has a weak link.')).toBeVisible({ timeout: 40_000 });
   await expect(repeater).toContainText('Poor');

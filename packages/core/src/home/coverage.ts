@@ -1,7 +1,7 @@
 // Simulates received Wi-Fi from distance and walls, after ITU-R P.1238.
 import { gradeWifiRssi, type Grade } from '../line/grades';
 import type { RadioBand } from '../modem';
-import { MAX_CORRECTION_DB, PLAN_METRES, rectCentre } from './plan';
+import { MAX_CORRECTION_DB, PLAN_METRES } from './plan';
 import type { CoverageSample, DrawnRoom, PlanPoint } from './plan';
 
 /** The distance coefficient N. Walls that are counted one by one must not be charged twice. */
@@ -96,6 +96,19 @@ export function coverageModel(
   };
 }
 
+/** The median over a room's square metres, since its middle can be its only good spot. */
+export function typicalRoomRssi(
+  model: CoverageModel,
+  { x, y, w, h }: DrawnRoom,
+  sources: PlanPoint[],
+): number | null {
+  const levels = Array.from({ length: w * h }, (_, index) => ({
+    x: x + (index % w) + 0.5,
+    y: y + Math.floor(index / w) + 0.5,
+  })).flatMap((point) => model.rssiAt(point, sources) ?? []);
+  return levels.sort((a, b) => a - b)[(levels.length - 1) >> 1] ?? null;
+}
+
 /** Kept with a reading, so that the map still answers to sources that are moved afterwards. */
 export function readingCorrectionDb(
   { rssiDbm, band }: { rssiDbm: number; band: RadioBand | null },
@@ -103,7 +116,7 @@ export function readingCorrectionDb(
   rooms: DrawnRoom[],
   sources: PlanPoint[],
 ): number | null {
-  const expected = band && coverageModel(rooms, band).rssiAt(rectCentre(room), sources);
+  const expected = band && typicalRoomRssi(coverageModel(rooms, band), room, sources);
   if (expected === null) return null;
   return Math.max(-MAX_CORRECTION_DB, Math.min(MAX_CORRECTION_DB, rssiDbm - expected));
 }

@@ -11,6 +11,7 @@ import {
   readingCorrectionDb,
   rectCentre,
   roomDraftSchema,
+  typicalRoomRssi,
 } from '@modem/core';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
@@ -70,17 +71,17 @@ describe('the simulation', () => {
   });
 
   test('a reading corrects its own room and band, which still answer to a new repeater', () => {
-    const [modem, far, next] = [nine[0], nine[2], nine[1]].map(rectCentre);
-    const reading = { rssiDbm: rssi(nine, '5', far, modem) - 9, band: '5' };
+    const [modem, repeater] = [nine[0], nine[1]].map(rectCentre);
+    const typical = (band, samples, room, ...sources) =>
+      typicalRoomRssi(coverageModel(nine, band, samples), room, sources);
+    const reading = { rssiDbm: typical('5', [], nine[2], modem) - 9, band: '5' };
     const correctionDb = readingCorrectionDb(reading, nine[2], nine, [modem]);
     const samples = [{ ...reading, roomId: 'r2', correctionDb }];
-    const corrected = coverageModel(nine, '5', samples);
-    expect(corrected.rssiAt(far, [modem])).toBe(reading.rssiDbm);
-    expect(corrected.rssiAt(next, [modem])).toBe(rssi(nine, '5', next, modem));
-    expect(corrected.rssiAt(far, [modem, next])).toBe(rssi(nine, '5', far, next) - 9);
-    expect(coverageModel(nine, '2.4', samples).rssiAt(far, [modem])).toBe(
-      rssi(nine, '2.4', far, modem),
-    );
+    const shift = (band, ...rest) => typical(band, samples, ...rest) - typical(band, [], ...rest);
+    expect(typical('5', samples, nine[2], modem)).toBe(reading.rssiDbm);
+    expect(shift('5', nine[2], modem, repeater)).toBe(-9);
+    expect(shift('5', nine[1], modem)).toBe(0);
+    expect(shift('2.4', nine[2], modem)).toBe(0);
   });
 
   test('a correction is bounded, and needs a band and a source', () => {

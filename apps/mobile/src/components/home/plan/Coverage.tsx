@@ -1,4 +1,4 @@
-import { coverageModel, gradeWifiRssi, isDrawnRoom, rectCentre } from '@modem/core';
+import { coverageModel, gradeWifiRssi, isDrawnRoom, typicalRoomRssi } from '@modem/core';
 import type { FloorPlan, RadioBand, Room } from '@modem/core';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -51,11 +51,11 @@ export function Coverage({ plan, onHold }: CoverageProps): ReactElement {
     );
   }
 
-  const rows = plan.rooms.map((room) => ({
-    room,
-    sample: plan.samples.find(({ roomId }) => roomId === room.id),
-    simulated: isDrawnRoom(room) ? model.rssiAt(rectCentre(room), sources) : null,
-  }));
+  const rows = plan.rooms.map((room) => {
+    const sample = plan.samples.find(({ roomId }) => roomId === room.id);
+    const simulated = isDrawnRoom(room) ? typicalRoomRssi(model, room, sources) : null;
+    return { room, sample, simulated };
+  });
   const count = rows.filter(({ simulated }) => gradeWifiRssi(simulated) === 'poor').length;
   const ghz = (each: RadioBand): string => format.unit(Number(each), 'GHz');
   const dbm = (value: number): string => format.unit(value, 'dBm', 0);
@@ -89,7 +89,7 @@ export function Coverage({ plan, onHold }: CoverageProps): ReactElement {
             sample &&
               t(`coverage.measured.${sample.source}`, {
                 signal: dbm(sample.rssiDbm),
-                when: format.dateTime(sample.takenAt),
+                when: format.date(sample.takenAt),
               }),
             simulated !== null && t('coverage.simulated', { signal: dbm(simulated) }),
           ];

@@ -1,5 +1,5 @@
 import type { PlanPoint } from '@modem/core';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -35,6 +35,8 @@ function createGesture(props: PlanGesturesProps, touch: { start: PlanPoint }) {
 /** A clear layer over the plan that reports touches in metres. */
 export default function PlanGestures(props: PlanGesturesProps): ReactElement {
   const [touch] = useState({ start: { x: 0, y: 0 } });
+  const { onHold } = props;
+  useEffect(() => () => onHold(false), [onHold]);
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={createGesture(props, touch)}>

@@ -89,31 +89,34 @@ export const pinsDuring = (pins: ShownPin[], drag: Drag | null): ShownPin[] =>
     return { ...pin, at: { x: pin.at.x + rect.x - room.x, y: pin.at.y + rect.y - room.y } };
   });
 
-/** A device that was given a room but no place lines up along the room's foot, while they fit. */
+/** Places for pins along a room's foot, clear of its name and of the pins that are there. */
+function freePlaces(room: DrawnRoom, taken: PlanPoint[], { scale }: Grid): PlanPoint[] {
+  const step = (DEVICE_PIN_SIZE + 4) / scale;
+  const across = Math.max(1, Math.floor(room.w / step));
+  const lines = Math.max(1, Math.floor(room.h / step) - 1);
+  return Array.from({ length: across * lines }, (_, place) => ({
+    x: room.x + Math.min(step, room.w) * ((place % across) + 0.5),
+    y: room.y + room.h - Math.min(step, room.h) * (Math.floor(place / across) + 0.5),
+  })).filter((place) => taken.every((other) => distance(place, other) >= step));
+}
+
+/** A device that was given a room but no place in it gets a free one, while they last. */
 export function devicePins(
   plan: FloorPlan,
   entries: DeviceEntry[],
   nameOf: (entry: DeviceEntry) => string,
-  { scale }: Grid,
+  grid: Grid,
 ): ShownPin[] {
-  const step = (DEVICE_PIN_SIZE + 4) / scale;
   return plan.rooms.filter(isDrawnRoom).flatMap((room) => {
-    const across = Math.max(1, Math.floor(room.w / step));
-    // The top line is the name's.
-    const capacity = across * Math.max(1, Math.floor(room.h / step) - 1);
-    let linedUp = 0;
+    const placed = plan.pins.filter((pin) => rectHolds(room, pin));
+    const free = freePlaces(room, placed, grid);
     return entries
       .filter((entry) => entry.room?.id === room.id)
       .flatMap((entry) => {
         const target = { kind: 'device', id: entry.mac } as const;
-        const pin = { ...target, name: nameOf(entry), online: entry.online, type: entry.type };
-        const placed = findPin(plan.pins, target);
-        if (placed && rectHolds(room, placed)) return { ...pin, at: placed };
-        const place = linedUp++;
-        if (place >= capacity) return [];
-        const x = room.x + Math.min(step, room.w) * ((place % across) + 0.5);
-        const y = room.y + room.h - Math.min(step, room.h) * (Math.floor(place / across) + 0.5);
-        return { ...pin, at: { x, y } };
+        const at = findPin(placed, target) ?? free.shift();
+        const { online, type } = entry;
+        return at ? { ...target, name: nameOf(entry), online, type, at } : [];
       });
   });
 }

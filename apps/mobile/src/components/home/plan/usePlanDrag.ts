@@ -14,6 +14,13 @@ interface Options {
   onDrawn?(rect: PlanRect): void;
 }
 
+interface Held {
+  plan: FloorPlan;
+  scene: Scene;
+  drag: Drag | null;
+  dropped?: boolean;
+}
+
 /** Follows a drag, and keeps showing where it was dropped until that is saved or refused. */
 export function usePlanDrag({ plan, scene, grid, onHold, onDrawn }: Options): {
   drag: Drag | null;
@@ -22,7 +29,7 @@ export function usePlanDrag({ plan, scene, grid, onHold, onDrawn }: Options): {
   const { t } = useTranslation('home');
   const changes = usePlanChanges();
   // The plan as the finger found it: another phone's change meanwhile must not alter its meaning.
-  const [held, setHeld] = useState<{ plan: FloorPlan; scene: Scene; drag: Drag | null }>();
+  const [held, setHeld] = useState<Held>();
   const seen = held ?? { plan, scene };
 
   async function save(drag: Drag | null): Promise<void> {
@@ -41,11 +48,12 @@ export function usePlanDrag({ plan, scene, grid, onHold, onDrawn }: Options): {
     onDrag: (start, now) => setHeld({ ...seen, drag: dragOf(start, now, seen.scene, grid) }),
     onDrop(start, end) {
       const drag = dragOf(start, end, seen.scene, grid);
-      setHeld({ ...seen, drag });
+      setHeld({ ...seen, drag, dropped: true });
       void save(drag)
         .catch(changes.showError)
         .finally(() => setHeld(undefined));
     },
   };
-  return { drag: held?.drag ?? null, gestures: changes.ready ? gestures : null };
+  const listening = held ? !held.dropped : changes.ready;
+  return { drag: held?.drag ?? null, gestures: listening ? gestures : null };
 }
