@@ -49,7 +49,11 @@ test('with Wi-Fi off as a whole there is no code, and a band switches it on agai
   await expect(shown(page, 'Your Wi-Fi is on.')).toBeVisible();
 });
 
-test('guest Wi-Fi counts down, takes a new limit, and ends on time', async ({ page, signIn }) => {
+test('guest Wi-Fi counts down, takes a new limit, and ends on time', async ({
+  page,
+  demo,
+  signIn,
+}) => {
   const line = await signIn('home', { path: '/modem/guest' });
   await chooseLimit(page, '24 hours');
   await switchNetwork(page, 'guest', true);
@@ -61,7 +65,8 @@ test('guest Wi-Fi counts down, takes a new limit, and ends on time', async ({ pa
 
   await line.flip('clock', 3600);
   await expect(shown(page, 'Guest Wi-Fi is off.')).toBeVisible(SLOW);
-  expect((await networksOf(line)).guest.enabled).toBe(false);
+  // The hour has also ended the first sign-in's token.
+  expect((await networksOf(await demo.line('home'))).guest.enabled).toBe(false);
 });
 
 test('no time limit is offered where nothing could enforce it', async ({ page, signIn }) => {
@@ -142,7 +147,7 @@ test('a restore asks for the password that its backup lacks before it writes', a
 
   await line.flip('modem', 'replace');
   await page.goto('/modem/wifi');
-  await button(page, 'No, thanks').click();
+  await button(page, 'No, thanks').click(SLOW);
   await button(page, 'Backup and restore').click();
   await page.getByTestId('backup').click();
   await expect(field(page, 'Password of “Casa Nonna”')).toBeVisible();

@@ -1,5 +1,5 @@
 import { expect, shown, test } from '../support/fixtures.js';
-import { button, card, confirmChange, networksOf, sheet } from '../support/wifi.js';
+import { button, card, confirmChange, networksOf, sheet, SLOW } from '../support/wifi.js';
 
 test('06. A restore onto a modem with no 6 GHz applies the other bands and lists it as skipped', async ({
   page,
@@ -13,7 +13,7 @@ test('06. A restore onto a modem with no 6 GHz applies the other bands and lists
 
   await line.flip('modem', 'replace');
   await page.goto('/modem/wifi');
-  await button(page, 'Review and restore').click();
+  await button(page, 'Review and restore').click(SLOW);
   await expect(sheet(page).getByText('Skipped: 6 GHz')).toBeVisible();
   await expect(sheet(page).getByText('“Casa Rossi”').first()).toBeVisible();
   expect((await networksOf(line))['5'].ssid).toMatch(/^XX230v/);

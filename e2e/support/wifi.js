@@ -9,7 +9,7 @@ export const card = (page, band) => page.getByTestId(`network-${band}`).filter({
 export const field = (page, name) => page.getByLabel(name, { exact: true });
 
 /** A change takes the simulated Wi-Fi away for seconds at a time, once for each field. */
-export const SLOW = { timeout: 120_000 };
+export const SLOW = { timeout: 100_000 };
 
 /** Confirms the review, waits for the outcome and, unless told to stay, puts it away. */
 export async function confirmChange(page, action, outcome, { stay = false } = {}) {

@@ -70,6 +70,10 @@ export function applyWifi(state: State, band: WifiBand, settings: WifiSettings):
 export function switchRadio(state: State, band: RadioBand, enabled: boolean): void {
   const radio = radioOf(state, band);
   if (!radio) throw new RangeError(`this modem has no ${band} GHz radio`);
+  // Wi-Fi that is off as a whole shows as every radio being off, and comes back one at a time.
+  if (enabled && state.faults.delete('wifi-off')) {
+    for (const each of state.radios) each.enabled = false;
+  }
   radio.enabled = enabled;
   restartRadios(state, state.settledAt + state.timings.wifiDropMs);
 }

@@ -52,7 +52,7 @@ export function NetworkCard({ change, network, guestHours, children }: Props): R
           title={name}
           subtitle={status.filter(Boolean).join(' · ')}
           value={enabled === true}
-          disabled={!allowed || noRadio}
+          disabled={!allowed || noRadio || enabled === null}
           onChange={(on) =>
             change.propose({
               kind: 'wifi',

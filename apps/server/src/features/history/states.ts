@@ -115,6 +115,8 @@ async function hold(tx: Db, lineIds: string[]): Promise<HeldState[]> {
       ...state,
       line,
       facts,
+      // A line taken off the ACS has no remote route left.
+      capabilities: line.acsId ? state.capabilities : [],
       changed: JSON.stringify(facts) !== JSON.stringify(state.facts),
     };
   });
