@@ -1,2 +1,3 @@
 import '@/services/push-task.service';
+import '@/launch';
 import 'expo-router/entry';

@@ -17,6 +17,10 @@ const NEVER_RUN = [
 ];
 
 const config = getDefaultConfig(__dirname);
+// A module runs when it is first used, so a launch pays only for what Home needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 config.resolver.resolveRequest = (context, name, platform) => {
   const resolved = context.resolveRequest(context, name, platform);
   const unused =

@@ -1,19 +1,20 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { UiProviders } from '@/components/UiProviders';
-import { boot } from '@/services/boot.service';
+import { launch } from '@/services/launch.service';
 import { queryClient } from '@/services/query.service';
+import { useLaunchStore } from '@/stores/launch.store';
 import { useLineStore } from '@/stores/line.store';
 import { useSessionStore } from '@/stores/session.store';
 
 export { CrashScreen as ErrorBoundary } from '@/components/session/CrashScreen';
 
 export default function RootLayout(): ReactNode {
-  const [booted, setBooted] = useState(false);
+  const booted = useLaunchStore((state) => state.booted);
   const signedIn = useSessionStore((state) => state.tokens !== null);
   const hasLine = useLineStore((state) => state.line !== null);
-  useEffect(() => void boot().then(() => setBooted(true)), []);
+  useEffect(() => void launch(), []);
   if (!booted) return null;
 
   return (

@@ -24,7 +24,7 @@ function choose(line: Line): void {
 
 export default function LinePickerScreen(): ReactNode {
   const { t } = useTranslation('shell');
-  const lines = useLines(FRESH.briefly);
+  const lines = useLines({ staleTime: FRESH.briefly });
   const chosen = useLineStore((state) => state.line);
 
   return (

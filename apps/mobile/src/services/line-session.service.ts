@@ -3,6 +3,7 @@ import { SECOND } from '@modem/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
+import { whenSettled } from '@/stores/launch.store';
 import { onBackendUp, useModeStore } from '@/stores/mode.store';
 import { pingBackend } from './backend.service';
 import { inBackground } from './errors.service';
@@ -15,8 +16,6 @@ import { startPushes } from './push.service';
 import { connectSocket } from './socket.service';
 
 const PING_EVERY_MS = 10 * SECOND;
-/** What the first screen does not need waits until that screen has its data. */
-const SETTLED_MS = 1500;
 
 type Stop = () => void;
 
@@ -73,9 +72,6 @@ export function openLine(lineId: string): Stop {
     startOperations(lineId),
     startReadingUploads(lineId),
   ];
-  const settled = setTimeout(() => stops.push(...startBackgroundWork()), SETTLED_MS);
-  return () => {
-    clearTimeout(settled);
-    stops.forEach((stop) => stop());
-  };
+  stops.push(whenSettled(() => stops.push(...startBackgroundWork())));
+  return () => stops.forEach((stop) => stop());
 }

@@ -1,26 +1,18 @@
 import { DEVICE_FILTERS, topDeviceUsers, weakestDevice } from '@modem/core';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GRADE_TONES } from '@/components/GradeBadge';
 import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 import { useDevices } from '@/hooks/devices/useDevices';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
-import { openDevice, preloadDeviceScreens } from './open-device';
-
-const PRELOAD_AFTER_MS = 1000;
+import { openDevice } from './open-device';
 
 /** For Home. It adds one backend call a minute, and none until the modem's list is known. */
 export function DevicesCard(): ReactElement | null {
   const { t } = useTranslation('devices');
   const words = useDeviceWords();
   const { entries } = useDevices({ live: false });
-  const known = entries !== null;
-  useEffect(() => {
-    if (!known) return;
-    const timer = setTimeout(preloadDeviceScreens, PRELOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, [known]);
   if (!entries) return null;
 
   const [heaviest] = topDeviceUsers(entries, 'today', 1);

@@ -1,27 +1,31 @@
-import { useEffect, type ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { AccountContext } from '@/hooks/session/useAccount';
 import { LineContext } from '@/hooks/session/useLine';
 import { useLines } from '@/hooks/session/useLines';
 import { useNoticeTaps } from '@/hooks/session/useNoticeTaps';
-import { openLine } from '@/services/line-session.service';
+import { useSettled } from '@/stores/launch.store';
 import { useLineStore } from '@/stores/line.store';
 import { useSessionStore } from '@/stores/session.store';
 
-/** Opens the chosen line for the screens inside, which start afresh when it changes. */
+/** Gives the chosen line to the screens inside, which start afresh when it changes. */
 export function LineScope({ children }: { children: ReactNode }): ReactNode {
   const account = useSessionStore((state) => state.account);
   const line = useLineStore((state) => state.line);
-  const lineId = line?.id;
-  useEffect(() => (lineId ? openLine(lineId) : undefined), [lineId]);
-  useLines();
+  const navigation = useNavigation();
+  const [ownLineId] = useState(line?.id);
+  const switched = line !== null && line.id !== ownLineId;
+  useLayoutEffect(() => {
+    // The tabs' stacks are kept in this route, so only a new one is rid of them.
+    if (switched) navigation.dispatch({ type: 'RESET', payload: { routes: [{ name: '(tabs)' }] } });
+  }, [switched, navigation]);
+  useLines({ enabled: useSettled() });
   useNoticeTaps();
-  if (!account || !line) return null;
+  if (!account || !line || switched) return null;
 
   return (
     <AccountContext value={account}>
-      <LineContext key={line.id} value={line}>
-        {children}
-      </LineContext>
+      <LineContext value={line}>{children}</LineContext>
     </AccountContext>
   );
 }

@@ -5,7 +5,7 @@ import { routeKey } from '@/services/query.service';
 import { settleLine } from '@/services/session.service';
 
 /** The account's lines. Each answer also brings the chosen line's record up to date. */
-export function useLines(staleTime = HOUR): UseQueryResult<Line[]> {
+export function useLines({ staleTime = HOUR, enabled = true }): UseQueryResult<Line[]> {
   return useQuery({
     queryKey: routeKey(accountRoutes.lines),
     queryFn: async ({ signal }) => {
@@ -14,6 +14,7 @@ export function useLines(staleTime = HOUR): UseQueryResult<Line[]> {
       return lines;
     },
     staleTime,
+    enabled,
     meta: { persist: true },
   });
 }

@@ -1,0 +1,6 @@
+// What starts before the first render. A phone's bundle already holds every screen.
+import { AppState } from 'react-native';
+import { launch } from '@/services/launch.service';
+
+// The system also starts the app for a background task, which must leave the modem alone.
+if (AppState.currentState === 'active') void launch();

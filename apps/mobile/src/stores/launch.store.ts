@@ -1,0 +1,22 @@
+import { create } from 'zustand';
+
+interface LaunchState {
+  /** What the phone has stored is loaded. */
+  booted: boolean;
+  /** The first screen has had its turn, so that what it does not need may start. */
+  settled: boolean;
+}
+
+export const useLaunchStore = create<LaunchState>(() => ({ booted: false, settled: false }));
+
+export const useSettled = (): boolean => useLaunchStore((state) => state.settled);
+
+export const settleLaunch = (): void => useLaunchStore.setState({ settled: true });
+
+/** Calls back once, now or when the launch has settled. Returns the function that cancels. */
+export function whenSettled(callback: () => void): () => void {
+  if (useLaunchStore.getState().settled) callback();
+  return useLaunchStore.subscribe((now, before) => {
+    if (now.settled && !before.settled) callback();
+  });
+}
