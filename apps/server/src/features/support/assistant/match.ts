@@ -54,18 +54,22 @@ function indexTopics(topics: Topic[]): Matcher {
   return (question) => {
     const terms = [...new Set(termsOf(question))].slice(0, MAX_TERMS);
     const tallies = topics.map(({ meaning }) => ({ meaning, score: 0, words: 0, named: false }));
-    for (const { id, match } of terms.flatMap(lookUp)) {
-      const tally = tallies[id]!;
-      const named = Object.values(match).flat().includes('subject');
-      tally.score += named ? WEIGHT.subject : WEIGHT.context;
-      tally.words += 1;
-      tally.named ||= named;
+    for (const hits of terms.map(lookUp)) {
+      for (const { id, match } of hits) {
+        const tally = tallies[id]!;
+        const fields = new Set(Object.values(match).flat());
+        // A word that one topic repeats and no other has is as telling as two.
+        const count = hits.length === 1 ? fields.size : 1;
+        tally.score += count * (fields.has('subject') ? WEIGHT.subject : WEIGHT.context);
+        tally.words += count;
+        tally.named ||= fields.has('subject');
+      }
     }
     const [best] = tallies
       .filter(({ meaning, named, words }) => {
         // A guide's title has everyday words, of which one alone says little.
-        const enough = meaning.kind === 'guide' ? Math.min(2, terms.length) : 1;
-        return named && words >= enough && (words > 2 || words / terms.length >= MIN_COVERAGE);
+        if (meaning.kind === 'guide') return words >= (named ? Math.min(2, terms.length) : 3);
+        return named && (words > 2 || words / terms.length >= MIN_COVERAGE);
       })
       .sort((a, b) => b.score - a.score);
     return best?.meaning ?? { kind: 'unknown' };

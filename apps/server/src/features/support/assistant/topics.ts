@@ -114,9 +114,10 @@ export const TOPICS: Topic[] = [
   },
   {
     meaning: { kind: 'reports' },
-    subject: 'ticket report repair appointment segnalazione pratica riparazione appuntamento',
+    subject:
+      'ticket report repair appointment coming segnalazione pratica riparazione appuntamento',
     context:
-      'status news update progress when coming technician engineer ' +
+      'status news update progress when technician engineer ' +
       'stato punto novita quando arriva viene tecnico',
   },
   {

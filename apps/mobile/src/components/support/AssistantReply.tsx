@@ -1,0 +1,85 @@
+import type { AssistantAnswer } from '@modem/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '@/hooks/useLanguage';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Text } from '../Text';
+import { DiagnosisOutcome } from './DiagnosisOutcome';
+import { FixSteps } from './FixSteps';
+import { OutageBanner } from './OutageBanner';
+import { ReportButton } from './ReportButton';
+import { TicketGroups } from './TicketGroups';
+
+interface Props {
+  question: string;
+  answer: AssistantAnswer;
+}
+
+export function AssistantReply({ question, answer }: Props): ReactElement {
+  const { t } = useTranslation('support');
+  const language = useLanguage();
+  const report = { variant: 'secondary', description: question } as const;
+
+  switch (answer.kind) {
+    case 'diagnosis': {
+      const { service, fix } = answer.diagnosis;
+      return (
+        <>
+          <Text>{t('assistant.checked')}</Text>
+          <DiagnosisOutcome diagnosis={answer.diagnosis} verdict={answer.verdict} />
+          {fix && <FixSteps fix={fix} />}
+          {answer.verdict.code !== 'area-outage' && <ReportButton {...report} service={service} />}
+        </>
+      );
+    }
+    case 'fix':
+      return (
+        <>
+          <FixSteps fix={answer.fix} />
+          <Button
+            variant="secondary"
+            label={t('diagnose.title')}
+            onPress={() => router.push('/support/diagnose')}
+          />
+        </>
+      );
+    case 'guide': {
+      const { id, title, summary } = answer.guide;
+      return (
+        <Card icon="menu-book" title={title[language]}>
+          <Text>{summary[language]}</Text>
+          <Button
+            variant="secondary"
+            label={t('assistant.openGuide')}
+            onPress={() => router.push(`/more/guide/${id}`, { withAnchor: true })}
+          />
+        </Card>
+      );
+    }
+    case 'outage':
+      if (answer.outage) return <OutageBanner linked outage={answer.outage} />;
+      return (
+        <Card>
+          <Text>{t('assistant.says.no-outage')}</Text>
+        </Card>
+      );
+    case 'reports':
+      if (answer.open.length > 0) return <TicketGroups tickets={answer.open} />;
+      return (
+        <Card>
+          <Text>{t('assistant.says.no-reports')}</Text>
+          <ReportButton variant="secondary" />
+        </Card>
+      );
+    default:
+      return (
+        <Card>
+          <Text>{t(`assistant.says.${answer.kind}`)}</Text>
+          {answer.kind === 'unknown' && <ReportButton {...report} />}
+          {answer.kind === 'technician' && <ReportButton variant="secondary" />}
+        </Card>
+      );
+  }
+}

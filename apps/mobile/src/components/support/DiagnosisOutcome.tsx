@@ -1,0 +1,40 @@
+import type { Diagnosis, Verdict } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Tone } from '@/theme';
+import { Banner } from '../Banner';
+import { VerdictCard } from '../line/VerdictCard';
+
+const TONES: Record<Exclude<Diagnosis['outcome'], 'line'>, Tone> = {
+  'mail-unchecked': 'accent',
+  'phone-analogue': 'accent',
+  'voice-registered': 'good',
+  'voice-unregistered': 'bad',
+  'voice-disabled': 'bad',
+  'voice-unknown': 'accent',
+  'tv-fine': 'good',
+  'tv-weak': 'warn',
+  'tv-offline': 'bad',
+  'tv-blocked': 'bad',
+  'tv-missing': 'warn',
+  'tv-unknown': 'accent',
+};
+
+interface Props {
+  diagnosis: Diagnosis;
+  verdict: Verdict;
+}
+
+export function DiagnosisOutcome({ diagnosis: { outcome }, verdict }: Props): ReactElement {
+  const { t } = useTranslation('support');
+  if (outcome === 'line') {
+    return <VerdictCard snapshot={{ verdict }} withStep={verdict.code === 'area-outage'} />;
+  }
+  return (
+    <Banner
+      tone={TONES[outcome]}
+      title={t(`outcome.${outcome}.title`)}
+      message={t(`outcome.${outcome}.detail`)}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import type { SelfFix } from '@modem/core';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { NumberedList } from '../NumberedList';
+import { RestartAction } from './RestartAction';
+
+type ModemScreen = 'signal' | 'repeaters' | 'wifi' | 'devices' | 'voice';
+
+const ACTIONS: Partial<Record<SelfFix, ModemScreen | 'restart'>> = {
+  restart: 'restart',
+  voice: 'restart',
+  antenna: 'signal',
+  repeater: 'repeaters',
+  'wifi-on': 'wifi',
+  'wifi-channel': 'wifi',
+  'wifi-signal': 'devices',
+  'heavy-use': 'devices',
+  unblock: 'devices',
+  handset: 'voice',
+};
+
+export function FixSteps({ fix }: { fix: SelfFix }): ReactElement {
+  const { t } = useTranslation('support');
+  const action = ACTIONS[fix];
+  return (
+    <Card icon="build" title={t(`fix.${fix}.title`)}>
+      <NumberedList items={t(`fix.${fix}.steps`, { returnObjects: true })} />
+      {action === 'restart' && <RestartAction />}
+      {action && action !== 'restart' && (
+        <Button
+          variant="secondary"
+          label={t(`actions.${action}`)}
+          onPress={() => router.push(`/modem/${action}`, { withAnchor: true })}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,58 @@
+import {
+  diagnoseService,
+  findTvBoxes,
+  supportRoutes,
+  type Diagnosis,
+  type LineService,
+  type Snapshot,
+  type TvBox,
+} from '@modem/core';
+import { useQuery } from '@tanstack/react-query';
+import { useId } from 'react';
+import { checkLine } from '@/services/diagnosis.service';
+import { useModeStore } from '@/stores/mode.store';
+import { useLine } from '../session/useLine';
+import { useLineQuery } from '../useLineQuery';
+
+export interface DiagnosisState {
+  checking: boolean;
+  /** Null when nothing at all is known of the modem. */
+  result: { diagnosis: Diagnosis; snapshot: Snapshot; tvBoxes: TvBox[] } | null;
+  checkAgain(): void;
+}
+
+/** Checks once and holds the result, so the steps stay put while the customer unplugs things. */
+export function useDiagnosis(service: LineService): DiagnosisState {
+  const line = useLine();
+  const probing = useModeStore(({ lan }) => lan.status === 'probing');
+  const check = useQuery({
+    queryKey: ['diagnosis', useId()],
+    queryFn: () => checkLine(line),
+    enabled: !probing,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  const forTv = service === 'tv';
+  const models = useLineQuery(supportRoutes.lineTvModels, {
+    enabled: forTv,
+    persist: true,
+    staleMs: 0,
+  });
+
+  const snapshot = check.data;
+  const tvModels = (forTv && models.data) || [];
+  return {
+    checking: check.isPending || check.isFetching || models.isLoading,
+    result: snapshot
+      ? {
+          snapshot,
+          diagnosis: diagnoseService(service, { snapshot, line, tvModels }),
+          tvBoxes: findTvBoxes(snapshot.devices ?? [], tvModels),
+        }
+      : null,
+    checkAgain() {
+      void check.refetch();
+      if (forTv) void models.refetch();
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import { expect, shown, test } from '../support/fixtures.js';
+import { button, doneSteps, openSupport } from '../support/reports.js';
+
+test('10. Scheduling a ticket sends a push and updates its timeline', async ({
+  page,
+  demo,
+  signIn,
+}) => {
+  const line = await demo.line('home');
+  for (const state of ['open', 'in_progress']) await line.flip('ticket', state);
+  const registered = page.waitForResponse(/\/push\/registrations\/.+\/messages/);
+  await signIn('home');
+  await registered;
+  await openSupport(page);
+  await button(page, 'My reports').click();
+  await button(page, /No\. 1001/).click();
+  await expect(doneSteps(page)).toHaveText([/Open/, /In progress/]);
+
+  await line.flip('ticket', 'scheduled');
+
+  await expect(shown(page, 'Your report was updated. A visit has been scheduled.')).toBeVisible();
+  await expect(doneSteps(page)).toHaveText([/Open/, /In progress/, /Scheduled.*will visit/s]);
+});

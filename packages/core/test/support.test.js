@@ -1,0 +1,79 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import {
+  diagnoseService,
+  EMPTY_READING,
+  FINDING_CODES,
+  FINDINGS,
+  findTvBoxes,
+  LINE_SERVICES,
+  UNKNOWN_DEVICE,
+} from '../src';
+
+const MODELS = [
+  { id: 'old', name: 'Old', hostPrefixes: ['box'], macPrefixes: ['A8:23:FE'] },
+  { id: 'new', name: 'New', hostPrefixes: ['box-4k'], macPrefixes: [] },
+];
+const device = (changes) => ({
+  ...UNKNOWN_DEVICE,
+  mac: 'a8:23:fe:00:00:01',
+  active: true,
+  link: 'wifi',
+  ...changes,
+});
+
+function diagnose(service, { code = 'healthy', hasVoip = true, tvModels = MODELS, ...parts } = {}) {
+  const { link = 'none', step = null } = FINDINGS[code] ?? {};
+  const verdict = { code, culprit: link, nextStep: step };
+  const snapshot = { ...EMPTY_READING, ...parts, verdict };
+  const { outcome, fix } = diagnoseService(service, { snapshot, line: { hasVoip }, tvModels });
+  return [outcome, fix];
+}
+
+describe('diagnoseService', () => {
+  test('only an outage, or a fault that needs a technician, leaves the Internet with no steps', () => {
+    const without = FINDING_CODES.filter((code) => !diagnose('internet', { code })[1]);
+    expect(without).toEqual(['area-outage', 'session-drops', 'line-drops', 'slow-sync']);
+  });
+
+  test.each(LINE_SERVICES)('a dead line or an outage explains %s', (service) => {
+    expect(diagnose(service, { code: 'no-light' })).toEqual(['line', 'fibre']);
+    expect(diagnose(service, { code: 'area-outage' })).toEqual(['line', null]);
+  });
+
+  const voice = (...states) => ({ voice: states.map((state) => ({ state })) });
+  const boxes = (...all) => ({ devices: all.map(device) });
+  test.each([
+    ['mail', { code: 'low-margin' }, 'mail-unchecked', 'mail'],
+    [
+      'phone',
+      { code: 'weak-wifi', ...voice('registered', 'disabled') },
+      'voice-registered',
+      'handset',
+    ],
+    ['phone', { code: 'low-margin', ...voice('registered') }, 'line', 'filters'],
+    ['phone', voice('unregistered'), 'voice-unregistered', 'voice'],
+    ['phone', voice('disabled'), 'voice-disabled', null],
+    ['phone', {}, 'voice-unknown', 'handset'],
+    ['phone', { hasVoip: false, code: 'modem-silent' }, 'phone-analogue', 'phone-socket'],
+    ['tv', boxes({ rssiDbm: -55 }, { active: false }), 'tv-fine', 'tv-restart'],
+    ['tv', boxes({ rssiDbm: -80 }), 'tv-weak', 'tv-signal'],
+    ['tv', boxes({ active: false }), 'tv-offline', 'tv-connect'],
+    ['tv', boxes({ blocked: true }), 'tv-blocked', 'unblock'],
+    ['tv', boxes({ mac: '00:11:22:33:44:55' }), 'tv-missing', 'tv-connect'],
+    ['tv', { ...boxes({}), tvModels: [] }, 'tv-unknown', 'tv-restart'],
+    ['tv', {}, 'tv-unknown', 'tv-restart'],
+  ])('%s, case %#', (service, situation, ...expected) => {
+    expect(diagnose(service, situation)).toEqual(expected);
+  });
+});
+
+test('the most specific TV model wins, in any order and case', () => {
+  const models = fc.shuffledSubarray(MODELS, { minLength: MODELS.length });
+  fc.assert(
+    fc.property(models, fc.mixedCase(fc.constant('box-4k')), fc.string(), (table, start, rest) => {
+      const found = findTvBoxes([device({ name: start + rest }), device()], table);
+      expect(found.map(({ model }) => model)).toEqual(['New', 'Old']);
+    }),
+  );
+});
