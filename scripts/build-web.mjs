@@ -2,6 +2,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { root, run, TO_STDERR } from './lib/run.mjs';
 
 const app = join(root, 'apps/mobile');
@@ -26,5 +27,10 @@ const stamp = join(app, 'dist', '.source-hash');
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== digest) {
   console.error('Building the web app…');
   run('expo', ['export', '--platform', 'web', '--output-dir', 'dist'], { cwd: app, ...TO_STDERR });
+  // The server sends these to a browser that accepts them.
+  for (const name of readdirSync(join(app, 'dist'), { recursive: true })) {
+    const file = join(app, 'dist', name);
+    if (/\.(js|ttf)$/.test(name)) writeFileSync(`${file}.gz`, gzipSync(readFileSync(file)));
+  }
   writeFileSync(stamp, digest);
 }

@@ -12,7 +12,7 @@ import { Overlays } from './Overlays';
 /** Tells the platform our theme and language, for its keyboard, scrollbars and screen reader. */
 function usePlatformAppearance(dark: boolean): void {
   const theme = usePreferences((state) => state.theme);
-  const { language } = useTranslation().i18n;
+  const { language } = useTranslation('common', { i18n }).i18n;
   useEffect(() => {
     if (Platform.OS !== 'web') {
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);

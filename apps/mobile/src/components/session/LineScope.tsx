@@ -1,5 +1,4 @@
-import { useNavigation } from 'expo-router';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { AccountContext } from '@/hooks/session/useAccount';
 import { LineContext } from '@/hooks/session/useLine';
 import { useLines } from '@/hooks/session/useLines';
@@ -12,20 +11,15 @@ import { useSessionStore } from '@/stores/session.store';
 export function LineScope({ children }: { children: ReactNode }): ReactNode {
   const account = useSessionStore((state) => state.account);
   const line = useLineStore((state) => state.line);
-  const navigation = useNavigation();
-  const [ownLineId] = useState(line?.id);
-  const switched = line !== null && line.id !== ownLineId;
-  useLayoutEffect(() => {
-    // The tabs' stacks are kept in this route, so only a new one is rid of them.
-    if (switched) navigation.dispatch({ type: 'RESET', payload: { routes: [{ name: '(tabs)' }] } });
-  }, [switched, navigation]);
   useLines({ enabled: useSettled() });
   useNoticeTaps();
-  if (!account || !line || switched) return null;
+  if (!account || !line) return null;
 
   return (
     <AccountContext value={account}>
-      <LineContext value={line}>{children}</LineContext>
+      <LineContext key={line.id} value={line}>
+        {children}
+      </LineContext>
     </AccountContext>
   );
 }

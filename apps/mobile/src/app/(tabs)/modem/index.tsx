@@ -14,6 +14,7 @@ import { Shortcuts } from '@/components/modem/Shortcuts';
 import { ModemActions } from '@/components/operations/ModemActions';
 import { Screen } from '@/components/Screen';
 import { SkeletonCard } from '@/components/Skeleton';
+import { RestoreOffer } from '@/components/wifi/RestoreOffer';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useModemBusy } from '@/hooks/operations/useModemBusy';
 import { useAccount } from '@/hooks/session/useAccount';
@@ -56,6 +57,7 @@ export default function ModemHome(): ReactNode {
     >
       {snapshot && <ConnectionBanner />}
       <LanPrompt />
+      <RestoreOffer />
       {snapshot ? (
         <>
           <ModemCard snapshot={snapshot} facts={facts} busy={busy} />
