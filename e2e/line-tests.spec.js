@@ -4,7 +4,10 @@ const path = '/modem/tests';
 const WHOLE_TEST = { timeout: 90_000 };
 const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
 
-test('a speed test on the phone can be cancelled, run again and found in History', async ({ page, signIn }) => {
+test('a speed test on the phone can be cancelled, run again and found in History', async ({
+  page,
+  signIn,
+}) => {
   const line = await signIn('family', { technology: 'ADSL', path });
   await expect(shown(page, 'No tests yet')).toBeVisible();
 
@@ -15,7 +18,7 @@ test('a speed test on the phone can be cancelled, run again and found in History
 
   await button(page, 'Start speed test').click();
   await expect(button(page, 'Test again')).toBeVisible(WHOLE_TEST);
-  await button(page, /Speed test · .* · From a phone$/).click();
+  await button(page, /Speed · .* · From a phone$/).click();
   await expect(page.getByRole('dialog').getByText('Delay under load')).toBeVisible();
 
   const [result, ...others] = await line.call('GET', '/tests');
@@ -40,7 +43,10 @@ test('a line cut during a speed test gives no figure', async ({ page, signIn }) 
   expect(await line.call('GET', '/tests')).toEqual([]);
 });
 
-test('away from home the modem runs what it can, and the phone moves no test data', async ({ page, signIn }) => {
+test('away from home the modem runs what it can, and the phone moves no test data', async ({
+  page,
+  signIn,
+}) => {
   const transfers = [];
   page.on('request', (request) => request.url().includes('/speed/') && transfers.push(request));
   await signIn('home', { switches: { phone: 'away' }, path });
@@ -49,7 +55,7 @@ test('away from home the modem runs what it can, and the phone moves no test dat
 
   await button(page, 'Start speed test').click();
   await expect(shown(page, 'Your speed is what it should be')).toBeVisible(WHOLE_TEST);
-  await expect(button(page, /Speed test · .* · From the modem/)).toBeVisible();
+  await expect(button(page, /Speed · .* · From the modem/)).toBeVisible();
   await button(page, 'Check services').click();
   await expect(shown(page, 'Every service answered')).toBeVisible(WHOLE_TEST);
   expect(transfers).toEqual([]);
@@ -71,7 +77,10 @@ test('reachability tells a silent service from failing DNS', async ({ page, sign
     .toBe('dns-failing');
 });
 
-test('a result taken while the backend is away shows in History and is sent later', async ({ page, signIn }) => {
+test('a result taken while the backend is away shows in History and is sent later', async ({
+  page,
+  signIn,
+}) => {
   const line = await signIn('home', { path });
   await expect(button(page, 'Load pages')).toBeEnabled();
   await line.flip('backend', 'unreachable');
@@ -84,6 +93,6 @@ test('a result taken while the backend is away shows in History and is sent late
   await line.flip('backend', 'normal');
   await returnToApp(page);
   await expect(shown(page, /Waiting to be sent/)).toBeHidden(WHOLE_TEST);
-  await expect(button(page, /Browsing test ·/)).toHaveCount(1);
+  await expect(button(page, /Browsing ·/)).toHaveCount(1);
   expect(await line.call('GET', '/tests')).toMatchObject([{ kind: 'browse', ranOn: 'phone' }]);
 });

@@ -29,8 +29,11 @@ test('named spots are compared, and saved to History', async ({ page, signIn }) 
 
 test('an antenna check by socket keeps the best reading', async ({ page, signIn }) => {
   const line = await signIn('family', { ...fwa, switches: { phone: 'away', antenna: 'external' } });
+  await page.getByRole('radio', { name: 'External antenna' }).click();
   await expect(shown(page, 'through our network')).toBeVisible();
-  await expect(page.getByTestId('best-signal')).toContainText(/−(7\d|8[0-2])\sdBm/, { timeout: 60_000 });
+  await expect(page.getByTestId('best-signal')).toContainText(/−(7\d|8[0-2])\sdBm/, {
+    timeout: 60_000,
+  });
 
   await line.flip('modem-spot', 'cellar');
   await expect(shown(page, 'Worse', { exact: true })).toBeVisible();

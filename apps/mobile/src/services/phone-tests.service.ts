@@ -17,10 +17,10 @@ import {
   type TestTarget,
 } from '@modem/core';
 import { fetch } from 'expo/fetch';
-import { getRandomValues } from 'expo-crypto';
 import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { AppState } from 'react-native';
 import { api, apiUrl } from './api.service';
+import { createUploadBodies } from './upload-body.service';
 
 export interface TestControl<Progress> {
   signal: AbortSignal;
@@ -80,7 +80,7 @@ export const testSpeedOnPhone = (
 ): Promise<SpeedMeasurement> =>
   onHomeWifi(cancelled, async (signal) => {
     const url = await speedFolder(lineId, speedServer, signal);
-    const transport = libreSpeedTransport({ url, fetch, fillRandom: getRandomValues });
+    const transport = libreSpeedTransport({ url, fetch, uploadBody: createUploadBodies() });
     return measureSpeed({ transport, clock, signal, onProgress });
   });
 

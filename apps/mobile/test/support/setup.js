@@ -35,6 +35,11 @@ jest.mock('@expo/vector-icons/MaterialIcons', () => 'MaterialIcons');
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: mockResolving(true) }));
 
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: mockResolving(),
+  deactivateKeepAwake: mockResolving(),
+}));
+
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {

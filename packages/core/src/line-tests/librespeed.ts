@@ -19,11 +19,12 @@ const MIN_DISTINCT_BYTES = 200;
 /** Costs a browser no preflight, and stops iOS from calling the body a form that PHP would parse. */
 const UPLOAD_HEADERS = { 'content-type': 'text/plain' };
 
-export interface LibreSpeedOptions {
+export interface LibreSpeedOptions<Body> {
   /** The folder that holds `garbage.php` and `empty.php`. */
   url: string;
-  fetch: TestFetch;
-  fillRandom(block: Uint8Array<ArrayBuffer>): unknown;
+  fetch: TestFetch<Body>;
+  /** This many random bytes, in the form that this `fetch` sends best. */
+  uploadBody(bytes: number): Body;
 }
 
 export const speedDownloadUrl = (folder: string, mebibytes: number): string =>
@@ -61,20 +62,28 @@ const readNothing = (response: TestResponse): Promise<void> =>
     if (chunk.length > 0) throw new TestError('altered');
   });
 
-export function libreSpeedTransport({ url, fetch, fillRandom }: LibreSpeedOptions): SpeedTransport {
-  const payload = new Uint8Array(MAX_UPLOAD_BYTES);
+/** One buffer for every upload of a test, filled only as far as the line's speed calls for. */
+export function randomUploadBytes(
+  fillRandom: (block: Uint8Array<ArrayBuffer>) => unknown,
+): (length: number) => Uint8Array<ArrayBuffer> {
+  const buffer = new Uint8Array(MAX_UPLOAD_BYTES);
   let filled = 0;
-
-  function randomBytes(length: number): Uint8Array<ArrayBuffer> {
+  return (length) => {
     for (; filled < length; filled += RANDOM_BLOCK_BYTES) {
-      fillRandom(payload.subarray(filled, filled + RANDOM_BLOCK_BYTES));
+      fillRandom(buffer.subarray(filled, filled + RANDOM_BLOCK_BYTES));
     }
-    return payload.subarray(0, length);
-  }
+    return buffer.subarray(0, length);
+  };
+}
 
+export function libreSpeedTransport<Body>({
+  url,
+  fetch,
+  uploadBody,
+}: LibreSpeedOptions<Body>): SpeedTransport {
   async function exchange(
     address: string,
-    init: Pick<Parameters<TestFetch>[1], 'method' | 'headers' | 'body' | 'signal'>,
+    init: Pick<Parameters<TestFetch<Body>>[1], 'method' | 'headers' | 'body' | 'signal'>,
     read: (response: TestResponse) => Promise<void>,
   ): Promise<void> {
     try {
@@ -97,7 +106,7 @@ export function libreSpeedTransport({ url, fetch, fillRandom }: LibreSpeedOption
     upload: (bytes, signal) =>
       exchange(
         speedUploadUrl(url),
-        { method: 'POST', headers: UPLOAD_HEADERS, body: randomBytes(bytes), signal },
+        { method: 'POST', headers: UPLOAD_HEADERS, body: uploadBody(bytes), signal },
         readNothing,
       ),
   };

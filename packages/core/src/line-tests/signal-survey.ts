@@ -65,7 +65,7 @@ function hear(survey: SignalSurvey, atMs: number, line: LineReading | null): Sig
     state: level ? 'live' : lost,
     trace: [...survey.trace, { at: atMs, value: level && level.rsrp }].slice(-KEPT_READINGS),
     levels,
-    antenna: line ? line.antenna : survey.antenna,
+    antenna: line?.antenna ?? survey.antenna,
     best: bestSignal(survey.best, levels),
     ...measure(survey, level),
   };

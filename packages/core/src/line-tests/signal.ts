@@ -51,6 +51,12 @@ export function compareSignal(level: SignalLevel, other: SignalLevel): SignalCha
   return gainDb > 0 ? 'better' : 'worse';
 }
 
+/** The level now: smoothed, so that it does not flicker on a boundary, unless it has just moved. */
+export function presentSignal(levels: readonly SignalLevel[]): SignalLevel | null {
+  const steady = steadySignal(levels.slice(-STEADY_READINGS));
+  return steady && compareSignal(levels.at(-1)!, steady) !== 'same' ? levels.at(-1)! : steady;
+}
+
 /** The latest reading against the few before it. Null until there are two. */
 export function signalTrend(levels: readonly SignalLevel[]): SignalChange | null {
   const before = steadySignal(levels.slice(-1 - TREND_READINGS, -1));
@@ -85,5 +91,6 @@ export function judgeSignal(
   spots: readonly SignalSpot[],
 ): TestFinding<'signal'> {
   const status = testStatusOf(gradeSignalLevel(level));
-  return { kind: 'signal', status, data: { ...level, setup, spots: rankSpots(spots) } };
+  const { rsrp, sinr, band } = level;
+  return { kind: 'signal', status, data: { rsrp, sinr, band, setup, spots: rankSpots(spots) } };
 }

@@ -36,8 +36,12 @@ const GRACE_MS = 4 * SECOND;
 /** The chart waits this long for a stream that is behind. */
 const CHART_LAG_MS = 1.5 * SECOND;
 const IDLE_PINGS = 10;
+/** Spreads the pings, so that one busy moment does not colour them all. */
+const PING_GAP_MS = 80;
 const PING_LIMIT_MS = 5 * SECOND;
 const MIN_UPLOAD_BYTES = 16 * 1024;
+/** Equal requests would fall into step, and all wait for their answers at once. */
+const UPLOAD_SCALES = [1, 0.85, 0.7];
 
 type Stream = (onBytes: (count: number) => void, signal: AbortSignal) => Promise<void>;
 
@@ -54,6 +58,7 @@ async function pingAtRest(options: SpeedTestOptions): Promise<number[]> {
   const timesMs: number[] = [];
   while (timesMs.length <= IDLE_PINGS) {
     timesMs.push(await withDeadline(options, PING_LIMIT_MS, (signal) => timePing(options, signal)));
+    await options.clock.sleep(PING_GAP_MS);
   }
   // The first also opened the connection.
   return timesMs.slice(1);
@@ -63,15 +68,20 @@ async function pingAtRest(options: SpeedTestOptions): Promise<number[]> {
  * Bytes count only when the server confirms them, so requests stay short enough to chart, yet long
  * enough that waiting for each answer does not leave the line idle.
  */
-function uploadStream({ transport, clock }: SpeedTestOptions, pingMs: number): Stream {
-  const aimMs = Math.max(SECOND / 2, 6 * pingMs);
+function uploadStream(
+  { transport, clock }: SpeedTestOptions,
+  pingMs: number,
+  scale: number,
+): Stream {
+  const aimMs = scale * Math.max(600, 6 * pingMs);
+  const mostBytes = scale * MAX_UPLOAD_BYTES;
   let bytes = 2 * MIN_UPLOAD_BYTES;
   return async (onBytes, signal) => {
     const sentAt = clock.now();
     await transport.upload(bytes, signal);
     onBytes(bytes);
     const growth = Math.min(8, aimMs / (clock.now() - sentAt));
-    bytes = Math.round(Math.min(MAX_UPLOAD_BYTES, Math.max(MIN_UPLOAD_BYTES, bytes * growth)));
+    bytes = Math.round(Math.min(mostBytes, Math.max(MIN_UPLOAD_BYTES, bytes * growth)));
   };
 }
 
@@ -145,7 +155,7 @@ export async function measureSpeed(options: SpeedTestOptions): Promise<SpeedMeas
 
   const up = await load(
     options,
-    Array.from({ length: 3 }, () => uploadStream(options, atRest.pingMs)),
+    UPLOAD_SCALES.map((scale) => uploadStream(options, atRest.pingMs, scale)),
     (upTrace) => onProgress?.({ phase: 'upload', ...soFar, upTrace }),
   );
   return { ...soFar, upMbps: up.mbps, upPingMs: up.pingMs, upTrace: up.trace };

@@ -32,15 +32,16 @@ export const isNamedHost = (url: string): boolean => !addressSchema.safeParse(ho
 
 export type TargetAnswer = Pick<TargetResult, 'outcome' | 'ms'>;
 
+const hasReplied = ({ outcome }: TargetAnswer): boolean => outcome === 'ok' || outcome === 'error';
+
 /** Tries a target by name and, if nothing answers, by address, to tell whether DNS is to blame. */
 export async function checkTarget(
   { name, url, addressUrl }: TestTarget,
   ask: (url: string) => Promise<TargetAnswer>,
 ): Promise<TargetResult> {
   const result = { name, byName: isNamedHost(url), ...(await ask(url)) };
-  if (result.outcome !== 'no-answer' || !result.byName || !addressUrl) return result;
-  const { outcome } = await ask(addressUrl);
-  return outcome === 'ok' || outcome === 'error' ? { ...result, outcome: 'dns-failure' } : result;
+  if (hasReplied(result) || !result.byName || !addressUrl) return result;
+  return { ...result, outcome: hasReplied(await ask(addressUrl)) ? 'dns-failure' : 'no-answer' };
 }
 
 /** Whether the answer was the one hoped for. */

@@ -1,9 +1,9 @@
 /** The part of `fetch` that tests use, which browsers, Node and Expo all have. */
-export type TestFetch = (
+export type TestFetch<Body = never> = (
   url: string,
   init: {
     method?: 'HEAD' | 'POST';
-    body?: Uint8Array<ArrayBuffer>;
+    body?: Body;
     headers?: Record<string, string>;
     mode?: 'no-cors';
     cache: 'no-store';

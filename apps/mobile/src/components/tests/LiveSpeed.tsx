@@ -17,16 +17,17 @@ export function LiveSpeed({ progress, children }: LiveSpeedProps): ReactElement 
   const { t } = useTranslation(['tests', 'common']);
   const { colors } = useTheme();
   const uploading = progress.phase === 'upload';
+  const trace = (uploading ? progress.upTrace : progress.downTrace) ?? [];
   return (
     <>
       <Gauge
         label={t(uploading ? 'common:upload' : 'common:download')}
-        value={(uploading ? progress.upTrace : progress.downTrace)?.at(-1) ?? null}
+        value={trace.at(-1) ?? null}
         color={colors.series[uploading ? 1 : 0]}
       />
       {children}
       <SpeedStats downMbps={progress.downMbps} />
-      <SpeedChart downTrace={progress.downTrace} upTrace={progress.upTrace} />
+      <SpeedChart {...(uploading ? { upload: trace } : { download: trace })} />
     </>
   );
 }

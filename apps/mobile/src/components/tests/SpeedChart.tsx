@@ -3,32 +3,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTestWords } from '@/hooks/tests/useTestWords';
 import { useFormat } from '@/hooks/useFormat';
+import { useTheme } from '@/theme';
 import { TimeChart } from '../charts/TimeChart';
 
-interface SpeedChartProps {
-  downTrace?: number[];
-  upTrace?: number[];
-}
+const DIRECTIONS = ['download', 'upload'] as const;
 
-const pointsOf = (trace: number[], fromMs: number) =>
-  trace.map((value, step) => ({ at: fromMs + (step + 1) * SPEED_STEP_MS, value }));
-
-export function SpeedChart({ downTrace = [], upTrace = [] }: SpeedChartProps): ReactElement {
+/** Draws the directions given, each over its own ten seconds. */
+export function SpeedChart(traces: { download?: number[]; upload?: number[] }): ReactElement {
   const { t } = useTranslation(['tests', 'common']);
+  const { colors } = useTheme();
   const format = useFormat();
+  const series = DIRECTIONS.flatMap((direction, index) => {
+    const points = traces[direction]?.map((value, step) => ({
+      at: (step + 1) * SPEED_STEP_MS,
+      value,
+    }));
+    return points ? { label: t(`common:${direction}`), color: colors.series[index], points } : [];
+  });
   return (
     <TimeChart
       label={t('speed.chart')}
-      series={[
-        { label: t('common:download'), points: pointsOf(downTrace, 0) },
-        { label: t('common:upload'), points: pointsOf(upTrace, SPEED_PHASE_MS) },
-      ]}
+      series={series}
       from={0}
-      to={2 * SPEED_PHASE_MS}
+      to={SPEED_PHASE_MS}
       height={120}
       formatValue={useTestWords().mbps}
       formatTime={(at) => format.unit(at / SECOND, 's', 1)}
-      emptyMessage={t('speed.phase.ping')}
+      emptyMessage={t('speed.starting')}
     />
   );
 }

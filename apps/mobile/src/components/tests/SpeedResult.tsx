@@ -32,9 +32,7 @@ export function SpeedResult({
       <Conclusion tone={STATUS_TONES[status]} {...speed(data)} />
       <SpeedStats {...data} />
       {children}
-      {data.downTrace.length > 0 && (
-        <SpeedChart downTrace={data.downTrace} upTrace={data.upTrace} />
-      )}
+      {data.downTrace.length > 0 && <SpeedChart download={data.downTrace} upload={data.upTrace} />}
       <View>
         <Figure {...figure('ping', ms(data.pingMs))} />
         {data.jitterMs !== null && <Figure {...figure('jitter', ms(data.jitterMs))} />}

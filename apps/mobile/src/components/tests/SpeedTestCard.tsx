@@ -1,4 +1,4 @@
-import { concludeSpeed, speedPhaseSchema, type SpeedPhase } from '@modem/core';
+import { speedPhaseSchema, type SpeedPhase } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SpeedTest } from '@/hooks/tests/useSpeedTest';
@@ -35,7 +35,7 @@ export function SpeedTestCard({ test, busy }: { test: SpeedTest; busy: boolean }
   const { place, places, progress, result, expected, obstacle, error } = test;
 
   const cancel = <Button variant="secondary" label={t('common:cancel')} onPress={test.cancel} />;
-  const inDoubt = result && concludeSpeed(result.data) === 'slow-somewhere';
+  const inDoubt = result?.ranOn === 'phone' && result.status !== 'ok';
   const start = (
     <>
       {inDoubt && places.includes('modem') && (

@@ -30,7 +30,7 @@ function ResultRow({ result, unsent, onPress }: ResultRowProps): ReactElement {
   const { t } = useTranslation('tests');
   const { kind, status, startedAt, ranOn } = result;
   const title = useTestWords().summary(result);
-  const subtitle = [t(`kind.${kind}`), useFormat().dateTime(startedAt), t(`ranOn.${ranOn}`)]
+  const subtitle = [t(`short.${kind}`), useFormat().dateTime(startedAt), t(`ranOn.${ranOn}`)]
     .concat(unsent ? t('history.unsent') : [])
     .join(' · ');
   const tone = STATUS_TONES[status];

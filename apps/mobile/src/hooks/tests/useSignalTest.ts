@@ -2,8 +2,7 @@ import {
   advanceSignalSurvey,
   judgeSignal,
   NEW_SIGNAL_SURVEY,
-  STEADY_READINGS,
-  steadySignal,
+  presentSignal,
   type SignalLevel,
   type SignalSetup,
   type SignalSurvey,
@@ -16,6 +15,8 @@ import { saveTestResult } from '@/services/test-results.service';
 import { toast } from '@/stores/toast.store';
 import { useLine } from '../session/useLine';
 import { useLeaveGuard } from '../useLeaveGuard';
+import { useVisible } from '../useVisible';
+import { useAwakeScreen } from './useAwakeScreen';
 import { useLiveSignal, type SignalFeed } from './useLiveSignal';
 
 export interface SignalTest {
@@ -33,31 +34,30 @@ export function useSignalTest(): SignalTest {
   const { id } = useLine();
   const [survey, send] = useReducer(advanceSignalSurvey, NEW_SIGNAL_SURVEY);
   const feed = useLiveSignal((line) => send({ type: 'reading', atMs: Date.now(), line }));
-  const [savedSpots, setSavedSpots] = useState(survey.spots);
-  const [saving, setSaving] = useState(false);
+  const [saved, setSaved] = useState(survey);
   const { spots } = survey;
-  useLeaveGuard(spots.length > 0 && spots !== savedSpots);
+  useLeaveGuard(spots.length > 0 && spots !== saved.spots);
+  useAwakeScreen(useVisible());
 
   const levels = feed === 'none' ? [] : survey.levels;
-  const outcome = steadySignal(levels.slice(-STEADY_READINGS)) ?? steadySignal(spots.slice(0, 1));
+  const outcome = presentSignal(levels) ?? spots[0];
   return {
     survey,
     feed,
     level: levels.at(-1) ?? null,
     send,
-    canSave: outcome !== null && !survey.measuring && !saving,
+    canSave: !!outcome && !survey.measuring && survey !== saved,
     async save(setup) {
       if (!outcome) return;
-      setSaving(true);
+      setSaved(survey);
       try {
         await saveTestResult(id, judgeSignal(setup, outcome, spots), { ranOn: 'modem' });
-        setSavedSpots(spots);
         toast(t('signal.saved'), 'good');
       } catch (error) {
+        setSaved(saved);
         reportError(error, 'save a signal test');
         toast(t('signal.notSaved'), 'bad');
       }
-      setSaving(false);
     },
   };
 }

@@ -8,7 +8,7 @@ import {
   type SpeedProgress,
   type TestResultOf,
 } from '@modem/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { testOnModem } from '@/services/modem-tests.service';
 import { currentSnapshot, readLocally } from '@/services/modem.service';
 import { saveTestResult } from '@/services/test-results.service';
@@ -44,10 +44,14 @@ export function useSpeedTest(): SpeedTest {
   const [chosen, choose] = useState<TestPlace>();
   const [results, setResults] = useState<Partial<Record<TestPlace, SpeedResult | null>>>({});
 
+  // The link rate that matters is the one where the customer now stands, with data flowing.
+  const downloading = onPhone.progress?.phase === 'download';
+  useEffect(() => {
+    if (downloading) void readLocally(line.id, ['line', 'devices']);
+  }, [downloading, line.id]);
+
   async function fromPhone(): Promise<SpeedResult | null> {
     const startedAtMs = Date.now();
-    // The link rate that matters is the one where the customer now stands.
-    void readLocally(line.id, ['line', 'devices']);
     const measurement = await onPhone.start();
     if (!measurement) return null;
     const now = currentSnapshot();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { reportUnexpected } from '@/services/errors.service';
 import type { TestControl } from '@/services/phone-tests.service';
 import { useErrorText } from '../useErrorText';
+import { useAwakeScreen } from './useAwakeScreen';
 
 export interface TestRun<Progress> {
   running: boolean;
@@ -34,6 +35,8 @@ export function useTestRun<Progress>(): TestRunner<Progress> {
     },
     [],
   );
+
+  useAwakeScreen(progress !== undefined);
 
   const words = error instanceof TestError ? t(`failure.${error.failure}`) : errorText(error);
   return {

@@ -1,11 +1,4 @@
-import {
-  figureOf,
-  gradeRsrp,
-  gradeSinr,
-  STEADY_READINGS,
-  steadySignal,
-  type SignalSetup,
-} from '@modem/core';
+import { figureOf, gradeRsrp, gradeSinr, presentSignal, type SignalSetup } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -41,16 +34,15 @@ export function LiveSignalCard({
   const { colors } = useTheme();
   const { level, survey, feed } = test;
   const pause = feed === 'none' || survey.state === 'live' ? 'unreachable' : survey.state;
-  // Advice follows the steady level, so that it does not flicker on a boundary.
-  const steady = level && steadySignal(survey.levels.slice(-STEADY_READINGS));
+  const present = level && presentSignal(survey.levels);
   const figures = level
     ? [...figureOf('rsrp', level.rsrp, gradeRsrp), ...figureOf('sinr', level.sinr, gradeSinr)]
     : [];
 
   return (
     <Card testID="live-signal">
-      {steady ? (
-        <SignalAdvice level={steady} setup={setup} />
+      {present ? (
+        <SignalAdvice level={present} setup={setup} />
       ) : (
         <Conclusion
           {...PAUSES[pause]}

@@ -17,6 +17,7 @@ export function SpotList({ spots, onForget }: SpotListProps): ReactNode {
   const { t } = useTranslation(['tests', 'common']);
   const words = useTestWords();
   if (spots.length === 0) return null;
+  const oneBand = new Set(spots.map(({ band }) => band)).size === 1;
   return (
     <View>
       {spots.map((spot, index) => {
@@ -29,7 +30,7 @@ export function SpotList({ spots, onForget }: SpotListProps): ReactNode {
             icon={index === 0 && spots.length > 1 ? 'emoji-events' : 'place'}
             tone={GRADE_TONES[grade]}
             title={spot.name}
-            subtitle={`${rating} · ${words.level(spot)}`}
+            subtitle={`${rating} · ${words.level(oneBand ? { ...spot, band: null } : spot)}`}
             trailing={
               onForget && (
                 <IconButton

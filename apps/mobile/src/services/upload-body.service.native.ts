@@ -1,0 +1,5 @@
+import { randomUploadBytes } from '@modem/core';
+import { getRandomValues } from 'expo-crypto';
+
+export const createUploadBodies = (): ((length: number) => BodyInit) =>
+  randomUploadBytes(getRandomValues);
