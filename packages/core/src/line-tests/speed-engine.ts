@@ -29,6 +29,7 @@ export interface SpeedTestOptions {
 }
 
 export const SPEED_PHASE_MS = 10 * SECOND;
+/** Bounds memory. The price: past about 300 Mbit/s at a ping of 100 ms, upload reads a little low. */
 export const MAX_UPLOAD_BYTES = 8 * MEBIBYTE;
 const WARM_UP_MS = 2 * SECOND;
 /** How long to wait, past the end, to learn when the last bytes arrived. */
