@@ -11,6 +11,8 @@ import {
   operatorRoutes,
   pushRoutes,
   SECOND,
+  supportRoutes,
+  ticketTopic,
 } from '@modem/core';
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
 import { deviceLabels } from '../src/features/devices/schema';
@@ -62,6 +64,47 @@ describe.skipIf(!POSTGRES_URL)('two instances', { timeout: 5 * MINUTE }, () => {
 
   test('a restart asked of both happens once, and a phone on either hears of it', () =>
     expectRestartHeardAcross(spare[0]));
+
+  test('a ticket moved on one reaches a phone on the other', async () => {
+    const phone = cluster.phoneOn(1);
+    await phone.call(pushRoutes.register, { params: { token: 'phone' } });
+    const socket = await phone.connect();
+    await socket.watch(ticketTopic, phone.lineId);
+    const body = { service: 'internet', description: 'Nothing loads at all', slot: 'any' };
+    const receipts = await Promise.all(
+      BOTH.map((index) => cluster.phoneOn(index).call(supportRoutes.openTicket, { body })),
+    );
+    const ticketId = receipts[0].ticket.id;
+    expect(receipts[1].ticket.id).toBe(ticketId);
+
+    const state = 'in_progress';
+    await cluster.operatorOn(0)(supportRoutes.moveTicket, {
+      params: { ticketId },
+      body: { state },
+    });
+    await expect
+      .poll(() => socket.pushes, patiently)
+      .toMatchObject([{ data: { ticketId, state } }]);
+    await expect
+      .poll(() => socket.messages.map(({ data }) => data.state), patiently)
+      .toContain(state);
+    socket.close();
+  });
+
+  test('an outage resolved on both sends its SMS once', async () => {
+    const params = { area: 'Pisa' };
+    await cluster.operatorOn(0)(supportRoutes.declareOutage, { params, body: {} });
+    await cluster.phoneOn(1).call(supportRoutes.chooseOutageSms, { body: { wanted: true } });
+    await Promise.allSettled(
+      BOTH.map((index) => cluster.operatorOn(index)(supportRoutes.resolveOutage, { params })),
+    );
+    await expect
+      .poll(() => cluster.operatorOn(1)(supportRoutes.allOutages, {}), patiently)
+      .toEqual([]);
+    expect(cluster.gateway.requests.map(({ body }) => JSON.parse(body).to)).toEqual([
+      '+393335550199',
+    ]);
+  });
 
   test('watchers on both share one wake', async () => {
     cluster.acs.requests.length = 0;
@@ -172,5 +215,6 @@ describe.skipIf(!POSTGRES_URL)('two instances', { timeout: 5 * MINUTE }, () => {
         (text) => !['done after 1', 'waiting after 0'].includes(text),
       );
     await expect.poll(unsettled, patiently).toEqual([]);
+    expect(cluster.gateway.requests.length).toBeLessThanOrEqual(1);
   });
 });

@@ -32,16 +32,22 @@ test("another customer's ids, used under one's own line, show and change nothing
   // A route with a new kind of id needs `useEveryFeature` to make one.
   expect(routes.flatMap(([, route]) => paramNames(route)).filter((name) => !ids[name])).toEqual([]);
 
+  const bodies = [
+    { name: 'Taken', roomId: ids.roomId, mac: ids.alias, kind: 'restart' },
+    { kind: 'reach' },
+    { room: { name: 'Taken', x: 0, y: 0, w: 2, h: 2 }, revision: 0 },
+    { rssiDbm: -50, source: 'phone', band: null, correctionDb: null },
+    { at: '2026-01-01T00:00:00Z', model: null, serial: null, networks: [], passwords: {} },
+  ];
   for (const [title, route] of routes) {
-    const body = route.body && {
-      name: 'Taken',
-      roomId: ids.roomId,
-      mac: ids.alias,
-      kind: 'restart',
-    };
+    const body = route.body && bodies.find((candidate) => route.body.safeParse(candidate).success);
+    // Refusing a malformed body would prove nothing about the id.
+    if (route.body && paramNames(route).length > 1) expect(body, title).toBeDefined();
     const response = await stranger.request(route, { params: paramsFor(route, ids), body });
     expect(response.status, title).toBeLessThan(500);
-    expect(await response.text(), title).not.toContain(owner.lineId);
+    expect(await response.text(), title).not.toMatch(
+      new RegExp(`${owner.lineId}|${WIFI_PASSWORD}`),
+    );
   }
   expect(rowsOf(await dump(), owner.lineId)).toEqual(before);
   expect(server.home(owner.lineId).counts.restarts).toBe(0);
@@ -113,7 +119,15 @@ test('every column that names a line, account or session goes with it, and is in
 
 test('deleting a customer leaves no trace of them, and leaves the others alone', async () => {
   const { serial } = server.home(owner.lineId).modem();
-  const traces = [owner.lineId, serial, '0255501234', '+393335550101', 'Giulia', 'Tigli'];
+  const traces = [
+    `"${owner.lineId}"`,
+    made.mark,
+    serial,
+    '0255501234',
+    '+393335550101',
+    'Giulia',
+    'Tigli',
+  ];
   const before = await dump();
   for (const trace of traces) expect(tablesHolding(before, trace), trace).not.toEqual([]);
   const socket = await owner.connect();

@@ -1,6 +1,13 @@
 import { writeFileSync } from 'node:fs';
-import { createHome, createLiveClock, createSimulatedAcs, fttcHome } from '@modem/simulator';
+import {
+  createHome,
+  createLiveClock,
+  createSimulatedAcs,
+  fttcHome,
+  serveFace,
+} from '@modem/simulator';
 import { startPostgres } from '../../../../scripts/lib/postgres.mjs';
+import { createApiClient } from '../../src/platform/http/client';
 import { createSandbox, KEYS, signInAt } from './modemctl';
 import { lineRow, toCsv } from './records';
 
@@ -8,11 +15,12 @@ const PASSWORD = 'cluster-password';
 const QUICK_MODEM = { rebootMs: 1500, trainMs: 200, sessionMs: 100 };
 
 /** Two `modemctl serve` on a PostgreSQL of their own, and one customer whose lines have an ACS. */
-export async function startCluster(lineCount, env = {}) {
+export async function startCluster(lineCount) {
   const postgres = await startPostgres();
   const clock = createLiveClock();
   const simulated = createSimulatedAcs(clock);
   const acs = await simulated.listen();
+  const gateway = await serveFace(() => ({ status: 200 }));
   const homes = Array.from({ length: lineCount }, (_, index) =>
     createHome({ ...fttcHome(100 + index), timings: QUICK_MODEM }, clock),
   );
@@ -21,12 +29,12 @@ export async function startCluster(lineCount, env = {}) {
     DATABASE_URL: postgres.url,
     ACS_URL: acs.url,
     RATE_LIMIT_FACTOR: '1000',
-    ...env,
+    SMS_WEBHOOK_URL: gateway.url,
   });
 
   async function close() {
     await box.remove();
-    await acs.close();
+    await Promise.all([acs.close(), gateway.close()]);
     postgres.remove();
   }
 
@@ -56,10 +64,12 @@ export async function startCluster(lineCount, env = {}) {
   return {
     postgres,
     acs,
+    gateway,
     instances,
     lines: phone.session.account.lineIds.map((id, index) => ({ id, home: homes[index] })),
     /** The customer's phone, talking to instance 0 or 1. */
     phoneOn: (index) => phone.at(instances[index].url),
+    operatorOn: (index) => createApiClient(instances[index].url, KEYS.OPERATOR_TOKEN),
     async killAndRestart(index) {
       await instances[index].stop('SIGKILL');
       instances[index] = await box.serve();

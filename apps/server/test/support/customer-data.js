@@ -1,10 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import {
   deviceRoutes,
+  homeRoutes,
   lineRoutes,
+  lineTestRoutes,
   MINUTE,
   operationRoutes,
   pushRoutes,
   SECOND,
+  supportRoutes,
   toInstant,
   wifiRoutes,
 } from '@modem/core';
@@ -31,6 +35,7 @@ export async function useEveryFeature(server, phone) {
     roomId: room.id,
     backupId: 'first-backup',
     operationId: 'first-change',
+    testId: randomUUID(),
   };
   const params = ids;
   await phone.call(deviceRoutes.label, { params, body: { name: mark, roomId: room.id } });
@@ -52,5 +57,22 @@ export async function useEveryFeature(server, phone) {
     params,
     body: { ...state, passwords: { 2.4: WIFI_PASSWORD } },
   });
+
+  const drawn = { name: `${mark} 2`, x: 0, y: 0, w: 4, h: 3 };
+  await phone.call(homeRoutes.drawRoom, { body: drawn });
+  const pin = { kind: 'modem', id: '', from: null, to: { x: 1, y: 1 } };
+  await phone.call(homeRoutes.movePin, { body: pin });
+  await phone.call(homeRoutes.setManagedWifi, { body: { enabled: true } });
+  await phone.call(homeRoutes.setCheckupSchedule, { body: { frequency: 'weekly' } });
+
+  await phone.call(lineTestRoutes.startOnModem, { params, body: { kind: 'reach' } });
+  while ((await phone.call(lineTestRoutes.onModem, { params })).state === 'running') {
+    await server.advance(SECOND);
+  }
+
+  const report = { service: 'internet', description: `${mark} has no Internet`, slot: 'any' };
+  await phone.call(supportRoutes.openTicket, { body: report });
+  await server.flip(phone.lineId, 'outage', 'on');
+  await phone.call(supportRoutes.chooseOutageSms, { body: { wanted: true } });
   return { ids, mark };
 }
