@@ -1,7 +1,7 @@
 import { expect, modeBadge, test } from '../support/fixtures.js';
 import { actions, restart } from '../support/operations.js';
 
-const SILENT = 'Your modem has not answered for 5 minutes';
+const SILENT = 'Your modem did not come back within 5 minutes';
 
 async function expectFailureWithRetry(page) {
   await expect(actions(page).getByRole('alert')).toContainText(SILENT, { timeout: 40_000 });

@@ -1,11 +1,11 @@
 // Several instances share one database and one ACS, and are killed in the middle of their work.
 import { randomUUID } from 'node:crypto';
-import { HOUR, operationRoutes, wifiRoutes } from '@modem/core';
+import { HOUR, MINUTE, ModemError, operationRoutes, wifiRoutes } from '@modem/core';
 import { createAcsClient } from '@modem/drivers/tr069';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { operationsFeature } from '../src/features/operations';
 import { submitOperation } from '../src/features/operations/service';
-import { createServices } from '../src/platform/services';
+import { createJobs } from '../src/platform/jobs';
 import { onLine, wifi } from './support/operations';
 import { startTestServer } from './support/server';
 
@@ -27,6 +27,7 @@ function startInstance(stall) {
   const instance = { frozen: false, thaw };
 
   async function http(request) {
+    if (instance.acsDown) throw new ModemError('unreachable', 'cannot connect');
     const stops = stall && !instance.frozen && isCommand(request);
     const reply = stops && stall === 'before' ? null : await acs.transport(request);
     if (!stops) return reply;
@@ -36,7 +37,8 @@ function startInstance(stall) {
   }
 
   const client = createAcsClient({ url: 'http://127.0.0.1', http, clock });
-  const services = createServices({ ...server.services, acs: client });
+  const jobs = createJobs(server.services.database, clock, server.services.log);
+  const services = { ...server.services, acs: client, jobs };
   operationsFeature({ handle: () => undefined }, services);
   const submit = (request, id = randomUUID()) =>
     submitOperation(services, { id, lineId: 'home-ftth', request, origin: 'customer' });
@@ -94,6 +96,16 @@ test.each(['before', 'after'])(
     expect(await line.get(id)).toEqual(ended);
   },
 );
+
+test("an outage of the ACS is not blamed on the modem's restart", async () => {
+  const instance = startInstance();
+  const advance = together(instance);
+  const { id } = await instance.submit({ kind: 'restart' });
+  await line.until(async () => (await line.get(id)).stage === 'waiting', advance);
+  instance.acsDown = true;
+  await advance(5 * MINUTE);
+  expect(await line.finish(id, advance)).toMatchObject({ state: 'unknown', problem: 'acs-down' });
+});
 
 test('a guest period outlives the instance that set it', async () => {
   const first = startInstance();

@@ -59,6 +59,15 @@ test('a backup is offered to a replacement of another make, and restored onto it
   expect(await offered()).toBeNull();
 });
 
+test('a customer who never made a backup gets one when the modem is replaced', async () => {
+  const line = await onLine(server, 'family', 'family-fwa');
+  const { ssid, password } = line.network('2.4');
+  await server.flip('family-fwa', 'modem', 'replace-fritz');
+  const offered = backupToOffer(await line.call(wifiRoutes.backups), line.modem.modem().serial);
+  expect(offered.reason).toBe('before-replacement');
+  expect((await open(line, offered.id)).networks[0]).toMatchObject({ ssid, password });
+});
+
 test('a backup has no password until one is known, and lists never show it', async () => {
   const line = await onLine(server, 'family', 'family-adsl');
   const first = await backUp(line);

@@ -58,6 +58,8 @@ export interface RunnerDeps {
   clock: Clock;
   /** Another way to read the modem while the driver cannot. It can only confirm a success. */
   witness?(parts: readonly PartName[]): Promise<Reading>;
+  /** Whether the driver's last read failed in the ACS, before the modem was asked. */
+  acsDown?(): boolean;
 }
 
 export type NewJob = Pick<Operation, 'id' | 'lineId' | 'route' | 'origin'> & {

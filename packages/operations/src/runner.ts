@@ -35,6 +35,7 @@ async function begin(step: Step, procedure: Procedure): Promise<void> {
     if (PASSING.includes(error.code) && step.job.misses < MAX_FIRST_LOOKS) {
       return step.wait('preparing', QUICK_POLL_MS);
     }
+    if (step.deps.acsDown?.()) return step.end('failed', 'acs-down');
     step.operation.retryAfterS = error.retryAfterS ?? null;
     step.end('failed', error.code === 'no-answer' ? 'unreachable' : error.code);
   }

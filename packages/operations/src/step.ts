@@ -104,6 +104,7 @@ export class Step {
     if (this.overdueMs < 0) return this.wait(stage, Math.min(pollMs, -this.overdueMs));
     this.job.misses += 1;
     if (this.job.misses < 2) return this.wait(stage, SECOND);
+    if (this.deps.acsDown?.()) return this.end('unknown', 'acs-down');
     this.end(this.overdueMs > UNWATCHED_MS ? 'unknown' : verdict, 'silent');
   }
 

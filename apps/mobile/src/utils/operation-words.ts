@@ -115,6 +115,7 @@ function describeProblem({ request, problem, route, retryAfterS }: Operation): s
     case 'superseded':
     case 'phone-silent':
     case 'backend-silent':
+    case 'acs-down':
       return t(`problem.${problem}`);
     default: {
       const code = modemErrorCodeSchema.catch('malformed').parse(problem);

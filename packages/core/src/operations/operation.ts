@@ -49,6 +49,8 @@ export const operationProblemSchema = z.enum([
   'phone-silent',
   /** The backend was carrying it out, and this phone has lost touch with the backend. */
   'backend-silent',
+  /** The operator's ACS was down, so the modem's silence says nothing of the modem. */
+  'acs-down',
 ]);
 export type OperationProblem = z.infer<typeof operationProblemSchema>;
 

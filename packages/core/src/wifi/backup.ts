@@ -30,7 +30,12 @@ export type BackupContent = z.infer<typeof backupContentSchema>;
 
 export const MAX_MANUAL_BACKUPS = 20;
 
-export const backupReasonSchema = z.enum(['manual', 'before-restore', 'after-change']);
+export const backupReasonSchema = z.enum([
+  'manual',
+  'before-restore',
+  'after-change',
+  'before-replacement',
+]);
 export type BackupReason = z.infer<typeof backupReasonSchema>;
 
 export const wifiBackupSchema = backupContentSchema.extend({

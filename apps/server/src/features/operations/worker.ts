@@ -2,6 +2,7 @@
 // stored only under the claim, an instance that stalls and loses it can send nothing more.
 import { randomUUID } from 'node:crypto';
 import { SECOND, type Operation } from '@modem/core';
+import { AcsError } from '@modem/drivers/tr069';
 import { advanceJob, jobRecord, type Job, type RunnerDeps } from '@modem/operations';
 import { and, eq, lte } from 'drizzle-orm';
 import type { Services } from '../../platform';
@@ -62,14 +63,23 @@ function saveUnder(services: Services, claim: string, job: Job): Promise<void> {
 }
 
 /** Whatever an operation reads goes into the snapshot, which so shows the change at once. */
-function recordingDriver(services: Services, line: LineRecord): RunnerDeps['driver'] {
+function wayToModem(services: Services, line: LineRecord): Pick<RunnerDeps, 'driver' | 'acsDown'> {
   const driver = remoteDriver(services, line);
+  let acsDown = false;
+  const noteFailure = (error: unknown): never => {
+    acsDown = error instanceof AcsError;
+    throw error;
+  };
   return {
-    ...driver,
-    async read(parts) {
-      const reading = await driver.read(parts);
-      await recordReadings(services, [{ lineId: line.id, reading }]);
-      return reading;
+    acsDown: () => acsDown,
+    driver: {
+      ...driver,
+      readBlocked: (mac) => driver.readBlocked(mac).catch(noteFailure),
+      async read(parts) {
+        const reading = await driver.read(parts).catch(noteFailure);
+        await recordReadings(services, [{ lineId: line.id, reading }]);
+        return reading;
+      },
     },
   };
 }
@@ -90,7 +100,7 @@ async function takeStep(services: Services, key: Key): Promise<number | null> {
   const renewal = setInterval(() => jobs.spawn('renew-claim', renew), RENEW_MS).unref();
   try {
     const job = await advanceJob(claimed.job, {
-      driver: recordingDriver(services, claimed.line),
+      ...wayToModem(services, claimed.line),
       store: { save: (next) => saveUnder(services, claim, next) },
       clock,
     });

@@ -58,7 +58,8 @@ export async function storeBackup(
   const stored = all.find((backup) => backup.id === id);
   if (stored) return stored;
   const repeats = newest && isDeepStrictEqual(backupContentSchema.parse(newest), content);
-  if (repeats && reason === 'after-change' && newest.reason !== 'before-restore') return newest;
+  const optional = reason === 'after-change' || reason === 'before-replacement';
+  if (repeats && optional && newest.reason !== 'before-restore') return newest;
 
   const automatic = all.filter((backup) => backup.reason !== 'manual');
   if (reason !== 'manual') {

@@ -11,6 +11,7 @@ import type { Feature } from '../../platform';
 import { withLine } from '../operations/records';
 import { backupsOf, deleteBackups, storeBackup } from './backups';
 import { readMemory, writeMemory } from './memory';
+import { backUpOutgoingModem } from './outgoing-modem';
 import { wifiMemory } from './schema';
 
 export { userChosenChannelBands } from './memory';
@@ -59,7 +60,8 @@ export const wifiFeature: Feature = (api, services) => {
     deleteBackups(db, line.id, [params.backupId]),
   );
 
-  // Backups stay: they are what brings the old Wi-Fi onto the new modem.
+  // First in line, while the old modem's last reading is still there.
+  services.onModemReplaced.unshift((tx, lineId) => backUpOutgoingModem(services, tx, lineId));
   services.onModemReplaced.push((tx, lineId) =>
     tx.delete(wifiMemory).where(eq(wifiMemory.lineId, lineId)),
   );
