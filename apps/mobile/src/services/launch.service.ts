@@ -1,12 +1,13 @@
 import { SECOND } from '@modem/core';
 import { settleLaunch, useLaunchStore } from '@/stores/launch.store';
 import { currentLine, useLineStore } from '@/stores/line.store';
+import { readsLocally, useModeStore } from '@/stores/mode.store';
 import { useSessionStore } from '@/stores/session.store';
 import { boot } from './boot.service';
 import { openLine } from './line-session.service';
 
-/** A launch settles with the modem's first figures, or after this long without them. */
-const SETTLED_WITHIN_MS = SECOND;
+/** A launch settles with the LAN's first figures, when there will be none, or after this long. */
+const SETTLED_WITHIN_MS = 2 * SECOND;
 
 let open: { lineId: string; close(): void } | undefined;
 
@@ -27,6 +28,9 @@ export function launch(): Promise<void> {
     followChosenLine();
     useLaunchStore.setState({ booted: true });
     setTimeout(settleLaunch, SETTLED_WITHIN_MS);
+    useModeStore.subscribe((mode) => {
+      if (mode.lan.status !== 'probing' && !readsLocally(mode)) settleLaunch();
+    });
   });
   return launched;
 }

@@ -15,6 +15,7 @@ import {
   type Source,
 } from '@modem/core';
 import { queryOptions, replaceEqualDeep } from '@tanstack/react-query';
+import { useLaunchStore } from '@/stores/launch.store';
 import { currentLine } from '@/stores/line.store';
 import { modeOf, readsLocally, useModeStore, type ModeState } from '@/stores/mode.store';
 import { api } from './api.service';
@@ -110,9 +111,9 @@ export const forgetAsked = (): void => askedAtMs.clear();
 /** Reads parts on the LAN if it is there. A failure shows through the mode, so none is thrown. */
 export async function readLocally(lineId: string, parts: readonly PartName[]): Promise<void> {
   if (parts.length === 0 || !readsLocally(useModeStore.getState())) return;
-  // A part never seen before is read briefly, to fill the screen, and stays due for a full read.
+  // At launch a part never seen is read briefly, to fill the screen, and stays due for a full read.
   const seen = queryClient.getQueryData(localReadingQuery(lineId).queryKey)?.parts ?? {};
-  const brief = parts.every((part) => !(part in seen) && !askedAtMs.has(`${lineId} ${part}`));
+  const brief = !useLaunchStore.getState().settled && parts.every((part) => !(part in seen));
   for (const part of parts) {
     askedAtMs.set(`${lineId} ${part}`, brief && part !== 'traffic' ? 0 : Date.now());
   }

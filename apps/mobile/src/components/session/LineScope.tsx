@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AccountContext } from '@/hooks/session/useAccount';
 import { LineContext } from '@/hooks/session/useLine';
 import { useLines } from '@/hooks/session/useLines';
@@ -11,6 +12,13 @@ import { useSessionStore } from '@/stores/session.store';
 export function LineScope({ children }: { children: ReactNode }): ReactNode {
   const account = useSessionStore((state) => state.account);
   const line = useLineStore((state) => state.line);
+  const navigation = useNavigation();
+  const [ownLineId] = useState(line?.id);
+  const switched = line !== null && line.id !== ownLineId;
+  useEffect(() => {
+    // The tabs' stacks are kept in this route, so only a new one is rid of them.
+    if (switched) navigation.dispatch({ type: 'RESET', payload: { routes: [{ name: '(tabs)' }] } });
+  }, [switched, navigation]);
   useLines({ enabled: useSettled() });
   useNoticeTaps();
   if (!account || !line) return null;

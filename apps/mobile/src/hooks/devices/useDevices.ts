@@ -10,6 +10,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { remoteSnapshotQuery } from '@/services/modem.service';
 import { useOperationsStore } from '@/stores/operations.store';
+import { useSettled } from '@/stores/launch.store';
 import { useSnapshot, type SnapshotState } from '../modem/useSnapshot';
 import { useLine } from '../session/useLine';
 import { useLineQuery } from '../useLineQuery';
@@ -41,11 +42,12 @@ export function useDevices({ live }: { live: boolean }): DevicesState {
   const state = useSnapshot(live ? LIVE : undefined);
   const { devices = null, repeaters = null } = state.snapshot ?? {};
   const everyMs = live ? DIRECTORY_EVERY_MS : GLANCE_EVERY_MS;
+  const settled = useSettled();
   const directory = useLineQuery(deviceRoutes.directory, {
     persist: true,
     pollMs: everyMs,
     staleMs: everyMs,
-    enabled: live || devices !== null,
+    enabled: live || (settled && devices !== null),
   });
 
   const { data, isError } = directory;
