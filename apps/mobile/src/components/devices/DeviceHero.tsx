@@ -1,7 +1,7 @@
 import type { DeviceAdvice, DeviceEntry } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { ScoreRing } from '@/components/charts/ScoreRing';
 import { GRADE_TONES } from '@/components/GradeBadge';
@@ -30,6 +30,7 @@ export function DeviceHero({ entry, isThisPhone, advice }: DeviceHeroProps): Rea
   const { t } = useTranslation('devices');
   const words = useDeviceWords();
   const { quality } = entry;
+  const { fontScale } = useWindowDimensions();
   const status = statusOf(entry);
   return (
     <Card>
@@ -44,7 +45,7 @@ export function DeviceHero({ entry, isThisPhone, advice }: DeviceHeroProps): Rea
         ) : (
           <DeviceIcon type={entry.type} tone={entry.online ? 'accent' : 'neutral'} size={64} />
         )}
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis: 150 * fontScale }]}>
           <Text variant="lead">{t(`status.${status}`)}</Text>
           <Text muted>{status === 'away' ? words.lastSeen(entry) : t(`meaning.${status}`)}</Text>
           <View style={styles.badges}>
@@ -61,6 +62,6 @@ export function DeviceHero({ entry, isThisPhone, advice }: DeviceHeroProps): Rea
 
 const styles = StyleSheet.create({
   hero: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
 });

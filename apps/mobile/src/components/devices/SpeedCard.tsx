@@ -75,9 +75,11 @@ export function MeasuredSpeedCard({ entry }: { entry: DeviceEntry }): ReactEleme
 
   if (test.running && test.progress) {
     return (
-      <LiveSpeed progress={test.progress}>
-        <Button variant="secondary" label={t('common:cancel')} onPress={test.cancel} />
-      </LiveSpeed>
+      <Card title={t('speed.title')} icon="speed">
+        <LiveSpeed progress={test.progress}>
+          <Button variant="secondary" label={t('common:cancel')} onPress={test.cancel} />
+        </LiveSpeed>
+      </Card>
     );
   }
   return (

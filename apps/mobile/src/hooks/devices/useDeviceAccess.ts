@@ -8,6 +8,7 @@ import { useOperation } from '../operations/useOperation';
 import { useOperationAbility } from '../operations/useOperationAbility';
 import { useTimers } from '../operations/useTimers';
 import { useLine } from '../session/useLine';
+import { useFormat } from '../useFormat';
 import { useDeviceWords } from './useDeviceWords';
 import { useThisPhone } from './useThisPhone';
 
@@ -26,6 +27,7 @@ export interface DeviceAccess {
 export function useDeviceAccess(entry: DeviceEntry): DeviceAccess {
   const { t } = useTranslation('devices');
   const name = useDeviceWords().name(entry);
+  const format = useFormat();
   const phone = useThisPhone();
   const { atHome } = useConnection();
   const timers = useTimers();
@@ -50,7 +52,10 @@ export function useDeviceAccess(entry: DeviceEntry): DeviceAccess {
     const warning = isThisPhone ? 'thisPhone' : mayBeThisPhone ? 'maybeThisPhone' : null;
     const agreed = await confirm({
       title: t(`access.ask.${action}`, { name: isThisPhone ? t('access.ask.you') : name }),
-      message: [t(`access.effect.${action}`), warning && t(`access.warn.${warning}`)]
+      message: [
+        t(`access.effect.${action}`, { length: format.duration((pauseMinutes ?? 0) * 60) }),
+        warning && t(`access.warn.${warning}`),
+      ]
         .filter(Boolean)
         .join(' '),
       confirmLabel: t(`access.${action}`),
