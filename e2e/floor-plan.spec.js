@@ -36,7 +36,7 @@ test('rooms and pins are moved and resized by gesture', async ({ page, signIn })
 
   await button(page, 'Edit Kitchen').click();
   await button(page, 'Delete room').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete' }).click();
+  await button(page, /^Delete$/).click();
   await expect(roomCard(page, 'Kitchen')).toBeHidden();
   await page.getByRole('radio', { name: 'List view' }).click();
   await expect(button(page, /Bedroom TV/)).toContainText('No room');

@@ -89,7 +89,10 @@ test('a check-up scores the home, leads to its faults and is kept', async ({ pag
 });
 
 test('the weekly reminder arrives, and opens the check-up', async ({ page, signIn }) => {
-  const line = await signIn('home', { path: '/modem/checkup' });
+  const registered = page.waitForResponse(/push\/registrations\/.*\/messages/, { timeout: 60_000 });
+  const line = await signIn('home');
+  await registered;
+  await button(page, 'Check-up').click();
   await page.getByRole('radio', { name: 'Weekly' }).click();
   await expect(shown(page, /Next reminder: .* 18:00/)).toBeVisible();
   await button(page, 'Back').click();

@@ -1,6 +1,6 @@
 import { DAY, homeRoutes, HOUR, localHour, MINUTE, operationRoutes } from '@modem/core';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { optimiseNightly } from '../../src/features/home/nightly';
 import { lines } from '../../src/features/lines/schema';
 import { createServices } from '../../src/platform/services';
@@ -51,9 +51,11 @@ test("three instances move a crowded line once, in the line's own night", async 
   await server.advance((await untilNight()) - MINUTE);
   expect(await nightlyActivity()).toEqual([]);
 
+  const instances = [1, 2, 3].map(() => createServices(server.services));
+  onTestFinished(() => Promise.all(instances.map(({ realtime }) => realtime.close())));
   const { lastNight, optimisations } = await night(async (ms) => {
     server.clock.advance(ms);
-    await Promise.all([1, 2, 3].map(() => optimiseNightly(createServices(server.services))));
+    await Promise.all(instances.map(optimiseNightly));
   });
   expect(lastNight.outcome).toBe('changed');
   expect(localHour(Date.parse(lastNight.at), timeZone)).toBe(3);

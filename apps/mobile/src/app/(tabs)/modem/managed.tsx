@@ -4,13 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/connection/QueryState';
 import { EmptyState } from '@/components/EmptyState';
 import { ManagedWifiStatus } from '@/components/home/ManagedWifiStatus';
+import { VerdictCard } from '@/components/line/VerdictCard';
 import { Screen } from '@/components/Screen';
+import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useLine } from '@/hooks/session/useLine';
 import { useLineQuery } from '@/hooks/useLineQuery';
 
 export default function ManagedWifiScreen(): ReactElement {
   const { t } = useTranslation('home');
   const { managed } = useLine();
+  const { snapshot } = useSnapshot({ line: MINUTE, networks: Infinity, devices: MINUTE });
   const query = useLineQuery(homeRoutes.managedWifi, {
     persist: true,
     pollMs: MINUTE,
@@ -28,6 +31,7 @@ export default function ManagedWifiScreen(): ReactElement {
           message={t('managed.unavailableWhy')}
         />
       )}
+      {snapshot && <VerdictCard snapshot={snapshot} />}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { coverageModel, gradeWifiRssi, isDrawnRoom, typicalRoomRssi } from '@modem/core';
 import type { FloorPlan, RadioBand, Room } from '@modem/core';
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
@@ -35,10 +35,7 @@ export function Coverage({ plan, onHold }: CoverageProps): ReactElement {
   const onModem = BANDS.filter((each) => snapshot?.networks?.some(({ band }) => band === each));
   const bands = onModem.length > 0 ? onModem : BANDS;
   const band = bands.includes(chosen) ? chosen : bands[0]!;
-  const model = useMemo(
-    () => coverageModel(plan.rooms.filter(isDrawnRoom), band, plan.samples),
-    [plan, band],
-  );
+  const model = coverageModel(plan.rooms.filter(isDrawnRoom), band, plan.samples);
   const toPlan = (): void => router.navigate('/modem/floor-plan');
   if (!plan.rooms.some(isDrawnRoom)) {
     return (
