@@ -1,4 +1,4 @@
-import { expect, shown, test } from './support/fixtures.js';
+import { expect, modeBadge, shown, test } from './support/fixtures.js';
 import { button, descriptionField, doneSteps, openSupport } from './support/reports.js';
 
 const choose = (page, name) => page.getByRole('radio', { name }).filter({ visible: true }).click();
@@ -14,7 +14,7 @@ test('a cut line gets its steps, and is solved once it is back', async ({ page, 
   await button(page, 'Check again').click();
   await expect(shown(page, 'Check your mailbox')).toBeVisible();
   await choose(page, 'Phone');
-  await expect(shown(page, 'Your phone service is working')).toBeVisible();
+  await expect(shown(page, 'Your phone service is connected')).toBeVisible();
 
   await button(page, 'Yes, it works').click();
   await expect(page).toHaveURL(/\/support$/);
@@ -124,7 +124,7 @@ test('the assistant diagnoses, finds a guide, and offers a report when it does n
   signIn,
 }) => {
   await signIn('home', {
-    switches: { 'line-fault': 'no-session', clock: 300 },
+    switches: { power: 'off' },
     path: '/support/assistant',
   });
   async function ask(question) {
@@ -133,8 +133,8 @@ test('the assistant diagnoses, finds a guide, and offers a report when it does n
   }
 
   await ask('internet non va');
-  await button(page, 'Restart the modem').click();
-  await button(page, 'Cancel').click();
+  await expect(shown(page, 'Your modem is not answering')).toBeVisible();
+  await expect(shown(page, 'Check the modem’s power')).toBeVisible();
 
   await ask('red light on modem');
   await button(page, 'Open the guide').click();
@@ -145,4 +145,27 @@ test('the assistant diagnoses, finds a guide, and offers a report when it does n
   await expect(shown(page, 'I do not know the answer to that')).toBeVisible();
   await button(page, 'Open report').last().click();
   await expect(descriptionField(page)).toHaveValue('my dog chewed something');
+});
+
+test('the assistant restarts the modem on request', async ({ page, signIn }) => {
+  const line = await signIn('home', { switches: { phone: 'away' } });
+  await openSupport(page);
+  await button(page, 'Assistant').click();
+  await page.getByLabel('Your question').fill('how do I reboot the router');
+  await page.keyboard.press('Enter');
+  await button(page, 'Restart the modem').click();
+  await page.getByRole('button', { name: 'Restart', exact: true }).click();
+  await expect
+    .poll(() => line.call('GET', '/operations'))
+    .toMatchObject([{ request: { kind: 'restart' } }]);
+});
+
+test('at home, the line is diagnosed with no backend', async ({ page, signIn }) => {
+  const line = await signIn('home');
+  await expect(modeBadge(page)).toContainText('Local');
+  await line.flip('line', 'cut');
+  await line.flip('backend', 'unreachable');
+  await openSupport(page);
+  await button(page, 'Diagnose line').click();
+  await expect(shown(page, 'Check the fibre cable')).toBeVisible();
 });

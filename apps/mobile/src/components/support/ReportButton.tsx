@@ -4,7 +4,7 @@ import { startReport, type ReportPrefill } from '@/hooks/support/useReportForm';
 import { Button } from '../Button';
 
 interface Props extends ReportPrefill {
-  variant?: 'primary' | 'secondary' | 'ghost';
+  variant?: 'primary' | 'secondary';
 }
 
 export function ReportButton({ variant, ...prefill }: Props): ReactElement {

@@ -75,8 +75,10 @@ export function useReportForm(): ReportFormState {
 
   const { mutateAsync, isPending, error } = useLineMutation(supportRoutes.openTicket);
   async function send(form: ReportForm): Promise<void> {
+    const body = { ...form, fromPhone };
+    keep(body);
     // The mutation holds the error, for the form to show.
-    const receipt = await mutateAsync({ body: { ...form, fromPhone } }).catch(() => null);
+    const receipt = await mutateAsync({ body }).catch(() => null);
     if (!receipt) return;
     const { ticket, outcome } = receipt;
     if (outcome !== 'full') keep(null);

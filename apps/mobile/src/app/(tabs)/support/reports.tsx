@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
 import { QueryState } from '@/components/connection/QueryState';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { ReportButton } from '@/components/support/ReportButton';
 import { TicketGroups } from '@/components/support/TicketGroups';
+import { startReport } from '@/hooks/support/useReportForm';
 import { useTickets } from '@/hooks/support/useTickets';
 
 export default function ReportsScreen(): ReactElement {
@@ -25,7 +26,12 @@ export default function ReportsScreen(): ReactElement {
           )
         }
       </QueryState>
-      <ReportButton variant="secondary" />
+      <Button
+        icon="add"
+        variant="secondary"
+        label={t('report.title')}
+        onPress={() => startReport()}
+      />
     </Screen>
   );
 }

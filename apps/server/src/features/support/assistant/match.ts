@@ -69,6 +69,9 @@ function indexTopics(topics: Topic[]): Matcher {
       .filter(({ meaning, named, words }) => {
         // A guide's title has everyday words, of which one alone says little.
         if (meaning.kind === 'guide') return words >= (named ? Math.min(2, terms.length) : 3);
+        // A complaint that names nothing, such as "nothing works", is about the Internet.
+        const isInternet = meaning.kind === 'diagnosis' && meaning.service === 'internet';
+        if (isInternet && words >= terms.length) return words > 0;
         return named && (words > 2 || words / terms.length >= MIN_COVERAGE);
       })
       .sort((a, b) => b.score - a.score);

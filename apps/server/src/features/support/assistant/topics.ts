@@ -55,10 +55,10 @@ export const TOPICS: Topic[] = [
   diagnosis(
     'internet',
     'internet connection broadband line wifi online offline slow lag buffering disconnects ' +
-      'dropping drops websites browse diagnose fibre fiber adsl modem router network ' +
+      'dropping drops websites browse diagnose fibre fiber adsl modem router network zoom ' +
       'connessione linea rete lento lenta lentissimo cade disconnette scollega navigare navigo ' +
       'siti diagnosi fibra',
-    'load pages speed bad connect carica pagine velocita aprono connette',
+    'load pages speed bad connect calls itself carica pagine velocita aprono connette solo',
   ),
   diagnosis('phone', 'phone telefono', ''),
   selfFix('restart', 'restart reboot reset riavviare riavvio resettare', 'modem router how come'),
@@ -69,8 +69,8 @@ export const TOPICS: Topic[] = [
   ),
   selfFix(
     'wifi-signal',
-    'weak bedroom upstairs garden reach range debole prende camera stanza giardino',
-    'wifi signal room slow bad not doesnt no segnale lento non arriva poco',
+    'weak bedroom upstairs garden reach range put debole prende camera stanza giardino mettere',
+    'wifi modem router signal room slow bad not doesnt no segnale lento non arriva poco',
   ),
   selfFix(
     'wifi-channel',
