@@ -1,7 +1,6 @@
 // Checks a release of the phone app as far as that goes with no SDK: it exports both bundles and
 // generates both native projects, in a temporary folder.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import {
   cpSync,
   existsSync,
@@ -15,7 +14,8 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { root, toolEnv } from './lib/run.mjs';
+import { exportNative, releaseTool as tool } from './lib/native-export.mjs';
+import { root } from './lib/run.mjs';
 
 const ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
@@ -39,35 +39,15 @@ const DEMO_TEXTS = ['Demo controls', 'The password is demo'];
 const source = join(root, 'apps/mobile');
 const scratch = mkdtempSync(join(tmpdir(), 'modem-native-'));
 const app = join(scratch, 'apps/mobile');
-const releaseEnv = { ...toolEnv, CI: '1', APP_ENV: undefined, EXPO_PUBLIC_DEMO: undefined };
 
 const read = (...path) => readFileSync(join(...path), 'utf8');
-const tool = (cwd, command, line, ...more) =>
-  execFileSync(command, [...line.split(' '), ...more], {
-    cwd,
-    env: releaseEnv,
-    encoding: 'utf8',
-    stdio: 'pipe',
-    maxBuffer: 2 ** 26,
-  });
 
 function checkBundles() {
-  const output = join(scratch, 'export');
-  // As in a store build, source maps move the debug tables out of the bytecode.
-  // Hermes's compiler is not published for Linux on Arm.
-  const bytecode = process.platform === 'linux' && process.arch === 'arm64' ? ' --no-bytecode' : '';
-  tool(source, 'expo', `export -p android -p ios --source-maps${bytecode} --output-dir`, output);
-  const { fileMetadata } = JSON.parse(read(output, 'metadata.json'));
-  for (const platform of ['android', 'ios']) {
-    const { bundle, assets } = fileMetadata[platform];
-    const code = readFileSync(join(output, bundle));
+  const platforms = ['android', 'ios'];
+  for (const { platform, code, bytes } of exportNative(join(scratch, 'export'), platforms)) {
     assert(code.includes('/auth/login'), `The ${platform} bundle cannot be searched for text`);
     for (const text of DEMO_TEXTS)
       assert(!code.includes(text), `The ${platform} bundle holds "${text}"`);
-    const bytes = assets.reduce(
-      (sum, { path }) => sum + readFileSync(join(output, path)).length,
-      code.length,
-    );
     console.log(
       `${platform}: ${(bytes / 1e6).toFixed(2)} MB of code and assets, with no demo code`,
     );

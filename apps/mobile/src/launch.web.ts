@@ -13,6 +13,8 @@ import { ctx as screens } from 'expo-router/_ctx';
 import { launch } from '@/services/launch.service';
 import { whenSettled } from '@/stores/launch.store';
 
+// Opening Home directly saves the render in which the entrance would lead there.
+if (location.pathname === '/') history.replaceState(null, '', '/modem');
 void launch();
 // The others follow, so that they open at once, and also when the line is down.
 whenSettled(() => void Promise.allSettled(screens.keys().map(screens)));

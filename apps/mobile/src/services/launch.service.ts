@@ -1,17 +1,20 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { SECOND } from '@modem/core';
 import { settleLaunch, useLaunchStore } from '@/stores/launch.store';
 import { currentLine, useLineStore } from '@/stores/line.store';
 import { readsLocally, useModeStore } from '@/stores/mode.store';
 import { useSessionStore } from '@/stores/session.store';
 import { boot } from './boot.service';
+import { inBackground } from './errors.service';
 import { openLine } from './line-session.service';
+import { currentSnapshot } from './modem.service';
 
 /** A launch settles with the LAN's first figures, when there will be none, or after this long. */
 const SETTLED_WITHIN_MS = 2 * SECOND;
 
 let open: { lineId: string; close(): void } | undefined;
 
-function followChosenLine(): void {
+export function followChosenLine(): void {
   const lineId = useSessionStore.getState().tokens ? currentLine()?.id : undefined;
   if (lineId === open?.lineId) return;
   open?.close();
@@ -23,9 +26,11 @@ let launched: Promise<void> | undefined;
 /** Starts the app for someone who is looking at it, once. It does not wait for a screen. */
 export function launch(): Promise<void> {
   launched ??= boot().then(() => {
+    inBackground(MaterialIcons.loadFont(), 'load the icons');
     useSessionStore.subscribe(followChosenLine);
     useLineStore.subscribe(followChosenLine);
-    followChosenLine();
+    // A stored reading is drawn first, and the tabs then open the line. With none, nothing waits.
+    if (!currentSnapshot()) followChosenLine();
     useLaunchStore.setState({ booted: true });
     setTimeout(settleLaunch, SETTLED_WITHIN_MS);
     useModeStore.subscribe((mode) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Shortcut, ShortcutGrid } from '@/components/Shortcut';
@@ -18,7 +18,7 @@ const SHORTCUTS = [
   ['voice', 'call'],
 ] as const;
 
-export function Shortcuts(): ReactNode {
+export const Shortcuts = memo(function Shortcuts(): ReactNode {
   const { t } = useTranslation('shell');
   return (
     <Card title={t('home.shortcuts')} collapseId="shortcuts">
@@ -29,4 +29,4 @@ export function Shortcuts(): ReactNode {
       </ShortcutGrid>
     </Card>
   );
-}
+});

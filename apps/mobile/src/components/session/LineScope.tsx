@@ -4,6 +4,7 @@ import { AccountContext } from '@/hooks/session/useAccount';
 import { LineContext } from '@/hooks/session/useLine';
 import { useLines } from '@/hooks/session/useLines';
 import { useNoticeTaps } from '@/hooks/session/useNoticeTaps';
+import { followChosenLine } from '@/services/launch.service';
 import { useSettled } from '@/stores/launch.store';
 import { useLineStore } from '@/stores/line.store';
 import { useSessionStore } from '@/stores/session.store';
@@ -19,6 +20,10 @@ export function LineScope({ children }: { children: ReactNode }): ReactNode {
     // The tabs' stacks are kept in this route, so only a new one is rid of them.
     if (switched) navigation.dispatch({ type: 'RESET', payload: { routes: [{ name: '(tabs)' }] } });
   }, [switched, navigation]);
+  useEffect(() => {
+    const afterFrame = setTimeout(followChosenLine);
+    return () => clearTimeout(afterFrame);
+  }, []);
   useLines({ enabled: useSettled() });
   useNoticeTaps();
   if (!account || !line) return null;

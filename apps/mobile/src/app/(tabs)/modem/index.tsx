@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@modem/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { DemoControls } from '@/components/demo/Demo';
@@ -26,9 +26,12 @@ export default function ModemHome(): ReactNode {
   const errorText = useErrorText();
   const line = useLine();
   const busy = useModemBusy();
+  // What lies under the first screenful does not hold up the first frame.
+  const whole = useDeferredValue(true, false);
   const severalLines = useAccount().lineIds.length > 1;
   const { snapshot, facts, loading, error, refresh } = useSnapshot({
-    traffic: 5 * SECOND,
+    // With the time that an answer takes, the rate on screen is under 5 s old.
+    traffic: 4.8 * SECOND,
     line: MINUTE,
     devices: 3 * MINUTE,
     networks: Infinity,
@@ -69,8 +72,8 @@ export default function ModemHome(): ReactNode {
         <ErrorState message={errorText(error)} onRetry={refresh} />
       )}
       <Shortcuts />
-      {snapshot && <DevicesCard />}
-      <ModemActions />
+      {whole && snapshot && <DevicesCard />}
+      {whole && <ModemActions />}
     </Screen>
   );
 }
