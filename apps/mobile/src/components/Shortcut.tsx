@@ -15,6 +15,8 @@ interface ShortcutProps {
   onPress?: () => void;
   tone?: Tone;
   disabled?: boolean;
+  /** For a short row with short labels: how many stay on one line at normal text size. */
+  across?: number;
 }
 
 /** The room that the longest one-word label needs at normal text size. */
@@ -27,10 +29,12 @@ export function Shortcut({
   onPress,
   tone,
   disabled,
+  across,
 }: ShortcutProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const inCard = Math.min(width, CONTENT_WIDTH) - 4 * space.md;
-  const columns = Math.max(2, Math.min(5, Math.floor(inCard / (LABEL_WIDTH * fontScale))));
+  const fitting = Math.max(2, Math.min(5, Math.floor(inCard / (LABEL_WIDTH * fontScale))));
+  const columns = across && fontScale <= 1 ? across : fitting;
   return (
     <Touchable
       disabled={disabled}

@@ -1,8 +1,10 @@
 import { planRestore, wifiRoutes, type KnownPasswords, type WifiBand } from '@modem/core';
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { QueryState } from '@/components/connection/QueryState';
+import { SkeletonCard } from '@/components/Skeleton';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
 import { useConnection } from '@/hooks/modem/useConnection';
@@ -34,7 +36,15 @@ export function RestoreSheet({ change, backupId, onClose }: Props): ReactElement
   const [agreed, setAgreed] = useState(false);
   const { wifi } = change;
 
-  const backup = { networks: wifi.networks && query.data ? query.data.networks : [] };
+  // A plan made from an old reading could miss a difference, such as weaker security.
+  const { isSuccess: current } = useQuery({
+    queryKey: ['restore-target', backupId],
+    queryFn: () => wifi.refresh().then(() => true),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+  const backup = { networks: current && wifi.networks && query.data ? query.data.networks : [] };
   const target = {
     networks: wifi.networks ?? [],
     capabilities: setsChannels ? (['wifi-channel'] as const) : [],
@@ -52,6 +62,41 @@ export function RestoreSheet({ change, backupId, onClose }: Props): ReactElement
   const { changes, skipped, missingPasswords, weaker } = planRestore(backup, target, answers);
   const same = changes.length === 0 && lacking.length === 0;
 
+  const preview = (createdAt: string): ReactElement => (
+    <>
+      <Text>
+        {t(same ? 'restore.same' : 'restore.about', { date: format.dateTime(createdAt) })}
+      </Text>
+      <SkippedBands bands={skipped} />
+      {[...asks].map(([ssid, bands]) => (
+        <PasswordField
+          key={ssid}
+          label={t('ask.title', { ssid })}
+          hint={t('restore.missing', { bands: words.bands(bands) })}
+          value={typed[`ssid ${ssid}`] ?? ''}
+          onChangeText={(text) => setTyped({ ...typed, [`ssid ${ssid}`]: text })}
+        />
+      ))}
+      {weaker.length > 0 && (
+        <Banner tone="warn" title={t('restore.weaker')}>
+          {weaker.map(({ band, from, to }) => (
+            <Text key={band}>
+              {t('restore.weakerBand', {
+                band: words.band(band),
+                from: words.security(from),
+                to: words.security(to),
+              })}
+            </Text>
+          ))}
+          <SwitchRow title={t('restore.agree')} value={agreed} onChange={setAgreed} />
+        </Banner>
+      )}
+      {!same && <PhoneWarning wifi={wifi} changes={changes} />}
+      <ChangeList wifi={wifi} changes={changes} />
+      {!same && <DroppedDevices wifi={wifi} changes={changes} />}
+    </>
+  );
+
   return (
     <ChangeSheet
       change={change}
@@ -65,40 +110,7 @@ export function RestoreSheet({ change, backupId, onClose }: Props): ReactElement
       <QueryState query={query}>
         {({ createdAt }) => (
           <WifiState wifi={wifi}>
-            {() => (
-              <>
-                <Text>
-                  {t(same ? 'restore.same' : 'restore.about', { date: format.dateTime(createdAt) })}
-                </Text>
-                <SkippedBands bands={skipped} />
-                {[...asks].map(([ssid, bands]) => (
-                  <PasswordField
-                    key={ssid}
-                    label={t('ask.title', { ssid })}
-                    hint={t('restore.missing', { bands: words.bands(bands) })}
-                    value={typed[`ssid ${ssid}`] ?? ''}
-                    onChangeText={(text) => setTyped({ ...typed, [`ssid ${ssid}`]: text })}
-                  />
-                ))}
-                {weaker.length > 0 && (
-                  <Banner tone="warn" title={t('restore.weaker')}>
-                    {weaker.map(({ band, from, to }) => (
-                      <Text key={band}>
-                        {t('restore.weakerBand', {
-                          band: words.band(band),
-                          from: words.security(from),
-                          to: words.security(to),
-                        })}
-                      </Text>
-                    ))}
-                    <SwitchRow title={t('restore.agree')} value={agreed} onChange={setAgreed} />
-                  </Banner>
-                )}
-                {!same && <PhoneWarning wifi={wifi} changes={changes} />}
-                <ChangeList wifi={wifi} changes={changes} />
-                {!same && <DroppedDevices wifi={wifi} changes={changes} />}
-              </>
-            )}
+            {() => (current ? preview(createdAt) : <SkeletonCard rows={4} />)}
           </WifiState>
         )}
       </QueryState>

@@ -49,20 +49,29 @@ export function WifiSummary({ change, networks }: Props): ReactElement {
       </View>
       {unsafe.length > 0 && <Banner tone="warn" message={t('summary.unsafe', named(unsafe))} />}
       <ShortcutGrid>
-        <Shortcut icon="qr-code-2" label={t('actions.qr')} href="/modem/qr" disabled={allOff} />
         <Shortcut
+          across={4}
+          icon="qr-code-2"
+          label={t('actions.qr')}
+          href="/modem/qr"
+          disabled={allOff}
+        />
+        <Shortcut
+          across={4}
           icon="key"
           label={t('actions.edit')}
           href="/modem/wifi-edit"
           disabled={!edit.allowed}
         />
         <Shortcut
+          across={4}
           icon="auto-awesome"
           label={t('actions.optimise')}
           disabled={!optimise.allowed || allOff}
           onPress={() => change.propose({ kind: 'optimise' })}
         />
         <Shortcut
+          across={4}
           icon="settings-backup-restore"
           label={t('actions.backups')}
           href="/modem/backups"

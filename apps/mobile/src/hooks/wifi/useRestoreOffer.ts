@@ -37,18 +37,23 @@ export function useRestoreOffer(eager: boolean): RestoreOfferState {
   });
   const open = !!modems && !!serial && modems.declined !== serial;
   const replaced = open && !!modems.settled && modems.settled !== serial;
-  const backups = useLineQuery(wifiRoutes.backups, {
-    persist: true,
-    staleMs: 0,
-    enabled: eager || replaced,
-  });
-  const backup = open ? backupToOffer(backups.data ?? [], serial) : null;
+  const { data, refetch } = useLineQuery(wifiRoutes.backups, { persist: true, enabled: eager });
+  const backup = open ? backupToOffer(data ?? [], serial) : null;
 
-  const nothingToOffer = backups.isSuccess && backups.isFetchedAfterMount && !backup;
-  const settles = open && (!modems.settled || (replaced && nothingToOffer));
+  const firstSight = open && !modems.settled;
   useEffect(() => {
-    if (settles) remember(id, { settled: serial });
-  }, [id, serial, settles]);
+    if (firstSight) remember(id, { settled: serial });
+  }, [id, serial, firstSight]);
+
+  // A list from before the swap lacks the backup that was taken at it.
+  const offered = backup?.id;
+  useEffect(() => {
+    if (!replaced) return;
+    void refetch({ cancelRefetch: false }).then((answer) => {
+      if (answer.isSuccess && !backupToOffer(answer.data, serial))
+        remember(id, { settled: serial });
+    });
+  }, [id, serial, replaced, offered, refetch]);
 
   return { backup, decline: () => remember(id, { settled: serial, declined: serial }) };
 }

@@ -15,7 +15,8 @@ export function useWifiWords(): WifiWords {
   const { t } = useTranslation(['wifi', 'common']);
   const format = useFormat();
   const words: WifiWords = {
-    band: (band) => (band === 'guest' ? t('guest.title') : format.unit(Number(band), 'GHz')),
+    band: (band) =>
+      band === 'guest' ? t('guest.title') : `${format.number(Number(band))}\u00A0GHz`,
     bands(bands) {
       const names = bands.map(words.band);
       const last = names.pop() ?? '';
