@@ -187,3 +187,31 @@ test('this phone’s Wi-Fi is measured, and another device’s is only estimated
     ['Lucas iPhone', true],
   ]);
 });
+
+test('a long list stays small and keeps its place while a device is open', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('company', { path: '/modem/devices' });
+  await row(page, /./).first().hover();
+  await page.mouse.wheel(0, 5000);
+  const middleRow = () =>
+    page.evaluate(
+      () =>
+        document
+          .elementFromPoint(195, 400)
+          .closest('[data-testid="device-row"]')
+          ?.innerText.split('\n')[0],
+    );
+  await expect(page.getByLabel('Search devices')).not.toBeInViewport();
+  await expect.poll(middleRow).toBeTruthy();
+  const name = await middleRow();
+  await row(page, name).click();
+  await button(page, /^Type/).click();
+  await page.getByRole('radio', { name: 'Watch' }).click();
+  await expect(button(page, /^Type/)).toContainText('Watch');
+  expect(await page.getByTestId('device-row').count()).toBeLessThan(60);
+
+  await button(page, 'Back').click();
+  await expect.poll(middleRow).toBe(name);
+});

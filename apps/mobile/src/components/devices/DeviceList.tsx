@@ -1,8 +1,9 @@
 import { MINUTE, type DeviceEntry } from '@modem/core';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { Activity, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { useListInsets } from '@/components/Screen';
@@ -14,6 +15,7 @@ import { DeviceListControls } from './DeviceListControls';
 import { DeviceRow } from './DeviceRow';
 import { DevicesNotice } from './DevicesNotice';
 import { DevicesSummary } from './DevicesSummary';
+import { ListCell } from './ListCell';
 import { TopUsers } from './TopUsers';
 
 const CURRENT_MS = 5 * MINUTE;
@@ -28,6 +30,8 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
   const [openedAt] = useState(Date.now);
   const list = useDeviceList(entries, state.directory.dataUpdatedAt > openedAt - CURRENT_MS);
   const scroller = useRef<FlashListRef<DeviceEntry>>(null);
+  // In a browser a covered screen has no size, and FlashList would draw every row to fill it.
+  const covered = !useIsFocused() && Platform.OS === 'web';
   const searching = list.query !== '';
   const phoneMac = useThisPhone()?.mac ?? '';
   const [refreshing, setRefreshing] = useState(false);
@@ -52,44 +56,47 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
   }
 
   return (
-    <FlashList
-      ref={scroller}
-      data={list.rows}
-      keyExtractor={({ mac }) => mac}
-      renderItem={({ item }) => (
-        <DeviceRow entry={item} isThisPhone={item.macs.includes(phoneMac)} />
-      )}
-      contentContainerStyle={useListInsets()}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
-      refreshing={refreshing}
-      onRefresh={() => void refresh()}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <DevicesNotice state={state} />
-          {/* While searching, the results need the room above the keyboard. */}
-          {!searching && (
-            <>
-              <DevicesSummary entries={entries} />
-              {metered && <TopUsers entries={entries} />}
-              {unreported && state.directory.isSuccess && (
-                <Banner tone="neutral" message={t('notice.noBytes')} />
-              )}
-            </>
-          )}
-          <DeviceListControls entries={entries} list={list} />
-        </View>
-      }
-      ListEmptyComponent={
-        <EmptyState
-          icon="search-off"
-          title={t(list.query ? 'noMatch.search' : `noMatch.${list.filter}`)}
-          action={{ label: t('noMatch.showAll'), onPress: showAll }}
-        />
-      }
-    />
+    <Activity mode={covered ? 'hidden' : 'visible'}>
+      <FlashList
+        ref={scroller}
+        data={list.rows}
+        keyExtractor={({ mac }) => mac}
+        renderItem={({ item }) => (
+          <DeviceRow entry={item} isThisPhone={item.macs.includes(phoneMac)} />
+        )}
+        CellRendererComponent={ListCell}
+        contentContainerStyle={useListInsets()}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        automaticallyAdjustKeyboardInsets
+        refreshing={refreshing}
+        onRefresh={() => void refresh()}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <DevicesNotice state={state} />
+            {/* While searching, the results need the room above the keyboard. */}
+            {!searching && (
+              <>
+                <DevicesSummary entries={entries} />
+                {metered && <TopUsers entries={entries} />}
+                {unreported && state.directory.isSuccess && (
+                  <Banner tone="neutral" message={t('notice.noBytes')} />
+                )}
+              </>
+            )}
+            <DeviceListControls entries={entries} list={list} />
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="search-off"
+            title={t(list.query ? 'noMatch.search' : `noMatch.${list.filter}`)}
+            action={{ label: t('noMatch.showAll'), onPress: showAll }}
+          />
+        }
+      />
+    </Activity>
   );
 }
 
