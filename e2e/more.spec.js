@@ -100,6 +100,8 @@ test('settings lead to the legal texts, another line and sign-out', async ({ pag
   await button(page, 'FWA').click();
   await page.waitForURL('**/modem');
   await page.getByRole('tab', { name: 'More' }).click();
+  // The tab starts again from its first screen.
+  await button(page, 'Settings').click();
   await expect(button(page, 'Switch line')).toContainText('Bolsena');
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
