@@ -42,7 +42,8 @@ function rasterise(rooms: DrawnRoom[]): Uint8Array {
 
 /** Walks the squares under the straight line, so that the cost does not grow with the rooms. */
 function wallsBetween(cells: Uint8Array, from: PlanPoint, to: PlanPoint): number {
-  const [column, row] = [Math.floor(from.x), Math.floor(from.y)];
+  const column = Math.floor(from.x);
+  const row = Math.floor(from.y);
   const stepX = to.x > from.x ? 1 : -1;
   const stepY = to.y > from.y ? 1 : -1;
   const spanX = 1 / Math.abs(to.x - from.x);
@@ -86,7 +87,7 @@ export function coverageModel(
       if (!room || sources.length === 0) return null;
       let leastLoss = Infinity;
       for (const source of sources) {
-        const metres = Math.hypot(point.x - source.x, point.y - source.y);
+        const metres = Math.sqrt((point.x - source.x) ** 2 + (point.y - source.y) ** 2);
         const loss = indoorPathLossDb(mhz, metres, PATH_LOSS_COEFFICIENT.wallsCounted);
         if (loss >= leastLoss) continue;
         leastLoss = Math.min(leastLoss, loss + wallDb * wallsBetween(cells, source, point));
@@ -130,7 +131,7 @@ export interface HeatRun {
 }
 
 /** About this many cells across, whatever the plan's size, bounds the cost of a frame. */
-const CELLS_ACROSS = 80;
+const CELLS_ACROSS = 64;
 
 export function coverageHeatmap(
   model: CoverageModel,
