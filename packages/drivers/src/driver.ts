@@ -12,8 +12,11 @@ import type { HttpTransport } from './shared/http';
 
 /** Talks to one modem. Every failure is a `ModemError`, and every call ends by a timeout. */
 export interface ModemDriver {
-  /** Sends no credential. Fails as `malformed` if what answers is not of this family. */
-  identify(): Promise<ModemIdentity>;
+  /**
+   * Sends no credential. Fails as `malformed` if what answers is not of this family. `brief` may
+   * leave out the model, where that saves a request before a login.
+   */
+  identify(options?: { brief?: boolean }): Promise<ModemIdentity>;
   capabilities(): Promise<Capability[]>;
   /**
    * Reads from the modem itself. A part that it refuses is absent and does not fail the rest; the

@@ -61,7 +61,8 @@ async function knock(lineId: string, memory: LanMemory, bssid: string | null) {
   const credential = usableCredential(memory, network);
   const options = { url, credential, http, clock: systemClock, randomBytes: getRandomBytes };
   const driver = kind ? lanDrivers[kind](options) : null;
-  const asked = driver?.identify() ?? http({ method: 'GET', url }).then(() => NO_IDENTITY);
+  const asked =
+    driver?.identify({ brief: true }) ?? http({ method: 'GET', url }).then(() => NO_IDENTITY);
   const identity = await inTime(asked).catch((error: unknown) => {
     reportUnexpected(error, 'probe the LAN');
     return null;
@@ -125,7 +126,7 @@ async function probeWith(
   const trusted = trust === 'customer-said-so' || (trust === 'just-seen' && verdict === 'unsure');
   if (verdict !== 'ours' && !trusted) {
     if (verdict === 'stranger') return STRANGER;
-    return { state: { status: 'unsure', model: identity.model } };
+    return { state: { status: 'unsure' } };
   }
 
   if (!link) return { state: { status: 'local', capabilities: null } };

@@ -7,7 +7,7 @@ export type LanState =
   /** Another modem answers there. */
   | { status: 'stranger' }
   /** A modem answers, but only a login could tell whose it is. */
-  | { status: 'unsure'; model: string | null }
+  | { status: 'unsure' }
   /** It is ours, and we cannot log in. */
   | { status: 'no-login'; cause: ModemErrorCode; retryAfterS?: number }
   /** `capabilities` is null where the modem has no LAN driver, and empty until they are known. */

@@ -28,7 +28,10 @@ const CONTROL_RESTART = 1;
 const notHilink = (): ModemError =>
   new ModemError('malformed', 'what answers at this address is not a HiLink modem');
 
-async function identify({ wire }: Session): Promise<ModemIdentity> {
+async function identify(session: Session, brief: boolean): Promise<ModemIdentity> {
+  const { wire } = session;
+  if (brief) await session.greet();
+  if (brief && wire.recognised) return { model: null, serial: null, mac: null };
   const path = 'device/basic_information';
   const ask = () => wire.get(path, ENDPOINTS[path]);
   const reply = await ask().catch(async (error: unknown) => {
@@ -111,7 +114,7 @@ export function createHilinkDriver(options: LanDriverOptions): ModemDriver {
   let capabilities: Capability[] | undefined;
 
   return {
-    identify: () => run(() => identify(session)),
+    identify: ({ brief = false } = {}) => run(() => identify(session, brief)),
     capabilities: () => run(async () => (capabilities ??= await detectCapabilities(session))),
     read: (parts, { brief = false } = {}) => run(() => read(session, parts, brief)),
     readPassphrases: () => run(() => readPassphrases(session)),

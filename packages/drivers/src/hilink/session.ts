@@ -22,6 +22,7 @@ export class Session {
   private readonly login: Login;
   private access: 'closed' | 'logged-in' | 'logged-out' | 'no-login' = 'closed';
   private loginState: XmlElement = {};
+  private greeted = false;
   private task = 0;
   private replacedInTask = -1;
   private readonly replies = new Map<Endpoint, { reply: XmlElement; at: number; task: number }>();
@@ -36,6 +37,12 @@ export class Session {
   beginTask(): void {
     this.task++;
     this.changesSent = 0;
+  }
+
+  /** Takes the first step of `open`, which needs no credential, ahead of the rest. */
+  async greet(): Promise<void> {
+    await this.wire.fetchToken();
+    this.greeted = true;
   }
 
   async open(): Promise<void> {
@@ -117,7 +124,8 @@ export class Session {
 
   private async enter(attempt: 'first' | 'last'): Promise<void> {
     this.forget('webserver/publickey');
-    await this.wire.fetchToken();
+    if (!this.greeted) await this.greet();
+    this.greeted = false;
     try {
       this.loginState = await this.wire.get('user/state-login', ['State']);
     } catch (error) {

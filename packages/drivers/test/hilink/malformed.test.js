@@ -45,6 +45,7 @@ test('one bad reply does not fail the other parts', async () => {
 test('a web server that has none of the endpoints is not a HiLink modem', async () => {
   const { driver } = scripted({}, { status: 404 });
   await expectOneLine(driver.identify(), /not a HiLink/);
+  await expectOneLine(driver.identify({ brief: true }), /not a HiLink/);
   await expectOneLine(driver.read(ALL_PARTS), /not a HiLink/);
 });
 

@@ -259,3 +259,15 @@ test('a firmware update waits for the search, and accepts what it finds', async 
   await driver.execute({ type: 'firmware' });
   expect(sentTo('online-update/ack-newversion')).toEqual([{ userAckNewVersion: '0' }]);
 });
+
+test('a brief identification sends no credential, and the login goes on from it', async () => {
+  const { driver, calls } = scripted({
+    'webserver/SesTokInfo': response({ SesInfo: 'session', TokInfo: 'token' }),
+    'user/state-login': response({ State: 0 }),
+    'device/information': response({ DeviceName: 'B535' }),
+  });
+  await driver.identify({ brief: true });
+  expect(calls).toEqual(['webserver/SesTokInfo']);
+  await driver.read(['modem'], { brief: true });
+  expect(calls).toEqual(['webserver/SesTokInfo', 'user/state-login', 'device/information']);
+});

@@ -31,7 +31,7 @@ export default function ModemHome(): ReactNode {
   const severalLines = useAccount().lineIds.length > 1;
   const { snapshot, facts, loading, error, refresh } = useSnapshot({
     // With the time that an answer takes, the rate on screen is under 5 s old.
-    traffic: 4.8 * SECOND,
+    traffic: 4.6 * SECOND,
     line: MINUTE,
     devices: 3 * MINUTE,
     networks: Infinity,
