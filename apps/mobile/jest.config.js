@@ -38,4 +38,9 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 60_000,
+  // The query cache's timers outlive the tests.
+  forceExit: true,
+};

@@ -1,0 +1,62 @@
+// The fixture is a phone's storage as format 1 wrote it. Every later version must open it whole.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
+import { boot } from '@/services/boot.service';
+import { recallLan } from '@/services/lan-memory.service';
+import { flushOutbox } from '@/services/outbox.service';
+import { createPhoneRunner } from '@/services/phone-runner.service';
+import { accountStorage } from '@/services/storage.service';
+import { currentLine } from '@/stores/line.store';
+import { knownOperations } from '@/stores/operations.store';
+import { usePreferences } from '@/stores/preferences.store';
+import { useSessionStore } from '@/stores/session.store';
+import { operationRoutes, ticketRequestSchema, wifiPassphraseSchema } from '@modem/core';
+import { answerWith } from '../support/backend';
+import stored from './fixtures/storage-format-1.json';
+
+const LINE = 'family-fttc';
+
+beforeAll(async () => {
+  for (const entry of Object.entries(stored.keychain)) await SecureStore.setItemAsync(...entry);
+  await AsyncStorage.multiSet(Object.entries(stored.items));
+  await boot();
+});
+
+test('the session, the chosen line and the preferences', () => {
+  expect(useSessionStore.getState()).toMatchObject({
+    account: { kind: 'residential', lineIds: expect.arrayContaining([LINE]) },
+    tokens: { token: expect.any(String), refreshToken: expect.any(String) },
+  });
+  expect(currentLine()).toMatchObject({ id: LINE, technology: 'FTTC' });
+  expect(usePreferences.getState().collapsed).toEqual({ shortcuts: true });
+});
+
+test("the modem's login, and the one that it refused", async () => {
+  const { access, typed, refused } = await recallLan(LINE);
+  expect(typed.password).toBe('on-the-label');
+  expect(Object.values(refused)).toEqual([[access.credential]]);
+});
+
+test('the passphrases, the unconfirmed one included', async () => {
+  const copies = wifiPassphraseSchema
+    .array()
+    .parse(await accountStorage.get(`passphrases.${LINE}`));
+  expect(copies.map(({ password }) => password)).toContain('blue-otter-77');
+});
+
+test("a report's draft", async () => {
+  const draft = ticketRequestSchema.parse(await accountStorage.get(`report-draft.${LINE}`));
+  expect(draft.description).toBe('Nothing arrives <since> Monday');
+});
+
+test('a Wi-Fi change under way, and its unsent report', async () => {
+  const calls = answerWith(() => ({ status: 204 }));
+  await flushOutbox();
+  const report = operationRoutes.report.body.parse(calls.find(({ body }) => body.operation).body);
+  expect(report.request.changes).toMatchObject([{ ssid: "Ann's <R&D>" }]);
+
+  const runner = createPhoneRunner(LINE);
+  await runner.ready;
+  runner.stop();
+  expect(knownOperations()).toMatchObject([{ id: report.operation.id, state: 'running' }]);
+});
