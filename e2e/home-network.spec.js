@@ -15,7 +15,7 @@ const SHORTCUTS = [
   ['Coverage', 'coverage', 'Draw your first room'],
   ['Floor plan', 'floor-plan', 'Draw your first room'],
   ['Check-up', 'checkup', 'Check your network'],
-  ['Managed Wi-Fi', 'managed', 'Optimise at night'],
+  ['Managed Wi\u2011Fi', 'managed', 'Optimise at night'],
   ['USB', 'usb', 'USB sharing is on.'],
   ['Voice', 'voice', 'sip.operator.example'],
 ];

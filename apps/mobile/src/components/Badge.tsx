@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     paddingHorizontal: 10,
     paddingVertical: 3,
-    borderRadius: radius.pill,
+    borderRadius: radius.md,
   },
   label: { fontWeight: '600', flexShrink: 1 },
 });

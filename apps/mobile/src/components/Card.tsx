@@ -48,11 +48,13 @@ export function Card({
 
   const heading = title !== undefined && (
     <View style={styles.header}>
-      {icon && <Icon name={icon} size={20} tone="accent" />}
       <View style={styles.titles}>
-        <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
-          {title}
-        </Text>
+        <View style={[styles.header, styles.title]}>
+          {icon && <Icon name={icon} size={20} tone="accent" />}
+          <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+            {title}
+          </Text>
+        </View>
         {accessory}
       </View>
       {collapseId && <Icon name={collapsed ? 'expand-more' : 'expand-less'} />}
@@ -91,5 +93,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   title: { flexShrink: 1 },
-  toggle: { minHeight: TARGET, justifyContent: 'center', marginVertical: -10 },
+  toggle: { minHeight: TARGET, justifyContent: 'center', marginVertical: -10, paddingVertical: 10 },
 });

@@ -11,7 +11,7 @@ export function NumberedList({ items }: { items: readonly string[] }): ReactElem
       {items.map((item, index) => (
         <View key={index} role="listitem" style={styles.item}>
           <View style={[styles.number, { backgroundColor: colors.accent.tint }]}>
-            <Text variant="label" tone="accent">
+            <Text variant="label" tone="accent" maxFontSizeMultiplier={1.3}>
               {index + 1}
             </Text>
           </View>
@@ -25,6 +25,12 @@ export function NumberedList({ items }: { items: readonly string[] }): ReactElem
 const styles = StyleSheet.create({
   list: { gap: space.md },
   item: { flexDirection: 'row', alignItems: 'flex-start', gap: space.gap },
-  number: { minWidth: 28, padding: space.xs, alignItems: 'center', borderRadius: radius.pill },
+  number: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+  },
   words: { flex: 1, paddingTop: 3 },
 });

@@ -1,6 +1,6 @@
 import { type Href, router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, type Tone } from '@/theme';
 import { useRowFrame } from './Group';
 import { Icon, type IconName } from './Icon';
@@ -25,6 +25,9 @@ export interface RowProps extends Pick<
   disabled?: boolean;
 }
 
+/** From this text size, a long word needs the room of the icon. */
+const LARGE_TEXT = 1.6;
+
 export function Row({
   title,
   subtitle,
@@ -37,13 +40,15 @@ export function Row({
   disabled,
   ...access
 }: RowProps): ReactElement {
-  const frame = [styles.row, useRowFrame()];
+  // A disabled row's subtitle says why, so it is not faded with the rest.
+  const frame = [styles.row, useRowFrame(), disabled && styles.unfaded];
+  const roomForIcon = useWindowDimensions().fontScale < LARGE_TEXT;
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon && roomForIcon && <IconTile icon={icon} tone={disabled ? 'neutral' : tone} />}
       <View style={styles.words}>
         <View style={styles.titles}>
-          <Text style={styles.title}>{title}</Text>
+          <Text style={[styles.title, disabled && styles.faded]}>{title}</Text>
           {!!subtitle && (
             <Text variant="caption" muted>
               {subtitle}
@@ -56,7 +61,11 @@ export function Row({
           </Text>
         )}
       </View>
-      {trailing ?? (onPress && !disabled && <Icon name="chevron-right" />)}
+      {trailing ? (
+        <View style={disabled && styles.faded}>{trailing}</View>
+      ) : (
+        onPress && !disabled && <Icon name="chevron-right" />
+      )}
     </>
   );
 
@@ -90,4 +99,6 @@ const styles = StyleSheet.create({
   titles: { flexShrink: 1, gap: 1 },
   title: { fontSize: 17, lineHeight: 22, fontWeight: '500' },
   value: { flexShrink: 1 },
+  faded: { opacity: 0.5 },
+  unfaded: { opacity: 1 },
 });

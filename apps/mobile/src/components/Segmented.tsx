@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
     borderRadius: radius.md - 2,
   },
 });

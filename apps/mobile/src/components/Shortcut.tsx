@@ -21,6 +21,8 @@ interface ShortcutProps {
 
 /** The room that the longest one-word label needs at normal text size. */
 const LABEL_WIDTH = 76;
+/** Those that leave no short last row of twelve. */
+const COLUMNS = [6, 4, 3];
 
 export function Shortcut({
   icon,
@@ -33,7 +35,7 @@ export function Shortcut({
 }: ShortcutProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const inCard = Math.min(width, CONTENT_WIDTH) - 4 * space.md;
-  const fitting = Math.max(2, Math.min(5, Math.floor(inCard / (LABEL_WIDTH * fontScale))));
+  const fitting = COLUMNS.find((count) => count * LABEL_WIDTH * fontScale <= inCard) ?? 2;
   const columns = across && fontScale <= 1 ? across : fitting;
   return (
     <Touchable
@@ -54,7 +56,7 @@ export function ShortcutGrid({ children }: { children: ReactNode }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginHorizontal: -space.sm },
   shortcut: { alignItems: 'center', gap: 6, paddingHorizontal: 2 },
   label: { fontWeight: '600' },
 });

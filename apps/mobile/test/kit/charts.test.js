@@ -29,6 +29,11 @@ test('a value axis has a few rising ticks that enclose the data', () => {
   );
 });
 
+test('a nearly idle device has no half steps, which would be labelled as whole ones', () => {
+  expect(valueTicks(0, 1.8)).toEqual([0, 1, 2]);
+  expect(valueTicks(0, 0.3)).toEqual([0, 1]);
+});
+
 test("a day's time axis falls on round hours of the phone's clock", () => {
   const from = new Date(2026, 5, 10, 7, 23).getTime();
   const { ticks } = timeTicks(from, from + 86_400_000, 5);

@@ -61,8 +61,8 @@ export function RankBars({
 
 const styles = StyleSheet.create({
   item: { minHeight: TARGET, justifyContent: 'center', gap: 6, paddingVertical: 6 },
-  words: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  name: { flex: 1 },
-  value: { maxWidth: '55%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  words: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
+  value: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   track: { height: 8, borderRadius: radius.pill },
 });

@@ -122,6 +122,7 @@ export function TimeChart({
           ...guides.map((guide) => ({
             label: guide.label,
             color: colors[guide.tone ?? 'neutral'].fill,
+            dashed: true,
           })),
         ]}
       />

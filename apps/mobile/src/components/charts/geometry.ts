@@ -23,17 +23,15 @@ export const lowest = (values: number[]): number =>
 export const highest = (values: number[]): number =>
   values.reduce((a, b) => Math.max(a, b), -Infinity);
 
-/** A few round values that enclose `min` and `max`. */
+/** A few round values that enclose `min` and `max`. They are whole, since labels round. */
 export function valueTicks(min: number, max: number): number[] {
   if (max <= min) return min === 0 ? [0, 1] : valueTicks(min - 1, min + 1);
-  const rough = (max - min) / 4;
+  const rough = Math.max(1, (max - min) / 4);
   const magnitude = 10 ** Math.floor(Math.log10(rough));
   const step = magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= rough) ?? 10);
   const first = Math.floor(min / step);
   const count = Math.ceil(max / step) - first + 1;
-  return Array.from({ length: count }, (_, index) =>
-    Number(((first + index) * step).toPrecision(12)),
-  );
+  return Array.from({ length: count }, (_, index) => (first + index) * step);
 }
 
 const TIME_STEPS = [

@@ -1,10 +1,8 @@
 import { DEVICE_FILTERS, topDeviceUsers, type DeviceEntry } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Text } from '@/components/Text';
+import { Lead } from '@/components/Lead';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
-import { space } from '@/theme';
 
 export function DevicesSummary({ entries }: { entries: DeviceEntry[] }): ReactElement {
   const { t } = useTranslation('devices');
@@ -20,11 +18,9 @@ export function DevicesSummary({ entries }: { entries: DeviceEntry[] }): ReactEl
   ].filter(Boolean);
 
   return (
-    <View style={{ gap: space.xs, paddingHorizontal: space.xs }}>
-      <Text variant="lead">
-        {t('summary.online', { count: entries.filter(DEVICE_FILTERS.online).length })}
-      </Text>
-      {sentences.length > 0 && <Text muted>{sentences.join(' ')}</Text>}
-    </View>
+    <Lead
+      title={t('summary.online', { count: entries.filter(DEVICE_FILTERS.online).length })}
+      detail={sentences.join(' ')}
+    />
   );
 }

@@ -34,7 +34,10 @@ function SignalChart({ points, byDay }: { points: DevicePoint[]; byDay: boolean 
       series={[
         {
           label: t('signal'),
-          points: points.map((point) => ({ at: middleOf(point), value: point[scale] })),
+          points: points.map((point) => ({
+            at: byDay ? middleOf(point) : Date.parse(point.startAt),
+            value: point[scale],
+          })),
         },
       ]}
     />

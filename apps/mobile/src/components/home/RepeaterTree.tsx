@@ -9,6 +9,7 @@ import { GradeBadge } from '@/components/GradeBadge';
 import { Group } from '@/components/Group';
 import { IconTile } from '@/components/IconTile';
 import { Row } from '@/components/Row';
+import { Lead } from '@/components/Lead';
 import { Text } from '@/components/Text';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
 import { useRepeaterName } from '@/hooks/home/useRepeaterName';
@@ -85,12 +86,10 @@ export function RepeaterTree({ snapshot }: { snapshot: Snapshot }): ReactElement
   const summary = all.length === 0 ? 'none' : offline ? 'offline' : weak ? 'weak' : 'fine';
   return (
     <>
-      <View style={styles.summary}>
-        <Text variant="lead">
-          {t(`repeaters.summary.${summary}.title`, { name: troubled && nameOf(troubled) })}
-        </Text>
-        <Text muted>{t(`repeaters.summary.${summary}.detail`)}</Text>
-      </View>
+      <Lead
+        title={t(`repeaters.summary.${summary}.title`, { name: troubled && nameOf(troubled) })}
+        detail={t(`repeaters.summary.${summary}.detail`)}
+      />
       <Card>
         <Branch branch={meshTree(snapshot)} model={snapshot.modem?.model} />
       </Card>
@@ -104,7 +103,6 @@ export function RepeaterTree({ snapshot }: { snapshot: Snapshot }): ReactElement
 const STEM = TILE / 2 - 1;
 
 const styles = StyleSheet.create({
-  summary: { gap: space.xs },
   node: { flexDirection: 'row', gap: space.gap },
   words: { flex: 1, alignItems: 'flex-start', gap: 2 },
   child: { paddingTop: space.md, paddingLeft: space.xl },

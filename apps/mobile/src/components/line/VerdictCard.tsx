@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useGivenNames } from '@/hooks/devices/useGivenNames';
 import { useVerdictWords } from '@/hooks/line/useVerdictWords';
 import { useAccount } from '@/hooks/session/useAccount';
-import { radius, space, useTheme } from '@/theme';
+import { space, useTheme } from '@/theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon, TONE_ICONS } from '../Icon';
@@ -53,6 +53,11 @@ export function VerdictCard({
             {title}
           </Text>
           <Text muted>{detail}</Text>
+          {since && (
+            <Text variant="caption" muted>
+              {since}
+            </Text>
+          )}
         </View>
       </View>
 
@@ -68,20 +73,13 @@ export function VerdictCard({
         </View>
       )}
 
-      {since && (
-        <View style={styles.since}>
-          <Icon name="schedule" size={16} />
-          <Text variant="caption" muted style={styles.words}>
-            {since}
-          </Text>
-        </View>
-      )}
-
       {step && (
         <View style={[styles.step, { borderColor: colors.divider }]}>
-          <Text variant="overline" muted>
-            {t('verdict.nextStep')}
-          </Text>
+          {detailed && (
+            <Text variant="overline" muted>
+              {t('verdict.nextStep')}
+            </Text>
+          )}
           <Text>{step.advice}</Text>
           {action && (
             <Button
@@ -124,6 +122,5 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: space.xs },
   chain: { paddingTop: space.sm },
   evidence: { marginVertical: -space.xs },
-  since: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  step: { gap: space.sm, padding: space.gap, borderWidth: 1, borderRadius: radius.md },
+  step: { gap: space.sm, paddingTop: space.gap, borderTopWidth: 1 },
 });

@@ -69,7 +69,13 @@ export function VerdictChain({ chain, culprit }: Pick<Verdict, 'chain' | 'culpri
               </View>
               <Wire own={own} other={chain[index + 1]} />
             </View>
-            <Text variant="micro" muted tone={state === 'fault' ? 'bad' : undefined} center>
+            <Text
+              variant="micro"
+              muted
+              tone={state === 'fault' ? 'bad' : undefined}
+              center
+              maxFontSizeMultiplier={1.3}
+            >
               {t(`link.${link}`)}
             </Text>
           </View>

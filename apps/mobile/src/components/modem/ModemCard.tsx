@@ -45,7 +45,10 @@ export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
   const live =
     mode === 'local' && parts.traffic?.source === 'local' && parts.line?.source === 'local';
   const readAt = readingTimeMs(snapshot);
-  const hasRates = current && !busy && typeof traffic?.downBytesPerS === 'number';
+  const rates = current ? traffic : null;
+  // The tiles hold their place while the first rates are on their way, so that nothing jumps.
+  const awaited = mode === 'connecting' || mode === 'local';
+  const hasRates = !busy && (awaited || typeof rates?.downBytesPerS === 'number');
 
   return (
     <Card>
@@ -74,12 +77,12 @@ export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
           <Stat
             icon="arrow-downward"
             label={t('home.downloading')}
-            value={format.rate(kbps(traffic.downBytesPerS))}
+            value={format.rate(kbps(rates?.downBytesPerS))}
           />
           <Stat
             icon="arrow-upward"
             label={t('home.uploading')}
-            value={format.rate(kbps(traffic.upBytesPerS))}
+            value={format.rate(kbps(rates?.upBytesPerS))}
           />
         </StatGrid>
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button, ButtonRow } from '@/components/Button';
-import { Text } from '@/components/Text';
+import { Lead } from '@/components/Lead';
 import { useOperationWords } from '@/hooks/operations/useOperationWords';
 import { space } from '@/theme';
 import { OperationSteps } from './OperationSteps';
@@ -27,10 +27,7 @@ export function OperationProgress({ operation, onRetry, onDismiss }: Props): Rea
         {stage === 'settling' ? (
           <Banner {...outcome} />
         ) : (
-          <View>
-            <Text variant="lead">{outcome.title}</Text>
-            <Text muted>{outcome.message}</Text>
-          </View>
+          <Lead title={outcome.title} detail={outcome.message} />
         )}
         <OperationSteps operation={operation} />
       </View>

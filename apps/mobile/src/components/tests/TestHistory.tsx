@@ -7,10 +7,8 @@ import { useTestHistory } from '@/hooks/tests/useTestHistory';
 import { useTestWords } from '@/hooks/tests/useTestWords';
 import { useFormat } from '@/hooks/useFormat';
 import { Button } from '../Button';
-import { Card } from '../Card';
 import { Chips } from '../Chips';
 import { QueryState } from '../connection/QueryState';
-import { EmptyState } from '../EmptyState';
 import { Group } from '../Group';
 import { Icon, TONE_ICONS } from '../Icon';
 import { Row } from '../Row';
@@ -61,7 +59,7 @@ export const TestHistory = memo(function TestHistory(): ReactElement {
 
   return (
     <>
-      <Text variant="lead" role="heading" aria-level={2}>
+      <Text variant="overline" muted role="heading" aria-level={2}>
         {t('history.title')}
       </Text>
       {(filter !== 'all' || !!results?.length) && (
@@ -92,13 +90,13 @@ export const TestHistory = memo(function TestHistory(): ReactElement {
       ) : (
         <QueryState query={query}>
           {() => (
-            <Card>
-              <EmptyState
+            <Group>
+              <Row
                 icon="history"
                 title={t(filter === 'all' ? 'history.empty' : 'history.emptyKind')}
-                message={t('history.emptyHint')}
+                subtitle={t('history.emptyHint')}
               />
-            </Card>
+            </Group>
           )}
         </QueryState>
       )}

@@ -2,11 +2,10 @@ import { ApiError, MAX_MANUAL_BACKUPS, type Network } from '@modem/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { Lead } from '@/components/Lead';
 import { useConnection } from '@/hooks/modem/useConnection';
 import { useLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
@@ -14,7 +13,6 @@ import type { WifiChangeControl } from '@/hooks/wifi/useWifiChange';
 import { useWifiWords } from '@/hooks/wifi/useWifiWords';
 import { backUpWifi } from '@/services/wifi-backup.service';
 import { toast } from '@/stores/toast.store';
-import { space } from '@/theme';
 import { AskPasswordSheet } from './AskPasswordSheet';
 
 export function BackUpCard({ change }: { change: WifiChangeControl }): ReactElement {
@@ -40,10 +38,7 @@ export function BackUpCard({ change }: { change: WifiChangeControl }): ReactElem
 
   return (
     <Card>
-      <View style={{ gap: space.xs }}>
-        <Text variant="lead">{t('backups.lead')}</Text>
-        <Text muted>{t('backups.about')}</Text>
-      </View>
+      <Lead title={t('backups.lead')} detail={t('backups.about')} />
       {first && (
         <Banner
           tone="warn"

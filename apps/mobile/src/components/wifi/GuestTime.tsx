@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PickerRow } from '@/components/PickerRow';
 import { Row } from '@/components/Row';
+import { Lead } from '@/components/Lead';
 import { Text } from '@/components/Text';
 import { useOperationAbility } from '@/hooks/operations/useOperationAbility';
 import { useTimers } from '@/hooks/operations/useTimers';
@@ -24,12 +25,7 @@ export function GuestStatus({ network }: { network: Network }): ReactElement {
   const endsAt = useGuestEnd(network);
   const state = network.enabled ? 'on' : 'off';
   if (endsAt) return <Countdown endsAt={endsAt} />;
-  return (
-    <View>
-      <Text variant="lead">{t(`guest.${state}.title`)}</Text>
-      <Text muted>{t(`guest.${state}.detail`)}</Text>
-    </View>
-  );
+  return <Lead title={t(`guest.${state}.title`)} detail={t(`guest.${state}.detail`)} />;
 }
 
 function Countdown({ endsAt }: { endsAt: string }): ReactElement {

@@ -1,10 +1,10 @@
 import { securityStrength, type Network } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { Shortcut, ShortcutGrid } from '@/components/Shortcut';
+import { Lead } from '@/components/Lead';
 import { Text } from '@/components/Text';
 import { useConnection } from '@/hooks/modem/useConnection';
 import { useOperationAbility } from '@/hooks/operations/useOperationAbility';
@@ -43,10 +43,7 @@ export function WifiSummary({ change, networks }: Props): ReactElement {
 
   return (
     <Card>
-      <View>
-        <Text variant="lead">{t(`summary.${state}.title`)}</Text>
-        <Text muted>{detail}</Text>
-      </View>
+      <Lead title={t(`summary.${state}.title`)} detail={detail} />
       {unsafe.length > 0 && <Banner tone="warn" message={t('summary.unsafe', named(unsafe))} />}
       <ShortcutGrid>
         <Shortcut

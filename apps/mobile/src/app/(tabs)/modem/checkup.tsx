@@ -55,7 +55,7 @@ export default function CheckupScreen(): ReactElement {
         {run.data === null && <Banner tone="warn" message={t('checkup.unseen')} />}
       </Card>
       {latest && <CheckupChecks checks={latest.data.checks} />}
-      <CheckupReminder />
+      {!history.query.isLoading && <CheckupReminder />}
       {history.query.error && <Text muted>{t('checkup.historyFailed')}</Text>}
       {results.length > 0 && <CheckupHistory results={results} />}
     </Screen>

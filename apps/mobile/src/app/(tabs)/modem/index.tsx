@@ -67,7 +67,10 @@ export default function ModemHome(): ReactNode {
           {!busy && <VerdictCard snapshot={snapshot} />}
         </>
       ) : loading ? (
-        <SkeletonCard rows={5} />
+        <>
+          <SkeletonCard />
+          <SkeletonCard />
+        </>
       ) : (
         <ErrorState message={errorText(error)} onRetry={refresh} />
       )}

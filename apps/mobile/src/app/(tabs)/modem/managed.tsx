@@ -31,7 +31,7 @@ export default function ManagedWifiScreen(): ReactElement {
           message={t('managed.unavailableWhy')}
         />
       )}
-      {snapshot && <VerdictCard snapshot={snapshot} />}
+      {snapshot && !query.isLoading && <VerdictCard snapshot={snapshot} />}
     </Screen>
   );
 }
