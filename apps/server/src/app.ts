@@ -87,7 +87,7 @@ export async function buildApp(
 
   serveWebApp(app, web);
 
-  realtime.io.attach(app.server, { cors: { origin } });
+  realtime.attach(app.server, origin);
   app.addHook('preClose', () => realtime.close());
   return app;
 }

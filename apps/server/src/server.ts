@@ -82,7 +82,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
   let app: FastifyInstance | undefined;
 
   async function close(): Promise<void> {
-    await Promise.all([app ? drain(app) : services?.realtime.close(), services?.jobs.stop()]);
+    await Promise.all([app && drain(app), services?.jobs.stop()]);
     await database?.close();
     await lock?.release();
   }

@@ -1,3 +1,4 @@
+import type { Server as HttpServer } from 'node:http';
 import {
   ApiError,
   PUSH_EVENT,
@@ -16,6 +17,8 @@ import { shareSockets } from './socket-adapter';
 
 export interface Realtime {
   io: Server;
+  /** Starts to take sockets, and on PostgreSQL to share their messages with other instances. */
+  attach(server: HttpServer, origin: (string | RegExp)[]): void;
   /** Reaches the topic's watchers on every instance. */
   publish<Payload>(topic: Topic<Payload>, lineId: string, data: Payload): void;
   /** The lines whose topic has a watcher on this instance. */
@@ -40,7 +43,7 @@ const drop = (socket: Socket): void => void socket.conn.close();
 
 export function createRealtime(guard: Guard, { kind, pool }: Database, log: Logger): Realtime {
   const io = new Server({ serveClient: false, maxHttpBufferSize: MAX_MESSAGE_BYTES });
-  const stopSharing = kind === 'postgres' ? shareSockets(io, pool, log) : null;
+  let stopSharing: (() => Promise<void>) | undefined;
   const watchListeners: { name: string; listener(lineId: string): void }[] = [];
   const callerOf = (socket: Socket) => guard.identify(socket.handshake.auth.token);
 
@@ -107,6 +110,10 @@ export function createRealtime(guard: Guard, { kind, pool }: Database, log: Logg
 
   return {
     io,
+    attach(server, origin) {
+      if (kind === 'postgres') stopSharing = shareSockets(io, pool, log);
+      io.attach(server, { cors: { origin } });
+    },
     publish({ name }, lineId, data) {
       const message: TopicMessage = { lineId, topic: name, data };
       io.to(topicRoom(message)).emit('topic', message);
