@@ -1,5 +1,6 @@
+import { orNull } from '@modem/core';
 import { converge, notAnswering } from './converge';
-import { orNull, type Procedure, type Step } from './step';
+import type { Procedure, Step } from './step';
 
 export function blockProcedure({ mac, blocked }: { mac: string; blocked: boolean }): Procedure {
   const pursue = (step: Step, isBlocked: boolean): Promise<void> =>

@@ -1,5 +1,6 @@
 import {
   betterChannel,
+  orNull,
   type ChannelResult,
   type Neighbour,
   type Network,
@@ -7,7 +8,6 @@ import {
   type WifiChange,
 } from '@modem/core';
 import type { ModemDriver } from '@modem/drivers';
-import { orNull } from './step';
 
 async function scan(driver: ModemDriver): Promise<Neighbour[] | null> {
   const able = (await driver.capabilities()).includes('neighbour-scan');

@@ -1,7 +1,16 @@
 // A restart and a firmware update are sent at most once, whatever happens to the reply.
-import { HOUR, MINUTE, OPERATION_POLL_MS, SECOND, type Command, type Reading } from '@modem/core';
+import {
+  HOUR,
+  MINUTE,
+  OPERATION_POLL_MS,
+  orNull,
+  partObservedMs,
+  SECOND,
+  type Command,
+  type Reading,
+} from '@modem/core';
 import type { Uptime } from './job';
-import { orNull, requirePart, type Procedure, type Step } from './step';
+import { requirePart, type Procedure, type Step } from './step';
 
 const KEY = 'modem';
 /** Readings take time to arrive, so a start time worked out from them wobbles by seconds. */
@@ -11,7 +20,7 @@ const STABLE_S = (5 * MINUTE) / SECOND;
 
 function uptimeIn(reading: Reading, nowMs: number): Uptime {
   return {
-    at: Date.parse(reading.parts.modem?.observedAt ?? '') || nowMs,
+    at: partObservedMs(reading, 'modem') || nowMs,
     modemS: reading.modem?.uptimeS ?? null,
     sessionS: reading.line?.sessionUptimeS ?? null,
   };

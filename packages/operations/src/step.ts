@@ -2,6 +2,7 @@ import {
   MINUTE,
   ModemError,
   OPERATION_LIMIT_MS,
+  orNull,
   SECOND,
   toInstant,
   type Command,
@@ -22,16 +23,6 @@ const UNCLEAR: readonly ModemErrorCode[] = ['no-answer', 'malformed'];
 export type Delivery = 'accepted' | 'unanswered' | 'not-sent' | 'refused';
 
 const copy = <T>(value: T): T => JSON.parse(JSON.stringify(value));
-
-/** Turns a modem's failure into null. Any other error is a fault of ours, and is thrown. */
-export async function orNull<T>(call: Promise<T>): Promise<T | null> {
-  try {
-    return await call;
-  } catch (error) {
-    if (error instanceof ModemError) return null;
-    throw error;
-  }
-}
 
 /** A part of a reading, or the error that says why the modem did not give it. */
 export function requirePart<Part extends PartName>(

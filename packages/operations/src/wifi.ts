@@ -2,7 +2,9 @@ import {
   devicesThatDrop,
   leavesNoWifi,
   mainNetwork,
+  MAX_DROPPED_DEVICES,
   ModemError,
+  orNull,
   passwordsByBand,
   toInstant,
   type Network,
@@ -10,10 +12,8 @@ import {
 } from '@modem/core';
 import { converge, notAnswering, type Goal } from './converge';
 import { planChannels } from './optimise';
-import { orNull, requirePart, type Procedure, type Step } from './step';
+import { requirePart, type Procedure, type Step } from './step';
 import { bandResults, wifiGoal } from './wifi-goals';
-
-const MAX_DROPPED = 512;
 
 /** None from a modem that withholds them; a lost link still fails the read. */
 async function readPasswords(step: Step, networks: Network[]): Promise<WifiState['passwords']> {
@@ -71,7 +71,7 @@ async function begin(step: Step): Promise<void> {
   operation.result.dropped = devicesThatDrop(job.plan, networks, reading.devices ?? [])
     .filter(({ device }) => device.active)
     .map(({ device }) => device.mac)
-    .slice(0, MAX_DROPPED);
+    .slice(0, MAX_DROPPED_DEVICES);
   await pursue(step, job.before);
 }
 

@@ -12,7 +12,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { api } from '@/services/api.service';
-import { FRESH, queryClient, routeKey } from '@/services/query.service';
+import { FRESH, reloadRoute, routeKey } from '@/services/query.service';
 import { useLine } from './session/useLine';
 import { useVisible } from './useVisible';
 
@@ -61,9 +61,6 @@ export function useLineMutation<R extends Route>(
   const { id } = useLine();
   return useMutation({
     mutationFn: (input: LineInput<R>) => api(route, withLine(id, input)),
-    onSuccess: () =>
-      Promise.all(
-        refreshes.map((read) => queryClient.invalidateQueries({ queryKey: routeKey(read, id) })),
-      ),
+    onSuccess: () => Promise.all(refreshes.map((read) => reloadRoute(read, id))),
   });
 }

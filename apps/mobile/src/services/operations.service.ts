@@ -22,11 +22,12 @@ import { keepAwake } from './background-work.service';
 import { inBackground } from './errors.service';
 import { lanDriver } from './lan.service';
 import { currentSnapshot, refreshModem, remoteSnapshotQuery } from './modem.service';
+import { operationNotice } from './notice';
 import { notify } from './notifications.service';
 import { routeForRequest } from './operation-route.service';
 import { flushOutbox } from './outbox.service';
 import { createPhoneRunner, type PhoneRunner } from './phone-runner.service';
-import { queryClient } from './query.service';
+import { queryClient, reloadLine } from './query.service';
 import { submitToServer, watchServerOperations } from './server-operations.service';
 import { accountStorage } from './storage.service';
 
@@ -56,21 +57,16 @@ function stayAwakeIfNeeded(): void {
 }
 
 async function afterEnd({ id, lineId, request, state, sentAt }: Operation): Promise<void> {
-  const reload = () =>
-    queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[1] === lineId });
   inBackground(refreshModem(), 'read after a change');
-  void reload();
+  void reloadLine(lineId);
   if (!open?.runner.owns(id)) return;
 
   // The backend announces its own operations by push.
-  if (sentAt && (request.kind === 'restart' || request.kind === 'firmware')) {
-    const words = `shell:push.${request.kind}.${state === 'done' ? 'done' : 'failed'}` as const;
-    const [title, body] = [i18n.t(`${words}.title`), i18n.t(`${words}.body`)];
-    await notify({ id, title, body, href: '/modem' }, lineId);
-  }
+  if (sentAt && takesModemDown(request))
+    await notify(operationNotice(id, request.kind, state), lineId);
   // Backups and the activity list change once the report is in.
   await flushOutbox();
-  await reload();
+  await reloadLine(lineId);
 }
 
 /** Resumes and follows a line's operations. Returns the function that stops. */

@@ -1,22 +1,20 @@
-import type { PushMessage } from '@modem/core';
+import { ticketStateSchema, type PushMessage } from '@modem/core';
 import { randomUUID } from 'expo-crypto';
 import { i18n } from '@/i18n';
 import { inBackground } from './errors.service';
-import type { Notice } from './notice';
+import { operationNotice, type Notice } from './notice';
 import { notify } from './notifications.service';
 import { pushChannel } from './push-channel.service';
-import { queryClient } from './query.service';
+import { reloadLine } from './query.service';
 import { useSocketStore } from './socket.service';
 import { accountStorage } from './storage.service';
-
-const TICKET_STATES = ['open', 'in_progress', 'scheduled', 'resolved', 'closed'] as const;
 
 function describe({ kind, data }: PushMessage): Notice {
   switch (kind) {
     case 'ticket':
       return {
         title: i18n.t('shell:push.ticket.title'),
-        body: i18n.t(`shell:push.ticket.${TICKET_STATES.find((s) => s === data.state) ?? 'open'}`),
+        body: i18n.t(`shell:push.ticket.${ticketStateSchema.catch('open').parse(data.state)}`),
         href: `/support/report/${data.ticketId}`,
       };
     case 'outage': {
@@ -27,16 +25,8 @@ function describe({ kind, data }: PushMessage): Notice {
         href: '/support/outages',
       };
     }
-    case 'operation': {
-      const subject = data.kind === 'firmware' ? 'firmware' : 'restart';
-      const state = data.state === 'done' ? 'done' : 'failed';
-      return {
-        id: data.operationId,
-        title: i18n.t(`shell:push.${subject}.${state}.title`),
-        body: i18n.t(`shell:push.${subject}.${state}.body`),
-        href: '/modem',
-      };
-    }
+    case 'operation':
+      return operationNotice(data.operationId, data.kind, data.state);
     case 'checkup':
       return {
         title: i18n.t('shell:push.checkup.title'),
@@ -47,9 +37,7 @@ function describe({ kind, data }: PushMessage): Notice {
 }
 
 pushChannel.onMessage((message) => {
-  void queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => queryKey[1] === message.lineId,
-  });
+  void reloadLine(message.lineId);
   void notify(describe(message), message.lineId);
 });
 

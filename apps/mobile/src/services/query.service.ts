@@ -26,3 +26,11 @@ export const queryClient = new QueryClient({
 /** The prefix of every cached answer of a route, for one line if it concerns one. */
 export const routeKey = (route: Route, lineId?: string): unknown[] =>
   lineId && route.path.startsWith('/lines/:id') ? [route.path, lineId] : [route.path];
+
+/** Marks a route's answers as out of date, and reloads those that are on screen. */
+export const reloadRoute = (route: Route, lineId: string): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: routeKey(route, lineId) });
+
+/** The same for all that is known of a line. */
+export const reloadLine = (lineId: string): Promise<void> =>
+  queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[1] === lineId });

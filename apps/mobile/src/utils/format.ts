@@ -1,6 +1,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import 'dayjs/locale/it';
 import relativeTime from 'dayjs/plugin/relativeTime';
+import type { RadioBand } from '@modem/core';
 import type { AppLanguage } from '@/i18n/resources';
 
 dayjs.extend(relativeTime);
@@ -20,6 +21,8 @@ export interface Format {
   percent(value: Amount, maxDecimals?: number): string;
   /** `94.3 Mbit/s` */
   rate(kbps: Amount): string;
+  /** `2.4 GHz` */
+  band(band: RadioBand): string;
   /** `1.25 GB`, in powers of 1000. */
   bytes(bytes: Amount): string;
   /** The two largest units: `3 d 4 h`. */
@@ -102,6 +105,7 @@ function createFormat(language: AppLanguage): Format {
     duration,
     percent: (value, maxDecimals = 0) =>
       known(value) ? `${number(value, maxDecimals)}%` : UNKNOWN,
+    band: (band) => unit(Number(band), 'GHz'),
     rate: (kbps) => scaled(kbps, RATE_UNITS),
     bytes: (bytes) => scaled(bytes, BYTE_UNITS),
     date: moment(day),

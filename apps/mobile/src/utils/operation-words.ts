@@ -6,7 +6,9 @@ import {
   type WifiBand,
 } from '@modem/core';
 import { i18n } from '@/i18n';
+import type { AppLanguage } from '@/i18n/resources';
 import type { Tone } from '@/theme';
+import { formats } from './format';
 
 export interface Outcome {
   tone: Tone;
@@ -18,7 +20,8 @@ type Change = Extract<RequestSummary, { kind: 'wifi' }>['changes'][number];
 
 const t = i18n.getFixedT(null, 'operations');
 
-const bandName = (band: WifiBand): string => (band === 'guest' ? t('guest') : `${band} GHz`);
+const bandName = (band: WifiBand): string =>
+  band === 'guest' ? t('guest') : formats[i18n.language as AppLanguage].band(band);
 const bandNames = (bands: { band: WifiBand }[]): string =>
   bands.map(({ band }) => bandName(band)).join(', ');
 const sentences = (...all: (string | false | undefined)[]): string => all.filter(Boolean).join(' ');

@@ -45,6 +45,12 @@ test('a name stays text, and an unconfirmed password is owned up to', () => {
   expect(describeOutcome(operation).message).toContain('Either password may be in use on: 5 GHz');
 });
 
+test("a band is written in the customer's language", async () => {
+  await i18n.changeLanguage('it');
+  const operation = operationFor({ kind: 'wifi', changes: [{ band: '2.4', enabled: true }] });
+  expect(describeChanges(operation)[0]).toMatch(/^2,4 GHz/);
+});
+
 describe('the route', () => {
   const facts = (backend, lan, remoteCapabilities) => ({
     mode: { backend, lan: { status: 'local', capabilities: lan } },

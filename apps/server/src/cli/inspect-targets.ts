@@ -14,8 +14,8 @@ import {
 } from '@modem/core';
 import { createHttpTransport, lanDrivers } from '@modem/drivers';
 import {
-  AcsError,
   createAcsClient,
+  isModemSilent,
   mapDevice,
   MAX_DUMP_BYTES,
   parseDump,
@@ -81,7 +81,7 @@ async function readRemote(url: string, typedId: string): Promise<Inspection> {
     return { reading: await acs.driver(cached.id).read(ALL_PARTS) };
   } catch (error) {
     if (!(error instanceof ModemError)) throw error;
-    const silent = error.code === 'unreachable' && !(error instanceof AcsError);
+    const silent = isModemSilent(error);
     const { reading, lastInformAt: lastContactAt } = cached;
     return {
       reading,

@@ -1,4 +1,4 @@
-import { ALL_PARTS, type PartName, type PartValues, type Snapshot } from '@modem/core';
+import { ALL_PARTS, toKbps, type PartName, type PartValues, type Snapshot } from '@modem/core';
 
 /** Names come from other people's devices. The escapes are JSON's, so JSON stays valid. */
 export const escapeControls = (text: string): string =>
@@ -93,10 +93,7 @@ const SECTIONS: Sections = {
     'Traffic',
     ({ downBytesPerS, upBytesPerS, rxBytes, txBytes }) =>
       facts([
-        [
-          'Now',
-          pair(figure(downBytesPerS, 'Mbit/s', 125_000), figure(upBytesPerS, 'Mbit/s', 125_000)),
-        ],
+        ['Now', pair(rate(toKbps(downBytesPerS)), rate(toKbps(upBytesPerS)))],
         ['Counted', pair(megabytes(rxBytes), megabytes(txBytes))],
       ]),
   ],

@@ -1,6 +1,6 @@
 export type { Db } from './database/database';
 export { isUniqueViolation } from './database/errors';
-export type { Caller } from './guard';
 export { SerialisedJson, type Api, type Call, type Feature } from './http/api';
+export { checked } from './http/checked';
 export type { Services } from './services';
 export { httpUrlSetting, readSettings } from './settings';

@@ -1,4 +1,4 @@
-import type { ModemIdentity } from '../modem';
+import { sameSerial, type ModemIdentity } from '../modem';
 import type { LanAccess } from './schemas';
 
 export interface LanEvidence {
@@ -10,11 +10,6 @@ export interface LanEvidence {
   callerAtHome: boolean | null;
 }
 
-export const sameSerial = (a: string, b: string): boolean => {
-  const bare = (serial: string) => serial.replace(/[\s:-]/g, '').toLowerCase();
-  return bare(a) === bare(b);
-};
-
 /**
  * Whether the modem that answers is this line's. A friend's box has the same address, so only
  * `ours` may be sent the credential unasked.
@@ -24,7 +19,7 @@ export function recogniseModem(
   { identity, bssid, callerAtHome }: LanEvidence,
 ): 'ours' | 'stranger' | 'unsure' {
   const { serial, mac } = identity;
-  if (serial && known.serial && sameSerial(serial, known.serial)) return 'ours';
+  if (sameSerial(serial, known.serial)) return 'ours';
   if (mac && known.macs.includes(mac)) return 'ours';
   // A second box behind ours shares its public address, so a mismatch outweighs other evidence.
   if ((serial && known.serial) || (mac && known.macs.length > 0)) return 'stranger';

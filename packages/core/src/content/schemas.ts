@@ -12,7 +12,6 @@ export const contentIdSchema = z
   .regex(/^[a-z0-9][a-z0-9-]{0,63}$/, 'must be up to 64 lower-case letters, digits and dashes');
 
 export const guideTopicSchema = z.enum(['internet', 'wifi', 'phone', 'mail', 'tv']);
-export type GuideTopic = z.infer<typeof guideTopicSchema>;
 
 export const guideDraftSchema = z.object({
   topic: guideTopicSchema,

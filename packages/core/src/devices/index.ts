@@ -11,4 +11,4 @@ export * from './routes';
 export * from './schemas';
 export * from './speed';
 export * from './tally';
-export { DEVICE_GAP_MS, isDeviceOnline } from './track';
+export { DEVICE_GAP_MS } from './track';

@@ -1,4 +1,4 @@
-import type { DeviceReading, Reading } from '../modem';
+import { isDeviceOnline, type DeviceReading, type Reading } from '../modem';
 import { foldForSearch } from '../text';
 import { guessDeviceType, readableHostName } from './identity';
 import { signalScore, wifiQuality, type WifiQuality } from './quality';
@@ -6,7 +6,6 @@ import type { Room } from './rooms';
 import type { DeviceDirectory } from './routes';
 import type { DeviceRecord, DeviceType } from './schemas';
 import { usageBytes } from './tally';
-import { isDeviceOnline } from './track';
 
 /** One device as the customer knows it: what the modem says now, and what the backend remembers. */
 export interface DeviceEntry {

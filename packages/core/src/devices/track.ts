@@ -1,4 +1,4 @@
-import type { DeviceReading, RadioBand } from '../modem';
+import { isDeviceOnline, type DeviceReading, type RadioBand } from '../modem';
 import { DAY, MINUTE, SECOND } from '../time';
 import type { Continuity } from './counters';
 import { MAX_HOST_NAME_LENGTH } from './identity';
@@ -42,10 +42,6 @@ export const newTrack = (at: number): DeviceTrack => ({
   bestLinkKbps: {},
   droppedAt: [],
 });
-
-/** Modems that do not say whether a device is active list only those that are. */
-export const isDeviceOnline = (reading: DeviceReading | null | undefined): boolean =>
-  !!reading && reading.active !== false;
 
 /** What happened to a device's connection since the previous sample. */
 export function connectionChange(

@@ -1,6 +1,7 @@
 // Works out what happened between two readings of a line, mostly from its uptimes.
-import { isLinkLost, partObservedMs, SILENT_AFTER_MS, type DropCause } from '../line';
-import type { Reading } from '../modem';
+import { isLinkLost, SILENT_AFTER_MS, type DropCause } from '../line';
+import { partObservedMs, type Reading } from '../modem';
+import { clamp } from '../numbers';
 import { MINUTE, SECOND } from '../time';
 
 /** A time when the line was down, or when nothing shows whether it was. Times are in ms. */
@@ -75,7 +76,7 @@ function beganAgain(before: Observation, after: Observation, what: Aged): number
   const moved = earlier
     ? age.startedAt > earlier.startedAt + JITTER_MS && age.startedAt > before.at - JITTER_MS
     : age.startedAt > before.at;
-  return moved ? Math.min(Math.max(age.startedAt, before.at), after.at) : null;
+  return moved ? clamp(age.startedAt, before.at, after.at) : null;
 }
 
 const startsBetween = (before: Observation, after: Observation): number[] =>
@@ -148,7 +149,7 @@ export function inferInterruptions(between: Between): Interruption[] {
   // A modem that stayed silent until its line came back was down all that time.
   const backAt = end ?? after.at;
   const explained = silence && silence.from <= backAt && silence.to <= backAt + SILENT_AFTER_MS;
-  const watchedTo = explained ? Math.max(before.at, Math.min(silence.to, downFrom)) : before.at;
+  const watchedTo = explained ? clamp(silence.to, before.at, downFrom) : before.at;
   const drop = open ?? { start: before.at, end, cause: cause ?? 'connection', atLeast: false };
 
   if (downFrom - watchedTo <= SILENT_AFTER_MS) return [{ ...drop, end }];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isLinkLost, type LineLoad } from '../line';
 import type { LineReading } from '../modem';
+import { BYTES_PER_KBIT } from '../numbers';
 import { periodAround } from '../periods';
 import { DAY, HOUR } from '../time';
 
@@ -36,8 +37,8 @@ export interface LineStats {
   totals: MetricTotals;
 }
 
-const toKbps = (bytesPerS: number | null | undefined): number | null =>
-  typeof bytesPerS === 'number' ? Math.round(bytesPerS / 125) : null;
+const wholeKbps = (bytesPerS: number | null = null): number | null =>
+  bytesPerS && Math.round(bytesPerS / BYTES_PER_KBIT);
 
 /** A lost link has no figures, so it leaves a gap in the charts. Rates are in kbit/s. */
 export function sampleTotals(line: LineReading, load: LineLoad | null): MetricTotals {
@@ -50,8 +51,8 @@ export function sampleTotals(line: LineReading, load: LineLoad | null): MetricTo
     rxPower: line.rxPowerDbm,
     rsrp: line.rsrpDbm,
     sinr: line.sinrDb,
-    trafficDown: toKbps(load?.downBytesPerS),
-    trafficUp: toKbps(load?.upBytesPerS),
+    trafficDown: wholeKbps(load?.downBytesPerS),
+    trafficUp: wholeKbps(load?.upBytesPerS),
   };
   const totals: MetricTotals = {};
   for (const metric of lineMetricSchema.options) {

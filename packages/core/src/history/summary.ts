@@ -1,4 +1,5 @@
 import { SILENT_AFTER_MS } from '../line';
+import { sumOf } from '../numbers';
 import { DAY, HOUR, SECOND, toInstant } from '../time';
 import type { Interruption } from './interruptions';
 import { lineMetricSchema, type LineSpan, type LineStats } from './metrics';
@@ -95,7 +96,7 @@ export function summariseLine(
   const from = nowMs - ms;
   const spans = spansOf(track, interruptions, from, nowMs);
   const total = (state: Availability): number =>
-    spans.reduce((sum, one) => (one.state === state ? sum + one.to - one.from : sum), 0);
+    sumOf(spans.map((one) => (one.state === state ? one.to - one.from : 0)));
   const [up, down] = [total('up'), total('down')];
   const rows = [...stats, ...track.running].filter((row) => row.span === span && row.start >= from);
   return {

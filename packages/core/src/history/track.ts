@@ -1,7 +1,8 @@
 // The little that history remembers of a line from one reading to the next.
 import { counterStep, type CounterSample } from '../devices';
-import { partObservedMs, STALE_AFTER_MS, type DropCause, type LineLoad } from '../line';
-import type { Reading } from '../modem';
+import { STALE_AFTER_MS, type DropCause, type LineLoad } from '../line';
+import { partObservedMs, type Reading } from '../modem';
+import { BYTES_PER_KBIT } from '../numbers';
 import { DAY, MINUTE, SECOND, toInstant } from '../time';
 import {
   inferInterruptions,
@@ -95,7 +96,7 @@ function followTraffic(track: LineTrack, reading: Reading, lineKbps: number | nu
 
   const limits = {
     bits: traffic.counterBits ?? 32,
-    maxBytesPerS: 125 * (lineKbps ?? FASTEST_LINE_KBPS),
+    maxBytesPerS: BYTES_PER_KBIT * (lineKbps ?? FASTEST_LINE_KBPS),
   };
   const bootedAt = observeLine(reading)?.modem?.startedAt ?? -Infinity;
   const mean = (earlier: number | null | undefined, counter: number | null): number | null => {

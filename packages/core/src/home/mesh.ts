@@ -1,6 +1,6 @@
-import { gradeDeviceSignal, isDeviceOnline } from '../devices';
+import { gradeDeviceSignal } from '../devices';
 import type { Grade } from '../line/grades';
-import type { Reading, Repeater } from '../modem';
+import { isDeviceOnline, type Reading, type Repeater } from '../modem';
 
 export interface MeshBranch {
   /** Null for the modem, which is the root. */

@@ -81,3 +81,10 @@ export function recentDrops(facts: LineFacts, nowMs: number): LineFacts['drops']
     null
   );
 }
+
+export type LinePlan = Pick<LineFacts, 'technology' | 'planDownKbps' | 'planUpKbps'>;
+
+/** What is known of a line from its record alone. */
+export function factsOfPlan({ technology, planDownKbps, planUpKbps }: LinePlan): LineFacts {
+  return { ...UNKNOWN_FACTS, technology, planDownKbps, planUpKbps };
+}

@@ -1,4 +1,4 @@
-import { ALL_PARTS, type PartName, type Reading } from '../modem';
+import { ALL_PARTS, partObservedMs, type PartName, type Reading } from '../modem';
 import { MINUTE, SECOND, toInstant } from '../time';
 import { STALE_AFTER_MS, UNKNOWN_FACTS, type LineFacts } from './facts';
 import { isLinkLost, linkHealthFigures } from './figures';
@@ -41,11 +41,6 @@ const RULES: Rule[] = [
 
 /** With the modem silent, only a phone that is reading it right now knows better. */
 const LIVE_WITHIN_MS = 2 * MINUTE;
-
-export function partObservedMs(reading: Reading, part: PartName): number | null {
-  const observedAt = reading.parts[part]?.observedAt;
-  return observedAt ? Date.parse(observedAt) : null;
-}
 
 /** The moment that a reading describes: pass it as `nowMs` to judge a dump or a cached reading. */
 export function readingTimeMs(reading: Reading): number | null {

@@ -8,7 +8,6 @@ export const chainLinkSchema = z.enum(CHAIN_LINKS);
 export type ChainLink = z.infer<typeof chainLinkSchema>;
 
 export const culpritSchema = z.enum(['none', ...CHAIN_LINKS, 'unknown']);
-export type Culprit = z.infer<typeof culpritSchema>;
 
 export const nextStepSchema = z.enum([
   'wait',

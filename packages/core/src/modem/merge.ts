@@ -1,8 +1,8 @@
 import type { DeviceReading } from './parts';
-import { ALL_PARTS, EMPTY_READING, type PartName, type Reading } from './reading';
+import { isDeviceOnline } from './presence';
+import { ALL_PARTS, EMPTY_READING, partObservedMs, type PartName, type Reading } from './reading';
 
-const observedMs = (reading: Reading, part: PartName): number =>
-  Date.parse(reading.parts[part]?.observedAt ?? '') || 0;
+const observedMs = (reading: Reading, part: PartName): number => partObservedMs(reading, part) ?? 0;
 
 function fillGaps<T extends object>(first: T, second: T): T {
   const known = Object.entries(first).filter(([, value]) => value !== null);
@@ -16,8 +16,8 @@ function mergeDevices(local: DeviceReading[], remote: DeviceReading[]): DeviceRe
     if (!twin) return device;
     // Radio figures of another moment describe this one only if the device has not moved.
     const unmoved =
-      device.active !== false &&
-      twin.active !== false &&
+      isDeviceOnline(device) &&
+      isDeviceOnline(twin) &&
       (device.band ?? twin.band) === twin.band &&
       (device.link ?? twin.link) === twin.link;
     if (unmoved) return fillGaps(device, twin);

@@ -6,10 +6,14 @@ const text = z.string().nullable();
 const number = z.number().nullable();
 const flag = z.boolean().nullable();
 
-export const radioBandSchema = z.enum(['2.4', '5', '6']);
+/** Lowest first. A schema's own `options` put the names that look like integers first. */
+export const RADIO_BANDS = ['2.4', '5', '6'] as const;
+export const WIFI_BANDS = [...RADIO_BANDS, 'guest'] as const;
+
+export const radioBandSchema = z.enum(RADIO_BANDS);
 export type RadioBand = z.infer<typeof radioBandSchema>;
 
-export const wifiBandSchema = z.enum([...radioBandSchema.options, 'guest']);
+export const wifiBandSchema = z.enum(WIFI_BANDS);
 export type WifiBand = z.infer<typeof wifiBandSchema>;
 
 /** What a customer may choose. `mixed` is WPA2 with WPA3. */

@@ -58,3 +58,8 @@ export const EMPTY_READING: Reading = {
   usb: null,
   parts: {},
 };
+
+export function partObservedMs(reading: Reading, part: PartName): number | null {
+  const observedAt = reading.parts[part]?.observedAt;
+  return observedAt ? Date.parse(observedAt) : null;
+}

@@ -77,6 +77,8 @@ export const channelResultSchema = z.object({
 });
 export type ChannelResult = z.infer<typeof channelResultSchema>;
 
+export const MAX_DROPPED_DEVICES = 512;
+
 export const operationResultSchema = z.object({
   /** The modem was already as asked, so nothing was sent. */
   unchanged: z.boolean(),
@@ -84,7 +86,7 @@ export const operationResultSchema = z.object({
   channels: z.array(channelResultSchema).max(3),
   firmware: z.object({ before: z.string().nullable(), after: z.string().nullable() }).nullable(),
   /** The devices that were connected to what changed. */
-  dropped: z.array(macSchema).max(512),
+  dropped: z.array(macSchema).max(MAX_DROPPED_DEVICES),
 });
 export type OperationResult = z.infer<typeof operationResultSchema>;
 

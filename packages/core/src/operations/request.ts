@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { macSchema, radioBandSchema, wifiBandSchema } from '../modem';
+import { macSchema, RADIO_BANDS, radioBandSchema, WIFI_BANDS, wifiBandSchema } from '../modem';
 import { wifiChangeSchema, type WifiChange } from '../wifi';
 
 export const GUEST_HOURS = { min: 1, max: 24 } as const;
@@ -8,7 +8,7 @@ export const MAX_PAUSE_MINUTES = 24 * 60;
 const changesSchema = z
   .array(wifiChangeSchema)
   .min(1)
-  .max(wifiBandSchema.options.length)
+  .max(WIFI_BANDS.length)
   .refine((all) => new Set(all.map(({ band }) => band)).size === all.length, 'A band is repeated')
   .refine((all) => all.every((change) => changedFields(change).length > 0), 'A change is empty')
   .refine(
@@ -27,12 +27,12 @@ const restore = z.object({
   kind: z.literal('restore'),
   backupId: z.string().max(64),
   changes: changesSchema,
-  skipped: z.array(wifiBandSchema).max(wifiBandSchema.options.length),
+  skipped: z.array(wifiBandSchema).max(WIFI_BANDS.length),
 });
 const optimise = z.object({
   kind: z.literal('optimise'),
   /** Default: every band that is on. */
-  bands: z.array(radioBandSchema).min(1).max(radioBandSchema.options.length).optional(),
+  bands: z.array(radioBandSchema).min(1).max(RADIO_BANDS.length).optional(),
 });
 const restart = z.object({ kind: z.literal('restart') });
 const firmware = z.object({ kind: z.literal('firmware'), version: z.string().min(1).max(128) });
@@ -64,7 +64,7 @@ export type OperationKind = OperationRequest['kind'];
 
 const changes = z
   .array(wifiChangeSchema.omit({ password: true }).extend({ newPassword: z.boolean() }))
-  .max(wifiBandSchema.options.length);
+  .max(WIFI_BANDS.length);
 
 /** A request with its passphrases taken out, which is safe to list, cache and log. */
 export const requestSummarySchema = z.discriminatedUnion('kind', [

@@ -1,4 +1,4 @@
-import { radioBandSchema, type Capability } from '../modem';
+import { RADIO_BANDS, type Capability } from '../modem';
 import { HOUR, MINUTE, SECOND } from '../time';
 import type { Operation } from './operation';
 import type { OperationKind, OperationRequest, RequestSummary } from './request';
@@ -35,7 +35,7 @@ export const operationHoldMs = (request: AnyRequest): number =>
 
 function subjectsOf(request: AnyRequest): readonly string[] {
   if (request.kind === 'block') return [request.mac];
-  if (request.kind === 'optimise') return request.bands ?? radioBandSchema.options;
+  if (request.kind === 'optimise') return request.bands ?? RADIO_BANDS;
   return 'changes' in request ? request.changes.map(({ band }) => band) : [];
 }
 

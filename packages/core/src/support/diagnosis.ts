@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { AccountKind, Line } from '../account';
-import { gradeDeviceSignal, isDeviceOnline } from '../devices';
+import { gradeDeviceSignal } from '../devices';
 import type { FindingCode, NextStep, Snapshot, Verdict } from '../line';
+import { isDeviceOnline } from '../modem';
 import { findTvBoxes, type TvModel } from './tv';
 
 export const LINE_SERVICES = ['internet', 'mail', 'phone', 'tv'] as const;

@@ -55,7 +55,6 @@ export const ticketEventSchema = z.object({
   state: ticketStateSchema.nullable(),
   text: z.string().nullable(),
 });
-export type TicketEvent = z.infer<typeof ticketEventSchema>;
 
 export const ticketSchema = reportFormSchema.extend({
   id: z.string(),

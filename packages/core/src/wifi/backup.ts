@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { securitySchema, wifiBandSchema } from '../modem';
+import { securitySchema, serialsDiffer, wifiBandSchema } from '../modem';
 import { instantSchema } from '../time';
 import {
   passphraseOf,
@@ -82,5 +82,5 @@ export function backupToOffer(
   serial: string | null,
 ): WifiBackupSummary | null {
   const latest = backups.find(({ reason }) => reason !== 'before-restore');
-  return serial && latest?.serial && latest.serial !== serial ? latest : null;
+  return latest && serialsDiffer(latest.serial, serial) ? latest : null;
 }

@@ -1,4 +1,5 @@
 import type { Neighbour, Network, RadioBand, WifiBand } from '../modem';
+import { clamp, sumOf } from '../numbers';
 
 /**
  * The channels worth moving to: those that do not overlap on 2.4 GHz, those with no radar check
@@ -43,7 +44,7 @@ function overlap(band: RadioBand, a: number, b: number): number {
 
 /** From nothing at -95 dBm to 1 at -45 dBm. One of unreported strength counts half. */
 function loudness({ rssiDbm }: Neighbour): number {
-  return rssiDbm === null ? 0.5 : Math.min(1, Math.max(0, (rssiDbm + 95) / 50));
+  return rssiDbm === null ? 0.5 : clamp((rssiDbm + 95) / 50, 0, 1);
 }
 
 /** How crowded a channel is, in loud neighbours. */
@@ -52,9 +53,8 @@ export function channelLoad(
   channel: number,
   neighbours: readonly Neighbour[],
 ): number {
-  return neighbours
-    .filter((neighbour) => neighbour.band === band)
-    .reduce((sum, other) => sum + overlap(band, channel, other.channel) * loudness(other), 0);
+  const onBand = neighbours.filter((neighbour) => neighbour.band === band);
+  return sumOf(onBand.map((other) => overlap(band, channel, other.channel) * loudness(other)));
 }
 
 /** The channel to move to, or null when the present one is as good as any. */

@@ -1,4 +1,4 @@
-import type { DeviceReading, Network } from '../modem';
+import { isDeviceOnline, mayBeOnWifi, type DeviceReading, type Network } from '../modem';
 import type { KnownPasswords } from './draft';
 import { mainNetwork, type WifiChange } from './rules';
 
@@ -33,7 +33,7 @@ export function devicesThatDrop<Device extends Station>(
   devices: readonly Device[],
 ): DroppedDevice<Device>[] {
   return devices.flatMap((device) => {
-    if (device.active === false || device.link === 'cable') return [];
+    if (!mayBeOnWifi(device)) return [];
     const effects = changes.flatMap((change) => {
       const network = mainNetwork(networks, change.band);
       return network && network.enabled !== false && mayUse(device, change)
@@ -89,7 +89,7 @@ export function macsNotBack(
 ): string[] {
   const before = new Set(dropped);
   const names = new Map(devices.map(({ mac, name }) => [mac, name]));
-  const connected = devices.filter(({ active }) => active !== false);
+  const connected = devices.filter(isDeviceOnline);
   const back = new Set(connected.map(({ mac }) => mac));
   const newcomers = new Set(connected.map(({ mac, name }) => !before.has(mac) && name));
   return dropped.filter((mac) => {

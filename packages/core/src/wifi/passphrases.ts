@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { networkSchema, wifiBandSchema, type Network } from '../modem';
+import { networkSchema, serialsDiffer, WIFI_BANDS, wifiBandSchema, type Network } from '../modem';
 import { instantSchema } from '../time';
 import { mainNetwork } from './rules';
 
@@ -40,7 +40,7 @@ export function passwordsByBand(
 
 export function passphrasesRead(state: WifiState): WifiPassphrase[] {
   const { at, serial } = state;
-  return wifiBandSchema.options.flatMap((band) => {
+  return WIFI_BANDS.flatMap((band) => {
     const ssid = mainNetwork(state.networks, band)?.ssid;
     const password = state.passwords[band];
     return ssid && password ? [{ band, ssid, serial, password, at, source: 'read' as const }] : [];
@@ -50,7 +50,7 @@ export function passphrasesRead(state: WifiState): WifiPassphrase[] {
 /** Keeps each band's newest confirmed copy, and an unconfirmed one only while it is newer. */
 export function mergePassphrases(...lists: (readonly WifiPassphrase[])[]): WifiPassphrase[] {
   const oldestFirst = lists.flat().sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
-  return wifiBandSchema.options.flatMap((band) => {
+  return WIFI_BANDS.flatMap((band) => {
     const copies = oldestFirst.filter((copy) => copy.band === band);
     const confirmed = copies.findLast(({ source }) => source !== 'unconfirmed');
     const doubtful = copies.findLast(({ source }) => source === 'unconfirmed');
@@ -74,7 +74,7 @@ export function passphraseOf(
   copies: readonly WifiPassphrase[],
 ): KnownPassphrase {
   const own = mergePassphrases(copies).filter(
-    (copy) => copy.band === network.band && (!serial || !copy.serial || copy.serial === serial),
+    (copy) => copy.band === network.band && !serialsDiffer(copy.serial, serial),
   );
   if (own.some(({ source }) => source === 'unconfirmed')) {
     return { current: null, candidates: own.reverse() };

@@ -1,5 +1,6 @@
 import type { Capability, Network, Security, SecurityChoice, WifiBand } from '../modem';
 import type { BackupContent, BackupNetwork } from './backup';
+import { securityOptions, type KnownPasswords } from './draft';
 import {
   mainNetwork,
   securityStrength,
@@ -13,7 +14,7 @@ export interface RestoreTarget {
   networks: readonly Network[];
   capabilities: readonly Capability[];
   /** The passphrases that the modem is known to have now. */
-  passwords: Partial<Record<WifiBand, string>>;
+  passwords: KnownPasswords;
 }
 
 export interface RestorePlan {
@@ -31,9 +32,7 @@ export interface RestorePlan {
 function nearestSecurity(saved: Security | null, network: Network): SecurityChoice | undefined {
   const floor = saved ?? network.security;
   if (floor === null) return undefined;
-  const choices = [...network.securityChoices].sort(
-    (a, b) => securityStrength(a) - securityStrength(b),
-  );
+  const choices = securityOptions([network]);
   // WPA3 alone would lock out the older devices that a mixed network admitted.
   const usable = floor === 'mixed' && choices.includes('WPA2') && !choices.includes('mixed');
   if (usable) return 'WPA2';
@@ -60,7 +59,7 @@ function weakening(saved: BackupNetwork, network: Network, to: Security): Securi
 export function planRestore(
   backup: Pick<BackupContent, 'networks'>,
   target: RestoreTarget,
-  typed: Partial<Record<WifiBand, string>> = {},
+  typed: KnownPasswords = {},
 ): RestorePlan {
   const plan: RestorePlan = { changes: [], skipped: [], missingPasswords: [], weaker: [] };
   for (const saved of backup.networks) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   securityChoiceSchema,
+  WIFI_BANDS,
   wifiBandSchema,
   type Network,
   type Security,
@@ -60,11 +61,9 @@ export function mainNetwork(networks: readonly Network[], band: WifiBand): Netwo
   return networks.find((network) => network.band === band && network.main);
 }
 
-const BAND_ORDER: readonly WifiBand[] = ['2.4', '5', '6', 'guest'];
-
 /** Each band's main network, lowest band first and guests last. */
 export function managedNetworks(networks: readonly Network[]): Network[] {
-  return BAND_ORDER.flatMap((band) => mainNetwork(networks, band) ?? []);
+  return WIFI_BANDS.flatMap((band) => mainNetwork(networks, band) ?? []);
 }
 
 /** Valid, but worth a warning: short, or little more than a repeated character. */

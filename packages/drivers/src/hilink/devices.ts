@@ -1,4 +1,10 @@
-import { ModemError, normaliseMac, UNKNOWN_DEVICE, type DeviceReading } from '@modem/core';
+import {
+  ModemError,
+  normaliseMac,
+  RADIO_BANDS,
+  UNKNOWN_DEVICE,
+  type DeviceReading,
+} from '@modem/core';
 import { toFlag, toHostName, toText } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { MAX_AGE_MS } from './endpoints';
@@ -18,7 +24,7 @@ function toDevice(host: XmlElement, mac: string, isGuest: GuestTest): DeviceRead
   const active = toFlag(host.Active);
   const onAir = active !== false && link !== 'cable';
   const frequency = toText(host.Frequency) ?? '';
-  const band = (['2.4', '5', '6'] as const).find((name) => frequency.startsWith(name));
+  const band = RADIO_BANDS.find((name) => frequency.startsWith(name));
   return {
     ...UNKNOWN_DEVICE,
     mac,

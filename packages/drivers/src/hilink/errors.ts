@@ -1,4 +1,5 @@
-import { ModemError, type ModemErrorCode } from '@modem/core';
+import { ModemError, orNull, type ModemErrorCode } from '@modem/core';
+import { hasCode } from '../shared/failures';
 
 const REFUSED = ['login-refused', 'the user name or password is wrong'] as const;
 const TAKEN = ['login-taken', 'another administrator is logged in'] as const;
@@ -41,32 +42,13 @@ export const isFault = (error: unknown, ...faults: string[]): boolean =>
 /** The cookie or token was not accepted, so the modem did nothing. */
 export const isStale = (error: unknown): boolean => isFault(error, '125001', '125002', '125003');
 
-export const hasCode = (error: unknown, ...codes: ModemErrorCode[]): error is ModemError =>
-  error instanceof ModemError && codes.includes(error.code);
-
 /** Failures of one endpoint, after which others are still worth asking. */
 const isEndpointFailure = (error: unknown): error is ModemError =>
   hasCode(error, 'unsupported', 'forbidden', 'rejected', 'malformed', 'busy');
 
 /** Null where the modem does not give what was asked for. */
-export async function optional<T>(attempt: Promise<T>): Promise<T | null> {
-  try {
-    return await attempt;
-  } catch (error) {
-    if (isEndpointFailure(error)) return null;
-    throw error;
-  }
-}
-
-/** Null only where the model lacks the endpoint, for steps that must not act on a guess. */
-export async function ifSupported<T>(attempt: Promise<T>): Promise<T | null> {
-  try {
-    return await attempt;
-  } catch (error) {
-    if (hasCode(error, 'unsupported')) return null;
-    throw error;
-  }
-}
+export const optional = <T>(attempt: Promise<T>): Promise<T | null> =>
+  orNull(attempt, isEndpointFailure);
 
 /** The first source that answers; if none does, the failure that says the most. */
 export async function firstOf<T>(...sources: (() => Promise<T>)[]): Promise<T> {

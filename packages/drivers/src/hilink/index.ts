@@ -7,12 +7,13 @@ import {
   type Reading,
 } from '@modem/core';
 import type { LanDriverOptions, ModemDriver } from '../driver';
+import { hasCode } from '../shared/failures';
 import { readParts } from '../shared/read-parts';
 import { serialQueue } from '../shared/serial-queue';
 import { toText } from '../shared/values';
 import { blockDevice, readDevices, toMac } from './devices';
 import { ENDPOINTS, MAX_AGE_MS } from './endpoints';
-import { hasCode, HilinkFault, optional } from './errors';
+import { HilinkFault, optional } from './errors';
 import { updateFirmware } from './firmware';
 import { isBlocked, readFilters } from './mac-filter';
 import { readNetworks, readPassphrases } from './networks';

@@ -1,10 +1,11 @@
 import { ModemError, type ModemCredential } from '@modem/core';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { LanDriverOptions } from '../driver';
+import { hasCode } from '../shared/failures';
 import { toFlag, toText } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { hashedPassword, hexField, scramProof, stretch, toBase64 } from './crypto';
-import { hasCode, HilinkFault, isFault, isStale } from './errors';
+import { HilinkFault, isFault, isStale } from './errors';
 import { lockWaitS } from './reply';
 import { plainPayload, type Wire } from './wire';
 

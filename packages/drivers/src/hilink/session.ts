@@ -1,10 +1,11 @@
 import { ModemError } from '@modem/core';
 import type { LanDriverOptions } from '../driver';
+import { hasCode } from '../shared/failures';
 import { toText } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { rsaEncrypt, toRsaKey } from './crypto';
 import { ENDPOINTS, MAX_AGE_MS, type Endpoint } from './endpoints';
-import { hasCode, isFault, isStale } from './errors';
+import { isFault, isStale } from './errors';
 import { Login } from './login';
 import { expectKind } from './reply';
 import { plainPayload, Wire, type Payload } from './wire';

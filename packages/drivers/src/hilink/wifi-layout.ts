@@ -1,9 +1,10 @@
 // Where a modem keeps its Wi-Fi settings, which differs between generations of firmware.
 import type { RadioBand } from '@modem/core';
+import { ifSupported } from '../shared/failures';
 import { toFlag, toNumber, toText } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { MAX_AGE_MS, type Endpoint } from './endpoints';
-import { firstOf, ifSupported, optional } from './errors';
+import { firstOf, optional } from './errors';
 import { listIn } from './reply';
 import type { Session } from './session';
 

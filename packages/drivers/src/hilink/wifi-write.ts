@@ -1,8 +1,9 @@
 import { ModemError, type WifiSettings } from '@modem/core';
+import { hasCode, ifSupported } from '../shared/failures';
 import { toFlag } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { MAX_AGE_MS } from './endpoints';
-import { hasCode, ifSupported, optional } from './errors';
+import { optional } from './errors';
 import type { Session } from './session';
 import {
   blockOfRadio,

@@ -1,8 +1,9 @@
 import { ModemError } from '@modem/core';
+import { hasCode } from '../shared/failures';
 import { bodyText, type HttpResponse, type HttpTransport } from '../shared/http';
 import { toText } from '../shared/values';
 import { buildXml, type XmlElement } from '../shared/xml';
-import { firstOf, hasCode, HilinkFault, isFault, optional } from './errors';
+import { firstOf, HilinkFault, isFault, optional } from './errors';
 import { expectKind, homePageToken, parseReply } from './reply';
 
 const MAX_REPLY_BYTES = 1024 * 1024;

@@ -1,4 +1,5 @@
 // Modems write "not reported" as a missing, empty or unreadable value. These make it null.
+import type { RadioBand } from '@modem/core';
 
 export function toText(value: unknown): string | null {
   return (typeof value === 'string' || typeof value === 'number' ? `${value}`.trim() : '') || null;
@@ -19,4 +20,10 @@ export function toFlag(value: unknown): boolean | null {
 export function toHostName(value: unknown): string | null {
   const name = toText(value);
   return name && !/^(\*|-+|unknown|n\/a|\(null\))$/i.test(name) ? name : null;
+}
+
+/** For a modem that names no band. Such firmware is older than 6 GHz. */
+export function bandOfChannel(channel: number | null | undefined): RadioBand | null {
+  if (!channel) return null;
+  return channel <= 14 ? '2.4' : '5';
 }

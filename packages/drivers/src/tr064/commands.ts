@@ -1,8 +1,9 @@
 import { ModemError, type Capability } from '@modem/core';
+import { hasCode } from '../shared/failures';
 import { toFlag, toText } from '../shared/values';
 import { HOST_FILTER } from './blocks';
 import type { Box } from './box';
-import { hasCode, ifGiven } from './failures';
+import { ifGiven } from './failures';
 import { findGuest, WLAN } from './networks';
 import type { Call } from './soap';
 

@@ -1,4 +1,4 @@
-import { normaliseMac, type DeviceReading } from '@modem/core';
+import { mayBeOnWifi, normaliseMac, type DeviceReading } from '@modem/core';
 import { toNumber } from '../shared/values';
 import type { Box } from './box';
 import { ifGiven } from './failures';
@@ -34,8 +34,8 @@ function placeInMesh(device: DeviceReading, node: MeshNode | undefined): DeviceR
 
 /** Gives a signal in percent to the Wi-Fi devices for which the mesh list has none in dBm. */
 async function addStationFigures(box: Box, devices: DeviceReading[]): Promise<void> {
-  const lacksSignal = ({ active, link, rssiDbm, repeaterId }: DeviceReading): boolean =>
-    active !== false && link !== 'cable' && rssiDbm === null && repeaterId === null;
+  const lacksSignal = (device: DeviceReading): boolean =>
+    mayBeOnWifi(device) && device.rssiDbm === null && device.repeaterId === null;
   const wanting = new Map(devices.filter(lacksSignal).map((device) => [device.mac, device]));
   for (const service of await box.services(WLAN)) {
     if (wanting.size === 0) return;

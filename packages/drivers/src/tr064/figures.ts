@@ -1,5 +1,5 @@
 import type { RadioBand } from '@modem/core';
-import { toNumber, toText } from '../shared/values';
+import { bandOfChannel, toNumber, toText } from '../shared/values';
 
 /** For figures where 0 stands for "none", divided by `unit`. */
 export function toPositive(value: unknown, unit: number = 1): number | null {
@@ -26,11 +26,8 @@ export function lookUp<T>(table: Record<string, T>, word: unknown): T | null {
 
 const FREQUENCIES: Record<string, RadioBand> = { 2400: '2.4', 5000: '5', 6000: '6' };
 
-/** Firmware that names no band is older than 6 GHz, so its channel number settles the band. */
-export function toBand(frequency: unknown, channel: unknown): RadioBand | null {
-  const number = toPositive(channel);
-  return lookUp(FREQUENCIES, frequency) ?? (number === null ? null : number <= 14 ? '2.4' : '5');
-}
+export const toBand = (frequency: unknown, channel: unknown): RadioBand | null =>
+  lookUp(FREQUENCIES, frequency) ?? bandOfChannel(toPositive(channel));
 
 export function toKbps(mbps: unknown): number | null {
   const rate = toPositive(mbps);

@@ -1,5 +1,5 @@
 import { MINUTE, type Clock } from '@modem/core';
-import { hasCode } from './failures';
+import { hasCode } from '../shared/failures';
 
 /** How long to keep what changes only when someone sets the modem up anew. */
 export const SETTLED_MS = 10 * MINUTE;

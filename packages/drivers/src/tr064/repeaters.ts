@@ -1,5 +1,6 @@
 import type { Repeater } from '@modem/core';
-import { ifGiven, ifSupported } from './failures';
+import { ifSupported } from '../shared/failures';
+import { ifGiven } from './failures';
 import { byMac, isRepeater, type HomeLists, type Host } from './hosts';
 import type { MeshNode } from './mesh';
 

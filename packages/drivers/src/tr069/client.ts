@@ -1,4 +1,4 @@
-import { ALL_PARTS, type PartName } from '@modem/core';
+import { ALL_PARTS, batchesOf, type PartName } from '@modem/core';
 import { storeFirmware, type FirmwareFile } from './commands/firmware';
 import { createRemoteDriver, type RemoteDriver } from './driver';
 import { findDevices, ManagedModem } from './managed-modem';
@@ -26,8 +26,7 @@ export function createAcsClient(options: AcsOptions): AcsClient {
     async readCached(ids, parts = ALL_PARTS) {
       const paths = [...pathsOf(parts), ...CAPABILITY_PATHS];
       const modems: CachedModem[] = [];
-      for (let start = 0; start < ids.length; start += BATCH_SIZE) {
-        const batch = ids.slice(start, start + BATCH_SIZE);
+      for (const batch of batchesOf(ids, BATCH_SIZE)) {
         for (const device of await findDevices(nbi, batch, paths)) {
           if (batch.includes(String(device._id))) modems.push(mapDevice(device, parts));
         }

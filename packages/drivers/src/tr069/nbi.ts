@@ -1,6 +1,7 @@
 // GenieACS's northbound interface. It checks little and dies on a malformed call, so every call is
 // made here.
 import { ModemError, SECOND, type Clock, type ModemErrorCode } from '@modem/core';
+import { hasCode } from '../shared/failures';
 import { bodyText, type HttpRequest, type HttpResponse, type HttpTransport } from '../shared/http';
 import { describeMarkup, parseJson } from './json';
 import { isNode, type ParameterNode } from './tree';
@@ -14,6 +15,10 @@ export interface AcsOptions {
 
 /** The ACS itself failed, which says nothing about the modem. */
 export class AcsError extends ModemError {}
+
+/** The ACS works, and the modem did not answer it. */
+export const isModemSilent = (error: unknown): boolean =>
+  hasCode(error, 'unreachable') && !(error instanceof AcsError);
 
 /** Whether a change may have been sent depends on the step that failed, not only on how. */
 export function recoded(error: unknown, from: ModemErrorCode, to: ModemErrorCode): unknown {

@@ -1,4 +1,4 @@
-import { MINUTE, SECOND, type RadioBand, type WifiBand } from '@modem/core';
+import { clamp, MINUTE, SECOND, type RadioBand, type WifiBand } from '@modem/core';
 import { drift } from './noise';
 import { isRepeaterOnline, lanAddress } from './repeaters';
 import { strikes, type Bytes, type DeviceState, type State } from './state';
@@ -82,7 +82,7 @@ function viewRadio(state: State, device: DeviceState, band: RadioBand, now: numb
       (wanted && !repeaterMac ? 22 : 0);
   const rssiDbm = Math.round(usualDbm + 2 * drift(state.spec.seed + device.index, now, 4 * MINUTE));
   const crowded = isCrowded(state, band, radioOf(state, band)?.channel);
-  const share = Math.min(1, Math.max(0.02, (rssiDbm + 84) / 32)) ** 1.5 * (crowded ? 0.5 : 1);
+  const share = clamp((rssiDbm + 84) / 32, 0.02, 1) ** 1.5 * (crowded ? 0.5 : 1);
   const linkMbps = Math.max(6, ((spec.only24 ? 72_000 : BEST_KBPS[band]) * share) / 1000);
   return {
     band,

@@ -1,4 +1,4 @@
-import { HOUR, MINUTE, SECOND } from '@modem/core';
+import { clamp, HOUR, MINUTE, SECOND } from '@modem/core';
 import { drift, noise } from './noise';
 import type { State } from './state';
 import type { CellView, LineView } from './views';
@@ -59,7 +59,7 @@ function viewCell(state: State, now: number): LineView['cell'] {
   const cell = (band: string, rsrpDbm: number, sinrDb: number): CellView => ({
     band,
     rsrpDbm: Math.round(rsrpDbm + gain),
-    rsrqDb: Math.round(Math.min(-5, Math.max(-19, -8 + quality / 2))),
+    rsrqDb: Math.round(clamp(-8 + quality / 2, -19, -5)),
     sinrDb: Math.round(sinrDb + quality),
   });
   return { lte: cell('B3', -84, 14), nr: gain > -22 ? cell('N78', -86, 16) : null, antenna };

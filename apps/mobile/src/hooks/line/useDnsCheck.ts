@@ -1,6 +1,6 @@
 import { historyRoutes, lineRoutes, MINUTE } from '@modem/core';
 import { useEffect } from 'react';
-import { queryClient, routeKey } from '@/services/query.service';
+import { reloadRoute } from '@/services/query.service';
 import { useSnapshot } from '../modem/useSnapshot';
 import { useLine } from '../session/useLine';
 import { useLineQuery } from '../useLineQuery';
@@ -19,7 +19,6 @@ export function useDnsCheck(): void {
   const outdated = data?.works === blamed;
 
   useEffect(() => {
-    if (outdated)
-      void queryClient.invalidateQueries({ queryKey: routeKey(lineRoutes.snapshot, id) });
+    if (outdated) void reloadRoute(lineRoutes.snapshot, id);
   }, [id, outdated, dataUpdatedAt]);
 }

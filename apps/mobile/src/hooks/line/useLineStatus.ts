@@ -1,12 +1,11 @@
-import { UNKNOWN_FACTS, type LineFacts } from '@modem/core';
+import { factsOfPlan, type LineFacts } from '@modem/core';
 import type { Polling } from '../modem/useLanPolling';
 import { useSnapshot, type SnapshotState } from '../modem/useSnapshot';
 import { useLine } from '../session/useLine';
 
 /** The snapshot, with facts that hold the line's plan even when the backend has not answered. */
 export function useLineStatus(polling?: Polling): SnapshotState & { facts: LineFacts } {
-  const { technology, planDownKbps, planUpKbps } = useLine();
+  const line = useLine();
   const state = useSnapshot(polling);
-  const facts = state.facts ?? { ...UNKNOWN_FACTS, technology, planDownKbps, planUpKbps };
-  return { ...state, facts };
+  return { ...state, facts: state.facts ?? factsOfPlan(line) };
 }

@@ -1,4 +1,4 @@
-import { MINUTE, partObservedMs, type LineFacts, type Snapshot } from '@modem/core';
+import { MINUTE, partObservedMs, toKbps, type LineFacts, type Snapshot } from '@modem/core';
 import { useState } from 'react';
 
 export interface TrafficPoint {
@@ -16,8 +16,6 @@ export interface LineTraffic {
 }
 
 const TRAIL_MS = 5 * MINUTE;
-const toKbps = (bytesPerS: number | null): number | null =>
-  bytesPerS === null ? null : bytesPerS / 125;
 
 export function useLineTraffic(snapshot: Snapshot, { load }: LineFacts): LineTraffic {
   const live = typeof snapshot.traffic?.downBytesPerS === 'number';

@@ -1,15 +1,12 @@
 import { ApiError, contentIdSchema, contentRoutes } from '@modem/core';
 import { eq } from 'drizzle-orm';
-import type { Feature } from '../../platform';
+import { checked, type Feature } from '../../platform';
 import { listGuides, saveGuide } from './guides';
 import { serviceLinks } from './schema';
 import { searchShops } from './shops';
 
-export function checkedId(id: string): string {
-  const { error } = contentIdSchema.safeParse(id);
-  if (error) throw new ApiError('invalid', `the id ${error.issues[0]?.message}`);
-  return id;
-}
+export const checkedId = (id: string): string =>
+  checked(contentIdSchema, id, 'the id must be up to 64 lower-case letters, digits and dashes');
 
 export const contentFeature: Feature = (api, { db }) => {
   api.handle(contentRoutes.guides, () => listGuides(db));

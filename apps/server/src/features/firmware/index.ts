@@ -1,6 +1,6 @@
-import { ApiError, firmwareImageSchema, operationRoutes } from '@modem/core';
+import { firmwareImageSchema, operationRoutes } from '@modem/core';
 import { eq } from 'drizzle-orm';
-import type { Feature } from '../../platform';
+import { checked, type Feature } from '../../platform';
 import { listImages } from './catalogue';
 import { firmwareImages } from './schema';
 
@@ -8,8 +8,11 @@ export const firmwareFeature: Feature = (api, { db, clock }) => {
   api.handle(operationRoutes.firmwareImages, () => listImages(db));
 
   api.handle(operationRoutes.saveFirmwareImage, async ({ params, body }) => {
-    const image = firmwareImageSchema.safeParse({ ...body, file: params.file }).data;
-    if (!image) throw new ApiError('invalid', 'a file name is 1 to 128 characters');
+    const image = checked(
+      firmwareImageSchema,
+      { ...body, file: params.file },
+      'a file name is 1 to 128 characters',
+    );
     await db
       .insert(firmwareImages)
       .values({ ...image, listedAt: new Date(clock.now()) })

@@ -1,4 +1,4 @@
-import { MINUTE, ModemError, toInstant } from '@modem/core';
+import { MINUTE, orNull, toInstant } from '@modem/core';
 import type { Db, Services } from '../../platform';
 import { isManaged, remoteDriver } from '../lines/records';
 import type { LineRecord } from '../lines/schema';
@@ -30,15 +30,10 @@ export async function checkDns(
   const able = capabilities.includes('ping-test') && facts.contact === 'answering';
   if (!able || !isManaged(services, line)) return null;
 
-  try {
-    const { outcome } = await remoteDriver(services, line).ping(host, 1);
-    if (outcome === 'failed') return null;
-    // A ping that went unanswered was still sent to an address.
-    const works = outcome !== 'dns-failure';
-    await noteDnsResult(db, line.id, works, clock.now());
-    return works;
-  } catch (error) {
-    if (error instanceof ModemError) return null;
-    throw error;
-  }
+  const answer = await orNull(remoteDriver(services, line).ping(host, 1));
+  if (!answer || answer.outcome === 'failed') return null;
+  // A ping that went unanswered was still sent to an address.
+  const works = answer.outcome !== 'dns-failure';
+  await noteDnsResult(db, line.id, works, clock.now());
+  return works;
 }

@@ -14,7 +14,7 @@ export { declareOutage, resolveOutage } from './outages';
 export { readLineHistory } from './read-history';
 export { recordReadings, recordSilence } from './record';
 export { noteRestartAsked } from './restarts';
-export { readLineState, refreshLineFacts, type LineState } from './states';
+export { readLineState, refreshLineFacts } from './states';
 
 const SWEEP_EVERY_MS = 15 * SECOND;
 

@@ -1,12 +1,10 @@
 import type { TrackStep } from '@modem/core';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
+import { arrayOf } from '../../platform/database/bulk';
 import { lineInterruptions, lineStats } from './schema';
 
 export type LineRows = { lineId: string } & Pick<TrackStep, 'stats' | 'interruptions'>;
-
-const arrayOf = <Row>(rows: Row[], type: string, value: (row: Row) => unknown): SQL =>
-  sql`${sql.param(rows.map(value))}::${sql.raw(type)}[]`;
 
 /** Stores what many lines' readings added to their history, in one statement for each table. */
 export async function storeLineRows(tx: Db, added: LineRows[]): Promise<void> {

@@ -1,4 +1,5 @@
 import {
+  batchesOf,
   EMPTY_READING,
   NEW_LINE_TRACK,
   trackedFacts,
@@ -156,9 +157,7 @@ const REFRESH_BATCH = 200;
 
 /** Brings the lines' facts up to date with their records and their area's outage. */
 export async function refreshLineFacts(db: Db, lineIds: string[]): Promise<void> {
-  for (let from = 0; from < lineIds.length; from += REFRESH_BATCH) {
-    await changeStates(db, lineIds.slice(from, from + REFRESH_BATCH), () => {});
-  }
+  for (const batch of batchesOf(lineIds, REFRESH_BATCH)) await changeStates(db, batch, () => {});
 }
 
 /** A new modem's readings and counters do not continue the old one's, and its start is no drop. */

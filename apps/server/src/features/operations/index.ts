@@ -8,7 +8,7 @@ import {
   SECOND,
 } from '@modem/core';
 import { and, eq, lt, ne } from 'drizzle-orm';
-import type { Db, Feature, Services } from '../../platform';
+import { checked, type Db, type Feature, type Services } from '../../platform';
 import { firmwareOffer } from '../firmware/catalogue';
 import { endDueTimers } from './end-timers';
 import { acceptReport, expireLeases, grantLease } from './phone';
@@ -34,8 +34,11 @@ export const operationsFeature: Feature = (api, services) => {
   const { db, clock, jobs } = services;
 
   api.handle(operationRoutes.submit, ({ line, params, body }) => {
-    const id = operationIdSchema.safeParse(params.operationId).data;
-    if (!id) throw new ApiError('invalid', 'an operation id is 8 to 48 letters, digits or dashes');
+    const id = checked(
+      operationIdSchema,
+      params.operationId,
+      'an operation id is 8 to 48 letters, digits or dashes',
+    );
     return submitOperation(services, { id, lineId: line.id, request: body, origin: 'customer' });
   });
 

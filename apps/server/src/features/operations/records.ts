@@ -12,14 +12,14 @@ import { jobRecord, supersedeJob, type Job } from '@modem/operations';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { noteRestartAsked } from '../history';
-import { lines } from '../lines/schema';
+import { withLineLocked } from '../lines/lock';
 import { absorbOperation } from '../wifi/absorb';
 import { operations, type OperationRow } from './schema';
 import { settleTimer } from './timers';
 
-type Key = Pick<Operation, 'lineId' | 'id'>;
+export type OperationKey = Pick<Operation, 'lineId' | 'id'>;
 
-export const byKey = ({ lineId, id }: Key): SQL | undefined =>
+export const byKey = ({ lineId, id }: OperationKey): SQL | undefined =>
   and(eq(operations.lineId, lineId), eq(operations.id, id));
 
 export const isRunning = eq(operations.state, 'running');
@@ -38,15 +38,14 @@ export async function withLine<T>(
   work: (context: LineWork) => Promise<T>,
 ): Promise<T> {
   const announcements: LineWork['announcements'] = [];
-  const result = await services.db.transaction(async (tx) => {
-    await tx.select({ id: lines.id }).from(lines).where(eq(lines.id, lineId)).for('no key update');
-    return work({ services, tx, announcements });
-  });
+  const result = await withLineLocked(services.db, lineId, (tx) =>
+    work({ services, tx, announcements }),
+  );
   for (const announce of announcements) announce();
   return result;
 }
 
-export async function findOperation(db: Db, key: Key): Promise<OperationRow | undefined> {
+export async function findOperation(db: Db, key: OperationKey): Promise<OperationRow | undefined> {
   const [row] = await db.select().from(operations).where(byKey(key));
   return row;
 }

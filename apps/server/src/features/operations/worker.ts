@@ -1,7 +1,7 @@
 // Any instance may take an operation's next step. A claim keeps steps apart, and since progress is
 // stored only under the claim, an instance that stalls and loses it can send nothing more.
 import { randomUUID } from 'node:crypto';
-import { SECOND, type Operation } from '@modem/core';
+import { SECOND } from '@modem/core';
 import { AcsError } from '@modem/drivers/tr069';
 import { advanceJob, jobRecord, type Job, type RunnerDeps } from '@modem/operations';
 import { and, eq, lte } from 'drizzle-orm';
@@ -19,10 +19,9 @@ import {
   sealJob,
   supersede,
   withLine,
+  type OperationKey,
 } from './records';
 import { operations } from './schema';
-
-type Key = Pick<Operation, 'lineId' | 'id'>;
 
 const CLAIM_MS = 30 * SECOND;
 const RENEW_MS = 10 * SECOND;
@@ -31,7 +30,7 @@ const BATCH = 500;
 class ClaimLost extends Error {}
 
 /** The job with its line, the time at which to try again, or null if there is nothing to do. */
-function claimStep(services: Services, key: Key, claim: string) {
+function claimStep(services: Services, key: OperationKey, claim: string) {
   return withLine(services, key.lineId, async (work) => {
     const now = services.clock.now();
     const running = await runningOn(work.tx, key.lineId);
@@ -85,7 +84,7 @@ function wayToModem(services: Services, line: LineRecord): Pick<RunnerDeps, 'dri
 }
 
 /** Takes one step if it is due. Gives the time of the next, or null to leave the operation. */
-async function takeStep(services: Services, key: Key): Promise<number | null> {
+async function takeStep(services: Services, key: OperationKey): Promise<number | null> {
   const { db, clock, jobs } = services;
   const claim = randomUUID();
   const claimed = await claimStep(services, key, claim);
@@ -131,7 +130,7 @@ function sleepUntil({ clock, jobs: { stopping } }: Services, atMs: number): Prom
 const driven = new WeakMap<Services, Set<string>>();
 
 /** Carries an operation on from this instance, unless it is already doing so. */
-export function driveOperation(services: Services, { lineId, id }: Key): void {
+export function driveOperation(services: Services, { lineId, id }: OperationKey): void {
   const { clock, jobs } = services;
   const busy = driven.get(services) ?? new Set();
   driven.set(services, busy);

@@ -1,6 +1,6 @@
 import {
   passphrasesAfter,
-  radioBandSchema,
+  RADIO_BANDS,
   toBackupContent,
   type BackupReason,
   type OperationRecord,
@@ -15,7 +15,7 @@ import { readMemory, writeMemory } from './memory';
 function chosenAfter(chosen: RadioBand[], { operation, request }: OperationRecord): RadioBand[] {
   const { origin, state, result } = operation;
   if (origin !== 'customer' || state !== 'done') return chosen;
-  return radioBandSchema.options.filter((band) => {
+  return RADIO_BANDS.filter((band) => {
     // Asking for the best channel hands the choice back.
     if (result.channels.some((each) => each.band === band)) return false;
     const change = 'changes' in request ? request.changes.find((each) => each.band === band) : null;

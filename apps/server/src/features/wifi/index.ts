@@ -7,8 +7,8 @@ import {
   wifiRoutes,
 } from '@modem/core';
 import { eq } from 'drizzle-orm';
-import type { Feature } from '../../platform';
-import { withLine } from '../operations/records';
+import { checked, type Feature } from '../../platform';
+import { withLineLocked } from '../lines/lock';
 import { backupsOf, deleteBackups, storeBackup } from './backups';
 import { readMemory, writeMemory } from './memory';
 import { backUpOutgoingModem } from './outgoing-modem';
@@ -25,7 +25,7 @@ export const wifiFeature: Feature = (api, services) => {
   );
 
   api.handle(wifiRoutes.savePassphrases, ({ line, body }) =>
-    withLine(services, line.id, async ({ tx }) => {
+    withLineLocked(db, line.id, async (tx) => {
       const memory = await readMemory(services, tx, line.id);
       const passphrases = mergePassphrases(memory.passphrases, body.passphrases);
       await writeMemory(services, tx, line.id, { ...memory, passphrases });
@@ -44,9 +44,12 @@ export const wifiFeature: Feature = (api, services) => {
   });
 
   api.handle(wifiRoutes.createBackup, ({ line, params, body }) => {
-    const id = operationIdSchema.safeParse(params.backupId).data;
-    if (!id) throw new ApiError('invalid', 'a backup id is 8 to 48 letters, digits or dashes');
-    return withLine(services, line.id, async ({ tx }) => {
+    const id = checked(
+      operationIdSchema,
+      params.backupId,
+      'a backup id is 8 to 48 letters, digits or dashes',
+    );
+    return withLineLocked(db, line.id, async (tx) => {
       const { passphrases } = await readMemory(services, tx, line.id);
       const content = toBackupContent(body, passphrases);
       if (content.networks.length === 0)

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { toBackupContent } from '@modem/core';
+import { sameSerial, toBackupContent } from '@modem/core';
 import type { Db, Services } from '../../platform';
 import { readLineState } from '../history';
 import { backupsOf, storeBackup } from './backups';
@@ -16,7 +16,7 @@ export async function backUpOutgoingModem(
   if (!modem?.serial || !networks?.length || !at) return;
   const [newest] = await backupsOf(services, tx, lineId);
   // A stand-in modem that was never set up must not take the place of the one before it.
-  if (newest && (newest.serial !== modem.serial || newest.createdAt >= at)) return;
+  if (newest && (!sameSerial(newest.serial, modem.serial) || newest.createdAt >= at)) return;
 
   const { passphrases } = await readMemory(services, tx, lineId);
   const state = { at, model: modem.model, serial: modem.serial, networks, passwords: {} };

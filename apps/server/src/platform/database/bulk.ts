@@ -16,7 +16,7 @@ export async function upsertRows<Table extends PgTable & { id: PgColumn }>(
   if (!rows.length) return;
   const columns = Object.entries(getTableColumns(table)).map(([key, column]) => ({
     name: sql.identifier(toSnakeCase(key)),
-    values: sql`${sql.param(rows.map((row) => row[key]))}::${sql.raw(column.getSQLType())}[]`,
+    values: arrayOf(rows, column.getSQLType(), (row) => row[key]),
   }));
   const list = (item: (column: (typeof columns)[number]) => SQL): SQL =>
     sql.join(columns.map(item), sql`, `);
@@ -25,3 +25,7 @@ export async function upsertRows<Table extends PgTable & { id: PgColumn }>(
     select * from unnest(${list(({ values }) => values)})
     on conflict (id) do update set ${list(({ name }) => sql`${name} = excluded.${name}`)}`);
 }
+
+/** One column of many rows as a single parameter, for `unnest`. */
+export const arrayOf = <Row>(rows: Row[], type: string, value: (row: Row) => unknown): SQL =>
+  sql`${sql.param(rows.map(value))}::${sql.raw(type)}[]`;

@@ -1,5 +1,5 @@
 // The customer's side of the modem: repeaters, Wi-Fi and devices.
-import { radioBandSchema, type DeviceReading } from '../../modem';
+import { mayBeOnWifi, RADIO_BANDS, type DeviceReading } from '../../modem';
 import { figureOf, hasGrade, type LineFigure } from '../figures';
 import { gradeSignalPercent, gradeWifiRetries, gradeWifiRssi } from '../grades';
 import type { Finding } from '../verdict';
@@ -26,9 +26,7 @@ const about = ({ id, name }: Omit<Measured, 'figures'>, count = 1): Pick<Finding
 
 /** A departed device keeps its last figures, and a blocked one is meant to have no service. */
 const onWifi = (devices: DeviceReading[] | null): DeviceReading[] =>
-  (devices ?? []).filter(
-    ({ active, link, blocked }) => active !== false && link !== 'cable' && !blocked,
-  );
+  (devices ?? []).filter((device) => mayBeOnWifi(device) && !device.blocked);
 
 function isWifiOff({ networks }: Situation): boolean {
   const own = (networks ?? []).filter(({ band, main }) => main && band !== 'guest');
@@ -95,7 +93,7 @@ export function wifiInterference({ devices }: Situation): Finding[] {
   const heard = onWifi(devices).filter(
     ({ rssiDbm, retryPercent }) => retryPercent !== null && gradeWifiRssi(rssiDbm) !== 'poor',
   );
-  for (const band of radioBandSchema.options) {
+  for (const band of RADIO_BANDS) {
     const rates = heard.flatMap((device) => (device.band === band && device.retryPercent) || []);
     const poor = rates.filter((rate) => gradeWifiRetries(rate) === 'poor');
     if (poor.length && poor.length * 2 >= heard.filter((device) => device.band === band).length) {

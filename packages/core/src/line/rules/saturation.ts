@@ -1,4 +1,5 @@
-import type { LineReading } from '../../modem';
+import { isDeviceOnline, type LineReading } from '../../modem';
+import { BYTES_PER_KBIT } from '../../numbers';
 import { STALE_AFTER_MS, type LineFacts } from '../facts';
 import { figureOf, hasSyncRate, isLinkLost } from '../figures';
 import type { Finding } from '../verdict';
@@ -8,7 +9,6 @@ import { fault, note, type Situation } from './rule';
 const FULL_SHARE = 0.85;
 /** One device is to blame when it alone takes this share of the link. */
 const HOG_SHARE = 0.6;
-const KBIT_PER_BYTE = 8 / 1000;
 
 const DIRECTIONS = {
   down: { rate: 'downBytesPerS', link: 'downKbps', plan: 'planDownKbps' },
@@ -42,10 +42,10 @@ function saturationOf(situation: Situation, direction: Direction): Finding[] {
   const bytesPerS = traffic?.[rate] ?? load?.[rate] ?? null;
   if (!capacity || bytesPerS === null) return [];
 
-  const share = (bytesPerS * KBIT_PER_BYTE) / capacity;
+  const share = bytesPerS / BYTES_PER_KBIT / capacity;
   if (share < FULL_SHARE) return [];
   const use = figureOf('lineUse', Math.min(100, Math.round(100 * share)), () => 'poor');
-  const active = (devices ?? []).filter((device) => device.active !== false);
+  const active = (devices ?? []).filter(isDeviceOnline);
   const blame = (mac: string, kbps: number | null): Finding[] => {
     const name = devices?.find((device) => device.mac === mac)?.name ?? null;
     return fault('device-saturating', [...use, ...figureOf('deviceRate', kbps)], {
@@ -53,14 +53,14 @@ function saturationOf(situation: Situation, direction: Direction): Finding[] {
     });
   };
 
-  if (busiest && busiest.bytesPerS * KBIT_PER_BYTE >= HOG_SHARE * capacity) {
-    return blame(busiest.mac, Math.round(busiest.bytesPerS * KBIT_PER_BYTE));
+  if (busiest && busiest.bytesPerS / BYTES_PER_KBIT >= HOG_SHARE * capacity) {
+    return blame(busiest.mac, Math.round(busiest.bytesPerS / BYTES_PER_KBIT));
   }
   if (active[0] && active.length === 1) return blame(active[0].mac, null);
   // The devices' means clear each of them only if they cover this spell and every device.
   const spread =
     busiest &&
-    (load?.[rate] ?? 0) * KBIT_PER_BYTE >= FULL_SHARE * capacity &&
+    (load?.[rate] ?? 0) / BYTES_PER_KBIT >= FULL_SHARE * capacity &&
     active.every(({ rxBytes }) => rxBytes !== null);
   return spread ? note('line-busy', use) : fault('line-full', use);
 }

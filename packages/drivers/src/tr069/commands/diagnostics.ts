@@ -1,8 +1,9 @@
 // Tests that run on the modem itself: TR-143, IP ping and the scan for neighbouring networks.
 import { ModemError, SECOND, type Neighbour } from '@modem/core';
+import { bandOfChannel } from '../../shared/values';
 import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
 import { SCAN_SWITCHES, SCANNERS, STATE, TESTS } from '../mapping/diagnostics';
-import { band, bandOfChannel, dbm } from '../mapping/units';
+import { band, dbm } from '../mapping/units';
 import { findWlans, WLAN_PATHS } from '../mapping/wlans';
 import { ownAddresses } from '../mapping/networks';
 import {

@@ -1,4 +1,4 @@
-import type { Network, WifiBand } from '@modem/core';
+import { WIFI_BANDS, type Network } from '@modem/core';
 import { exactText, flag, mac, text, under } from '../tree';
 import {
   readSecurity,
@@ -16,7 +16,6 @@ import {
   type Wlan,
 } from './wlans';
 
-const BAND_ORDER: WifiBand[] = ['2.4', '5', '6', 'guest'];
 const ADVERTISED = ['SSIDAdvertisementEnabled', 'SSIDAdvertisementEnable'];
 
 export const NETWORK_PATHS = [
@@ -79,7 +78,7 @@ export function readNetworks(wlans: Wlan[]): Network[] | null {
   if (!wlans.length) return null;
   const firstGuest = wlans.find(({ role }) => role === 'guest');
   const rank = ({ main, band }: Network): number =>
-    (main ? 0 : BAND_ORDER.length) + BAND_ORDER.indexOf(band);
+    (main ? 0 : WIFI_BANDS.length) + WIFI_BANDS.indexOf(band);
   return wlans
     .map((wlan) => toNetwork(wlan, wlan.role === 'main' || wlan === firstGuest))
     .sort((a, b) => rank(a) - rank(b));

@@ -7,11 +7,6 @@ export const band = reader((value): RadioBand | null => {
   return match[1] === '5' || match[1] === '6' ? match[1] : '2.4';
 });
 
-export function bandOfChannel(channel: number | null | undefined): RadioBand | null {
-  if (!channel) return null;
-  return channel <= 14 ? '2.4' : '5';
-}
-
 /** Anything outside this range is a level, a percentage or "no reading". */
 export const dbm = between(-110, -1);
 

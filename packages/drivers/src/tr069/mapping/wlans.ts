@@ -1,5 +1,6 @@
 // Finds a modem's Wi-Fi networks in either data model, as the branches that reads and writes need.
 import type { RadioBand } from '@modem/core';
+import { bandOfChannel } from '../../shared/values';
 import {
   between,
   child,
@@ -14,7 +15,7 @@ import {
   writableLeaves,
   type Branch,
 } from '../tree';
-import { band, bandOfChannel } from './units';
+import { band } from './units';
 
 export interface Wlan {
   /** Holds the name and the BSSID. Its path is the network's id. */

@@ -1,4 +1,4 @@
-import type { Security, SecurityChoice, WifiBand } from '@modem/core';
+import { clamp, type Security, type SecurityChoice, type WifiBand } from '@modem/core';
 import type { Home } from '../../home/home';
 import type { DeviceView, NetworkView, RadioView } from '../../home/views';
 import { action, fail, getter, toSwitch, type Action, type Outputs, type Service } from './actions';
@@ -28,7 +28,7 @@ export const STATION: Outputs<DeviceView> = {
   AssociatedDeviceIPAddress: (device) => device.ip,
   AssociatedDeviceAuthState: true,
   'X_AVM-DE_Speed': (device) => (device.linkDownKbps ?? 0) / 1000,
-  'X_AVM-DE_SignalStrength': ({ rssiDbm }) => Math.min(100, Math.max(1, 2 * ((rssiDbm ?? 0) + 92))),
+  'X_AVM-DE_SignalStrength': ({ rssiDbm }) => clamp(2 * ((rssiDbm ?? 0) + 92), 1, 100),
 };
 
 /** The devices on the box's own radios; those on a repeater are in the mesh list alone. */
