@@ -31,7 +31,7 @@ interface Props {
 }
 
 export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
-  const { t } = useTranslation(['shell', 'common']);
+  const { t } = useTranslation(['shell', 'common', 'line']);
   const format = useFormat();
   const { mode } = useConnection();
   const { modem, line, traffic, parts, verdict } = snapshot;
@@ -72,6 +72,7 @@ export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
           {live ? t('home.live') : readAt && t('home.readAt', { time: format.ago(readAt) })}
         </Text>
       </View>
+      {busy === 'restarting' && <Text muted>{t('line:finding.restarting.detail')}</Text>}
       {hasRates && (
         <StatGrid>
           <Stat
