@@ -181,8 +181,7 @@ describe('importing lines', () => {
 });
 
 describe('reading a file', () => {
-  const read = async (text) =>
-    (await readLineRows(Buffer.from(text))).rows.map(({ row, ...cells }) => cells);
+  const read = async (text) => (await readLineRows(Buffer.from(text))).rows;
 
   test('any delimiter, line ending, title and heading case give the same rows', async () => {
     const address = fc.stringMatching(/^[a-zà][a-zà ,;|"'\t\n]{0,20}[a-z]$/);
@@ -196,7 +195,7 @@ describe('reading a file', () => {
       fc.asyncProperty(address, layout, preamble, async (text, options, before) => {
         const row = lineRow({ address: text });
         const file = toCsv([row], options).replace('line_number', 'Line Number');
-        expect(await read(`${before}${file}\n\n`)).toEqual([row]);
+        expect(await read(`${before}${file}\n\n`)).toEqual([{ ...row, row: expect.any(Number) }]);
       }),
     );
   });
