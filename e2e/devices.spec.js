@@ -147,7 +147,8 @@ test('blocking this phone comes with a warning', async ({ page, signIn }) => {
 });
 
 test('a wired device that a HiLink modem cannot block says so', async ({ page, signIn }) => {
-  await signIn('family', { technology: 'FWA', path: '/modem/devices' });
+  const switches = { management: 'none' };
+  await signIn('family', { technology: 'FWA', switches, path: '/modem/devices' });
   await openDevice(page, 'ThinkPad T14');
   await expect(shown(page, 'This modem can block only Wi-Fi devices.')).toBeVisible();
   await expect(button(page, 'Block')).toBeDisabled();

@@ -22,9 +22,13 @@ const device = (changes) => ({
   ...changes,
 });
 
-function diagnose(service, { code = 'healthy', hasVoip = true, tvModels = MODELS, ...parts } = {}) {
+function diagnose(
+  service,
+  { code = 'healthy', also = [], hasVoip = true, tvModels = MODELS, ...parts } = {},
+) {
   const { link = 'none', step = null } = FINDINGS[code] ?? {};
-  const verdict = { code, culprit: link, nextStep: step };
+  const findings = [code, ...also].map((each) => ({ code: each }));
+  const verdict = { code, culprit: link, nextStep: step, findings };
   const snapshot = { ...EMPTY_READING, ...parts, verdict };
   const { outcome, fix } = diagnoseService(service, { snapshot, line: { hasVoip }, tvModels });
   return [outcome, fix];
@@ -43,6 +47,8 @@ describe('diagnoseService', () => {
 
   const voice = (...states) => ({ voice: states.map((state) => ({ state })) });
   const boxes = (...all) => ({ devices: all.map(device) });
+  const wired = { link: 'cable' };
+  const smartTv = { mac: '00:11:22:33:44:55', name: 'Bedroom-TV', rssiDbm: -80 };
   test.each([
     ['mail', { code: 'low-margin' }, 'mail-unchecked', 'mail'],
     [
@@ -58,6 +64,19 @@ describe('diagnoseService', () => {
     ['phone', { hasVoip: false, code: 'modem-silent' }, 'phone-analogue', 'phone-socket'],
     ['tv', boxes({ rssiDbm: -55 }, { active: false }), 'tv-fine', 'tv-restart'],
     ['tv', boxes({ rssiDbm: -80 }), 'tv-weak', 'tv-signal'],
+    ['tv', boxes(wired, smartTv), 'tv-set-weak', 'wifi-signal'],
+    ['tv', boxes(wired, { ...smartTv, name: 'iPad' }), 'tv-fine', 'tv-restart'],
+    [
+      'tv',
+      { ...boxes(wired), code: 'weak-wifi', also: ['line-full'] },
+      'tv-line-full',
+      'heavy-use',
+    ],
+    ['tv', { ...boxes({ repeaterId: 'r' }), code: 'weak-backhaul' }, 'tv-repeater', 'repeater'],
+    ['tv', { ...boxes({}), code: 'wifi-interference' }, 'tv-crowded', 'wifi-channel'],
+    ['tv', { ...boxes(wired), code: 'wifi-interference' }, 'tv-fine', 'tv-restart'],
+    ['tv', boxes({}), 'tv-unmeasured', 'tv-signal'],
+    ['tv', { ...boxes({ active: false }), code: 'wifi-off' }, 'line', 'wifi-on'],
     ['tv', boxes({ active: false }), 'tv-offline', 'tv-connect'],
     ['tv', boxes({ blocked: true }), 'tv-blocked', 'unblock'],
     ['tv', boxes({ mac: '00:11:22:33:44:55' }), 'tv-missing', 'tv-connect'],

@@ -1,4 +1,4 @@
-import { updateReading, type Reading } from '@modem/core';
+import { serialsDiffer, updateReading, type Reading } from '@modem/core';
 import { queryOptions, skipToken } from '@tanstack/react-query';
 import { queryClient } from './query.service';
 
@@ -21,6 +21,9 @@ export function onLocalReading(listener: Listener): () => void {
 
 export function storeLocalReading(lineId: string, reading: Reading): void {
   const { queryKey } = localReadingQuery(lineId);
-  queryClient.setQueryData(queryKey, (previous) => updateReading(previous ?? null, reading));
+  queryClient.setQueryData(queryKey, (previous) => {
+    const replaced = serialsDiffer(previous?.modem?.serial, reading.modem?.serial);
+    return updateReading(replaced ? null : (previous ?? null), reading);
+  });
   listeners.forEach((listener) => listener(lineId, reading));
 }

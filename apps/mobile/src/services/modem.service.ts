@@ -22,7 +22,7 @@ import { api } from './api.service';
 import { reportUnexpected } from './errors.service';
 import { lanDriver } from './lan.service';
 import { localReadingQuery } from './local-reading.service';
-import { queryClient, routeKey } from './query.service';
+import { FRESH, queryClient, routeKey } from './query.service';
 
 export { onLocalReading } from './local-reading.service';
 
@@ -39,6 +39,8 @@ export const remoteSnapshotQuery = (lineId: string) =>
       const query = { wake: patient ? 'now' : 'watch' } as const;
       return api(lineRoutes.snapshot, { params: { id: lineId }, query });
     },
+    // An answer stored before this launch may be of a modem since replaced.
+    staleTime: () => (woken.has(lineId) ? FRESH.briefly : 0),
     meta: { persist: true },
     gcTime: Infinity,
   });

@@ -13,6 +13,8 @@ export interface RouteFacts {
   remoteCapabilities: Capability[] | undefined;
   /** The version that the modem has found by itself, which is all that it installs on the LAN. */
   foundFirmware: string | null | undefined;
+  /** The LAN protocol cannot block the device that the request is about. */
+  beyondLan?: boolean;
 }
 
 export function canRemotely(capability: Capability, facts: RouteFacts): boolean {
@@ -30,6 +32,7 @@ export function routeForRequest(request: OperationRequest, facts: RouteFacts): S
   // Only the backend knows whether another phone has started an update.
   if (request.kind === 'firmware' && facts.mode.backend === 'down') return null;
   if (request.kind === 'optimise' && remote && canRemotely('neighbour-scan', facts)) return remote;
+  if (facts.beyondLan && remote) return remote;
   const local = needs.every((need) => chooseRoute(need, facts.mode, undefined) === 'local');
   return local ? 'local' : remote;
 }

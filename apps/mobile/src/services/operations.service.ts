@@ -1,5 +1,6 @@
 import {
   ApiError,
+  lanBlockObstacle,
   ModemError,
   operationConflict,
   operationRequestSchema,
@@ -20,6 +21,7 @@ import {
 import { NetworkError, refusedAs } from './api.service';
 import { keepAwake } from './background-work.service';
 import { inBackground } from './errors.service';
+import { recallLan } from './lan-memory.service';
 import { lanDriver } from './lan.service';
 import { currentSnapshot, refreshModem, remoteSnapshotQuery } from './modem.service';
 import { operationNotice } from './notice';
@@ -104,6 +106,12 @@ async function modeWithCapabilities(lineId: string): Promise<ModeState> {
   return { ...mode, lan: { ...mode.lan, capabilities } };
 }
 
+async function isBeyondLan(lineId: string, request: OperationRequest): Promise<boolean> {
+  if (request.kind !== 'block') return false;
+  const device = currentSnapshot()?.devices?.find(({ mac }) => mac === request.mac) ?? null;
+  return lanBlockObstacle(device, (await recallLan(lineId)).access?.driver ?? null) !== null;
+}
+
 async function begin(request: OperationRequest): Promise<Operation> {
   if (!open) throw new ModemError('unreachable', 'no line is open');
   const { lineId, runner, submitted } = open;
@@ -115,6 +123,7 @@ async function begin(request: OperationRequest): Promise<Operation> {
     remoteCapabilities: queryClient.getQueryData(remoteSnapshotQuery(lineId).queryKey)
       ?.capabilities,
     foundFirmware: currentSnapshot()?.modem?.offeredFirmware,
+    beyondLan: await isBeyondLan(lineId, request),
   });
   if (!route && mode.backend === 'down') throw new NetworkError('offline');
   if (!route) throw new ModemError('unsupported', 'no route can do this now');

@@ -120,3 +120,10 @@ test('says what to do when there are no devices', async () => {
   await show(answer(), []);
   expect(screen.getByText('No devices yet')).toBeTruthy();
 });
+
+test('claims nothing of a signal or of traffic that was not measured', async () => {
+  const first = { rxBytes: 0, atLeast: true };
+  await show(answer(first, first), [{ ...DEVICES[0], rssiDbm: null }, DEVICES[1]]);
+  expect(screen.getByText(/no signal reading for 1 device/)).toBeTruthy();
+  expect(screen.queryByText(/at least 0|No traffic/)).toBeNull();
+});

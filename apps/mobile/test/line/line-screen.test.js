@@ -24,8 +24,8 @@ const DSL = {
   wanAddress: '203.0.113.9',
 };
 
-function show(parts) {
-  const facts = { ...UNKNOWN_FACTS, ...PLAN };
+function show(parts, drops = []) {
+  const facts = { ...UNKNOWN_FACTS, ...PLAN, drops };
   useSnapshot.mockReturnValue({ snapshot: toSnapshot(readingOf(parts), facts, NOW), facts });
   const nothing = { track: NEW_LINE_TRACK, interruptions: [], stats: [] };
   useLineQuery.mockReturnValue({ data: summariseLine(nothing, '24h', NOW) });
@@ -44,6 +44,13 @@ test('clears the line, names the weak device and explains a figure on tap', asyn
 
   fireEvent.press(screen.getByText('Download margin'));
   expect(screen.getByText(/how far the signal stands above the noise/)).toBeTruthy();
+});
+
+test('says what it could not check, and then calls the line only working', async () => {
+  show({ line: DSL, devices: [deviceOf(1, { rssiDbm: null })] }, null);
+  await screen.findByText('Your line is working.');
+  const unchecked = /Not checked: your devices’ Wi-Fi signal; recent drops; whether websites/;
+  expect(screen.getByText(unchecked)).toBeTruthy();
 });
 
 test('shows no rate or margin for a line that is down', async () => {

@@ -58,6 +58,7 @@ describe('the route', () => {
     foundFirmware: '2',
   });
   const guest = { kind: 'wifi', changes: [{ band: 'guest', enabled: true }] };
+  const block = { kind: 'block', mac: '02:00:00:00:00:01', blocked: true };
   const channel = { kind: 'wifi', changes: [{ band: '5', ssid: 'A', channel: 36 }] };
 
   test.each([
@@ -71,6 +72,8 @@ describe('the route', () => {
       facts('up', ['wifi-channel'], ['wifi-channel', 'neighbour-scan']),
       'remote',
     ],
+    [block, facts('up', ['block'], ['block']), 'local'],
+    [block, { ...facts('up', ['block'], ['block']), beyondLan: true }, 'remote'],
     [{ kind: 'restart' }, facts('down', ['restart'], ['restart']), 'local'],
     [{ kind: 'firmware', version: '2' }, facts('down', ['firmware'], ['firmware']), null],
     [{ kind: 'firmware', version: '3' }, facts('up', ['firmware'], ['firmware']), 'remote'],

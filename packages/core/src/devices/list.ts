@@ -86,7 +86,11 @@ export type UsageWindow = 'now' | 'today' | 'month';
 
 /** Bytes a second for `now`, otherwise bytes. */
 export function deviceTraffic({ record, online }: DeviceEntry, window: UsageWindow): number | null {
-  if (window !== 'now') return usageBytes(record?.[window] ?? null);
+  if (window !== 'now') {
+    const usage = record?.[window] ?? null;
+    // "At least nothing" is all that a first reading gives, and is no measurement.
+    return usage?.atLeast && !usageBytes(usage) ? null : usageBytes(usage);
+  }
   return online && record?.rate ? record.rate.downBytesPerS + record.rate.upBytesPerS : null;
 }
 

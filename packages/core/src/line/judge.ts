@@ -1,5 +1,6 @@
 import { ALL_PARTS, partObservedMs, type PartName, type Reading } from '../modem';
 import { MINUTE, SECOND, toInstant } from '../time';
+import { blindSpots } from './blind-spots';
 import { STALE_AFTER_MS, UNKNOWN_FACTS, type LineFacts } from './facts';
 import { isLinkLost, linkHealthFigures } from './figures';
 import { areaOutage, connection, isRestarting, repeatedDrops } from './rules/connection';
@@ -132,19 +133,21 @@ export function judgeLine(reading: Reading, known: LineFacts | null, nowMs: numb
   const chain = CHAIN_LINKS.filter((link) => link !== 'repeater' || reading.repeaters?.length).map(
     (link) => ({ link, state: stateOf(link, findings, situation) }),
   );
+  const unchecked = blindSpots(situation);
 
   const [first] = findings;
   if (first?.severity === 'fault') {
     const { link: culprit, step: nextStep } = FINDINGS[first.code];
     const { code, evidence, since } = first;
     const expectedFix = facts.outage?.expectedFix ?? null;
-    return { culprit, code, chain, findings, evidence, since, expectedFix, nextStep };
+    return { culprit, code, chain, findings, unchecked, evidence, since, expectedFix, nextStep };
   }
   return {
     culprit: 'none',
     code: 'healthy',
     chain,
     findings,
+    unchecked,
     evidence: situation.line ? linkHealthFigures(situation.line, facts) : [],
     since: connectedSince(situation, reading),
     expectedFix: null,

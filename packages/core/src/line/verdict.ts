@@ -93,6 +93,10 @@ export type Finding = z.infer<typeof findingSchema>;
 export const linkStateSchema = z.enum(['ok', 'note', 'fault', 'unknown']);
 export type LinkState = z.infer<typeof linkStateSchema>;
 
+/** Causes that not every route can see. */
+export const blindSpotSchema = z.enum(['wifi', 'quality', 'drops', 'dns']);
+export type BlindSpot = z.infer<typeof blindSpotSchema>;
+
 export const verdictSchema = z.object({
   culprit: culpritSchema,
   /** The winning fault's code. That fault is `findings[0]`. */
@@ -101,6 +105,8 @@ export const verdictSchema = z.object({
   chain: z.array(z.object({ link: chainLinkSchema, state: linkStateSchema })),
   /** Faults, upstream first, then notes. */
   findings: z.array(findingSchema),
+  /** What could not be ruled out for want of a reading. */
+  unchecked: z.array(blindSpotSchema),
   /** The figures behind the fault, or those that show the line to be healthy. */
   evidence: z.array(lineFigureSchema),
   /** When the fault began, or the healthy line last connected. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { AccountKind, Line } from '../account';
-import { gradeDeviceSignal } from '../devices';
+import { gradeDeviceSignal, guessDeviceType } from '../devices';
 import type { FindingCode, NextStep, Snapshot, Verdict } from '../line';
-import { isDeviceOnline } from '../modem';
+import { isDeviceOnline, mayBeOnWifi, type DeviceReading } from '../modem';
 import { findTvBoxes, type TvModel } from './tv';
 
 export const LINE_SERVICES = ['internet', 'mail', 'phone', 'tv'] as const;
@@ -55,6 +55,11 @@ export const diagnosisSchema = z.object({
     'voice-unknown',
     'tv-fine',
     'tv-weak',
+    'tv-set-weak',
+    'tv-line-full',
+    'tv-repeater',
+    'tv-crowded',
+    'tv-unmeasured',
     'tv-offline',
     'tv-blocked',
     'tv-missing',
@@ -126,18 +131,47 @@ function ofVoice({ voice, verdict }: Snapshot): Result {
   return { outcome, fix: 'handset' };
 }
 
-function ofTv({ devices, verdict }: Snapshot, models: TvModel[]): Result {
+const isWeak = (device: DeviceReading): boolean =>
+  mayBeOnWifi(device) && gradeDeviceSignal(device) === 'poor';
+
+/** Why a picture stalls although the line is sound and no box is cut off. */
+function whyTvStalls({ devices, verdict }: Snapshot, boxes: DeviceReading[]): Result | null {
+  const found = (...codes: FindingCode[]): boolean =>
+    verdict.findings.some(({ code }) => codes.includes(code));
+  const sets = (devices ?? []).filter(({ name }) => guessDeviceType(name, null) === 'tv');
+  const wireless = [...boxes, ...sets].filter(mayBeOnWifi);
+
+  if (boxes.some(isWeak)) return { outcome: 'tv-weak', fix: 'tv-signal' };
+  if (found('device-saturating', 'line-full', 'line-busy')) {
+    return { outcome: 'tv-line-full', fix: 'heavy-use' };
+  }
+  if (found('weak-backhaul') && wireless.some(({ repeaterId }) => repeaterId)) {
+    return { outcome: 'tv-repeater', fix: 'repeater' };
+  }
+  if (sets.some(isWeak)) return { outcome: 'tv-set-weak', fix: 'wifi-signal' };
+  if (found('wifi-interference') && wireless.length > 0) {
+    return { outcome: 'tv-crowded', fix: 'wifi-channel' };
+  }
+  return boxes.some((box) => mayBeOnWifi(box) && gradeDeviceSignal(box) === 'unknown')
+    ? { outcome: 'tv-unmeasured', fix: 'tv-signal' }
+    : null;
+}
+
+function ofTv(snapshot: Snapshot, models: TvModel[]): Result {
+  const { devices, verdict } = snapshot;
   if (isLinePoor(verdict)) return ofLine(verdict);
-  if (!devices || models.length === 0) return { outcome: 'tv-unknown', fix: 'tv-restart' };
+  if (!devices || models.length === 0) {
+    return whyTvStalls(snapshot, []) ?? { outcome: 'tv-unknown', fix: 'tv-restart' };
+  }
   const boxes = findTvBoxes(devices, models).map(({ device }) => device);
-  const online = boxes.filter(isDeviceOnline);
   if (boxes.length === 0) return { outcome: 'tv-missing', fix: 'tv-connect' };
   if (boxes.some(({ blocked }) => blocked)) return { outcome: 'tv-blocked', fix: 'unblock' };
   // Modems go on listing a box that was replaced, so one that is off counts only if all are.
-  if (online.length === 0) return { outcome: 'tv-offline', fix: 'tv-connect' };
-  return online.some((box) => box.link !== 'cable' && gradeDeviceSignal(box) === 'poor')
-    ? { outcome: 'tv-weak', fix: 'tv-signal' }
-    : { outcome: 'tv-fine', fix: 'tv-restart' };
+  if (!boxes.some(isDeviceOnline)) {
+    const cutOff = verdict.code === 'wifi-off' && boxes.some(({ link }) => link !== 'cable');
+    return cutOff ? ofLine(verdict) : { outcome: 'tv-offline', fix: 'tv-connect' };
+  }
+  return whyTvStalls(snapshot, boxes) ?? { outcome: 'tv-fine', fix: 'tv-restart' };
 }
 
 interface Evidence {

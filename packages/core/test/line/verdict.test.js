@@ -198,3 +198,19 @@ describe('whatever the modem reports', () => {
       if (!works) expect(judge(home).culprit).not.toBe('none');
     }));
 });
+
+describe('what was not checked', () => {
+  const whole = { line: DSL, devices: [deviceOf(1)] };
+  const known = { drops: [], dns: { at: ago(MINUTE), works: true } };
+
+  test.each([
+    ['everything was seen', whole, known, []],
+    ['one reading alone', whole, null, ['drops', 'dns']],
+    ['an old look-up', whole, { ...known, dns: { at: ago(HOUR), works: true } }, ['dns']],
+    ['no signals', { ...whole, devices: [deviceOf(1, { rssiDbm: null })] }, known, ['wifi']],
+    ['no light level', { ...whole, line: { ...FIBRE, rxPowerDbm: null } }, known, ['quality']],
+    ['a network cable', { ...whole, line: { ...UP, access: 'ethernet' } }, known, []],
+  ])('%s', (_, parts, facts, unchecked) => {
+    expect(judge(parts, facts)).toMatchObject({ code: 'healthy', unchecked });
+  });
+});

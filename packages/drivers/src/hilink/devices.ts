@@ -78,7 +78,8 @@ export async function readDevices(session: Session, brief: boolean): Promise<Dev
   }
   return devices.map((device) => ({
     ...device,
-    blocked: device.link !== 'cable' && isBlocked(filters, device.mac),
+    // The filter is the Wi-Fi's, so it does not show a block that the operator's ACS put on a cable.
+    blocked: device.link === 'cable' ? null : isBlocked(filters, device.mac),
   }));
 }
 

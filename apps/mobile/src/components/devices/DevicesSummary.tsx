@@ -10,11 +10,15 @@ export function DevicesSummary({ entries }: { entries: DeviceEntry[] }): ReactEl
   const [heaviest] = topDeviceUsers(entries, 'today', 1);
   const weak = entries.filter(DEVICE_FILTERS.weak);
   const judged = entries.some(({ quality }) => quality);
+  const unmeasured = entries.filter(
+    ({ online, reading, quality }) => online && reading?.link !== 'cable' && !quality,
+  );
+  const noneWeak = unmeasured.length
+    ? t('summary.noneWeakOfSome', { count: unmeasured.length })
+    : t('summary.noneWeak');
   const sentences = [
     heaviest && t('summary.heaviest', { name: name(heaviest) }),
-    weak[0]
-      ? t('summary.weak', { count: weak.length, name: name(weak[0]) })
-      : judged && t('summary.noneWeak'),
+    weak[0] ? t('summary.weak', { count: weak.length, name: name(weak[0]) }) : judged && noneWeak,
   ].filter(Boolean);
 
   return (

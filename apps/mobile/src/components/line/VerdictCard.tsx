@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGivenNames } from '@/hooks/devices/useGivenNames';
-import { useVerdictWords } from '@/hooks/line/useVerdictWords';
+import { isInHome, useVerdictWords } from '@/hooks/line/useVerdictWords';
 import { useAccount } from '@/hooks/session/useAccount';
 import { space, useTheme } from '@/theme';
 import { Button } from '../Button';
@@ -40,7 +40,10 @@ export function VerdictCard({
   const evidence = detailed
     ? verdict.evidence
     : verdict.evidence.filter(({ grade }) => grade === 'poor').slice(0, 1);
-  const others = detailed ? verdict.findings.slice(1) : [];
+  // One weak device must not hide another that fills the line.
+  const others = verdict.findings
+    .slice(1)
+    .filter(({ severity }) => detailed || (severity === 'fault' && isInHome(verdict)));
 
   return (
     <Card testID="verdict">

@@ -21,6 +21,13 @@ export function AssistantReply({ question, answer }: Props): ReactElement {
   const { t } = useTranslation('support');
   const language = useLanguage();
   const report = { variant: 'secondary', description: question } as const;
+  const diagnose = (
+    <Button
+      variant="secondary"
+      label={t('diagnose.title')}
+      onPress={() => router.push('/support/diagnose')}
+    />
+  );
 
   switch (answer.kind) {
     case 'diagnosis': {
@@ -38,11 +45,7 @@ export function AssistantReply({ question, answer }: Props): ReactElement {
       return (
         <>
           <FixSteps fix={answer.fix} />
-          <Button
-            variant="secondary"
-            label={t('diagnose.title')}
-            onPress={() => router.push('/support/diagnose')}
-          />
+          {diagnose}
         </>
       );
     case 'guide': {
@@ -77,6 +80,7 @@ export function AssistantReply({ question, answer }: Props): ReactElement {
       return (
         <Card>
           <Text>{t(`assistant.says.${answer.kind}`)}</Text>
+          {answer.kind === 'no-tv' && diagnose}
           {answer.kind === 'unknown' && <ReportButton {...report} />}
           {answer.kind === 'technician' && <ReportButton variant="secondary" />}
         </Card>

@@ -41,7 +41,7 @@ export function WifiState({ wifi, children }: Props): ReactNode {
   const unlisted = networks || status?.absent === 'unsupported' || status?.absent === 'refused';
   return (
     <ErrorState
-      title={t('unavailable.title')}
+      title={t(unlisted && !error ? 'unavailable.unlistedTitle' : 'unavailable.title')}
       message={error ? errorText(error) : t(`unavailable.${unlisted ? 'unlisted' : 'unread'}`)}
       onRetry={() => void refresh()}
     />

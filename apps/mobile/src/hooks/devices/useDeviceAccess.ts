@@ -2,10 +2,12 @@ import { lanBlockObstacle, type DeviceEntry } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { recallLan } from '@/services/lan-memory.service';
+import { canRemotely } from '@/services/operation-route.service';
 import { confirm } from '@/stores/confirm.store';
 import { useConnection } from '../modem/useConnection';
 import { useOperation } from '../operations/useOperation';
 import { useOperationAbility } from '../operations/useOperationAbility';
+import { useRouteFacts } from '../operations/useRouteFacts';
 import { useTimers } from '../operations/useTimers';
 import { useLine } from '../session/useLine';
 import { useFormat } from '../useFormat';
@@ -40,7 +42,9 @@ export function useDeviceAccess(entry: DeviceEntry): DeviceAccess {
     queryKey: ['lan-driver', id],
     queryFn: async () => (await recallLan(id)).access?.driver ?? null,
   });
-  const obstacle = route === 'local' && !entry.blocked && lanBlockObstacle(entry.reading, driver);
+  const remoteCan = canRemotely('block', useRouteFacts());
+  const onlyLan = route === 'local' && !remoteCan;
+  const obstacle = onlyLan && !entry.blocked && lanBlockObstacle(entry.reading, driver);
   const free = allowed && !task.running && !task.starting;
   const timed = timers.canTime('block');
   const limit = obstacle || (allowed && !timed && !entry.blocked && 'no-timer');

@@ -1,19 +1,23 @@
 import { historyRoutes, lineRoutes, MINUTE } from '@modem/core';
 import { useEffect } from 'react';
 import { reloadRoute } from '@/services/query.service';
+import { useSettled } from '@/stores/launch.store';
 import { useSnapshot } from '../modem/useSnapshot';
 import { useLine } from '../session/useLine';
 import { useLineQuery } from '../useLineQuery';
 
-const CHECK_EVERY_MS = 2 * MINUTE;
+const CLOSELY = { pollMs: 2 * MINUTE };
+/** Just often enough for the answer to count in the verdict. */
+const SPARINGLY = { pollMs: 15 * MINUTE, staleMs: 10 * MINUTE };
 
 /** Has the modem try DNS while the screen is open, and reloads the verdict if that changes it. */
-export function useDnsCheck(): void {
+export function useDnsCheck(closely: boolean): void {
+  const settled = useSettled();
   const { id, managed } = useLine();
   const { snapshot, facts } = useSnapshot();
   const { data, dataUpdatedAt } = useLineQuery(historyRoutes.checkDns, {
-    enabled: managed && facts?.contact === 'answering',
-    pollMs: CHECK_EVERY_MS,
+    enabled: settled && managed && facts?.contact === 'answering',
+    ...(closely ? CLOSELY : SPARINGLY),
   });
   const blamed = snapshot?.verdict.findings.some(({ code }) => code === 'dns-failing') ?? false;
   const outdated = data?.works === blamed;

@@ -53,12 +53,15 @@ const STEP_SCREENS = {
 
 const BOUND_SIGNS = { 'upper-end': '≥ ', 'lower-end': '≤ ' };
 
-const isInHome = ({ culprit }: Verdict): boolean =>
+export const isInHome = ({ culprit }: Verdict): boolean =>
   culprit === 'device' || culprit === 'wifi' || culprit === 'repeater';
 
-/** "Your line is fine" is said only of a line that was seen, with nothing to note on it. */
 const isLineClear = ({ chain }: Verdict): boolean =>
   chain.some(({ link, state }) => link === 'line' && state === 'ok');
+
+/** "Your line is fine" is said only of a clear line whose signal and past were both seen. */
+const isLineProven = (verdict: Verdict): boolean =>
+  isLineClear(verdict) && !verdict.unchecked.some((spot) => spot === 'quality' || spot === 'drops');
 
 function toneOf(verdict: Verdict): Tone {
   if (verdict.culprit === 'none') return 'good';
@@ -90,18 +93,22 @@ export function useVerdictWords(nameOf?: (mac: string) => string | null): Verdic
     headline(verdict) {
       const tone = toneOf(verdict);
       const [first] = verdict.findings;
+      const ofLine = t(isLineProven(verdict) ? 'verdict.lineFine' : 'verdict.lineWorks');
+      const spots = verdict.unchecked.map((spot) => t(`unchecked.${spot}`)).join('; ');
+      const caveat = spots && ` ${t('verdict.unchecked', { spots })}`;
       if (!first || verdict.code === 'healthy') {
         const note = first && finding(first);
         const detail = note ? `${note.title} ${note.detail}` : t('finding.healthy.detail');
-        const title = t(isLineClear(verdict) ? 'verdict.lineFine' : 'verdict.lineWorks');
-        return { tone, title, detail };
+        return { tone, title: ofLine, detail: detail + caveat };
       }
       const { title, detail } = finding(first);
-      const reassure = isInHome(verdict) && isLineClear(verdict);
+      if (isInHome(verdict) && isLineClear(verdict)) {
+        return { tone, title: `${ofLine} ${title}`, detail: detail + caveat };
+      }
       const when = verdict.expectedFix && format.dateTime(verdict.expectedFix);
       return {
         tone,
-        title: reassure ? `${t('verdict.lineFine')} ${title}` : title,
+        title,
         detail: when ? `${detail} ${t('verdict.expectedFix', { when })}` : detail,
       };
     },

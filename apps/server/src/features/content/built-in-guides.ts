@@ -97,6 +97,30 @@ export const BUILT_IN_GUIDES: Guide[] = [
     },
   },
   {
+    id: 'firmware',
+    topic: 'internet',
+    video: null,
+    title: { en: 'Firmware and software updates', it: 'Aggiornamento del firmware' },
+    summary: {
+      en: 'Install the latest version of your modem’s or router’s software.',
+      it: 'Aggiorna il modem o router all’ultima versione del suo software.',
+    },
+    steps: {
+      en: [
+        'Charge this phone to at least 20%.',
+        'Open the Modem tab and scroll down to Maintenance. It says whether a new version is on offer.',
+        'Choose Update firmware, and leave the modem plugged in. It can take up to 30 minutes.',
+        'The Internet stops while the modem restarts. The app tells you when it has finished.',
+      ],
+      it: [
+        'Carica questo telefono almeno al 20%.',
+        'Apri la scheda Modem e scorri fino a Manutenzione. Lì vedi se c’è una nuova versione.',
+        'Scegli Aggiorna firmware e lascia il modem collegato. Può richiedere fino a 30 minuti.',
+        'Internet si interrompe mentre il modem si riavvia. L’app ti avvisa quando ha finito.',
+      ],
+    },
+  },
+  {
     id: 'speed-test',
     topic: 'internet',
     video: null,

@@ -30,7 +30,8 @@ export function isRestarting({ line, facts: { restartAskedAt }, nowMs }: Situati
   return !line || isLinkLost(line) || line.online === false;
 }
 
-export function connection({ line, modem, facts, nowMs }: Situation): Finding[] {
+export function connection(situation: Situation): Finding[] {
+  const { line, modem, facts } = situation;
   if (!line) return [];
   const evidence = linkHealthFigures(line, facts);
 
@@ -53,9 +54,13 @@ export function connection({ line, modem, facts, nowMs }: Situation): Finding[] 
     if (starting) return fault('connecting');
     return fault(line.state === 'up' ? 'no-session' : 'no-internet', evidence);
   }
-  const { dns } = facts;
+  return dnsWorks(situation) === false ? fault('dns-failing', evidence) : [];
+}
+
+/** Null where the modem does not say, and has not been made to try lately. */
+export function dnsWorks({ line, facts: { dns }, nowMs }: Situation): boolean | null {
   const checked = dns && nowMs - Date.parse(dns.at) <= STALE_AFTER_MS ? dns.works : null;
-  return (line.dnsWorks ?? checked) === false ? fault('dns-failing', evidence) : [];
+  return line?.dnsWorks ?? checked;
 }
 
 const DROP_FINDINGS: [FindingCode, DropCause[]][] = [

@@ -7,7 +7,7 @@ import { DemoControls } from '@/components/demo/Demo';
 import { DevicesCard } from '@/components/devices/DevicesCard';
 import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
-import { VerdictCard } from '@/components/line/VerdictCard';
+import { PresentVerdict } from '@/components/line/PresentVerdict';
 import { LanPrompt } from '@/components/modem/LanPrompt';
 import { ModemCard } from '@/components/modem/ModemCard';
 import { Shortcuts } from '@/components/modem/Shortcuts';
@@ -64,7 +64,7 @@ export default function ModemHome(): ReactNode {
       {snapshot ? (
         <>
           <ModemCard snapshot={snapshot} facts={facts} busy={busy} />
-          {!busy && <VerdictCard snapshot={snapshot} />}
+          <PresentVerdict snapshot={snapshot} />
         </>
       ) : loading ? (
         <>

@@ -5,12 +5,11 @@ import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { ErrorState } from '@/components/ErrorState';
 import { LastDayCard } from '@/components/line/LastDayCard';
 import { LineFigures } from '@/components/line/LineFigures';
+import { PresentVerdict } from '@/components/line/PresentVerdict';
 import { ShareReport } from '@/components/line/ShareReport';
 import { TestButtons } from '@/components/line/TestButtons';
-import { VerdictCard } from '@/components/line/VerdictCard';
 import { Screen } from '@/components/Screen';
 import { SkeletonCard } from '@/components/Skeleton';
-import { useDnsCheck } from '@/hooks/line/useDnsCheck';
 import { useLineStatus } from '@/hooks/line/useLineStatus';
 import { useLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
@@ -29,14 +28,13 @@ export default function LineScreen(): ReactElement {
   const { technology } = useLine();
   const { snapshot, facts, loading, error, refresh } = useLineStatus(POLLING);
   const errorText = useErrorText();
-  useDnsCheck();
 
   return (
     <Screen title={t('title')} subtitle={t(`technology.${technology}`)} onRefresh={refresh}>
       {snapshot ? (
         <>
           <ConnectionBanner />
-          <VerdictCard snapshot={snapshot} detailed />
+          <PresentVerdict snapshot={snapshot} detailed />
           <TestButtons />
           <LineFigures snapshot={snapshot} facts={facts} />
           <LastDayCard />

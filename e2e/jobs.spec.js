@@ -1,0 +1,73 @@
+// What a customer opens the app for, across the screens that have to agree on it.
+import { expect, modeBadge, shown, test } from './support/fixtures.js';
+import { confirmWith, restart } from './support/operations.js';
+import { button } from './support/wifi.js';
+
+const verdict = (page) => page.getByTestId('verdict').filter({ visible: true });
+
+test('Home finds failing DNS by itself', async ({ page, signIn }) => {
+  await signIn('family', { technology: 'FTTC', switches: { 'line-fault': 'dns-failing' } });
+  await expect(verdict(page)).toContainText('websites cannot be found');
+});
+
+test('a HiLink modem read alone owns up to what it cannot see', async ({ page, signIn }) => {
+  const switches = { management: 'none', 'home-fault': 'weak-device' };
+  await signIn('family', { technology: 'FWA', switches });
+  await expect(verdict(page)).toContainText(/Not checked: .*whether websites can be found/);
+});
+
+test('a full line shows beside weak Wi-Fi, and explains the TV', async ({ page, signIn }) => {
+  const line = await signIn('home');
+  await expect(verdict(page)).toContainText('Bedroom TV has a weak Wi-Fi signal');
+  await page.goto('/support/tv');
+  await expect(shown(page, 'A TV has a weak Wi-Fi signal')).toBeVisible();
+
+  await line.flip('home-fault', 'saturating-device');
+  await line.flip('clock', 600);
+  await button(page, 'Check again').click();
+  await expect(shown(page, 'Your line is full')).toBeVisible();
+  await page.getByRole('tab', { name: 'Modem' }).click();
+  await expect(verdict(page)).toContainText(/is filling the line|using your whole line/);
+});
+
+test('a restart takes the verdict’s place on Home and Line', async ({ page, signIn }) => {
+  const line = await signIn('home');
+  await expect(modeBadge(page)).toContainText('Local');
+  await restart(page);
+  const notice = shown(page, 'We will tell you when it is back');
+  await expect(notice).toBeVisible();
+  await button(page, 'Line').click();
+  await expect(page).toHaveURL(/line$/);
+  await expect(notice).toBeVisible();
+  await expect(verdict(page)).toHaveCount(0);
+
+  await line.flip('clock', 60);
+  await expect(shown(page, 'Your modem is back')).toBeVisible();
+  await expect(verdict(page)).toBeVisible();
+});
+
+test('a wired device that HiLink cannot block goes by the backend', async ({ page, signIn }) => {
+  const line = await signIn('family', { technology: 'FWA', path: '/modem/devices' });
+  await page.getByTestId('device-row').filter({ hasText: 'ThinkPad T14', visible: true }).click();
+  await button(page, 'Block').click();
+  await confirmWith(page, 'Block');
+  await expect(shown(page, 'Blocked until you unblock it.')).toBeVisible();
+
+  await page.reload();
+  await button(page, 'Unblock').click();
+  await expect(shown(page, 'It can use the Internet.')).toBeVisible();
+  const done = { state: 'done', route: 'remote' };
+  await expect.poll(() => line.call('GET', '/operations')).toMatchObject([done, done]);
+});
+
+test('a relaunch asks again, however recent the stored answer', async ({ page, signIn }) => {
+  await page.clock.setFixedTime(Date.now());
+  const line = await signIn('home', { switches: { phone: 'away' } });
+  await expect(shown(page, 'FRITZ!Box 5690 Pro')).toBeVisible();
+  const stored = () => Object.keys(localStorage).some((key) => key.includes('/snapshot'));
+  await page.waitForFunction(stored);
+  await line.flip('modem', 'replace');
+  await line.call('GET', '/snapshot?wake=now');
+  await page.reload();
+  await expect(shown(page, /XX230v/).first()).toBeVisible();
+});
