@@ -1,10 +1,10 @@
 import { lineTestRoutes, toInstant, type TestFinding, type TestResult } from '@modem/core';
 import { randomUUID } from 'expo-crypto';
 import { enqueue } from './outbox.service';
-import { queryClient, routeKey } from './query.service';
+import { reloadRoute } from './query.service';
 
 export const refreshTestHistory = (lineId: string): void =>
-  void queryClient.invalidateQueries({ queryKey: routeKey(lineTestRoutes.history, lineId) });
+  void reloadRoute(lineTestRoutes.history, lineId);
 
 /** Puts a result in History. It is kept on the phone until the backend has it. */
 export async function saveTestResult<Finding extends TestFinding>(

@@ -10,7 +10,7 @@ import { randomUUID } from 'expo-crypto';
 import { api } from './api.service';
 import { currentSnapshot, refreshModem } from './modem.service';
 import { passphrasesQuery } from './passphrases.service';
-import { queryClient, routeKey } from './query.service';
+import { queryClient, reloadRoute } from './query.service';
 
 /** Reads the Wi-Fi afresh and has the backend keep it. */
 export async function backUpWifi(lineId: string): Promise<void> {
@@ -30,5 +30,5 @@ export async function backUpWifi(lineId: string): Promise<void> {
     params: { id: lineId, backupId: randomUUID() },
     body: { at: toInstant(Date.now()), model, serial, networks, passwords },
   });
-  await queryClient.invalidateQueries({ queryKey: routeKey(wifiRoutes.backups, lineId) });
+  await reloadRoute(wifiRoutes.backups, lineId);
 }

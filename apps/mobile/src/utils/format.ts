@@ -105,7 +105,7 @@ function createFormat(language: AppLanguage): Format {
     duration,
     percent: (value, maxDecimals = 0) =>
       known(value) ? `${number(value, maxDecimals)}%` : UNKNOWN,
-    band: (band) => unit(Number(band), 'GHz'),
+    band: (band) => `${number(Number(band))}\u00A0GHz`,
     rate: (kbps) => scaled(kbps, RATE_UNITS),
     bytes: (bytes) => scaled(bytes, BYTE_UNITS),
     date: moment(day),

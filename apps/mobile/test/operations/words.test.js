@@ -41,14 +41,16 @@ test.each(['it', 'en'])('every outcome of every request has words in %s', async 
 test('a name stays text, and an unconfirmed password is owned up to', () => {
   const operation = operationFor(REQUESTS[0], { state: 'unknown', problem: 'silent' });
   operation.result.bands = [{ band: '5', applied: false, password: 'unconfirmed' }];
-  expect(describeChanges(operation)).toEqual(['5 GHz: name “{{bands}} <R&D>”, new password']);
-  expect(describeOutcome(operation).message).toContain('Either password may be in use on: 5 GHz');
+  expect(describeChanges(operation)).toEqual(['5\u00A0GHz: name “{{bands}} <R&D>”, new password']);
+  expect(describeOutcome(operation).message).toContain(
+    'Either password may be in use on: 5\u00A0GHz',
+  );
 });
 
 test("a band is written in the customer's language", async () => {
   await i18n.changeLanguage('it');
   const operation = operationFor({ kind: 'wifi', changes: [{ band: '2.4', enabled: true }] });
-  expect(describeChanges(operation)[0]).toMatch(/^2,4 GHz/);
+  expect(describeChanges(operation)[0]).toMatch(/^2,4\sGHz/);
 });
 
 describe('the route', () => {

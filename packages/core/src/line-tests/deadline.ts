@@ -1,5 +1,5 @@
 import type { Clock } from '../time';
-import { TestError } from './results';
+import { TestError } from './errors';
 
 /**
  * Runs `work` until it ends, `signal` cancels it or `limitMs` pass. Whatever it still has under way

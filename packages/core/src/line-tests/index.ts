@@ -1,3 +1,4 @@
+export * from './errors';
 export * from './librespeed';
 export * from './meter';
 export * from './results';

@@ -1,5 +1,5 @@
 // The client side of LibreSpeed's endpoints. It refuses whatever would make a line look faster.
-import { TestError } from './results';
+import { TestError } from './errors';
 import { MAX_UPLOAD_BYTES, type SpeedTransport } from './speed-engine';
 import {
   FRESH_AND_ANONYMOUS,

@@ -1,3 +1,5 @@
+import { sumOf } from '../numbers';
+
 export const SPEED_STEP_MS = 250;
 /** A point of the chart averages this many steps, since bytes arrive in bursts. */
 const SMOOTHING_STEPS = 3;
@@ -17,7 +19,7 @@ export function createMeter(lengthMs: number): Meter {
 
   function mbps(fromMs: number, toMs: number): number {
     const counted = steps.slice(fromMs / SPEED_STEP_MS, toMs / SPEED_STEP_MS);
-    return (8 * counted.reduce((sum, bytes) => sum + bytes, 0)) / (toMs - fromMs) / 1000;
+    return (8 * sumOf(counted)) / (toMs - fromMs) / 1000;
   }
 
   return {

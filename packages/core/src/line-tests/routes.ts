@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { route, topic } from '../api';
 import { lineReadingSchema } from '../modem';
 import { instantSchema } from '../time';
-import { testFailureSchema, testKindSchema, testResultSchema } from './results';
+import { testFailureSchema } from './errors';
+import { testKindSchema, testResultSchema } from './results';
 import { areaTestSetupsSchema, testSetupSchema } from './setup';
 
 export const MEBIBYTE = 2 ** 20;

@@ -1,8 +1,10 @@
 // Four streams down, then three up. Each way drops 2 s of warm-up and measures 8 s, pinging throughout.
+import { clamp } from '../numbers';
 import { SECOND, type Clock } from '../time';
 import { withDeadline } from './deadline';
+import { TestError } from './errors';
 import { createMeter, SPEED_STEP_MS } from './meter';
-import { TestError, type SpeedMeasurement } from './results';
+import type { SpeedMeasurement } from './results';
 import { MEBIBYTE, type SpeedPhase } from './routes';
 import { jitterOf, medianOf } from './statistics';
 
@@ -82,7 +84,7 @@ function uploadStream(
     await transport.upload(bytes, signal);
     onBytes(bytes);
     const growth = Math.min(8, aimMs / (clock.now() - sentAt));
-    bytes = Math.round(Math.min(mostBytes, Math.max(MIN_UPLOAD_BYTES, bytes * growth)));
+    bytes = Math.round(clamp(bytes * growth, MIN_UPLOAD_BYTES, mostBytes));
   };
 }
 

@@ -1,32 +1,29 @@
-import { measuredSpeedLimit, type WifiSpeedEstimate } from '../devices';
+import { estimateWifiSpeed, measuredSpeedLimit, type WifiSpeedEstimate } from '../devices';
 import {
+  factsOfPlan,
   gradeBufferbloat,
   gradePlanShare,
   lineCapacityKbps,
-  UNKNOWN_FACTS,
   worstGrade,
   type BufferbloatGrade,
   type Grade,
-  type LineFacts,
+  type LinePlan,
 } from '../line';
-import { UNKNOWN_LINE, type LineReading } from '../modem';
+import { UNKNOWN_LINE, type DeviceReading, type LineReading, type Repeater } from '../modem';
 import { testStatusOf, type SpeedData, type SpeedMeasurement, type TestFinding } from './results';
 import { meanOf } from './statistics';
-
-type Plan = Pick<LineFacts, 'technology' | 'planDownKbps' | 'planUpKbps'>;
 
 /** The modem must beat the phone by this much to show that the Wi-Fi held it back. */
 const CLEARLY_FASTER = 1.25;
 
 /** The sync rate where that is below the plan, else the plan. Never a nominal fibre or cell rate. */
-export function expectedSpeed(line: LineReading | null, plan: Plan): SpeedData['expected'] {
-  const { technology, planDownKbps, planUpKbps } = plan;
-  const facts = { ...UNKNOWN_FACTS, technology, planDownKbps, planUpKbps };
+export function expectedSpeed(line: LineReading | null, plan: LinePlan): SpeedData['expected'] {
+  const facts = factsOfPlan(plan);
   const downKbps = lineCapacityKbps(line ?? UNKNOWN_LINE, facts, 'down');
   const upKbps = lineCapacityKbps(line ?? UNKNOWN_LINE, facts, 'up');
   if (downKbps === null) return null;
   return {
-    basis: downKbps === planDownKbps ? 'plan' : 'sync',
+    basis: downKbps === plan.planDownKbps ? 'plan' : 'sync',
     downMbps: downKbps / 1000,
     upMbps: upKbps && upKbps / 1000,
   };
@@ -83,6 +80,17 @@ export interface PhonePath {
   estimate: WifiSpeedEstimate | null;
   /** What the modem itself has just measured, with no Wi-Fi in the way. */
   modemMbps: number | null;
+}
+
+/** What a device's Wi-Fi should carry, through its repeater and up to the line's own limit. */
+export function estimateDevicePath(
+  device: DeviceReading | undefined,
+  repeaters: Repeater[] | null | undefined,
+  expected: SpeedData['expected'],
+): WifiSpeedEstimate | null {
+  if (!device) return null;
+  const repeater = repeaters?.find(({ id }) => id === device.repeaterId) ?? null;
+  return estimateWifiSpeed(device, repeater, expected && expected.downMbps * 1000);
 }
 
 function limitOf(

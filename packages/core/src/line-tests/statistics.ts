@@ -1,5 +1,7 @@
+import { sumOf } from '../numbers';
+
 export const meanOf = (values: readonly number[]): number | null =>
-  values.length ? values.reduce((sum, value) => sum + value, 0) / values.length : null;
+  values.length ? sumOf(values) / values.length : null;
 
 export function medianOf(values: readonly number[]): number | null {
   const sorted = [...values].sort((a, b) => a - b);

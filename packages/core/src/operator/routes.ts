@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { route } from '../api';
+import { healthRoute, route } from '../api';
 import { accountPasswordSchema, modemDetailsSchema, newAccountSchema } from './schemas';
 
 export const MAX_IMPORT_BYTES = 64 * 1024 * 1024;
@@ -12,14 +12,8 @@ const importing = {
 } as const;
 
 export const operatorRoutes = {
-  health: route({
-    method: 'GET',
-    path: '/healthz',
-    summary: 'Whether this instance can serve, which it can while its database answers',
-    access: 'public',
-    response: z.object({ status: z.literal('ok') }),
-    limits: { perMinute: 1200 },
-  }),
+  health: healthRoute,
+
   openApi: route({
     method: 'GET',
     path: '/openapi.json',

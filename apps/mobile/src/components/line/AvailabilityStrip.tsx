@@ -1,4 +1,4 @@
-import { DAY, type Availability, type LineHistory } from '@modem/core';
+import { clamp, DAY, type Availability, type LineHistory } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
@@ -61,7 +61,7 @@ export function AvailabilityStrip({ history }: { history: LineHistory }): ReactE
 
   function touch({ nativeEvent }: GestureResponderEvent): void {
     const index = Math.floor((CELLS * nativeEvent.locationX) / width);
-    setTouched(Math.min(CELLS - 1, Math.max(0, index)));
+    setTouched(clamp(index, 0, CELLS - 1));
   }
 
   return (

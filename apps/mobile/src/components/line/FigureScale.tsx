@@ -1,4 +1,4 @@
-import type { LineFigure } from '@modem/core';
+import { clamp, type LineFigure } from '@modem/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme';
@@ -11,7 +11,7 @@ export function FigureScale({ figure: { id, value, grade } }: { figure: LineFigu
   const scale = SCALES[id];
   if (!scale || !grade) return null;
   const [from, to] = scale;
-  const share = Math.min(0.98, Math.max(0.02, (value - from) / (to - from)));
+  const share = clamp((value - from) / (to - from), 0.02, 0.98);
 
   return (
     <View aria-hidden style={styles.scale}>

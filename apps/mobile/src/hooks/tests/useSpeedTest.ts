@@ -1,5 +1,5 @@
 import {
-  estimateWifiSpeed,
+  estimateDevicePath,
   expectedSpeed,
   judgeSpeed,
   MINUTE,
@@ -57,12 +57,11 @@ export function useSpeedTest(): SpeedTest {
     const now = currentSnapshot();
     const expected = expectedSpeed(now?.line ?? null, line);
     const phone = now?.devices?.find(({ mac, isCaller }) => isCaller ?? mac === phoneMac);
-    const repeater = now?.repeaters?.find(({ id }) => id === phone?.repeaterId) ?? null;
-    const lineKbps = expected && expected.downMbps * 1000;
+
     const { modem } = results;
     const recent = modem && startedAtMs - Date.parse(modem.startedAt) < COMPARABLE_MS;
     const finding = judgeSpeed(measurement, expected, {
-      estimate: phone ? estimateWifiSpeed(phone, repeater, lineKbps) : null,
+      estimate: estimateDevicePath(phone, now?.repeaters, expected),
       modemMbps: recent ? modem.data.downMbps : null,
     });
     return saveTestResult(line.id, finding, { ranOn: 'phone', startedAtMs });

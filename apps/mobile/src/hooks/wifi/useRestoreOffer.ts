@@ -1,4 +1,10 @@
-import { backupToOffer, wifiRoutes, type WifiBackupSummary } from '@modem/core';
+import {
+  backupToOffer,
+  sameSerial,
+  serialsDiffer,
+  wifiRoutes,
+  type WifiBackupSummary,
+} from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { inBackground } from '@/services/errors.service';
@@ -35,8 +41,8 @@ export function useRestoreOffer(eager: boolean): RestoreOfferState {
     queryFn: async () => (await accountStorage.get<Modems>(storageName(id))) ?? {},
     staleTime: Infinity,
   });
-  const open = !!modems && !!serial && modems.declined !== serial;
-  const replaced = open && !!modems.settled && modems.settled !== serial;
+  const open = !!modems && !!serial && !sameSerial(modems.declined, serial);
+  const replaced = open && serialsDiffer(modems.settled, serial);
   const { data, refetch } = useLineQuery(wifiRoutes.backups, { persist: true, enabled: eager });
   const backup = open ? backupToOffer(data ?? [], serial) : null;
 

@@ -1,5 +1,6 @@
 import {
   managedNetworks,
+  mayBeOnWifi,
   MINUTE,
   type KnownPasswords,
   type Network,
@@ -35,9 +36,7 @@ export function useWifi(): Wifi {
   for (const network of networks ?? []) {
     passwords[network.band] = passphrases.of(network).current?.password;
   }
-  const stations = state.snapshot?.devices?.filter(
-    ({ active, link }) => active !== false && link !== 'cable',
-  );
+  const stations = state.snapshot?.devices?.filter(mayBeOnWifi);
 
   return {
     ...state,

@@ -15,8 +15,7 @@ export function useWifiWords(): WifiWords {
   const { t } = useTranslation(['wifi', 'common']);
   const format = useFormat();
   const words: WifiWords = {
-    band: (band) =>
-      band === 'guest' ? t('guest.title') : `${format.number(Number(band))}\u00A0GHz`,
+    band: (band) => (band === 'guest' ? t('guest.title') : format.band(band)),
     bands(bands) {
       const names = bands.map(words.band);
       const last = names.pop() ?? '';

@@ -14,7 +14,7 @@ import {
 } from '@modem/core';
 import { and, eq, isNotNull, isNull, lte, ne, or } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Feature, Services } from '../../platform';
+import { checked, type Feature, type Services } from '../../platform';
 import { readLineState } from '../history/states';
 import { remoteDriver } from '../lines/records';
 import { testReachOnModem, testSpeedOnModem, type ModemRun } from './on-modem';
@@ -44,10 +44,7 @@ function failureOf(error: unknown): TestFailure {
 const thisTest = (lineId: string, id: string) =>
   and(eq(modemTests.lineId, lineId), eq(modemTests.id, id));
 
-function checkedId(id: string): string {
-  if (z.uuid().safeParse(id).success) return id;
-  throw new ApiError('invalid', 'the test id must be a UUID');
-}
+const checkedId = (id: string): string => checked(z.uuid(), id, 'the test id must be a UUID');
 
 async function findTest(
   { db, clock }: Services,

@@ -2,7 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import {
   ApiError,
   lineTestRoutes,
-  ModemError,
+  orNull,
   SECOND,
   signalTopic,
   toInstant,
@@ -24,12 +24,7 @@ export const serveSignal: Feature = (api, services) => {
   const streaming = new Set<string>();
 
   async function askModem(line: LineRecord): Promise<LiveSignal> {
-    const reading = await remoteDriver(services, line)
-      .read(['line'])
-      .catch((error: unknown) => {
-        if (error instanceof ModemError) return null;
-        throw error;
-      });
+    const reading = await orNull(remoteDriver(services, line).read(['line']));
     const at = reading?.parts.line?.observedAt ?? toInstant(clock.now());
     return { at, line: reading?.line ?? null };
   }

@@ -13,7 +13,7 @@ import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useLine } from '@/hooks/session/useLine';
 import { useSpeedTest } from '@/hooks/tests/useSpeedTest';
 import { useTargetTest } from '@/hooks/tests/useTargetTest';
-import { queryClient, routeKey } from '@/services/query.service';
+import { reloadRoute } from '@/services/query.service';
 
 const POLLING = { line: MINUTE / 2, devices: Infinity, repeaters: Infinity };
 
@@ -29,9 +29,7 @@ export default function TestsScreen(): ReactElement {
   const reload = (): Promise<unknown> =>
     Promise.all([
       refresh(),
-      ...[lineTestRoutes.history, lineTestRoutes.setup].map((route) =>
-        queryClient.invalidateQueries({ queryKey: routeKey(route, id) }),
-      ),
+      ...[lineTestRoutes.history, lineTestRoutes.setup].map((route) => reloadRoute(route, id)),
     ]);
 
   return (

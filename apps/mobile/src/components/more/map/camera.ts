@@ -1,4 +1,4 @@
-import type { Shop } from '@modem/core';
+import { clamp, type Shop } from '@modem/core';
 import { operator } from '@/config';
 
 export interface Town extends Pick<Shop, 'city' | 'latitude' | 'longitude'> {
@@ -57,7 +57,7 @@ export function layOutMap(towns: Town[], width: number, height: number): MapLayo
     (width - 2 * MAP_MARGIN) / across.span,
     (height - 2 * MAP_MARGIN) / down.span,
   );
-  const wanted = Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, Math.log2(fit / TILE_POINTS)));
+  const wanted = clamp(Math.log2(fit / TILE_POINTS), MIN_ZOOM, MAX_ZOOM);
   const zoom = Math.round(wanted);
   // Whole points, so that no seam shows between tiles.
   const tileSize = Math.floor(TILE_POINTS * 2 ** (wanted - zoom));
