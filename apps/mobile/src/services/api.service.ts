@@ -64,3 +64,10 @@ export async function api<R extends Route>(
   await renewToken(token);
   return callBackend(route, input, { ...options, token: accessToken() });
 }
+
+/** Which of these reasons the backend gave for a refusal, if any. */
+export const refusalReason = <Reason extends string>(
+  error: unknown,
+  reasons: readonly Reason[],
+): Reason | undefined =>
+  reasons.find((reason) => error instanceof ApiError && error.details.reason === reason);

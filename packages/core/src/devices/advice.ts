@@ -1,7 +1,7 @@
 import type { Repeater } from '../modem';
 import { localHour, periodAround } from '../periods';
 import type { DeviceEntry } from './list';
-import { gradeDeviceSignal, type QualityReason } from './quality';
+import { gradeBackhaul, gradeDeviceSignal, type QualityReason } from './quality';
 import { dayPartSchema, type DevicePoint, type WeakSpell } from './schemas';
 
 export type DeviceAdvice =
@@ -63,10 +63,7 @@ export function adviseDevice(
   if (signal === 'good' && reading.band === '2.4' && ('5' in seenOn || '6' in seenOn)) {
     advice.push({ code: 'move-to-5' });
   }
-  if (repeater?.backhaul !== 'cable' && repeater) {
-    const backhaul = { rssiDbm: repeater.backhaulRssiDbm, signalPercent: repeater.backhaulPercent };
-    if (gradeDeviceSignal(backhaul) === 'poor') advice.push({ code: 'weak-backhaul' });
-  }
+  if (repeater && gradeBackhaul(repeater) === 'poor') advice.push({ code: 'weak-backhaul' });
   const [retries, drops] = [faulty('retries'), faulty('drops')];
   if (retries && signal !== 'poor')
     advice.push({ code: 'interference', retryPercent: retries.value });

@@ -4,6 +4,11 @@ import type { DeviceType } from './schemas';
 export const isPrivateMac = (mac: string): boolean => (parseInt(mac.slice(0, 2), 16) & 2) !== 0;
 
 export const MAX_HOST_NAME_LENGTH = 253;
+
+/** A device picks its own name, and a database refuses text with a NUL or half a character. */
+export const storableName = (text: string | null | undefined): string | null =>
+  text?.slice(0, MAX_HOST_NAME_LENGTH).replace(/[\p{Cc}\p{Cs}]/gu, '') ?? null;
+
 const LOCAL_DOMAIN = /\.(local|lan|home|localdomain|fritz\.box|home\.arpa)\.?$/i;
 const MEANINGLESS = [
   /^(unknown.*|localhost|\*|n\/a|null|none|wlan\d|espressif|)$/i,
@@ -15,7 +20,7 @@ const MEANINGLESS = [
 
 /** A host name as a person would write it, or null if it is only a serial or an address. */
 export function readableHostName(hostName: string | null): string | null {
-  const bare = hostName?.slice(0, MAX_HOST_NAME_LENGTH).trim().replace(LOCAL_DOMAIN, '') ?? '';
+  const bare = storableName(hostName)?.trim().replace(LOCAL_DOMAIN, '') ?? '';
   if (MEANINGLESS.some((pattern) => pattern.test(bare))) return null;
   return bare.replace(/[-_\s]+/g, ' ').trim() || null;
 }

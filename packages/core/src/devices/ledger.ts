@@ -1,5 +1,6 @@
 // A line's running account of its devices. Each sample moves it on, and yields what is final.
 import type { DeviceReading } from '../modem';
+import { BYTES_PER_KBIT } from '../numbers';
 import { periodAround, type PeriodSpan } from '../periods';
 import { DAY, SECOND, toInstant } from '../time';
 import { beganAgain, meterDevice, readCounters } from './meter';
@@ -60,7 +61,7 @@ function intervalOf(ledger: DeviceLedger, sample: DeviceSample): MeterInterval {
     since: ledger.at,
     at,
     rebootedAt: rebooted ? at - uptimeS * SECOND : null,
-    maxBytesPerS: (sample.lineKbps ?? GIGABIT_KBPS) * 125 * stretch,
+    maxBytesPerS: (sample.lineKbps ?? GIGABIT_KBPS) * BYTES_PER_KBIT * stretch,
   };
 }
 

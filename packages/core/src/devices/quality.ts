@@ -1,6 +1,7 @@
 import { gradeDrops, gradeSignalPercent, gradeWifiRateShare } from '../line/grades';
 import { gradeWifiRetries, gradeWifiRssi, type Grade } from '../line/grades';
-import type { DeviceReading } from '../modem';
+import { mayBeOnWifi, type DeviceReading, type Repeater } from '../modem';
+import { sumOf } from '../numbers';
 import type { DeviceRecord } from './schemas';
 
 export interface QualityReason {
@@ -58,12 +59,20 @@ export function signalScore({ rssiDbm, signalPercent }: Signal): number | null {
 export const gradeDeviceSignal = ({ rssiDbm, signalPercent }: Signal): Grade =>
   rssiDbm === null ? gradeSignalPercent(signalPercent) : gradeWifiRssi(rssiDbm);
 
+/** A link rate alone grades nothing: what is fast depends on the band and the model. */
+export function gradeBackhaul(repeater: Repeater): Grade {
+  const { online, backhaul, backhaulRssiDbm, backhaulPercent } = repeater;
+  if (online === false) return 'unknown';
+  if (backhaul === 'cable') return 'good';
+  return gradeDeviceSignal({ rssiDbm: backhaulRssiDbm, signalPercent: backhaulPercent });
+}
+
 /** Null for a wired or absent device, and where the modem reports nothing to judge by. */
 export function wifiQuality(
   reading: DeviceReading,
   record: Pick<DeviceRecord, 'rate' | 'bestLinkKbps' | 'drops'> | null,
 ): WifiQuality | null {
-  if (reading.active === false || reading.link === 'cable') return null;
+  if (!mayBeOnWifi(reading)) return null;
   const { rssiDbm, signalPercent, band, linkDownKbps, retryPercent } = reading;
   const rate = record?.rate;
   const idle = !!rate && rate.downBytesPerS + rate.upBytesPerS < IDLE_BYTES_PER_S;
@@ -87,7 +96,7 @@ export function wifiQuality(
   if (reasons.length === 0) return null;
   judge('drops', record?.drops ?? null, gradeDrops);
 
-  const penalty = reasons.slice(signalReasons).reduce((sum, { grade }) => sum + PENALTY[grade], 0);
+  const penalty = sumOf(reasons.slice(signalReasons).map(({ grade }) => PENALTY[grade]));
   const signal = signalScore(reading) ?? 100;
   // Faults follow from a weak signal, so they take a share of what is left, not a fixed amount.
   const score = Math.floor((signal * (100 - penalty)) / 100);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { macSchema, radioBandSchema } from '../modem';
+import { lineOfText } from '../text';
 import { instantSchema } from '../time';
 
 const number = z.number().nullable();
@@ -23,12 +24,7 @@ export type DeviceType = z.infer<typeof deviceTypeSchema>;
 export const MAX_GIVEN_NAME_LENGTH = 40;
 
 /** A name that the customer gives to a device or a room. */
-export const givenNameSchema = z
-  .string()
-  .trim()
-  .min(1)
-  .max(MAX_GIVEN_NAME_LENGTH)
-  .regex(/^[^\p{Cc}\p{Cs}]*$/u);
+export const givenNameSchema = lineOfText(MAX_GIVEN_NAME_LENGTH);
 
 /** What the customer says of a device. Null leaves the name and type to be guessed. */
 export const deviceLabelSchema = z.object({
@@ -99,7 +95,6 @@ export const devicePointSchema = z.object({
 export type DevicePoint = z.infer<typeof devicePointSchema>;
 
 export const dayPartSchema = z.enum(['night', 'morning', 'afternoon', 'evening']);
-export type DayPart = z.infer<typeof dayPartSchema>;
 
 /** A time of day at which the signal is weak on most days. */
 export const weakSpellSchema = z.object({

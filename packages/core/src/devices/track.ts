@@ -1,7 +1,7 @@
 import { isDeviceOnline, type DeviceReading, type RadioBand } from '../modem';
 import { DAY, MINUTE, SECOND } from '../time';
 import type { Continuity } from './counters';
-import { MAX_HOST_NAME_LENGTH } from './identity';
+import { storableName } from './identity';
 import { beganAgain, type MeterBase, type MeterInterval } from './meter';
 import type { DeviceEvent, DeviceRate } from './schemas';
 
@@ -24,10 +24,6 @@ export interface DeviceTrack {
 /** Samples further apart than this have a gap between them. */
 export const DEVICE_GAP_MS = 16 * MINUTE;
 const MAX_DROPS_KEPT = 50;
-
-/** A device picks its own name, and a database refuses text with a NUL or half a character. */
-const storable = (text: string | null | undefined): string | null =>
-  text?.slice(0, MAX_HOST_NAME_LENGTH).replace(/[\p{Cc}\p{Cs}]/gu, '') ?? null;
 
 export const newTrack = (at: number): DeviceTrack => ({
   name: null,
@@ -78,7 +74,7 @@ export function updateTrack(
   change: DeviceEvent['kind'] | null,
   at: number,
 ): void {
-  track.name = storable(reading?.name) ?? track.name;
+  track.name = storableName(reading?.name) ?? track.name;
   track.online = isDeviceOnline(reading);
   track.droppedAt = track.droppedAt.filter((time) => time > at - DAY).slice(-MAX_DROPS_KEPT);
   if (change === 'dropped') track.droppedAt.push(at);
@@ -88,7 +84,7 @@ export function updateTrack(
   Object.assign(track, {
     lastSeen: at,
     band,
-    repeaterId: storable(reading.repeaterId),
+    repeaterId: storableName(reading.repeaterId),
     connectedS,
   });
   if (band) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { findingSchema, FINDINGS, gradeSchema, type Grade, type Snapshot } from '../line';
 import type { ChainLink, Finding } from '../line';
+import { sumOf } from '../numbers';
 
 const AREAS = ['line', 'wifi', 'devices', 'firmware'] as const;
 export type CheckupArea = (typeof AREAS)[number];
@@ -80,7 +81,7 @@ export function runCheckup(snapshot: Snapshot, newFirmware: boolean | null): Che
   const made = checks.filter(({ grade }) => grade !== 'unknown');
   if (!made.some(({ area }) => area === 'line')) return null;
   const total = (share: (grade: Grade) => number): number =>
-    made.reduce((sum, { area, grade }) => sum + WEIGHTS[area] * share(grade), 0);
+    sumOf(made.map(({ area, grade }) => WEIGHTS[area] * share(grade)));
   const score = Math.round((100 * total((grade) => SHARES[grade])) / total(() => 1));
   return { score, checks };
 }

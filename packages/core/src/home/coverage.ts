@@ -1,6 +1,7 @@
 // Simulates received Wi-Fi from distance and walls, after ITU-R P.1238.
 import { gradeWifiRssi, type Grade } from '../line/grades';
 import type { RadioBand } from '../modem';
+import { clamp } from '../numbers';
 import { MAX_CORRECTION_DB, PLAN_METRES } from './plan';
 import type { CoverageSample, DrawnRoom, PlanPoint } from './plan';
 
@@ -119,7 +120,7 @@ export function readingCorrectionDb(
 ): number | null {
   const expected = band && typicalRoomRssi(coverageModel(rooms, band), room, sources);
   if (expected === null) return null;
-  return Math.max(-MAX_CORRECTION_DB, Math.min(MAX_CORRECTION_DB, rssiDbm - expected));
+  return clamp(rssiDbm - expected, -MAX_CORRECTION_DB, MAX_CORRECTION_DB);
 }
 
 /** Neighbouring cells of one grade in one row, counted in cells. */

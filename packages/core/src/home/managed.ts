@@ -15,7 +15,6 @@ export const optimisationSchema = z.object({
   before: z.number().nullable(),
   after: z.number().nullable(),
 });
-export type Optimisation = z.infer<typeof optimisationSchema>;
 
 export const managedWifiSchema = z.object({
   /** Null while the service is off. */

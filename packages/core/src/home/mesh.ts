@@ -1,5 +1,3 @@
-import { gradeDeviceSignal } from '../devices';
-import type { Grade } from '../line/grades';
 import { isDeviceOnline, type Reading, type Repeater } from '../modem';
 
 export interface MeshBranch {
@@ -8,14 +6,6 @@ export interface MeshBranch {
   /** Null where the modem lists no devices. */
   deviceCount: number | null;
   children: MeshBranch[];
-}
-
-/** A link rate alone grades nothing: what is fast depends on the band and the model. */
-export function gradeBackhaul(repeater: Repeater): Grade {
-  const { online, backhaul, backhaulRssiDbm, backhaulPercent } = repeater;
-  if (online === false) return 'unknown';
-  if (backhaul === 'cable') return 'good';
-  return gradeDeviceSignal({ rssiDbm: backhaulRssiDbm, signalPercent: backhaulPercent });
 }
 
 /** Holds each repeater once. One whose parent is missing, or in a loop, hangs off the modem. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MAX_HOST_NAME_LENGTH } from '../devices/identity';
 import { macSchema, RADIO_BANDS, radioBandSchema, WIFI_BANDS, wifiBandSchema } from '../modem';
 import { wifiChangeSchema, type WifiChange } from '../wifi';
 
@@ -43,7 +44,7 @@ const block = z.object({
   /** Unblocks the device again after this long. */
   pauseMinutes: z.int().min(1).max(MAX_PAUSE_MINUTES).optional(),
   /** What the activity list calls the device. */
-  name: z.string().max(128).optional(),
+  name: z.string().max(MAX_HOST_NAME_LENGTH).optional(),
 });
 
 /** What a customer asks of the modem. It can hold passphrases. */

@@ -8,7 +8,6 @@ import { Figure } from '@/components/Figure';
 import { Segmented } from '@/components/Segmented';
 import { Text } from '@/components/Text';
 import { middleOf, useDeviceHistory } from '@/hooks/devices/useDeviceHistory';
-import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
 import { useFormat } from '@/hooks/useFormat';
 import { HistoryState } from './HistoryState';
 
@@ -17,7 +16,6 @@ const SPANS = ['raw', 'hour', 'day'] as const;
 function SignalChart({ points, byDay }: { points: DevicePoint[]; byDay: boolean }): ReactElement {
   const { t } = useTranslation('devices');
   const format = useFormat();
-  const words = useDeviceWords();
   const scale = points.some(({ rssiDbm }) => rssiDbm !== null) ? 'rssiDbm' : 'signalPercent';
   const formatValue = (value: number): string =>
     scale === 'rssiDbm' ? format.unit(value, 'dBm', 0) : format.percent(value);
@@ -27,7 +25,7 @@ function SignalChart({ points, byDay }: { points: DevicePoint[]; byDay: boolean 
       label={t('quality.history')}
       area={false}
       formatValue={formatValue}
-      formatTime={byDay ? words.day : undefined}
+      formatTime={byDay ? format.dayMonth : undefined}
       guides={[
         { value: weak, label: t('quality.weakAt', { signal: formatValue(weak) }), tone: 'bad' },
       ]}

@@ -1,4 +1,10 @@
-import { DEVICE_GAP_MS, SECOND, type DevicePoint, type PeriodSpan } from '@modem/core';
+import {
+  BYTES_PER_KBIT,
+  DEVICE_GAP_MS,
+  SECOND,
+  type DevicePoint,
+  type PeriodSpan,
+} from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BarChart } from '@/components/charts/BarChart';
@@ -25,7 +31,7 @@ export function LiveTrafficChart({ points }: { points: DevicePoint[] }): ReactEl
         points: points.map(({ startAt, endAt, usage }) => {
           const at = Date.parse(endAt);
           const seconds = (at - Date.parse(startAt)) / SECOND;
-          return { at, value: usage && usage[bytes] / 125 / seconds };
+          return { at, value: usage && usage[bytes] / BYTES_PER_KBIT / seconds };
         }),
       }))}
     />
@@ -46,7 +52,7 @@ export function UsageChart({
   function caption(point: DevicePoint): { label: string; title?: string } {
     if (span === 'month') return { label: format.month(middleOf(point)) };
     if (span === 'day') {
-      const label = words.day(middleOf(point));
+      const label = format.dayMonth(middleOf(point));
       return { label, title: `${format.weekday(middleOf(point))} ${label}` };
     }
     const title = `${format.dateTime(point.startAt)}–${format.time(point.endAt)}`;

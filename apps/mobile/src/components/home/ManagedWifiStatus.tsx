@@ -1,4 +1,4 @@
-import { homeRoutes, type ManagedWifi, type RadioBand } from '@modem/core';
+import { homeRoutes, type ManagedWifi } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '@/components/Group';
@@ -18,7 +18,6 @@ export function ManagedWifiStatus({ status }: { status: ManagedWifi }): ReactEle
   const { backendUp } = useConnection();
   const save = useLineMutation(homeRoutes.setManagedWifi, { refreshes: [homeRoutes.managedWifi] });
   const { nextAt, lastNight, leftAlone, optimisations } = status;
-  const ghz = (band: RadioBand): string => format.unit(Number(band), 'GHz');
 
   return (
     <>
@@ -50,7 +49,7 @@ export function ManagedWifiStatus({ status }: { status: ManagedWifi }): ReactEle
             key={band}
             icon="push-pin"
             tone="neutral"
-            title={t('managed.leftAlone', { band: ghz(band) })}
+            title={t('managed.leftAlone', { band: format.band(band) })}
             subtitle={t('managed.leftAloneWhy')}
             href="/modem/wifi"
           />
@@ -65,7 +64,7 @@ export function ManagedWifiStatus({ status }: { status: ManagedWifi }): ReactEle
             key={id}
             icon="swap-horiz"
             title={t('managed.moved', {
-              band: ghz(band),
+              band: format.band(band),
               before: format.number(before),
               after: format.number(after),
             })}

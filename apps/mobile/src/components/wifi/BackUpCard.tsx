@@ -1,4 +1,4 @@
-import { ApiError, MAX_MANUAL_BACKUPS, type Network } from '@modem/core';
+import { MAX_MANUAL_BACKUPS, type Network } from '@modem/core';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +11,7 @@ import { useLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
 import type { WifiChangeControl } from '@/hooks/wifi/useWifiChange';
 import { useWifiWords } from '@/hooks/wifi/useWifiWords';
+import { refusalReason } from '@/services/api.service';
 import { backUpWifi } from '@/services/wifi-backup.service';
 import { toast } from '@/stores/toast.store';
 import { AskPasswordSheet } from './AskPasswordSheet';
@@ -29,7 +30,7 @@ export function BackUpCard({ change }: { change: WifiChangeControl }): ReactElem
   });
 
   const { error } = backUp;
-  const full = error instanceof ApiError && error.details.reason === 'backups-full';
+  const full = refusalReason(error, ['backups-full']);
   const lacking = (wifi.networks ?? []).filter(
     ({ band, enabled, security }) =>
       enabled !== false && security !== 'open' && !wifi.passwords[band],

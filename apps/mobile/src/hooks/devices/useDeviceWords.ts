@@ -1,4 +1,4 @@
-import type { DeviceEntry, DeviceReading, UsageWindow } from '@modem/core';
+import { toKbps, type DeviceEntry, type DeviceReading, type UsageWindow } from '@modem/core';
 import { deviceTraffic } from '@modem/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,8 +11,6 @@ export interface DeviceWords {
   /** The band, or "Cable". */
   link(reading: Pick<DeviceReading, 'link' | 'band'>): string | null;
   lastSeen(entry: DeviceEntry): string;
-  /** A date with no year, to fit an axis. */
-  day(at: number): string;
   bytes(bytes: number, atLeast: boolean): string;
   rate(bytesPerS: number, atLeast?: boolean): string;
 
@@ -35,13 +33,11 @@ export function useDeviceWords(): DeviceWords {
         if (rssiDbm !== null) return format.unit(rssiDbm, 'dBm', 0);
         return signalPercent === null ? null : format.percent(signalPercent);
       },
-      link: ({ link, band }) =>
-        band ? format.unit(Number(band), 'GHz') : link && t(`link.${link}`),
+      link: ({ link, band }) => (band ? format.band(band) : link && t(`link.${link}`)),
       lastSeen: ({ record }) =>
         record?.lastSeenAt ? t('lastSeen', { ago: format.ago(record.lastSeenAt) }) : t('offline'),
-      day: (at) => `${new Date(at).getDate()} ${format.month(at)}`,
       bytes: (bytes, atLeast) => hedged(format.bytes(bytes), atLeast),
-      rate: (bytesPerS, atLeast) => hedged(format.rate(bytesPerS / 125), atLeast),
+      rate: (bytesPerS, atLeast) => hedged(format.rate(toKbps(bytesPerS)), atLeast),
 
       traffic(entry, window) {
         const amount = deviceTraffic(entry, window);

@@ -1,5 +1,5 @@
 import {
-  estimateWifiSpeed,
+  estimateDevicePath,
   expectedSpeed,
   judgeSpeed,
   MINUTE,
@@ -53,13 +53,12 @@ export function useWifiSpeedCheck(entry: DeviceEntry): WifiSpeedCheck {
 
   function pathIn(snapshot: Snapshot | null): WifiPath {
     const reading = snapshot?.devices?.find(({ mac }) => mac === entry.reading?.mac);
-    const repeater = snapshot?.repeaters?.find(({ id }) => id === reading?.repeaterId) ?? null;
+
     const expected = expectedSpeed(snapshot?.line ?? null, line);
-    const lineKbps = expected && expected.downMbps * 1000;
     return {
       reading,
       expected,
-      estimate: reading ? estimateWifiSpeed(reading, repeater, lineKbps) : null,
+      estimate: estimateDevicePath(reading, snapshot?.repeaters, expected),
     };
   }
 

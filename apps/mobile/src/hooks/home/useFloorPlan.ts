@@ -1,9 +1,9 @@
-import { ApiError, deviceRoutes, findPin, homeRoutes, SECOND } from '@modem/core';
+import { deviceRoutes, findPin, homeRoutes, SECOND } from '@modem/core';
 import type { FloorPlan, PinTarget, PlanPoint, Room, RoomDraft, RoomReading } from '@modem/core';
 import { useIsMutating, useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { api } from '@/services/api.service';
-import { queryClient, routeKey } from '@/services/query.service';
+import { api, refusalReason } from '@/services/api.service';
+import { queryClient, reloadRoute, routeKey } from '@/services/query.service';
 import { toast } from '@/stores/toast.store';
 import { useConnection } from '../modem/useConnection';
 import { useLine } from '../session/useLine';
@@ -14,7 +14,7 @@ const REASONS = ['changed', 'no-such-room', 'name-taken', 'overlap', 'too-many-r
 const CHANGE_KEY = ['floor-plan'];
 
 export const planRefusal = (error: unknown): (typeof REASONS)[number] | undefined =>
-  REASONS.find((reason) => error instanceof ApiError && error.details.reason === reason);
+  refusalReason(error, REASONS);
 
 export const useFloorPlan = (): UseQueryResult<FloorPlan> =>
   useLineQuery(homeRoutes.plan, { persist: true, staleMs: 0, pollMs: 15 * SECOND });
@@ -48,7 +48,7 @@ export function usePlanChanges(): PlanChanges {
         if (planRefusal(error)) await queryClient.invalidateQueries(plan);
         throw error;
       });
-      await queryClient.invalidateQueries({ queryKey: routeKey(deviceRoutes.directory, id) });
+      await reloadRoute(deviceRoutes.directory, id);
       if (!saved) return queryClient.invalidateQueries(plan);
       await queryClient.cancelQueries(plan);
       queryClient.setQueriesData(plan, saved);

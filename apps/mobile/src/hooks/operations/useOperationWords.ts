@@ -1,5 +1,6 @@
-import { ApiError, OPERATION_CONFLICTS, type Operation } from '@modem/core';
+import { OPERATION_CONFLICTS, type Operation } from '@modem/core';
 import { useTranslation } from 'react-i18next';
+import { refusalReason } from '@/services/api.service';
 import {
   describeChanges,
   describeOutcome,
@@ -29,8 +30,7 @@ export function useOperationWords(): OperationWords {
     details: describeChanges,
     outcome: describeOutcome,
     refusal(error) {
-      const given = error instanceof ApiError ? error.details.reason : undefined;
-      const reason = REASONS.find((each) => each === given);
+      const reason = refusalReason(error, REASONS);
       return reason ? t(`refusal.${reason}`) : errorText(error);
     },
   };

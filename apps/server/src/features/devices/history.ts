@@ -1,7 +1,7 @@
 import {
-  DAY,
-  HOUR,
   findWeakSpell,
+  HOUR,
+  LINE_RETENTION_MS,
   periodsUpTo,
   tallyOf,
   toDevicePoint,
@@ -26,10 +26,10 @@ const SHOWN: Record<PeriodSpan, number> = { hour: 24, day: 30, month: 12 };
 const WEEK_HOURS = 7 * 24;
 const MAX_EVENTS = 50;
 const KEEP_MS: Record<DeviceSpan, number> = {
-  raw: 2 * DAY,
-  hour: 35 * DAY,
-  day: 397 * DAY,
-  month: 397 * DAY,
+  raw: LINE_RETENTION_MS.sample,
+  hour: LINE_RETENTION_MS.hour,
+  day: LINE_RETENTION_MS.day,
+  month: LINE_RETENTION_MS.day,
 };
 
 const addressesOf = (lineId: string, mac: string): SQL => sql`(

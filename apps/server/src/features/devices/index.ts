@@ -1,5 +1,5 @@
-import { ApiError, deviceRoutes, macSchema, MINUTE } from '@modem/core';
-import type { Feature } from '../../platform';
+import { deviceRoutes, macSchema, MINUTE } from '@modem/core';
+import { checked, type Feature } from '../../platform';
 import { deviceDirectory } from './directory';
 import { deviceActivity, deviceHistory, expireDeviceHistory } from './history';
 import { labelDevice, mergeDevices, unmergeDevice } from './labels';
@@ -9,10 +9,8 @@ import { addRoom, deleteRoom, listRooms } from './rooms';
 export { deviceDirectory } from './directory';
 export { recordDevices } from './record';
 
-function checkedMac(text: string): string {
-  if (macSchema.safeParse(text).success) return text;
-  throw new ApiError('invalid', 'a MAC address is written as aa:bb:cc:dd:ee:ff');
-}
+const checkedMac = (text: string): string =>
+  checked(macSchema, text, 'a MAC address is written as aa:bb:cc:dd:ee:ff');
 
 export const devicesFeature: Feature = (api, { db, clock, jobs, onModemReplaced }) => {
   api.handle(deviceRoutes.directory, ({ line }) => deviceDirectory(db, line.id, clock.now()));

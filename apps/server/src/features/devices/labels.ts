@@ -2,7 +2,8 @@ import { ApiError, MAX_TRACKED_DEVICES, NO_DEVICE_LABEL } from '@modem/core';
 import type { DeviceLabel, StoredDeviceLabel } from '@modem/core';
 import { and, eq, or } from 'drizzle-orm';
 import type { Db } from '../../platform';
-import { listRooms, withLineLocked } from './rooms';
+import { withLineLocked } from '../lines/lock';
+import { listRooms, requireRoom } from './rooms';
 import { deviceLabels } from './schema';
 
 export const listLabels = (db: Db, lineId: string): Promise<StoredDeviceLabel[]> =>
@@ -32,9 +33,8 @@ export const labelDevice = (
   changes: Partial<DeviceLabel>,
 ): Promise<void> =>
   withLineLocked(db, lineId, async (tx) => {
-    if (changes.roomId && !(await listRooms(tx, lineId)).some(({ id }) => id === changes.roomId)) {
-      throw new ApiError('not-found', 'this line has no such room', { reason: 'no-such-room' });
-    }
+    if (changes.roomId)
+      requireRoom((await listRooms(tx, lineId)).find(({ id }) => id === changes.roomId));
     await saveLabel(tx, lineId, { ...mainLabel(await listLabels(tx, lineId), mac), ...changes });
   });
 

@@ -1,7 +1,7 @@
 import { toInstant, type DeviceLedger, type LedgerEntries } from '@modem/core';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
-import { isAnyOf } from '../../platform/database/bulk';
+import { arrayOf, isAnyOf } from '../../platform/database/bulk';
 import { deviceEvents, deviceLedgers, devicePeriods } from './schema';
 
 export interface LedgerChange extends LedgerEntries {
@@ -32,21 +32,21 @@ export async function writeLedgers(tx: Db, changes: LedgerChange[]): Promise<voi
     await tx.execute(sql`
       insert into ${devicePeriods} (line_id, span, start_at, end_at, tallies)
       select * from unnest(
-        ${sql.param(periods.map(({ lineId }) => lineId))}::text[],
-        ${sql.param(periods.map(({ span }) => span))}::text[],
-        ${sql.param(periods.map(({ start }) => toInstant(start)))}::timestamptz[],
-        ${sql.param(periods.map(({ end }) => toInstant(end)))}::timestamptz[],
-        ${sql.param(periods.map(({ tallies }) => JSON.stringify(tallies)))}::jsonb[])`);
+        ${arrayOf(periods, 'text', ({ lineId }) => lineId)},
+        ${arrayOf(periods, 'text', ({ span }) => span)},
+        ${arrayOf(periods, 'timestamptz', ({ start }) => toInstant(start))},
+        ${arrayOf(periods, 'timestamptz', ({ end }) => toInstant(end))},
+        ${arrayOf(periods, 'jsonb', ({ tallies }) => JSON.stringify(tallies))})`);
   }
   if (events.length > 0) {
     await tx.execute(sql`
       insert into ${deviceEvents} (line_id, mac, at, kind, band, repeater_id)
       select * from unnest(
-        ${sql.param(events.map(({ lineId }) => lineId))}::text[],
-        ${sql.param(events.map(({ mac }) => mac))}::text[],
-        ${sql.param(events.map(({ at }) => at))}::timestamptz[],
-        ${sql.param(events.map(({ kind }) => kind))}::text[],
-        ${sql.param(events.map(({ band }) => band))}::text[],
-        ${sql.param(events.map(({ repeaterId }) => repeaterId))}::text[])`);
+        ${arrayOf(events, 'text', ({ lineId }) => lineId)},
+        ${arrayOf(events, 'text', ({ mac }) => mac)},
+        ${arrayOf(events, 'timestamptz', ({ at }) => at)},
+        ${arrayOf(events, 'text', ({ kind }) => kind)},
+        ${arrayOf(events, 'text', ({ band }) => band)},
+        ${arrayOf(events, 'text', ({ repeaterId }) => repeaterId)})`);
   }
 }

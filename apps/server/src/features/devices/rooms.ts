@@ -1,19 +1,8 @@
 import { ApiError, findRoomNamed, MAX_ROOMS, type Room } from '@modem/core';
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform';
-import { lines } from '../lines/schema';
+import { withLineLocked } from '../lines/lock';
 import { rooms } from './schema';
-
-/** Makes changes to one line's rooms and labels take turns. */
-export const withLineLocked = <T>(
-  db: Db,
-  lineId: string,
-  work: (tx: Db) => Promise<T>,
-): Promise<T> =>
-  db.transaction(async (tx) => {
-    await tx.select({ id: lines.id }).from(lines).where(eq(lines.id, lineId)).for('no key update');
-    return work(tx);
-  });
 
 export const listRooms = (db: Db, lineId: string): Promise<Room[]> =>
   db.select().from(rooms).where(eq(rooms.lineId, lineId)).orderBy(rooms.name);
@@ -31,6 +20,11 @@ export const addRoom = (db: Db, lineId: string, name: string): Promise<Room> =>
     const [room] = await tx.insert(rooms).values({ lineId, name }).returning();
     return room!;
   });
+
+export function requireRoom(room: Room | undefined): Room {
+  if (room) return room;
+  throw new ApiError('not-found', 'this line has no such room', { reason: 'no-such-room' });
+}
 
 export function requireRevision(room: Room, revision: number): void {
   if (room.revision === revision) return;

@@ -16,8 +16,9 @@ import type { FloorPlan, PinMove, PlanPoint, Room, RoomDraft, RoomReading } from
 import { and, eq } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import { labelDevice } from '../devices/labels';
-import { addRoom, listRooms, requireRevision, withLineLocked } from '../devices/rooms';
+import { addRoom, listRooms, requireRevision, requireRoom } from '../devices/rooms';
 import { rooms } from '../devices/schema';
+import { withLineLocked } from '../lines/lock';
 import { coverageSamples, planPins } from './schema';
 
 export async function readPlan(db: Db, lineId: string): Promise<FloorPlan> {
@@ -41,11 +42,6 @@ const changePlan = (
 
 const pinKey = (lineId: string, { kind, id }: Pick<PinMove, 'kind' | 'id'>) =>
   and(eq(planPins.lineId, lineId), eq(planPins.kind, kind), eq(planPins.id, id));
-
-function requireRoom(room: Room | undefined): Room {
-  if (room) return room;
-  throw new ApiError('not-found', 'this line has no such room', { reason: 'no-such-room' });
-}
 
 function requireFit(plan: FloorPlan, draft: RoomDraft, ownId?: string): void {
   const reason = roomProblem(plan.rooms, draft, ownId);

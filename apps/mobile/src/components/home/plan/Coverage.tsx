@@ -1,4 +1,10 @@
-import { coverageModel, gradeWifiRssi, isDrawnRoom, typicalRoomRssi } from '@modem/core';
+import {
+  coverageModel,
+  gradeWifiRssi,
+  isDrawnRoom,
+  RADIO_BANDS,
+  typicalRoomRssi,
+} from '@modem/core';
 import type { FloorPlan, RadioBand, Room } from '@modem/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -17,8 +23,6 @@ import { AccessPointRows } from './AccessPointRows';
 import { CoverageMap } from './CoverageMap';
 import { RoomTestSheet } from './RoomTestSheet';
 
-const BANDS: RadioBand[] = ['2.4', '5', '6'];
-
 interface CoverageProps {
   plan: FloorPlan;
   onHold(held: boolean): void;
@@ -32,8 +36,10 @@ export function Coverage({ plan, onHold }: CoverageProps): ReactElement {
   const [chosen, choose] = useState<RadioBand>('5');
   const [testing, setTesting] = useState<Room>();
 
-  const onModem = BANDS.filter((each) => snapshot?.networks?.some(({ band }) => band === each));
-  const bands = onModem.length > 0 ? onModem : BANDS;
+  const onModem = RADIO_BANDS.filter((each) =>
+    snapshot?.networks?.some(({ band }) => band === each),
+  );
+  const bands = onModem.length > 0 ? onModem : RADIO_BANDS;
   const band = bands.includes(chosen) ? chosen : bands[0]!;
   const model = coverageModel(plan.rooms.filter(isDrawnRoom), band, plan.samples);
   const toPlan = (): void => router.navigate('/modem/floor-plan');
@@ -54,7 +60,6 @@ export function Coverage({ plan, onHold }: CoverageProps): ReactElement {
     return { room, sample, simulated };
   });
   const count = rows.filter(({ simulated }) => gradeWifiRssi(simulated) === 'poor').length;
-  const ghz = (each: RadioBand): string => format.unit(Number(each), 'GHz');
   const dbm = (value: number): string => format.unit(value, 'dBm', 0);
 
   return (
@@ -62,13 +67,13 @@ export function Coverage({ plan, onHold }: CoverageProps): ReactElement {
       <Text variant="lead">
         {sources.length === 0
           ? t('coverage.placeModem')
-          : t(count ? 'coverage.weak' : 'coverage.fine', { count, band: ghz(band) })}
+          : t(count ? 'coverage.weak' : 'coverage.fine', { count, band: format.band(band) })}
       </Text>
       {sources.length > 0 && (
         <Card>
           <Segmented
             label={t('coverage.band')}
-            options={bands.map((value) => ({ value, label: ghz(value) }))}
+            options={bands.map((value) => ({ value, label: format.band(value) }))}
             value={band}
             onChange={choose}
           />

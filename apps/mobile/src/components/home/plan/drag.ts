@@ -1,5 +1,5 @@
 // What a finger on the plan means. Everything is in metres.
-import { findPin, isDrawnRoom, rectHolds, roomAtPoint } from '@modem/core';
+import { clamp, findPin, isDrawnRoom, rectHolds, roomAtPoint } from '@modem/core';
 import type { DeviceEntry, DeviceType, DrawnRoom, FloorPlan } from '@modem/core';
 import type { PinTarget, PlanPoint, PlanRect } from '@modem/core';
 
@@ -33,8 +33,6 @@ export interface Scene {
 export const DEVICE_PIN_SIZE = 22;
 const REACH = 22;
 
-const clamp = (value: number, low: number, high: number): number =>
-  Math.max(low, Math.min(high, value));
 const distance = (a: PlanPoint, b: PlanPoint): number => Math.hypot(a.x - b.x, a.y - b.y);
 const farCorner = ({ x, y, w, h }: PlanRect): PlanPoint => ({ x: x + w, y: y + h });
 
