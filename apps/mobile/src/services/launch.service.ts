@@ -14,7 +14,8 @@ const SETTLED_WITHIN_MS = 2 * SECOND;
 
 let open: { lineId: string; close(): void } | undefined;
 
-export function followChosenLine(): void {
+function followChosenLine(): void {
+  if (!useLaunchStore.getState().connecting) return;
   const lineId = useSessionStore.getState().tokens ? currentLine()?.id : undefined;
   if (lineId === open?.lineId) return;
   open?.close();
@@ -29,9 +30,8 @@ export function launch(): Promise<void> {
     inBackground(MaterialIcons.loadFont(), 'load the icons');
     useSessionStore.subscribe(followChosenLine);
     useLineStore.subscribe(followChosenLine);
-    // A stored reading is drawn first, and the tabs then open the line. With none, nothing waits.
-    if (!currentSnapshot()) followChosenLine();
-    useLaunchStore.setState({ booted: true });
+    useLaunchStore.subscribe(followChosenLine);
+    useLaunchStore.setState({ booted: true, connecting: !currentSnapshot() });
     setTimeout(settleLaunch, SETTLED_WITHIN_MS);
     useModeStore.subscribe((mode) => {
       if (mode.lan.status !== 'probing' && !readsLocally(mode)) settleLaunch();

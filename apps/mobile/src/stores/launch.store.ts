@@ -3,15 +3,24 @@ import { create } from 'zustand';
 interface LaunchState {
   /** What the phone has stored is loaded. */
   booted: boolean;
+  /** A stored reading is on screen, or there is none, so that the network's turn has come. */
+  connecting: boolean;
   /** The first screen has had its turn, so that what it does not need may start. */
   settled: boolean;
 }
 
-export const useLaunchStore = create<LaunchState>(() => ({ booted: false, settled: false }));
+export const useLaunchStore = create<LaunchState>(() => ({
+  booted: false,
+  connecting: false,
+  settled: false,
+}));
 
 export const useSettled = (): boolean => useLaunchStore((state) => state.settled);
 
-export const settleLaunch = (): void => useLaunchStore.setState({ settled: true });
+export const startConnecting = (): void => useLaunchStore.setState({ connecting: true });
+
+export const settleLaunch = (): void =>
+  useLaunchStore.setState({ connecting: true, settled: true });
 
 /** Calls back once, now or when the launch has settled. Returns the function that cancels. */
 export function whenSettled(callback: () => void): () => void {

@@ -4,8 +4,7 @@ import { AccountContext } from '@/hooks/session/useAccount';
 import { LineContext } from '@/hooks/session/useLine';
 import { useLines } from '@/hooks/session/useLines';
 import { useNoticeTaps } from '@/hooks/session/useNoticeTaps';
-import { followChosenLine } from '@/services/launch.service';
-import { useSettled } from '@/stores/launch.store';
+import { startConnecting, useSettled } from '@/stores/launch.store';
 import { useLineStore } from '@/stores/line.store';
 import { useSessionStore } from '@/stores/session.store';
 
@@ -21,8 +20,8 @@ export function LineScope({ children }: { children: ReactNode }): ReactNode {
     if (switched) navigation.dispatch({ type: 'RESET', payload: { routes: [{ name: '(tabs)' }] } });
   }, [switched, navigation]);
   useEffect(() => {
-    const afterFrame = setTimeout(followChosenLine);
-    return () => clearTimeout(afterFrame);
+    // The timer fires once that frame is drawn.
+    requestAnimationFrame(() => setTimeout(startConnecting));
   }, []);
   useLines({ enabled: useSettled() });
   useNoticeTaps();

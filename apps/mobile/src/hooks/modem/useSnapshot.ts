@@ -10,6 +10,7 @@ import { useQuery } from '@tanstack/react-query';
 import { probeAgain } from '@/services/lan.service';
 import { localReadingQuery } from '@/services/local-reading.service';
 import { combine, refreshModem, remoteSnapshotQuery } from '@/services/modem.service';
+import { useLaunchStore } from '@/stores/launch.store';
 import { readsLocally, useModeStore } from '@/stores/mode.store';
 import { useLine } from '../session/useLine';
 import { useVisible } from '../useVisible';
@@ -38,7 +39,8 @@ export interface SnapshotState {
 export function useSnapshot(polling?: Polling): SnapshotState {
   const line = useLine();
   const { id } = line;
-  const active = useVisible() && polling !== undefined;
+  const connecting = useLaunchStore((state) => state.connecting);
+  const active = useVisible() && connecting && polling !== undefined;
   const mode = useModeStore();
   const local = readsLocally(mode);
 

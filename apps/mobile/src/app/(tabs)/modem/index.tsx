@@ -1,7 +1,8 @@
 import { MINUTE, SECOND } from '@modem/core';
 import { router } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AfterFirstFrame } from '@/components/AfterFirstFrame';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { DemoControls } from '@/components/demo/Demo';
 import { DevicesCard } from '@/components/devices/DevicesCard';
@@ -26,8 +27,6 @@ export default function ModemHome(): ReactNode {
   const errorText = useErrorText();
   const line = useLine();
   const busy = useModemBusy();
-  // What lies under the first screenful does not hold up the first frame.
-  const whole = useDeferredValue(true, false);
   const severalLines = useAccount().lineIds.length > 1;
   const { snapshot, facts, loading, error, refresh } = useSnapshot({
     // With the time that an answer takes, the rate on screen is under 5 s old.
@@ -74,9 +73,11 @@ export default function ModemHome(): ReactNode {
       ) : (
         <ErrorState message={errorText(error)} onRetry={refresh} />
       )}
-      <Shortcuts />
-      {whole && snapshot && <DevicesCard />}
-      {whole && <ModemActions />}
+      <AfterFirstFrame>
+        <Shortcuts />
+        {snapshot && <DevicesCard />}
+        <ModemActions />
+      </AfterFirstFrame>
     </Screen>
   );
 }
