@@ -1,9 +1,9 @@
+import { button } from './support/button.js';
 import { expect, shown, test } from './support/fixtures.js';
 import { dragOnPlan, planPlaces, roomCard } from './support/plan.js';
 
 const KITCHEN = { name: 'Kitchen', x: 1, y: 1, w: 4, h: 3 };
 const STUDY = { name: 'Study', x: 6, y: 1, w: 3, h: 3 };
-const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
 const stored = (line, part) =>
   expect.poll(async () => (await line.call('GET', '/floor-plan'))[part]);
 

@@ -1,8 +1,8 @@
+import { button } from './support/button.js';
 import { expect, returnToApp, shown, test } from './support/fixtures.js';
 
 const path = '/modem/tests';
 const WHOLE_TEST = { timeout: 90_000 };
-const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
 
 test('a speed test on the phone can be cancelled, run again and found in History', async ({
   page,

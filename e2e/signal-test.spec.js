@@ -1,7 +1,7 @@
+import { button } from './support/button.js';
 import { expect, shown, test } from './support/fixtures.js';
 
 const fwa = { technology: 'FWA', path: '/modem/signal' };
-const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
 
 async function measure(page, name) {
   await page.getByLabel('Where is the modem now?').fill(name);

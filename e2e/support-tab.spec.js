@@ -1,5 +1,6 @@
+import { button } from './support/button.js';
 import { expect, modeBadge, shown, test } from './support/fixtures.js';
-import { button, descriptionField, doneSteps, openSupport } from './support/reports.js';
+import { descriptionField, doneSteps, openSupport } from './support/reports.js';
 
 const choose = (page, name) => page.getByRole('radio', { name }).filter({ visible: true }).click();
 

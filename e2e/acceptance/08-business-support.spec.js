@@ -1,5 +1,6 @@
+import { button } from '../support/button.js';
 import { expect, shown, test } from '../support/fixtures.js';
-import { button, openSupport } from '../support/reports.js';
+import { openSupport } from '../support/reports.js';
 
 const LIMIT = 'Available for residential accounts';
 

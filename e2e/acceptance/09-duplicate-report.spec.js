@@ -1,5 +1,6 @@
+import { button } from '../support/button.js';
 import { expect, shown, test } from '../support/fixtures.js';
-import { button, descriptionField, doneSteps, openSupport } from '../support/reports.js';
+import { descriptionField, doneSteps, openSupport } from '../support/reports.js';
 
 test('09. Reporting an Internet fault again opens the existing ticket', async ({
   page,

@@ -1,5 +1,6 @@
+import { button } from '../support/button.js';
 import { expect, shown, test } from '../support/fixtures.js';
-import { button, doneSteps, openSupport } from '../support/reports.js';
+import { doneSteps, openSupport } from '../support/reports.js';
 
 test('10. Scheduling a ticket sends a push and updates its timeline', async ({
   page,

@@ -1,7 +1,5 @@
 export const openSupport = (page) => page.getByRole('tab', { name: 'Support' }).click();
 
-export const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
-
 export const descriptionField = (page) => page.getByLabel('Describe the problem');
 
 /** The timeline's steps that have happened. */

@@ -1,6 +1,7 @@
 import { accountRoutes, DAY, MINUTE, pushRoutes } from '@modem/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { requestApi } from '../src/platform/http/client';
+import { refusal } from './support/refusal';
 import { startTestServer } from './support/server';
 
 let server;
@@ -12,7 +13,6 @@ const login = (kind, username, password = 'demo') =>
 const refresh = (refreshToken) => server.call(accountRoutes.refresh, { body: { refreshToken } });
 const statusOfLines = async (token) =>
   (await requestApi(server.url, token, accountRoutes.lines)).status;
-const refusal = (code) => expect.objectContaining({ code });
 
 describe('signing in', () => {
   test.each([

@@ -2,6 +2,7 @@ import { contentRoutes as routes, guideSchema, SHOP_RESULT_LIMIT } from '@modem/
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { BUILT_IN_GUIDES } from '../src/features/content/built-in-guides';
 import { saveShops } from '../src/features/content/shops';
+import { refusal } from './support/refusal';
 import { startTestServer } from './support/server';
 
 let server, phone;
@@ -12,7 +13,6 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 const both = (value) => ({ en: value, it: value });
-const refusal = (code) => expect.objectContaining({ code });
 
 describe('guides', () => {
   const draft = {

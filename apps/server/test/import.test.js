@@ -100,6 +100,14 @@ describe('importing lines', () => {
     expect(await importLines([row])).toEqual({ 'lines unchanged': 1 });
   });
 
+  test('a serial that is only spelt differently is the same modem, and keeps its login', async () => {
+    const row = lineRow({ username: 'respelt', line_number: '0301' });
+    await importLines([{ ...row, modem_serial: '3CA62F0011AB', lan_password: 'on-the-label' }]);
+    const counts = await importLines([{ ...row, modem_serial: '3c:a6:2f:00:11:ab' }]);
+    expect(counts).toEqual({ 'lines changed': 1 });
+    expect((await stored('0301')).sealedLanPassword).toEqual(expect.any(String));
+  });
+
   test('a missing column keeps its values, a blank cell clears one, and no password is undone', async () => {
     const row = lineRow({ username: 'kept', line_number: '0300' });
     await importLines([{ ...row, area: 'Pisa', plan_up_kbps: '512', password: 'first-password' }]);

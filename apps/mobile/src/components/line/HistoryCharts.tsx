@@ -29,7 +29,7 @@ interface HistoryChartsProps {
 
 /** One chart for each thing that this line's modem reports. */
 export function HistoryCharts({ history, range }: HistoryChartsProps): ReactElement {
-  const { t } = useTranslation('line');
+  const { t } = useTranslation(['line', 'common']);
   const format = useFormat();
   const { series } = history;
   const axis = {
@@ -74,8 +74,8 @@ export function HistoryCharts({ history, range }: HistoryChartsProps): ReactElem
             {...axis}
             label={t(`history.chart.${name}`)}
             series={[
-              seriesOf(t('traffic.down'), series[down]),
-              seriesOf(t('traffic.up'), series[up]),
+              seriesOf(t('common:download'), series[down]),
+              seriesOf(t('common:upload'), series[up]),
             ]}
             formatValue={format.rate}
           />

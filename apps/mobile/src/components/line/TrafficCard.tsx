@@ -18,7 +18,7 @@ interface TrafficCardProps {
 }
 
 export function TrafficCard({ snapshot, facts, current }: TrafficCardProps): ReactElement {
-  const { t } = useTranslation('line');
+  const { t } = useTranslation(['line', 'common']);
   const format = useFormat();
   const { now, live, trail } = useLineTraffic(snapshot, facts);
   if (!now) {
@@ -39,8 +39,8 @@ export function TrafficCard({ snapshot, facts, current }: TrafficCardProps): Rea
       accessory={<Badge label={badge} tone={live && current ? 'accent' : 'neutral'} />}
     >
       <StatGrid>
-        <Stat label={t('traffic.down')} icon="south" value={format.rate(now.downKbps)} />
-        <Stat label={t('traffic.up')} icon="north" value={format.rate(now.upKbps)} />
+        <Stat label={t('common:download')} icon="south" value={format.rate(now.downKbps)} />
+        <Stat label={t('common:upload')} icon="north" value={format.rate(now.upKbps)} />
       </StatGrid>
       {percent !== null && (
         <ShareBar
@@ -57,11 +57,11 @@ export function TrafficCard({ snapshot, facts, current }: TrafficCardProps): Rea
           formatValue={format.rate}
           series={[
             {
-              label: t('traffic.down'),
+              label: t('common:download'),
               points: trail.map(({ at, downKbps }) => ({ at, value: downKbps })),
             },
             {
-              label: t('traffic.up'),
+              label: t('common:upload'),
               points: trail.map(({ at, upKbps }) => ({ at, value: upKbps })),
             },
           ]}

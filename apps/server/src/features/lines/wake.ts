@@ -1,5 +1,5 @@
-import { ALL_PARTS, ModemError } from '@modem/core';
-import { AcsError } from '@modem/drivers/tr069';
+import { ALL_PARTS } from '@modem/core';
+import { isModemSilent } from '@modem/drivers/tr069';
 import { lte } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Services } from '../../platform';
@@ -31,9 +31,7 @@ async function ask(services: Services, line: LineRecord): Promise<ReadingEntry |
     const reading = await driver.read(ALL_PARTS);
     return { lineId: line.id, reading, capabilities: await driver.capabilities() };
   } catch (error) {
-    const isSilence =
-      error instanceof ModemError && !(error instanceof AcsError) && error.code === 'unreachable';
-    if (isSilence) return null;
+    if (isModemSilent(error)) return null;
     throw error;
   }
 }

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { batchesOf } from '@modem/core';
 import { and, isNotNull } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { Db } from '../../platform';
 import { isAnyOf, upsertRows } from '../../platform/database/bulk';
 import { hashPassword } from '../accounts/passwords';
 import { accounts, type AccountRecord } from '../accounts/schema';
-import { batchesOf, type ImportRun } from './importing';
+import { BATCH_ROWS, type ImportRun } from './importing';
 import type { LineRow } from './line-rows';
 
 /** Half of Node's worker threads, so that customers can still sign in. */
@@ -56,7 +57,7 @@ export async function storeAccounts(
   { progress }: ImportRun,
 ): Promise<StoredAccounts> {
   const result: StoredAccounts = { ids: new Map(), added: 0, changed: 0 };
-  for (const batch of batchesOf(owners)) {
+  for (const batch of batchesOf(owners, BATCH_ROWS)) {
     const stored = await tx
       .select()
       .from(accounts)

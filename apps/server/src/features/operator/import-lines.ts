@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
+import { batchesOf, serialsDiffer } from '@modem/core';
 import type { Db, Services } from '../../platform';
 import { isAnyOf, upsertRows } from '../../platform/database/bulk';
 import { refreshLineFacts } from '../history';
@@ -7,7 +8,13 @@ import { forgetModem } from '../lines/replace-modem';
 import { lines, type LineRecord } from '../lines/schema';
 import { refuseProblems } from './csv';
 import { hashNewPasswords, storeAccounts } from './import-accounts';
-import { batchesOf, transact, type Counts, type ImportRun, type PreparedImport } from './importing';
+import {
+  BATCH_ROWS,
+  transact,
+  type Counts,
+  type ImportRun,
+  type PreparedImport,
+} from './importing';
 import { readLineRows, type LineRow } from './line-rows';
 
 interface LineChange {
@@ -28,7 +35,7 @@ function planChange(
 ): LineChange {
   const sameOwner = old?.accountId === accountId;
   const acsId = cellOr(row.acs_id, old?.acsId);
-  const otherSerial = old?.modemSerial && row.modem_serial && old.modemSerial !== row.modem_serial;
+  const otherSerial = serialsDiffer(old?.modemSerial, row.modem_serial);
   const sameModem = old?.acsId === acsId && !otherSerial;
   const oldModem = sameModem ? old : undefined;
   const oldSecret = sameOwner ? oldModem?.sealedLanPassword : null;
@@ -98,7 +105,7 @@ async function storeLines(
 
   const writes = changes.filter(({ kind }) => kind !== 'none').map(({ next }) => next);
   let done = 0;
-  for (const batch of batchesOf(writes)) {
+  for (const batch of batchesOf(writes, BATCH_ROWS)) {
     await upsertRows(tx, lines, batch);
     progress('lines', (done += batch.length), writes.length);
   }
@@ -117,7 +124,7 @@ async function importLines(services: Services, rows: LineRow[], run: ImportRun):
   const accounts = await transact(services.db, run, async (tx) => {
     await refuseTakenModems(tx, rows);
     const stored = await storeAccounts(tx, owners, hashes, run);
-    for (const batch of batchesOf(rows)) {
+    for (const batch of batchesOf(rows, BATCH_ROWS)) {
       const numbers = batch.map((row) => row.line_number);
       const found = await tx
         .select()

@@ -1,4 +1,4 @@
-import { shopSchema } from '@modem/core';
+import { batchesOf, shopSchema } from '@modem/core';
 import { not } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Db } from '../../platform';
@@ -6,7 +6,7 @@ import { isAnyOf } from '../../platform/database/bulk';
 import { shops } from '../content/schema';
 import { saveShops } from '../content/shops';
 import { readTable, refuseProblems, repeats } from './csv';
-import { batchesOf, transact, type PreparedImport } from './importing';
+import { BATCH_ROWS, transact, type PreparedImport } from './importing';
 
 /** No coordinate reaches a thousand, so a comma in one can only be a decimal mark. */
 const degrees = (limit: number): z.ZodType<number> => {
@@ -41,7 +41,7 @@ export async function prepareShopImport(db: Db, bytes: Uint8Array): Promise<Prep
         const { rowCount } = await tx.delete(shops).where(not(isAnyOf(shops.id, ids)));
         const kept = await tx.$count(shops);
         let done = 0;
-        for (const batch of batchesOf(list)) {
+        for (const batch of batchesOf(list, BATCH_ROWS)) {
           await saveShops(tx, batch);
           run.progress('shops', (done += batch.length), list.length);
         }

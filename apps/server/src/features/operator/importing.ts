@@ -18,14 +18,8 @@ export interface PreparedImport {
 }
 
 const IMPORT_LOCK = 7_064_070;
-const BATCH_ROWS = 1000;
+export const BATCH_ROWS = 1000;
 const PROGRESS_EVERY_MS = 1000;
-
-export function* batchesOf<Item>(items: Item[]): Generator<Item[]> {
-  for (let from = 0; from < items.length; from += BATCH_ROWS) {
-    yield items.slice(from, from + BATCH_ROWS);
-  }
-}
 
 /** One import at a time, all or nothing. A dry run does the same work and rolls it back. */
 export async function transact<Result>(

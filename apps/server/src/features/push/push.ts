@@ -1,6 +1,7 @@
-import type { Clock, PushMessage } from '@modem/core';
+import { toInstant, type Clock, type PushMessage } from '@modem/core';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
+import { isAnyOf } from '../../platform/database/bulk';
 import type { Realtime } from '../../platform/realtime';
 import { sessions } from '../accounts/schema';
 import { lines } from '../lines/schema';
@@ -17,14 +18,14 @@ export interface Push {
 
 export function createPush(db: Db, realtime: Realtime, clock: Clock): Push {
   const stage: Push['stage'] = async (tx, lineIds, { kind, data }) => {
-    const at = new Date(clock.now()).toISOString();
+    const at = toInstant(clock.now());
     const { rows } = await tx.execute<{ id: string; sessionId: string; lineId: string }>(sql`
       insert into ${pushMessages} (session_id, line_id, at, kind, data)
       select ${sessions.id}, ${lines.id}, ${at}, ${kind}, ${JSON.stringify(data)}
       from ${lines}
       join ${sessions} on ${sessions.accountId} = ${lines.accountId}
       join ${pushRegistrations} on ${pushRegistrations.sessionId} = ${sessions.id}
-      where ${lines.id} = any(${sql.param([lineIds].flat())})
+      where ${isAnyOf(lines.id, [lineIds].flat())}
       returning id, session_id as "sessionId", line_id as "lineId"`);
     return () => {
       for (const { id, sessionId, lineId } of rows) {

@@ -1,4 +1,4 @@
-import { ApiError, type Route } from '@modem/core';
+import { ApiError, hasFullSupport, type Route } from '@modem/core';
 import type { FastifyRequest, RouteShorthandOptions } from 'fastify';
 import type { LineRecord } from '../../features/lines/schema';
 import { unauthenticated, type Caller } from '../guard';
@@ -41,7 +41,7 @@ export function accessHooks(
       const { id } = request.params as { id: string };
       if (concernsLine) request.line = await guard.admitToLine(caller, id);
       else await guard.admit(caller);
-      if (access === 'residential' && caller.kind !== 'residential') {
+      if (access === 'residential' && !hasFullSupport(caller.kind)) {
         throw new ApiError('residential-only', 'available for residential accounts');
       }
     },

@@ -1,0 +1,3 @@
+import { expect } from 'vitest';
+
+export const refusal = (code) => expect.objectContaining({ code });

@@ -1,0 +1,1 @@
+export const button = (page, name) => page.getByRole('button', { name }).filter({ visible: true });
