@@ -3,7 +3,7 @@ import { create } from 'zustand';
 interface LaunchState {
   /** What the phone has stored is loaded. */
   booted: boolean;
-  /** A stored reading is on screen, or there is none, so that the network's turn has come. */
+  /** False while a stored reading waits to be drawn, which goes before the network. */
   connecting: boolean;
   /** The first screen has had its turn, so that what it does not need may start. */
   settled: boolean;
@@ -11,7 +11,7 @@ interface LaunchState {
 
 export const useLaunchStore = create<LaunchState>(() => ({
   booted: false,
-  connecting: false,
+  connecting: true,
   settled: false,
 }));
 
