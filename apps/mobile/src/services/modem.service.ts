@@ -1,11 +1,12 @@
 // The one place that chooses between the LAN and the backend.
 import {
+  factsOfPlan,
   lineRoutes,
   mergeReadings,
   MINUTE,
   readingTimeMs,
+  serialsDiffer,
   toSnapshot,
-  UNKNOWN_FACTS,
   type Capability,
   type Line,
   type LineSnapshot,
@@ -63,14 +64,13 @@ export function combine(
   if (last?.inputs.every((input, index) => input === inputs[index])) return last.snapshot;
 
   // What was read from a modem since replaced says nothing of the present one.
-  const [ours, theirs] = [local?.modem?.serial, remote?.modem?.serial];
-  const outdated = !readsLocally(mode) && ours && theirs && ours !== theirs;
+  const outdated =
+    !readsLocally(mode) && serialsDiffer(local?.modem?.serial, remote?.modem?.serial);
   const liveSinceMs = readsLocally(mode) ? Date.now() - LOCAL_HOLDS_MS : Infinity;
   const reading = mergeReadings(outdated ? null : (local ?? null), remote ?? null, liveSinceMs);
   // A cached reading is judged as of its own time, which the screen shows beside it.
   const nowMs = (live ? null : readingTimeMs(reading)) ?? Date.now();
-  const { technology, planDownKbps, planUpKbps } = line;
-  const facts = remote?.facts ?? { ...UNKNOWN_FACTS, technology, planDownKbps, planUpKbps };
+  const facts = remote?.facts ?? factsOfPlan(line);
   const fresh = toSnapshot(reading, facts, nowMs);
   last = { inputs, snapshot: replaceEqualDeep(last?.snapshot, fresh) };
   return last.snapshot;
