@@ -1,4 +1,4 @@
-import type { Capability, LanAccess, ModemCredential } from '@modem/core';
+import { sameSerial, type Capability, type LanAccess, type ModemCredential } from '@modem/core';
 import { serialQueue } from '@modem/drivers/serial-queue';
 import { accountStorage } from './storage.service';
 
@@ -42,7 +42,7 @@ export const rememberLan = (
 
 /** Takes in the backend's record. What was learnt of a modem does not carry over to the next. */
 export function withAccess(memory: LanMemory, { callerAtHome, ...access }: LanAccess): LanMemory {
-  const replaced = memory.access?.serial && memory.access.serial !== access.serial;
+  const replaced = memory.access?.serial && !sameSerial(memory.access.serial, access.serial);
   return { ...(replaced ? BLANK : memory), access };
 }
 
