@@ -17,7 +17,8 @@ export interface RowProps extends Pick<
   icon?: IconName;
   /** Of the icon. */
   tone?: Tone;
-  value?: string;
+  /** Words or a badge, which move under the title when they need the room. */
+  value?: ReactNode;
   /** Takes the chevron's place. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -55,10 +56,12 @@ export function Row({
             </Text>
           )}
         </View>
-        {value !== undefined && (
+        {typeof value === 'string' ? (
           <Text muted style={styles.value}>
             {value}
           </Text>
+        ) : (
+          value
         )}
       </View>
       {trailing ? (

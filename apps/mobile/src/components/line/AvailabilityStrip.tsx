@@ -89,10 +89,10 @@ export function AvailabilityStrip({ history }: { history: LineHistory }): ReactE
         </View>
       </View>
       <View style={styles.axis}>
-        <Text variant="micro" muted>
+        <Text variant="micro" muted maxFontSizeMultiplier={1.5}>
           {format.dateTime(history.from)}
         </Text>
-        <Text variant="micro" muted>
+        <Text variant="micro" muted maxFontSizeMultiplier={1.5}>
           {format.dateTime(history.to)}
         </Text>
       </View>

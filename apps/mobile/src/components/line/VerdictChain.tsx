@@ -1,8 +1,8 @@
-import type { ChainLink, LinkState, Verdict } from '@modem/core';
+import { clamp, type ChainLink, type LinkState, type Verdict } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { space, useTheme, type Tone } from '@/theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { CONTENT_WIDTH, space, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
@@ -24,6 +24,8 @@ const STATE_LOOKS: Record<LinkState, { tone: Tone; mark: IconName }> = {
 
 const NODE = 38;
 const MARK = 16;
+/** What a link's name needs at normal text size. */
+const LINK_WIDTH = 50;
 
 type Link = Verdict['chain'][number];
 
@@ -39,6 +41,9 @@ function Wire({ own, other }: { own: Link; other: Link | undefined }): ReactElem
 export function VerdictChain({ chain, culprit }: Pick<Verdict, 'chain' | 'culprit'>): ReactElement {
   const { t } = useTranslation('line');
   const { colors } = useTheme();
+  // The names grow only while the chain stays on one line: the sentence above says the same.
+  const room = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - 2 * space.lg;
+  const maxScale = clamp(room / (chain.length * LINK_WIDTH), 1, 2);
 
   return (
     <View style={styles.chain}>
@@ -74,7 +79,7 @@ export function VerdictChain({ chain, culprit }: Pick<Verdict, 'chain' | 'culpri
               muted
               tone={state === 'fault' ? 'bad' : undefined}
               center
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={maxScale}
             >
               {t(`link.${link}`)}
             </Text>

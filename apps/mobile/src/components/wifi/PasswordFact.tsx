@@ -11,7 +11,7 @@ import { AskPasswordSheet } from './AskPasswordSheet';
 import { Fact } from './Fact';
 
 /** Always as long, so that it tells nothing of the password. */
-const MASK = '•'.repeat(10);
+const MASK = '•'.repeat(8);
 
 /** A network's password: masked, dated if it is only a copy, and asked for if it is not known. */
 export function PasswordFact({ wifi, network }: { wifi: Wifi; network: Network }): ReactElement {

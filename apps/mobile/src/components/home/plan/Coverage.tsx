@@ -101,7 +101,7 @@ export function Coverage({ plan, onHold }: CoverageProps): ReactElement {
               testID="coverage-room"
               title={room.name}
               subtitle={lines.filter(Boolean).join('\n') || t('coverage.notMeasured')}
-              trailing={
+              value={
                 grade === 'unknown' ? undefined : (
                   <GradeBadge grade={grade} label={t(`coverage.grade.${grade}`)} />
                 )
