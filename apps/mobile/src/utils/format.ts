@@ -22,7 +22,7 @@ export interface Format {
   /** `94.3 Mbit/s` */
   rate(kbps: Amount): string;
   /** `2.4 GHz` */
-  band(band: RadioBand): string;
+  band(band: RadioBand | null | undefined): string;
   /** `1.25 GB`, in powers of 1000. */
   bytes(bytes: Amount): string;
   /** The two largest units: `3 d 4 h`. */
@@ -105,7 +105,7 @@ function createFormat(language: AppLanguage): Format {
     duration,
     percent: (value, maxDecimals = 0) =>
       known(value) ? `${number(value, maxDecimals)}%` : UNKNOWN,
-    band: (band) => `${number(Number(band))}\u00A0GHz`,
+    band: (band) => (band ? `${number(Number(band))}\u00A0GHz` : UNKNOWN),
     rate: (kbps) => scaled(kbps, RATE_UNITS),
     bytes: (bytes) => scaled(bytes, BYTE_UNITS),
     date: moment(day),

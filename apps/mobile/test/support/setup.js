@@ -31,7 +31,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 });
 
 // The real icons load their font after the first render, outside any test's act().
-jest.mock('@expo/vector-icons/MaterialIcons', () => 'MaterialIcons');
+jest.mock('@expo/vector-icons/MaterialIcons', () =>
+  Object.assign(() => null, { loadFont: async () => undefined }),
+);
 jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'en' }]) }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: mockResolving(true) }));
 
