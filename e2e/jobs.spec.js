@@ -71,3 +71,32 @@ test('a relaunch asks again, however recent the stored answer', async ({ page, s
   await page.reload();
   await expect(shown(page, /XX230v/).first()).toBeVisible();
 });
+
+test('Home sees a line come back within seconds', async ({ page, signIn }) => {
+  const switches = { 'line-fault': 'no-session' };
+  const line = await signIn('family', { technology: 'FTTC', switches });
+  await expect(shown(page, 'No Internet', { exact: true })).toBeVisible();
+  await line.flip('backend', 'unreachable');
+  await line.flip('line-fault', 'none');
+  await line.flip('clock', 30);
+  await expect(shown(page, 'Online', { exact: true })).toBeVisible();
+});
+
+test('at home, a modem with no LAN driver is woken for a fresh answer', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('family', { technology: 'ADSL' });
+  await expect(modeBadge(page)).toContainText('Local');
+  await page.waitForRequest(/snapshot\?wake=now/, { timeout: 60_000 });
+});
+
+test('with its line cut, an unrecognised modem can still be asked why', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('family', { technology: 'FWA', switches: { line: 'cut', clock: 900 } });
+  await expect(verdict(page)).toContainText('Your modem is not answering.');
+  await button(page, 'This is my modem').click();
+  await expect(verdict(page)).toContainText('Your modem has no 4G or 5G connection.');
+});

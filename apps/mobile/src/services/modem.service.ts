@@ -35,7 +35,8 @@ export const remoteSnapshotQuery = (lineId: string) =>
     queryKey: routeKey(lineRoutes.snapshot, lineId),
     queryFn: async (): Promise<LineSnapshot> => {
       // The first answer must be instant. Later ones replace data on screen, and can wait.
-      const patient = woken.has(lineId) && modeOf(useModeStore.getState()) === 'remote';
+      const mode = useModeStore.getState();
+      const patient = woken.has(lineId) && modeOf(mode) !== 'connecting' && !readsLocally(mode);
       woken.add(lineId);
       const query = { wake: patient ? 'now' : 'watch' } as const;
       return api(lineRoutes.snapshot, { params: { id: lineId }, query });

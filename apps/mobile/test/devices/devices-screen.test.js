@@ -11,7 +11,7 @@ jest.mock('@/hooks/useLineQuery');
 jest.mock('@/hooks/session/useLine', () => ({ useLine: () => ({ id: 'line' }) }));
 jest.mock('@tanstack/react-query', () => ({
   ...jest.requireActual('@tanstack/react-query'),
-  useQuery: jest.fn(),
+  useQuery: jest.fn(() => ({})),
 }));
 jest.mock('@/hooks/modem/useConnection', () => ({ useConnection: () => ({ mode: 'local' }) }));
 jest.mock('@/hooks/devices/useThisPhone', () => ({

@@ -11,18 +11,24 @@ export function lanBlockObstacle(
   return driver === 'hilink' && reading?.link === 'cable' ? 'wifi-only' : null;
 }
 
-/** Shows blocks that the modem has confirmed since it gave its list. `operations` are newest first. */
+/**
+ * Shows blocks that the modem has confirmed since it gave its list. `operations` are newest first.
+ * The LAN may be unable to see a block made remotely, so only the backend's list outdates one.
+ */
 export function withConfirmedBlocks(
   devices: DeviceReading[],
   observedAt: string | null,
   operations: readonly Operation[],
+  remoteObservedAt = observedAt,
 ): DeviceReading[] {
-  const confirmed = new Map<string, boolean>();
-  for (const { request, state, finishedAt } of operations) {
+  const confirmed = new Map<string, boolean | null>();
+  for (const { request, state, route, finishedAt } of operations) {
     if (request.kind !== 'block' || state !== 'done' || confirmed.has(request.mac)) continue;
-    if ((finishedAt ?? '') > (observedAt ?? '')) confirmed.set(request.mac, request.blocked);
+    const listedAt = route === 'remote' ? remoteObservedAt : observedAt;
+    confirmed.set(request.mac, (finishedAt ?? '') > (listedAt ?? '') ? request.blocked : null);
   }
-  return devices.map((device) =>
-    confirmed.has(device.mac) ? { ...device, blocked: confirmed.get(device.mac)! } : device,
-  );
+  return devices.map((device) => {
+    const blocked = confirmed.get(device.mac) ?? device.blocked;
+    return blocked === device.blocked ? device : { ...device, blocked };
+  });
 }

@@ -70,6 +70,9 @@ const againstPlan =
 export const isLinkLost = ({ state }: LineReading): boolean =>
   state === 'down' || state === 'training';
 
+export const isLineOffline = (line: LineReading): boolean =>
+  line.online === false || isLinkLost(line);
+
 /** Whether the link's rate is what it can carry. Fibre's is nominal, and a cell's is shared. */
 export function hasSyncRate(line: LineReading, facts: LineFacts): boolean {
   if (line.access) return line.access === 'dsl' || line.access === 'cable';

@@ -3,7 +3,13 @@ import { MINUTE, SECOND, toInstant } from '../time';
 import { blindSpots } from './blind-spots';
 import { STALE_AFTER_MS, UNKNOWN_FACTS, type LineFacts } from './facts';
 import { isLinkLost, linkHealthFigures } from './figures';
-import { areaOutage, connection, isRestarting, repeatedDrops } from './rules/connection';
+import {
+  areaOutage,
+  connection,
+  isBackFromRestart,
+  isRestarting,
+  repeatedDrops,
+} from './rules/connection';
 import {
   blockedCaller,
   isWifiMeasured,
@@ -78,7 +84,10 @@ const isLinkKnown = ({ line }: Situation): boolean => Boolean(line?.state ?? lin
 
 function find(situation: Situation, reading: Reading): Finding[] {
   const { facts, line } = situation;
-  if (isRestarting(situation)) return fault('restarting', [], { since: facts.restartAskedAt });
+  if (isRestarting(situation)) {
+    if (isBackFromRestart(situation)) return fault('connecting');
+    return fault('restarting', [], { since: facts.restartAskedAt });
+  }
   if (!isHeard(situation)) {
     if (facts.contact === 'silent')
       return fault('modem-silent', [], { since: facts.lastContactAt });

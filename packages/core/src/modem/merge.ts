@@ -22,7 +22,7 @@ function mergeDevices(local: DeviceReading[], remote: DeviceReading[]): DeviceRe
       (device.link ?? twin.link) === twin.link;
     if (unmoved) return fillGaps(device, twin);
     const { rxBytes, txBytes, counterBits } = device.rxBytes === null ? twin : device;
-    return { ...device, rxBytes, txBytes, counterBits };
+    return { ...device, rxBytes, txBytes, counterBits, blocked: device.blocked ?? twin.blocked };
   });
 }
 

@@ -288,3 +288,21 @@ it('shows a confirmed block until the modem gives a newer list', () => {
   expect(blockedAfter(block(true, 6, 'failed'))).toBe(false);
   expect(blockedAfter(block(false, 7), block(true, 6))).toBe(false);
 });
+
+it('holds a remote block until the backend’s own list is newer, unless undone since', () => {
+  const mac = '02:00:00:00:00:01';
+  const at = (minute) => `2027-01-06T10:0${minute}:00.000Z`;
+  const done = (route, blocked, minute) => ({
+    request: { kind: 'block', mac, blocked },
+    state: 'done',
+    route,
+    finishedAt: at(minute),
+  });
+  const shown = (operations, remoteMinute) =>
+    withConfirmedBlocks([reading({ mac, blocked: false })], at(5), operations, at(remoteMinute))[0]
+      .blocked;
+  const block = done('remote', true, 2);
+  expect(shown([block], 1)).toBe(true);
+  expect(shown([block], 3)).toBe(false);
+  expect(shown([done('local', false, 4), block], 1)).toBe(false);
+});

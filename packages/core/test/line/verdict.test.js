@@ -214,3 +214,12 @@ describe('what was not checked', () => {
     expect(judge(parts, facts)).toMatchObject({ code: 'healthy', unchecked });
   });
 });
+
+test.each([
+  [20, 'connecting'],
+  [86_400, 'restarting'],
+  [null, 'restarting'],
+])('a minute after a restart, a modem up for %s s with no line is %s', (uptimeS, code) => {
+  const parts = { modem: { uptimeS }, line: { state: 'down', online: false } };
+  expect(judge(parts, { restartAskedAt: ago(MINUTE) }).code).toBe(code);
+});

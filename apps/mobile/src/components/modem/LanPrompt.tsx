@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button, ButtonRow } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
+import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useLine } from '@/hooks/session/useLine';
 import { recallLan, rememberLan } from '@/services/lan-memory.service';
 import { claimModem, probeAgain } from '@/services/lan.service';
@@ -19,6 +20,7 @@ export function LanPrompt(): ReactNode {
   const { t } = useTranslation('shell');
   const { id, managed } = useLine();
   const { lan, backend } = useModeStore();
+  const { facts } = useSnapshot();
   const [asking, setAsking] = useState(false);
   const declined = useQuery({
     queryKey: ['lan-declined', id],
@@ -31,7 +33,7 @@ export function LanPrompt(): ReactNode {
     return <Banner icon="wifi" message={t('lan.noPermission')} action={action} />;
   }
   // While the backend can reach the modem, a box that we cannot place is not worth a question.
-  const onlyRoute = backend === 'down' || !managed;
+  const onlyRoute = backend === 'down' || !managed || facts?.contact === 'silent';
   if (lan.status === 'unsure' && onlyRoute) {
     const action = { label: t('lan.claim'), onPress: () => void claimModem() };
     return <Banner icon="router" message={t('lan.unsure')} action={action} />;

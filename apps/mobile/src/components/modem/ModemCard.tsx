@@ -1,4 +1,4 @@
-import { readingTimeMs, type LineFacts, type Snapshot } from '@modem/core';
+import { isLineOffline, readingTimeMs, type LineFacts, type Snapshot } from '@modem/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -38,7 +38,7 @@ export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
 
   const answering = mode === 'local' || (mode === 'remote' && facts?.contact !== 'silent');
   const current = answering && verdict.code !== 'no-recent-reading';
-  const down = line?.online === false || line?.state === 'down' || line?.state === 'training';
+  const down = line && isLineOffline(line);
   const reported = down ? 'noInternet' : line ? 'online' : 'unknown';
   const state =
     busy ?? (current ? reported : mode === 'remote' && !answering ? 'offline' : 'unknown');

@@ -52,19 +52,20 @@ export function useDevices({ live }: { live: boolean }): DevicesState {
 
   const { data, isError } = directory;
   // Rates come only from the backend's readings, which it takes while someone asks for them.
-  useQuery({
+  const { data: remoteObservedAt } = useQuery({
     ...remoteSnapshotQuery(useLine().id),
     enabled: useVisible() && live,
     refetchInterval: WAKE_EVERY_MS,
+    select: ({ parts }) => parts.devices?.observedAt,
   });
   const observedAt = state.snapshot?.parts.devices?.observedAt ?? null;
   const operations = useOperationsStore((store) => store.operations);
   const entries = useMemo(() => {
     if (!devices) return null;
     const remembered = data && isError ? withoutRates(data) : data;
-    const listed = withConfirmedBlocks(devices, observedAt, operations);
+    const listed = withConfirmedBlocks(devices, observedAt, operations, remoteObservedAt);
     return listDevices({ devices: listed, repeaters }, remembered ?? null);
-  }, [devices, observedAt, operations, repeaters, data, isError]);
+  }, [devices, observedAt, remoteObservedAt, operations, repeaters, data, isError]);
   return {
     ...state,
     entries,

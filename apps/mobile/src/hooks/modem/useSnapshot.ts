@@ -1,4 +1,5 @@
 import {
+  isLineOffline,
   MINUTE,
   readingTimeMs,
   SECOND,
@@ -21,6 +22,8 @@ const REMOTE_EVERY_MS = 30 * SECOND;
 const REMOTE_BESIDE_LOCAL_EVERY_MS = MINUTE;
 /** The first answer comes from the backend's store while it wakes the modem. */
 const AFTER_WAKE_MS = 2 * SECOND;
+/** Someone who is looking at a line that is down is waiting for it to come back. */
+const LINE_WHILE_DOWN_MS = 5 * SECOND;
 
 export interface SnapshotState {
   snapshot: Snapshot | null;
@@ -55,7 +58,8 @@ export function useSnapshot(polling?: Polling): SnapshotState {
     },
   });
   const { data: localReading } = useQuery(localReadingQuery(id));
-  useLanPolling(id, polling ?? {}, active);
+  const awaited = polling?.line && localReading?.line && isLineOffline(localReading.line);
+  useLanPolling(id, { ...polling, ...(awaited && { line: LINE_WHILE_DOWN_MS }) }, active);
 
   const snapshot = combine(line, localReading, remote.data, mode);
   const error = local ? null : remote.error;

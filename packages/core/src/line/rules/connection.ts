@@ -1,9 +1,10 @@
 // Whether the line is connected at all, and whether it stays so.
-import { HOUR, MINUTE } from '../../time';
+import { HOUR, MINUTE, SECOND } from '../../time';
 import { recentDrops, STALE_AFTER_MS, type DropCause } from '../facts';
 import {
   cellLegs,
   figureOf,
+  isLineOffline,
   isLinkLost,
   lightFigures,
   linkHealthFigures,
@@ -27,7 +28,12 @@ export function areaOutage({ facts: { outage } }: Situation): Finding[] {
 
 export function isRestarting({ line, facts: { restartAskedAt }, nowMs }: Situation): boolean {
   if (!restartAskedAt || nowMs - Date.parse(restartAskedAt) > RESTART_GRACE_MS) return false;
-  return !line || isLinkLost(line) || line.online === false;
+  return !line || isLineOffline(line);
+}
+
+/** The modem is running again after a restart that was asked for, whatever its line is doing. */
+export function isBackFromRestart({ modem, facts: { restartAskedAt }, nowMs }: Situation): boolean {
+  return (modem?.uptimeS ?? Infinity) * SECOND <= nowMs - Date.parse(restartAskedAt ?? '');
 }
 
 export function connection(situation: Situation): Finding[] {

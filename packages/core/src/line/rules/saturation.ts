@@ -1,7 +1,7 @@
 import { isDeviceOnline, type LineReading } from '../../modem';
 import { BYTES_PER_KBIT } from '../../numbers';
 import { STALE_AFTER_MS, type LineFacts } from '../facts';
-import { figureOf, hasSyncRate, isLinkLost } from '../figures';
+import { figureOf, hasSyncRate, isLineOffline } from '../figures';
 import type { Finding } from '../verdict';
 import { fault, note, type Situation } from './rule';
 
@@ -30,7 +30,7 @@ export function lineCapacityKbps(
 
 function saturationOf(situation: Situation, direction: Direction): Finding[] {
   const { line, traffic, devices, facts, nowMs } = situation;
-  if (!line || isLinkLost(line) || line.online === false) return [];
+  if (!line || isLineOffline(line)) return [];
   const capacity = lineCapacityKbps(line, facts, direction);
   const { rate } = DIRECTIONS[direction];
   const load =
