@@ -6,11 +6,8 @@ type Crashlytics = typeof import('@react-native-firebase/crashlytics');
 export function sendCrashReport(error: Error, context: string): void {
   if (!Constants.expoConfig?.extra?.crashlytics) return console.error(context, error);
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- importing it unlinked throws
-  const {
-    getCrashlytics,
-    log,
-    recordError,
-  }: Crashlytics = require('@react-native-firebase/crashlytics');
-  log(getCrashlytics(), context);
-  recordError(getCrashlytics(), error);
+  const firebase: Crashlytics = require('@react-native-firebase/crashlytics');
+  const crashlytics = firebase.getCrashlytics();
+  firebase.log(crashlytics, context);
+  firebase.recordError(crashlytics, error);
 }
