@@ -199,9 +199,10 @@ test('a long list stays small and keeps its place while a device is open', async
   const middleRow = () =>
     page.evaluate(
       () =>
-        document
-          .elementFromPoint(195, 400)
-          .closest('[data-testid="device-row"]')
+        // One of the two points may fall between rows.
+        [400, 430]
+          .map((y) => document.elementFromPoint(195, y).closest('[data-testid="device-row"]'))
+          .find(Boolean)
           ?.innerText.split('\n')[0],
     );
   await expect(page.getByLabel('Search devices')).not.toBeInViewport();

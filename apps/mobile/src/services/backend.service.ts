@@ -26,13 +26,17 @@ export interface CallOptions {
   timeoutMs?: number;
 }
 
-function noteBackend(backend: 'up' | 'down'): void {
-  if (useModeStore.getState().backend !== backend) useModeStore.setState({ backend });
-}
+let asked = 0;
+let lastHeard = 0;
 
-function noAnswer(cause: string): NetworkError {
-  noteBackend('down');
-  return new NetworkError(cause);
+/** Gives the function that records what a call finds, unless a later call has already told. */
+export function backendWitness(): (backend: 'up' | 'down') => void {
+  const turn = ++asked;
+  return (backend) => {
+    if (turn < lastHeard) return;
+    lastHeard = turn;
+    if (useModeStore.getState().backend !== backend) useModeStore.setState({ backend });
+  };
 }
 
 /** One call to the backend. Axios's own errors hold the token, so none leaves this function. */
@@ -41,6 +45,11 @@ export async function callBackend<R extends Route>(
   input: RouteInput<R>,
   { token, signal, timeoutMs = TIMEOUT_MS }: CallOptions & { token?: string } = {},
 ): Promise<RouteResponse<R>> {
+  const noteBackend = backendWitness();
+  const noAnswer = (cause: string): NetworkError => {
+    noteBackend('down');
+    return new NetworkError(cause);
+  };
   const { status, data } = await overInternet(() =>
     axios.request<unknown>({
       method: route.method,

@@ -5,7 +5,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 import { whenSettled } from '@/stores/launch.store';
 import { onBackendUp, useModeStore } from '@/stores/mode.store';
-import { pingBackend } from './backend.service';
+import { backendWitness, pingBackend } from './backend.service';
 import { inBackground } from './errors.service';
 import { connectLan, probeAgain, releaseModem } from './lan.service';
 import { startReadingUploads } from './line-history.service';
@@ -31,7 +31,7 @@ function followTheApp(): Stop {
 
 function followTheNetwork(): Stop {
   const subscription = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected === false) useModeStore.setState({ backend: 'down' });
+    if (isConnected === false) backendWitness()('down');
     else void pingBackend();
     void probeAgain();
   });

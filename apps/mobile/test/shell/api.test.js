@@ -65,6 +65,20 @@ test("a captive portal's page is no answer", async () => {
   expect(useModeStore.getState().backend).toBe('down');
 });
 
+test('a late answer does not hide that the backend has gone since', async () => {
+  let answerLate;
+  const asked = new Promise((resolve) =>
+    answerWith(() => new Promise((answer) => resolve((answerLate = answer)))),
+  );
+  const slow = listLines();
+  await asked;
+  answerWith(() => undefined);
+  await expect(listLines()).rejects.toBeInstanceOf(NetworkError);
+  answerLate({ data: [] });
+  expect(await slow).toEqual([]);
+  expect(useModeStore.getState().backend).toBe('down');
+});
+
 describe('the outbox', () => {
   const note = route({ method: 'PUT', path: '/notes/:id', summary: '', body: z.object({}) });
   const post = (id, text, options) => enqueue(note, { params: { id }, body: { text } }, options);

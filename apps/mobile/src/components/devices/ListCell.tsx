@@ -1,15 +1,15 @@
-import { useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 
-/**
- * A FlashList cell. Layout events arrive late, and FlashList 2.0 throws on one for a row that a
- * search has removed meanwhile, so they go to the cell's present handler or nowhere.
- */
+/** A FlashList cell. */
 export function ListCell({ onLayout, ...props }: ViewProps & { ref?: Ref<View> }): ReactElement {
-  const handler = useRef(onLayout);
-  useLayoutEffect(() => {
-    handler.current = onLayout;
-    return () => void (handler.current = undefined);
-  }, [onLayout]);
-  return <View {...props} onLayout={(event) => handler.current?.(event)} />;
+  function reportSize(event: LayoutChangeEvent): void {
+    try {
+      onLayout?.(event);
+    } catch (error) {
+      // Layout events arrive late, and FlashList throws on one for a row that has gone meanwhile.
+      if (!String(error).includes('index out of bounds')) throw error;
+    }
+  }
+  return <View {...props} onLayout={reportSize} />;
 }
