@@ -194,6 +194,7 @@ test('a long list stays small and keeps its place while a device is open', async
   signIn,
 }) => {
   await signIn('company', { path: '/modem/devices' });
+  await row(page, /./).nth(9).waitFor();
   await row(page, /./).first().hover();
   await page.mouse.wheel(0, 5000);
   const middleRow = () =>

@@ -5,7 +5,6 @@ const UNTRANSPILED = [
   'expo',
   '@expo',
   'standard-navigation',
-  '@shopify/flash-list',
   '@noble',
   '@scure',
   'micro-rsa-dsa-dh',

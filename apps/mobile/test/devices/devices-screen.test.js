@@ -17,16 +17,6 @@ jest.mock('@/hooks/modem/useConnection', () => ({ useConnection: () => ({ mode: 
 jest.mock('@/hooks/devices/useThisPhone', () => ({
   useThisPhone: () => ({ mac: '00:00:00:00:00:02' }),
 }));
-// FlashList draws only what fits, and nothing has a size here.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const size = (height) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: size(844),
-    measureFirstChildLayout: size(844),
-    measureItemLayout: size(90),
-  };
-});
 
 jest.useFakeTimers();
 
@@ -66,13 +56,7 @@ async function show(directory, devices = DEVICES) {
   return (next) => act(() => useDirectory.setState(next));
 }
 
-// FlashList recycles its cells, so their order in the tree is not their order on screen.
-const placeOf = (node) => node.props.index ?? placeOf(node.parent);
-const rows = () =>
-  screen
-    .getAllByTestId('device-row')
-    .sort((a, b) => placeOf(a) - placeOf(b))
-    .map((row) => within(row));
+const rows = () => screen.getAllByTestId('device-row').map((row) => within(row));
 const names = () =>
   rows().map((row) => row.getByText(/^(Bedroom TV|Pixel|Tablet)$/).props.children);
 

@@ -20,16 +20,6 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(844),
-    measureFirstChildLayout: box(844),
-    measureItemLayout: box(80),
-  };
-});
-
 // The real icons load their font after the first render, outside any test's act().
 jest.mock('@expo/vector-icons/MaterialIcons', () =>
   Object.assign(() => null, { loadFont: async () => undefined }),

@@ -38,7 +38,9 @@ export function listDevices(
     const readings = macs.flatMap((address) => unclaimed.get(address) ?? []);
     macs.forEach((address) => unclaimed.delete(address));
     const reading = readings.find(isDeviceOnline) ?? readings[0] ?? null;
-    const hostName = reading?.name ?? record?.hostName ?? null;
+    // A merged entry keeps its own name, whichever of its addresses is in use.
+    const hostName =
+      readings.find((own) => own.mac === mac)?.name ?? record?.hostName ?? reading?.name ?? null;
     return {
       mac,
       macs,

@@ -1,9 +1,7 @@
 import { MINUTE, type DeviceEntry } from '@modem/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
-import { Activity, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { useListInsets } from '@/components/Screen';
@@ -15,10 +13,12 @@ import { DeviceListControls } from './DeviceListControls';
 import { DeviceRow } from './DeviceRow';
 import { DevicesNotice } from './DevicesNotice';
 import { DevicesSummary } from './DevicesSummary';
-import { ListCell } from './ListCell';
 import { TopUsers } from './TopUsers';
 
 const CURRENT_MS = 5 * MINUTE;
+/** The header takes most of the first screen. */
+const FIRST_ROWS = 3;
+const DRAWN_SCREENS = 4;
 
 interface DeviceListProps {
   state: DevicesState;
@@ -29,9 +29,7 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
   const { t } = useTranslation('devices');
   const [openedAt] = useState(Date.now);
   const list = useDeviceList(entries, state.directory.dataUpdatedAt > openedAt - CURRENT_MS);
-  const scroller = useRef<FlashListRef<DeviceEntry>>(null);
-  // In a browser a covered screen has no size, and FlashList would draw every row to fill it.
-  const covered = !useIsFocused() && Platform.OS === 'web';
+  const scroller = useRef<FlatList<DeviceEntry>>(null);
   const searching = list.query !== '';
   const phoneMac = useThisPhone()?.mac ?? '';
   const [refreshing, setRefreshing] = useState(false);
@@ -56,47 +54,45 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
   }
 
   return (
-    <Activity mode={covered ? 'hidden' : 'visible'}>
-      <FlashList
-        ref={scroller}
-        data={list.rows}
-        keyExtractor={({ mac }) => mac}
-        renderItem={({ item }) => (
-          <DeviceRow entry={item} isThisPhone={item.macs.includes(phoneMac)} />
-        )}
-        CellRendererComponent={ListCell}
-        contentContainerStyle={useListInsets()}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        automaticallyAdjustKeyboardInsets
-        refreshing={refreshing}
-        onRefresh={() => void refresh()}
-        ListHeaderComponent={
-          <View style={styles.header}>
-            <DevicesNotice state={state} />
-            {/* While searching, the results need the room above the keyboard. */}
-            {!searching && (
-              <>
-                <DevicesSummary entries={entries} />
-                {metered && <TopUsers entries={entries} />}
-                {unreported && state.directory.isSuccess && (
-                  <Banner tone="neutral" message={t('notice.noBytes')} />
-                )}
-              </>
-            )}
-            <DeviceListControls entries={entries} list={list} />
-          </View>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-off"
-            title={t(list.query ? 'noMatch.search' : `noMatch.${list.filter}`)}
-            action={{ label: t('noMatch.showAll'), onPress: showAll }}
-          />
-        }
-      />
-    </Activity>
+    <FlatList
+      ref={scroller}
+      data={list.rows}
+      keyExtractor={({ mac }) => mac}
+      renderItem={({ item }) => (
+        <DeviceRow entry={item} isThisPhone={item.macs.includes(phoneMac)} />
+      )}
+      initialNumToRender={FIRST_ROWS}
+      windowSize={DRAWN_SCREENS}
+      contentContainerStyle={useListInsets()}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+      refreshing={refreshing}
+      onRefresh={() => void refresh()}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <DevicesNotice state={state} />
+          {/* While searching, the results need the room above the keyboard. */}
+          {!searching && (
+            <>
+              <DevicesSummary entries={entries} />
+              {metered && <TopUsers entries={entries} />}
+              {unreported && state.directory.isSuccess && (
+                <Banner tone="neutral" message={t('notice.noBytes')} />
+              )}
+            </>
+          )}
+          <DeviceListControls entries={entries} list={list} />
+        </View>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="search-off"
+          title={t(list.query ? 'noMatch.search' : `noMatch.${list.filter}`)}
+          action={{ label: t('noMatch.showAll'), onPress: showAll }}
+        />
+      }
+    />
   );
 }
 

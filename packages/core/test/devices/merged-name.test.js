@@ -1,0 +1,13 @@
+import { expect, test } from 'vitest';
+import { listDevices, NO_DEVICE_LABEL, UNKNOWN_DEVICE } from '../../src';
+
+test('a merged entry keeps its name while only its other address is connected', () => {
+  const [own, other] = ['00:00:00:00:00:01', '00:00:00:00:00:02'];
+  const devices = [
+    { ...UNKNOWN_DEVICE, mac: own, name: 'Pixel', active: false },
+    { ...UNKNOWN_DEVICE, mac: other, name: 'Android-2', active: true },
+  ];
+  const record = { mac: own, aliases: [other], label: NO_DEVICE_LABEL, bestLinkKbps: {}, drops: 0 };
+  const entries = listDevices({ devices, repeaters: null }, { devices: [record], rooms: [] });
+  expect(entries).toMatchObject([{ name: 'Pixel', online: true }]);
+});
