@@ -20,7 +20,7 @@ import {
 } from '@/stores/operations.store';
 import { NetworkError, refusedAs } from './api.service';
 import { keepAwake } from './background-work.service';
-import { inBackground } from './errors.service';
+import { inBackground, reportUnexpected } from './errors.service';
 import { recallLan } from './lan-memory.service';
 import { lanDriver } from './lan.service';
 import { currentSnapshot, refreshModem, remoteSnapshotQuery } from './modem.service';
@@ -147,7 +147,7 @@ export function startOperation(request: OperationRequest): Promise<Operation> {
       const onlyBackendObjects = !operationConflict(request, knownOperations());
       if (!refusedAs(error, 'conflict') || !onlyBackendObjects) throw error;
       // It may not have heard yet that this phone's last change is over.
-      await flushOutbox();
+      await flushOutbox().catch((failure: unknown) => reportUnexpected(failure, 'outbox'));
       return begin(checked.data);
     });
   });

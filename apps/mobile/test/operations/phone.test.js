@@ -78,7 +78,10 @@ test('a Wi-Fi change outlives the app, and its password is stored only encrypted
 
 test('a restart keeps the app awake, refuses a second tap, and ends with a notification', async () => {
   const taps = await Promise.allSettled([1, 2].map(() => startOperation({ kind: 'restart' })));
-  expect(taps[1].reason.details.reason).toBe('restart-running');
+  expect(taps).toMatchObject([
+    { value: { state: 'running' } },
+    { reason: { details: { reason: 'restart-running' } } },
+  ]);
   await eventually(() => expect(latest().stage).toBe('waiting'));
   expect(BackgroundService.isRunning()).toBe(true);
   expect(BackgroundService.start).toHaveBeenLastCalledWith(
