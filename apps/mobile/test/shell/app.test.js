@@ -4,7 +4,7 @@ import { ExpoRoot, router } from 'expo-router';
 import { requireContext } from 'expo-router/build/testing-library/context-stubs';
 import { join } from 'node:path';
 import { startDemo } from '../../../../e2e/support/demo';
-import { queryClient } from '@/services/query.service';
+import { signOut } from '@/services/session.service';
 
 // Under Jest, only axios's Node build reaches a real server.
 jest.mock('axios', () => {
@@ -22,7 +22,8 @@ beforeAll(async () => {
   mockDemo = await startDemo(['--no-history'], join(__dirname, '../../../..'));
 }, 120_000);
 afterAll(async () => {
-  queryClient.clear();
+  // Closes the line, whose timers would otherwise fire in the next test file.
+  await signOut();
   await mockDemo.stop();
 });
 
