@@ -46,8 +46,11 @@ export async function restoreOfflineCache(): Promise<void> {
   queryClient.getQueryCache().subscribe((event) => {
     const answered = event.type === 'updated' && event.action.type === 'success';
     if (!answered || !event.query.meta?.persist) return;
-    if (changed.size === 0) {
-      setTimeout(() => inBackground(writeChanged(), 'write the offline cache'), WRITE_AFTER_MS);
+    // A first answer is stored at once, so that an app closed straight away has something to show.
+    const first = event.query.state.dataUpdateCount === 1;
+    if (first || changed.size === 0) {
+      const delayMs = first ? 0 : WRITE_AFTER_MS;
+      setTimeout(() => inBackground(writeChanged(), 'write the offline cache'), delayMs);
     }
     changed.add(event.query);
   });
