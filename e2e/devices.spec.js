@@ -1,10 +1,8 @@
-import { expect, shown, test } from './support/fixtures.js';
+import { exactButton } from './support/button.js';
+import { expect, shown, test, title } from './support/fixtures.js';
 
 const visible = (locator) => locator.filter({ visible: true });
-const button = (page, name) =>
-  visible(page.getByRole('button', { name, exact: typeof name === 'string' }));
 const row = (page, name) => visible(page.getByTestId('device-row')).filter({ hasText: name });
-const title = (page) => visible(page.getByRole('heading', { level: 1 }));
 const question = (page) => page.getByRole('dialog', { name: /\?$/ });
 const answer = (page, name) => question(page).getByRole('button', { name, exact: true }).click();
 
@@ -22,18 +20,17 @@ test.describe('with a month of history', () => {
     signIn,
   }) => {
     const line = await signIn('home');
-    await button(page, /Bedroom TV.*Weakest Wi-Fi/).click();
+    await exactButton(page, /Bedroom TV.*Weakest Wi-Fi/).click();
     await expect(title(page)).toHaveText('Bedroom TV');
     await expect(shown(page, 'Its Wi-Fi is weak')).toBeVisible();
     await expect(shown(page, /7 of the last 7 days. A repeater/)).toBeVisible();
-    await button(page, 'Back').click();
+    await exactButton(page, 'Back').click();
 
-    // Which device leads today depends on the hour; the console always has a place on the chart.
     const { devices } = await line.call('GET', '/devices');
     const used = ({ today }) => (today ? today.rxBytes + today.txBytes : 0);
     const leader = devices.toSorted((a, b) => used(b) - used(a))[0].hostName.replaceAll('-', ' ');
-    await expect(button(page, /Used the most today/)).toContainText(leader);
-    await button(page, /\d+ devices connected/).click();
+    await expect(exactButton(page, /Used the most today/)).toContainText(leader);
+    await exactButton(page, /\d+ devices connected/).click();
     await page.getByRole('group', { name: 'Top users' }).getByText('PlayStation 5').click();
     await expect(title(page)).toHaveText('PlayStation 5');
 
@@ -59,23 +56,23 @@ test.describe('with a month of history', () => {
 test('a name and a room are kept, and a failed save loses nothing', async ({ page, signIn }) => {
   const line = await signIn('home', { path: '/modem/devices' });
   await openDevice(page, 'Bedroom TV');
-  await button(page, 'Rename').click();
+  await exactButton(page, 'Rename').click();
   const name = page.getByRole('textbox', { name: 'Name' });
   await name.fill('Nonna’s <TV>');
   await page.route('**/devices/*', (route) => route.abort(), { times: 1 });
-  await button(page, 'Save').click();
+  await exactButton(page, 'Save').click();
   await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
   await expect(name).toHaveValue('Nonna’s <TV>');
-  await button(page, 'Save').click();
+  await exactButton(page, 'Save').click();
   await expect(title(page)).toHaveText('Nonna’s <TV>');
 
-  await button(page, /^Room/).click();
+  await exactButton(page, /^Room/).click();
   await page.getByRole('radio', { name: 'New room…' }).click();
   await name.fill('Attic');
-  await button(page, 'Save').click();
-  await expect(button(page, /^Room/)).toContainText('Attic');
+  await exactButton(page, 'Save').click();
+  await expect(exactButton(page, /^Room/)).toContainText('Attic');
 
-  await button(page, 'Back').click();
+  await exactButton(page, 'Back').click();
   await expect(row(page, 'Nonna’s <TV>')).toContainText('Attic');
   await line.flip('phone', 'away');
   await page.reload();
@@ -87,17 +84,17 @@ test('two entries are merged, and separated again', async ({ page, signIn }) => 
   await signIn('home', { path: '/modem/devices' });
   await openDevice(page, 'Pixel 8');
   await expect(shown(page, /hides behind a private address/)).toBeVisible();
-  await button(page, /^Merge with another entry/).click();
-  await button(page, /^Sofias iPad/).click();
+  await exactButton(page, /^Merge with another entry/).click();
+  await exactButton(page, /^Sofias iPad/).click();
   await answer(page, 'Merge');
-  await expect(button(page, /^Separate/)).toBeVisible();
-  await button(page, 'Back').click();
+  await expect(exactButton(page, /^Separate/)).toBeVisible();
+  await exactButton(page, 'Back').click();
   await expect(page.getByRole('radio', { name: 'All 14' })).toBeVisible();
 
   await row(page, 'Pixel 8').click();
-  await button(page, /^Separate/).click();
-  await expect(button(page, /^Separate/)).toBeHidden();
-  await button(page, 'Back').click();
+  await exactButton(page, /^Separate/).click();
+  await expect(exactButton(page, /^Separate/)).toBeHidden();
+  await exactButton(page, 'Back').click();
   await expect(page.getByRole('radio', { name: 'All 15' })).toBeVisible();
 });
 
@@ -109,10 +106,10 @@ for (const [route, username, technology, switches, name] of [
   test(`a device is blocked and unblocked through ${route}`, async ({ page, signIn }) => {
     await signIn(username, { technology, switches, path: '/modem/devices' });
     await openDevice(page, name);
-    await button(page, 'Block').click();
+    await exactButton(page, 'Block').click();
     await answer(page, 'Block');
     await expect(shown(page, 'Blocked until you unblock it.')).toBeVisible({ timeout: 20_000 });
-    await button(page, 'Unblock').click();
+    await exactButton(page, 'Unblock').click();
     await expect(shown(page, 'It can use the Internet.')).toBeVisible({ timeout: 20_000 });
   });
 }
@@ -124,7 +121,7 @@ test('a pause is ended by the backend', async ({ page, signIn, demo }) => {
     return devices.filter((device) => device.blocked).map((device) => device.name);
   };
   await openDevice(page, 'PlayStation 5');
-  await button(page, 'Pause').click();
+  await exactButton(page, 'Pause').click();
   await page.getByRole('radio', { name: /^15.min/ }).click();
   await answer(page, 'Pause');
   await expect(shown(page, /^Paused until \d\d:\d\d/)).toBeVisible({ timeout: 20_000 });
@@ -140,7 +137,7 @@ test('blocking this phone comes with a warning', async ({ page, signIn }) => {
   await signIn('home', { path: '/modem/devices' });
   await openDevice(page, 'Giulias iPhone');
   await expect(shown(page, 'This phone', { exact: true })).toBeVisible();
-  await button(page, 'Block').click();
+  await exactButton(page, 'Block').click();
   await expect(question(page)).toContainText(/Block this phone\?.*You are using it now/);
   await answer(page, 'Cancel');
   await expect(shown(page, 'It can use the Internet.')).toBeVisible();
@@ -151,7 +148,7 @@ test('a wired device that a HiLink modem cannot block says so', async ({ page, s
   await signIn('family', { technology: 'FWA', switches, path: '/modem/devices' });
   await openDevice(page, 'ThinkPad T14');
   await expect(shown(page, 'This modem can block only Wi-Fi devices.')).toBeVisible();
-  await expect(button(page, 'Block')).toBeDisabled();
+  await expect(exactButton(page, 'Block')).toBeDisabled();
 });
 
 test('the list works at home with no backend', async ({ page, signIn }) => {
@@ -161,9 +158,9 @@ test('the list works at home with no backend', async ({ page, signIn }) => {
   await page.reload();
   await expect(shown(page, /[Oo]ur service can(not)? be reached/)).toBeVisible({ timeout: 25_000 });
   await openDevice(page, 'Bedroom TV');
-  await expect(button(page, 'Rename')).toBeDisabled();
-  await expect(button(page, 'Pause')).toBeDisabled();
-  await expect(button(page, 'Block')).toBeEnabled();
+  await expect(exactButton(page, 'Rename')).toBeDisabled();
+  await expect(exactButton(page, 'Pause')).toBeDisabled();
+  await expect(exactButton(page, 'Block')).toBeEnabled();
 });
 
 test('this phone’s Wi-Fi is measured, and another device’s is only estimated', async ({
@@ -172,15 +169,15 @@ test('this phone’s Wi-Fi is measured, and another device’s is only estimated
 }) => {
   const line = await signIn('family', { technology: 'FTTC', path: '/modem/devices' });
   await openDevice(page, 'Lucas iPhone');
-  await button(page, 'Measure Wi-Fi speed').click();
+  await exactButton(page, 'Measure Wi-Fi speed').click();
   await expect(shown(page, /^Your line set the limit, not the Wi-Fi/)).toBeVisible({
     timeout: 45_000,
   });
 
-  await button(page, 'Back').click();
+  await exactButton(page, 'Back').click();
   await openDevice(page, 'Chromecast');
   await expect(shown(page, 'Not measured')).toBeVisible();
-  await button(page, 'Check Wi-Fi speed').click();
+  await exactButton(page, 'Check Wi-Fi speed').click();
   const saved = async () =>
     (await line.call('GET', '/tests?kind=wifi')).map(({ data }) => [data.name, data.measured]);
   await expect.poll(saved).toEqual([
@@ -210,11 +207,11 @@ test('a long list stays small and keeps its place while a device is open', async
   await expect.poll(middleRow).toBeTruthy();
   const name = await middleRow();
   await row(page, name).click();
-  await button(page, /^Type/).click();
+  await exactButton(page, /^Type/).click();
   await page.getByRole('radio', { name: 'Watch' }).click();
-  await expect(button(page, /^Type/)).toContainText('Watch');
+  await expect(exactButton(page, /^Type/)).toContainText('Watch');
   expect(await page.getByTestId('device-row').count()).toBeLessThan(60);
 
-  await button(page, 'Back').click();
+  await exactButton(page, 'Back').click();
   await expect.poll(middleRow).toBe(name);
 });

@@ -1,8 +1,5 @@
-import { expect, modeBadge, shown, test } from './support/fixtures.js';
-
-const visible = (locator) => locator.filter({ visible: true });
-const button = (page, name) => visible(page.getByRole('button', { name, exact: true }));
-const title = (page) => visible(page.getByRole('heading', { level: 1 }));
+import { exactButton } from './support/button.js';
+import { expect, modeBadge, shown, test, title } from './support/fixtures.js';
 
 /** Each shortcut, its screen, and something that only a loaded screen shows. */
 const SHORTCUTS = [
@@ -23,14 +20,16 @@ const SHORTCUTS = [
 test('every shortcut on Home leads to a working screen, and back', async ({ page, signIn }) => {
   await signIn('home');
   await expect(modeBadge(page)).toHaveText(/Local/);
-  await expect(button(page, 'USB').locator('..').getByRole('button')).toHaveCount(SHORTCUTS.length);
+  await expect(exactButton(page, 'USB').locator('..').getByRole('button')).toHaveCount(
+    SHORTCUTS.length,
+  );
   for (const [label, path, text] of SHORTCUTS) {
-    await button(page, label).click();
+    await exactButton(page, label).click();
     await expect(page).toHaveURL(`/modem/${path}`);
-    await expect(button(page, 'Back')).toBeVisible();
+    await expect(exactButton(page, 'Back')).toBeVisible();
     await expect(shown(page, text).first(), label).toBeVisible();
-    await expect(button(page, 'Retry')).toBeHidden();
-    await button(page, 'Back').click();
+    await expect(exactButton(page, 'Retry')).toBeHidden();
+    await exactButton(page, 'Back').click();
   }
 });
 
@@ -49,7 +48,7 @@ test('voice settings are shared without the password', async ({ page, context, s
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await signIn('home', { switches: { phone: 'away' }, path: '/modem/voice' });
   await expect(shown(page, 'Your phone line is ready for calls.')).toBeVisible();
-  await button(page, 'Share').click();
+  await exactButton(page, 'Share').click();
   await expect(shown(page, 'Copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
     'Number: +390255501234\nUsername: 00390255501234\nRegistrar: sip.operator.example',
@@ -73,7 +72,7 @@ test('managed Wi-Fi moves a crowded channel at night, and lists it', async ({ pa
 
 test('a check-up scores the home, leads to its faults and is kept', async ({ page, signIn }) => {
   const line = await signIn('home', { path: '/modem/checkup' });
-  await button(page, 'Run check-up').click();
+  await exactButton(page, 'Run check-up').click();
   await expect(page.getByRole('img', { name: /^Score: \d\d out of 100/ })).toBeVisible();
   await expect(page.getByTestId('check-line')).toContainText('Good');
   await expect(page.getByTestId('check-firmware')).toContainText('New firmware is available.');
@@ -81,23 +80,23 @@ test('a check-up scores the home, leads to its faults and is kept', async ({ pag
 
   await page.getByTestId('check-devices').getByRole('button').first().click();
   await expect(title(page)).toHaveText('Bedroom TV');
-  await button(page, 'Back').click();
+  await exactButton(page, 'Back').click();
   await page.reload();
   await page.getByTestId('checkup-result').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Go to the modem' }).click();
-  await expect(button(page, 'Update firmware')).toBeEnabled();
+  await expect(exactButton(page, 'Update firmware')).toBeEnabled();
 });
 
 test('the weekly reminder arrives, and opens the check-up', async ({ page, signIn }) => {
   const registered = page.waitForResponse(/push\/registrations\/.*\/messages/, { timeout: 60_000 });
   const line = await signIn('home');
   await registered;
-  await button(page, 'Check-up').click();
+  await exactButton(page, 'Check-up').click();
   await page.getByRole('radio', { name: 'Weekly' }).click();
   await expect(shown(page, /Next reminder: .* 18:00/)).toBeVisible();
-  await button(page, 'Back').click();
+  await exactButton(page, 'Back').click();
   await line.flip('skip-to', 'reminder');
   await expect(shown(page, /Time for a check-up/)).toBeVisible({ timeout: 60_000 });
-  await button(page, 'Open').click();
+  await exactButton(page, 'Open').click();
   await expect(title(page)).toHaveText('Check-up');
 });

@@ -1,9 +1,7 @@
 // What a customer opens the app for, across the screens that have to agree on it.
-import { expect, modeBadge, shown, test } from './support/fixtures.js';
+import { exactButton } from './support/button.js';
+import { expect, modeBadge, shown, test, verdict } from './support/fixtures.js';
 import { confirmWith, restart } from './support/operations.js';
-import { button } from './support/wifi.js';
-
-const verdict = (page) => page.getByTestId('verdict').filter({ visible: true });
 
 test('Home finds failing DNS by itself', async ({ page, signIn }) => {
   await signIn('family', { technology: 'FTTC', switches: { 'line-fault': 'dns-failing' } });
@@ -24,7 +22,7 @@ test('a full line shows beside weak Wi-Fi, and explains the TV', async ({ page, 
 
   await line.flip('home-fault', 'saturating-device');
   await line.flip('clock', 600);
-  await button(page, 'Check again').click();
+  await exactButton(page, 'Check again').click();
   await expect(shown(page, 'Your line is full')).toBeVisible();
   await page.getByRole('tab', { name: 'Modem' }).click();
   await expect(verdict(page)).toContainText(/is filling the line|using your whole line/);
@@ -36,7 +34,7 @@ test('a restart takes the verdict’s place on Home and Line', async ({ page, si
   await restart(page);
   const notice = shown(page, 'We will tell you when it is back');
   await expect(notice).toBeVisible();
-  await button(page, 'Line').click();
+  await exactButton(page, 'Line').click();
   await expect(page).toHaveURL(/line$/);
   await expect(notice).toBeVisible();
   await expect(verdict(page)).toHaveCount(0);
@@ -49,19 +47,23 @@ test('a restart takes the verdict’s place on Home and Line', async ({ page, si
 test('a wired device that HiLink cannot block goes by the backend', async ({ page, signIn }) => {
   const line = await signIn('family', { technology: 'FWA', path: '/modem/devices' });
   await page.getByTestId('device-row').filter({ hasText: 'ThinkPad T14', visible: true }).click();
-  await button(page, 'Block').click();
+  await exactButton(page, 'Block').click();
   await confirmWith(page, 'Block');
   await expect(shown(page, 'Blocked until you unblock it.')).toBeVisible();
 
   await page.reload();
-  await button(page, 'Unblock').click();
+  await exactButton(page, 'Unblock').click();
   await expect(shown(page, 'It can use the Internet.')).toBeVisible();
   const done = { state: 'done', route: 'remote' };
   await expect.poll(() => line.call('GET', '/operations')).toMatchObject([done, done]);
 });
 
-test('a relaunch asks again, however recent the stored answer', async ({ page, signIn }) => {
-  await page.clock.setFixedTime(Date.now());
+test('a relaunch asks again, however recent the stored answer', async ({
+  page,
+  signIn,
+  clockOffsetMs,
+}) => {
+  await page.clock.setFixedTime(Date.now() + clockOffsetMs);
   const line = await signIn('home', { switches: { phone: 'away' } });
   await expect(shown(page, 'FRITZ!Box 5690 Pro')).toBeVisible();
   const stored = () => Object.keys(localStorage).some((key) => key.includes('/snapshot'));
@@ -97,6 +99,6 @@ test('with its line cut, an unrecognised modem can still be asked why', async ({
 }) => {
   await signIn('family', { technology: 'FWA', switches: { line: 'cut', clock: 900 } });
   await expect(verdict(page)).toContainText('Your modem is not answering.');
-  await button(page, 'This is my modem').click();
+  await exactButton(page, 'This is my modem').click();
   await expect(verdict(page)).toContainText('Your modem has no 4G or 5G connection.');
 });

@@ -1,6 +1,5 @@
-import { expect, shown, test } from './support/fixtures.js';
+import { expect, shown, test, verdict } from './support/fixtures.js';
 
-const verdict = (page) => page.getByTestId('verdict').filter({ visible: true });
 const link = (page, name) => verdict(page).getByRole('img', { name });
 const path = '/modem/line';
 

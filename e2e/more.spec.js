@@ -1,7 +1,6 @@
 import QRCode from 'qrcode';
+import { button } from './support/button.js';
 import { expect, shown, test } from './support/fixtures.js';
-
-const button = (page, name) => page.getByRole('button', { name });
 
 /** Gives the page a camera that sees whatever `showToCamera` draws, once it is allowed. */
 const installCamera = (page) =>

@@ -1,15 +1,14 @@
 // Every screen at its hardest: the narrowest phone, in the longer language, light and dark.
+import { button } from './support/button.js';
 import { expect, test } from './support/fixtures.js';
 import { inspect, ROUTES } from './support/screens.js';
 
 test.use({ viewport: { width: 320, height: 640 }, reducedMotion: 'reduce' });
 test.describe.configure({ timeout: 480_000 });
 
-const button = (page, name) => page.getByRole('button', { name }).first();
-
 async function speakItalian(page) {
   await page.goto('/more/settings');
-  await button(page, 'Language').click();
+  await button(page, 'Language').first().click();
   await page.getByRole('radio', { name: 'Italiano' }).click();
   await expect(page.getByRole('heading', { name: 'Impostazioni' })).toBeVisible();
 }
@@ -69,7 +68,7 @@ test.describe('on an Italian phone', () => {
 
   test('sign-in, with its errors', async ({ page }) => {
     await visit(page, '/sign-in');
-    await button(page, 'Accedi').click();
+    await button(page, 'Accedi').first().click();
     await expect(page.getByText('Inserisci la password.')).toBeVisible();
     await inspect(page, '/sign-in');
   });

@@ -1,14 +1,6 @@
+import { exactButton } from './support/button.js';
 import { expect, shown, test } from './support/fixtures.js';
-import {
-  button,
-  card,
-  confirmChange,
-  field,
-  networksOf,
-  sheet,
-  SLOW,
-  typeChange,
-} from './support/wifi.js';
+import { card, confirmChange, field, networksOf, sheet, SLOW, typeChange } from './support/wifi.js';
 
 const PASSWORD = `<p&"q'> 007;x`;
 const edit = (page, band) => card(page, band).getByRole('button', { name: 'Edit' }).click();
@@ -29,7 +21,7 @@ for (const [driver, route, username, options] of DRIVERS) {
     test.slow();
     const line = await signIn(username, options);
     if (route === 'local') await expect(page.getByTestId('mode')).toHaveText(/Local/);
-    await button(page, 'Wi-Fi').click();
+    await exactButton(page, 'Wi-Fi').click();
     const name = card(page, '2.4').getByTestId('wifi-name');
 
     for (const ssid of ["Ann's <R&D>", '007', ' Casa ']) {
@@ -53,21 +45,21 @@ test('a save for all bands says who drops, offers to rejoin, and lists who is no
 }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await signIn('home', { path: '/modem/wifi' });
-  await button(page, 'Name and password').click();
-  await button(page, 'Suggest a strong password').click();
+  await exactButton(page, 'Name and password').click();
+  await exactButton(page, 'Suggest a strong password').click();
   const password = await field(page, 'Password').inputValue();
-  await button(page, 'Save').click();
+  await exactButton(page, 'Save').click();
 
   await expect(sheet(page).getByText('This phone will lose the Wi-Fi')).toBeVisible();
   await expect(sheet(page).getByText('2.4 GHz, 5 GHz and 6 GHz')).toBeVisible();
   await expect(sheet(page).getByText(/devices will drop and need to join again/)).toBeVisible();
-  await button(sheet(page), 'Copy password').click();
+  await exactButton(sheet(page), 'Copy password').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(password);
 
-  await button(sheet(page), 'Save changes').click();
+  await exactButton(sheet(page), 'Save changes').click();
   await expect(sheet(page).getByTestId('rejoin')).toContainText(/Rejoin on this phone/);
   await expect(sheet(page).getByTestId('rejoin')).toContainText(password);
-  await button(sheet(page), 'Continue in the background').click();
+  await exactButton(sheet(page), 'Continue in the background').click();
 
   const progress = page.getByTestId('wifi-change').filter({ visible: true });
   await expect(progress).toContainText('Wi-Fi saved', SLOW);
@@ -107,7 +99,7 @@ test('a refused write is not shown as saved, and what was typed stays', async ({
   await expect(sheet(page).getByText(/only plain letters/)).toBeVisible();
   await expect(page.getByTestId('rejoin')).toHaveCount(0);
 
-  await button(sheet(page), 'Close').last().click();
+  await exactButton(sheet(page), 'Close').last().click();
   await expect(field(page, 'Network name')).toHaveValue('Caffè');
   expect((await networksOf(line))['5'].ssid).toBe('Casa Rossi');
 });
@@ -119,7 +111,7 @@ test('a switch that the modem ignores stays as it was read back, and Retry works
   const switches = { phone: 'away', changes: 'ignored' };
   const line = await signIn('home', { switches, path: '/modem/wifi' });
   await card(page, '6').getByRole('switch').click();
-  await button(sheet(page), 'Switch off').click();
+  await exactButton(sheet(page), 'Switch off').click();
   await expect.poll(() => lastOperation(line)).toMatchObject({ stage: 'waiting' });
   await line.flip('clock', 120);
   await expect(sheet(page).getByText('The modem still shows its old settings.')).toBeVisible(SLOW);
@@ -135,7 +127,7 @@ test('leaving the form with a typed name asks first', async ({ page, signIn }) =
   await edit(page, '5');
   await field(page, 'Network name').fill('🏠'.repeat(9));
   await expect(page.getByRole('alert')).toHaveText(/36 of 32 bytes/);
-  await button(page, 'Back').click();
-  await button(page, 'Keep editing').click();
+  await exactButton(page, 'Back').click();
+  await exactButton(page, 'Keep editing').click();
   await expect(field(page, 'Network name')).toHaveValue('🏠'.repeat(9));
 });

@@ -1,6 +1,6 @@
+import { exactButton } from './support/button.js';
 import { expect, shown, test } from './support/fixtures.js';
 import {
-  button,
   card,
   confirmChange,
   field,
@@ -26,7 +26,7 @@ test("warns before switching off this phone's band, and the last band", async ({
   await signIn('family', { technology: 'FWA', path: '/modem/wifi' });
   await card(page, '5').getByRole('switch').click();
   await expect(sheet(page).getByText(/This phone (will|may) lose the Wi-Fi/)).toBeVisible();
-  await button(sheet(page), 'Close').click();
+  await exactButton(sheet(page), 'Close').click();
 
   await switchNetwork(page, '2.4', false);
   await expect(card(page, '2.4').getByRole('button', { name: 'Share QR' })).toHaveCount(0);
@@ -43,7 +43,7 @@ test('with Wi-Fi off as a whole there is no code, and a band switches it on agai
   await expect(shown(page, 'Guest Wi-Fi is off')).toBeVisible();
   await page.goto('/modem/wifi');
   await expect(shown(page, 'Your Wi-Fi is off.')).toBeVisible(SLOW);
-  await expect(button(page, 'Share QR')).toBeDisabled();
+  await expect(exactButton(page, 'Share QR')).toBeDisabled();
   await expect(card(page, 'guest').getByRole('switch')).toBeDisabled();
   await switchNetwork(page, '2.4', true);
   await expect(shown(page, 'Your Wi-Fi is on.')).toBeVisible();
@@ -84,16 +84,16 @@ test('optimising shows each channel before and after, then finds nothing better'
   const switches = { 'home-fault': 'crowded-channel' };
   const line = await signIn('home', { switches, path: '/modem/wifi' });
   const before = (await networksOf(line))['2.4'].channel;
-  await button(page, 'Optimise').click();
+  await exactButton(page, 'Optimise').click();
   await confirmChange(page, 'Optimise', 'Channels optimised', { stay: true });
   const after = (await networksOf(line))['2.4'].channel;
   expect(after).not.toBe(before);
   await expect(sheet(page).getByTestId('channel-2.4')).toContainText(
     `BeforeChannel ${before}AfterChannel ${after}`,
   );
-  await button(sheet(page), 'Done').click();
+  await exactButton(sheet(page), 'Done').click();
 
-  await button(page, 'Optimise').click();
+  await exactButton(page, 'Optimise').click();
   await confirmChange(page, 'Optimise', 'Already on the best channel');
 });
 
@@ -108,11 +108,11 @@ test('a fixed channel and a security mode are saved, and a modem with no scan op
   await page.getByRole('radio', { name: '9', exact: true }).click();
   await page.getByRole('button', { name: /^Security/ }).click();
   await page.getByRole('radio', { name: 'WPA2 + WPA3' }).click();
-  await button(page, 'Save').click();
+  await exactButton(page, 'Save').click();
   await confirmChange(page, 'Save changes', 'Wi-Fi saved');
   await expect(card(page, '2.4')).toContainText('SecurityWPA2 + WPA3Channel9');
 
-  await button(page, 'Optimise').click();
+  await exactButton(page, 'Optimise').click();
   await confirmChange(page, 'Optimise', 'Channels optimised');
   await expect(card(page, '2.4')).toContainText(/Channel\d+, automatic/);
 });
@@ -123,11 +123,11 @@ test('an unknown password is asked for, dated, and never guessed for a code', as
 }) => {
   await signIn('family', { technology: 'ADSL', path: '/modem/wifi' });
   await expect(card(page, '5')).toContainText('Not known');
-  await button(page, 'Share QR').click();
+  await exactButton(page, 'Share QR').click();
   await expect(shown(page, 'The code needs the password')).toBeVisible();
-  await button(page, 'Enter the password').click();
+  await exactButton(page, 'Enter the password').click();
   await field(page, 'Current password').fill('basil-kitchen-1954');
-  await button(page, 'Keep this password').click();
+  await exactButton(page, 'Keep this password').click();
   await expect.poll(() => scanScreen(page)).toBe('WIFI:T:WPA;S:Casa Nonna;P:basil-kitchen-1954;;');
 
   await page.goto('/modem/wifi');
@@ -142,40 +142,40 @@ test('a restore asks for the password that its backup lacks before it writes', a
   const line = await signIn('family', { technology: 'ADSL', path: '/modem/backups' });
   await expect(shown(page, 'No backups yet')).toBeVisible();
   await expect(shown(page, 'We do not know the password of 2.4 GHz and 5 GHz')).toBeVisible();
-  await button(page, 'Back up now').click();
+  await exactButton(page, 'Back up now').click();
   await expect(page.getByTestId('backup')).toHaveCount(1);
 
   await line.flip('modem', 'replace');
   await page.goto('/modem/wifi');
-  await button(page, 'No, thanks').click(SLOW);
-  await button(page, 'Backup and restore').click();
+  await exactButton(page, 'No, thanks').click(SLOW);
+  await exactButton(page, 'Backup and restore').click();
   await page.getByTestId('backup').click();
   await expect(field(page, 'Password of “Casa Nonna”')).toBeVisible();
-  await expect(button(sheet(page), 'Restore')).toBeDisabled();
+  await expect(exactButton(sheet(page), 'Restore')).toBeDisabled();
   await field(page, 'Password of “Casa Nonna”').fill('basil-kitchen-1954');
   await confirmChange(page, 'Restore', 'Wi-Fi restored');
   expect((await networksOf(line))['5'].ssid).toBe('Casa Nonna');
 
   await expect(page.getByTestId('backup')).toHaveCount(3);
   await page.getByRole('button', { name: 'Delete the backup' }).last().click();
-  await button(page, 'Delete').click();
+  await exactButton(page, 'Delete').click();
   await expect(shown(page, 'Made by you')).toHaveCount(0);
 });
 
 test('a restore that weakens security needs agreement', async ({ page, signIn }) => {
   await signIn('home', { switches: away, path: '/modem/backups' });
-  await button(page, 'Back up now').click();
+  await exactButton(page, 'Back up now').click();
   await expect(page.getByTestId('backup')).toHaveCount(1);
   await page.goto('/modem/wifi-edit?band=5');
   await page.getByRole('button', { name: /^Security/ }).click();
   await page.getByRole('radio', { name: /^WPA3/ }).click();
-  await button(page, 'Save').click();
+  await exactButton(page, 'Save').click();
   await confirmChange(page, 'Save changes', 'Wi-Fi saved');
 
   await page.goto('/modem/backups');
   await page.getByTestId('backup').filter({ hasText: 'Made by you' }).click();
   await expect(sheet(page).getByText('5 GHz: WPA2 instead of WPA3')).toBeVisible();
-  await expect(button(sheet(page), 'Restore')).toBeDisabled();
+  await expect(exactButton(sheet(page), 'Restore')).toBeDisabled();
   await sheet(page).getByRole('switch', { name: 'Accept the weaker security' }).click();
   await confirmChange(page, 'Restore', 'Wi-Fi restored');
 });
@@ -208,10 +208,10 @@ test('offline, the settings are dated, actions are off, and the code can still b
   await expect(shown(page, /Showing data from \d+ \w+/)).toBeVisible();
   await expect(card(page, '5').getByRole('switch')).toBeDisabled();
   for (const name of ['Optimise', 'Name and password', 'Edit, 5 GHz']) {
-    await expect(button(page, name)).toBeDisabled();
+    await expect(exactButton(page, name)).toBeDisabled();
   }
-  await button(page, 'Share QR').click();
+  await exactButton(page, 'Share QR').click();
   await expect.poll(() => scanScreen(page)).toBe('WIFI:T:WPA;S:Casa Rossi;P:olive-terrace-4821;;');
   await page.goto('/modem/backups');
-  await expect(button(page, 'Back up now')).toBeDisabled();
+  await expect(exactButton(page, 'Back up now')).toBeDisabled();
 });

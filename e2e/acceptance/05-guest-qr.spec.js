@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { exactButton } from '../support/button.js';
 import { expect, test } from '../support/fixtures.js';
 import {
-  button,
   card,
   confirmChange,
   decodePng,
@@ -28,10 +28,10 @@ test("05. The guest network's QR image decodes to the exact WIFI string", async 
   await expect.poll(() => scanScreen(page)).toBe(payload);
 
   const download = page.waitForEvent('download');
-  await button(page, 'Share image').click();
+  await exactButton(page, 'Share image').click();
   expect(decodePng(await readFile(await (await download).path()))).toBe(payload);
 
-  await button(page, 'Copy text').click();
+  await exactButton(page, 'Copy text').click();
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toBe('Wi-Fi: Casa Rossi Guest\nPassword: welcome-in-2468');

@@ -8,8 +8,12 @@ async function expectFailureWithRetry(page) {
   await expect(actions(page).getByRole('button', { name: 'Retry' })).toBeEnabled();
 }
 
-test('11. A restart at home fails with Retry after 5 silent minutes', async ({ page, signIn }) => {
-  await page.clock.install();
+test('11. A restart at home fails with Retry after 5 silent minutes', async ({
+  page,
+  signIn,
+  clockOffsetMs,
+}) => {
+  await page.clock.install({ time: Date.now() + clockOffsetMs });
   const line = await signIn('home', { switches: { restart: 'silent' } });
   await expect(modeBadge(page)).toContainText('Local');
   await restart(page);

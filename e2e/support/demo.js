@@ -4,9 +4,10 @@ import { once } from 'node:events';
 const KINDS = { office: 'business', company: 'company' };
 
 /** Starts the built demo on a free port. */
-export async function startDemo(args = [], root = '.') {
+export async function startDemo(args = [], root = '.', clockOffsetMs = 0) {
   const child = spawn(process.execPath, ['scripts/modemctl.mjs', 'demo', '--port', '0', ...args], {
     cwd: root,
+    env: { ...process.env, DEMO_CLOCK_OFFSET_MS: String(clockOffsetMs) },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const exited = once(child, 'exit');

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { offsetToStart, shiftDate } from './clock.js';
 import { startDemo } from './demo.js';
 import { signInOn } from './phone.js';
 
@@ -11,8 +12,12 @@ export const test = base.extend({
   /** `test.use({ demoArgs: [] })` gives a demo with its 30 days of history. */
   demoArgs: [['--no-history'], { option: true }],
 
-  demo: async ({ demoArgs }, use) => {
-    const demo = await startDemo(demoArgs);
+  /** The demo and the page both run this far from the machine's clock. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
+  clockOffsetMs: async ({}, use) => use(offsetToStart()),
+
+  demo: async ({ demoArgs, clockOffsetMs }, use) => {
+    const demo = await startDemo(demoArgs, '.', clockOffsetMs);
     await use(demo);
     await demo.stop();
   },
@@ -20,7 +25,8 @@ export const test = base.extend({
   baseURL: async ({ demo }, use) => use(demo.url),
 
   /** Fails any test in which the app throws or reaches beyond loopback. */
-  page: async ({ page }, use) => {
+  page: async ({ page, clockOffsetMs }, use) => {
+    await page.context().addInitScript(shiftDate, clockOffsetMs);
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));
     await page.route(isElsewhere, (route) => {
@@ -61,3 +67,7 @@ export async function returnToApp(page) {
 }
 
 export const modeBadge = (page) => page.getByTestId('mode').filter({ visible: true });
+
+export const verdict = (page) => page.getByTestId('verdict').filter({ visible: true });
+
+export const title = (page) => page.getByRole('heading', { level: 1 }).filter({ visible: true });

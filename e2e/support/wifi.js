@@ -1,9 +1,8 @@
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
+import { exactButton } from './button.js';
 import { expect } from './fixtures.js';
 
-export const button = (scope, name) =>
-  scope.getByRole('button', { name, exact: true }).filter({ visible: true });
 export const sheet = (page) => page.getByRole('dialog').first();
 export const card = (page, band) => page.getByTestId(`network-${band}`).filter({ visible: true });
 export const field = (page, name) => page.getByLabel(name, { exact: true });
@@ -13,16 +12,16 @@ export const SLOW = { timeout: 100_000 };
 
 /** Confirms the review, waits for the outcome and, unless told to stay, puts it away. */
 export async function confirmChange(page, action, outcome, { stay = false } = {}) {
-  await button(sheet(page), action).click();
+  await exactButton(sheet(page), action).click();
   await expect(sheet(page).getByText(outcome, { exact: true })).toBeVisible(SLOW);
-  if (!stay) await button(sheet(page), 'Done').click();
+  if (!stay) await exactButton(sheet(page), 'Done').click();
 }
 
 /** Fills the edit form, which must be open, and goes on to the review. */
 export async function typeChange(page, { ssid, password }) {
   if (ssid) await field(page, 'Network name').fill(ssid);
   if (password) await field(page, 'Password').fill(password);
-  await button(page, 'Save').click();
+  await exactButton(page, 'Save').click();
 }
 
 export async function switchNetwork(page, band, on) {
