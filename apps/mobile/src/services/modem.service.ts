@@ -134,3 +134,12 @@ export async function refreshModem(parts = EVERYDAY_PARTS): Promise<void> {
   const remote = queryClient.prefetchQuery({ ...remoteSnapshotQuery(line.id), staleTime: 0 });
   await (readsLocally(useModeStore.getState()) ? readLocally(line.id, parts) : remote);
 }
+
+/** Has the backend read the modem at once, whichever route is in use. */
+export async function readRemotelyNow(lineId: string): Promise<void> {
+  const snapshot = await api(lineRoutes.snapshot, {
+    params: { id: lineId },
+    query: { wake: 'now' },
+  });
+  queryClient.setQueryData(remoteSnapshotQuery(lineId).queryKey, snapshot);
+}

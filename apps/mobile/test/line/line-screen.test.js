@@ -1,4 +1,10 @@
-import { NEW_LINE_TRACK, summariseLine, toSnapshot, UNKNOWN_FACTS } from '@modem/core';
+import {
+  historyRoutes,
+  NEW_LINE_TRACK,
+  summariseLine,
+  toSnapshot,
+  UNKNOWN_FACTS,
+} from '@modem/core';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import LineScreen from '@/app/(tabs)/modem/line';
@@ -10,6 +16,7 @@ import { renderScreen } from '../support/render';
 
 jest.mock('@/hooks/modem/useSnapshot');
 jest.mock('@/hooks/useLineQuery');
+jest.mock('@/hooks/line/useCloserLook');
 jest.mock('@/hooks/devices/useGivenNames', () => ({ useGivenNames: () => () => null }));
 jest.mock('@/hooks/session/useAccount', () => ({ useAccount: () => ({ kind: 'residential' }) }));
 jest.mock('@/hooks/modem/useConnection', () => ({ useConnection: () => ({ mode: 'local' }) }));
@@ -24,11 +31,15 @@ const DSL = {
   wanAddress: '203.0.113.9',
 };
 
-function show(parts, drops = []) {
+function show(parts, drops = [], dnsWorks = null) {
   const facts = { ...UNKNOWN_FACTS, ...PLAN, drops };
   useSnapshot.mockReturnValue({ snapshot: toSnapshot(readingOf(parts), facts, NOW), facts });
   const nothing = { track: NEW_LINE_TRACK, interruptions: [], stats: [] };
-  useLineQuery.mockReturnValue({ data: summariseLine(nothing, '24h', NOW) });
+  const history = summariseLine(nothing, '24h', NOW);
+  const dns = dnsWorks === 'awaited' ? undefined : { works: dnsWorks };
+  useLineQuery.mockImplementation((route) => ({
+    data: route === historyRoutes.checkDns ? dns : history,
+  }));
   renderScreen(
     <LineContext value={{ id: 'line', number: '0655504321', managed: true, ...PLAN }}>
       <LineScreen />
@@ -51,6 +62,15 @@ test('says what it could not check, and then calls the line only working', async
   await screen.findByText('Your line is working.');
   const unchecked = /Not checked: your devices’ Wi-Fi signal; recent drops; whether websites/;
   expect(screen.getByText(unchecked)).toBeTruthy();
+});
+
+test.each([
+  ['awaited', 'Still checking…'],
+  [true, /^Connected since/],
+])('does not call DNS unchecked while its check is %s', async (dnsWorks, caption) => {
+  show({ line: { ...DSL, sessionUptimeS: 900 }, devices: [deviceOf(1)] }, [], dnsWorks);
+  await screen.findByText(caption);
+  expect(screen.getByText(/Not checked: how busy the line is\.$/)).toBeTruthy();
 });
 
 test('shows no rate or margin for a line that is down', async () => {

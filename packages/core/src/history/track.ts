@@ -1,6 +1,6 @@
 // The little that history remembers of a line from one reading to the next.
 import { counterStep, type CounterSample } from '../devices';
-import { STALE_AFTER_MS, type DropCause, type LineLoad } from '../line';
+import { MIN_LOAD_SPELL_MS, STALE_AFTER_MS, type DropCause, type LineLoad } from '../line';
 import { partObservedMs, type Reading } from '../modem';
 import { BYTES_PER_KBIT } from '../numbers';
 import { DAY, MINUTE, SECOND, toInstant } from '../time';
@@ -62,8 +62,6 @@ export interface TrackStep {
 
 /** A watched modem is read every few seconds; its charts need no more than this. */
 const MIN_SAMPLE_GAP_MS = MINUTE;
-/** Over less than this, the one-second stamps would distort a mean rate. */
-const MIN_LOAD_SPELL_MS = 20 * SECOND;
 const CRC_WINDOW_MS = 15 * MINUTE;
 const MIN_CRC_SPELL_MS = 4 * MINUTE;
 const MAX_RECENT_DROPS = 100;
@@ -116,6 +114,7 @@ function followTraffic(track: LineTrack, reading: Reading, lineKbps: number | nu
     counters: { at, rx: traffic.rxBytes, tx: traffic.txBytes },
     load: {
       at: toInstant(at),
+      ...(before && { spellS: Math.round((at - before.at) / SECOND) }),
       downBytesPerS: mean(before?.rx, traffic.rxBytes) ?? traffic.downBytesPerS,
       upBytesPerS: mean(before?.tx, traffic.txBytes) ?? traffic.upBytesPerS,
       busiest: [],

@@ -2,10 +2,11 @@ import { linkHealthFigures } from './figures';
 import { dnsWorks } from './rules/connection';
 import { isWifiMeasured } from './rules/home';
 import type { Situation } from './rules/rule';
-import { blindSpotSchema, type BlindSpot } from './verdict';
+import { lineBytesPerS } from './rules/saturation';
+import { blindSpotSchema, type BlindSpot, type Verdict } from './verdict';
 
 /** The causes for which the rules had nothing to go on. */
-export function blindSpots(situation: Situation): BlindSpot[] {
+export function blindSpots(situation: Situation): Pick<Verdict, 'unchecked' | 'loadUnchecked'> {
   const { line, facts } = situation;
   const seen: Record<BlindSpot, boolean> = {
     wifi: isWifiMeasured(situation),
@@ -14,5 +15,8 @@ export function blindSpots(situation: Situation): BlindSpot[] {
     drops: facts.drops !== null,
     dns: dnsWorks(situation) !== null,
   };
-  return blindSpotSchema.options.filter((spot) => !seen[spot]);
+  return {
+    unchecked: blindSpotSchema.options.filter((spot) => !seen[spot]),
+    loadUnchecked: lineBytesPerS(situation, 'down') === null,
+  };
 }

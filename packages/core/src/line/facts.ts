@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { technologySchema } from '../account';
 import { macSchema } from '../modem';
-import { DAY, instantSchema, MINUTE } from '../time';
+import { DAY, instantSchema, MINUTE, SECOND } from '../time';
 import { findingCodeSchema } from './verdict';
 
 /** Modems report every 5 minutes, so this is two missed reports and some slack. */
@@ -26,11 +26,16 @@ export const areaOutageSchema = z.object({
 });
 export type AreaOutage = z.infer<typeof areaOutageSchema>;
 
+/** Over less than this, a second's error in the readings' times would distort a mean rate. */
+export const MIN_LOAD_SPELL_MS = 10 * SECOND;
+
 const rates = { downBytesPerS: z.number().nullable(), upBytesPerS: z.number().nullable() };
 
 /** Mean traffic between the last two readings: the line's, and its busiest devices'. */
 export const lineLoadSchema = z.object({
   at: instantSchema,
+  /** The time between the two readings. */
+  spellS: z.number().optional(),
   ...rates,
   busiest: z.array(z.object({ mac: macSchema, ...rates })),
 });

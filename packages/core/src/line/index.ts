@@ -2,6 +2,6 @@ export * from './facts';
 export * from './figures';
 export * from './grades';
 export * from './judge';
-export { lineCapacityKbps } from './rules/saturation';
+export { CLOSER_LOOK_MS, lineCapacityKbps, needsCloserLook } from './load';
 export * from './snapshot';
 export * from './verdict';

@@ -107,6 +107,8 @@ export const verdictSchema = z.object({
   findings: z.array(findingSchema),
   /** What could not be ruled out for want of a reading. */
   unchecked: z.array(blindSpotSchema),
+  /** Nor could a full line. It is not in `unchecked`, where older apps refuse a new value. */
+  loadUnchecked: z.boolean().optional(),
   /** The figures behind the fault, or those that show the line to be healthy. */
   evidence: z.array(lineFigureSchema),
   /** When the fault began, or the healthy line last connected. */

@@ -111,7 +111,7 @@ test('errors are a rate of differences, and begin again when the total does', ()
 test("the line's mean traffic survives a counter's wrap", () => {
   const counter = (minute, rxBytes) => seen(minute, { traffic: { rxBytes, counterBits: 32 } });
   const { load } = follow([counter(0, 2 ** 32 - 100_000), counter(5, 200_000)]).track;
-  expect(load).toMatchObject({ downBytesPerS: 1000, upBytesPerS: null });
+  expect(load).toMatchObject({ spellS: 300, downBytesPerS: 1000, upBytesPerS: null });
 });
 
 describe('the summary', () => {

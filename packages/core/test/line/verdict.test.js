@@ -5,6 +5,7 @@ import {
   HOUR,
   judgeLine,
   MINUTE,
+  needsCloserLook,
   readingTimeMs,
   toInstant,
   UNKNOWN_FACTS,
@@ -22,7 +23,7 @@ const ago = (ms) => toInstant(NOW - ms);
 const cell = (rsrpDbm, sinrDb, rsrqDb = -9) => ({ rsrpDbm, sinrDb, rsrqDb, bands: [], bounds: {} });
 const mobile = (lte, nr = null) => ({ ...UP, access: 'cellular', lte, nr });
 const drops = (cause, ...hours) => hours.map((h) => ({ at: ago(h * HOUR), cause }));
-const traffic = (mbps) => ({ ...UNKNOWN_TRAFFIC, downBytesPerS: mbps * 125_000 });
+const traffic = (mbps) => ({ ...UNKNOWN_TRAFFIC, downBytesPerS: mbps * 125_000, upBytesPerS: 0 });
 const load = (mbps, ...devices) => ({
   at: ago(MINUTE),
   downBytesPerS: mbps * 125_000,
@@ -34,6 +35,7 @@ const load = (mbps, ...devices) => ({
   })),
 });
 const counted = [0, 1, 2].map((n) => deviceOf(n, { rxBytes: 1 }));
+const narrow = counted.map((device) => ({ ...device, counterBits: 32 }));
 const OUTAGE = { id: 'o', area: 'north', startedAt: ago(HOUR), expectedFix: null };
 const judge = (parts, facts, at, source) =>
   judgeLine(readingOf(parts, at, source), facts ? { ...UNKNOWN_FACTS, ...facts } : null, NOW);
@@ -78,6 +80,11 @@ describe('the fault and its culprit', () => {
     ['three devices sharing a full line', { line: DSL, devices: counted }, { load: load(93, 31, 31, 31) }, 'healthy'],
     ['a full line with no counters for devices', { line: DSL, traffic: traffic(93), devices: [deviceOf(1), deviceOf(2)] }, null, 'line-full'],
     ['a full line with one device on it', { line: DSL, traffic: traffic(93), devices: [deviceOf(1)] }, null, 'device-saturating'],
+    ['a 4G line full short of its plan', { line: mobile(cell(-80, 12)), devices: counted }, { planDownKbps: 200_000, load: load(150, 148) }, 'device-saturating'],
+    ['a 4G line at half its plan', { line: mobile(cell(-80, 12)), devices: counted }, { planDownKbps: 200_000, load: load(100, 98) }, 'healthy'],
+    ['a wrapped counter beside idle ones', { line: DSL, devices: narrow }, { load: load(93, 40, 1, 1) }, 'device-saturating'],
+    ['a full line whose counters may all have wrapped', { line: DSL, devices: narrow }, { load: load(93, 20, 20, 20) }, 'line-full'],
+    ['a full line on which every device looks idle', { line: DSL, devices: narrow }, { load: load(93, 2, 1, 1) }, 'line-full'],
     ['a download that has ended', { line: DSL, traffic: traffic(1), devices: counted }, { load: load(93, 90) }, 'healthy'],
     ['a large copy within the home', { line: DSL, devices: counted }, { load: load(2, 300) }, 'healthy'],
     ['fibre full at its plan, not its nominal rate', { line: FIBRE, devices: counted }, { planDownKbps: 300_000, load: load(280, 270) }, 'device-saturating'],
@@ -212,6 +219,37 @@ describe('what was not checked', () => {
     ['a network cable', { ...whole, line: { ...UP, access: 'ethernet' } }, known, []],
   ])('%s', (_, parts, facts, unchecked) => {
     expect(judge(parts, facts)).toMatchObject({ code: 'healthy', unchecked });
+  });
+
+  test('traffic that no rate and no mean shows', () => {
+    const wrapped = { ...load(1), downBytesPerS: null };
+    expect(judge(whole, { load: wrapped }).loadUnchecked).toBe(true);
+    expect(judge(whole, { load: load(1) }).loadUnchecked).toBe(false);
+    expect(judge({ ...whole, traffic: traffic(1) }).loadUnchecked).toBe(false);
+  });
+});
+
+describe('a closer look at the traffic', () => {
+  const over = (spellS, mbps) => ({ ...load(mbps), spellS });
+  const wrapped = (spellS) => ({ ...over(spellS, 0), downBytesPerS: null });
+
+  test.each([
+    ['a mean over minutes', null, over(300, 1), true],
+    ['a quiet half minute', null, over(30, 5), false],
+    ['a half minute that may have ended full', null, over(30, 40), true],
+    ['a full half minute', null, over(30, 93), false],
+    ['a busy line that was just looked at', null, over(12, 80), false],
+    ['counters that may have wrapped', null, wrapped(40), true],
+    ['counters that gave nothing even then', null, wrapped(12), false],
+    ['a live rate with room to spare', traffic(40), over(300, 1), false],
+    ['a full live rate that the backend has yet to see', traffic(93), over(12, 40), true],
+    ['a full live rate that it has seen', traffic(93), over(12, 93), false],
+    ['a modem with no counters', null, null, false],
+  ])('%s', (_, live, mean, wanted) => {
+    const facts = { ...UNKNOWN_FACTS, contact: 'answering', load: mean };
+    const reading = readingOf({ line: DSL, traffic: live });
+    expect(needsCloserLook(reading, facts, NOW)).toBe(wanted);
+    expect(needsCloserLook(reading, { ...facts, contact: 'silent' }, NOW)).toBe(false);
   });
 });
 

@@ -4,8 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGivenNames } from '@/hooks/devices/useGivenNames';
-import { isInHome, useVerdictWords } from '@/hooks/line/useVerdictWords';
-import { useAccount } from '@/hooks/session/useAccount';
+import type { LiveChecks } from '@/hooks/line/useLiveChecks';
+import { isInHome, isLineClear, useVerdictWords } from '@/hooks/line/useVerdictWords';
 import { space, useTheme } from '@/theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -20,6 +20,7 @@ interface VerdictCardProps {
   detailed?: boolean;
   /** False on a screen that offers steps of its own. */
   withStep?: boolean;
+  checks?: LiveChecks;
 }
 
 /** The answer to "is it my line or my Wi-Fi?", with its evidence and one thing to do. */
@@ -27,16 +28,17 @@ export function VerdictCard({
   snapshot: { verdict },
   detailed = false,
   withStep = true,
+  checks,
 }: VerdictCardProps): ReactElement {
   const { t } = useTranslation('line');
   const { colors } = useTheme();
   const words = useVerdictWords(useGivenNames());
-  const residential = useAccount().kind === 'residential';
-  const { tone, title, detail } = words.headline(verdict);
-  const since = words.since(verdict);
+  const { tone, title, detail } = words.headline(verdict, checks?.unchecked);
+  // One line for both, so that the card keeps its height as the checks end.
+  const caption =
+    checks?.underWay && isLineClear(verdict) ? t('verdict.checking') : words.since(verdict);
   const step = withStep ? words.step(verdict) : null;
-  // The outages screen is for residential accounts.
-  const action = residential || verdict.nextStep !== 'follow-outage' ? step?.action : null;
+  const action = step?.action;
   const evidence = detailed
     ? verdict.evidence
     : verdict.evidence.filter(({ grade }) => grade === 'poor').slice(0, 1);
@@ -56,9 +58,9 @@ export function VerdictCard({
             {title}
           </Text>
           <Text muted>{detail}</Text>
-          {since && (
+          {caption && (
             <Text variant="caption" muted>
-              {since}
+              {caption}
             </Text>
           )}
         </View>

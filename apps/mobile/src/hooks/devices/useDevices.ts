@@ -11,6 +11,7 @@ import { useMemo } from 'react';
 import { remoteSnapshotQuery } from '@/services/modem.service';
 import { useOperationsStore } from '@/stores/operations.store';
 import { useSettled } from '@/stores/launch.store';
+import { useCloserLook } from '../line/useCloserLook';
 import { useSnapshot, type SnapshotState } from '../modem/useSnapshot';
 import { useLine } from '../session/useLine';
 import { useLineQuery } from '../useLineQuery';
@@ -58,6 +59,7 @@ export function useDevices({ live }: { live: boolean }): DevicesState {
     refetchInterval: WAKE_EVERY_MS,
     select: ({ parts }) => parts.devices?.observedAt,
   });
+  useCloserLook(live);
   const observedAt = state.snapshot?.parts.devices?.observedAt ?? null;
   const operations = useOperationsStore((store) => store.operations);
   const entries = useMemo(() => {

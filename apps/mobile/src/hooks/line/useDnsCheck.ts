@@ -10,12 +10,15 @@ const CLOSELY = { pollMs: 2 * MINUTE };
 /** Just often enough for the answer to count in the verdict. */
 const SPARINGLY = { pollMs: 15 * MINUTE, staleMs: 10 * MINUTE };
 
-/** Has the modem try DNS while the screen is open, and reloads the verdict if that changes it. */
-export function useDnsCheck(closely: boolean): void {
+/**
+ * Has the modem try DNS while the screen is open, and reloads the verdict if that changes it.
+ * `impossible`: no answer will come.
+ */
+export function useDnsCheck(closely: boolean): 'awaited' | 'answered' | 'impossible' {
   const settled = useSettled();
   const { id, managed } = useLine();
   const { snapshot, facts } = useSnapshot();
-  const { data, dataUpdatedAt } = useLineQuery(historyRoutes.checkDns, {
+  const { data, dataUpdatedAt, isError } = useLineQuery(historyRoutes.checkDns, {
     enabled: settled && managed && facts?.contact === 'answering',
     ...(closely ? CLOSELY : SPARINGLY),
   });
@@ -25,4 +28,8 @@ export function useDnsCheck(closely: boolean): void {
   useEffect(() => {
     if (outdated) void reloadRoute(lineRoutes.snapshot, id);
   }, [id, outdated, dataUpdatedAt]);
+
+  if (!managed || isError || data?.works === null || facts?.contact === 'silent')
+    return 'impossible';
+  return data ? 'answered' : 'awaited';
 }

@@ -1,7 +1,9 @@
 import {
   FIGURE_UNITS,
   FINDINGS,
+  hasFullSupport,
   readableHostName,
+  type BlindSpot,
   type Finding,
   type LineFigure,
   type NextStep,
@@ -10,6 +12,7 @@ import {
 import type { Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '@/theme';
+import { useAccount } from '../session/useAccount';
 import { useFormat } from '../useFormat';
 
 interface Sentences {
@@ -17,9 +20,11 @@ interface Sentences {
   detail: string;
 }
 
+export type Unchecked = BlindSpot | 'load';
+
 export interface VerdictWords {
   /** The answer in a sentence or two, and what it means. */
-  headline(verdict: Verdict): Sentences & { tone: Tone };
+  headline(verdict: Verdict, unchecked?: Unchecked[]): Sentences & { tone: Tone };
   finding(finding: Finding): Sentences;
   since(verdict: Verdict): string | null;
   /** What to do, and the screen for it where there is one. */
@@ -56,7 +61,10 @@ const BOUND_SIGNS = { 'upper-end': '≥ ', 'lower-end': '≤ ' };
 export const isInHome = ({ culprit }: Verdict): boolean =>
   culprit === 'device' || culprit === 'wifi' || culprit === 'repeater';
 
-const isLineClear = ({ chain }: Verdict): boolean =>
+export const uncheckedIn = ({ unchecked, loadUnchecked }: Verdict): Unchecked[] =>
+  loadUnchecked ? [...unchecked, 'load'] : unchecked;
+
+export const isLineClear = ({ chain }: Verdict): boolean =>
   chain.some(({ link, state }) => link === 'line' && state === 'ok');
 
 /** "Your line is fine" is said only of a clear line whose signal and past were both seen. */
@@ -75,6 +83,7 @@ function toneOf(verdict: Verdict): Tone {
 export function useVerdictWords(nameOf?: (mac: string) => string | null): VerdictWords {
   const { t } = useTranslation('line');
   const format = useFormat();
+  const { kind } = useAccount();
 
   function finding({ code, subject }: Finding): Sentences {
     const nameless = t(
@@ -90,15 +99,15 @@ export function useVerdictWords(nameOf?: (mac: string) => string | null): Verdic
 
   return {
     finding,
-    headline(verdict) {
+    headline(verdict, unchecked = uncheckedIn(verdict)) {
       const tone = toneOf(verdict);
       const [first] = verdict.findings;
       const ofLine = t(isLineProven(verdict) ? 'verdict.lineFine' : 'verdict.lineWorks');
-      const spots = verdict.unchecked.map((spot) => t(`unchecked.${spot}`)).join('; ');
+      const spots = unchecked.map((spot) => t(`unchecked.${spot}`)).join('; ');
       const caveat = spots && ` ${t('verdict.unchecked', { spots })}`;
       if (!first || verdict.code === 'healthy') {
         const note = first && finding(first);
-        const detail = note ? `${note.title} ${note.detail}` : t('finding.healthy.detail');
+        const detail = note ? `${note.title} ${note.detail}` : t('verdict.noProblem');
         return { tone, title: ofLine, detail: detail + caveat };
       }
       const { title, detail } = finding(first);
@@ -123,7 +132,8 @@ export function useVerdictWords(nameOf?: (mac: string) => string | null): Verdic
       if (!nextStep) return null;
       const advice = t(`step.${nextStep}`);
       const screen = STEP_SCREENS[nextStep];
-      if (!screen) return { advice, action: null };
+      const barred = nextStep === 'follow-outage' && !hasFullSupport(kind);
+      if (!screen || barred) return { advice, action: null };
       const [label, path] = screen;
       const href = label === 'device' ? `${path}/${findings[0]?.subject?.id}` : path;
       return { advice, action: { label: t(`action.${label}`), href } };

@@ -1,0 +1,29 @@
+import type { Verdict } from '@modem/core';
+import { useModeStore } from '@/stores/mode.store';
+import { useSnapshot } from '../modem/useSnapshot';
+import { useCloserLook } from './useCloserLook';
+import { useDnsCheck } from './useDnsCheck';
+import { uncheckedIn, type Unchecked } from './useVerdictWords';
+
+export interface LiveChecks {
+  /** What the verdict could not check, less what is being or has just been found out. */
+  unchecked: Unchecked[];
+  underWay: boolean;
+}
+
+/** Runs the checks that a reading alone does not make, while a verdict is on screen. */
+export function useLiveChecks(verdict: Verdict, closely: boolean): LiveChecks {
+  const dns = useDnsCheck(closely);
+  const lookingCloser = useCloserLook();
+  const { facts } = useSnapshot();
+  const backendDown = useModeStore(({ backend }) => backend === 'down');
+
+  const unchecked = uncheckedIn(verdict).filter((spot) => spot !== 'dns' || dns !== 'answered');
+  if (backendDown) return { unchecked, underWay: false };
+  const isAwaited = (spot: Unchecked): boolean =>
+    spot === 'dns' ? dns === 'awaited' : !facts || (spot === 'load' && lookingCloser);
+  return {
+    unchecked: unchecked.filter((spot) => !isAwaited(spot)),
+    underWay: unchecked.some(isAwaited),
+  };
+}
