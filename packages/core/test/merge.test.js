@@ -41,6 +41,22 @@ describe('mergeReadings', () => {
     expect(mergeReadings(local, remote).devices[0]).toMatchObject({ rssiDbm: null, rxBytes: 900 });
   });
 
+  test('does not put a device back on the repeater that it has left for the modem', () => {
+    const local = reading('local', 0, tv({ band: '5', rssiDbm: -50 }));
+    const earlier = { band: '5', repeaterId: 'hall', retryPercent: 30, rxBytes: 900 };
+    const [device] = mergeReadings(local, reading('remote', 4, tv(earlier))).devices;
+    expect(device).toMatchObject({ repeaterId: null, retryPercent: null, rxBytes: 900 });
+  });
+
+  test.each([
+    ['the LAN', {}, { repeaterId: 'hall', rssiDbm: -60 }],
+    ['the ACS', { repeaterId: 'hall', rssiDbm: -60 }, {}],
+  ])('keeps a repeater of which %s knows nothing', (_route, onLan, onAcs) => {
+    const remote = reading('remote', 4, tv({ ...onAcs, retryPercent: 3 }));
+    const [device] = mergeReadings(reading('local', 0, tv(onLan)), remote).devices;
+    expect(device).toMatchObject({ repeaterId: 'hall', rssiDbm: -60, retryPercent: 3 });
+  });
+
   test('does not dress a line that has just dropped in its earlier figures', () => {
     const local = reading('local', 0, line({ state: 'down', online: false }));
     const remote = reading('remote', 2, line({ downKbps: 100_000 }));

@@ -1,3 +1,4 @@
+import { MINUTE } from '../time';
 import type { DeviceReading } from './parts';
 import { isDeviceOnline } from './presence';
 import { ALL_PARTS, EMPTY_READING, partObservedMs, type PartName, type Reading } from './reading';
@@ -5,8 +6,23 @@ import { ALL_PARTS, EMPTY_READING, partObservedMs, type PartName, type Reading }
 const observedMs = (reading: Reading, part: PartName): number => partObservedMs(reading, part) ?? 0;
 
 function fillGaps<T extends object>(first: T, second: T): T {
-  const known = Object.entries(first).filter(([, value]) => value !== null);
-  return { ...second, ...Object.fromEntries(known) };
+  const filled = { ...first };
+  for (const key in second) filled[key] ??= second[key];
+  return filled;
+}
+
+/** Radio figures of another moment describe this one only if the device has not moved. */
+function isUnmoved(device: DeviceReading, twin: DeviceReading): boolean {
+  // A driver that gives a device's signal knows who hears it, so no repeater then means the modem.
+  const heard = (device.rssiDbm ?? device.signalPercent) !== null;
+  const repeaterId = device.repeaterId ?? (heard ? null : twin.repeaterId);
+  return (
+    isDeviceOnline(device) &&
+    isDeviceOnline(twin) &&
+    (device.band ?? twin.band) === twin.band &&
+    (device.link ?? twin.link) === twin.link &&
+    (twin.repeaterId ?? repeaterId) === repeaterId
+  );
 }
 
 function mergeDevices(local: DeviceReading[], remote: DeviceReading[]): DeviceReading[] {
@@ -14,20 +30,14 @@ function mergeDevices(local: DeviceReading[], remote: DeviceReading[]): DeviceRe
   return local.map((device) => {
     const twin = remoteByMac.get(device.mac);
     if (!twin) return device;
-    // Radio figures of another moment describe this one only if the device has not moved.
-    const unmoved =
-      isDeviceOnline(device) &&
-      isDeviceOnline(twin) &&
-      (device.band ?? twin.band) === twin.band &&
-      (device.link ?? twin.link) === twin.link;
-    if (unmoved) return fillGaps(device, twin);
+    if (isUnmoved(device, twin)) return fillGaps(device, twin);
     const { rxBytes, txBytes, counterBits } = device.rxBytes === null ? twin : device;
     return { ...device, rxBytes, txBytes, counterBits, blocked: device.blocked ?? twin.blocked };
   });
 }
 
 /** How far the remote reading may lag and still fill in what the local driver cannot read. */
-const MAX_REMOTE_LAG_MS = 11 * 60_000;
+const MAX_REMOTE_LAG_MS = 11 * MINUTE;
 
 /**
  * Joins what the phone read on the LAN with what the backend knows. Each part comes from the
