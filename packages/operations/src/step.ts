@@ -3,6 +3,7 @@ import {
   ModemError,
   OPERATION_LIMIT_MS,
   orNull,
+  partObservedMs,
   SECOND,
   toInstant,
   type Command,
@@ -103,8 +104,9 @@ export class Step {
   async witnessed(part: PartName): Promise<Reading | null> {
     if (!this.deps.witness) return null;
     const reading = await orNull(this.deps.witness([part]));
-    const observedMs = Date.parse(reading?.parts[part]?.observedAt ?? '');
-    return reading?.[part] && observedMs > this.lastSentMs ? reading : null;
+    return reading?.[part] && (partObservedMs(reading, part) ?? 0) > this.lastSentMs
+      ? reading
+      : null;
   }
 
   /**

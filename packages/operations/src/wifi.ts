@@ -3,10 +3,10 @@ import {
   leavesNoWifi,
   mainNetwork,
   MAX_DROPPED_DEVICES,
-  ModemError,
   orNull,
   passwordsByBand,
   toInstant,
+  type ModemErrorCode,
   type Network,
   type WifiState,
 } from '@modem/core';
@@ -15,15 +15,14 @@ import { planChannels } from './optimise';
 import { requirePart, type Procedure, type Step } from './step';
 import { bandResults, wifiGoal } from './wifi-goals';
 
+const WITHHELD: readonly ModemErrorCode[] = ['unsupported', 'forbidden', 'confirm-at-modem'];
+
 /** None from a modem that withholds them; a lost link still fails the read. */
 async function readPasswords(step: Step, networks: Network[]): Promise<WifiState['passwords']> {
-  try {
-    return passwordsByBand(networks, await step.deps.driver.readPassphrases());
-  } catch (error) {
-    const code = error instanceof ModemError ? error.code : null;
-    if (code === 'unsupported' || code === 'forbidden' || code === 'confirm-at-modem') return {};
-    throw error;
-  }
+  const byId = await orNull(step.deps.driver.readPassphrases(), ({ code }) =>
+    WITHHELD.includes(code),
+  );
+  return passwordsByBand(networks, byId ?? {});
 }
 
 const goalsIn = ({ job }: Step, state: WifiState): Goal[] =>

@@ -5,8 +5,8 @@ import { clamp } from '../numbers';
 import { MAX_CORRECTION_DB, PLAN_METRES } from './plan';
 import type { CoverageSample, DrawnRoom, PlanPoint } from './plan';
 
-/** The distance coefficient N. Walls that are counted one by one must not be charged twice. */
-export const PATH_LOSS_COEFFICIENT = { home: 28, wallsCounted: 20 } as const;
+/** The distance coefficient N of open space. A home's 28 would charge the walls a second time. */
+const OPEN_SPACE = 20;
 
 export const indoorPathLossDb = (mhz: number, metres: number, coefficient: number): number =>
   20 * Math.log10(mhz) + coefficient * Math.log10(Math.max(1, metres)) - 28;
@@ -89,7 +89,7 @@ export function coverageModel(
       let leastLoss = Infinity;
       for (const source of sources) {
         const metres = Math.sqrt((point.x - source.x) ** 2 + (point.y - source.y) ** 2);
-        const loss = indoorPathLossDb(mhz, metres, PATH_LOSS_COEFFICIENT.wallsCounted);
+        const loss = indoorPathLossDb(mhz, metres, OPEN_SPACE);
         if (loss >= leastLoss) continue;
         leastLoss = Math.min(leastLoss, loss + wallDb * wallsBetween(cells, source, point));
       }

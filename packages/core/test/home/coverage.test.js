@@ -6,7 +6,6 @@ import {
   gradeWifiRssi,
   indoorPathLossDb,
   overlapsRoom,
-  PATH_LOSS_COEFFICIENT,
   planExtent,
   readingCorrectionDb,
   rectCentre,
@@ -28,7 +27,7 @@ const rssi = (rooms, band, at, ...sources) => coverageModel(rooms, band).rssiAt(
 
 describe('the simulation', () => {
   test('2437 MHz over 10 m on one floor of a home loses 67.7 dB', () => {
-    expect(indoorPathLossDb(2437, 10, PATH_LOSS_COEFFICIENT.home)).toBeCloseTo(67.7, 1);
+    expect(indoorPathLossDb(2437, 10, 28)).toBeCloseTo(67.7, 1);
   });
 
   test('open space loses 20 dB for ten times the distance, and nothing more within a metre', () => {
