@@ -2,7 +2,7 @@ import { mayBeOnWifi, normaliseMac, type DeviceReading } from '@modem/core';
 import { toNumber } from '../shared/values';
 import type { Box } from './box';
 import { ifGiven } from './failures';
-import { toBand, toKbps } from './figures';
+import { toBand, mbpsAsKbps } from './figures';
 import { byMac, isRepeater, type HomeLists } from './hosts';
 import { readList, type ListSource } from './lists';
 import { SETTLED_MS } from './memo';
@@ -51,7 +51,7 @@ async function addStationFigures(box: Box, devices: DeviceReading[]): Promise<vo
       device.link = 'wifi';
       device.band ??= toBand(radio?.X_FrequencyBand, radio?.Channel);
       device.signalPercent = percent !== null && percent > 0 && percent <= 100 ? percent : null;
-      device.linkDownKbps ??= toKbps(station.X_Speed);
+      device.linkDownKbps ??= mbpsAsKbps(station.X_Speed);
     }
   }
 }

@@ -29,7 +29,7 @@ const FREQUENCIES: Record<string, RadioBand> = { 2400: '2.4', 5000: '5', 6000: '
 export const toBand = (frequency: unknown, channel: unknown): RadioBand | null =>
   lookUp(FREQUENCIES, frequency) ?? bandOfChannel(toPositive(channel));
 
-export function toKbps(mbps: unknown): number | null {
+export function mbpsAsKbps(mbps: unknown): number | null {
   const rate = toPositive(mbps);
   return rate && rate * 1000;
 }

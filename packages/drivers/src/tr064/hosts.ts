@@ -1,7 +1,7 @@
 import { normaliseMac, UNKNOWN_DEVICE, type DeviceReading } from '@modem/core';
 import { toFlag, toHostName, toText } from '../shared/values';
 import type { Box } from './box';
-import { lookUp, toIpv4, toKbps } from './figures';
+import { lookUp, toIpv4, mbpsAsKbps } from './figures';
 import { readFile, readList, type ListSource } from './lists';
 import { parseMesh, type MeshNode } from './mesh';
 import type { Fields } from './soap';
@@ -46,7 +46,7 @@ function toHost(entry: Fields, mac: string): Host {
     active,
     link: lookUp(LINKS, entry.InterfaceType),
     guest: toFlag(entry.X_Guest),
-    linkDownKbps: active ? toKbps(entry.X_Speed) : null,
+    linkDownKbps: active ? mbpsAsKbps(entry.X_Speed) : null,
     blocked: toFlag(entry.X_Disallow),
     isCaller: toFlag(entry.X_RequestClient),
   };

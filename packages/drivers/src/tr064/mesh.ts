@@ -1,5 +1,6 @@
 import { ModemError, normaliseMac, type RadioBand } from '@modem/core';
 import { z } from 'zod';
+import { parseJson } from '../shared/json';
 import { toText } from '../shared/values';
 import { lookUp, toDbm, toPositive } from './figures';
 
@@ -66,15 +67,9 @@ const MEDIA: Record<string, Uplink['medium']> = { WLAN: 'wifi', LAN: 'cable', PL
 const BANDS: Record<string, RadioBand> = { '2G': '2.4', '5G': '5', '6G': '6' };
 
 function parseNodes(json: string): RawNode[] {
-  const fail = (cause: string) => new ModemError('malformed', `the mesh list is ${cause}`);
-  let parsed: unknown;
-  try {
-    parsed = JSON.parse(json);
-  } catch {
-    throw fail(json.trim().startsWith('<') ? 'HTML or XML, not JSON' : 'truncated or broken JSON');
-  }
-  const mesh = meshSchema.safeParse(parsed);
-  if (!mesh.success) throw fail('JSON, but not a list of nodes');
+  const mesh = meshSchema.safeParse(parseJson(json, 'the mesh list'));
+  if (!mesh.success)
+    throw new ModemError('malformed', 'the mesh list is JSON, but not a list of nodes');
   return mesh.data.nodes;
 }
 
@@ -85,20 +80,20 @@ function hopsByNode(nodes: RawNode[]): Map<string, Hop[]> {
   const bands = new Map(ports.map((port) => [port.uid, lookUp(BANDS, port.name?.split(':')[1])]));
   const hops = new Map(nodes.map((node) => [node.uid, [] as Hop[]]));
   for (const port of ports) {
+    const medium = lookUp(MEDIA, port.type);
     for (const link of port.node_links.filter(({ state }) => state === 'CONNECTED')) {
-      const medium = lookUp(MEDIA, port.type);
-      const band = bands.get(link.node_interface_1_uid) ?? bands.get(link.node_interface_2_uid);
-      const shared = { medium, band: band ?? null };
+      const band =
+        bands.get(link.node_interface_1_uid) ?? bands.get(link.node_interface_2_uid) ?? null;
       // Receiving and sending are as node 1 sees them.
       const [rx, tx] = [toPositive(link.cur_data_rate_rx), toPositive(link.cur_data_rate_tx)];
       const [heardAt1, heardAt2] = [toDbm(link.rx_rcpi), toDbm(link.tx_rcpi)];
       hops.get(link.node_1_uid)?.push({
         to: link.node_2_uid,
-        uplink: { ...shared, rssiDbm: heardAt1 ?? heardAt2, downKbps: tx, upKbps: rx },
+        uplink: { medium, band, rssiDbm: heardAt1 ?? heardAt2, downKbps: tx, upKbps: rx },
       });
       hops.get(link.node_2_uid)?.push({
         to: link.node_1_uid,
-        uplink: { ...shared, rssiDbm: heardAt2 ?? heardAt1, downKbps: rx, upKbps: tx },
+        uplink: { medium, band, rssiDbm: heardAt2 ?? heardAt1, downKbps: rx, upKbps: tx },
       });
     }
   }

@@ -39,6 +39,8 @@ export function toChannels(channels: Fields | null): number[] | null {
   return numbers.length > 0 ? numbers : null;
 }
 
+export const toSecurity = (info: Fields): Security | null => lookUp(SECURITIES, info.BeaconType);
+
 /** Firmware that lists no choices is older than WPA3. */
 export function toSecurityChoices(info: Fields): SecurityChoice[] {
   const possible = splitList(toText(info.X_PossibleBeaconTypes) ?? `11i,${info.BeaconType}`);
@@ -83,7 +85,7 @@ async function readNetwork(box: Box, service: Service, isGuest: boolean): Promis
       main: false,
       ssid: info.SSID || null,
       enabled: isOnAir(info),
-      security: lookUp(SECURITIES, info.BeaconType),
+      security: toSecurity(info),
       securityChoices: toSecurityChoices(info),
       hidden: shown === null ? null : !shown,
       channel,

@@ -54,11 +54,18 @@ export class SoapFault extends ModemError {
   }
 }
 
+function fieldName(wireName: string): string {
+  const name = wireName.startsWith('New') ? wireName.slice('New'.length) : wireName;
+  return name.startsWith('X_') ? name.replace(/^X_AVM[-_]DE_/, 'X_') : name;
+}
+
 export function toFields(element: XmlElement | undefined): Fields {
-  const leaves = Object.entries(element ?? {}).filter(([, value]) => typeof value === 'string');
-  return Object.fromEntries(
-    leaves.map(([name, value]) => [name.replace(/^New/, '').replace(/^X_AVM[-_]DE_/, 'X_'), value]),
-  ) as Fields;
+  const fields: Fields = {};
+  for (const name in element) {
+    const value = element[name];
+    if (typeof value === 'string') fields[fieldName(name)] = value;
+  }
+  return fields;
 }
 
 /** `header` holds the login, where there is one. */

@@ -1,11 +1,12 @@
 import { ModemError, type WifiSettings } from '@modem/core';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { LanDriverOptions } from '../driver';
+import { securityToSet } from '../shared/security';
 import { toFlag, toNumber, toText } from '../shared/values';
 import type { Box } from './box';
 import { ifGiven } from './failures';
 import { BEACON_TYPES, findGuest, networkId, readPassphrase, WLAN } from './networks';
-import { toChannels, toSecurityChoices } from './networks';
+import { toChannels, toSecurity, toSecurityChoices } from './networks';
 import type { Call, Fields } from './soap';
 
 const AUTOMATIC_CHANNEL = 0;
@@ -44,11 +45,12 @@ export async function planWifi(
 ): Promise<Call[]> {
   const service = (await box.services(WLAN)).find((candidate) => networkId(candidate) === id);
   if (!service) throw new ModemError('unsupported', 'this modem has no such Wi-Fi network');
-  const { ssid, password, security, channel, enabled } = settings;
+  const { ssid, password, channel, enabled } = settings;
   const info = await box.read(service, 'GetInfo');
+  const security = securityToSet(settings, toSecurity(info));
   const channels =
     channel === undefined ? null : await ifGiven(box.read(service, 'GetChannelInfo'));
-  const objection = findObjection(settings, info, channels);
+  const objection = findObjection({ ...settings, security }, info, channels);
   if (objection) throw new ModemError('rejected', `the modem does not take ${objection}`);
 
   const calls: Call[] = [];
@@ -64,9 +66,7 @@ export async function planWifi(
   }
   const isAuto = toFlag(channels?.X_AutoChannelEnabled);
   if (channel === 'auto') {
-    // Asked for alone, it makes a modem that is already automatic choose again.
-    if (!isAuto || Object.keys(settings).length === 1)
-      plan('SetChannel', { Channel: AUTOMATIC_CHANNEL });
+    if (!isAuto) plan('SetChannel', { Channel: AUTOMATIC_CHANNEL });
   } else if (channel !== undefined && (isAuto || channel !== toNumber(info.Channel))) {
     plan('SetChannel', { Channel: channel });
   }

@@ -1,8 +1,9 @@
 import {
-  ALL_PARTS,
   EMPTY_READING,
   updateReading,
+  type Capability,
   type Command,
+  type DeviceReading,
   type Neighbour,
   type PartName,
   type Reading,
@@ -21,8 +22,10 @@ import { firmwareFailure, installFirmware } from './commands/firmware';
 import { changeWifi, readPassphrases } from './commands/wifi';
 import type { ManagedModem } from './managed-modem';
 import { mapDevice } from './mapping';
-import { CAPABILITY_PATHS } from './mapping/capabilities';
+import { CAPABILITY_PATHS, readCapabilities } from './mapping/capabilities';
+import { readHomeNetwork } from './mapping/devices';
 import { pathsOf } from './mapping/paths';
+import { findWlans } from './mapping/wlans';
 import { COLLECTED_PATHS } from './preset';
 import { TaskFault } from './tasks';
 import { readAt, rows } from './tree';
@@ -58,6 +61,19 @@ async function read(modem: ManagedModem, parts: readonly PartName[]): Promise<Re
   return reading;
 }
 
+/** Devices that were read before are not fetched again to learn whether their bytes are counted. */
+async function findCapabilities(
+  modem: ManagedModem,
+  devicesRead: DeviceReading[] | null,
+): Promise<Capability[]> {
+  const cached = await modem.cached(devicesRead ? CAPABILITY_PATHS : COLLECTED_PATHS);
+  // Of a modem that has only informed, the ACS does not yet know what it has.
+  const explored = CAPABILITY_PATHS.some((path) => rows(cached, path).some(readAt));
+  const root = explored ? cached : await modem.refresh(COLLECTED_PATHS);
+  const wlans = findWlans(root);
+  return readCapabilities(root, wlans, devicesRead ?? readHomeNetwork(root, wlans).devices);
+}
+
 async function execute(modem: ManagedModem, command: Command): Promise<void> {
   switch (command.type) {
     case 'wifi':
@@ -72,20 +88,19 @@ async function execute(modem: ManagedModem, command: Command): Promise<void> {
 }
 
 export function createRemoteDriver(modem: ManagedModem): RemoteDriver {
+  let devicesRead: DeviceReading[] | null = null;
   return {
     async identify() {
       const { node } = await modem.cached(pathsOf(['modem']));
       const info = mapDevice(node, ['modem']).reading.modem;
       return { model: info?.model ?? null, serial: info?.serial ?? null, mac: info?.mac ?? null };
     },
-    async capabilities() {
-      const cached = await modem.cached(COLLECTED_PATHS);
-      // Of a modem that has only informed, the ACS does not yet know what it has.
-      const explored = CAPABILITY_PATHS.some((path) => rows(cached, path).some(readAt));
-      const root = explored ? cached : await modem.refresh(COLLECTED_PATHS);
-      return mapDevice(root.node, ALL_PARTS).capabilities;
+    capabilities: () => findCapabilities(modem, devicesRead),
+    async read(parts) {
+      const reading = await read(modem, parts);
+      devicesRead = reading.devices ?? devicesRead;
+      return reading;
     },
-    read: (parts) => read(modem, parts),
     readPassphrases: () => readPassphrases(modem),
     readBlocked: (mac) => isBlocked(modem, mac),
     execute: (command) => execute(modem, command),

@@ -1,8 +1,8 @@
 // Reads a modem's parameters from a GenieACS export, into the tree that its API would give.
 import { ModemError } from '@modem/core';
 import Papa from 'papaparse';
+import { describeMarkup, looksLikeJson, parseJson } from '../shared/json';
 import { toFlag, toNumber } from '../shared/values';
-import { describeMarkup, looksLikeJson, parseJson } from './json';
 import { childNames, isNode, TR098, TR181, type ParameterNode, type ParameterValue } from './tree';
 
 export const MAX_DUMP_BYTES = 32 * 1024 * 1024;
@@ -37,7 +37,6 @@ function withAttributes({ DeviceID, Events, ...device }: ParameterNode): Paramet
     _id: valueOf(DeviceID, 'ID'),
     _deviceId: Object.fromEntries(names.map((name) => [`_${name}`, valueOf(DeviceID, name)])),
     _lastInform: valueOf(Events, 'Inform'),
-    _lastBoot: valueOf(Events, '1_BOOT'),
   };
 }
 

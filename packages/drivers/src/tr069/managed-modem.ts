@@ -1,7 +1,7 @@
 import { DAY, ModemError, type Clock } from '@modem/core';
 import { UPTIME_PATHS } from './mapping/modem';
-import { stemOf, toProjection } from './mapping/paths';
 import { recoded, unknownDevice, type Nbi } from './nbi';
+import { ancestorsOf, nameRows, rowProbes, stemOf, stemsOf, toProjection } from './projection';
 import { runTask, type Assignment, type QueuedTask, type Task } from './tasks';
 import { child, readAt, rootOf, toTime, type Branch, type ParameterNode } from './tree';
 
@@ -11,17 +11,29 @@ export const READ_GAP_MS = 1100;
 /** How long the ACS's list of an object's children is trusted. The preset renews it daily. */
 const LISTING_LASTS_MS = 2 * DAY;
 
-const ancestorsOf = (path: string): string[] =>
-  [...path.matchAll(/\./g)].map(({ index }) => path.slice(0, index));
-
 export const findDevices = (
   nbi: Nbi,
   ids: readonly string[],
   paths: readonly string[],
 ): Promise<ParameterNode[]> => {
-  const projection = ['_id', '_deviceId', '_lastInform', '_lastBoot', ...toProjection(paths)];
+  const projection = ['_id', '_deviceId', '_lastInform', ...toProjection(paths)];
   return nbi.find('devices', { _id: ids.length === 1 ? `${ids[0]}` : { $in: ids } }, projection);
 };
+
+/**
+ * Leaves out what the modem is known to lack. Asking for that would make GenieACS list all the
+ * modem's parameters again, which takes a real one many seconds.
+ */
+function possiblePaths(paths: readonly string[], outline: Branch): string[] {
+  const listedSince = (toTime(outline.node._lastInform) ?? 0) - LISTING_LASTS_MS;
+  const possible = stemsOf(paths).filter((stem) => {
+    const parent = ancestorsOf(stem)
+      .map((path) => child(outline, path))
+      .findLast(Boolean);
+    return parent && (child(outline, stem) || (readAt(parent) ?? -Infinity) < listedSince);
+  });
+  return paths.filter((path) => possible.includes(stemOf(path)));
+}
 
 /** One modem behind the ACS, as a tree of parameters. */
 export class ManagedModem {
@@ -34,42 +46,45 @@ export class ManagedModem {
     this.clock = nbi.clock;
   }
 
-  /** What the ACS holds, without contacting the modem. */
-  async cached(paths: readonly string[]): Promise<Branch> {
+  async #find(paths: readonly string[]): Promise<Branch> {
     const devices = await findDevices(this.nbi, [this.id], paths);
     const device = devices.find(({ _id }) => _id === this.id);
     if (!device) throw unknownDevice(this.id);
     return rootOf(device);
   }
 
-  /**
-   * Leaves out what the modem is known to lack. Asking for that would make GenieACS list all the
-   * modem's parameters again, which takes a real one many seconds.
-   */
-  async #possible(paths: readonly string[]): Promise<string[]> {
-    const stems = [...new Set(paths.map(stemOf))];
-    const outline = await this.cached([
+  /** Which of the paths' objects and rows the ACS knows of, without their values. */
+  #outline(paths: readonly string[]): Promise<Branch> {
+    const stems = stemsOf(paths);
+    return this.#find([
       ...stems.flatMap(ancestorsOf).map((path) => `${path}._timestamp`),
       ...stems.map((stem) => `${stem}._object`),
+      ...rowProbes(paths),
     ]);
-    const listedSince = (toTime(outline.node._lastInform) ?? 0) - LISTING_LASTS_MS;
-    const possible = stems.filter((stem) => {
-      const parent = ancestorsOf(stem)
-        .map((path) => child(outline, path))
-        .findLast(Boolean);
-      return parent && (child(outline, stem) || (readAt(parent) ?? -Infinity) < listedSince);
-    });
-    return paths.filter((path) => possible.includes(stemOf(path)));
+  }
+
+  async #values(paths: readonly string[], outline: Branch): Promise<Branch> {
+    const named = nameRows(paths, outline);
+    const found = await this.#find(named.paths);
+    return named.isWhole(found) ? found : this.#find(paths);
+  }
+
+  /** What the ACS holds, without contacting the modem. */
+  async cached(paths: readonly string[]): Promise<Branch> {
+    const probes = rowProbes(paths);
+    return probes.length ? this.#values(paths, await this.#find(probes)) : this.#find(paths);
   }
 
   /** Reads the paths from the modem itself. The uptime's date shows that this really happened. */
   async refresh(paths: readonly string[]): Promise<Branch> {
-    const wanted = await this.#possible([...new Set([...UPTIME_PATHS, ...paths])]);
+    const asked = [...new Set([...UPTIME_PATHS, ...paths])];
+    const outline = await this.#outline(asked);
+    const wanted = possiblePaths(asked, outline);
     const parameterNames = (wanted.length ? wanted : UPTIME_PATHS) as [string, ...string[]];
     for (let tries = 0; tries < 2; tries += 1) {
       if (tries) await this.clock.sleep(READ_GAP_MS);
       const task = await this.run({ name: 'getParameterValues', parameterNames });
-      const root = await this.cached(parameterNames);
+      const root = await this.#values(parameterNames, outline);
       const uptime = UPTIME_PATHS.map((path) => child(root, path)).find(Boolean);
       if ((readAt(uptime) ?? task.at) >= task.at) return root;
     }

@@ -3,7 +3,7 @@
 import { ModemError, SECOND, type Clock, type ModemErrorCode } from '@modem/core';
 import { hasCode } from '../shared/failures';
 import { bodyText, type HttpRequest, type HttpResponse, type HttpTransport } from '../shared/http';
-import { describeMarkup, parseJson } from './json';
+import { describeMarkup, parseJson } from '../shared/json';
 import { isNode, type ParameterNode } from './tree';
 
 export interface AcsOptions {

@@ -1,7 +1,8 @@
 import { ALL_PARTS, DAY, MINUTE, SECOND } from '@modem/core';
 import { CAPABILITY_PATHS } from './mapping/capabilities';
-import { pathsOf, stemOf, WHOLE_TABLES } from './mapping/paths';
+import { pathsOf, WHOLE_TABLES } from './mapping/paths';
 import type { Nbi } from './nbi';
+import { stemOf } from './projection';
 import { TR098, TR181 } from './tree';
 
 export const PRESET_NAME = 'modem-manager';

@@ -15,6 +15,9 @@ export interface Branch {
 
 export type ParameterValue = string | number | boolean;
 
+/** Values by the path of their leaf. */
+export type LeafValues = Record<string, ParameterValue>;
+
 export const TR181 = 'Device';
 export const TR098 = 'InternetGatewayDevice';
 

@@ -41,7 +41,7 @@ test.each([
     'up to 4096',
   ],
   ['repeaters', withMesh('{"nodes":[{"uid'), 'the mesh list is truncated'],
-  ['repeaters', withMesh(HTML), 'the mesh list is HTML'],
+  ['repeaters', withMesh(HTML), 'the mesh list is an HTML page'],
   ['repeaters', withMesh('[]'), 'not a list of nodes'],
 ])('a bad reply for %s names its cause', async (part, script, cause) => {
   await expect(scriptedModem(script).read(part)).rejects.toThrow(cause);

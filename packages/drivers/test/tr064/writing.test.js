@@ -47,11 +47,23 @@ describe('Wi-Fi', () => {
     expect(modem.writes()).toEqual([]);
   });
 
+  test('a password for an open network closes it', async () => {
+    const modem = scriptedModem({ actions: wifiActions({ BeaconType: 'None' }) });
+    await modem.driver.execute(wifi(1, { password: 'new password' }));
+    expect(modem.writes()).toMatchObject([
+      { action: 'SetSecurityKeys' },
+      { action: 'SetBeaconType', args: { NewBeaconType: '11i' } },
+    ]);
+  });
+
   test.each([
     ['auto', '0'],
     [6, '6'],
   ])('channel %s is written as %s', async (channel, NewChannel) => {
-    const modem = scriptedModem({ actions: wifiActions() });
+    const channels = { PossibleChannels: '1,6,11', X_AutoChannelEnabled: Number(channel === 6) };
+    const modem = scriptedModem({
+      actions: { ...wifiActions(), 'WLANConfiguration#GetChannelInfo': channels },
+    });
     await modem.driver.execute(wifi(1, { channel }));
     expect(modem.writes()).toMatchObject([{ action: 'SetChannel', args: { NewChannel } }]);
   });

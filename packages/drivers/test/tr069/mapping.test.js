@@ -168,6 +168,20 @@ describe('devices', () => {
     ]);
   });
 
+  it.each([
+    ['2.4G', 'wifi'],
+    ['5GHz', 'wifi'],
+    ['IEEE 802.11ax', 'wifi'],
+    ['IEEE 802.3ab', 'cable'],
+    ['2.5G Ethernet', 'cable'],
+  ])('takes a backhaul over %s for %s', (medium, backhaul) => {
+    const agent = { AL_MAC: MAC, 'Backhaul.MediaType': medium };
+    const { repeaters } = readingOf({
+      [`${IGD}.X_ZTE-COM_EasyMesh.NetworkTopology.Agent.1`]: agent,
+    });
+    expect(repeaters).toMatchObject([{ id: MAC, backhaul }]);
+  });
+
   it('takes only an all-hours Deny row for a block', () => {
     const blocked = (row) =>
       mapDevice({

@@ -1,11 +1,9 @@
 import { ModemError } from '@modem/core';
 import type { Assignment } from '../tasks';
-import { child, isWritable, writableLeaves, type Branch, type ParameterValue } from '../tree';
-
-type Values = Record<string, ParameterValue>;
+import { child, isWritable, writableLeaves, type Branch, type LeafValues } from '../tree';
 
 /** The ACS reports success for a leaf that is missing or read-only, so each is checked here. */
-export const assignAll = (branch: Branch | undefined, values: Values): Assignment[] =>
+export const assignAll = (branch: Branch | undefined, values: LeafValues): Assignment[] =>
   Object.entries(values).flatMap(([name, value]): Assignment[] => {
     const leaf = child(branch, name);
     if (leaf?.node._value === value && !isWritable(leaf)) return [];
@@ -14,7 +12,7 @@ export const assignAll = (branch: Branch | undefined, values: Values): Assignmen
   });
 
 /** For leaves that only some modems have. */
-export const assignAny = (branch: Branch | undefined, values: Values): Assignment[] =>
+export const assignAny = (branch: Branch | undefined, values: LeafValues): Assignment[] =>
   Object.entries(values).flatMap(([name, value]) =>
     writableLeaves(branch, name).map(({ path }): Assignment => [path, value]),
   );

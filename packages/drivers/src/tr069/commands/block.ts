@@ -68,12 +68,21 @@ async function deny(modem: ManagedModem, list: BlockList, mac: string): Promise<
   }
 }
 
-async function block(modem: ManagedModem, root: Branch, mac: string): Promise<void> {
-  const lists = requireLists(root).filter(({ inUse }) => inUse);
-  const device = readHomeNetwork(root, findWlans(root)).devices?.find((one) => one.mac === mac);
-  if (device?.link === 'cable' && lists.every(isWifiOnly)) {
+const listsInUse = (root: Branch): BlockList[] => requireLists(root).filter(({ inUse }) => inUse);
+
+/** Only where the lists are the Wi-Fi's is it worth reading every device to find this one. */
+async function checkWithinReach(modem: ManagedModem, root: Branch, mac: string): Promise<void> {
+  if (!listsInUse(root).every(isWifiOnly)) return;
+  await modem.clock.sleep(READ_GAP_MS);
+  const home = await modem.prepare(DEVICE_PATHS);
+  const device = readHomeNetwork(home, findWlans(home)).devices?.find((one) => one.mac === mac);
+  if (device?.link === 'cable') {
     throw new ModemError('unsupported', 'this modem can block only Wi-Fi devices');
   }
+}
+
+async function block(modem: ManagedModem, root: Branch, mac: string): Promise<void> {
+  const lists = listsInUse(root);
   for (const list of lists) checkSafe(list, mac);
   const listedBefore = lists.some((list) => rowsFor(list, mac).length);
   for (const [index, { table }] of lists.entries()) {
@@ -104,7 +113,8 @@ async function unblock(modem: ManagedModem, root: Branch, mac: string): Promise<
 }
 
 export async function setBlocked(modem: ManagedModem, mac: string, on: boolean): Promise<void> {
-  const root = await modem.prepare([...LIST_PATHS, ...DEVICE_PATHS]);
+  const root = await modem.prepare(LIST_PATHS);
+  if (on) await checkWithinReach(modem, root, mac);
   await (on ? block : unblock)(modem, root, mac).catch((error: unknown) => {
     // This takes several tasks, and an earlier one may have been done.
     throw recoded(error, 'unreachable', 'no-answer');

@@ -16,7 +16,7 @@ import {
   text,
   time,
   type Branch,
-  type ParameterValue,
+  type LeafValues,
 } from '../tree';
 import { assignAll, assignAny } from './assignments';
 
@@ -25,17 +25,11 @@ export type TestOutcome = 'ok' | 'dns-failure' | 'no-answer' | 'failed';
 export interface TransferResult {
   outcome: TestOutcome;
   mbps: number | null;
-  bytes: number | null;
-  durationMs: number | null;
 }
 
 export interface PingResult {
   outcome: TestOutcome;
-  sent: number;
-  received: number;
   avgMs: number | null;
-  minMs: number | null;
-  maxMs: number | null;
 }
 
 const TEST_LIMIT_MS = 120 * SECOND;
@@ -64,13 +58,11 @@ async function awaitResult(modem: ManagedModem, path: string, stateLeaf: string)
   throw new ModemError('no-answer', 'the modem did not finish the test in time');
 }
 
-type Values = Record<string, ParameterValue>;
-
 async function runTest(
   modem: ManagedModem,
   kind: keyof typeof TESTS,
-  required: Values,
-  optional: (test: Branch) => Values = () => ({}),
+  required: LeafValues,
+  optional: (test: Branch) => LeafValues = () => ({}),
 ): Promise<Branch> {
   const root = await modem.prepare(TESTS[kind]);
   const test = TESTS[kind].map((path) => child(root, path)).find(Boolean);
@@ -91,15 +83,13 @@ function transferResult(test: Branch, bytes: number | null): TransferResult {
   const outcome = outcomeOf(text(test, STATE));
   const [begun, ended] = [time(test, 'BOMTime'), time(test, 'EOMTime')];
   if (outcome !== 'ok' || !bytes || !begun || !ended || ended <= begun) {
-    const failure = outcome === 'ok' ? 'failed' : outcome;
-    return { outcome: failure, mbps: null, bytes: null, durationMs: null };
+    return { outcome: outcome === 'ok' ? 'failed' : outcome, mbps: null };
   }
-  const durationMs = ended - begun;
-  return { outcome, mbps: (bytes * 8) / durationMs / 1000, bytes, durationMs };
+  return { outcome, mbps: (bytes * 8) / (ended - begun) / 1000 };
 }
 
 export async function testDownload(modem: ManagedModem, url: string): Promise<TransferResult> {
-  const test = await runTest(modem, 'download', { DownloadURL: url }, (object): Values => {
+  const test = await runTest(modem, 'download', { DownloadURL: url }, (object): LeafValues => {
     const most = positive(object, 'DownloadDiagnosticMaxConnections');
     return most ? { NumberOfConnections: Math.min(most, STREAMS) } : {};
   });
@@ -122,22 +112,14 @@ export async function ping(modem: ManagedModem, host: string, count: number): Pr
     NumberOfRepetitions: count,
     Timeout: SECOND,
   }));
-  const ended = outcomeOf(text(test, STATE));
-  // After an error the counts may be an earlier test's.
-  const counted = (leaf: string): number => (ended === 'ok' && number(test, leaf)) || 0;
-  const received = counted('SuccessCount');
-  const ms = (kind: string): number | null => {
-    const microseconds = positive(test, `${kind}ResponseTimeDetailed`);
-    if (!received) return null;
-    return microseconds ? microseconds / 1000 : number(test, `${kind}ResponseTime`);
-  };
+  const outcome = outcomeOf(text(test, STATE));
+  // After an error the figures may be an earlier test's.
+  if (outcome !== 'ok') return { outcome, avgMs: null };
+  if (!positive(test, 'SuccessCount')) return { outcome: 'no-answer', avgMs: null };
+  const microseconds = positive(test, 'AverageResponseTimeDetailed');
   return {
-    outcome: ended === 'ok' && !received ? 'no-answer' : ended,
-    sent: received + counted('FailureCount'),
-    received,
-    avgMs: ms('Average'),
-    minMs: ms('Minimum'),
-    maxMs: ms('Maximum'),
+    outcome,
+    avgMs: microseconds ? microseconds / 1000 : number(test, 'AverageResponseTime'),
   };
 }
 

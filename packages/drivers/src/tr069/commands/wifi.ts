@@ -1,4 +1,5 @@
 import { DAY, ModemError, SECOND, type WifiSettings } from '@modem/core';
+import { securityToSet } from '../../shared/security';
 import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
 import { NETWORK_PATHS, readPossibleChannels } from '../mapping/networks';
 import {
@@ -36,17 +37,17 @@ function assignPassphrase({ accessPoint }: Wlan, password: string): Assignment[]
   throw new ModemError('unsupported', 'this modem does not let its passphrase be changed');
 }
 
-function assignSecurity({ accessPoint }: Wlan, { security, password }: WifiSettings): Assignment[] {
+function assignSecurity({ accessPoint }: Wlan, settings: WifiSettings): Assignment[] {
   const present = readSecurity(accessPoint);
-  // A passphrase on an open network would protect nothing.
-  const wanted = security ?? (present === 'open' && password ? 'WPA2' : undefined);
+  const wanted = securityToSet(settings, present);
   if (!wanted || wanted === present) return [];
   const values = securityValues(accessPoint, wanted);
   if (!values) throw refusal(`this modem does not offer ${wanted} security`);
   // WPA3 keeps a passphrase of its own, which may never have been set.
   const changesKey = present !== 'mixed' && (wanted !== 'WPA2' || present === 'WPA3');
   const keyUnknown = present === 'open' || (changesKey && child(accessPoint, SAE_PASSPHRASE));
-  if (keyUnknown && !password) throw refusal('this change of security needs the passphrase too');
+  if (keyUnknown && !settings.password)
+    throw refusal('this change of security needs the passphrase too');
   return assignAll(accessPoint, values);
 }
 

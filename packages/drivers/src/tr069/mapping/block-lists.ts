@@ -10,20 +10,18 @@ import {
   TR181,
   under,
   type Branch,
-  type ParameterValue,
+  type LeafValues,
 } from '../tree';
 import { isOnAir } from './networks';
 import { WLAN_CONFIGURATIONS, type Wlan } from './wlans';
-
-type Values = Record<string, ParameterValue>;
 
 interface ListKind {
   table: string;
   addressLeaf: string;
   /** What a row holds besides the address, when it denies. */
-  entry: Values;
+  entry: LeafValues;
   /** What the table's owner holds while the list denies. */
-  switches: Values;
+  switches: LeafValues;
   /** Whether the list is in force as an allow list. */
   allows(owner: Branch): boolean;
 }
@@ -90,7 +88,7 @@ export function findBlockLists(root: Branch, wlans: Wlan[]): BlockList[] {
 
 export const isWifiOnly = ({ kind }: BlockList): boolean => kind !== HOST_LIST;
 
-const holds = (branch: Branch, values: Values): boolean =>
+const holds = (branch: Branch, values: LeafValues): boolean =>
   Object.entries(values).every(
     ([leaf, value]) => (typeof value === 'boolean' ? flag : text)(branch, leaf) === value,
   );

@@ -29,7 +29,6 @@ export interface CachedModem {
   /** `device-bytes` shows only when the devices were among the parts asked for. */
   capabilities: Capability[];
   lastInformAt: string | null;
-  lastBootAt: string | null;
 }
 
 function readWan(root: Branch): { line: LineReading | null; traffic: Traffic | null } {
@@ -50,11 +49,6 @@ function observedAt(root: Branch, part: PartName): string | null {
     for (const branch of rows(root, pattern)) newest = Math.max(newest, readAt(branch) ?? 0);
   }
   return newest ? toInstant(newest) : null;
-}
-
-function instant(value: unknown): string | null {
-  const ms = toTime(value);
-  return ms ? toInstant(ms) : null;
 }
 
 /** Maps a GenieACS device, in TR-181 or TR-098. It is pure, and never fails on an odd tree. */
@@ -83,11 +77,11 @@ export function mapDevice(
       absent: value ? null : 'unsupported',
     };
   }
+  const informedAt = toTime(device._lastInform);
   return {
     id: typeof device._id === 'string' ? device._id : '',
     reading,
     capabilities: readCapabilities(root, wlans, values.devices ?? null),
-    lastInformAt: instant(device._lastInform),
-    lastBootAt: instant(device._lastBoot),
+    lastInformAt: informedAt === null ? null : toInstant(informedAt),
   };
 }

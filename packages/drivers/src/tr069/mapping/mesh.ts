@@ -78,6 +78,8 @@ const LEAVES = {
   rate: [`${BACKHAUL}.Stats.LastDataDownlinkRate`, 'BackhaulPHYRate', 'Backhaul.PHYRate'],
   isModem: ['X_TP_IsController'],
 };
+/** A band's name counts, and a cable's speed such as `2.5G` does not. */
+const WIRELESS = /wi-?fi|wireless|802\.11|(?<![\d.])(2|2\.4|5|6) ?G/i;
 const RADIO_BAND = ['OperatingFrequencyBand', 'X_TP_Band', 'RFBand'];
 const OPERATING_CLASS = 'CurrentOperatingClassProfile.*';
 
@@ -119,7 +121,7 @@ function readNode(table: MeshTable, node: Branch): Repeater {
     ...radios.flatMap((radio) => inside(radio, table.accessPoints)).map((ap) => mac(ap, 'BSSID')),
   ].filter((own) => own !== null);
   const medium = text(node, ...LEAVES.medium) ?? 'None';
-  const wireless = /wi-?fi|wireless|802\.11|[256]G/i.test(medium);
+  const wireless = WIRELESS.test(medium);
   return {
     id: macs[0] ?? node.path,
     name: hostName(node, ...LEAVES.name),

@@ -11,10 +11,12 @@ const ADDRESSES = [
 /** What some modems report instead of a model. */
 const NOT_A_MODEL = /^(ModelName|ProductClass|Device2?|IGD|InternetGatewayDevice)$/i;
 
+export const LAN_COUNT = `${TR098}.LANDeviceNumberOfEntries`;
 export const UPTIME_PATHS = [TR181, TR098].map((root) => `${root}.DeviceInfo.UpTime`);
 export const MODEM_PATHS = [
   ...[TR181, TR098].flatMap((root) => under(`${root}.DeviceInfo`, ...INFO)),
   ...ADDRESSES.map((path) => `${path}.MACAddress`),
+  LAN_COUNT,
 ];
 
 export const readUptime = (root: Branch): number | null =>

@@ -1,13 +1,14 @@
 import type { PartName } from '@modem/core';
+import { TR098, TR181 } from '../tree';
 import { BLOCK_TABLES } from './block-lists';
 import { DEVICE_PATHS, HOST_TABLES, STATION_TABLES } from './devices';
 import { LINK_PATHS, LINK_STATE_PATHS } from './link';
 import { MESH_NODE_PATHS, MESH_STATION_TABLES } from './mesh';
-import { MODEM_PATHS, UPTIME_PATHS } from './modem';
+import { LAN_COUNT, MODEM_PATHS, UPTIME_PATHS } from './modem';
 import { NETWORK_PATHS } from './networks';
 import { USB_PATHS, VOICE_PATHS, VOICE_STATE_PATHS } from './services';
 import { SESSION_PATHS, SESSION_STATE_PATHS } from './session';
-import { SSIDS, WLAN_CONFIGURATIONS } from './wlans';
+import { ACCESS_POINT_COUNT, SSIDS, WLAN_CONFIGURATIONS, WLAN_COUNT } from './wlans';
 
 const WAN_PATHS = [...LINK_PATHS, ...SESSION_PATHS];
 const WAN_STATES = [...LINK_STATE_PATHS, ...SESSION_STATE_PATHS];
@@ -50,10 +51,15 @@ export const WHOLE_TABLES = [
   ...BLOCK_TABLES,
 ];
 
-/** A path up to its first `*`, which is as much as a projection can name. */
-export const stemOf = (path: string): string => path.replace(/\.\*.*/, '');
-
-export function toProjection(paths: readonly string[]): string[] {
-  const stems = [...new Set(paths.map(stemOf))];
-  return stems.filter((stem) => !stems.some((other) => stem.startsWith(`${other}.`)));
+/** A table whose rows hold hosts or stations, and the leaf that counts its rows. */
+export interface DeviceHolder {
+  table: string;
+  count: string;
 }
+
+/** Outermost first. */
+export const DEVICE_HOLDERS: DeviceHolder[] = [
+  { table: `${TR181}.WiFi.AccessPoint`, count: ACCESS_POINT_COUNT },
+  { table: `${TR098}.LANDevice`, count: LAN_COUNT },
+  { table: `${TR098}.LANDevice.1.WLANConfiguration`, count: `${TR098}.LANDevice.1.${WLAN_COUNT}` },
+];

@@ -1,5 +1,5 @@
 import { securityChoiceSchema, type Security, type SecurityChoice } from '@modem/core';
-import { child, text, type Branch, type ParameterValue } from '../tree';
+import { child, text, type Branch, type LeafValues } from '../tree';
 
 const MODE = 'Security.ModeEnabled';
 const MODES_SUPPORTED = 'Security.ModesSupported';
@@ -49,7 +49,7 @@ export function readSecurity(accessPoint: Branch | undefined): Security | null {
 export function securityValues(
   accessPoint: Branch | undefined,
   choice: SecurityChoice,
-): Record<string, ParameterValue> | null {
+): LeafValues | null {
   if (child(accessPoint, MODE)) {
     const modes = (text(accessPoint, MODES_SUPPORTED, MODE) ?? '').split(',');
     const mode = modes.map((name) => name.trim()).find((name) => toSecurity(name) === choice);

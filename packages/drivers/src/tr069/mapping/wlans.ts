@@ -15,6 +15,7 @@ import {
   writableLeaves,
   type Branch,
 } from '../tree';
+import { LAN_COUNT } from './modem';
 import { band } from './units';
 
 export interface Wlan {
@@ -29,6 +30,8 @@ export interface Wlan {
 
 export const WLAN_CONFIGURATIONS = `${TR098}.LANDevice.*.WLANConfiguration.*`;
 export const ACCESS_POINTS = `${TR181}.WiFi.AccessPoint.*`;
+export const ACCESS_POINT_COUNT = `${TR181}.WiFi.AccessPointNumberOfEntries`;
+export const WLAN_COUNT = 'LANWLANConfigurationNumberOfEntries';
 export const SSIDS = `${TR181}.WiFi.SSID.*`;
 export const RADIOS = `${TR181}.WiFi.Radio.*`;
 /** TP-Link's TR-098 modems keep their further networks inside each radio's main one. */
@@ -55,6 +58,9 @@ export const WLAN_PATHS = [
   ...under(SSIDS, 'SSID', 'BSSID', 'Enable', 'LowerLayers'),
   ...under(ACCESS_POINTS, 'SSIDReference', 'Enable', 'X_TP_APType', 'IsolationEnable'),
   ...under(RADIOS, ...RADIO_LEAVES),
+  ACCESS_POINT_COUNT,
+  LAN_COUNT,
+  `${TR098}.LANDevice.*.${WLAN_COUNT}`,
 ];
 
 const channelNumber = between(1, 233);

@@ -52,8 +52,8 @@ export function refreshCache(
   function copy(to: ParameterNode, from: ParameterNode, selections: Selection[]): void {
     for (const name of childNames(from)) {
       const inner = narrow(selections, name);
-      const source = from[name];
-      if (!inner.length || !isNode(source)) continue;
+      const source = inner.length > 0 && from[name];
+      if (!isNode(source)) continue;
       const known = Object.hasOwn(to, name) ? (to[name] as ParameterNode) : {};
       const { _value, _type, _writable } = source;
       if (source._object || childNames(source).length) {

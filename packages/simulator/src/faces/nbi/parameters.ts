@@ -26,8 +26,16 @@ export class EditableTable {
   constructor(readonly rows: Record<number, Parameters>) {}
 }
 
+type Given = ParameterValue | Leaf | EditableTable | Parameters | Parameters[];
+
 export interface Parameters {
-  [name: string]: ParameterValue | Leaf | EditableTable | Parameters | Parameters[] | undefined;
+  /** A function is a table that is worked out only if it is read, as those of devices are. */
+  [name: string]: Given | (() => Parameters[]) | undefined;
+}
+
+export function lazy<T>(make: () => T): () => T {
+  let made: T | undefined;
+  return () => (made ??= make());
 }
 
 export const writable = (value: ParameterValue, setter: Setter): Leaf =>
@@ -50,7 +58,7 @@ function typeOf(value: ParameterValue): string {
   return value < 0 ? 'xsd:int' : 'xsd:unsignedInt';
 }
 
-export function toTree(given: NonNullable<Parameters[string]>): ParameterNode {
+export function toTree(given: Given): ParameterNode {
   if (typeof given !== 'object') return { _value: given, _type: typeOf(given), _writable: false };
   if (given instanceof Leaf) {
     const { value, type = typeOf(value), setter } = given;
@@ -61,7 +69,9 @@ export function toTree(given: NonNullable<Parameters[string]>): ParameterNode {
   if (Array.isArray(given)) given.forEach((row, index) => (node[index + 1] = toTree(row)));
   else {
     for (const [name, inner] of Object.entries(editable ? given.rows : given)) {
-      if (inner !== undefined) node[name] = toTree(inner);
+      if (typeof inner === 'function') {
+        Object.defineProperty(node, name, { enumerable: true, get: lazy(() => toTree(inner())) });
+      } else if (inner !== undefined) node[name] = toTree(inner);
     }
   }
   return node;

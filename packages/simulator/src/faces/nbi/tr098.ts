@@ -1,19 +1,10 @@
 // TR-098 has no standard leaves for light, signal, mesh or blocking, so vendors' stand in for them.
 import type { Home } from '../../home/home';
-import type { DeviceView, NetworkView } from '../../home/views';
-import {
-  deviceInfo,
-  DSL_STATES,
-  dslLevels,
-  hosts,
-  isOn,
-  networkLeaves,
-  radioLeaves,
-  services,
-  station,
-  type Modem,
-} from './common-objects';
+import type { NetworkView } from '../../home/views';
+import { deviceInfo, DSL_STATES, dslLevels, services, type Modem } from './common-objects';
+import { deviceTables } from './device-tables';
 import { counter, type Parameters } from './parameters';
+import { networkLeaves, radioLeaves } from './wifi-leaves';
 
 const BEACON_TYPES = {
   open: 'None',
@@ -64,15 +55,12 @@ function wanDevice(home: Home): Parameters {
 }
 
 export function tr098Parameters({ home, accessList, diagnostics }: Modem): Parameters {
-  const [devices, networks, radios] = [home.devices(), home.networks(), home.radios()];
-  const { mac, counterBits } = home.modem();
-  const stations = (network: NetworkView, repeaterMac: DeviceView['repeaterMac']): Parameters[] =>
-    devices
-      .filter((device) => device.repeaterMac === repeaterMac && isOn(device, network))
-      .map((device) => {
-        const { MACAddress, ...figures } = station(home, device, counterBits);
-        return { AssociatedDeviceMACAddress: MACAddress, ...figures };
-      });
+  const [devices, networks, radios] = [deviceTables(home), home.networks(), home.radios()];
+  const stations = (network: NetworkView, repeaterMac: string | null): Parameters[] =>
+    devices.stations(network, repeaterMac).map(({ MACAddress, ...figures }) => ({
+      AssociatedDeviceMACAddress: MACAddress,
+      ...figures,
+    }));
 
   function wlan(network: NetworkView): Parameters {
     const { ssid, enabled, passphrase, security } = networkLeaves(network, BEACON_TYPES);
@@ -103,19 +91,21 @@ export function tr098Parameters({ home, accessList, diagnostics }: Modem): Param
         MACAddress: entry.mac,
         Enabled: entry.enabled,
       })),
-      AssociatedDevice: [...stations(network, null), ...backhauls],
+      AssociatedDevice: () => [...stations(network, null), ...backhauls],
     };
   }
 
   const lan = {
-    LANHostConfigManagement: { MACAddress: mac },
-    Hosts: hosts(home, devices, 'MACAddress'),
+    LANHostConfigManagement: { MACAddress: home.modem().mac },
+    Hosts: { Host: () => devices.hosts('MACAddress') },
+    LANWLANConfigurationNumberOfEntries: networks.length,
     WLANConfiguration: Object.fromEntries(networks.map((one) => [INSTANCES[one.band], wlan(one)])),
     WiFi: { NeighboringWiFiDiagnostic: diagnostics.scan() },
   };
   const InternetGatewayDevice = {
     DeviceInfo: deviceInfo(home),
     WANDevice: [wanDevice(home)],
+    LANDeviceNumberOfEntries: 1,
     LANDevice: [lan],
     X_HW_APDevice: home.repeaters().map((repeater) => ({
       APMacAddr: repeater.mac,
@@ -124,7 +114,7 @@ export function tr098Parameters({ home, accessList, diagnostics }: Modem): Param
       WLANConfiguration: networks.map((network) => ({
         SSID: network.ssid,
         RFBand: `${network.radio}G`,
-        AssociatedDevice: stations(network, repeater.mac),
+        AssociatedDevice: () => stations(network, repeater.mac),
       })),
     })),
     Services: services(home),

@@ -1,18 +1,9 @@
 import type { Home } from '../../home/home';
-import type { CellView, DeviceView, NetworkView } from '../../home/views';
-import {
-  deviceInfo,
-  DSL_STATES,
-  dslLevels,
-  hosts,
-  isOn,
-  networkLeaves,
-  radioLeaves,
-  services,
-  station,
-  type Modem,
-} from './common-objects';
+import type { CellView, NetworkView } from '../../home/views';
+import { deviceInfo, DSL_STATES, dslLevels, services, type Modem } from './common-objects';
+import { deviceTables, type DeviceTables } from './device-tables';
 import { counter, type Parameters } from './parameters';
+import { networkLeaves, radioLeaves } from './wifi-leaves';
 
 const MODES = {
   open: 'None',
@@ -22,7 +13,7 @@ const MODES = {
   mixed: 'WPA3-Personal-Transition',
 };
 
-const rcpi = (dbm: number | null): number => (dbm === null ? 0 : (dbm + 110) * 2);
+const rcpi = (dbm: number | null): number => (dbm ? (dbm + 110) * 2 : 0);
 
 function wan(home: Home): Parameters {
   const [line, traffic, { counterBits }] = [home.line(), home.traffic(), home.modem()];
@@ -69,8 +60,8 @@ function wan(home: Home): Parameters {
 }
 
 /** The modem lists itself first. */
-function multiAp(home: Home, devices: DeviceView[], networks: NetworkView[]): Parameters {
-  const { mac, counterBits } = home.modem();
+function multiAp(home: Home, devices: DeviceTables, networks: NetworkView[]): Parameters {
+  const { mac } = home.modem();
   const repeaters = home.repeaters().map((repeater) => ({
     MACAddress: repeater.mac,
     ProductClass: repeater.model,
@@ -85,20 +76,18 @@ function multiAp(home: Home, devices: DeviceView[], networks: NetworkView[]): Pa
         .filter(({ radio }) => radio === band)
         .map((network) => ({
           SSID: network.ssid,
-          AssociatedDevice: devices
-            .filter((device) => device.repeaterMac === repeater.mac && isOn(device, network))
-            .map((device) => ({
-              ...station(home, device, counterBits),
-              SignalStrength: rcpi(device.rssiDbm),
-            })),
+          AssociatedDevice: () =>
+            devices
+              .stations(network, repeater.mac)
+              .map((station) => ({ ...station, SignalStrength: rcpi(station.SignalStrength) })),
         })),
     })),
   }));
   return { APDevice: [{ MACAddress: mac, BackhaulLinkType: 'None' }, ...repeaters] };
 }
 
-function wifi({ home, diagnostics }: Modem, devices: DeviceView[]): Parameters {
-  const [radios, networks, { counterBits }] = [home.radios(), home.networks(), home.modem()];
+function wifi({ home, diagnostics }: Modem, devices: DeviceTables): Parameters {
+  const [radios, networks] = [home.radios(), home.networks()];
   const SSID: Parameters[] = [];
   const AccessPoint = networks.map((network, index) => {
     const { ssid, enabled, passphrase, security } = networkLeaves(network, MODES);
@@ -116,9 +105,7 @@ function wifi({ home, diagnostics }: Modem, devices: DeviceView[]): Parameters {
         KeyPassphrase: passphrase,
         SAEPassphrase: passphrase,
       },
-      AssociatedDevice: devices
-        .filter((device) => !device.repeaterMac && isOn(device, network))
-        .map((device) => station(home, device, counterBits)),
+      AssociatedDevice: () => devices.stations(network, null),
     };
   });
   return {
@@ -127,6 +114,7 @@ function wifi({ home, diagnostics }: Modem, devices: DeviceView[]): Parameters {
       OperatingFrequencyBand: `${radio.band}GHz`,
     })),
     SSID,
+    AccessPointNumberOfEntries: AccessPoint.length,
     AccessPoint,
     MultiAP: multiAp(home, devices, networks),
     NeighboringWiFiDiagnostic: diagnostics.scan(),
@@ -135,7 +123,7 @@ function wifi({ home, diagnostics }: Modem, devices: DeviceView[]): Parameters {
 
 export function tr181Parameters(modem: Modem): Parameters {
   const { home, accessList, diagnostics } = modem;
-  const [line, devices, { mac, lanIp }] = [home.line(), home.devices(), home.modem()];
+  const [line, devices, { mac, lanIp }] = [home.line(), deviceTables(home), home.modem()];
   const ip = (layer: string, up: boolean, address: string): Parameters => ({
     LowerLayers: `Device.${layer}.1.`,
     Status: up ? 'Up' : 'Down',
@@ -163,7 +151,7 @@ export function tr181Parameters(modem: Modem): Parameters {
     },
     WiFi: wifi(modem, devices),
     Hosts: {
-      ...hosts(home, devices, 'PhysAddress'),
+      Host: () => devices.hosts('PhysAddress'),
       AccessControl: accessList.table((entry) => ({
         PhysAddress: entry.mac,
         AccessPolicy: entry.policy,
