@@ -1,4 +1,5 @@
 module.exports = (api) => {
-  api.cache(true);
-  return { presets: ['babel-preset-expo'] };
+  // Exports move while developing, and Metro would not notice.
+  const release = api.caller((caller) => caller?.isDev === false);
+  return { presets: ['babel-preset-expo'], plugins: release ? ['./tools/direct-imports'] : [] };
 };

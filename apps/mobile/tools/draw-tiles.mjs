@@ -4,6 +4,7 @@ import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node
 import { createRequire } from 'node:module';
 import { Resvg } from '@resvg/resvg-js';
 import { geoMercator, geoPath } from 'd3-geo';
+import { PNG } from 'pngjs';
 import { feature, mesh } from 'topojson-client';
 
 const SIZE = 512;
@@ -31,7 +32,9 @@ function drawTile({ land, borders }, zoom, x, y) {
     <path d="M-4 -4H${SIZE + 4}V${SIZE + 4}H-4Z${path(land) ?? ''}" fill-rule="evenodd" fill="#3B82F6" opacity="0.26"/>
     <path d="${path(borders) ?? ''}" fill="none" stroke="#7C8AA0" stroke-width="1.5" opacity="0.7"/>
   </svg>`;
-  return new Resvg(svg, { font: { loadSystemFonts: false } }).render().asPng();
+  const drawn = new Resvg(svg, { font: { loadSystemFonts: false } }).render().asPng();
+  // Flat colours come out over a third smaller with no filter and zlib's own strategy.
+  return PNG.sync.write(PNG.sync.read(drawn), { filterType: 0, deflateStrategy: 0 });
 }
 
 if (!existsSync(stamp) || readFileSync(stamp, 'utf8') !== inputs) {
