@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** For the foot of a screen, so that it does not hold up the top. */
+/** For what is out of view or still empty at first, so that it does not hold up the rest. */
 export function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(true, false) && children;
 }

@@ -18,7 +18,6 @@ interface ButtonProps extends Action {
   compact?: boolean;
   /** For screen readers, where `label` alone is ambiguous. */
   accessibilityLabel?: string;
-  testID?: string;
 }
 
 export function Button({
@@ -30,7 +29,6 @@ export function Button({
   disabled,
   compact,
   accessibilityLabel = label,
-  testID,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const [backgroundColor, color] = {
@@ -44,7 +42,6 @@ export function Button({
     <Touchable
       aria-label={accessibilityLabel}
       aria-busy={busy}
-      testID={testID}
       disabled={disabled || busy}
       onPress={() => onPress()}
       style={[styles.button, compact && styles.compact, { backgroundColor }]}

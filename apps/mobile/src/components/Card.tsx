@@ -9,12 +9,10 @@ import { Touchable } from './Touchable';
 interface CardProps {
   title?: string;
   icon?: IconName;
-  /** Beside the title, such as a badge. Not a control when the card collapses or is pressable. */
+  /** Beside the title, such as a badge. Not a control when the card collapses. */
   accessory?: ReactNode;
   /** Makes the card collapsible, and remembers its state under this name. */
   collapseId?: string;
-  startCollapsed?: boolean;
-  onPress?: () => void;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   children?: ReactNode;
@@ -35,16 +33,12 @@ export function Card({
   icon,
   accessory,
   collapseId,
-  startCollapsed = false,
-  onPress,
   style,
   testID,
   children,
 }: CardProps): ReactElement {
   const frame = [styles.card, useCardSurface(), style];
-  const collapsed = usePreferences((state) =>
-    collapseId ? (state.collapsed[collapseId] ?? startCollapsed) : false,
-  );
+  const collapsed = usePreferences((state) => !!collapseId && !!state.collapsed[collapseId]);
 
   const heading = title !== undefined && (
     <View style={styles.header}>
@@ -58,13 +52,11 @@ export function Card({
         {accessory}
       </View>
       {collapseId && <Icon name={collapsed ? 'expand-more' : 'expand-less'} />}
-      {onPress && <Icon name="chevron-right" />}
     </View>
   );
 
-  const Frame = onPress ? Touchable : View;
   return (
-    <Frame style={frame} testID={testID} {...(onPress && { onPress })}>
+    <View style={frame} testID={testID}>
       {collapseId ? (
         <Touchable
           aria-expanded={!collapsed}
@@ -77,7 +69,7 @@ export function Card({
         heading
       )}
       {!collapsed && children}
-    </Frame>
+    </View>
   );
 }
 

@@ -1,7 +1,7 @@
 import { type Href, router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CONTENT_WIDTH, space, type Tone } from '@/theme';
+import { CONTENT_WIDTH, space } from '@/theme';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -13,7 +13,6 @@ interface ShortcutProps {
   href?: Href;
   /** For an action, in place of `href`. */
   onPress?: () => void;
-  tone?: Tone;
   disabled?: boolean;
   /** For a short row with short labels: how many stay on one line at normal text size. */
   across?: number;
@@ -29,7 +28,6 @@ export function Shortcut({
   label,
   href,
   onPress,
-  tone,
   disabled,
   across,
 }: ShortcutProps): ReactElement {
@@ -43,7 +41,7 @@ export function Shortcut({
       onPress={() => (href ? router.push(href) : onPress?.())}
       style={[styles.shortcut, { width: `${Math.floor(1000 / columns) / 10}%` }]}
     >
-      <IconTile round icon={icon} tone={tone} size={52} />
+      <IconTile round icon={icon} size={52} />
       <Text variant="caption" center style={styles.label}>
         {label}
       </Text>

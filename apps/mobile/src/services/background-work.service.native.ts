@@ -1,4 +1,4 @@
-import { serialQueue } from '@modem/drivers/serial-queue';
+import { serialQueue } from '@modem/drivers';
 import BackgroundService from 'react-native-background-actions';
 import { i18n } from '@/i18n';
 

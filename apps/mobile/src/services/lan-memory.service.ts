@@ -1,5 +1,5 @@
 import { sameSerial, type Capability, type LanAccess, type ModemCredential } from '@modem/core';
-import { serialQueue } from '@modem/drivers/serial-queue';
+import { serialQueue } from '@modem/drivers';
 import { accountStorage } from './storage.service';
 
 /** What the phone keeps of a line's modem, so that a cold start works with no backend. */

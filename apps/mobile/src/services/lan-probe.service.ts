@@ -6,9 +6,15 @@ import {
   systemClock,
   type LanAccess,
   type ModemIdentity,
+  type PartName,
   type Reading,
 } from '@modem/core';
-import type { HttpTransport, ModemDriver } from '@modem/drivers';
+import {
+  createHttpTransport,
+  lanDrivers,
+  type HttpTransport,
+  type ModemDriver,
+} from '@modem/drivers';
 import { getRandomBytes } from 'expo-crypto';
 import type { LanState } from '@/stores/mode.store';
 import { api } from './api.service';
@@ -21,6 +27,7 @@ import {
   withRefusal,
   type LanMemory,
 } from './lan-memory.service';
+import { storedLocalReading } from './local-reading.service';
 import { LAN_HTTP, lanAvailability, overLan, phoneBssid } from './network.service';
 
 const PROBE_TIMEOUT_MS = 3000;
@@ -53,8 +60,6 @@ async function inTime<T>(answer: Promise<T>): Promise<T | null> {
 async function knock(lineId: string, memory: LanMemory, bssid: string | null) {
   const { url, driver: kind } = memory.access ?? {};
   if (!url) return null;
-  // The drivers are large and the cached Home screen does not need them.
-  const { createHttpTransport, lanDrivers } = await import('@modem/drivers');
   const send = createHttpTransport(LAN_HTTP);
   const http: HttpTransport = (request) => overLan(() => send(request));
   const network = bssid ?? url;
@@ -80,14 +85,19 @@ async function fetchAccess(lineId: string): Promise<LanAccess | null> {
   return access;
 }
 
+/** With nothing stored to show, Home's figures come with the login, and no render comes between. */
+const firstParts = (lineId: string): PartName[] =>
+  storedLocalReading(lineId)?.parts.line ? ['modem'] : ['modem', 'traffic', 'line'];
+
 /** Logs in by reading the modem's details, which also settles whose modem it is. */
 async function logIn(
+  lineId: string,
   link: LanLink,
   serial: string | null,
   memory: LanMemory,
 ): Promise<ProbeResult> {
   try {
-    const reading = await link.driver.read(['modem'], { brief: true });
+    const reading = await link.driver.read(firstParts(lineId), { brief: true });
     const found = reading.modem?.serial;
     if (found && serial && !sameSerial(found, serial)) {
       await link.driver.close();
@@ -135,7 +145,8 @@ async function probeWith(
     return { state: { status: 'no-login', cause } };
   }
   // A modem that has named itself needs no second check, which could only trip on spelling.
-  const result = await logIn(link, verdict === 'ours' && identity.serial ? null : serial, memory);
+  const named = verdict === 'ours' && identity.serial;
+  const result = await logIn(lineId, link, named ? null : serial, memory);
   const learnt = [identity.mac, bssid].filter((mac) => mac && !known.macs.includes(mac));
   if (result.link && learnt.length > 0) {
     const provenMacs = [...memory.provenMacs, ...(learnt as string[])];

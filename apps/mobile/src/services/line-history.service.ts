@@ -10,10 +10,9 @@ import {
 } from '@modem/core';
 import { currentLine } from '@/stores/line.store';
 import { inBackground } from './errors.service';
-import { localReadingQuery, onLocalReading } from './local-reading.service';
+import { onLocalReading, storedLocalReading } from './local-reading.service';
 import { readLocally } from './modem.service';
 import { enqueue } from './outbox.service';
-import { queryClient } from './query.service';
 
 /** About as often as a managed modem reports. A drop or a recovery is sent at once. */
 const UPLOAD_EVERY_MS = 4 * MINUTE;
@@ -23,8 +22,7 @@ const HISTORY_PARTS: PartName[] = ['modem', 'line', 'traffic', 'devices'];
 
 /** Sends what screens read on the LAN to the backend, through the outbox. It never polls. */
 export function startReadingUploads(lineId: string): () => void {
-  const latest = (): Reading | undefined =>
-    queryClient.getQueryData(localReadingQuery(lineId).queryKey);
+  const latest = (): Reading | undefined => storedLocalReading(lineId);
   const stateOf = (reading: Reading | undefined) => reading && observeLine(reading)?.down;
   let sent = { at: -Infinity, state: stateOf(undefined) };
   let gathering: ReturnType<typeof setTimeout> | undefined;

@@ -9,10 +9,11 @@ import { backendWitness, pingBackend } from './backend.service';
 import { inBackground } from './errors.service';
 import { connectLan, probeAgain, releaseModem } from './lan.service';
 import { startReadingUploads } from './line-history.service';
-import { forgetAsked, readLocally } from './modem.service';
+import { forgetAsked, readLocally, remoteSnapshotQuery } from './modem.service';
 import { startOperations } from './operations.service';
 import { flushOutbox } from './outbox.service';
 import { startPushes } from './push.service';
+import { queryClient } from './query.service';
 import { connectSocket } from './socket.service';
 
 const PING_EVERY_MS = 10 * SECOND;
@@ -64,6 +65,7 @@ function startBackgroundWork(): Stop[] {
 
 export function openLine(lineId: string): Stop {
   forgetAsked();
+  void queryClient.prefetchQuery(remoteSnapshotQuery(lineId));
   const stops = [
     connectLan(lineId),
     followTheApp(),

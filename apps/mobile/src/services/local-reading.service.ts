@@ -10,6 +10,9 @@ queryClient.setQueryDefaults([KEY], DEFAULTS);
 export const localReadingQuery = (lineId: string) =>
   queryOptions<Reading>({ queryKey: [KEY, lineId], queryFn: skipToken });
 
+export const storedLocalReading = (lineId: string): Reading | undefined =>
+  queryClient.getQueryData(localReadingQuery(lineId).queryKey);
+
 type Listener = (lineId: string, reading: Reading) => void;
 const listeners = new Set<Listener>();
 

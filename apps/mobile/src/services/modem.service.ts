@@ -16,13 +16,12 @@ import {
   type Source,
 } from '@modem/core';
 import { queryOptions, replaceEqualDeep } from '@tanstack/react-query';
-import { useLaunchStore } from '@/stores/launch.store';
 import { currentLine } from '@/stores/line.store';
 import { modeOf, readsLocally, useModeStore, type ModeState } from '@/stores/mode.store';
 import { api } from './api.service';
 import { reportUnexpected } from './errors.service';
 import { lanDriver } from './lan.service';
-import { localReadingQuery } from './local-reading.service';
+import { storedLocalReading } from './local-reading.service';
 import { FRESH, queryClient, routeKey } from './query.service';
 
 export { onLocalReading } from './local-reading.service';
@@ -83,8 +82,7 @@ const cachedRemote = (lineId: string) =>
 export function currentSnapshot(): Snapshot | null {
   const line = currentLine();
   if (!line) return null;
-  const local = queryClient.getQueryData(localReadingQuery(line.id).queryKey);
-  return combine(line, local, cachedRemote(line.id), useModeStore.getState());
+  return combine(line, storedLocalReading(line.id), cachedRemote(line.id), useModeStore.getState());
 }
 
 export function chooseRoute(
@@ -114,14 +112,9 @@ export const forgetAsked = (): void => askedAtMs.clear();
 /** Reads parts on the LAN if it is there. A failure shows through the mode, so none is thrown. */
 export async function readLocally(lineId: string, parts: readonly PartName[]): Promise<void> {
   if (parts.length === 0 || !readsLocally(useModeStore.getState())) return;
-  // At launch a part never seen is read briefly, to fill the screen, and stays due for a full read.
-  const seen = queryClient.getQueryData(localReadingQuery(lineId).queryKey)?.parts ?? {};
-  const brief = !useLaunchStore.getState().settled && parts.every((part) => !(part in seen));
-  for (const part of parts) {
-    askedAtMs.set(`${lineId} ${part}`, brief && part !== 'traffic' ? 0 : Date.now());
-  }
+  for (const part of parts) askedAtMs.set(`${lineId} ${part}`, Date.now());
   await lanDriver(lineId)
-    .read(parts, { brief })
+    .read(parts)
     .catch((error: unknown) => reportUnexpected(error, 'read the modem'));
 }
 

@@ -8,7 +8,7 @@ import {
   type Operation,
   type OperationRequest,
 } from '@modem/core';
-import { serialQueue } from '@modem/drivers/serial-queue';
+import { serialQueue } from '@modem/drivers';
 import { randomUUID } from 'expo-crypto';
 import { i18n } from '@/i18n';
 import { useModeStore, type ModeState } from '@/stores/mode.store';

@@ -1,5 +1,5 @@
 import { ApiError, routeUrl, type Route, type RouteInput } from '@modem/core';
-import { serialQueue } from '@modem/drivers/serial-queue';
+import { serialQueue } from '@modem/drivers';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { api, refusedAs } from './api.service';

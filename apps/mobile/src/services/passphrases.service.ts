@@ -11,7 +11,7 @@ import {
   type OperationRecord,
   type WifiPassphrase,
 } from '@modem/core';
-import { serialQueue } from '@modem/drivers/serial-queue';
+import { serialQueue } from '@modem/drivers';
 import { queryOptions } from '@tanstack/react-query';
 import { currentLine } from '@/stores/line.store';
 import { knownOperations } from '@/stores/operations.store';

@@ -10,7 +10,7 @@ import {
   type OperationRequest,
   type Reading,
 } from '@modem/core';
-import { serialQueue } from '@modem/drivers/serial-queue';
+import { serialQueue } from '@modem/drivers';
 import {
   advanceJob,
   createJob,

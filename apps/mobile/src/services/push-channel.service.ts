@@ -1,5 +1,5 @@
 import { pushMessageSchema, pushRoutes, type PushChannel, type PushMessage } from '@modem/core';
-import { serialQueue } from '@modem/drivers/serial-queue';
+import { serialQueue } from '@modem/drivers';
 import { api } from './api.service';
 import { inBackground } from './errors.service';
 import { onSocketPush } from './socket.service';

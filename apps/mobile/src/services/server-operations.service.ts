@@ -13,6 +13,7 @@ import {
 import { endOperation } from '@modem/operations';
 import { focusManager, queryOptions } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import { whenSettled } from '@/stores/launch.store';
 import { currentLine } from '@/stores/line.store';
 import { knownOperations, noteOperations } from '@/stores/operations.store';
 import { api, NetworkError, refusedAs } from './api.service';
@@ -92,21 +93,26 @@ function pollIfRunning(lineId: string): void {
   void refreshStatus(lineId).then(giveUpOnUnheard);
 }
 
+function follow(lineId: string): (() => void)[] {
+  void queryClient.prefetchQuery({ ...operationStatusQuery(lineId), staleTime: 2 * SECOND });
+  const poll = setInterval(() => pollIfRunning(lineId), OPERATION_POLL_MS);
+  return [
+    () => clearInterval(poll),
+    watchTopic(lineId, operationTopic, (operation) => hear([operation])),
+    useSocketStore.subscribe(({ connected }) => connected && pollIfRunning(lineId)),
+    focusManager.subscribe((focused) => focused && pollIfRunning(lineId)),
+  ];
+}
+
 /** Follows the line's operations by socket, and by polling while one runs. Returns its stop. */
 export function watchServerOperations(
   lineId: string,
   ownedByPhone: (id: string) => boolean,
 ): () => void {
   isPhones = ownedByPhone;
-  const poll = setInterval(() => pollIfRunning(lineId), OPERATION_POLL_MS);
-  const stops = [
-    watchTopic(lineId, operationTopic, (operation) => hear([operation])),
-    useSocketStore.subscribe(({ connected }) => connected && pollIfRunning(lineId)),
-    focusManager.subscribe((focused) => focused && pollIfRunning(lineId)),
-  ];
-  void queryClient.prefetchQuery({ ...operationStatusQuery(lineId), staleTime: 2 * SECOND });
+  const stops: (() => void)[] = [];
+  stops.push(whenSettled(() => stops.push(...follow(lineId))));
   return () => {
-    clearInterval(poll);
     stops.forEach((stop) => stop());
     unanswered = undefined;
   };

@@ -64,8 +64,7 @@ async function readGuestTest(session: Session): Promise<GuestTest> {
   return (ssid) => toFlag(blocks.find((block) => block.WifiSsid === ssid)?.wifiisguestnetwork);
 }
 
-export async function readDevices(session: Session, brief: boolean): Promise<DeviceReading[]> {
-  if (brief) return readHosts(session, () => null);
+export async function readDevices(session: Session): Promise<DeviceReading[]> {
   const devices = await readHosts(session, await readGuestTest(session));
   const filters = await optional(readFilters(session, MAX_AGE_MS.setting));
   if (!filters) return devices;

@@ -55,8 +55,8 @@ async function read(
     modem: () => readModem(session, brief),
     line: () => readLine(session, brief),
     traffic: () => readTraffic(session),
-    networks: () => readNetworks(session, brief),
-    devices: () => readDevices(session, brief),
+    networks: () => readNetworks(session),
+    devices: () => readDevices(session),
     voice: () => readVoice(session),
     usb: () => readUsb(session),
   };
@@ -67,7 +67,7 @@ async function read(
 
 async function detectCapabilities(session: Session): Promise<Capability[]> {
   await session.open();
-  const networks = (await optional(readNetworks(session, false))) ?? [];
+  const networks = (await optional(readNetworks(session))) ?? [];
   const found: Partial<Record<Capability, unknown>> = {
     restart: true,
     wifi: networks.length > 0,

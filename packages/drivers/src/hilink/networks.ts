@@ -18,11 +18,11 @@ import {
 } from './wifi-layout';
 import { disclosed, securityChoicesOf, securityOf } from './wifi-security';
 
-export async function readNetworks(session: Session, brief: boolean): Promise<Network[]> {
+export async function readNetworks(session: Session): Promise<Network[]> {
   const layout = await readLayout(session);
   const single = isSingleNetwork(layout);
-  const switches = brief || single ? null : await optional(readRadioSwitches(session));
-  const channels = brief && !single ? null : await optional(readChannels(session, layout));
+  const switches = single ? null : await optional(readRadioSwitches(session));
+  const channels = await optional(readChannels(session, layout));
 
   const bandsSeen = new Set<Network['band']>();
   return layout.slots.map((slot) => {
@@ -38,8 +38,7 @@ export async function readNetworks(session: Session, brief: boolean): Promise<Ne
       radio: radio === null ? null : bandOfRadio(radio),
       main,
       ssid: exactText(block.WifiSsid),
-      enabled:
-        radioOn === false ? false : toFlag(block.WifiEnable) && (brief && !single ? radioOn : true),
+      enabled: radioOn === false ? false : toFlag(block.WifiEnable),
       security: securityOf(block),
       securityChoices: securityChoicesOf(block),
       // WifiBroadcast is left alone: sources disagree on which way round it is.

@@ -14,6 +14,7 @@ const parser = new XMLParser({
   removeNSPrefix: true,
   ignoreDeclaration: true,
   htmlEntities: true,
+  jPath: false,
 });
 const builder = new XMLBuilder({ ignoreAttributes: false, suppressBooleanAttributes: false });
 

@@ -7,12 +7,11 @@ import { StaleBanner } from './StaleBanner';
 
 interface Props<Data> {
   query: UseQueryResult<Data>;
-  skeleton?: ReactNode;
   children(data: Data): ReactNode;
 }
 
 /** Shows a query's data, with its date if it could not be refreshed; or its wait, or its error. */
-export function QueryState<Data>({ query, skeleton, children }: Props<Data>): ReactNode {
+export function QueryState<Data>({ query, children }: Props<Data>): ReactNode {
   const errorText = useErrorText();
   const retry = () => void query.refetch();
   if (query.data !== undefined) {
@@ -26,5 +25,5 @@ export function QueryState<Data>({ query, skeleton, children }: Props<Data>): Re
     );
   }
   if (query.error) return <ErrorState message={errorText(query.error)} onRetry={retry} />;
-  return skeleton ?? <SkeletonCard rows={3} />;
+  return <SkeletonCard rows={3} />;
 }

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { IconTile } from '@/components/IconTile';
 import { Stat, StatGrid } from '@/components/Stat';
 import { Text } from '@/components/Text';
+import { latestTraffic } from '@/hooks/line/useLineTraffic';
 import { useConnection } from '@/hooks/modem/useConnection';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
@@ -21,9 +22,6 @@ const STATES = {
   unknown: { tone: 'neutral', icon: 'help-outline' },
 } as const;
 
-const kbps = (bytesPerS: number | null | undefined) =>
-  typeof bytesPerS === 'number' ? (bytesPerS * 8) / 1000 : null;
-
 interface Props {
   snapshot: Snapshot;
   facts: LineFacts | null;
@@ -34,7 +32,7 @@ export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
   const { t } = useTranslation(['shell', 'common', 'line']);
   const format = useFormat();
   const { mode } = useConnection();
-  const { modem, line, traffic, parts, verdict } = snapshot;
+  const { modem, line, parts, verdict } = snapshot;
 
   const answering = mode === 'local' || (mode === 'remote' && facts?.contact !== 'silent');
   const current = answering && verdict.code !== 'no-recent-reading';
@@ -45,10 +43,9 @@ export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
   const live =
     mode === 'local' && parts.traffic?.source === 'local' && parts.line?.source === 'local';
   const readAt = readingTimeMs(snapshot);
-  const rates = current ? traffic : null;
-  // The tiles hold their place while the first rates are on their way, so that nothing jumps.
-  const awaited = mode === 'connecting' || mode === 'local';
-  const hasRates = !busy && (awaited || typeof rates?.downBytesPerS === 'number');
+  const latest = latestTraffic(snapshot, facts?.load ?? null);
+  const rates = current ? latest.now : null;
+  const when = rates && !latest.live ? 'lately' : 'now';
 
   return (
     <Card>
@@ -73,17 +70,17 @@ export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
         </Text>
       </View>
       {busy === 'restarting' && <Text muted>{t('line:finding.restarting.detail')}</Text>}
-      {hasRates && (
+      {!busy && (
         <StatGrid>
           <Stat
             icon="arrow-downward"
-            label={t('home.downloading')}
-            value={format.rate(kbps(rates?.downBytesPerS))}
+            label={t(`home.down.${when}`)}
+            value={format.rate(rates?.downKbps)}
           />
           <Stat
             icon="arrow-upward"
-            label={t('home.uploading')}
-            value={format.rate(kbps(rates?.upBytesPerS))}
+            label={t(`home.up.${when}`)}
+            value={format.rate(rates?.upKbps)}
           />
         </StatGrid>
       )}

@@ -17,7 +17,10 @@ export interface LineTraffic {
 
 const TRAIL_MS = 5 * MINUTE;
 
-export function useLineTraffic(snapshot: Snapshot, { load }: LineFacts): LineTraffic {
+export function latestTraffic(
+  snapshot: Snapshot,
+  load: LineFacts['load'],
+): Omit<LineTraffic, 'trail'> {
   const live = typeof snapshot.traffic?.downBytesPerS === 'number';
   const rates = live ? snapshot.traffic : load;
   const at = live ? partObservedMs(snapshot, 'traffic') : load && Date.parse(load.at);
@@ -25,7 +28,11 @@ export function useLineTraffic(snapshot: Snapshot, { load }: LineFacts): LineTra
     rates && at && rates.downBytesPerS !== null
       ? { at, downKbps: toKbps(rates.downBytesPerS), upKbps: toKbps(rates.upBytesPerS) }
       : null;
+  return { now, live };
+}
 
+export function useLineTraffic(snapshot: Snapshot, { load }: LineFacts): LineTraffic {
+  const { now, live } = latestTraffic(snapshot, load);
   const [trail, setTrail] = useState<TrafficPoint[]>([]);
   if (now && now.at > (trail.at(-1)?.at ?? 0)) {
     setTrail([...trail.filter((point) => now.at - point.at < TRAIL_MS), now]);

@@ -46,7 +46,9 @@ export default function ModemHome(): ReactNode {
       onRefresh={refresh}
       actions={
         <>
-          <DemoControls />
+          <AfterFirstFrame>
+            <DemoControls />
+          </AfterFirstFrame>
           {severalLines && (
             <IconButton
               icon="swap-horiz"
@@ -58,8 +60,10 @@ export default function ModemHome(): ReactNode {
       }
     >
       {snapshot && <ConnectionBanner />}
-      <LanPrompt />
-      <RestoreOffer />
+      <AfterFirstFrame>
+        <LanPrompt />
+        <RestoreOffer />
+      </AfterFirstFrame>
       {snapshot ? (
         <>
           <ModemCard snapshot={snapshot} facts={facts} busy={busy} />
@@ -73,11 +77,13 @@ export default function ModemHome(): ReactNode {
       ) : (
         <ErrorState message={errorText(error)} onRetry={refresh} />
       )}
-      <AfterFirstFrame>
-        <Shortcuts />
-        {snapshot && <DevicesCard />}
-        <ModemActions />
-      </AfterFirstFrame>
+      {!loading && (
+        <AfterFirstFrame>
+          <Shortcuts />
+          {snapshot && <DevicesCard />}
+          <ModemActions />
+        </AfterFirstFrame>
+      )}
     </Screen>
   );
 }
