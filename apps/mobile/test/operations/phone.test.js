@@ -13,6 +13,7 @@ import { startOperation } from '@/services/operations.service';
 import { passphrasesQuery } from '@/services/passphrases.service';
 import { queryClient } from '@/services/query.service';
 import { signIn, signOut } from '@/services/session.service';
+import { settleLaunch } from '@/stores/launch.store';
 import { useModeStore } from '@/stores/mode.store';
 import { knownOperations } from '@/stores/operations.store';
 
@@ -46,6 +47,7 @@ beforeAll(async () => {
   BackgroundService.isRunning.mockImplementation(() => awake);
 
   await boot();
+  settleLaunch();
   await signIn({ kind: 'residential', username: 'home', password: 'demo' });
   closeLine = openLine(LINE);
   await queryClient.prefetchQuery(remoteSnapshotQuery(LINE));
