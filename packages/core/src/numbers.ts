@@ -4,6 +4,8 @@ export const clamp = (value: number, low: number, high: number): number =>
 export const sumOf = (values: readonly number[]): number =>
   values.reduce((sum, value) => sum + value, 0);
 
+export const MEBIBYTE = 2 ** 20;
+
 /** Divide bytes a second by this to get kbit/s. */
 export const BYTES_PER_KBIT = 125;
 

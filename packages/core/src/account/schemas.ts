@@ -3,7 +3,7 @@ import { z } from 'zod';
 export const accountKindSchema = z.enum(['residential', 'business', 'company']);
 export type AccountKind = z.infer<typeof accountKindSchema>;
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   id: z.string(),
   kind: accountKindSchema,
   displayName: z.string(),
@@ -33,7 +33,7 @@ export const lineSchema = z.object({
 });
 export type Line = z.infer<typeof lineSchema>;
 
-export const modemCredentialSchema = z.object({
+const modemCredentialSchema = z.object({
   /** Null: the driver finds or assumes the modem's usual user. */
   username: z.string().max(128).nullable(),
   password: z.string().min(1).max(128),

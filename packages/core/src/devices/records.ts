@@ -13,7 +13,7 @@ export interface StoredDeviceLabel extends DeviceLabel {
 
 export const NO_DEVICE_LABEL: DeviceLabel = { name: null, type: null, roomId: null };
 
-export const isMetered = (ledger: DeviceLedger, macs: string[]): boolean =>
+const isMetered = (ledger: DeviceLedger, macs: string[]): boolean =>
   macs.some((mac) => ledger.tracks[mac]?.base);
 
 function usageIn(

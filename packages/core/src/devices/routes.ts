@@ -12,7 +12,7 @@ import {
   weakSpellSchema,
 } from './schemas';
 
-export const deviceDirectorySchema = z.object({
+const deviceDirectorySchema = z.object({
   /** When the modem gave the latest sample; null before the first. */
   sampledAt: instantSchema.nullable(),
   devices: z.array(deviceRecordSchema),
@@ -20,7 +20,7 @@ export const deviceDirectorySchema = z.object({
 });
 export type DeviceDirectory = z.infer<typeof deviceDirectorySchema>;
 
-export const deviceActivitySchema = z.object({
+const deviceActivitySchema = z.object({
   /** Newest first. */
   events: z.array(deviceEventSchema),
   weakSpell: weakSpellSchema.nullable(),

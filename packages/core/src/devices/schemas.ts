@@ -35,7 +35,7 @@ export const deviceLabelSchema = z.object({
 export type DeviceLabel = z.infer<typeof deviceLabelSchema>;
 
 /** Bytes from the device's side: `rxBytes` is what it downloaded. */
-export const deviceUsageSchema = z.object({
+const deviceUsageSchema = z.object({
   rxBytes: z.number(),
   txBytes: z.number(),
   /** More may have passed than the modem's counters can prove. */
@@ -43,7 +43,7 @@ export const deviceUsageSchema = z.object({
 });
 export type DeviceUsage = z.infer<typeof deviceUsageSchema>;
 
-export const deviceRateSchema = z.object({
+const deviceRateSchema = z.object({
   downBytesPerS: z.number(),
   upBytesPerS: z.number(),
   atLeast: z.boolean(),

@@ -8,10 +8,10 @@ import { lineMetricSchema } from './metrics';
 export const lineRangeSchema = z.enum(['24h', '7d', '30d']);
 export type LineRange = z.infer<typeof lineRangeSchema>;
 
-export const availabilitySchema = z.enum(['up', 'down', 'restart', 'unobserved']);
+const availabilitySchema = z.enum(['up', 'down', 'restart', 'unobserved']);
 export type Availability = z.infer<typeof availabilitySchema>;
 
-export const lineDropSchema = z.object({
+const lineDropSchema = z.object({
   startedAt: instantSchema,
   /** Null while it lasts. */
   endedAt: instantSchema.nullable(),
@@ -30,7 +30,7 @@ const pointSchema = z.object({
 });
 export type LinePoint = z.infer<typeof pointSchema>;
 
-export const lineHistorySchema = z.object({
+const lineHistorySchema = z.object({
   from: instantSchema,
   to: instantSchema,
   /** They cover the whole range, in order. Times are in ms since 1970. */

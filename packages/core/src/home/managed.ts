@@ -5,10 +5,10 @@ import { localHour, periodAround } from '../periods';
 import { HOUR, instantSchema, MINUTE } from '../time';
 
 /** `left-alone`: no band was on whose channel the customer had not chosen. */
-export const nightOutcomeSchema = z.enum(['changed', 'unchanged', 'left-alone', 'failed']);
+const nightOutcomeSchema = z.enum(['changed', 'unchanged', 'left-alone', 'failed']);
 export type NightOutcome = z.infer<typeof nightOutcomeSchema>;
 
-export const optimisationSchema = z.object({
+const optimisationSchema = z.object({
   id: z.string(),
   at: instantSchema,
   band: radioBandSchema,

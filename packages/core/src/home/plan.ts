@@ -32,7 +32,7 @@ export const pinTargetSchema = z.object({
 });
 export type PinTarget = z.infer<typeof pinTargetSchema>;
 
-export const planPinSchema = pinTargetSchema.extend(planPointSchema.shape);
+const planPinSchema = pinTargetSchema.extend(planPointSchema.shape);
 export type PlanPin = z.infer<typeof planPinSchema>;
 
 /** How far one reading may pull the simulation, in dB. */
@@ -48,7 +48,7 @@ export const roomReadingSchema = z.object({
 });
 export type RoomReading = z.infer<typeof roomReadingSchema>;
 
-export const coverageSampleSchema = roomReadingSchema.extend({
+const coverageSampleSchema = roomReadingSchema.extend({
   roomId: z.string(),
   takenAt: instantSchema,
 });

@@ -10,7 +10,7 @@ import {
 } from './plan';
 import { checkupScheduleSchema } from './schedule';
 
-export const pinMoveSchema = pinTargetSchema.extend({
+const pinMoveSchema = pinTargetSchema.extend({
   /** Where the caller last saw the pin. The move is refused if it is no longer there. */
   from: planPointSchema.nullable(),
   /** Null takes it off the plan. A device joins the room that it is put in. */

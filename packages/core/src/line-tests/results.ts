@@ -15,7 +15,7 @@ const level = z.number().min(-200).max(100);
 
 export const testNameSchema = z.string().trim().min(1).max(MAX_TEST_NAME_LENGTH);
 
-export const testStatusSchema = z.enum(['ok', 'warn', 'fail']);
+const testStatusSchema = z.enum(['ok', 'warn', 'fail']);
 export type TestStatus = z.infer<typeof testStatusSchema>;
 
 const STATUS_OF_GRADE = { good: 'ok', unknown: 'ok', fair: 'warn', poor: 'fail' } as const;
@@ -23,7 +23,7 @@ export const testStatusOf = (grade: Grade): TestStatus => STATUS_OF_GRADE[grade]
 
 const transferSchema = z.object({ downMbps: amount, upMbps: measured, pingMs: measured });
 
-export const speedMeasurementSchema = transferSchema.extend({
+const speedMeasurementSchema = transferSchema.extend({
   jitterMs: measured,
   /** The ping while the download, and then the upload, filled the line. */
   downPingMs: measured,

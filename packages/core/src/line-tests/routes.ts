@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { route, topic } from '../api';
 import { lineReadingSchema } from '../modem';
+import { MEBIBYTE } from '../numbers';
 import { instantSchema } from '../time';
 import { testFailureSchema } from './errors';
 import { testKindSchema, testResultSchema } from './results';
 import { areaTestSetupsSchema, testSetupSchema } from './setup';
 
-export const MEBIBYTE = 2 ** 20;
 /** Older results of a kind make room for new ones. */
 export const KEPT_TESTS_PER_KIND = 100;
 

@@ -1,11 +1,11 @@
 // Four streams down, then three up. Each way drops 2 s of warm-up and measures 8 s, pinging throughout.
-import { clamp } from '../numbers';
+import { clamp, MEBIBYTE } from '../numbers';
 import { SECOND, type Clock } from '../time';
 import { withDeadline } from './deadline';
 import { TestError } from './errors';
 import { createMeter, SPEED_STEP_MS } from './meter';
 import type { SpeedMeasurement } from './results';
-import { MEBIBYTE, type SpeedPhase } from './routes';
+import type { SpeedPhase } from './routes';
 import { jitterOf, medianOf } from './statistics';
 
 /** Each call fails with a `TestError`, and ends when its signal is aborted. */

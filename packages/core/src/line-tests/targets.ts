@@ -1,11 +1,11 @@
 // Reachability and browsing, over the services and pages that the operator lists.
 import { z } from 'zod';
 import type { Grade } from '../line';
+import { MEBIBYTE } from '../numbers';
 import { SECOND, type Clock } from '../time';
 import { withDeadline } from './deadline';
 import { TestError } from './errors';
 import { testStatusOf, type TargetResult, type TestFinding } from './results';
-import { MEBIBYTE } from './routes';
 import type { TestTarget } from './setup';
 import { medianOf } from './statistics';
 import { FRESH_AND_ANONYMOUS, readChunks, withQuery, type TestFetch } from './web-client';
@@ -29,7 +29,7 @@ const UNRESOLVED =
 const addressSchema = z.union([z.ipv4(), z.ipv6()]);
 
 export const hostOf = (url: string): string => new URL(url).hostname.replace(/^\[|\]$/g, '');
-export const isNamedHost = (url: string): boolean => !addressSchema.safeParse(hostOf(url)).success;
+const isNamedHost = (url: string): boolean => !addressSchema.safeParse(hostOf(url)).success;
 
 export type TargetAnswer = Pick<TargetResult, 'outcome' | 'ms'>;
 
@@ -99,7 +99,7 @@ export async function testTargets(
 }
 
 /** For the page's own document, with no pictures or scripts. */
-export function gradePageLoad(ms: number | null): Grade {
+function gradePageLoad(ms: number | null): Grade {
   if (ms === null) return 'unknown';
   if (ms <= SECOND) return 'good';
   return ms <= 3 * SECOND ? 'fair' : 'poor';

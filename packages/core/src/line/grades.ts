@@ -53,8 +53,6 @@ export const gradeRsrq: Grader = grader(atLeast(-10), atLeast(-15));
 export const gradeSinr: Grader = grader(atLeast(10), atLeast(0));
 /** dBm; -75 itself is poor. */
 export const gradeWifiRssi: Grader = grader(atLeast(-60), above(-75));
-/** dB. */
-export const gradeWifiSnr: Grader = grader(atLeast(25), atLeast(20));
 /** Percent of all attempts. */
 export const gradeWifiRetries: Grader = grader(atMost(10), atMost(20));
 /** The link rate as a percentage of the device's own best. */

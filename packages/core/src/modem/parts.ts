@@ -36,7 +36,7 @@ export const modemInfoSchema = z.object({
 });
 export type ModemInfo = z.infer<typeof modemInfoSchema>;
 
-export const cellSignalSchema = z.object({
+const cellSignalSchema = z.object({
   rsrpDbm: number,
   rsrqDb: number,
   sinrDb: number,

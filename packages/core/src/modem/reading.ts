@@ -25,14 +25,14 @@ const partValuesSchema = z.object({
 });
 export type PartValues = z.infer<typeof partValuesSchema>;
 
-export const partNameSchema = partValuesSchema.keyof();
+const partNameSchema = partValuesSchema.keyof();
 export type PartName = keyof PartValues;
 export const ALL_PARTS: readonly PartName[] = partNameSchema.options;
 
 export const sourceSchema = z.enum(['local', 'remote']);
 export type Source = z.infer<typeof sourceSchema>;
 
-export const partStatusSchema = z.object({
+const partStatusSchema = z.object({
   source: sourceSchema,
   /** When the modem gave the values, which for the ACS's cache can be long ago. */
   observedAt: instantSchema.nullable(),

@@ -13,10 +13,10 @@ import { operationRequestSchema, requestSummarySchema } from './request';
 export const operationIdSchema = z.string().regex(/^[\w-]{8,48}$/);
 
 /** `unknown`: the change may have been made, and there was no way to find out. */
-export const operationStateSchema = z.enum(['running', 'done', 'failed', 'unknown']);
+const operationStateSchema = z.enum(['running', 'done', 'failed', 'unknown']);
 export type OperationState = z.infer<typeof operationStateSchema>;
 
-export const operationStageSchema = z.enum([
+const operationStageSchema = z.enum([
   /** Reading the modem. Nothing has been sent. */
   'preparing',
   'sending',
@@ -54,10 +54,10 @@ export const operationProblemSchema = z.enum([
 ]);
 export type OperationProblem = z.infer<typeof operationProblemSchema>;
 
-export const operationOriginSchema = z.enum(['customer', 'timer', 'optimiser']);
+const operationOriginSchema = z.enum(['customer', 'timer', 'optimiser']);
 export type OperationOrigin = z.infer<typeof operationOriginSchema>;
 
-export const bandResultSchema = z.object({
+const bandResultSchema = z.object({
   band: wifiBandSchema,
   applied: z.boolean(),
   /**
@@ -68,7 +68,7 @@ export const bandResultSchema = z.object({
 });
 export type BandResult = z.infer<typeof bandResultSchema>;
 
-export const channelResultSchema = z.object({
+const channelResultSchema = z.object({
   band: radioBandSchema,
   before: z.number().nullable(),
   after: z.number().nullable(),
@@ -79,7 +79,7 @@ export type ChannelResult = z.infer<typeof channelResultSchema>;
 
 export const MAX_DROPPED_DEVICES = 512;
 
-export const operationResultSchema = z.object({
+const operationResultSchema = z.object({
   /** The modem was already as asked, so nothing was sent. */
   unchanged: z.boolean(),
   bands: z.array(bandResultSchema).max(4),

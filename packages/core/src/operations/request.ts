@@ -4,7 +4,7 @@ import { macSchema, RADIO_BANDS, radioBandSchema, WIFI_BANDS, wifiBandSchema } f
 import { wifiChangeSchema, type WifiChange } from '../wifi';
 
 export const GUEST_HOURS = { min: 1, max: 24 } as const;
-export const MAX_PAUSE_MINUTES = 24 * 60;
+const MAX_PAUSE_MINUTES = 24 * 60;
 
 const changesSchema = z
   .array(wifiChangeSchema)

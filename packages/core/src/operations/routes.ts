@@ -5,7 +5,7 @@ import { firmwareImageSchema, firmwareOfferSchema } from './firmware';
 import { operationRecordSchema, operationSchema, operationTimerSchema } from './operation';
 import { operationRequestSchema } from './request';
 
-export const operationStatusSchema = z.object({
+const operationStatusSchema = z.object({
   /** Those that are running, and the latest few. */
   operations: z.array(operationSchema),
   timers: z.array(operationTimerSchema),

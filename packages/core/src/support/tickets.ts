@@ -36,7 +36,7 @@ export const reportFormSchema = z.object({
 export type ReportForm = z.infer<typeof reportFormSchema>;
 
 /** A phone at home can read a modem that the operator cannot. */
-export const phoneEvidenceSchema = z.object({
+const phoneEvidenceSchema = z.object({
   at: instantSchema,
   verdict: verdictSchema,
   /** The steps that did not help. */
@@ -49,7 +49,7 @@ export const ticketRequestSchema = reportFormSchema.extend({
 });
 export type TicketRequest = z.infer<typeof ticketRequestSchema>;
 
-export const ticketEventSchema = z.object({
+const ticketEventSchema = z.object({
   at: instantSchema,
   /** The state that the ticket entered. Null: the customer reported the fault again. */
   state: ticketStateSchema.nullable(),
@@ -68,14 +68,12 @@ export const ticketSchema = reportFormSchema.extend({
 export type Ticket = z.infer<typeof ticketSchema>;
 
 /** How the line stood when the fault was reported. */
-export const ticketEvidenceSchema = readingSchema
-  .pick({ modem: true, line: true, parts: true })
-  .extend({
-    verdict: verdictSchema,
-    diagnosis: diagnosisSchema,
-    drops: lineFactsSchema.shape.drops,
-    fromPhone: phoneEvidenceSchema.nullable(),
-  });
+const ticketEvidenceSchema = readingSchema.pick({ modem: true, line: true, parts: true }).extend({
+  verdict: verdictSchema,
+  diagnosis: diagnosisSchema,
+  drops: lineFactsSchema.shape.drops,
+  fromPhone: phoneEvidenceSchema.nullable(),
+});
 export type TicketEvidence = z.infer<typeof ticketEvidenceSchema>;
 
 export const technicianTicketSchema = ticketSchema.extend({

@@ -8,7 +8,7 @@ import {
   type WifiState,
 } from './passphrases';
 
-export const backupNetworkSchema = z.object({
+const backupNetworkSchema = z.object({
   band: wifiBandSchema,
   ssid: z.string(),
   /** Null when it was not known. Never empty or guessed. */
@@ -30,7 +30,7 @@ export type BackupContent = z.infer<typeof backupContentSchema>;
 
 export const MAX_MANUAL_BACKUPS = 20;
 
-export const backupReasonSchema = z.enum([
+const backupReasonSchema = z.enum([
   'manual',
   'before-restore',
   'after-change',

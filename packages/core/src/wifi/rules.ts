@@ -42,7 +42,7 @@ export function wifiFieldError(schema: z.ZodString, text?: string): WifiFieldErr
   return schema.optional().safeParse(text).error?.issues[0]?.message as WifiFieldError | undefined;
 }
 
-export const channelChoiceSchema = z.union([z.literal('auto'), z.int().min(1).max(233)]);
+const channelChoiceSchema = z.union([z.literal('auto'), z.int().min(1).max(233)]);
 export type ChannelChoice = z.infer<typeof channelChoiceSchema>;
 
 /** What to change on one band's main network. Fields left out stay as they are. */

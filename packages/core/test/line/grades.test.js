@@ -10,7 +10,6 @@ const BOUNDARIES = {
   gradeRsrq: { good: [-10], fair: [-10.5, -15], poor: [-15.5] },
   gradeSinr: { good: [10], fair: [9.9, 0], poor: [-0.1] },
   gradeWifiRssi: { good: [-60], fair: [-61, -74], poor: [-75] },
-  gradeWifiSnr: { good: [25], fair: [24, 20], poor: [19] },
   gradeWifiRetries: { good: [0, 10], fair: [11, 20], poor: [21] },
   gradeWifiRateShare: { good: [50], fair: [49, 20], poor: [19] },
 };

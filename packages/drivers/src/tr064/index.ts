@@ -7,9 +7,10 @@ import { carryOut, planFirmware, planRestart, readCapabilities } from './command
 import { readDevices } from './devices';
 import { createHomeLists } from './hosts';
 import { createLineReader } from './line';
-import { readModem, readUsb, readVoice } from './modem';
+import { readModem } from './modem';
 import { readNetworks, readPassphrases } from './networks';
 import { readRepeaters } from './repeaters';
+import { readUsb, readVoice } from './services';
 import type { Call } from './soap';
 import { readTraffic } from './traffic';
 import { planWifi } from './wifi-writes';

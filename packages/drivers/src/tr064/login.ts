@@ -16,11 +16,11 @@ const STANDARD_USER = 'dslf-config';
 
 const hash = (text: string): string => bytesToHex(md5(utf8ToBytes(text)));
 
-export const loginProof = (user: string, password: string, { realm, nonce }: Challenge): string =>
+const loginProof = (user: string, password: string, { realm, nonce }: Challenge): string =>
   hash(`${hash(`${user}:${realm}:${password}`)}:${nonce}`);
 
 /** The user whose password is on the label, or else the one who last logged in. */
-export function chooseUser(userList: string | undefined): string {
+function chooseUser(userList: string | undefined): string {
   if (!userList?.trim()) return STANDARD_USER;
   const listed = xmlList(parseXml(userList, 'the user list').List)[0]?.Username;
   const names = [listed].flat().map(toText);

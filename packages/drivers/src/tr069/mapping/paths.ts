@@ -1,7 +1,8 @@
 import type { PartName } from '@modem/core';
 import { TR098, TR181 } from '../tree';
 import { BLOCK_TABLES } from './block-lists';
-import { DEVICE_PATHS, HOST_TABLES, STATION_TABLES } from './devices';
+import { DEVICE_PATHS, STATION_TABLES } from './devices';
+import { HOST_TABLES } from './hosts';
 import { LINK_PATHS, LINK_STATE_PATHS } from './link';
 import { MESH_NODE_PATHS, MESH_STATION_TABLES } from './mesh';
 import { LAN_COUNT, MODEM_PATHS, UPTIME_PATHS } from './modem';
