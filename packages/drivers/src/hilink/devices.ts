@@ -5,20 +5,23 @@ import {
   UNKNOWN_DEVICE,
   type DeviceReading,
 } from '@modem/core';
-import { toFlag, toHostName, toText } from '../shared/values';
+import { ifGiven } from '../shared/failures';
+import { toAddress, toCount, toFlag, toHostName, toText } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { MAX_AGE_MS } from './endpoints';
-import { firstOf, optional } from './errors';
+import { firstOf } from './errors';
 import { deniedEntries, isBlocked, readFilters, writeBlocked } from './mac-filter';
 import { exactText, listIn } from './reply';
 import type { Session } from './session';
-import { toCount } from './status';
 
 /** Whether a network name is a guest network's; null if the modem does not tell them apart. */
 type GuestTest = (ssid: string | null) => boolean | null;
 
 function toDevice(host: XmlElement, mac: string, isGuest: GuestTest): DeviceReading {
-  const addresses = toText(host.IpAddress)?.split(';').filter(Boolean) ?? [];
+  const addresses =
+    toText(host.IpAddress)
+      ?.split(';')
+      .flatMap((one) => toAddress(one) ?? []) ?? [];
   const medium = toText(host.InterfaceType) ?? '';
   const link = /^ethernet|^lan/i.test(medium) ? 'cable' : /^wi/i.test(medium) ? 'wifi' : null;
   const active = toFlag(host.Active);
@@ -59,14 +62,14 @@ async function readHosts(session: Session, isGuest: GuestTest): Promise<DeviceRe
 }
 
 async function readGuestTest(session: Session): Promise<GuestTest> {
-  const settings = await optional(session.get('wlan/multi-basic-settings', MAX_AGE_MS.rare));
+  const settings = await ifGiven(session.get('wlan/multi-basic-settings', MAX_AGE_MS.rare));
   const blocks = listIn(settings?.Ssids, 'Ssid');
   return (ssid) => toFlag(blocks.find((block) => block.WifiSsid === ssid)?.wifiisguestnetwork);
 }
 
 export async function readDevices(session: Session): Promise<DeviceReading[]> {
   const devices = await readHosts(session, await readGuestTest(session));
-  const filters = await optional(readFilters(session, MAX_AGE_MS.setting));
+  const filters = await ifGiven(readFilters(session, MAX_AGE_MS.setting));
   if (!filters) return devices;
 
   // A blocked device can drop out of the host list, and must stay listed to be let back in.
@@ -89,7 +92,7 @@ export function toMac(text: string): string {
 }
 
 export async function blockDevice(session: Session, mac: string, blocked: boolean): Promise<void> {
-  const devices = await optional(readHosts(session, () => null));
+  const devices = await ifGiven(readHosts(session, () => null));
   const device = devices?.find((host) => host.mac === mac);
   if (blocked && device?.link === 'cable') {
     throw new ModemError('unsupported', 'this modem can block only Wi-Fi devices');

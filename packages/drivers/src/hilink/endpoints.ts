@@ -1,3 +1,5 @@
+import { MINUTE } from '@modem/core';
+
 /** The endpoints that are read, each with the elements of which a true reply has at least one. */
 export const ENDPOINTS = {
   'device/antenna_type': ['antenna1type', 'antennatype'],
@@ -31,7 +33,7 @@ export type Endpoint = keyof typeof ENDPOINTS;
 /** How old a reply may be when it only adds a detail to a part. */
 export const MAX_AGE_MS = {
   /** What the owner may change on the modem's own page while we watch. */
-  setting: 60_000,
+  setting: MINUTE,
   /** What seldom changes. */
-  rare: 10 * 60_000,
+  rare: 10 * MINUTE,
 } as const;

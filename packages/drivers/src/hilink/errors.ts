@@ -1,5 +1,5 @@
-import { ModemError, orNull, type ModemErrorCode } from '@modem/core';
-import { hasCode } from '../shared/failures';
+import { ModemError, type ModemErrorCode } from '@modem/core';
+import { isIsolated } from '../shared/failures';
 
 const REFUSED = ['login-refused', 'the user name or password is wrong'] as const;
 const TAKEN = ['login-taken', 'another administrator is logged in'] as const;
@@ -42,14 +42,6 @@ export const isFault = (error: unknown, ...faults: string[]): boolean =>
 /** The cookie or token was not accepted, so the modem did nothing. */
 export const isStale = (error: unknown): boolean => isFault(error, '125001', '125002', '125003');
 
-/** Failures of one endpoint, after which others are still worth asking. */
-const isEndpointFailure = (error: unknown): error is ModemError =>
-  hasCode(error, 'unsupported', 'forbidden', 'rejected', 'malformed', 'busy');
-
-/** Null where the modem does not give what was asked for. */
-export const optional = <T>(attempt: Promise<T>): Promise<T | null> =>
-  orNull(attempt, isEndpointFailure);
-
 /** The first source that answers; if none does, the failure that says the most. */
 export async function firstOf<T>(...sources: (() => Promise<T>)[]): Promise<T> {
   const failures: ModemError[] = [];
@@ -57,7 +49,7 @@ export async function firstOf<T>(...sources: (() => Promise<T>)[]): Promise<T> {
     try {
       return await source();
     } catch (error) {
-      if (!isEndpointFailure(error) || error.code === 'busy') throw error;
+      if (!isIsolated(error) || error.code === 'busy') throw error;
       failures.push(error);
     }
   }

@@ -7,13 +7,13 @@ import {
   type Reading,
 } from '@modem/core';
 import type { LanDriverOptions, ModemDriver } from '../driver';
-import { hasCode } from '../shared/failures';
+import { hasCode, ifGiven } from '../shared/failures';
 import { readParts } from '../shared/read-parts';
 import { serialQueue } from '../shared/serial-queue';
 import { toText } from '../shared/values';
 import { blockDevice, readDevices, toMac } from './devices';
 import { ENDPOINTS, MAX_AGE_MS } from './endpoints';
-import { HilinkFault, optional } from './errors';
+import { HilinkFault } from './errors';
 import { updateFirmware } from './firmware';
 import { isBlocked, readFilters } from './mac-filter';
 import { readNetworks, readPassphrases } from './networks';
@@ -39,7 +39,7 @@ async function identify(session: Session, brief: boolean): Promise<ModemIdentity
     if (!(error instanceof HilinkFault) && !hasCode(error, 'unsupported', 'forbidden')) throw error;
     // Some firmware answers nothing before it has given out a cookie.
     await wire.fetchToken();
-    return optional(ask());
+    return ifGiven(ask());
   });
   if (!wire.recognised) throw notHilink();
   return { model: toText(reply?.devicename), serial: null, mac: null };
@@ -67,15 +67,15 @@ async function read(
 
 async function detectCapabilities(session: Session): Promise<Capability[]> {
   await session.open();
-  const networks = (await optional(readNetworks(session))) ?? [];
+  const networks = (await ifGiven(readNetworks(session))) ?? [];
   const found: Partial<Record<Capability, unknown>> = {
     restart: true,
     wifi: networks.length > 0,
     'wifi-channel': networks.some(({ autoChannel }) => autoChannel !== null),
     guest: networks.some(({ band }) => band === 'guest'),
-    'read-passphrase': Object.keys((await optional(readPassphrases(session))) ?? {}).length > 0,
-    firmware: await optional(session.get('online-update/status', MAX_AGE_MS.rare)),
-    block: await optional(readFilters(session, MAX_AGE_MS.rare)),
+    'read-passphrase': Object.keys((await ifGiven(readPassphrases(session))) ?? {}).length > 0,
+    firmware: await ifGiven(session.get('online-update/status', MAX_AGE_MS.rare)),
+    block: await ifGiven(readFilters(session, MAX_AGE_MS.rare)),
   };
   return (Object.keys(found) as Capability[]).filter((capability) => found[capability]);
 }

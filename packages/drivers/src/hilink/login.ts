@@ -1,4 +1,4 @@
-import { ModemError, type ModemCredential } from '@modem/core';
+import { MINUTE, ModemError, type ModemCredential } from '@modem/core';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { LanDriverOptions } from '../driver';
 import { hasCode } from '../shared/failures';
@@ -11,7 +11,7 @@ import { plainPayload, type Wire } from './wire';
 
 /** Three failures lock the login, and a try whose answer was lost may have been one. */
 const MAX_UNANSWERED_TRIES = 2;
-const UNANSWERED_PAUSE_MS = 5 * 60_000;
+const UNANSWERED_PAUSE_MS = 5 * MINUTE;
 
 const userOf = ({ username }: ModemCredential): string => username || 'admin';
 

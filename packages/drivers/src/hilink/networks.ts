@@ -1,10 +1,10 @@
 import { normaliseMac, type Network } from '@modem/core';
 import { cbc } from '@noble/ciphers/aes.js';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
+import { ifGiven } from '../shared/failures';
 import { toFlag, toNumber, toText } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { hexField, stretch } from './crypto';
-import { optional } from './errors';
 import { exactText, listIn, parseEnvelope } from './reply';
 import type { Session } from './session';
 import {
@@ -21,8 +21,8 @@ import { disclosed, securityChoicesOf, securityOf } from './wifi-security';
 export async function readNetworks(session: Session): Promise<Network[]> {
   const layout = await readLayout(session);
   const single = isSingleNetwork(layout);
-  const switches = single ? null : await optional(readRadioSwitches(session));
-  const channels = await optional(readChannels(session, layout));
+  const switches = single ? null : await ifGiven(readRadioSwitches(session));
+  const channels = await ifGiven(readChannels(session, layout));
 
   const bandsSeen = new Set<Network['band']>();
   return layout.slots.map((slot) => {
@@ -75,7 +75,7 @@ async function readSealedBlocks(session: Session): Promise<XmlElement[]> {
 export async function readPassphrases(session: Session): Promise<Record<string, string>> {
   const { slots } = await readLayout(session);
   const inClear = slots.some(({ block }) => disclosed(block.WifiWpapsk));
-  const sealed = inClear ? null : await optional(readSealedBlocks(session));
+  const sealed = inClear ? null : await ifGiven(readSealedBlocks(session));
   const found = slots.flatMap(({ id, block }, at): [string, string][] => {
     const twin = sealed?.find(({ Index }, place) => (Index ? toText(Index) === id : place === at));
     const passphrase = disclosed((twin ?? block).WifiWpapsk);

@@ -26,14 +26,6 @@ function repairEmoji(bytes: Uint8Array): Uint8Array {
   return repaired.subarray(0, length);
 }
 
-/** Drops the line breaks between elements, which must not be sent back as content. */
-function withoutIndentation(value: XmlValue): XmlValue {
-  if (typeof value === 'string') return value;
-  if (Array.isArray(value)) return value.map(withoutIndentation);
-  const children = Object.entries(value).filter(([name]) => name !== '#text');
-  return Object.fromEntries(children.map(([name, child]) => [name, withoutIndentation(child!)]));
-}
-
 export const homePageToken = (html: string): string | null =>
   /name="csrf_token"\s+content="([^"\s]+)"/.exec(html)?.[1] ?? null;
 
@@ -54,7 +46,7 @@ export function parseEnvelope(path: string, xml: string): XmlElement {
   if (response === undefined || Array.isArray(response)) {
     throw new ModemError('malformed', `the reply to ${path} is XML, but not a HiLink reply`);
   }
-  if (typeof response !== 'string') return withoutIndentation(response) as XmlElement;
+  if (typeof response !== 'string') return response;
   return response.trim() ? { text: response.trim() } : {};
 }
 

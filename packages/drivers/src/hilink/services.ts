@@ -1,15 +1,16 @@
 // Voice and USB, which many models lack.
 import type { Usb, VoiceAccount } from '@modem/core';
+import { ifGiven } from '../shared/failures';
 import { toFlag, toText } from '../shared/values';
 import { xmlList, type XmlElement } from '../shared/xml';
-import { firstOf, optional } from './errors';
+import { firstOf } from './errors';
 import type { Session } from './session';
 
 const REGISTRATION: VoiceAccount['state'][] = ['unregistered', 'registering', 'registered'];
 
 export async function readVoice(session: Session): Promise<VoiceAccount[]> {
   const accounts = xmlList((await session.get('voice/sipaccount')).account);
-  const servers = accounts.length > 0 ? await optional(session.get('voice/sipserver')) : null;
+  const servers = accounts.length > 0 ? await ifGiven(session.get('voice/sipserver')) : null;
   const [server = servers] = xmlList(servers?.sipserver);
   return accounts.map((account) => ({
     state: REGISTRATION[Number(toText(account.registerstatus) ?? -1)] ?? null,
@@ -28,7 +29,7 @@ export async function readUsb(session: Session): Promise<Usb> {
   const { storage, printers } = await firstOf<Record<'storage' | 'printers', XmlElement | null>>(
     async () => ({
       storage: await session.get('usbstorage/fsstatus'),
-      printers: await optional(session.get('usbprinter/printerlist')),
+      printers: await ifGiven(session.get('usbprinter/printerlist')),
     }),
     async () => ({ storage: null, printers: await session.get('usbprinter/printerlist') }),
   );

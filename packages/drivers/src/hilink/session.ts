@@ -1,4 +1,4 @@
-import { ModemError } from '@modem/core';
+import { HOUR, MINUTE, ModemError } from '@modem/core';
 import type { LanDriverOptions } from '../driver';
 import { hasCode } from '../shared/failures';
 import { toText } from '../shared/values';
@@ -12,8 +12,8 @@ import { plainPayload, Wire, type Payload } from './wire';
 
 const NO_RIGHT = '100003';
 const BUSY_WAITS_MS = [500, 1500];
-const UNSUPPORTED_MEMORY_MS = 60 * 60_000;
-const FORBIDDEN_MEMORY_MS = 60_000;
+const UNSUPPORTED_MEMORY_MS = HOUR;
+const FORBIDDEN_MEMORY_MS = MINUTE;
 
 /** A logged-in conversation that mends itself, and remembers what the modem said or lacks. */
 export class Session {

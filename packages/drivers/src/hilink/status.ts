@@ -7,20 +7,16 @@ import {
   type ModemInfo,
   type Traffic,
 } from '@modem/core';
+import { ifGiven } from '../shared/failures';
 import { parseBands, toCellSignal } from '../shared/signal';
-import { toNumber, toText } from '../shared/values';
+import { toAddress, toCount, toNumber, toText } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { MAX_AGE_MS } from './endpoints';
-import { firstOf, optional } from './errors';
+import { firstOf } from './errors';
 import { readOfferedFirmware } from './firmware';
 import type { Session } from './session';
 
 const HUAWEI: ModemInfo = { ...UNKNOWN_MODEM, manufacturer: 'Huawei' };
-
-export function toCount(value: unknown): number | null {
-  const count = toNumber(value);
-  return count !== null && count >= 0 && Number.isFinite(count) ? count : null;
-}
 
 export async function readModem(session: Session, brief: boolean): Promise<ModemInfo> {
   const modem = await firstOf<ModemInfo>(
@@ -40,7 +36,7 @@ export async function readModem(session: Session, brief: boolean): Promise<Modem
       return { ...HUAWEI, model: toText(devicename) };
     },
   );
-  const offered = brief ? null : await optional(readOfferedFirmware(session));
+  const offered = brief ? null : await ifGiven(readOfferedFirmware(session));
   return { ...modem, offeredFirmware: offered === modem.firmware ? null : offered };
 }
 
@@ -94,7 +90,7 @@ export async function readLine(session: Session, brief: boolean): Promise<LineRe
   const { status, signal } = await firstOf<Record<'status' | 'signal', XmlElement | null>>(
     async () => ({
       status: await session.get('monitoring/status'),
-      signal: await optional(session.get('device/signal')),
+      signal: await ifGiven(session.get('device/signal')),
     }),
     async () => ({ status: null, signal: await session.get('device/signal') }),
   );
@@ -104,14 +100,14 @@ export async function readLine(session: Session, brief: boolean): Promise<LineRe
     access: 'cellular',
     ...connection,
     ...toRadio(signal ?? {}),
-    antenna: brief ? null : await optional(readAntenna(session)),
+    antenna: brief ? null : await ifGiven(readAntenna(session)),
   };
   if (connection.online === false) return line;
-  const totals = await optional(session.get('monitoring/traffic-statistics'));
+  const totals = await ifGiven(session.get('monitoring/traffic-statistics'));
   const address = status?.WanIPAddress ?? session.lastSeen('device/information')?.WanIPAddress;
   return {
     ...line,
     sessionUptimeS: toCount(totals?.CurrentConnectTime),
-    wanAddress: toText(address),
+    wanAddress: toAddress(address),
   };
 }

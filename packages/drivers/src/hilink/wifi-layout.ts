@@ -1,10 +1,10 @@
 // Where a modem keeps its Wi-Fi settings, which differs between generations of firmware.
 import type { RadioBand } from '@modem/core';
-import { ifSupported } from '../shared/failures';
+import { ifGiven, ifSupported } from '../shared/failures';
 import { toFlag, toNumber, toText } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { MAX_AGE_MS, type Endpoint } from './endpoints';
-import { firstOf, optional } from './errors';
+import { firstOf } from './errors';
 import { listIn } from './reply';
 import type { Session } from './session';
 
@@ -65,7 +65,7 @@ async function radiosOf(session: Session, blocks: XmlElement[]): Promise<(number
   const stated = blocks.map(radioInId);
   const half = blocks.length / 2;
   if (!stated.includes(null) || !Number.isInteger(half)) return stated;
-  const features = await optional(session.get('wlan/wifi-feature-switch', Infinity));
+  const features = await ifGiven(session.get('wlan/wifi-feature-switch', Infinity));
   const named5G = (at: number): boolean => /5G(Hz)?$/i.test(toText(blocks[at]?.WifiSsid) ?? '');
   const twoRadios = toFlag(features?.isdoublechip) ?? (named5G(half) && !named5G(0));
   return twoRadios ? blocks.map((_, at) => (at < half ? 0 : 1)) : stated;
@@ -86,10 +86,10 @@ export function readLayout(session: Session): Promise<Layout> {
     },
     async () => {
       const names = await flatSheet(session, 'wlan/basic-settings');
-      const security = await optional(flatSheet(session, 'wlan/security-settings'));
+      const security = await ifGiven(flatSheet(session, 'wlan/security-settings'));
       const block = { ...names.blocks[0], ...security?.blocks[0] };
       // A pocket router has one radio, and says in its status which band that is on.
-      const status = await optional(session.get('monitoring/status', MAX_AGE_MS.setting));
+      const status = await ifGiven(session.get('monitoring/status', MAX_AGE_MS.setting));
       const radio = toText(status?.wififrequence) === '1' ? 1 : 0;
       return { names, security, slots: [{ id: '0', block, radio, guest: false }] };
     },

@@ -1,9 +1,9 @@
 import { ModemError, type WifiSettings } from '@modem/core';
-import { hasCode, ifSupported } from '../shared/failures';
+import { hasCode, ifGiven, ifSupported } from '../shared/failures';
+import { securityToSet } from '../shared/security';
 import { toFlag } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { MAX_AGE_MS } from './endpoints';
-import { optional } from './errors';
 import type { Session } from './session';
 import {
   blockOfRadio,
@@ -36,10 +36,10 @@ const ENTITIES: Record<string, string> = {
   "'": '&apos;',
 };
 
-function securityEdit({ block }: Slot, { security, password }: WifiSettings): XmlElement {
+function securityEdit({ block }: Slot, settings: WifiSettings): XmlElement {
+  const { password } = settings;
   const current = securityOf(block);
-  // A passphrase on an open network would be stored and never asked for.
-  const wanted = security ?? (password !== undefined && current === 'open' ? 'WPA2' : undefined);
+  const wanted = securityToSet(settings, current);
   if (wanted && !securityChoicesOf(block).includes(wanted)) {
     throw new ModemError('rejected', `this modem does not offer ${wanted} security`);
   }
@@ -117,7 +117,7 @@ async function secretForms(
   build: (seal?: (secret: string) => string) => XmlElement,
 ): Promise<Payload[]> {
   const plain = plainPayload(build());
-  const modules = await optional(session.get('global/module-switch', MAX_AGE_MS.rare));
+  const modules = await ifGiven(session.get('global/module-switch', MAX_AGE_MS.rare));
   const hidesSecrets = !sheet.blocks.some((block) => disclosed(block.WifiWpapsk));
   const wanted = toFlag(modules?.encrypt_enabled) ?? hidesSecrets;
   const encrypt = wanted ? await ifSupported(session.encrypter()) : null;
@@ -171,7 +171,7 @@ export async function writeWifi(
 ): Promise<void> {
   const layout = await readLayout(session);
   const slot = layout.slots.find(({ id }) => id === networkId);
-  if (!slot) throw new ModemError('rejected', 'the modem has no such network');
+  if (!slot) throw new ModemError('unsupported', 'this modem has no such Wi-Fi network');
   const { sheets, edits } = await plan(session, layout, slot, settings);
   for (const sheet of sheets) {
     // Restarting the Wi-Fi drops the phone, so only the last write asks for it.

@@ -1,9 +1,9 @@
 import { ModemError } from '@modem/core';
-import { hasCode } from '../shared/failures';
+import { hasCode, ifGiven } from '../shared/failures';
 import { bodyText, type HttpResponse, type HttpTransport } from '../shared/http';
 import { toText } from '../shared/values';
 import { buildXml, type XmlElement } from '../shared/xml';
-import { firstOf, HilinkFault, isFault, optional } from './errors';
+import { firstOf, HilinkFault, isFault } from './errors';
 import { expectKind, homePageToken, parseReply } from './reply';
 
 const MAX_REPLY_BYTES = 1024 * 1024;
@@ -16,7 +16,17 @@ export interface Payload {
   encryption?: 'enp' | 'enc';
 }
 
-export const plainPayload = (request: object): Payload => ({ body: buildXml({ request }) });
+/** A block that is sent back has the line breaks between its elements, which are not content. */
+function withoutIndentation(value: unknown): unknown {
+  if (typeof value !== 'object' || value === null) return value;
+  if (Array.isArray(value)) return value.map(withoutIndentation);
+  const children = Object.entries(value).filter(([name]) => name !== '#text');
+  return Object.fromEntries(children.map(([name, child]) => [name, withoutIndentation(child)]));
+}
+
+export const plainPayload = (request: object): Payload => ({
+  body: buildXml({ request: withoutIndentation(request) }),
+});
 
 /** Cookies and tokens go back out in headers, so they must be one printable word. */
 function headerWord(value: unknown): string | null {
@@ -62,7 +72,7 @@ export class Wire {
 
   /** Also opens a session if the modem no longer knows ours. */
   async fetchToken(): Promise<void> {
-    const token = await optional(
+    const token = await ifGiven(
       firstOf(
         () => this.askOnce('webserver/SesTokInfo', 'TokInfo'),
         async () => {

@@ -16,6 +16,18 @@ export function toFlag(value: unknown): boolean | null {
   return text === '0' || text === 'false' ? false : null;
 }
 
+/** An IP address or a host's name, unless it is the one that stands for none. */
+export function toAddress(value: unknown): string | null {
+  const address = toText(value);
+  return address === '0.0.0.0' || address === '::' ? null : address;
+}
+
+/** For totals and ages, which are never negative. */
+export function toCount(value: unknown): number | null {
+  const count = toNumber(value);
+  return count !== null && count >= 0 ? count : null;
+}
+
 /** A device's name, unless it is one of the placeholders that modems use for none. */
 export function toHostName(value: unknown): string | null {
   const name = toText(value);

@@ -1,7 +1,8 @@
 import { ModemError, SECOND, type Clock, type DeviceReading } from '@modem/core';
+import { ifGiven } from '../shared/failures';
 import { toFlag, toText } from '../shared/values';
 import type { Box } from './box';
-import { ifGiven, ifListed } from './failures';
+import { ifListed } from './failures';
 import { toIpv4 } from './figures';
 import type { Call } from './soap';
 

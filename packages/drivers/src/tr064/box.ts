@@ -1,9 +1,9 @@
 import { ModemError, type ModemErrorCode, type ModemIdentity } from '@modem/core';
 import type { LanDriverOptions } from '../driver';
+import { ifGiven } from '../shared/failures';
 import { bodyText, type HttpRequest, type HttpResponse } from '../shared/http';
 import { onModem, parseActions, parseDescription } from './description';
 import type { Description, Service } from './description';
-import { ifGiven } from './failures';
 import { createLogin, type Login } from './login';
 import { createMemo, SETTLED_MS, type Memo } from './memo';
 import { FAULT, parseSoapReply, SoapFault, toSoapRequest } from './soap';

@@ -1,9 +1,8 @@
 import { ModemError, type Capability } from '@modem/core';
-import { hasCode } from '../shared/failures';
+import { hasCode, ifGiven } from '../shared/failures';
 import { toFlag, toText } from '../shared/values';
 import { HOST_FILTER } from './blocks';
 import type { Box } from './box';
-import { ifGiven } from './failures';
 import { findGuest, WLAN } from './networks';
 import type { Call } from './soap';
 

@@ -1,7 +1,7 @@
 import { mayBeOnWifi, normaliseMac, type DeviceReading } from '@modem/core';
+import { ifGiven } from '../shared/failures';
 import { toNumber } from '../shared/values';
 import type { Box } from './box';
-import { ifGiven } from './failures';
 import { toBand, mbpsAsKbps } from './figures';
 import { byMac, isRepeater, type HomeLists } from './hosts';
 import { readList, type ListSource } from './lists';

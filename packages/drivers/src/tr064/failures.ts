@@ -6,12 +6,6 @@ import { SoapFault } from './soap';
 export const ifAllowed = <T>(answer: Promise<T>): Promise<T | null> =>
   orNull(answer, (error) => hasCode(error, 'unsupported', 'forbidden'));
 
-/** For what only adds detail: null on any failure short of losing the modem or the login. */
-export const ifGiven = <T>(answer: Promise<T>): Promise<T | null> =>
-  orNull(answer, (error) =>
-    hasCode(error, 'unsupported', 'forbidden', 'confirm-at-modem', 'rejected', 'busy', 'malformed'),
-  );
-
 /** Null if a list has no such entry: faults 713 and 714. */
 export const ifListed = <T>(answer: Promise<T>): Promise<T | null> =>
   orNull(answer, (error) => error instanceof SoapFault && [713, 714].includes(error.fault));

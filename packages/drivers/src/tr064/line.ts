@@ -1,7 +1,7 @@
 import { MINUTE, UNKNOWN_LINE, type LineReading } from '@modem/core';
+import { ifGiven } from '../shared/failures';
 import { toNumber, toText } from '../shared/values';
 import type { Box } from './box';
-import { ifGiven } from './failures';
 import { lookUp, toDbm, toIpv4, toPositive } from './figures';
 import type { Fields } from './soap';
 import { readGatewayInfo, WAN } from './traffic';

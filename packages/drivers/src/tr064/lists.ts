@@ -1,8 +1,9 @@
 import { ModemError } from '@modem/core';
+import { ifGiven } from '../shared/failures';
 import { toNumber, toText } from '../shared/values';
 import { parseXml, xmlList } from '../shared/xml';
 import type { Box } from './box';
-import { ifAllowed, ifGiven, ifListed } from './failures';
+import { ifAllowed, ifListed } from './failures';
 import type { Service } from './description';
 import { SETTLED_MS } from './memo';
 import { toFields, type Fields } from './soap';

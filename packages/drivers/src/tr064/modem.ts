@@ -1,7 +1,7 @@
 import type { ModemInfo } from '@modem/core';
+import { ifGiven } from '../shared/failures';
 import { toFlag, toNumber, toText } from '../shared/values';
 import type { Box } from './box';
-import { ifGiven } from './failures';
 
 export async function readModem(box: Box): Promise<ModemInfo> {
   const info = await box.read('DeviceInfo', 'GetInfo');

@@ -1,9 +1,8 @@
 import { normaliseMac, securityChoiceSchema } from '@modem/core';
 import type { Network, Security, SecurityChoice } from '@modem/core';
-import { ifSupported } from '../shared/failures';
+import { ifGiven, ifSupported } from '../shared/failures';
 import { toFlag, toText } from '../shared/values';
 import type { Box } from './box';
-import { ifGiven } from './failures';
 import type { Service } from './description';
 import { lookUp, toBand, toPositive } from './figures';
 import { SETTLED_MS } from './memo';

@@ -1,6 +1,5 @@
 import type { Repeater } from '@modem/core';
-import { ifSupported } from '../shared/failures';
-import { ifGiven } from './failures';
+import { ifGiven, ifSupported } from '../shared/failures';
 import { byMac, isRepeater, type HomeLists, type Host } from './hosts';
 import type { MeshNode } from './mesh';
 

@@ -1,7 +1,7 @@
 import { UNKNOWN_TRAFFIC, type Traffic } from '@modem/core';
+import { ifGiven } from '../shared/failures';
 import { toNumber } from '../shared/values';
 import type { Box } from './box';
-import { ifGiven } from './failures';
 import type { Fields } from './soap';
 
 export const WAN = 'WANCommonInterfaceConfig';

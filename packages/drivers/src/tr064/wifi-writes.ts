@@ -1,10 +1,10 @@
 import { ModemError, type WifiSettings } from '@modem/core';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import type { LanDriverOptions } from '../driver';
+import { ifGiven } from '../shared/failures';
 import { securityToSet } from '../shared/security';
 import { toFlag, toNumber, toText } from '../shared/values';
 import type { Box } from './box';
-import { ifGiven } from './failures';
 import { BEACON_TYPES, findGuest, networkId, readPassphrase, WLAN } from './networks';
 import { toChannels, toSecurity, toSecurityChoices } from './networks';
 import type { Call, Fields } from './soap';

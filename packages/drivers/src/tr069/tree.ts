@@ -1,7 +1,7 @@
 // GenieACS keeps a modem as nested objects. Keys that start with `_` are attributes, and the rest
 // are children. Nothing about a tree is trusted: any key may be missing or of another type.
 import { normaliseMac } from '@modem/core';
-import { toFlag, toNumber, toText } from '../shared/values';
+import { toAddress, toFlag, toNumber, toText } from '../shared/values';
 
 export interface ParameterNode {
   [key: string]: unknown;
@@ -111,6 +111,7 @@ export const text = reader(toText);
 export const exactText = reader((value) => (value === null ? null : `${value}` || null));
 export const number = reader(toQuantity);
 export const flag = reader(toFlag);
+export const address = reader(toAddress);
 export const mac = reader((value) => normaliseMac(toText(value)));
 
 export const between = (min: number, max: number) =>
@@ -121,11 +122,6 @@ export const between = (min: number, max: number) =>
 
 /** For leaves that modems leave at 0 when they have no reading. */
 export const positive = between(Number.MIN_VALUE, Infinity);
-
-export const address = reader((value) => {
-  const ip = toText(value);
-  return ip === '0.0.0.0' || ip === '::' ? null : ip;
-});
 
 /** Milliseconds since 1970. Unset times appear as empty, year 1 or 1970. */
 export function toTime(value: unknown): number | null {

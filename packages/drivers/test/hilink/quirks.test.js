@@ -48,6 +48,14 @@ describe('devices', () => {
   });
 });
 
+test('0.0.0.0 is no address, for the line or a device', async () => {
+  const { line, devices } = await scripted({
+    'monitoring/status': response({ ConnectionStatus: 901, WanIPAddress: '0.0.0.0' }),
+    'lan/HostInfo': hosts({ MacAddress: MAC, IpAddress: '0.0.0.0;' }),
+  }).driver.read(['line', 'devices']);
+  expect([line.wanAddress, devices[0].ip]).toEqual([null, null]);
+});
+
 describe('blocking', () => {
   const filter = (WifiMacFilterStatus, WifiMacFilterMac0) => ({
     Index: 0,
@@ -140,6 +148,15 @@ describe('Wi-Fi', () => {
     await expect(driver.execute(guestOn)).rejects.toMatchObject({ code });
     expect(sentTo(NAMES)).toHaveLength(1);
     expect((await driver.read(['networks'])).networks[1].enabled).toBe(false);
+  });
+
+  test('the line breaks of a reply are not sent back as content', async () => {
+    const reply = ssids({ Index: 0, WifiSsid: 'Old' }).replaceAll('><', '>\r\n<');
+    const { driver, sentTo } = scripted({ [NAMES]: reply, [`POST ${NAMES}`]: OK });
+    await driver.execute({ type: 'wifi', networkId: '0', settings: { ssid: ' New ' } });
+    expect(sentTo(NAMES)).toEqual([
+      { Ssids: { Ssid: { Index: '0', WifiSsid: ' New ' } }, WifiRestart: '1' },
+    ]);
   });
 
   test('a password secures an open network', async () => {
