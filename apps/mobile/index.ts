@@ -1,3 +1,2 @@
 import '@/services/push-task.service';
 import '@/launch';
-import 'expo-router/entry';

@@ -1,4 +1,4 @@
-// What starts before the first render. A phone's bundle already holds every screen.
+import 'expo-router/entry';
 import { AppState } from 'react-native';
 import { launch } from '@/services/launch.service';
 

@@ -1,20 +1,7 @@
-// What starts before the first render. React holds back a screen whose code has to be fetched for
-// 300 ms, and each layout above it again, so those of a launch come with the first script.
-import '@/app/(tabs)/_layout';
-import '@/app/(tabs)/modem/_layout';
-import '@/app/(tabs)/modem/index';
-import '@/app/(tabs)/more/_layout';
-import '@/app/(tabs)/support/_layout';
-import '@/app/_layout';
-import '@/app/choose-line';
-import '@/app/index';
-import '@/app/sign-in';
-import { ctx as screens } from 'expo-router/_ctx';
 import { launch } from '@/services/launch.service';
-import { whenSettled } from '@/stores/launch.store';
 
 // Opening Home directly saves the render in which the entrance would lead there.
 if (location.pathname === '/') history.replaceState(null, '', '/modem');
-void launch();
-// The others follow, so that they open at once, and also when the line is down.
-whenSettled(() => void Promise.allSettled(screens.keys().map(screens)));
+// The first requests leave within the launch's own task, and the screens load while they travel.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+void launch().finally(() => setTimeout(() => require('./first-screens.web')));

@@ -1,7 +1,9 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { UiProviders } from '@/components/UiProviders';
+import { inBackground } from '@/services/errors.service';
 import { launch } from '@/services/launch.service';
 import { queryClient } from '@/services/query.service';
 import { useLaunchStore } from '@/stores/launch.store';
@@ -9,6 +11,8 @@ import { useLineStore } from '@/stores/line.store';
 import { useSessionStore } from '@/stores/session.store';
 
 export { CrashScreen as ErrorBoundary } from '@/components/session/CrashScreen';
+
+inBackground(MaterialIcons.loadFont(), 'load the icons');
 
 export default function RootLayout(): ReactNode {
   const booted = useLaunchStore((state) => state.booted);

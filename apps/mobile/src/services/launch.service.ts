@@ -1,11 +1,9 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { SECOND } from '@modem/core';
 import { settleLaunch, useLaunchStore } from '@/stores/launch.store';
 import { currentLine, useLineStore } from '@/stores/line.store';
 import { readsLocally, useModeStore } from '@/stores/mode.store';
 import { useSessionStore } from '@/stores/session.store';
 import { boot } from './boot.service';
-import { inBackground } from './errors.service';
 import { openLine } from './line-session.service';
 import { currentSnapshot } from './modem.service';
 
@@ -27,7 +25,6 @@ let launched: Promise<void> | undefined;
 /** Starts the app for someone who is looking at it, once. It does not wait for a screen. */
 export function launch(): Promise<void> {
   launched ??= boot().then(() => {
-    inBackground(MaterialIcons.loadFont(), 'load the icons');
     useSessionStore.subscribe(followChosenLine);
     useLineStore.subscribe(followChosenLine);
     useLaunchStore.subscribe(followChosenLine);
