@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   toggle: { minHeight: TARGET, justifyContent: 'center', marginVertical: -10, paddingVertical: 10 },
 });

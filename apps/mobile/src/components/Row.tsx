@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   },
   titles: { flexShrink: 1, gap: 1 },
   title: { fontSize: 17, lineHeight: 22, fontWeight: '500' },
-  value: { flexShrink: 1 },
+  value: { flexShrink: 1, maxWidth: '100%' },
   faded: { opacity: 0.5 },
   unfaded: { opacity: 1 },
 });
