@@ -79,10 +79,10 @@ export async function buildApp(
   extend?.(app, api);
   for (const feature of features) feature(api, services);
 
-  let document: string | undefined;
+  let document: SerialisedJson | undefined;
   api.handle(
     operatorRoutes.openApi,
-    () => new SerialisedJson((document ??= JSON.stringify(openApiDocument([...routes])))),
+    () => (document ??= new SerialisedJson(openApiDocument([...routes]))),
   );
 
   serveWebApp(app, web);

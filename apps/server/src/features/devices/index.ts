@@ -1,19 +1,21 @@
 import { deviceRoutes, macSchema, MINUTE } from '@modem/core';
 import { checked, type Feature } from '../../platform';
-import { deviceDirectory } from './directory';
+import { createDirectoryReader } from './directory';
 import { deviceActivity, deviceHistory, expireDeviceHistory } from './history';
 import { labelDevice, mergeDevices, unmergeDevice } from './labels';
 import { forgetModem } from './record';
 import { addRoom, deleteRoom, listRooms } from './rooms';
 
-export { deviceDirectory } from './directory';
 export { recordDevices } from './record';
 
 const checkedMac = (text: string): string =>
   checked(macSchema, text, 'a MAC address is written as aa:bb:cc:dd:ee:ff');
 
-export const devicesFeature: Feature = (api, { db, clock, jobs, onModemReplaced }) => {
-  api.handle(deviceRoutes.directory, ({ line }) => deviceDirectory(db, line.id, clock.now()));
+export const devicesFeature: Feature = (api, services) => {
+  const { db, clock, jobs, onModemReplaced } = services;
+  const readDirectory = createDirectoryReader(services);
+
+  api.handle(deviceRoutes.directory, ({ line }) => readDirectory(line.id));
   api.handle(deviceRoutes.history, ({ line, params, query }) =>
     deviceHistory(db, line, checkedMac(params.mac), query.span, clock.now()),
   );

@@ -6,8 +6,8 @@ import {
   type ModemInfo,
 } from '@modem/core';
 import { arrayContains, desc } from 'drizzle-orm';
-import type { Db } from '../../platform';
-import { readLineState } from '../history';
+import type { Db, Services } from '../../platform';
+import { createStateCache, readLineState } from '../history';
 import { firmwareImages } from './schema';
 
 /** Newest first. */
@@ -18,15 +18,27 @@ export const listImages = (db: Db, model?: string): Promise<FirmwareImage[]> =>
     .where(model === undefined ? undefined : arrayContains(firmwareImages.models, [model]))
     .orderBy(desc(firmwareImages.listedAt));
 
+const modemOf = async (db: Db, lineId: string): Promise<ModemInfo | null> =>
+  (await readLineState(db, lineId)).reading.modem;
+
 async function imagesFor(db: Db, modem: ModemInfo | null): Promise<FirmwareImage[]> {
   if (!modem?.model) return [];
   return (await listImages(db, modem.model)).filter((image) => firmwareFits(image, modem));
 }
 
-export async function firmwareOffer(db: Db, lineId: string): Promise<FirmwareOffer | null> {
-  const { reading } = await readLineState(db, lineId);
-  const [image] = await imagesFor(db, reading.modem);
-  return image ?? null;
+/** A rough size of a modem's details. */
+const MODEM_BYTES = 1024;
+
+/** Phones poll for the offer, so a line's whole reading is not fetched each time for its model. */
+export function createOfferReader(
+  services: Services,
+): (lineId: string) => Promise<FirmwareOffer | null> {
+  const { db } = services;
+  const cached = createStateCache<ModemInfo | null>(services, { bytesOf: () => MODEM_BYTES });
+  return async (lineId) => {
+    const [image] = await imagesFor(db, await cached(lineId, () => modemOf(db, lineId)));
+    return image ?? null;
+  };
 }
 
 /** The file that brings a line's modem to a version; none if it runs that version already. */
@@ -35,7 +47,7 @@ export async function firmwareFile(
   lineId: string,
   version: string,
 ): Promise<string | undefined> {
-  const { modem } = (await readLineState(db, lineId)).reading;
+  const modem = await modemOf(db, lineId);
   if (modem?.firmware === version) return undefined;
   const image = (await imagesFor(db, modem)).find((each) => each.version === version);
   if (image) return image.file;

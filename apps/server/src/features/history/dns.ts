@@ -2,19 +2,19 @@ import { MINUTE, orNull, toInstant } from '@modem/core';
 import type { Db, Services } from '../../platform';
 import { isManaged, remoteDriver } from '../lines/records';
 import type { LineRecord } from '../lines/schema';
-import { changeStates, readLineState } from './states';
+import { changeFacts, readLineFacts } from './facts';
 
 const REUSE_FOR_MS = MINUTE;
 
 /** Tells the verdict whether names could be resolved on the line, from any test that found out. */
 export function noteDnsResult(db: Db, lineId: string, works: boolean, atMs: number): Promise<void> {
-  return changeStates(db, [lineId], ([state]) => {
-    if (!state || atMs < Date.parse(state.facts.dns?.at ?? '')) return;
-    const { facts } = state;
+  return changeFacts(db, [lineId], (held) => {
+    const { facts } = held;
+    if (atMs < Date.parse(facts.dns?.at ?? '')) return;
     facts.dns = { at: toInstant(atMs), works };
     if (works) delete facts.since['dns-failing'];
     else facts.since['dns-failing'] ??= facts.dns.at;
-    state.changed = true;
+    held.changed = true;
   });
 }
 
@@ -25,7 +25,7 @@ export async function checkDns(
   host: string,
 ): Promise<boolean | null> {
   const { db, clock } = services;
-  const { facts, capabilities } = await readLineState(db, line.id);
+  const { facts, capabilities } = await readLineFacts(db, line.id);
   if (facts.dns && clock.now() - Date.parse(facts.dns.at) < REUSE_FOR_MS) return facts.dns.works;
   const able = capabilities.includes('ping-test') && facts.contact === 'answering';
   if (!able || !isManaged(services, line)) return null;

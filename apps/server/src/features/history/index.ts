@@ -10,11 +10,12 @@ import { pruneLineHistory } from './retention';
 import { resetModemState } from './states';
 
 export { noteDnsResult } from './dns';
+export { readLineFacts, refreshLineFacts } from './facts';
 export { declareOutage, resolveOutage } from './outages';
-export { readLineHistory } from './read-history';
 export { recordReadings, recordSilence } from './record';
 export { noteRestartAsked } from './restarts';
-export { readLineState, refreshLineFacts } from './states';
+export { createStateCache } from './state-cache';
+export { readLineState } from './states';
 
 const SWEEP_EVERY_MS = 15 * SECOND;
 

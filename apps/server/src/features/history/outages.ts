@@ -3,8 +3,8 @@ import type { AreaOutage } from '@modem/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { lines } from '../lines/schema';
+import { refreshLineFacts, toAreaOutage } from './facts';
 import { outages, type OutageRecord } from './schema';
-import { refreshLineFacts, toAreaOutage } from './states';
 
 type Operator = Pick<Services, 'db' | 'clock'>;
 

@@ -15,7 +15,7 @@ import {
 import { and, eq, isNotNull, isNull, lte, ne, or } from 'drizzle-orm';
 import { z } from 'zod';
 import { checked, type Feature, type Services } from '../../platform';
-import { readLineState } from '../history/states';
+import { readLineFacts } from '../history';
 import { remoteDriver } from '../lines/records';
 import { testReachOnModem, testSpeedOnModem, type ModemRun } from './on-modem';
 import { listTestResults, recordTestResult } from './results';
@@ -125,7 +125,7 @@ export const serveModemTests: Feature = (api, services) => {
     if (kind === 'speed' ? !setup.speedServer : !setup.services.length) {
       throw new ApiError('unsupported', 'the test has no target', { reason: 'no-target' });
     }
-    if (!(await readLineState(db, line.id)).capabilities.includes(TESTS[kind].needs)) {
+    if (!(await readLineFacts(db, line.id)).capabilities.includes(TESTS[kind].needs)) {
       throw new ApiError('unsupported', 'this modem cannot run the test');
     }
     if (await claim(services, line.id, id)) {

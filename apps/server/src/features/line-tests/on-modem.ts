@@ -18,7 +18,7 @@ import {
 } from '@modem/core';
 import type { RemoteDriver, TransferResult } from '@modem/drivers/tr069';
 import type { Services } from '../../platform';
-import { readLineState } from '../history/states';
+import { readLineState } from '../history';
 import type { LineRecord } from '../lines/schema';
 import { issueSpeedPath } from './passes';
 

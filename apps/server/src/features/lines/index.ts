@@ -26,7 +26,7 @@ export const linesFeature: Feature = (api, services) => {
   );
 
   api.handle(lineRoutes.snapshot, async ({ line, query: { wake: urgency } }) => {
-    const { body, observedMs } = await readSnapshot(line);
+    const { body, observedMs } = await readSnapshot(line.id);
     if (urgency === 'never' || !isManaged(services, line)) return body;
     if (urgency === 'watch' && clock.now() - (observedMs ?? 0) < WAKE_GAP_MS.watch) return body;
 
@@ -34,7 +34,7 @@ export const linesFeature: Feature = (api, services) => {
     // A watcher waits only when there is nothing at all to show.
     if (urgency === 'watch' && observedMs !== null) return body;
     await Promise.race([woken, delay(MAX_WAIT_MS[urgency], null, { ref: false })]);
-    return (await readSnapshot(line)).body;
+    return (await readSnapshot(line.id)).body;
   });
 
   onModemReplaced.push((tx, lineId) => tx.delete(lineWakes).where(eq(lineWakes.lineId, lineId)));

@@ -9,7 +9,7 @@ import {
 } from '@modem/core';
 import { and, eq, lt, ne } from 'drizzle-orm';
 import { checked, type Db, type Feature, type Services } from '../../platform';
-import { firmwareOffer } from '../firmware/catalogue';
+import { createOfferReader } from '../firmware/catalogue';
 import { endDueTimers } from './end-timers';
 import { acceptReport, expireLeases, grantLease } from './phone';
 import { findOperation, listOperations, runningOn, supersede } from './records';
@@ -32,6 +32,7 @@ async function dropOldModemsWork(services: Services, tx: Db, lineId: string): Pr
 
 export const operationsFeature: Feature = (api, services) => {
   const { db, clock, jobs } = services;
+  const readOffer = createOfferReader(services);
 
   api.handle(operationRoutes.submit, ({ line, params, body }) => {
     const id = checked(
@@ -55,7 +56,7 @@ export const operationsFeature: Feature = (api, services) => {
       runningOn(db, line.id),
       listOperations(db, line.id, { limit: LATEST }),
       timersOf(db, line.id),
-      firmwareOffer(db, line.id),
+      readOffer(line.id),
     ]);
     const current = running.map((row) => row.operation);
     return { operations: mergeOperations(current, latest), timers, firmware };

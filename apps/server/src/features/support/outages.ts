@@ -9,8 +9,8 @@ import { and, count, eq, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { accounts } from '../accounts/schema';
 import { declareOutage, resolveOutage } from '../history';
+import { ACTIVE_OUTAGE, toAreaOutage } from '../history/facts';
 import { outages } from '../history/schema';
-import { toAreaOutage } from '../history/states';
 import { lines, type LineRecord } from '../lines/schema';
 import { smsRequests } from './schema';
 
@@ -22,7 +22,7 @@ export async function readOutageStatus(db: Db, line: LineRecord): Promise<Outage
     .select({ own: accounts.contactNumber, outage: outages, asked: smsRequests.contactNumber })
     .from(lines)
     .innerJoin(accounts, eq(accounts.id, lines.accountId))
-    .leftJoin(outages, and(eq(outages.area, lines.area), isNull(outages.resolvedAt)))
+    .leftJoin(outages, ACTIVE_OUTAGE)
     .leftJoin(smsRequests, requestOf(line.accountId, outages.id))
     .where(eq(lines.id, line.id));
   return {

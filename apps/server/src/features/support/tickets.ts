@@ -23,9 +23,11 @@ import { TICKET_IS_OPEN, tickets } from './schema';
 
 const MAX_CUSTOMER_NOTES = 20;
 
+const { evidence: _, ...CUSTOMERS_COLUMNS } = getTableColumns(tickets);
+
 export const listTickets = (db: Db, lineId: string): Promise<Ticket[]> =>
   db
-    .select()
+    .select(CUSTOMERS_COLUMNS)
     .from(tickets)
     .where(eq(tickets.lineId, lineId))
     .orderBy(desc(tickets.number))

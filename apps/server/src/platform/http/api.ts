@@ -29,7 +29,11 @@ export type Call<R extends Route> = Identity<R> & {
 
 /** A response that has already been through its schema, for a route that caches its answers. */
 export class SerialisedJson {
-  constructor(readonly json: string | Buffer) {}
+  readonly json: Buffer;
+
+  constructor(answer: unknown) {
+    this.json = Buffer.from(JSON.stringify(answer));
+  }
 }
 
 type Answer<R extends Route> = RouteResponse<R> extends void ? unknown : RouteResponse<R>;
