@@ -75,6 +75,17 @@ test('a night with nothing to do is in neither the list nor the activity', async
   expect(await nightlyActivity()).toHaveLength(1);
 });
 
+test('odd characters in an earlier change stop neither the page nor the night', async () => {
+  const { mac } = line.wifiDevice();
+  for (const name of ['TV \0 \ud83d', '"kind":"optimise"']) {
+    await line.run({ kind: 'block', mac, blocked: false, name });
+  }
+  expect(await night()).toMatchObject({
+    lastNight: { outcome: 'unchanged' },
+    optimisations: { length: 2 },
+  });
+});
+
 test('a channel that the customer set in the app stays, while the other band moves', async () => {
   await line.run(wifi({ band: '2.4', channel: 3 }));
   crowd();

@@ -1,6 +1,6 @@
 import { channelMoves, nextOptimiserMs, optimiserBands } from '@modem/core';
 import type { ManagedWifi, Operation } from '@modem/core';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, like, sql } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { readLineState } from '../history';
 import { remoteDriver } from '../lines/records';
@@ -14,30 +14,37 @@ const LISTED = 100;
 /** The customer's and the service's, newest first. */
 async function listOptimiseOperations(db: Db, lineId: string): Promise<Operation[]> {
   const { operation, startedAt } = operations;
+  // PostgreSQL's JSON operators refuse a document with a NUL or half a character anywhere in it.
+  const isOptimise = like(sql`${operation}::text`, '%"kind":"optimise"%');
   const rows = await db
     .select({ operation })
     .from(operations)
-    .where(and(eq(operations.lineId, lineId), sql`${operation}->'request'->>'kind' = 'optimise'`))
+    .where(and(eq(operations.lineId, lineId), isOptimise))
     .orderBy(desc(startedAt))
     .limit(LISTED);
   return rows.map((row) => row.operation);
 }
 
-export async function splitBands(
-  db: Db,
-  lineId: string,
-): Promise<ReturnType<typeof optimiserBands>> {
+interface OptimiserState extends ReturnType<typeof optimiserBands> {
+  networksKnown: boolean;
+  past: Operation[];
+}
+
+export async function readOptimiserState(db: Db, lineId: string): Promise<OptimiserState> {
   const { networks } = (await readLineState(db, lineId)).reading;
-  const results = (await listOptimiseOperations(db, lineId)).flatMap(({ origin, state, result }) =>
+  const past = await listOptimiseOperations(db, lineId);
+  const results = past.flatMap(({ origin, state, result }) =>
     // The customer's own request hands a channel back even when it stays where it is.
     origin === 'customer' && state === 'done' ? result.channels : channelMoves(result),
   );
-  return optimiserBands(networks ?? [], await userChosenChannelBands(db, lineId), results);
+  const bands = optimiserBands(networks ?? [], await userChosenChannelBands(db, lineId), results);
+  return { ...bands, networksKnown: networks !== null, past };
 }
 
 export async function readManagedWifi(db: Db, lineId: string): Promise<ManagedWifi> {
   const [row] = await db.select().from(managedWifi).where(eq(managedWifi.lineId, lineId));
-  const optimisations = (await listOptimiseOperations(db, lineId))
+  const { leftAlone, past } = await readOptimiserState(db, lineId);
+  const optimisations = past
     .filter(({ origin }) => origin === 'optimiser')
     .flatMap(({ id, startedAt: at, result }) =>
       channelMoves(result).map((move) => ({ ...move, id: `${id}.${move.band}`, at })),
@@ -48,7 +55,7 @@ export async function readManagedWifi(db: Db, lineId: string): Promise<ManagedWi
       row?.lastAt && row.lastOutcome
         ? { at: row.lastAt.toISOString(), outcome: row.lastOutcome }
         : null,
-    leftAlone: (await splitBands(db, lineId)).leftAlone,
+    leftAlone,
     optimisations,
   };
 }

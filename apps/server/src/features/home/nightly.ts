@@ -3,12 +3,11 @@ import { ApiError, channelMoves, isOptimiserHour, MINUTE, nextOptimiserMs } from
 import type { NightOutcome, Operation } from '@modem/core';
 import { and, eq, lte, ne } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
-import { readLineState } from '../history';
 import { findLine } from '../lines/records';
 import { byKey, withLine, type LineWork } from '../operations/records';
 import { operations } from '../operations/schema';
 import { enqueueOperation } from '../operations/service';
-import { splitBands } from './managed';
+import { readOptimiserState } from './managed';
 import { managedWifi } from './schema';
 
 const BATCH = 2000;
@@ -37,8 +36,8 @@ async function startNight(work: LineWork, lineId: string): Promise<unknown> {
   const end = (lastOutcome: NightOutcome): Promise<unknown> =>
     update(tx, lineId, { lastAt: new Date(now), lastOutcome });
 
-  if (!(await readLineState(tx, lineId)).reading.networks) return end('failed');
-  const { free: bands } = await splitBands(tx, lineId);
+  const { networksKnown, free: bands } = await readOptimiserState(tx, lineId);
+  if (!networksKnown) return end('failed');
   if (bands.length === 0) return end('left-alone');
   const id = randomUUID();
   try {
