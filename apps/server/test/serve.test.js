@@ -41,7 +41,7 @@ beforeAll(async () => {
   const login = { lan_url: 'http://127.0.0.1:9', lan_driver: 'tr064', lan_password: LAN_PASSWORD };
   writeFileSync(box.path('ada.csv'), toCsv([lineRow({ password: PASSWORD, ...login })]));
   await succeed(['import', 'lines', 'ada.csv']);
-  server = await box.serve([], { LOG_LEVEL: 'debug' });
+  server = await box.serve([], { LOG_LEVEL: 'debug', HOST: '' });
 });
 
 afterAll(async () => {
@@ -76,7 +76,7 @@ describe('a running server', () => {
     );
 
     const printed = (text) => /The password is (\S+)/.exec(text)[1];
-    const first = printed(await succeed(['account', 'add', 'A.Conti']));
+    const first = printed(await succeed(['account', 'add', 'A.Conti'], { ACCOUNT_PASSWORD: '' }));
     expect(await fail(['account', 'add', 'a.conti'])).toContain('already has an account');
     expect(await succeed(['import', 'lines', file])).toContain('lines added: 3');
     const phone = await signIn('a.conti', first);

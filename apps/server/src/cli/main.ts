@@ -33,6 +33,9 @@ const dataCommand = (parent: Command, name: string, description: string): Comman
         .default('modem-data'),
     );
 
+// A blank variable is an unset one. A blank HOST would otherwise listen on every address.
+for (const [name, value] of Object.entries(process.env)) if (!value) delete process.env[name];
+
 // Each command loads its code only when it runs.
 const program = new Command('modemctl').description('The Modem Manager backend').version(version);
 
