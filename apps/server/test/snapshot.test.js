@@ -1,6 +1,7 @@
-import { accountRoutes, lineRoutes, MINUTE, SECOND } from '@modem/core';
+import { accountRoutes, lineRoutes, MINUTE, operationRoutes, SECOND } from '@modem/core';
 import { AcsError } from '@modem/drivers/tr069';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
+import { findLine } from '../src/features/lines/records';
 import { startTestServer } from './support/server';
 
 let server;
@@ -79,6 +80,31 @@ describe('the snapshot', () => {
       driver: null,
       credential: null,
     });
+  });
+
+  const params = { id: 'family-adsl', operationId: 'late-restart' };
+  test.each([
+    ['a wake', (phone) => snapshot(phone, 'watch', params.id)],
+    [
+      'a change',
+      (phone) => phone.call(operationRoutes.submit, { params, body: { kind: 'restart' } }),
+    ],
+  ])('drops what %s reads from a modem that is replaced meanwhile', async (_, begin) => {
+    const phone = await server.signIn('family');
+    await snapshot(phone, 'now', params.id);
+    server.clock.advance(MINUTE);
+    const { acs, jobs } = server.services;
+    const driver = acs.driver((await findLine(server.db, params.id)).acsId);
+    async function read(parts) {
+      const reading = await driver.read(parts);
+      await server.flip(params.id, 'modem', 'replace');
+      return reading;
+    }
+    vi.spyOn(acs, 'driver').mockReturnValue({ ...driver, read });
+
+    await begin(phone);
+    await jobs.settled();
+    expect((await snapshot(phone, 'never', params.id)).modem).toBeNull();
   });
 });
 

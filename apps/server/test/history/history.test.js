@@ -133,7 +133,7 @@ test('a modem that missed a wake stays silent until it is heard again', async ()
   const { id } = await collectedLine(ftthHome());
   const [cached] = await server.services.acs.readCached([id]);
   server.clock.advance(MINUTE);
-  await recordSilence(server.services, id);
+  await recordSilence(server.services, { id, acsId: id });
   await recordReadings(server.services, [{ lineId: id, ...cached }]);
   expect((await verdictOf(id)).code).toBe('modem-silent');
   await pass(server, 5);

@@ -39,7 +39,7 @@ async function collectBatch(services: Services, turns: Turn[]): Promise<void> {
   const unheard = { reading: EMPTY_READING, lastInformAt: null };
   await recordReadings(
     services,
-    managed.map(({ lineId, acsId }) => ({ lineId, ...(byId.get(acsId) ?? unheard) })),
+    managed.map((turn) => ({ ...turn, ...(byId.get(turn.acsId) ?? unheard) })),
   );
 }
 

@@ -17,11 +17,14 @@ import {
 } from '@modem/core';
 import type { Db, Services } from '../../platform';
 import { recordDevices } from '../devices';
+import type { LineRecord } from '../lines/schema';
 import { storeLineRows, type LineRows } from './rows';
 import { changeStates, type HeldState } from './states';
 
 export interface ReadingEntry {
   lineId: string;
+  /** The modem that was read through the ACS. Its reading is dropped if it has left the line. */
+  acsId?: string | null;
   reading: Reading;
   capabilities?: Capability[];
   /** For a reading out of the ACS's cache: when the modem last reported. Otherwise it just has. */
@@ -120,6 +123,7 @@ export async function recordReadings(
 
     for (const state of states) {
       const entry = entries.get(state.line.id)!;
+      if (entry.acsId !== undefined && entry.acsId !== state.line.acsId) continue;
       noteContact(state, entry, nowMs);
       const fresh = takeNewParts(state, entry, nowMs);
       if (fresh.length) {
@@ -146,8 +150,11 @@ export async function recordReadings(
 }
 
 /** Records that a modem was woken and did not answer. A failure of the ACS itself is not this. */
-export function recordSilence({ db, clock }: Recorder, lineId: string): Promise<void> {
-  return changeStates(db, [lineId], (states) =>
-    states.forEach((state) => markSilent(state, clock.now())),
-  );
+export function recordSilence(
+  { db, clock }: Recorder,
+  { id, acsId }: Pick<LineRecord, 'id' | 'acsId'>,
+): Promise<void> {
+  return changeStates(db, [id], ([state]) => {
+    if (state?.line.acsId === acsId) markSilent(state, clock.now());
+  });
 }

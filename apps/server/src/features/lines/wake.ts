@@ -4,8 +4,7 @@ import { lte } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Services } from '../../platform';
 import { recordReadings, recordSilence } from '../history';
-import type { ReadingEntry } from '../history/record';
-import { findLine, remoteDriver } from './records';
+import { remoteDriver } from './records';
 import { lineWakes, type LineRecord } from './schema';
 
 /** Reads the modem unless it was woken within `gapMs`. Resolves when any read here has ended. */
@@ -24,23 +23,16 @@ async function claim({ db, clock }: Services, lineId: string, gapMs: number): Pr
   return rowCount === 1;
 }
 
-/** Null: the modem did not answer. */
-async function ask(services: Services, line: LineRecord): Promise<ReadingEntry | null> {
+async function readAndRecord(services: Services, line: LineRecord): Promise<void> {
   const driver = remoteDriver(services, line);
   try {
     const reading = await driver.read(ALL_PARTS);
-    return { lineId: line.id, reading, capabilities: await driver.capabilities() };
+    const capabilities = await driver.capabilities();
+    await recordReadings(services, [{ lineId: line.id, acsId: line.acsId, reading, capabilities }]);
   } catch (error) {
-    if (isModemSilent(error)) return null;
-    throw error;
+    if (!isModemSilent(error)) throw error;
+    await recordSilence(services, line);
   }
-}
-
-async function readAndRecord(services: Services, line: LineRecord): Promise<void> {
-  const entry = await ask(services, line);
-  // The modem may have been replaced while it was being read.
-  if ((await findLine(services.db, line.id))?.acsId !== line.acsId) return;
-  await (entry ? recordReadings(services, [entry]) : recordSilence(services, line.id));
 }
 
 export function createWake(services: Services): Wake {

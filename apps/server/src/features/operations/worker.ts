@@ -76,7 +76,7 @@ function wayToModem(services: Services, line: LineRecord): Pick<RunnerDeps, 'dri
       readBlocked: (mac) => driver.readBlocked(mac).catch(noteFailure),
       async read(parts) {
         const reading = await driver.read(parts).catch(noteFailure);
-        await recordReadings(services, [{ lineId: line.id, reading }]);
+        await recordReadings(services, [{ lineId: line.id, acsId: line.acsId, reading }]);
         return reading;
       },
     },
