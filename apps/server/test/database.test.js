@@ -1,5 +1,6 @@
-import { sql } from 'drizzle-orm';
+import { like, sql } from 'drizzle-orm';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { deleteInBatches } from '../src/platform/database/bulk';
 import { openPostgres } from '../src/platform/database/database';
 import { isDatabaseAway, isUniqueViolation } from '../src/platform/database/errors';
 import { keyChecks } from '../src/platform/schema';
@@ -22,6 +23,16 @@ test('simultaneous transactions stay apart, and a failed one leaves nothing behi
   );
   expect(outcomes.filter(({ reason }) => isUniqueViolation(reason))).toHaveLength(10);
   expect(await database.db.$count(keyChecks)).toBe(10);
+});
+
+test('a deletion of several batches takes every row that it names, and no other', async () => {
+  const { db } = database;
+  const before = await db.$count(keyChecks);
+  await db.execute(sql`
+    insert into ${keyChecks} select (case when n % 100 = 0 then 'kept-' else 'old-' end) || n, ''
+    from generate_series(1, 25000) n`);
+  await deleteInBatches(db, keyChecks, like(keyChecks.id, 'old-%'));
+  expect(await db.$count(keyChecks)).toBe(before + 250);
 });
 
 test('a prepared query still runs after another has failed', async () => {

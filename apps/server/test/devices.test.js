@@ -1,9 +1,20 @@
-import { DAY, deviceRoutes, HOUR, MINUTE, UNKNOWN_DEVICE, usageBytes } from '@modem/core';
+import {
+  DAY,
+  deviceRoutes,
+  EMPTY_READING,
+  HOUR,
+  lineRoutes,
+  MINUTE,
+  SECOND,
+  toInstant,
+  UNKNOWN_DEVICE,
+  usageBytes,
+} from '@modem/core';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { recordDevices } from '../src/features/devices';
-import { expireDeviceHistory } from '../src/features/devices/history';
+import { expireDeviceHistory } from '../src/features/devices/retention';
 import { devicePeriods } from '../src/features/devices/schema';
+import { recordReadings } from '../src/features/history';
 import { collectDueLines } from '../src/features/history/collector';
 import { startTestServer } from './support/server';
 
@@ -68,6 +79,16 @@ describe('history', () => {
     const truth = simulated('PlayStation-5').trueRxBytes - before[1];
     expect(server.clock.now() - Date.parse(sampledAt)).toBeLessThanOrEqual(5 * MINUTE);
     expect(((await counted()) - before[0]) / truth).toBeCloseTo(1, 1);
+  });
+
+  it('lists a new reading at once, however lately the list was asked for', async () => {
+    const before = await phone.call(deviceRoutes.directory);
+    server.clock.advance(10 * SECOND);
+    expect(await phone.call(deviceRoutes.directory)).toEqual(before);
+    const { parts } = await phone.call(lineRoutes.snapshot, { query: { wake: 'now' } });
+    const { sampledAt } = await phone.call(deviceRoutes.directory);
+    expect(sampledAt).toBe(parts.devices.observedAt);
+    expect(sampledAt).not.toBe(before.sampledAt);
   });
 
   it('draws an outage of the collector as a gap, and keeps its bytes in the day', async () => {
@@ -157,13 +178,12 @@ it('keeps names and history when the modem is replaced, and makes no spike', asy
 
 it('stores a host name that holds a NUL or half a character', async () => {
   const devices = [{ ...UNKNOWN_DEVICE, mac: '02:00:00:00:00:09', name: 'od\0d\ud83d' }];
-  const sample = {
-    lineId: 'home-ftth',
-    timeZone: 'Europe/Rome',
-    modemUptimeS: null,
-    lineKbps: null,
+  server.clock.advance(SECOND);
+  const parts = {
+    devices: { source: 'remote', observedAt: toInstant(server.clock.now()), absent: null },
   };
-  await recordDevices(server.db, [{ ...sample, at: server.clock.now() + 1, devices }]);
+  const reading = { ...EMPTY_READING, devices, parts };
+  await recordReadings(server.services, [{ lineId: 'home-ftth', reading }]);
   expect((await directory()).map(({ hostName }) => hostName)).toContain('odd');
 });
 

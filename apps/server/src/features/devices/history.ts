@@ -1,13 +1,12 @@
 import {
+  DEVICE_GAP_MS,
   findWeakSpell,
   HOUR,
-  LINE_RETENTION_MS,
   periodsUpTo,
   tallyOf,
   toDevicePoint,
   toInstant,
 } from '@modem/core';
-import { DEVICE_GAP_MS } from '@modem/core';
 import type {
   DeviceActivity,
   DevicePeriod,
@@ -15,7 +14,7 @@ import type {
   DeviceSpan,
   PeriodSpan,
 } from '@modem/core';
-import { and, desc, eq, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import type { LineRecord } from '../lines/schema';
 import { deviceEvents, deviceLabels, deviceLedgers, devicePeriods } from './schema';
@@ -25,12 +24,6 @@ type Line = Pick<LineRecord, 'id' | 'timeZone'>;
 const SHOWN: Record<PeriodSpan, number> = { hour: 24, day: 30, month: 12 };
 const WEEK_HOURS = 7 * 24;
 const MAX_EVENTS = 50;
-const KEEP_MS: Record<DeviceSpan, number> = {
-  raw: LINE_RETENTION_MS.sample,
-  hour: LINE_RETENTION_MS.hour,
-  day: LINE_RETENTION_MS.day,
-  month: LINE_RETENTION_MS.day,
-};
 
 const addressesOf = (lineId: string, mac: string): SQL => sql`(
   select ${mac}::text as mac union all
@@ -133,15 +126,4 @@ export async function deviceActivity(
     events: events.map((event) => ({ ...event, at: event.at.toISOString() })),
     weakSpell: findWeakSpell(hours, line.timeZone),
   };
-}
-
-export async function expireDeviceHistory(db: Db, now: number): Promise<void> {
-  const expired = Object.entries(KEEP_MS).map(([span, keepMs]) =>
-    and(
-      eq(devicePeriods.span, span as DeviceSpan),
-      lt(devicePeriods.endAt, new Date(now - keepMs)),
-    ),
-  );
-  await db.delete(devicePeriods).where(or(...expired));
-  await db.delete(deviceEvents).where(lt(deviceEvents.at, new Date(now - KEEP_MS.hour)));
 }

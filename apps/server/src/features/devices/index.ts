@@ -1,9 +1,10 @@
 import { deviceRoutes, macSchema, MINUTE } from '@modem/core';
 import { checked, type Feature } from '../../platform';
 import { createDirectoryReader } from './directory';
-import { deviceActivity, deviceHistory, expireDeviceHistory } from './history';
+import { deviceActivity, deviceHistory } from './history';
 import { labelDevice, mergeDevices, unmergeDevice } from './labels';
-import { forgetModem } from './record';
+import { forgetCounters } from './record';
+import { expireDeviceHistory } from './retention';
 import { addRoom, deleteRoom, listRooms } from './rooms';
 
 export { recordDevices } from './record';
@@ -39,6 +40,6 @@ export const devicesFeature: Feature = (api, services) => {
     deleteRoom(db, line.id, params.roomId, query.revision),
   );
 
-  onModemReplaced.push(forgetModem);
+  onModemReplaced.push(forgetCounters);
   jobs.every('expire-device-history', 10 * MINUTE, () => expireDeviceHistory(db, clock.now()));
 };

@@ -2,7 +2,7 @@ import { advanceLedger, openLedger, type DeviceLedger, type DeviceSample } from 
 import type { Db } from '../../platform';
 import { readLedger, readLedgers, writeLedgers } from './ledgers';
 
-export interface BusyDevice {
+interface BusyDevice {
   mac: string;
   downBytesPerS: number;
   upBytesPerS: number;
@@ -22,7 +22,7 @@ function busiestDevices({ tracks }: DeviceLedger): BusyDevice[] {
 
 /**
  * Adds one sample for each line to its devices' history, and gives each line's busiest devices.
- * The caller's transaction must hold a lock on each of the lines.
+ * The caller's transaction must hold and write each line's state, whose version dates its ledger.
  */
 export async function recordDevices(
   tx: Db,
@@ -42,7 +42,7 @@ export async function recordDevices(
 }
 
 /** Another modem's counters and link rates say nothing of this one's. The history stays. */
-export async function forgetModem(tx: Db, lineId: string): Promise<void> {
+export async function forgetCounters(tx: Db, lineId: string): Promise<void> {
   const ledger = await readLedger(tx, lineId);
   if (!ledger) return;
   for (const track of Object.values(ledger.tracks)) {

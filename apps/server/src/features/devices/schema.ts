@@ -1,7 +1,21 @@
-import type { DeviceEvent, DeviceLedger, DevicePeriod, DeviceSpan, DeviceType } from '@modem/core';
-import type { RadioBand } from '@modem/core';
-import { index, integer, jsonb, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { timestamp, uuid } from 'drizzle-orm/pg-core';
+import type {
+  DeviceEvent,
+  DeviceLedger,
+  DevicePeriod,
+  DeviceSpan,
+  DeviceType,
+  RadioBand,
+} from '@modem/core';
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { lineReference } from '../lines/schema';
 
 // Ledgers and periods hold all of a line's devices in one row, so a sample costs two writes

@@ -6,7 +6,7 @@ import { recordReadings } from './record';
 import { collectorTurns } from './schema';
 
 /** A little under the modems' 5 minutes, so that no report is overwritten unread. */
-export const COLLECT_EVERY_MS = 270 * SECOND;
+const COLLECT_EVERY_MS = 270 * SECOND;
 const BATCH_LINES = 100;
 
 type Turn = { lineId: string; acsId: string | null };
