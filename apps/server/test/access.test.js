@@ -208,7 +208,9 @@ describe('sockets', () => {
 
     mine.emit('unwatch', { topic: room.name, lineId: owner.lineId });
     theirs.close();
-    await expect.poll(() => realtime.watchedLines(room)).toEqual([]);
+    for (const { lineId } of [owner, stranger]) {
+      await expect.poll(() => realtime.isWatched(room, lineId)).toBe(false);
+    }
     mine.close();
   });
 

@@ -33,6 +33,9 @@ export interface Guard {
 export const unauthenticated = (): ApiError =>
   new ApiError('unauthenticated', 'the token is missing, wrong or expired');
 
+export const residentialOnly = (): ApiError =>
+  new ApiError('residential-only', 'available for residential accounts');
+
 export function createGuard(db: Db, secrets: Secrets, clock: Clock): Guard {
   const key = secrets.deriveKey('access-token');
   const sign = createSigner({ key, algorithm: 'HS256', noTimestamp: true });

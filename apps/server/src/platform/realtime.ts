@@ -21,8 +21,8 @@ export interface Realtime {
   attach(server: HttpServer, origin: (string | RegExp)[]): void;
   /** Reaches the topic's watchers on every instance. */
   publish<Payload>(topic: Topic<Payload>, lineId: string, data: Payload): void;
-  /** The lines whose topic has a watcher on this instance. */
-  watchedLines(topic: Topic): string[];
+  /** Whether a phone on this instance watches the line's topic. */
+  isWatched(topic: Topic, lineId: string): boolean;
   /** Calls `listener` each time that a phone on this instance starts to watch the topic. */
   onWatch(topic: Topic, listener: (lineId: string) => void): void;
   sendPush(sessionId: string, message: PushMessage): void;
@@ -118,12 +118,7 @@ export function createRealtime(guard: Guard, { kind, pool }: Database, log: Logg
       const message: TopicMessage = { lineId, topic: name, data };
       io.to(topicRoom(message)).emit('topic', message);
     },
-    watchedLines({ name }) {
-      const prefix = topicRoom({ topic: name, lineId: '' });
-      return [...localRooms().keys()]
-        .filter((room) => room.startsWith(prefix))
-        .map((room) => room.slice(prefix.length));
-    },
+    isWatched: ({ name }, lineId) => localRooms().has(topicRoom({ topic: name, lineId })),
     onWatch: ({ name }, listener) => void watchListeners.push({ name, listener }),
     sendPush: (sessionId, message) => void io.to(`session:${sessionId}`).emit(PUSH_EVENT, message),
     evict(who) {

@@ -2,6 +2,7 @@ import {
   createCipheriv,
   createDecipheriv,
   createHash,
+  createHmac,
   hkdfSync,
   randomBytes,
   timingSafeEqual,
@@ -15,6 +16,8 @@ export interface Secrets {
   seal(text: string): string;
   /** Throws if the value was sealed with another key, or altered. */
   open(sealed: string): string;
+  /** A keyed hash of the text, good for one purpose only. */
+  sign(purpose: string, text: string): string;
   /** A key for one purpose, which tells nothing of the master key. */
   deriveKey(purpose: string): Buffer;
 }
@@ -33,6 +36,8 @@ export function createSecrets(masterKey: string): Secrets {
 
   return {
     deriveKey,
+    sign: (purpose, text) =>
+      createHmac('sha256', deriveKey(purpose)).update(text).digest('base64url'),
     seal(text) {
       const iv = randomBytes(IV_BYTES);
       const cipher = createCipheriv('aes-256-gcm', key, iv);

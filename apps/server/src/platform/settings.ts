@@ -19,7 +19,7 @@ export function readSettings<Shape extends z.ZodRawShape>(
 }
 
 export const httpUrlSetting = z.url({ protocol: /^https?$/ });
-export const secretSetting = z.string().min(32, 'must have at least 32 characters');
+const secretSetting = z.string().min(32, 'must have at least 32 characters');
 const listSetting = (item: z.ZodType<string, string>): z.ZodType<string[]> =>
   z
     .string()

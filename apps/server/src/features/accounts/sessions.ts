@@ -1,4 +1,3 @@
-import { createHmac } from 'node:crypto';
 import { DAY, type Session } from '@modem/core';
 import { and, between, eq, gt } from 'drizzle-orm';
 import type { Services } from '../../platform';
@@ -12,8 +11,7 @@ const IDLE_LIFE_MS = 90 * DAY;
 /** Signed, not random, so that a repeated refresh gets the same successor and none is stored. */
 function refreshToken({ secrets }: Services, sessionId: string, generation: number): string {
   const claim = `${sessionId}.${generation}`;
-  const signature = createHmac('sha256', secrets.deriveKey('refresh-token')).update(claim);
-  return `${claim}.${signature.digest('base64url')}`;
+  return `${claim}.${secrets.sign('refresh-token', claim)}`;
 }
 
 function readRefreshToken(

@@ -1,4 +1,3 @@
-import { createHmac } from 'node:crypto';
 import { ApiError, MINUTE, SECOND } from '@modem/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Services } from '../../platform';
@@ -8,7 +7,7 @@ const MAX_ATTEMPTS = 10;
 const WINDOW_MS = 15 * MINUTE;
 
 const keyOf = ({ secrets }: Services, username: string): string =>
-  createHmac('sha256', secrets.deriveKey('sign-in-attempts')).update(username).digest('base64');
+  secrets.sign('sign-in-attempts', username);
 
 /** Counts an attempt before it is checked, so that simultaneous guesses cannot slip through. */
 export async function countAttempt(services: Services, username: string): Promise<void> {

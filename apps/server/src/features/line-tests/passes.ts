@@ -1,6 +1,5 @@
 // A pass opens the speed endpoints to one line for a while. It rides in the address, since neither
 // a modem nor a LibreSpeed client can send a token, and is short, since TR-143 allows 256 characters.
-import { createHmac } from 'node:crypto';
 import { ApiError, MINUTE } from '@modem/core';
 import type { Services } from '../../platform';
 import { isSameSecret } from '../../platform/secrets';
@@ -8,10 +7,7 @@ import { isSameSecret } from '../../platform/secrets';
 const VALID_MS = 10 * MINUTE;
 
 const sign = ({ secrets }: Services, text: string): string =>
-  createHmac('sha256', secrets.deriveKey('speed-pass'))
-    .update(text)
-    .digest('base64url')
-    .slice(0, 22);
+  secrets.sign('speed-pass', text).slice(0, 22);
 
 /** The folder of the endpoints. It names the line by a digest, as addresses end up in logs. */
 export function issueSpeedPath(services: Services, lineId: string): string {

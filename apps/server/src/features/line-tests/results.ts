@@ -16,7 +16,7 @@ const ofLine = (lineId: string, kind?: TestKind) =>
   and(eq(testResults.lineId, lineId), kind && eq(testResults.kind, kind));
 
 /** False: a result with this id was already stored, and stays as it was. */
-export async function storeTestResult(db: Db, result: TestResult): Promise<boolean> {
+async function storeTestResult(db: Db, result: TestResult): Promise<boolean> {
   const { rowCount } = await db
     .insert(testResults)
     .values({ ...result, startedAt: new Date(result.startedAt) })

@@ -40,7 +40,7 @@ export const serveSignal: Feature = (api, services) => {
   }
 
   async function stream(lineId: string): Promise<void> {
-    while (realtime.watchedLines(signalTopic).includes(lineId)) {
+    while (realtime.isWatched(signalTopic, lineId)) {
       const line = await findLine(db, lineId);
       if (line?.technology !== 'FWA' || !isManaged(services, line)) return;
       realtime.publish(signalTopic, lineId, await readSignal(line));

@@ -1,16 +1,11 @@
-import { setTimeout as delay } from 'node:timers/promises';
-import { accountRoutes, lineRoutes, SECOND } from '@modem/core';
+import { accountRoutes, lineRoutes } from '@modem/core';
 import { eq } from 'drizzle-orm';
 import type { Feature } from '../../platform';
 import { readLanAccess } from './lan-access';
 import { isManaged, linesOf, toLine } from './records';
 import { lineWakes } from './schema';
 import { createSnapshotReader } from './snapshots';
-import { createWake } from './wake';
-
-/** The least time between two wakes of one modem. */
-const WAKE_GAP_MS = { watch: 30 * SECOND, now: 3 * SECOND };
-const MAX_WAIT_MS = { watch: 2 * SECOND, now: 5 * SECOND };
+import { createWake, URGENCIES } from './wake';
 
 export const linesFeature: Feature = (api, services) => {
   const { db, clock, onModemReplaced } = services;
@@ -28,12 +23,12 @@ export const linesFeature: Feature = (api, services) => {
   api.handle(lineRoutes.snapshot, async ({ line, query: { wake: urgency } }) => {
     const { body, observedMs } = await readSnapshot(line.id);
     if (urgency === 'never' || !isManaged(services, line)) return body;
-    if (urgency === 'watch' && clock.now() - (observedMs ?? 0) < WAKE_GAP_MS.watch) return body;
+    if (urgency === 'watch' && clock.now() - (observedMs ?? 0) < URGENCIES.watch.gapMs) return body;
 
-    const woken = wake(line, WAKE_GAP_MS[urgency]);
+    const woken = wake(line, urgency);
     // A watcher waits only when there is nothing at all to show.
     if (urgency === 'watch' && observedMs !== null) return body;
-    await Promise.race([woken, delay(MAX_WAIT_MS[urgency], null, { ref: false })]);
+    await woken;
     return (await readSnapshot(line.id)).body;
   });
 

@@ -1,4 +1,5 @@
-import { ALL_PARTS } from '@modem/core';
+import { setTimeout as delay } from 'node:timers/promises';
+import { ALL_PARTS, SECOND } from '@modem/core';
 import { isModemSilent } from '@modem/drivers/tr069';
 import { lte } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
@@ -7,8 +8,14 @@ import { recordReadings, recordSilence } from '../history';
 import { remoteDriver } from './records';
 import { lineWakes, type LineRecord } from './schema';
 
-/** Reads the modem unless it was woken within `gapMs`. Resolves when any read here has ended. */
-export type Wake = (line: LineRecord, gapMs: number) => Promise<void>;
+/** `gapMs` is the least time between two wakes of one modem, and `waitMs` a caller's patience. */
+export const URGENCIES = {
+  watch: { gapMs: 30 * SECOND, waitMs: 2 * SECOND },
+  now: { gapMs: 3 * SECOND, waitMs: 5 * SECOND },
+};
+
+/** Reads the modem unless it has just been woken. Resolves when a read here ends, or takes too long. */
+type Wake = (line: LineRecord, urgency: keyof typeof URGENCIES) => Promise<void>;
 
 async function claim({ db, clock }: Services, lineId: string, gapMs: number): Promise<boolean> {
   const at = new Date(clock.now());
@@ -41,7 +48,7 @@ export function createWake(services: Services): Wake {
     max: 50_000,
   });
 
-  return (line, gapMs) => {
+  function read(line: LineRecord, gapMs: number): Promise<void> {
     const key = `${line.id} ${line.acsId}`;
     const last = tries.get(key);
     if (last && (last.busy || clock.now() - last.at < gapMs)) return last.ended;
@@ -59,5 +66,10 @@ export function createWake(services: Services): Wake {
     );
     tries.set(key, attempt);
     return attempt.ended;
+  }
+
+  return (line, urgency) => {
+    const { gapMs, waitMs } = URGENCIES[urgency];
+    return Promise.race([read(line, gapMs), delay(waitMs, undefined, { ref: false })]);
   };
 }

@@ -9,6 +9,7 @@ import {
 } from '@modem/core';
 import { z } from 'zod';
 import { httpUrlSetting, readSettings, type Feature } from '../../platform';
+import { residentialOnly } from '../../platform/guard';
 import { checkedId } from '../content';
 import type { LineRecord } from '../lines/schema';
 import { createAssistant } from './assistant/answer';
@@ -36,7 +37,7 @@ function requireService(kind: AccountKind, line: LineRecord, service: LineServic
   if (supportedServices(kind, line).includes(service)) return;
   throw hasFullSupport(kind)
     ? new ApiError('unsupported', 'this line has no TV service', { reason: 'no-tv' })
-    : new ApiError('residential-only', 'available for residential accounts');
+    : residentialOnly();
 }
 
 export const supportFeature: Feature = (api, services) => {

@@ -1,7 +1,7 @@
-import { ApiError, hasFullSupport, type Route } from '@modem/core';
+import { hasFullSupport, type Route } from '@modem/core';
 import type { FastifyRequest, RouteShorthandOptions } from 'fastify';
 import type { LineRecord } from '../../features/lines/schema';
-import { unauthenticated, type Caller } from '../guard';
+import { residentialOnly, unauthenticated, type Caller } from '../guard';
 import { isSameSecret } from '../secrets';
 import type { Services } from '../services';
 
@@ -41,9 +41,7 @@ export function accessHooks(
       const { id } = request.params as { id: string };
       if (concernsLine) request.line = await guard.admitToLine(caller, id);
       else await guard.admit(caller);
-      if (access === 'residential' && !hasFullSupport(caller.kind)) {
-        throw new ApiError('residential-only', 'available for residential accounts');
-      }
+      if (access === 'residential' && !hasFullSupport(caller.kind)) throw residentialOnly();
     },
   };
 }

@@ -1,5 +1,4 @@
-import { setTimeout as delay } from 'node:timers/promises';
-import { isTicketOpen, SECOND, type AssistantAnswer } from '@modem/core';
+import { isTicketOpen, type AssistantAnswer } from '@modem/core';
 import type { Services } from '../../../platform';
 import { listGuides } from '../../content/guides';
 import { isManaged } from '../../lines/records';
@@ -9,9 +8,6 @@ import { examineLine } from '../examine';
 import { readOutageStatus } from '../outages';
 import { listTickets } from '../tickets';
 import { createMatcher } from './match';
-
-const FRESH_FOR_MS = 3 * SECOND;
-const WAIT_FOR_MODEM_MS = 5 * SECOND;
 
 type Assistant = (line: LineRecord, question: string) => Promise<AssistantAnswer>;
 
@@ -25,10 +21,7 @@ export function createAssistant(services: Services): Assistant {
     if ('service' in meaning && meaning.service === 'tv' && !line.hasTv) return { kind: 'no-tv' };
     switch (meaning.kind) {
       case 'diagnosis': {
-        if (isManaged(services, line)) {
-          const patience = delay(WAIT_FOR_MODEM_MS, null, { ref: false });
-          await Promise.race([wake(line, FRESH_FOR_MS), patience]);
-        }
+        if (isManaged(services, line)) await wake(line, 'now');
         const { diagnosis, verdict } = await examineLine(services, line, meaning.service);
         return { kind: 'diagnosis', diagnosis, verdict };
       }
