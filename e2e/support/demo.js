@@ -57,5 +57,5 @@ export async function startDemo(args = [], root = '.', clockOffsetMs = 0) {
     await exited;
   }
 
-  return { url, call, line, stop, output: () => output };
+  return { url, call, line, stop };
 }
