@@ -17,7 +17,7 @@ import {
 } from '@modem/core';
 import { queryOptions, replaceEqualDeep } from '@tanstack/react-query';
 import { currentLine } from '@/stores/line.store';
-import { modeOf, readsLocally, useModeStore, type ModeState } from '@/stores/mode.store';
+import { isAtHome, modeOf, readsLocally, useModeStore, type ModeState } from '@/stores/mode.store';
 import { api } from './api.service';
 import { reportUnexpected } from './errors.service';
 import { lanDriver } from './lan.service';
@@ -60,7 +60,7 @@ export function combine(
 ): Snapshot | null {
   if (!local && !remote) return null;
   const live = ['local', 'remote'].includes(modeOf(mode));
-  const inputs = [line, local, remote, live, readsLocally(mode)];
+  const inputs = [line, local, remote, live, readsLocally(mode), isAtHome(mode)];
   if (last?.inputs.every((input, index) => input === inputs[index])) return last.snapshot;
 
   // What was read from a modem since replaced says nothing of the present one.
@@ -71,7 +71,7 @@ export function combine(
   // A cached reading is judged as of its own time, which the screen shows beside it.
   const nowMs = (live ? null : readingTimeMs(reading)) ?? Date.now();
   const facts = remote?.facts ?? factsOfPlan(line);
-  const fresh = toSnapshot(reading, facts, nowMs);
+  const fresh = toSnapshot(reading, facts, nowMs, isAtHome(mode));
   last = { inputs, snapshot: replaceEqualDeep(last?.snapshot, fresh) };
   return last.snapshot;
 }

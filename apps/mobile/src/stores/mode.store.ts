@@ -35,6 +35,10 @@ export function modeOf({ backend, lan }: ModeState): Mode {
 export const readsLocally = ({ lan }: ModeState): boolean =>
   lan.status === 'local' && lan.capabilities !== null;
 
+/** The line's modem answers on this network, whether or not it can be read. */
+export const isAtHome = ({ lan }: ModeState): boolean =>
+  lan.status === 'local' || lan.status === 'no-login';
+
 /** Calls back each time the backend starts to answer. */
 export const onBackendUp = (callback: () => void): (() => void) =>
   useModeStore.subscribe((now, before) => {

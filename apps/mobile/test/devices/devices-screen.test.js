@@ -47,10 +47,11 @@ function answer(...todays) {
   return { data: { devices, rooms: [] }, isSuccess: true, dataUpdatedAt: Date.now() };
 }
 
-async function show(directory, devices = DEVICES) {
+async function show(directory, devices = DEVICES, findings = []) {
   const useDirectory = create(() => directory);
   useLineQuery.mockImplementation(() => useDirectory());
-  useSnapshot.mockReturnValue({ snapshot: { devices, repeaters: null, parts: {} }, facts: null });
+  const snapshot = { devices, repeaters: null, parts: {}, verdict: { findings } };
+  useSnapshot.mockReturnValue({ snapshot, facts: null });
   renderScreen(<DevicesScreen />);
   await screen.findByText('Devices');
   return (next) => act(() => useDirectory.setState(next));
@@ -71,6 +72,13 @@ test('says who is heavy and who is weak, with each signal in its own unit', asyn
   expect(pixel.getByText('This phone')).toBeTruthy();
   expect(tv.getByText(/^−81.dBm · 5.GHz$/)).toBeTruthy();
   expect(tablet.getByText('Last seen 3 hours ago')).toBeTruthy();
+});
+
+test('on a full line, leads with who fills it and ranks by now', async () => {
+  const full = { code: 'device-saturating', subject: { id: mac(1) } };
+  await show(answer({ rxBytes: 2e6 }, { rxBytes: 5e9 }, null), DEVICES, [full]);
+  expect(screen.getByText(/^Bedroom TV is filling the line\./)).toBeTruthy();
+  expect(screen.getByRole('radio', { name: 'Now', checked: true })).toBeTruthy();
 });
 
 test('keeps rows in place as traffic changes, until the customer sorts again', async () => {

@@ -5,6 +5,7 @@ import {
   toSnapshot,
   UNKNOWN_FACTS,
 } from '@modem/core';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import LineScreen from '@/app/(tabs)/modem/line';
@@ -16,7 +17,6 @@ import { renderScreen } from '../support/render';
 
 jest.mock('@/hooks/modem/useSnapshot');
 jest.mock('@/hooks/useLineQuery');
-jest.mock('@/hooks/line/useCloserLook');
 jest.mock('@/hooks/devices/useGivenNames', () => ({ useGivenNames: () => () => null }));
 jest.mock('@/hooks/session/useAccount', () => ({ useAccount: () => ({ kind: 'residential' }) }));
 jest.mock('@/hooks/modem/useConnection', () => ({ useConnection: () => ({ mode: 'local' }) }));
@@ -42,7 +42,11 @@ function show(parts, drops = [], dnsWorks = null) {
   }));
   renderScreen(
     <LineContext value={{ id: 'line', number: '0655504321', managed: true, ...PLAN }}>
-      <LineScreen />
+      <QueryClientProvider
+        client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })}
+      >
+        <LineScreen />
+      </QueryClientProvider>
     </LineContext>,
   );
 }

@@ -1,3 +1,4 @@
+export * from './causes';
 export * from './facts';
 export * from './figures';
 export * from './grades';

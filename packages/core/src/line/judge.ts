@@ -82,15 +82,16 @@ const isHeard = ({ modem, line, networks, devices }: Situation): boolean =>
 /** A session proves the link under it, even where the modem does not report that link. */
 const isLinkKnown = ({ line }: Situation): boolean => Boolean(line?.state ?? line?.online);
 
-function find(situation: Situation, reading: Reading): Finding[] {
+function find(situation: Situation, reading: Reading, isOn: boolean): Finding[] {
   const { facts, line } = situation;
   if (isRestarting(situation)) {
     if (isBackFromRestart(situation)) return fault('connecting');
     return fault('restarting', [], { since: facts.restartAskedAt });
   }
   if (!isHeard(situation)) {
-    if (facts.contact === 'silent')
-      return fault('modem-silent', [], { since: facts.lastContactAt });
+    if (facts.contact === 'silent') {
+      return fault(isOn ? 'modem-cut-off' : 'modem-silent', [], { since: facts.lastContactAt });
+    }
     const readAt = readingTimeMs(reading);
     return fault('no-recent-reading', [], { since: readAt === null ? null : toInstant(readAt) });
   }
@@ -132,11 +133,19 @@ function connectedSince({ line, nowMs }: Situation, reading: Reading): string | 
     : toInstant(readAt - uptimeS * SECOND);
 }
 
-/** Says where between the customer and the Internet the problem is, or that it cannot tell. */
-export function judgeLine(reading: Reading, known: LineFacts | null, nowMs: number): Verdict {
+/**
+ * Says where between the customer and the Internet the problem is, or that it cannot tell.
+ * `isOn`: the modem answers this phone at home, even if it cannot be read there.
+ */
+export function judgeLine(
+  reading: Reading,
+  known: LineFacts | null,
+  nowMs: number,
+  isOn: boolean = false,
+): Verdict {
   const facts = known ?? UNKNOWN_FACTS;
   const situation = present(reading, facts, nowMs);
-  const findings = [...areaOutage(situation), ...find(situation, reading)]
+  const findings = [...areaOutage(situation), ...find(situation, reading, isOn)]
     .map((finding) => ({ ...finding, since: finding.since ?? facts.since[finding.code] ?? null }))
     .sort((a, b) => rank(a) - rank(b));
   const chain = CHAIN_LINKS.filter((link) => link !== 'repeater' || reading.repeaters?.length).map(

@@ -16,8 +16,13 @@ export const lineSnapshotSchema = snapshotSchema.extend({
 export type LineSnapshot = z.infer<typeof lineSnapshotSchema>;
 
 /** Computes the verdict above a reading. The server, the app and `inspect` all call it. */
-export function toSnapshot(reading: Reading, facts: LineFacts | null, nowMs: number): Snapshot {
-  return { ...reading, verdict: judgeLine(reading, facts, nowMs) };
+export function toSnapshot(
+  reading: Reading,
+  facts: LineFacts | null,
+  nowMs: number,
+  isOn?: boolean,
+): Snapshot {
+  return { ...reading, verdict: judgeLine(reading, facts, nowMs, isOn) };
 }
 
 export const lineRoutes = {

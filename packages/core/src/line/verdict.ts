@@ -41,6 +41,7 @@ export const FINDINGS = {
   'area-outage': { link: 'operator', step: 'follow-outage' },
   restarting: { link: 'modem', step: 'wait' },
   'modem-silent': { link: 'unknown', step: 'check-power' },
+  'modem-cut-off': { link: 'unknown', step: 'check-cables' },
   'no-recent-reading': { link: 'unknown', step: 'join-wifi' },
   connecting: { link: 'unknown', step: 'wait' },
   'no-session': { link: 'operator', step: 'restart-modem' },

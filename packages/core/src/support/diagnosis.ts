@@ -98,6 +98,7 @@ const STOPS_EVERYTHING: Verdict['code'][] = [
   'area-outage',
   'restarting',
   'modem-silent',
+  'modem-cut-off',
   'no-recent-reading',
   'connecting',
   'no-session',

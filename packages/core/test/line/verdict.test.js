@@ -1,5 +1,6 @@
 import {
   CHAIN_LINKS,
+  commonCause,
   EMPTY_READING,
   FINDINGS,
   HOUR,
@@ -117,6 +118,16 @@ test('two faults are both marked, and the upstream one is explained', () => {
   ]);
 });
 
+test('what holds every device back is a fault upstream, else a full line, and never Wi-Fi', () => {
+  const devices = [...counted, deviceOf(3, { rssiDbm: -84 })];
+  const cause = (line, facts) => commonCause(judge({ line, devices }, facts))?.code;
+  const full = { load: load(93, 90) };
+  expect(cause(DSL)).toBeUndefined();
+  expect(cause(DSL, { crcPer15Min: 40 })).toBeUndefined();
+  expect(cause(DSL, full)).toBe('device-saturating');
+  expect(cause({ ...DSL, snrDownDb: 2 }, full)).toBe('low-margin');
+});
+
 test('Wi-Fi whose signals the modem does not report is not called fine', () => {
   const { chain } = judge({ line: DSL, devices: [deviceOf(1, { rssiDbm: null })] });
   expect(chain).toContainEqual({ link: 'wifi', state: 'unknown' });
@@ -129,6 +140,14 @@ describe('a reading of the past', () => {
     const verdict = judge({ line: { ...DSL, snrDownDb: 1 } }, silent, NOW - 10 * MINUTE);
     expect(verdict).toMatchObject({ culprit: 'unknown', since: silent.lastContactAt });
     expect(verdict.chain.every(({ state }) => state === 'unknown')).toBe(true);
+  });
+
+  test('a silent modem that answers at home has not lost its power', () => {
+    const reading = readingOf({ line: DSL }, NOW - 10 * MINUTE);
+    expect(judgeLine(reading, { ...UNKNOWN_FACTS, ...silent }, NOW, true)).toMatchObject({
+      code: 'modem-cut-off',
+      nextStep: 'check-cables',
+    });
   });
 
   test('a phone at home sees what the backend cannot, but only while it is there', () => {

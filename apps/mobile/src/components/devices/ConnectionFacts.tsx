@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Figure } from '@/components/Figure';
 import { Group } from '@/components/Group';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
+import { useRepeaterName } from '@/hooks/home/useRepeaterName';
 import { useFormat } from '@/hooks/useFormat';
 
 interface ConnectionFactsProps {
@@ -15,6 +16,7 @@ export function ConnectionFacts({ entry, repeater }: ConnectionFactsProps): Reac
   const { t } = useTranslation('devices');
   const format = useFormat();
   const words = useDeviceWords();
+  const repeaterName = useRepeaterName();
   const { record } = entry;
   const reading = entry.online ? entry.reading : null;
   const mac = entry.reading?.mac ?? entry.mac;
@@ -27,12 +29,7 @@ export function ConnectionFacts({ entry, repeater }: ConnectionFactsProps): Reac
             value={words.link(reading)}
             explanation={reading.band ? t('facts.bandHelp') : undefined}
           />
-          {repeater && (
-            <Figure
-              label={t('facts.repeater')}
-              value={repeater.name ?? repeater.model ?? repeater.id}
-            />
-          )}
+          {repeater && <Figure label={t('facts.repeater')} value={repeaterName(repeater)} />}
           <Figure
             label={t('facts.linkDown')}
             value={format.rate(reading.linkDownKbps)}

@@ -1,4 +1,4 @@
-import { adviseDevice, deviceRoutes, MINUTE, type DeviceEntry } from '@modem/core';
+import { adviseDevice, commonCause, deviceRoutes, MINUTE, type DeviceEntry } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
@@ -9,7 +9,6 @@ import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
 import { useLabelDevice } from '@/hooks/devices/useLabelDevice';
 import { useThisPhone } from '@/hooks/devices/useThisPhone';
 import { useConnection } from '@/hooks/modem/useConnection';
-
 import { useLineQuery } from '@/hooks/useLineQuery';
 import { AccessCard } from './AccessCard';
 import { ConnectionFacts } from './ConnectionFacts';
@@ -17,9 +16,10 @@ import { DeviceEvents } from './DeviceEvents';
 import { DeviceHero } from './DeviceHero';
 import { DeviceIdentity } from './DeviceIdentity';
 import { DevicesNotice } from './DevicesNotice';
+import { EstimatedSpeedCard } from './EstimatedSpeedCard';
+import { MeasuredSpeedCard } from './MeasuredSpeedCard';
 import { NameSheet } from './NameSheet';
 import { QualityCard } from './QualityCard';
-import { EstimatedSpeedCard, MeasuredSpeedCard } from './SpeedCard';
 import { TrafficCard } from './TrafficCard';
 
 interface DeviceDetailProps {
@@ -30,7 +30,6 @@ interface DeviceDetailProps {
 export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement {
   const { t } = useTranslation('devices');
   const words = useDeviceWords();
-
   const { backendUp } = useConnection();
   const label = useLabelDevice();
   const [renaming, setRenaming] = useState(false);
@@ -66,6 +65,7 @@ export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement 
         entry={entry}
         isThisPhone={isThisPhone}
         advice={adviseDevice(entry, repeater, activity?.weakSpell ?? null)}
+        cause={snapshot && commonCause(snapshot.verdict)}
       />
       {record?.today && <TrafficCard entry={entry} />}
       {!record?.today && reading?.rxBytes === null && directory.isSuccess && (

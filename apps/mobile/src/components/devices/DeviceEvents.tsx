@@ -2,10 +2,10 @@ import type { DeviceEvent, Repeater } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '@/components/Group';
-import type { IconName } from '@/components/Icon';
-import { Icon } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
+import { useRepeaterName } from '@/hooks/home/useRepeaterName';
 import { useFormat } from '@/hooks/useFormat';
 import type { Tone } from '@/theme';
 
@@ -26,11 +26,13 @@ export function DeviceEvents({ events, repeaters }: DeviceEventsProps): ReactEle
   const { t } = useTranslation('devices');
   const format = useFormat();
   const words = useDeviceWords();
+  const repeaterName = useRepeaterName();
   const [all, setAll] = useState(false);
 
   function placeOf({ repeaterId }: DeviceEvent): string {
     if (!repeaterId) return t('events.modem');
-    return repeaters.find(({ id }) => id === repeaterId)?.name ?? t('events.repeater');
+    const repeater = repeaters.find(({ id }) => id === repeaterId);
+    return repeater ? repeaterName(repeater) : t('events.repeater');
   }
 
   return (

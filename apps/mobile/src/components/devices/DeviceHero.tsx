@@ -1,4 +1,4 @@
-import type { DeviceAdvice, DeviceEntry } from '@modem/core';
+import type { DeviceAdvice, DeviceEntry, Finding } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,6 +9,7 @@ import { Text } from '@/components/Text';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
 import { space } from '@/theme';
 import { AdviceRow } from './AdviceRow';
+import { CommonCauseRow } from './CommonCauseRow';
 import { DeviceBadges } from './DeviceBadges';
 import { DeviceIcon } from './DeviceIcon';
 
@@ -16,6 +17,7 @@ interface DeviceHeroProps {
   entry: DeviceEntry;
   isThisPhone: boolean;
   advice: DeviceAdvice[];
+  cause: Finding | null;
 }
 
 type Status = 'blocked' | 'away' | 'cable' | 'unknown' | 'good' | 'fair' | 'poor';
@@ -26,7 +28,7 @@ function statusOf({ blocked, online, reading, quality }: DeviceEntry): Status {
   return reading?.link === 'cable' ? 'cable' : (quality?.grade ?? 'unknown');
 }
 
-export function DeviceHero({ entry, isThisPhone, advice }: DeviceHeroProps): ReactElement {
+export function DeviceHero({ entry, isThisPhone, advice, cause }: DeviceHeroProps): ReactElement {
   const { t } = useTranslation('devices');
   const words = useDeviceWords();
   const { quality } = entry;
@@ -53,6 +55,7 @@ export function DeviceHero({ entry, isThisPhone, advice }: DeviceHeroProps): Rea
           </View>
         </View>
       </View>
+      {cause && entry.online && !entry.blocked && <CommonCauseRow cause={cause} entry={entry} />}
       {advice.map((each) => (
         <AdviceRow key={each.code} advice={each} room={entry.room} />
       ))}

@@ -1,4 +1,4 @@
-import { MINUTE, type DeviceEntry } from '@modem/core';
+import { fullLineFinding, MINUTE, type DeviceEntry } from '@modem/core';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -34,7 +34,7 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
   const phoneMac = useThisPhone()?.mac ?? '';
   const [refreshing, setRefreshing] = useState(false);
   const metered = entries.some(({ record }) => record?.today);
-
+  const fullLine = state.snapshot && fullLineFinding(state.snapshot.verdict);
   const unreported =
     !metered && entries.every(({ reading }) => !reading || reading.rxBytes === null);
 
@@ -75,8 +75,12 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
           {/* While searching, the results need the room above the keyboard. */}
           {!searching && (
             <>
-              <DevicesSummary entries={entries} />
-              {metered && <TopUsers entries={entries} />}
+              <DevicesSummary
+                entries={entries}
+                fullLine={fullLine}
+                outdated={state.unheardSince !== null}
+              />
+              {metered && <TopUsers entries={entries} lineIsFull={fullLine !== null} />}
               {unreported && state.directory.isSuccess && (
                 <Banner tone="neutral" message={t('notice.noBytes')} />
               )}

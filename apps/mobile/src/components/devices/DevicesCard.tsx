@@ -6,24 +6,27 @@ import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 import { useDevices } from '@/hooks/devices/useDevices';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
+import { useFormat } from '@/hooks/useFormat';
 import { openDevice } from './open-device';
 
 /** For Home. It adds one backend call a minute, and none until the modem's list is known. */
 export function DevicesCard(): ReactElement | null {
   const { t } = useTranslation('devices');
+  const format = useFormat();
   const words = useDeviceWords();
-  const { entries } = useDevices({ live: false });
+  const { entries, unheardSince } = useDevices({ live: false });
   if (!entries) return null;
 
   const [heaviest] = topDeviceUsers(entries, 'today', 1);
   const weakest = weakestDevice(entries);
   const newcomers = entries.filter(({ record }) => record?.isNew).length;
+  const news = newcomers > 0 ? t('card.new', { count: newcomers }) : undefined;
   return (
     <Group title={t('card.title')}>
       <Row
         icon="devices"
         title={t('card.online', { count: entries.filter(DEVICE_FILTERS.online).length })}
-        subtitle={newcomers > 0 ? t('card.new', { count: newcomers }) : undefined}
+        subtitle={unheardSince ? t('card.asOf', { time: format.dateTime(unheardSince) }) : news}
         href="/modem/devices"
       />
       {heaviest && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
@@ -7,14 +7,14 @@ import { useConnection } from '@/hooks/modem/useConnection';
 import { useFormat } from '@/hooks/useFormat';
 
 /** Says which of the figures on screen are not live, and why. */
-export function DevicesNotice({ state }: { state: DevicesState }): ReactElement {
+export function DevicesNotice({ state }: { state: DevicesState }): ReactNode {
   const { t } = useTranslation(['devices', 'common']);
   const format = useFormat();
   const { mode } = useConnection();
-  const { directory, facts, snapshot, error } = state;
-  const observed = snapshot?.parts.devices;
+  const { directory, snapshot, error, unheardSince } = state;
 
-  if (mode === 'offline' || error) return <ConnectionBanner since={observed?.observedAt} />;
+  if (mode === 'offline' || error)
+    return <ConnectionBanner since={snapshot?.parts.devices?.observedAt} />;
   const retry = { label: t('common:retry'), onPress: () => void state.refresh() };
   if (directory.isError) {
     const message = directory.data
@@ -24,13 +24,7 @@ export function DevicesNotice({ state }: { state: DevicesState }): ReactElement 
       : t('notice.noBackend');
     return <Banner tone="warn" message={message} action={retry} />;
   }
-  const unheard = mode === 'remote' && facts !== null && facts.contact !== 'answering';
-  if (!unheard || !observed?.observedAt) return <></>;
-  return (
-    <Banner
-      tone="warn"
-      message={t('notice.silent', { time: format.dateTime(observed.observedAt) })}
-      action={retry}
-    />
-  );
+  if (!unheardSince) return null;
+  const message = t('notice.silent', { time: format.dateTime(unheardSince) });
+  return <Banner tone="warn" message={message} action={retry} />;
 }

@@ -1,11 +1,19 @@
-import { DEVICE_FILTERS, topDeviceUsers, type DeviceEntry } from '@modem/core';
+import { DEVICE_FILTERS, topDeviceUsers, type DeviceEntry, type Finding } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Lead } from '@/components/Lead';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
 
-export function DevicesSummary({ entries }: { entries: DeviceEntry[] }): ReactElement {
-  const { t } = useTranslation('devices');
+interface DevicesSummaryProps {
+  entries: DeviceEntry[];
+  /** Who fills the line now matters more than who has used it most. */
+  fullLine: Finding | null;
+  /** The list is of the past. */
+  outdated: boolean;
+}
+
+export function DevicesSummary({ entries, fullLine, outdated }: DevicesSummaryProps): ReactElement {
+  const { t } = useTranslation(['devices', 'line']);
   const { name } = useDeviceWords();
   const [heaviest] = topDeviceUsers(entries, 'today', 1);
   const weak = entries.filter(DEVICE_FILTERS.weak);
@@ -16,14 +24,21 @@ export function DevicesSummary({ entries }: { entries: DeviceEntry[] }): ReactEl
   const noneWeak = unmeasured.length
     ? t('summary.noneWeakOfSome', { count: unmeasured.length })
     : t('summary.noneWeak');
+  const hog = entries.find(({ macs }) => macs.includes(fullLine?.subject?.id ?? ''));
   const sentences = [
-    heaviest && t('summary.heaviest', { name: name(heaviest) }),
+    fullLine
+      ? t(`line:finding.${fullLine.code}.title`, {
+          name: hog ? name(hog) : t('line:verdict.aDevice'),
+        })
+      : heaviest && t('summary.heaviest', { name: name(heaviest) }),
     weak[0] ? t('summary.weak', { count: weak.length, name: name(weak[0]) }) : judged && noneWeak,
   ].filter(Boolean);
 
   return (
     <Lead
-      title={t('summary.online', { count: entries.filter(DEVICE_FILTERS.online).length })}
+      title={t(outdated ? 'summary.wereOnline' : 'summary.online', {
+        count: entries.filter(DEVICE_FILTERS.online).length,
+      })}
       detail={sentences.join(' ')}
     />
   );

@@ -11,10 +11,16 @@ import { openDevice } from './open-device';
 const WINDOWS: UsageWindow[] = ['now', 'today', 'month'];
 const SHOWN = 4;
 
-export function TopUsers({ entries }: { entries: DeviceEntry[] }): ReactElement {
+interface TopUsersProps {
+  entries: DeviceEntry[];
+  lineIsFull: boolean;
+}
+
+export function TopUsers({ entries, lineIsFull }: TopUsersProps): ReactElement {
   const { t } = useTranslation('devices');
   const words = useDeviceWords();
-  const [window, setWindow] = useState<UsageWindow>('today');
+  const [chosen, setWindow] = useState<UsageWindow>();
+  const window = chosen ?? (lineIsFull ? 'now' : 'today');
   const top = topDeviceUsers(entries, window, SHOWN);
   const measured = entries.some((entry) => deviceTraffic(entry, window) !== null);
 

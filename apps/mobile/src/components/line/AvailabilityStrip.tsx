@@ -1,4 +1,4 @@
-import { clamp, DAY, type Availability, type LineHistory } from '@modem/core';
+import { clamp, DAY, MINUTE, type Availability, type LineHistory } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
@@ -57,7 +57,7 @@ export function AvailabilityStrip({ history }: { history: LineHistory }): ReactE
   const cell = touched === null ? undefined : cells[touched];
   const readout =
     cell &&
-    `${moment(cell.from)} – ${moment(cell.to)}: ${t(`history.state.${cell.state}`)}, ${format.duration(60 * Math.ceil(cell.ms / 60_000))}`;
+    `${moment(cell.from)} – ${moment(cell.to)}: ${t(`history.state.${cell.state}`)}, ${format.duration(60 * Math.ceil(cell.ms / MINUTE))}`;
 
   function touch({ nativeEvent }: GestureResponderEvent): void {
     const index = Math.floor((CELLS * nativeEvent.locationX) / width);

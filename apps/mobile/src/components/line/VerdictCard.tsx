@@ -91,7 +91,7 @@ export function VerdictCard({
               label={action.label}
               variant="secondary"
               compact
-              onPress={() => router.push(action.href)}
+              onPress={() => router.push(action.href, { withAnchor: true })}
             />
           )}
         </View>

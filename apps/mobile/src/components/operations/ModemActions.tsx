@@ -37,7 +37,7 @@ export function ModemActions(): ReactElement {
       {idle && (
         <>
           {offer && <Text muted>{t('actions.offered', { version: offer.version })}</Text>}
-          {!offer && backendUp && !operation && <Text muted>{t('actions.none')}</Text>}
+          {offer === null && backendUp && !operation && <Text muted>{t('actions.none')}</Text>}
           <ButtonRow>
             <Button
               label={t('actions.restart')}

@@ -1,5 +1,10 @@
-import { toKbps, type DeviceEntry, type DeviceReading, type UsageWindow } from '@modem/core';
-import { deviceTraffic } from '@modem/core';
+import {
+  deviceTraffic,
+  toKbps,
+  type DeviceEntry,
+  type DeviceReading,
+  type UsageWindow,
+} from '@modem/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../useFormat';
@@ -12,18 +17,16 @@ export interface DeviceWords {
   link(reading: Pick<DeviceReading, 'link' | 'band'>): string | null;
   lastSeen(entry: DeviceEntry): string;
   bytes(bytes: number, atLeast: boolean): string;
-  rate(bytesPerS: number, atLeast?: boolean): string;
-
   traffic(entry: DeviceEntry, window: UsageWindow): string | null;
 }
 
 export function useDeviceWords(): DeviceWords {
   const { t } = useTranslation('devices');
   const format = useFormat();
-  return useMemo(() => {
+  return useMemo((): DeviceWords => {
     const hedged = (amount: string, atLeast = false): string =>
       atLeast ? t('atLeast', { amount }) : amount;
-    const words: DeviceWords = {
+    return {
       name({ name, type, record, mac }) {
         if (name) return name;
         if (record?.maker) return t(`byMaker.${type}`, { maker: record.maker });
@@ -37,16 +40,13 @@ export function useDeviceWords(): DeviceWords {
       lastSeen: ({ record }) =>
         record?.lastSeenAt ? t('lastSeen', { ago: format.ago(record.lastSeenAt) }) : t('offline'),
       bytes: (bytes, atLeast) => hedged(format.bytes(bytes), atLeast),
-      rate: (bytesPerS, atLeast) => hedged(format.rate(toKbps(bytesPerS)), atLeast),
-
       traffic(entry, window) {
         const amount = deviceTraffic(entry, window);
         if (amount === null) return null;
         return window === 'now'
-          ? words.rate(amount, entry.record?.rate?.atLeast)
-          : words.bytes(amount, entry.record?.[window]?.atLeast ?? false);
+          ? hedged(format.rate(toKbps(amount)), entry.record?.rate?.atLeast)
+          : hedged(format.bytes(amount), entry.record?.[window]?.atLeast);
       },
     };
-    return words;
   }, [t, format]);
 }

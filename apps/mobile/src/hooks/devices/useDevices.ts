@@ -9,8 +9,9 @@ import {
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { remoteSnapshotQuery } from '@/services/modem.service';
-import { useOperationsStore } from '@/stores/operations.store';
 import { useSettled } from '@/stores/launch.store';
+import { readsLocally, useModeStore } from '@/stores/mode.store';
+import { useOperationsStore } from '@/stores/operations.store';
 import { useCloserLook } from '../line/useCloserLook';
 import { useSnapshot, type SnapshotState } from '../modem/useSnapshot';
 import { useLine } from '../session/useLine';
@@ -18,7 +19,7 @@ import { useLineQuery } from '../useLineQuery';
 import { useVisible } from '../useVisible';
 
 export const DIRECTORY_EVERY_MS = 15 * SECOND;
-const LIVE = { devices: 30 * SECOND, repeaters: Infinity };
+const LIVE = { devices: 30 * SECOND, traffic: 20 * SECOND, repeaters: Infinity };
 /** Just over the least time that the backend leaves between two wakes of a modem. */
 const WAKE_EVERY_MS = 32 * SECOND;
 const GLANCE_EVERY_MS = 60 * SECOND;
@@ -27,6 +28,8 @@ export interface DevicesState extends SnapshotState {
   /** Null until the modem's list is known, by either route. */
   entries: DeviceEntry[] | null;
   directory: UseQueryResult<DeviceDirectory>;
+  /** The list's time, when the modem has stopped reporting by every route. */
+  unheardSince: string | null;
 }
 
 /** A rate that can no longer be refreshed would look live. */
@@ -41,7 +44,10 @@ const withoutRates = (directory: DeviceDirectory): DeviceDirectory => ({
  */
 export function useDevices({ live }: { live: boolean }): DevicesState {
   const state = useSnapshot(live ? LIVE : undefined);
-  const { devices = null, repeaters = null } = state.snapshot ?? {};
+  const { snapshot, facts } = state;
+  const { devices = null, repeaters = null } = snapshot ?? {};
+  // A modem with no LAN driver is read through the backend even at home.
+  const remote = useModeStore((mode) => !readsLocally(mode) && mode.lan.status !== 'probing');
   const everyMs = live ? DIRECTORY_EVERY_MS : GLANCE_EVERY_MS;
   const settled = useSettled();
   const directory = useLineQuery(deviceRoutes.directory, {
@@ -51,7 +57,8 @@ export function useDevices({ live }: { live: boolean }): DevicesState {
     enabled: live || (settled && devices !== null),
   });
 
-  const { data, isError } = directory;
+  const { data } = directory;
+  const ratesStopped = directory.isError || facts?.contact === 'silent';
   // Rates come only from the backend's readings, which it takes while someone asks for them.
   const { data: remoteObservedAt } = useQuery({
     ...remoteSnapshotQuery(useLine().id),
@@ -60,18 +67,19 @@ export function useDevices({ live }: { live: boolean }): DevicesState {
     select: ({ parts }) => parts.devices?.observedAt,
   });
   useCloserLook(live);
-  const observedAt = state.snapshot?.parts.devices?.observedAt ?? null;
+  const observedAt = snapshot?.parts.devices?.observedAt ?? null;
   const operations = useOperationsStore((store) => store.operations);
   const entries = useMemo(() => {
     if (!devices) return null;
-    const remembered = data && isError ? withoutRates(data) : data;
+    const remembered = data && ratesStopped ? withoutRates(data) : data;
     const listed = withConfirmedBlocks(devices, observedAt, operations, remoteObservedAt);
     return listDevices({ devices: listed, repeaters }, remembered ?? null);
-  }, [devices, observedAt, remoteObservedAt, operations, repeaters, data, isError]);
+  }, [devices, observedAt, remoteObservedAt, operations, repeaters, data, ratesStopped]);
   return {
     ...state,
     entries,
     directory,
+    unheardSince: remote && facts && facts.contact !== 'answering' ? observedAt : null,
     refresh: async () => {
       await state.refresh();
       await directory.refetch();

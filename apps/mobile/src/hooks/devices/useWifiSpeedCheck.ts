@@ -8,12 +8,13 @@ import {
 } from '@modem/core';
 import type {
   DeviceEntry,
+  DeviceReading,
   Snapshot,
+  SpeedData,
   SpeedMeasurement,
   TestResultOf,
   WifiSpeedEstimate,
 } from '@modem/core';
-import type { DeviceReading, SpeedData } from '@modem/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { currentSnapshot, refreshModem } from '@/services/modem.service';
@@ -53,7 +54,6 @@ export function useWifiSpeedCheck(entry: DeviceEntry): WifiSpeedCheck {
 
   function pathIn(snapshot: Snapshot | null): WifiPath {
     const reading = snapshot?.devices?.find(({ mac }) => mac === entry.reading?.mac);
-
     const expected = expectedSpeed(snapshot?.line ?? null, line);
     return {
       reading,

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { shareText } from '@/services/share.service';
 import { useLine } from '../session/useLine';
 import { useFormat } from '../useFormat';
+import { useFigureWords } from './useFigureWords';
 import { useHistoryWords } from './useHistoryWords';
 import { useLineStatus } from './useLineStatus';
 import { useVerdictWords } from './useVerdictWords';
@@ -27,6 +28,7 @@ export function useLineReport(): (history: LineHistory | undefined, range: LineR
   const { t: common } = useTranslation();
   const format = useFormat();
   const verdictWords = useVerdictWords();
+  const figureWords = useFigureWords();
   const historyWords = useHistoryWords();
   const { number, technology, planDownKbps } = useLine();
   const { snapshot, facts } = useLineStatus();
@@ -35,7 +37,7 @@ export function useLineReport(): (history: LineHistory | undefined, range: LineR
     value ? [`${label}: ${value}`] : [];
 
   function figureLine(figure: LineFigure, prefix = ''): string {
-    const { label, value } = verdictWords.figure(figure);
+    const { label, value } = figureWords(figure);
     const grade = figure.grade ? ` (${common(`grade.${figure.grade}`)})` : '';
     return `${prefix}${label}: ${value}${grade}`;
   }

@@ -1,6 +1,9 @@
 import type { Verdict } from '@modem/core';
+import { useQuery } from '@tanstack/react-query';
+import { remoteSnapshotQuery } from '@/services/modem.service';
 import { useModeStore } from '@/stores/mode.store';
 import { useSnapshot } from '../modem/useSnapshot';
+import { useLine } from '../session/useLine';
 import { useCloserLook } from './useCloserLook';
 import { useDnsCheck } from './useDnsCheck';
 import { uncheckedIn, type Unchecked } from './useVerdictWords';
@@ -16,10 +19,11 @@ export function useLiveChecks(verdict: Verdict, closely: boolean): LiveChecks {
   const dns = useDnsCheck(closely);
   const lookingCloser = useCloserLook();
   const { facts } = useSnapshot();
+  const { isError } = useQuery({ ...remoteSnapshotQuery(useLine().id), enabled: false });
   const backendDown = useModeStore(({ backend }) => backend === 'down');
 
   const unchecked = uncheckedIn(verdict).filter((spot) => spot !== 'dns' || dns !== 'answered');
-  if (backendDown) return { unchecked, underWay: false };
+  if (backendDown || isError) return { unchecked, underWay: false };
   const isAwaited = (spot: Unchecked): boolean =>
     spot === 'dns' ? dns === 'awaited' : !facts || (spot === 'load' && lookingCloser);
   return {

@@ -1,11 +1,9 @@
 import {
-  FIGURE_UNITS,
   FINDINGS,
   hasFullSupport,
   readableHostName,
   type BlindSpot,
   type Finding,
-  type LineFigure,
   type NextStep,
   type Verdict,
 } from '@modem/core';
@@ -31,11 +29,10 @@ export interface VerdictWords {
   step(
     verdict: Pick<Verdict, 'nextStep' | 'findings'>,
   ): { advice: string; action: { label: string; href: Href } | null } | null;
-  figure(figure: LineFigure): { label: string; value: string; explanation: string };
 }
 
 const STEP_SCREENS = {
-  wait: null,
+  wait: ['help', '/support/diagnose'],
   'join-wifi': null,
   'follow-outage': ['outage', '/support/outages'],
   'check-power': ['help', '/support/diagnose'],
@@ -56,7 +53,7 @@ const STEP_SCREENS = {
   'run-tests': ['tests', '/modem/tests'],
 } as const satisfies Record<NextStep, readonly [label: string, path: string] | null>;
 
-const BOUND_SIGNS = { 'upper-end': '≥ ', 'lower-end': '≤ ' };
+const UNHEARD: Verdict['code'][] = ['modem-silent', 'modem-cut-off', 'no-recent-reading'];
 
 export const isInHome = ({ culprit }: Verdict): boolean =>
   culprit === 'device' || culprit === 'wifi' || culprit === 'repeater';
@@ -125,8 +122,7 @@ export function useVerdictWords(nameOf?: (mac: string) => string | null): Verdic
       if (!since) return null;
       const when = format.dateTime(since);
       if (code === 'healthy') return t('verdict.connectedSince', { when });
-      const unheard = code === 'modem-silent' || code === 'no-recent-reading';
-      return t(unheard ? 'verdict.lastHeard' : 'verdict.since', { when });
+      return t(UNHEARD.includes(code) ? 'verdict.lastHeard' : 'verdict.since', { when });
     },
     step({ nextStep, findings }) {
       if (!nextStep) return null;
@@ -137,21 +133,6 @@ export function useVerdictWords(nameOf?: (mac: string) => string | null): Verdic
       const [label, path] = screen;
       const href = label === 'device' ? `${path}/${findings[0]?.subject?.id}` : path;
       return { advice, action: { label: t(`action.${label}`), href } };
-    },
-    figure({ id, value, bound }) {
-      const unit = FIGURE_UNITS[id];
-      const written = {
-        kbps: () => format.rate(value),
-        count: () => format.number(value, 0),
-        '%': () => format.percent(value),
-        dB: () => format.unit(value, unit),
-        dBm: () => format.unit(value, unit),
-      }[unit]();
-      return {
-        label: t(`figure.${id}.label`),
-        value: (bound ? BOUND_SIGNS[bound] : '') + written,
-        explanation: t(`figure.${id}.about`),
-      };
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { Capability, Source } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
 import { chooseRoute, remoteSnapshotQuery } from '@/services/modem.service';
-import { modeOf, readsLocally, useModeStore, type Mode } from '@/stores/mode.store';
+import { isAtHome, modeOf, readsLocally, useModeStore, type Mode } from '@/stores/mode.store';
 import { useLine } from '../session/useLine';
 
 export interface Connection {
@@ -25,7 +25,7 @@ export function useConnection(): Connection {
   const backendUp = state.backend === 'up';
   return {
     mode: modeOf(state),
-    atHome: state.lan.status === 'local' || state.lan.status === 'no-login',
+    atHome: isAtHome(state),
     backendUp,
     canAct: readsLocally(state) || (backendUp && line.managed),
     routeFor: (capability) => chooseRoute(capability, state, remoteCapabilities),

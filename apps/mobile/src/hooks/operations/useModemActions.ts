@@ -16,7 +16,8 @@ export interface ModemActionsState extends Pick<
   OperationControl,
   'operation' | 'running' | 'starting' | 'error' | 'dismiss'
 > {
-  offer: FirmwareOffer | null;
+  /** Undefined while nothing says whether there is one. */
+  offer: FirmwareOffer | null | undefined;
   canRestart: OperationAbility;
   canUpdate: OperationAbility;
   restart(): Promise<void>;
@@ -27,15 +28,15 @@ export interface ModemActionsState extends Pick<
 const askToNotify = (): void => inBackground(allowNotifications(), 'allow notifications');
 
 /** The operator's catalogue comes first; at home, what the modem has found by itself also counts. */
-function useFirmwareOffer(): FirmwareOffer | null {
+function useFirmwareOffer(): FirmwareOffer | null | undefined {
   const installed = useSnapshot().snapshot?.modem?.firmware;
-  const listed = useOperationStatus().firmware;
+  const listed = useOperationStatus()?.firmware;
   const facts = useRouteFacts();
   if (listed && listed.version !== installed) return listed;
   const version = facts.foundFirmware;
-  if (!version || version === installed) return null;
-  const atHand = routeForRequest({ kind: 'firmware', version }, facts) === 'local';
-  return atHand ? { version, notes: null } : null;
+  const atHand = version && routeForRequest({ kind: 'firmware', version }, facts) === 'local';
+  if (atHand && version !== installed) return { version, notes: null };
+  return listed === undefined ? undefined : null;
 }
 
 export function useModemActions(): ModemActionsState {
@@ -70,9 +71,7 @@ export function useModemActions(): ModemActionsState {
       message: [t('actions.confirmUpdate.message'), notes].filter(Boolean).join('\n\n'),
       confirmLabel: t('actions.confirmUpdate.confirm'),
     });
-    if (agreed && (await start({ kind: 'firmware', version }))) {
-      askToNotify();
-    }
+    if (agreed && (await start({ kind: 'firmware', version }))) askToNotify();
   }
 
   async function retry(): Promise<void> {

@@ -4,8 +4,8 @@ import { operationStatusQuery } from '@/services/server-operations.service';
 import { useLine } from '../session/useLine';
 import { useVisible } from '../useVisible';
 
-/** The line's timers and firmware offer. It polls only while a timer is at its end. */
-export function useOperationStatus(): Omit<OperationStatus, 'operations'> {
+/** The line's timers and firmware offer, once known. It polls only while a timer is at its end. */
+export function useOperationStatus(): Omit<OperationStatus, 'operations'> | undefined {
   const { id } = useLine();
   const { data } = useQuery({
     ...operationStatusQuery(id),
@@ -16,5 +16,5 @@ export function useOperationStatus(): Omit<OperationStatus, 'operations'> {
       return ends.length > 0 && Math.max(OPERATION_POLL_MS, untilFirst);
     },
   });
-  return data ?? { timers: [], firmware: null };
+  return data;
 }

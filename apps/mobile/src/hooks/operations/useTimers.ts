@@ -10,7 +10,7 @@ export interface Timers {
 }
 
 export function useTimers(): Timers {
-  const { timers } = useOperationStatus();
+  const timers = useOperationStatus()?.timers ?? [];
   const facts = useRouteFacts();
   return {
     endsAt: (target) => timers.find((timer) => timer.target === target)?.endsAt ?? null,

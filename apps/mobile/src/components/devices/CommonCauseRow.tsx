@@ -1,0 +1,30 @@
+import type { DeviceEntry, Finding } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGivenNames } from '@/hooks/devices/useGivenNames';
+import { useVerdictWords } from '@/hooks/line/useVerdictWords';
+import { HintRow } from './HintRow';
+
+interface CommonCauseRowProps {
+  cause: Finding;
+  entry: DeviceEntry;
+}
+
+/** On a device's screen, what slows it along with all the others. */
+export function CommonCauseRow({ cause, entry }: CommonCauseRowProps): ReactElement {
+  const { t } = useTranslation('devices');
+  const words = useVerdictWords(useGivenNames()).finding(cause);
+  const hog = cause.subject?.id;
+  if (hog && entry.macs.includes(hog)) {
+    return <HintRow icon="warning" tone="warn" title={t('cause.itself')} detail={words.detail} />;
+  }
+  return (
+    <HintRow
+      icon="warning"
+      tone="warn"
+      title={words.title}
+      detail={t('cause.shared')}
+      href={hog ? `/modem/device/${hog}` : '/modem/line'}
+    />
+  );
+}
