@@ -110,6 +110,7 @@ test('at home, a modem with no LAN driver is woken, and known to be on when its 
   await expect(modeBadge(page)).toContainText('Local');
   await line.flip('line', 'cut');
   await expect(verdict(page)).toContainText('Your modem is on, but', { timeout: 70_000 });
+  await expect(shown(page, 'Not answering', { exact: true })).toBeVisible();
 
   await exactButton(page, 'Get help').click();
   await expect(page).toHaveURL(/\/support\/diagnose/);

@@ -40,6 +40,13 @@ function overflowing() {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
+/** Runs in the page: the icon font holds only the names in use, and any other is drawn as "?". */
+const missingIcons = () =>
+  [...document.querySelectorAll('[dir=auto]')]
+    .filter((element) => /material/i.test(getComputedStyle(element).fontFamily))
+    .filter((element) => element.textContent === '?')
+    .map((element) => element.parentElement.parentElement.textContent);
+
 async function seriousFaults(page) {
   // The page has no frames, so axe need not open a second page to merge their results.
   const { violations } = await new AxeBuilder({ page })
@@ -67,6 +74,7 @@ export async function inspect(page, name) {
   }
 
   expect.soft(await page.evaluate(overflowing), `${name}: overflow`).toEqual([]);
+  expect.soft(await page.evaluate(missingIcons), `${name}: icons`).toEqual([]);
   const words = await page.locator('body').ariaSnapshot();
   expect.soft(words.match(RAW_TEXT), `${name}: raw text`).toBeNull();
 }

@@ -55,7 +55,7 @@ export function readingTimeMs(reading: Reading): number | null {
   return partObservedMs(reading, 'line') ?? (times.length ? Math.max(...times) : null);
 }
 
-function present(reading: Reading, facts: LineFacts, nowMs: number): Situation {
+function present(reading: Reading, facts: LineFacts, nowMs: number, isOn: boolean): Situation {
   const ageMs = (part: PartName): number => nowMs - (partObservedMs(reading, part) ?? nowMs);
   const isLocal = (part: PartName): boolean => reading.parts[part]?.source === 'local';
   const silent = facts.contact === 'silent';
@@ -73,6 +73,7 @@ function present(reading: Reading, facts: LineFacts, nowMs: number): Situation {
     repeaters: current('repeaters'),
     facts,
     nowMs,
+    isOn,
   };
 }
 
@@ -82,8 +83,8 @@ const isHeard = ({ modem, line, networks, devices }: Situation): boolean =>
 /** A session proves the link under it, even where the modem does not report that link. */
 const isLinkKnown = ({ line }: Situation): boolean => Boolean(line?.state ?? line?.online);
 
-function find(situation: Situation, reading: Reading, isOn: boolean): Finding[] {
-  const { facts, line } = situation;
+function find(situation: Situation, reading: Reading): Finding[] {
+  const { facts, line, isOn } = situation;
   if (isRestarting(situation)) {
     if (isBackFromRestart(situation)) return fault('connecting');
     return fault('restarting', [], { since: facts.restartAskedAt });
@@ -109,7 +110,7 @@ function isSeen(link: ChainLink, situation: Situation): boolean {
     device: devices,
     wifi: isWifiMeasured(situation),
     repeater: repeaters?.some(({ online }) => online),
-    modem: isHeard(situation),
+    modem: isHeard(situation) || situation.isOn,
     line: isLinkKnown(situation),
     operator: line?.online && !isLinkLost(line),
   };
@@ -133,10 +134,7 @@ function connectedSince({ line, nowMs }: Situation, reading: Reading): string | 
     : toInstant(readAt - uptimeS * SECOND);
 }
 
-/**
- * Says where between the customer and the Internet the problem is, or that it cannot tell.
- * `isOn`: the modem answers this phone at home, even if it cannot be read there.
- */
+/** Says where between the customer and the Internet the problem is, or that it cannot tell. */
 export function judgeLine(
   reading: Reading,
   known: LineFacts | null,
@@ -144,8 +142,8 @@ export function judgeLine(
   isOn: boolean = false,
 ): Verdict {
   const facts = known ?? UNKNOWN_FACTS;
-  const situation = present(reading, facts, nowMs);
-  const findings = [...areaOutage(situation), ...find(situation, reading, isOn)]
+  const situation = present(reading, facts, nowMs, isOn);
+  const findings = [...areaOutage(situation), ...find(situation, reading)]
     .map((finding) => ({ ...finding, since: finding.since ?? facts.since[finding.code] ?? null }))
     .sort((a, b) => rank(a) - rank(b));
   const chain = CHAIN_LINKS.filter((link) => link !== 'repeater' || reading.repeaters?.length).map(

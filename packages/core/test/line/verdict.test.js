@@ -147,6 +147,7 @@ describe('a reading of the past', () => {
     expect(judgeLine(reading, { ...UNKNOWN_FACTS, ...silent }, NOW, true)).toMatchObject({
       code: 'modem-cut-off',
       nextStep: 'check-cables',
+      chain: expect.arrayContaining([{ link: 'modem', state: 'ok' }]),
     });
   });
 

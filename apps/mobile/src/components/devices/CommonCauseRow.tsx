@@ -13,16 +13,16 @@ interface CommonCauseRowProps {
 /** On a device's screen, what slows it along with all the others. */
 export function CommonCauseRow({ cause, entry }: CommonCauseRowProps): ReactElement {
   const { t } = useTranslation('devices');
-  const words = useVerdictWords(useGivenNames()).finding(cause);
+  const { title } = useVerdictWords(useGivenNames()).finding(cause);
   const hog = cause.subject?.id;
   if (hog && entry.macs.includes(hog)) {
-    return <HintRow icon="warning" tone="warn" title={t('cause.itself')} detail={words.detail} />;
+    return <HintRow icon="warning" tone="warn" title={t('cause.itself')} detail={t('cause.stopIt')} />;
   }
   return (
     <HintRow
       icon="warning"
       tone="warn"
-      title={words.title}
+      title={title}
       detail={t('cause.shared')}
       href={hog ? `/modem/device/${hog}` : '/modem/line'}
     />

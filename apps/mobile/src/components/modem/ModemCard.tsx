@@ -29,17 +29,19 @@ interface Props {
 }
 
 export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
-  const { t } = useTranslation(['shell', 'common', 'line']);
+  const { t } = useTranslation(['shell', 'common']);
   const format = useFormat();
   const { mode } = useConnection();
   const { modem, line, parts, verdict } = snapshot;
 
-  const answering = mode === 'local' || (mode === 'remote' && facts?.contact !== 'silent');
+  const silent =
+    verdict.code === 'modem-cut-off' || (mode === 'remote' && facts?.contact === 'silent');
+  const answering = !silent && (mode === 'local' || mode === 'remote');
   const current = answering && verdict.code !== 'no-recent-reading';
   const down = line && isLineOffline(line);
   const reported = down ? 'noInternet' : line ? 'online' : 'unknown';
-  const state =
-    busy ?? (current ? reported : mode === 'remote' && !answering ? 'offline' : 'unknown');
+  const unheard = verdict.code === 'restarting' ? 'restarting' : 'offline';
+  const state = busy ?? (current ? reported : silent ? unheard : 'unknown');
   const live =
     mode === 'local' && parts.traffic?.source === 'local' && parts.line?.source === 'local';
   const readAt = readingTimeMs(snapshot);
@@ -69,7 +71,6 @@ export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
           {live ? t('home.live') : readAt && t('home.readAt', { time: format.ago(readAt) })}
         </Text>
       </View>
-      {busy === 'restarting' && <Text muted>{t('line:finding.restarting.detail')}</Text>}
       {!busy && (
         <StatGrid>
           <Stat

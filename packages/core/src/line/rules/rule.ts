@@ -7,6 +7,8 @@ import type { Finding, FindingCode } from '../verdict';
 export interface Situation extends Omit<PartValues, 'voice' | 'usb'> {
   facts: LineFacts;
   nowMs: number;
+  /** The modem answers this phone at home, even if it cannot be read there. */
+  isOn: boolean;
 }
 
 export type Rule = (situation: Situation) => Finding[];
