@@ -1,4 +1,5 @@
 // What a verdict means for a single device.
+import { isDeviceOnline, type DeviceReading } from '../modem';
 import { FINDINGS, type Finding, type FindingCode, type Verdict } from './verdict';
 
 const FULL_LINE: FindingCode[] = ['device-saturating', 'line-busy', 'line-full'];
@@ -12,6 +13,13 @@ function isUpstreamFault({ code, severity }: Finding): boolean {
   return severity === 'fault' && (upstream || code === 'modem-reboots');
 }
 
-/** What holds every device back, however good its Wi-Fi: a fault upstream, or else a full line. */
-export const commonCause = (verdict: Verdict): Finding | null =>
-  verdict.findings.find(isUpstreamFault) ?? fullLineFinding(verdict);
+/**
+ * What holds a device back, however good its own connection: a fault upstream, or else a full line.
+ * For one that is not connected, only the Wi-Fi being off.
+ */
+export function commonCause(verdict: Verdict, device: DeviceReading | null): Finding | null {
+  const { findings } = verdict;
+  if (!device || device.blocked) return null;
+  if (isDeviceOnline(device)) return findings.find(isUpstreamFault) ?? fullLineFinding(verdict);
+  return findings.find(({ code }) => code === 'wifi-off' && device.link !== 'cable') ?? null;
+}

@@ -120,12 +120,19 @@ test('two faults are both marked, and the upstream one is explained', () => {
 
 test('what holds every device back is a fault upstream, else a full line, and never Wi-Fi', () => {
   const devices = [...counted, deviceOf(3, { rssiDbm: -84 })];
-  const cause = (line, facts) => commonCause(judge({ line, devices }, facts))?.code;
+  const cause = (line, facts) => commonCause(judge({ line, devices }, facts), devices[1])?.code;
   const full = { load: load(93, 90) };
   expect(cause(DSL)).toBeUndefined();
   expect(cause(DSL, { crcPer15Min: 40 })).toBeUndefined();
   expect(cause(DSL, full)).toBe('device-saturating');
   expect(cause({ ...DSL, snrDownDb: 2 }, full)).toBe('low-margin');
+});
+
+test('Wi-Fi that is off explains an absent device, unless it uses a cable', () => {
+  const verdict = judge({ line: DSL, networks: [{ band: '5', main: true, enabled: false }] });
+  const absent = (link) => commonCause(verdict, deviceOf(1, { active: false, link }));
+  expect(absent('wifi').code).toBe('wifi-off');
+  expect(absent('cable')).toBeNull();
 });
 
 test('Wi-Fi whose signals the modem does not report is not called fine', () => {

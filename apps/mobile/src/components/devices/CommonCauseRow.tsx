@@ -15,8 +15,11 @@ export function CommonCauseRow({ cause, entry }: CommonCauseRowProps): ReactElem
   const { t } = useTranslation('devices');
   const { title } = useVerdictWords(useGivenNames()).finding(cause);
   const hog = cause.subject?.id;
+  const screen = cause.code === 'wifi-off' ? '/modem/wifi' : '/modem/line';
   if (hog && entry.macs.includes(hog)) {
-    return <HintRow icon="warning" tone="warn" title={t('cause.itself')} detail={t('cause.stopIt')} />;
+    return (
+      <HintRow icon="warning" tone="warn" title={t('cause.itself')} detail={t('cause.stopIt')} />
+    );
   }
   return (
     <HintRow
@@ -24,7 +27,7 @@ export function CommonCauseRow({ cause, entry }: CommonCauseRowProps): ReactElem
       tone="warn"
       title={title}
       detail={t('cause.shared')}
-      href={hog ? `/modem/device/${hog}` : '/modem/line'}
+      href={hog ? `/modem/device/${hog}` : screen}
     />
   );
 }

@@ -65,7 +65,7 @@ export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement 
         entry={entry}
         isThisPhone={isThisPhone}
         advice={adviseDevice(entry, repeater, activity?.weakSpell ?? null)}
-        cause={snapshot && commonCause(snapshot.verdict)}
+        cause={snapshot && commonCause(snapshot.verdict, reading)}
       />
       {record?.today && <TrafficCard entry={entry} />}
       {!record?.today && reading?.rxBytes === null && directory.isSuccess && (

@@ -55,7 +55,7 @@ export function DeviceHero({ entry, isThisPhone, advice, cause }: DeviceHeroProp
           </View>
         </View>
       </View>
-      {cause && entry.online && !entry.blocked && <CommonCauseRow cause={cause} entry={entry} />}
+      {cause && <CommonCauseRow cause={cause} entry={entry} />}
       {advice.map((each) => (
         <AdviceRow key={each.code} advice={each} room={entry.room} />
       ))}
