@@ -30,10 +30,14 @@ const wantsDevices = (paths: readonly string[]): boolean =>
 /** The paths that show which rows hold devices, for a read that wants none. */
 export function rowProbes(paths: readonly string[]): string[] {
   if (wantsDevices(paths)) return [];
-  return DEVICE_HOLDERS.flatMap(({ table }) =>
-    Array.from({ length: PROBED_ROWS }, (_, index) => `${table}.${index + 1}._object`),
-  );
+  return DEVICE_HOLDERS.flatMap(({ table, count }) => [
+    `${count}._value`,
+    ...Array.from({ length: PROBED_ROWS }, (_, index) => `${table}.${index + 1}._object`),
+  ]);
 }
+
+const hasEveryRow = (root: Branch, { table, count }: DeviceHolder): boolean =>
+  rows(root, `${table}.*`).length === number(root, count);
 
 export interface NamedRows {
   paths: readonly string[];
@@ -41,14 +45,15 @@ export interface NamedRows {
   isWhole(found: Branch): boolean;
 }
 
-/** Puts the rows that `rowProbes` found in place of `*`, as far as a query has room for them. */
+/** Where `rowProbes` found all of a table's rows, and a query has room, puts them in place of `*`. */
 export function nameRows(wanted: readonly string[], probed: Branch): NamedRows {
   let paths = wanted;
   const named: DeviceHolder[] = [];
   for (const holder of DEVICE_HOLDERS) {
     const any = `${holder.table}.*`;
     const known = rows(probed, any);
-    if (!known.length || !paths.some((path) => path.startsWith(any))) continue;
+    if (!known.length || !hasEveryRow(probed, holder)) continue;
+    if (!paths.some((path) => path.startsWith(any))) continue;
     const byRow = paths.flatMap((path) =>
       path.startsWith(any) ? known.map((row) => row.path + path.slice(any.length)) : path,
     );
@@ -56,9 +61,5 @@ export function nameRows(wanted: readonly string[], probed: Branch): NamedRows {
     paths = byRow;
     named.push(holder);
   }
-  return {
-    paths,
-    isWhole: (found) =>
-      named.every(({ table, count }) => rows(found, `${table}.*`).length === number(found, count)),
-  };
+  return { paths, isWhole: (found) => named.every((holder) => hasEveryRow(found, holder)) };
 }

@@ -71,8 +71,11 @@ it.each([
     ...wlan(1, 6),
     ...wlan(10101, 36),
   ];
-  const { driver } = onAcs((acs) => acs.addDump(dump.join('\n')));
-  expect((await driver.read(['networks'])).networks.map(({ band }) => band)).toEqual(['2.4', '5']);
+  const rig = onAcs((acs) => acs.addDump(dump.join('\n')));
+  const read = () => rig.driver.read(['networks']);
+  expect((await read()).networks.map(({ band }) => band)).toEqual(['2.4', '5']);
+  // The rows are not fetched by name and then again whole.
+  expect((await fetchedBy(rig, read)).match(/"_value":6\b/g)).toHaveLength(1);
 });
 
 describe.skipIf(noCaptures)('a real dump', () => {
