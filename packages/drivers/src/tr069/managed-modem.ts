@@ -11,6 +11,9 @@ export const READ_GAP_MS = 1100;
 /** How long the ACS's list of an object's children is trusted. The preset renews it daily. */
 const LISTING_LASTS_MS = 2 * DAY;
 
+const SAVE_PAUSE_MS = 300;
+const MAX_SAVE_PAUSES = 10;
+
 export const findDevices = (
   nbi: Nbi,
   ids: readonly string[],
@@ -69,6 +72,16 @@ export class ManagedModem {
     return named.isWhole(found) ? found : this.#find(paths);
   }
 
+  /** GenieACS removes a finished task while it is still saving what the task read. */
+  async #savedValues(task: QueuedTask, paths: readonly string[], outline: Branch): Promise<Branch> {
+    for (let pauses = 0; ; pauses += 1) {
+      const root = await this.#values(paths, outline);
+      const saved = (toTime(root.node._lastInform) ?? task.at) >= task.at;
+      if (saved || pauses === MAX_SAVE_PAUSES) return root;
+      await this.clock.sleep(SAVE_PAUSE_MS);
+    }
+  }
+
   /** What the ACS holds, without contacting the modem. */
   async cached(paths: readonly string[]): Promise<Branch> {
     const probes = rowProbes(paths);
@@ -84,7 +97,7 @@ export class ManagedModem {
     for (let tries = 0; tries < 2; tries += 1) {
       if (tries) await this.clock.sleep(READ_GAP_MS);
       const task = await this.run({ name: 'getParameterValues', parameterNames });
-      const root = await this.#values(parameterNames, outline);
+      const root = await this.#savedValues(task, parameterNames, outline);
       const uptime = UPTIME_PATHS.map((path) => child(root, path)).find(Boolean);
       if ((readAt(uptime) ?? task.at) >= task.at) return root;
     }

@@ -94,6 +94,18 @@ describe('the cache', () => {
     expect((await driver.read(['networks'])).networks[0].ssid).toBe('Changed at the modem');
   });
 
+  it.each([
+    ['a read', 5000, 1],
+    ['the read that follows a skipped one', 200, 2],
+  ])('waits for an ACS that is slow to save %s', async (_name, sinceLastMs, tasks) => {
+    const { clock, home, link, driver } = homeOnAcs(ftthHome(), 'TR-181', 500);
+    await driver.identify();
+    await clock.advance(sinceLastMs);
+    home.setWifi('2.4', { ssid: 'Changed at the modem' });
+    expect((await driver.read(['networks'])).networks[0].ssid).toBe('Changed at the modem');
+    expect(link.requests.filter(({ body }) => body)).toHaveLength(tasks);
+  });
+
   it("tells the ACS's failure from the modem's", async () => {
     const { link, driver } = homeOnAcs(ftthHome());
     link.reachable = () => false;

@@ -2,9 +2,9 @@ import { createAcsClient } from '@modem/drivers/tr069';
 import { connectFace, createHome, createSimulatedAcs, createTestClock } from '@modem/simulator';
 
 /** An ACS and its client on a driven clock. `add` puts a modem behind it and gives the id. */
-export function onAcs(add) {
+export function onAcs(add, saveMs) {
   const clock = createTestClock();
-  const acs = createSimulatedAcs(clock);
+  const acs = createSimulatedAcs(clock, saveMs);
   const id = add(acs, clock);
   const link = connectFace(acs.face);
   const client = createAcsClient({ url: link.url, http: link.http, clock });
@@ -20,8 +20,9 @@ export function onAcs(add) {
   return { clock, acs, id, link, client, list, driver: Object.fromEntries(skipsWaits) };
 }
 
-export function homeOnAcs(spec, dataModel) {
+export function homeOnAcs(spec, dataModel, saveMs) {
   let home;
-  const rig = onAcs((acs, clock) => acs.addHome((home = createHome(spec, clock)), { dataModel }));
+  const add = (acs, clock) => acs.addHome((home = createHome(spec, clock)), { dataModel });
+  const rig = onAcs(add, saveMs);
   return { ...rig, home };
 }

@@ -40,9 +40,11 @@ function deviceId({ _OUI, _ProductClass, _SerialNumber }: Record<string, unknown
   return [_OUI, _ProductClass, _SerialNumber].map(escape).join('-');
 }
 
-export function createSimulatedAcs(clock: Clock): SimulatedAcs {
+/** `saveMs` is how long its database takes to store what a woken modem said. */
+export function createSimulatedAcs(clock: Clock, saveMs: number = 0): SimulatedAcs {
   const state: AcsState = {
     clock,
+    saveMs,
     devices: new Map(),
     stored: { files: new Map(), presets: new Map(), provisions: new Map() },
   };

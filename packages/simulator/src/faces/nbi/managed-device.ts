@@ -36,6 +36,8 @@ export class ManagedDevice {
   #bootedAt = NaN;
   #serial: unknown;
   #download: StoredTask | undefined;
+  /** What queries still see while a session is being saved. */
+  #saving: { before: ParameterNode; until: number } | undefined;
 
   constructor(
     readonly id: string,
@@ -45,6 +47,16 @@ export class ManagedDevice {
   ) {
     this.cache = { _id: id, _deviceId: cpe.identity() };
     this.catchUp();
+  }
+
+  get saved(): ParameterNode {
+    const saving = this.#saving;
+    return saving && this.clock.now() < saving.until ? saving.before : this.cache;
+  }
+
+  /** Hides the session that follows from queries for so long, though its tasks go at once. */
+  saveSlowly(ms: number): void {
+    this.#saving = { before: structuredClone(this.saved), until: this.clock.now() + ms };
   }
 
   /** Holds the session that a modem opens by itself: after a boot, and every 5 minutes. */

@@ -8,6 +8,7 @@ import type { ManagedDevice, StoredTask } from './managed-device';
 export interface AcsState {
   clock: Clock;
   devices: Map<string, ManagedDevice>;
+  saveMs: number;
   /** Files, presets and provisions, by collection and name. */
   stored: Record<'files' | 'presets' | 'provisions', Map<string, ParameterNode>>;
 }
@@ -39,7 +40,7 @@ const TASK_CHECKS = new Map<unknown, (task: ParameterNode) => boolean>([
 const wanted = (condition: unknown): unknown[] =>
   isNode(condition) && Array.isArray(condition.$in) ? condition.$in : [condition];
 
-export function createNbiFace({ clock, devices, stored }: AcsState): Face {
+export function createNbiFace({ clock, devices, stored, saveMs }: AcsState): Face {
   let taskCount = 0;
 
   const ownerOf = (taskId: string): ManagedDevice | undefined =>
@@ -57,7 +58,7 @@ export function createNbiFace({ clock, devices, stored }: AcsState): Face {
   }
 
   function documents(collection: string, filter: ParameterNode): ParameterNode[] | undefined {
-    if (collection === 'devices') return devicesFor(filter._id).map(({ cache }) => cache);
+    if (collection === 'devices') return devicesFor(filter._id).map(({ saved }) => saved);
     const taskId = typeof filter._id === 'string' ? filter._id.slice(-24) : undefined;
     const owner = taskId ? (ownerOf(taskId)?.id ?? '') : filter.device;
     if (collection === 'tasks') return devicesFor(owner).flatMap(({ tasks }) => tasks);
@@ -95,15 +96,20 @@ export function createNbiFace({ clock, devices, stored }: AcsState): Face {
     return task;
   }
 
+  function wake(device: ManagedDevice): boolean {
+    if (saveMs) device.saveSlowly(saveMs);
+    return device.connect();
+  }
+
   function postTask(id: string, { body, query }: FaceRequest): FaceReply {
     const [device] = devicesFor(id);
     if (!device) return { status: 404, body: 'No such device' };
-    if (!body) return device.connect() ? {} : { status: 504, statusText: OFFLINE, body: OFFLINE };
+    if (!body) return wake(device) ? {} : { status: 504, statusText: OFFLINE, body: OFFLINE };
     const given: unknown = JSON.parse(body);
     if (!isNode(given) || !TASK_CHECKS.get(given.name)?.(given)) return { status: 400 };
     const task = queue(device, given);
     if (!query.has('connection_request')) return json(task, 202);
-    if (!device.connect()) return { ...json(task, 202), statusText: OFFLINE };
+    if (!wake(device)) return { ...json(task, 202), statusText: OFFLINE };
     const faulted = device.faults.has(task._id);
     return faulted ? { ...json(task, 202), statusText: 'Task faulted' } : json(task);
   }
