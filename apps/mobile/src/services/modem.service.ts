@@ -128,11 +128,8 @@ export async function refreshModem(parts = EVERYDAY_PARTS): Promise<void> {
   await (readsLocally(useModeStore.getState()) ? readLocally(line.id, parts) : remote);
 }
 
-/** Has the backend read the modem at once, whichever route is in use. */
-export async function readRemotelyNow(lineId: string): Promise<void> {
-  const snapshot = await api(lineRoutes.snapshot, {
-    params: { id: lineId },
-    query: { wake: 'now' },
-  });
+/** Takes the backend's reading, whichever route is in use. `now` has it read the modem first. */
+export async function readRemotely(lineId: string, wake: 'now' | 'never'): Promise<void> {
+  const snapshot = await api(lineRoutes.snapshot, { params: { id: lineId }, query: { wake } });
   queryClient.setQueryData(remoteSnapshotQuery(lineId).queryKey, snapshot);
 }

@@ -1,8 +1,8 @@
-import type { LineService } from '@modem/core';
+import { isLineOffline, type LineService } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/hooks/modem/useConnection';
-import { useDiagnosis } from '@/hooks/support/useDiagnosis';
+import { useDiagnosis, type DiagnosisState } from '@/hooks/support/useDiagnosis';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ConnectionBanner } from '../connection/ConnectionBanner';
@@ -16,23 +16,13 @@ import { ReportButton } from './ReportButton';
 import { SolvedQuestion } from './SolvedQuestion';
 import { TvBoxes } from './TvBoxes';
 
-/** Checks, then shows the outcome, then the steps to try or the way to a technician. */
+/** Shows the outcome as soon as there is one, then the steps to try or the way to a technician. */
 export function DiagnosisFlow({ service }: { service: LineService }): ReactElement {
   const { t } = useTranslation('support');
-  const { checking, result, checkAgain } = useDiagnosis(service);
+  const { checking, checks, result, checkAgain } = useDiagnosis(service);
   const offline = useConnection().mode === 'offline';
 
-  if (checking) {
-    return (
-      <>
-        <Card>
-          <Steps steps={[{ label: t('diagnose.checking'), state: 'active' }]} />
-        </Card>
-        <SkeletonCard rows={4} />
-      </>
-    );
-  }
-  if (!result) {
+  if (!checking && !result) {
     return (
       <>
         <ErrorState message={t('diagnose.unreachable')} onRetry={checkAgain} />
@@ -40,13 +30,45 @@ export function DiagnosisFlow({ service }: { service: LineService }): ReactEleme
       </>
     );
   }
-
-  const { diagnosis, snapshot, tvBoxes } = result;
-  const { fix } = diagnosis;
+  // With the line down, the checks that need the backend may only time out.
+  const line = result?.snapshot.line;
+  const settled = !checking || (!!line && isLineOffline(line));
   return (
     <>
-      <ConnectionBanner />
-      <DiagnosisOutcome diagnosis={diagnosis} verdict={snapshot.verdict} />
+      {result && <ConnectionBanner />}
+      {result ? (
+        <DiagnosisOutcome diagnosis={result.diagnosis} verdict={result.snapshot.verdict} />
+      ) : (
+        <SkeletonCard />
+      )}
+      {result && settled && <NextSteps {...result} />}
+      {checking ? (
+        <Card testID="checks" title={t(result ? 'diagnose.stillChecking' : 'diagnose.checking')}>
+          <Steps
+            steps={checks.map(({ name, state }) => ({ label: t(`diagnose.check.${name}`), state }))}
+          />
+        </Card>
+      ) : (
+        <Button
+          variant="ghost"
+          icon="refresh"
+          label={t('diagnose.again')}
+          disabled={offline}
+          onPress={checkAgain}
+        />
+      )}
+    </>
+  );
+}
+
+function NextSteps({
+  diagnosis: { service, fix },
+  snapshot,
+  tvBoxes,
+}: NonNullable<DiagnosisState['result']>): ReactElement {
+  const { t } = useTranslation('support');
+  return (
+    <>
       {tvBoxes.length > 0 && <TvBoxes boxes={tvBoxes} />}
       {fix && <FixSteps fix={fix} />}
       {fix && <SolvedQuestion service={service} tried={fix} />}
@@ -56,13 +78,6 @@ export function DiagnosisFlow({ service }: { service: LineService }): ReactEleme
           <ReportButton service={service} />
         </Card>
       )}
-      <Button
-        variant="ghost"
-        icon="refresh"
-        label={t('diagnose.again')}
-        disabled={offline}
-        onPress={checkAgain}
-      />
     </>
   );
 }

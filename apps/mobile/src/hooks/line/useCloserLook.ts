@@ -1,6 +1,6 @@
 import { CLOSER_LOOK_MS, needsCloserLook } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
-import { readRemotelyNow } from '@/services/modem.service';
+import { readRemotely } from '@/services/modem.service';
 import { useSettled } from '@/stores/launch.store';
 import { useConnection } from '../modem/useConnection';
 import { useSnapshot } from '../modem/useSnapshot';
@@ -21,7 +21,7 @@ export function useCloserLook(active: boolean = true): boolean {
 
   const { isEnabled } = useQuery({
     queryKey: ['closer-look', id],
-    queryFn: () => readRemotelyNow(id).then(() => null),
+    queryFn: () => readRemotely(id, 'now').then(() => null),
     enabled: () =>
       watching && !!snapshot && !!facts && needsCloserLook(snapshot, facts, Date.now()),
     staleTime: CLOSER_LOOK_MS,

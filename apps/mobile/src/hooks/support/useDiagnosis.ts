@@ -8,15 +8,16 @@ import {
   type TvBox,
 } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
-import { useId } from 'react';
-import { checkLine } from '@/services/diagnosis.service';
+import { useId, useState } from 'react';
+import { checkLine, type CheckProgress } from '@/services/diagnosis.service';
 import { useModeStore } from '@/stores/mode.store';
 import { useLine } from '../session/useLine';
 import { useLineQuery } from '../useLineQuery';
 
 export interface DiagnosisState {
   checking: boolean;
-  /** Null when nothing at all is known of the modem. */
+  checks: CheckProgress['checks'];
+  /** While checking, what has been found so far. Afterwards, null if nothing at all is known. */
   result: { diagnosis: Diagnosis; snapshot: Snapshot; tvBoxes: TvBox[] } | null;
   checkAgain(): void;
 }
@@ -25,9 +26,10 @@ export interface DiagnosisState {
 export function useDiagnosis(service: LineService): DiagnosisState {
   const line = useLine();
   const probing = useModeStore(({ lan }) => lan.status === 'probing');
+  const [progress, setProgress] = useState<CheckProgress>({ checks: [], snapshot: null });
   const check = useQuery({
     queryKey: ['diagnosis', useId()],
-    queryFn: () => checkLine(line),
+    queryFn: () => checkLine(line, setProgress),
     enabled: !probing,
     staleTime: Infinity,
     gcTime: 0,
@@ -39,17 +41,20 @@ export function useDiagnosis(service: LineService): DiagnosisState {
     staleMs: 0,
   });
 
-  const snapshot = check.data;
+  const reading = check.isPending || check.isFetching;
+  const snapshot = reading ? progress.snapshot : check.data;
   const tvModels = (forTv && models.data) || [];
   return {
-    checking: check.isPending || check.isFetching || models.isLoading,
-    result: snapshot
-      ? {
-          snapshot,
-          diagnosis: diagnoseService(service, { snapshot, line, tvModels }),
-          tvBoxes: findTvBoxes(snapshot.devices ?? [], tvModels),
-        }
-      : null,
+    checking: reading || models.isLoading,
+    checks: progress.checks,
+    result:
+      snapshot && !models.isLoading
+        ? {
+            snapshot,
+            diagnosis: diagnoseService(service, { snapshot, line, tvModels }),
+            tvBoxes: findTvBoxes(snapshot.devices ?? [], tvModels),
+          }
+        : null,
     checkAgain() {
       void check.refetch();
       if (forTv) void models.refetch();
