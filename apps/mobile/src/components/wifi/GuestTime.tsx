@@ -23,8 +23,11 @@ const clockFace = (seconds: number): string =>
 export function GuestStatus({ network }: { network: Network }): ReactElement {
   const { t } = useTranslation('wifi');
   const endsAt = useGuestEnd(network);
-  const state = network.enabled ? 'on' : 'off';
   if (endsAt) return <Countdown endsAt={endsAt} />;
+  if (network.enabled === null) {
+    return <Lead title={t('guest.title')} detail={t('summary.unknown.detail')} />;
+  }
+  const state = network.enabled ? 'on' : 'off';
   return <Lead title={t(`guest.${state}.title`)} detail={t(`guest.${state}.detail`)} />;
 }
 

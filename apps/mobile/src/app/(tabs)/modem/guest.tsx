@@ -1,4 +1,4 @@
-import { mainNetwork } from '@modem/core';
+import { isDeviceOnline, mainNetwork } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
@@ -28,7 +28,7 @@ export default function GuestScreen(): ReactElement {
   const { reason } = useOperationAbility(SWITCH_ON);
   const [hours, setHours] = useState(0);
   const network = mainNetwork(wifi.networks ?? [], 'guest');
-  const guests = wifi.snapshot?.devices?.filter(({ guest, active }) => guest && active) ?? [];
+  const guests = wifi.snapshot?.devices?.filter((each) => each.guest && isDeviceOnline(each)) ?? [];
 
   function chooseHours(chosen: number): void {
     setHours(chosen);
