@@ -6,8 +6,9 @@ import { Group } from '@/components/Group';
 import { TONE_ICONS } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
+import { STATUS_TONES } from '@/components/tests/looks';
 import { useFormat } from '@/hooks/useFormat';
-import { CHECKUP_TONES, CheckupChecks, CheckupScore } from './CheckupReport';
+import { CheckupChecks, CheckupScore } from './CheckupReport';
 
 export function CheckupHistory({ results }: { results: TestResultOf<'checkup'>[] }): ReactElement {
   const { t } = useTranslation('home');
@@ -21,8 +22,8 @@ export function CheckupHistory({ results }: { results: TestResultOf<'checkup'>[]
         <Row
           key={result.id}
           testID="checkup-result"
-          icon={TONE_ICONS[CHECKUP_TONES[result.status]]}
-          tone={CHECKUP_TONES[result.status]}
+          icon={TONE_ICONS[STATUS_TONES[result.status]]}
+          tone={STATUS_TONES[result.status]}
           title={format.dateTime(result.startedAt)}
           value={t('checkup.outOf', { score: result.data.score })}
           onPress={() => setOpened(result)}

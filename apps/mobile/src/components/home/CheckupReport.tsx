@@ -7,14 +7,12 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ScoreRing } from '@/components/charts/ScoreRing';
 import { GradeBadge } from '@/components/GradeBadge';
+import { STATUS_TONES } from '@/components/tests/looks';
 import { Text } from '@/components/Text';
 import { useGivenNames } from '@/hooks/devices/useGivenNames';
 import { useVerdictWords } from '@/hooks/line/useVerdictWords';
-import { useAccount } from '@/hooks/session/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
-
-export const CHECKUP_TONES = { ok: 'good', warn: 'warn', fail: 'bad' } as const;
 
 const ICONS = { line: 'timeline', wifi: 'wifi', devices: 'devices', firmware: 'memory' } as const;
 const ADVICE_SCREENS: Record<CheckupAdvice, Href> = {
@@ -30,13 +28,11 @@ function Check({
 }): ReactElement {
   const { t } = useTranslation('home');
   const words = useVerdictWords(useGivenNames());
-  const residential = useAccount().kind === 'residential';
   const issues = [
     ...findings.map((finding) => {
       const nextStep = FINDINGS[finding.code].step;
       const step = words.step({ nextStep, findings: [finding] });
-      const action = residential || nextStep !== 'follow-outage' ? step?.action : null;
-      return { title: words.finding(finding).title, detail: step?.advice, action };
+      return { title: words.finding(finding).title, detail: step?.advice, action: step?.action };
     }),
     ...advice.map((code) => ({
       title: t(`checkup.advice.${code}.title`),
@@ -63,7 +59,9 @@ function Check({
               variant="secondary"
               label={action.label}
               onPress={() =>
-                action.href === '/modem' ? router.dismissTo(action.href) : router.push(action.href)
+                action.href === '/modem'
+                  ? router.dismissTo(action.href)
+                  : router.push(action.href, { withAnchor: true })
               }
             />
           )}
@@ -80,7 +78,7 @@ export function CheckupScore({ result }: { result: TestResultOf<'checkup'> }): R
   const partial = status === 'warn' && !data.checks.some(({ grade }) => /fair|poor/.test(grade));
   return (
     <View aria-live="polite" style={styles.score}>
-      <ScoreRing label={t('checkup.score')} score={data.score} tone={CHECKUP_TONES[status]} />
+      <ScoreRing label={t('checkup.score')} score={data.score} tone={STATUS_TONES[status]} />
       <View style={styles.words}>
         <Text variant="lead">{t(`checkup.status.${partial ? 'partial' : status}`)}</Text>
         <Text muted>{t('checkup.when', { when: format.dateTime(startedAt) })}</Text>

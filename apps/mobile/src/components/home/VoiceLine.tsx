@@ -23,7 +23,10 @@ export function VoiceLine({ account }: { account: VoiceAccount }): ReactElement 
   const shared = PARAMETERS.filter((name) => account[name])
     .map((name) => `${t(`voice.${name}`)}: ${account[name]}`)
     .join('\n');
-  const help = { label: t('voice.help'), onPress: () => router.push('/support/diagnose') };
+  const help = {
+    label: t('voice.help'),
+    onPress: () => router.push('/support/diagnose', { withAnchor: true }),
+  };
   return (
     <>
       <Banner
