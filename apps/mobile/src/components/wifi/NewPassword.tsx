@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
 import { copyText } from '@/services/share.service';
 import { Fact } from './Fact';
 
@@ -9,15 +9,13 @@ export function NewPassword({
   label,
   password,
 }: Record<'label' | 'password', string>): ReactElement {
-  const { t } = useTranslation(['wifi', 'common']);
+  const { t } = useTranslation('wifi');
   return (
     <Fact exact label={label} value={password}>
-      <Button
-        compact
-        variant="ghost"
+      <IconButton
+        tone="accent"
         icon="content-copy"
-        label={t('common:copy')}
-        accessibilityLabel={t('password.copyAction')}
+        label={t('password.copyAction')}
         onPress={() => void copyText(password)}
       />
     </Fact>
