@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { BarChart } from '@/components/charts/BarChart';
 import { dialShare } from '@/components/charts/Gauge';
 import { timeTicks, unbrokenRuns, valueTicks } from '@/components/charts/geometry';
+import { Plot } from '@/components/charts/Plot';
 import { TimeChart } from '@/components/charts/TimeChart';
 import { renderScreen } from '../support/render';
 
@@ -61,6 +62,12 @@ test('a time chart is summarised, and reads out the touched point or its absence
   expect(screen.getByText('Margin 6 dB')).toBeOnTheScreen();
   touch(name, 170);
   expect(screen.getByText('Margin No reading')).toBeOnTheScreen();
+});
+
+test('a wobble does not fill a chart that has a least span', () => {
+  const series = [{ label: 'RSRP', points: points(-87, -86, -87) }];
+  renderScreen(<TimeChart label="Signal" series={series} formatValue={formatValue} minSpan={10} />);
+  expect(screen.UNSAFE_getByType(Plot).props.ticks).toEqual([-95, -90, -85, -80]);
 });
 
 test('a bar chart tells a zero from a gap', () => {

@@ -40,6 +40,8 @@ export interface TimeChartProps {
   maxGapMs?: number;
   /** Starts the value axis at zero and fills under the line. Default: when no value is negative. */
   area?: boolean;
+  /** The least that the value axis covers, so that a wobble does not look like a swing. */
+  minSpan?: number;
   /** Dashed lines, such as a limit or the plan's rate. */
   guides?: readonly { value: number; label: string; tone?: Tone }[];
   height?: number;
@@ -54,6 +56,7 @@ export function TimeChart({
   formatValue,
   formatTime,
   maxGapMs,
+  minSpan = 0,
   guides = [],
   height = 170,
   ...props
@@ -74,7 +77,9 @@ export function TimeChart({
   const points = series.flatMap((each) => each.points);
   const times = points.map(({ at }) => at);
   const { from = lowest(times), to = highest(times), area = lowest(values) >= 0 } = props;
-  const extent = [...values, ...guides.map(({ value }) => value), ...(area ? [0] : [])];
+  const middle = (lowest(values) + highest(values)) / 2;
+  const span = [middle - minSpan / 2, middle + minSpan / 2];
+  const extent = [...values, ...span, ...guides.map(({ value }) => value), ...(area ? [0] : [])];
   const share = linearScale(from, to, 0, 1);
 
   // Untouched, or once a live chart has moved past the touch, the readout is the latest reading.

@@ -15,6 +15,7 @@ export function SignalTrace({ trace }: Pick<SignalSurvey, 'trace'>): ReactNode {
         label={t('signal.trace')}
         series={[{ label: 'RSRP', points: trace }]}
         maxGapMs={MINUTE / 2}
+        minSpan={10}
         height={130}
         formatValue={(dbm) => format.unit(dbm, 'dBm')}
         formatTime={format.timeWithSeconds}
