@@ -1,11 +1,10 @@
 // The phone's operations on each platform's code paths, against the real demo.
-import { join } from 'node:path';
 import { passphraseOf } from '@modem/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { waitFor } from '@testing-library/react-native';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import BackgroundService from 'react-native-background-actions';
-import { startDemo } from '../../../../e2e/support/demo';
+import { flip, runDemo } from '../support/demo';
 import { boot } from '@/services/boot.service';
 import { openLine } from '@/services/line-session.service';
 import { remoteSnapshotQuery } from '@/services/modem.service';
@@ -17,30 +16,19 @@ import { settleLaunch } from '@/stores/launch.store';
 import { useModeStore } from '@/stores/mode.store';
 import { knownOperations } from '@/stores/operations.store';
 
-// Under Jest, only axios's Node build reaches a real server.
-jest.mock('axios', () => {
-  const axios = jest.requireActual('../../../../node_modules/axios/dist/node/axios.cjs');
-  axios.defaults.adapter = 'http';
-  return axios;
-});
-jest.mock('@/services/api-address.service', () => ({ apiUrl: (path) => mockDemo.url + path }));
-jest.mock('socket.io-client', () => ({ io: () => ({ on() {}, emit() {}, disconnect() {} }) }));
-
 const LINE = 'home-ftth';
 const PASSWORD = 'north;south9';
 const eventually = (check) => waitFor(check, { timeout: 45_000, interval: 100 });
 const latest = () => knownOperations()[0];
 
-let mockDemo;
 let closeLine;
 
-function flip(name, value) {
-  const url = `${mockDemo.url}/demo/lines/${LINE}/switches/${name}`;
-  return require('axios').put(url, { value: String(value) });
-}
+runDemo(() => {
+  closeLine();
+  queryClient.clear();
+});
 
 beforeAll(async () => {
-  mockDemo = await startDemo(['--no-history'], join(__dirname, '../../../..'));
   let awake = false;
   BackgroundService.start.mockImplementation(async () => (awake = true));
   BackgroundService.stop.mockImplementation(async () => (awake = false));
@@ -53,12 +41,6 @@ beforeAll(async () => {
   await queryClient.prefetchQuery(remoteSnapshotQuery(LINE));
   await eventually(() => expect(useModeStore.getState().lan.status).toBe('local'));
 }, 120_000);
-
-afterAll(async () => {
-  closeLine();
-  queryClient.clear();
-  await mockDemo.stop();
-});
 
 test('a Wi-Fi change outlives the app, and its password is stored only encrypted', async () => {
   const change = { band: '5', ssid: "Ann's <R&D>", password: PASSWORD };
@@ -91,7 +73,7 @@ test('a restart keeps the app awake, refuses a second tap, and ends with a notif
     expect.objectContaining({ taskTitle: 'Restarting your modem' }),
   );
 
-  await flip('clock', 60);
+  await flip(LINE, 'clock', 60);
   await eventually(() => expect(scheduleNotificationAsync).toHaveBeenCalledTimes(1));
   expect(scheduleNotificationAsync.mock.calls[0][0].content.title).toBe('Your modem is back');
   expect(BackgroundService.isRunning()).toBe(false);

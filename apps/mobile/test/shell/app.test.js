@@ -3,28 +3,14 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { requireContext } from 'expo-router/build/testing-library/context-stubs';
 import { join } from 'node:path';
-import { startDemo } from '../../../../e2e/support/demo';
+import { runDemo } from '../support/demo';
 import { signOut } from '@/services/session.service';
 
-// Under Jest, only axios's Node build reaches a real server.
-jest.mock('axios', () => {
-  const axios = jest.requireActual('../../../../node_modules/axios/dist/node/axios.cjs');
-  axios.defaults.adapter = 'http';
-  return axios;
-});
-jest.mock('@/services/api-address.service', () => ({ apiUrl: (path) => mockDemo.url + path }));
-jest.mock('socket.io-client', () => ({ io: () => ({ on() {}, emit() {}, disconnect() {} }) }));
-
-let mockDemo;
-beforeAll(async () => {
+// Signing out closes the line, whose timers would otherwise fire in the next test file.
+runDemo(signOut);
+beforeAll(() => {
   // Real replies arrive when they will, outside any act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  mockDemo = await startDemo(['--no-history'], join(__dirname, '../../../..'));
-}, 120_000);
-afterAll(async () => {
-  // Closes the line, whose timers would otherwise fire in the next test file.
-  await signOut();
-  await mockDemo.stop();
 });
 
 const WAIT = { timeout: 40_000 };
