@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, space, TARGET, useTheme } from '@/theme';
-import type { ChoiceProps } from './choice';
+import { type ChoiceProps, radiosOf } from './choice';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,14 +12,7 @@ interface ChipsProps<Value> extends ChoiceProps<Value> {
   scroll?: boolean;
 }
 
-export function Chips<const Value>({
-  label,
-  options,
-  value,
-  onChange,
-  disabled,
-  scroll,
-}: ChipsProps<Value>): ReactElement {
+export function Chips<const Value>({ label, scroll, ...choice }: ChipsProps<Value>): ReactElement {
   const { colors } = useTheme();
   const chips = (
     <View
@@ -27,19 +20,11 @@ export function Chips<const Value>({
       aria-label={label}
       style={[styles.chips, scroll ? styles.line : styles.wrap]}
     >
-      {options.map((option) => {
-        const chosen = option.value === value;
+      {radiosOf(choice).map(({ key, chosen, control, ...option }) => {
         const color = chosen ? colors.onSolid : colors.text;
         const backgroundColor = chosen ? colors.solid : colors.field;
         return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            disabled={disabled}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
+          <Touchable key={key} {...control} style={styles.target}>
             <View style={[styles.chip, { backgroundColor, borderColor: colors.divider }]}>
               {option.icon && <Icon name={option.icon} size={18} color={color} />}
               <Text variant="label" style={[styles.label, { color }]}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ChoiceProps } from './choice';
+import { type ChoiceProps, radiosOf } from './choice';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Sheet, type SheetProps } from './Sheet';
@@ -9,39 +9,33 @@ type PickerSheetProps<Value> = ChoiceProps<Value> &
   Pick<SheetProps, 'visible' | 'title' | 'onClose'>;
 
 export function PickerSheet<const Value>({
-  options,
-  value,
-  onChange,
-  disabled,
-  ...sheet
+  visible,
+  title,
+  onClose,
+  ...choice
 }: PickerSheetProps<Value>): ReactElement {
+  function onChange(value: Value): void {
+    onClose();
+    choice.onChange(value);
+  }
   return (
-    <Sheet {...sheet}>
-      <View role="radiogroup" aria-label={sheet.title}>
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Row
-              key={String(option.value)}
-              role="radio"
-              aria-checked={chosen}
-              title={option.label}
-              subtitle={option.detail}
-              icon={option.icon}
-              disabled={disabled}
-              trailing={
-                <Icon
-                  name={chosen ? 'check-circle' : 'radio-button-unchecked'}
-                  tone={chosen ? 'accent' : undefined}
-                />
-              }
-              onPress={() => {
-                sheet.onClose();
-                onChange(option.value);
-              }}
-            />
-          );
-        })}
+    <Sheet visible={visible} title={title} onClose={onClose}>
+      <View role="radiogroup" aria-label={title}>
+        {radiosOf({ ...choice, onChange }).map(({ key, chosen, control, label, detail, icon }) => (
+          <Row
+            key={key}
+            {...control}
+            title={label}
+            subtitle={detail}
+            icon={icon}
+            trailing={
+              <Icon
+                name={chosen ? 'check-circle' : 'radio-button-unchecked'}
+                tone={chosen ? 'accent' : undefined}
+              />
+            }
+          />
+        ))}
       </View>
     </Sheet>
   );

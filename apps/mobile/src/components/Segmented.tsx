@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space, TARGET, useTheme } from '@/theme';
-import type { ChoiceProps } from './choice';
+import { type ChoiceProps, radiosOf } from './choice';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 export function Segmented<const Value>({
   label,
-  options,
-  value,
-  onChange,
-  disabled,
+  ...choice
 }: ChoiceProps<Value> & { label: string }): ReactElement {
   const { colors } = useTheme();
   return (
@@ -19,23 +16,17 @@ export function Segmented<const Value>({
       aria-label={label}
       style={[styles.track, { backgroundColor: colors.divider }]}
     >
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            disabled={disabled}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && { backgroundColor: colors.solid }]}
-          >
-            <Text variant="label" center style={chosen && { color: colors.onSolid }}>
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {radiosOf(choice).map(({ key, chosen, control, ...option }) => (
+        <Touchable
+          key={key}
+          {...control}
+          style={[styles.segment, chosen && { backgroundColor: colors.solid }]}
+        >
+          <Text variant="label" center style={chosen && { color: colors.onSolid }}>
+            {option.label}
+          </Text>
+        </Touchable>
+      ))}
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { sumOf } from '@modem/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -24,26 +25,18 @@ interface BarChartProps {
   series: readonly string[];
   bars: readonly Bar[];
   formatValue: (value: number) => string;
-  height?: number;
-  emptyMessage?: string;
 }
 
-const isKnown = ({ values }: Bar): boolean => values.some((value) => value !== null);
-const sum = (values: Bar['values']): number =>
-  values.reduce<number>((total, value) => total + (value ?? 0), 0);
+const HEIGHT = 170;
 
-export function BarChart({
-  label,
-  series,
-  bars,
-  formatValue,
-  height = 170,
-  emptyMessage,
-}: BarChartProps): ReactElement {
+const isKnown = ({ values }: Bar): boolean => values.some((value) => value !== null);
+const sum = (values: Bar['values']): number => sumOf(values.map((value) => value ?? 0));
+
+export function BarChart({ label, series, bars, formatValue }: BarChartProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [touched, setTouched] = useState<{ index: number; among: number } | null>(null);
-  if (!bars.some(isKnown)) return <EmptyPlot height={height} message={emptyMessage} />;
+  if (!bars.some(isKnown)) return <EmptyPlot height={HEIGHT} />;
 
   const chosen = touched?.among === bars.length ? touched.index : null;
   const shown = bars[chosen ?? bars.map(isKnown).lastIndexOf(true)]!;
@@ -81,7 +74,7 @@ export function BarChart({
           max: (peak.formatValue ?? formatValue)(top),
           when: peak.title ?? peak.label,
         })}
-        height={height}
+        height={HEIGHT}
         ticks={valueTicks(0, top)}
         formatValue={formatValue}
         marks={marks}

@@ -1,3 +1,4 @@
+import { clamp } from '@modem/core';
 import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
@@ -53,7 +54,7 @@ export function Plot({
   const y = linearScale(ticks[0]!, ticks.at(-1)!, bottom, TOP);
 
   function touch({ nativeEvent }: GestureResponderEvent): void {
-    onTouch(Math.min(1, Math.max(0, linearScale(left, right, 0, 1)(nativeEvent.locationX))));
+    onTouch(clamp(linearScale(left, right, 0, 1)(nativeEvent.locationX), 0, 1));
   }
 
   return (

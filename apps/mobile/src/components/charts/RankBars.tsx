@@ -1,60 +1,50 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, TARGET, type Tone, useTheme } from '@/theme';
-import { Icon, type IconName } from '../Icon';
+import { radius, space, TARGET, useTheme } from '@/theme';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { highest } from './geometry';
 
-export interface RankedItem {
+interface RankedItem {
   key: string;
   label: string;
   value: number;
-  /** Replaces the formatted value, as for "at least". */
   valueLabel?: string;
-  icon?: IconName;
-  tone?: Tone;
-  onPress?: () => void;
+  onPress(): void;
 }
 
 interface RankBarsProps {
   label: string;
   items: readonly RankedItem[];
-  formatValue: (value: number) => string;
-  /** The value of a full bar. Default: the largest. */
-  max?: number;
 }
 
-/** Labelled horizontal bars, in the order given. */
-export function RankBars({
-  label,
-  items,
-  formatValue,
-  max = highest(items.map(({ value }) => value)),
-}: RankBarsProps): ReactElement {
+/** Labelled horizontal bars, in the order given. The largest is a full bar. */
+export function RankBars({ label, items }: RankBarsProps): ReactElement {
   const { colors } = useTheme();
+  const max = highest(items.map(({ value }) => value));
   return (
     <View role="group" aria-label={label}>
-      {items.map(({ key, value, icon, tone = 'accent', onPress, ...item }) => {
-        const Frame = onPress ? Touchable : View;
-        const percent = max > 0 ? Math.min(100, (100 * value) / max) : 0;
-        return (
-          <Frame key={key} accessible style={styles.item} {...(onPress && { onPress })}>
-            <View style={styles.words}>
-              {icon && <Icon name={icon} size={18} />}
-              <Text style={styles.name}>{item.label}</Text>
-              <Text variant="label" style={styles.value}>
-                {item.valueLabel ?? formatValue(value)}
-              </Text>
-            </View>
-            <View style={[styles.track, { backgroundColor: colors.divider }]}>
-              <View
-                style={[styles.track, { width: `${percent}%`, backgroundColor: colors[tone].fill }]}
-              />
-            </View>
-          </Frame>
-        );
-      })}
+      {items.map((item) => (
+        <Touchable key={item.key} style={styles.item} onPress={item.onPress}>
+          <View style={styles.words}>
+            <Text style={styles.name}>{item.label}</Text>
+            <Text variant="label" style={styles.value}>
+              {item.valueLabel}
+            </Text>
+          </View>
+          <View style={[styles.track, { backgroundColor: colors.divider }]}>
+            <View
+              style={[
+                styles.track,
+                {
+                  width: `${max && (100 * item.value) / max}%`,
+                  backgroundColor: colors.accent.fill,
+                },
+              ]}
+            />
+          </View>
+        </Touchable>
+      ))}
     </View>
   );
 }

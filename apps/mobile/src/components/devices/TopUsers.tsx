@@ -37,7 +37,6 @@ export function TopUsers({ entries, lineIsFull }: TopUsersProps): ReactElement {
       ) : (
         <RankBars
           label={t('top.title')}
-          formatValue={String}
           items={top.map((entry) => ({
             key: entry.mac,
             label: words.name(entry),

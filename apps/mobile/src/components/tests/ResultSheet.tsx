@@ -1,13 +1,11 @@
-import { figureOf, gradeRsrp, gradeSinr, type TestResult } from '@modem/core';
+import type { TestResult } from '@modem/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
-import { Figure } from '../Figure';
-import { GradedFigure } from '../line/GradedFigure';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { SignalAdvice } from './signal/SignalAdvice';
+import { SignalFigures } from './signal/SignalFigures';
 import { SpotList } from './signal/SpotList';
 import { SpeedResult } from './SpeedResult';
 import { SpeedStats } from './SpeedStats';
@@ -21,22 +19,14 @@ function Details({ result }: { result: TestResult }): ReactNode {
     case 'reach':
     case 'browse':
       return <TargetResults result={result} />;
-    case 'signal': {
-      const { rsrp, sinr, band, setup, spots } = result.data;
-      const figures = [...figureOf('rsrp', rsrp, gradeRsrp), ...figureOf('sinr', sinr, gradeSinr)];
+    case 'signal':
       return (
         <>
-          <SignalAdvice level={result.data} setup={setup} />
-          <View>
-            {figures.map((figure) => (
-              <GradedFigure key={figure.id} figure={figure} />
-            ))}
-            <Figure label={t('signal.band')} value={band} />
-          </View>
-          <SpotList spots={spots} />
+          <SignalAdvice level={result.data} setup={result.data.setup} />
+          <SignalFigures {...result.data} />
+          <SpotList spots={result.data.spots} />
         </>
       );
-    }
     case 'wifi':
       return (
         <>

@@ -42,7 +42,8 @@ export function WifiForm(props: Props): ReactElement {
   const { t } = useTranslation('wifi');
   const [generated, setGenerated] = useState(false);
   const shown = draftOf(targets, wifi.passwords);
-  const { ssid, password } = { ...shown, ...edits };
+  const draft = { ...shown, ...edits };
+  const { ssid, password } = draft;
   const unknown = targets.some(({ band }) => !wifi.passwords[band]);
   const open = targets.every(({ security }) => security === 'open');
 
@@ -84,7 +85,7 @@ export function WifiForm(props: Props): ReactElement {
           onPress={generate}
         />
       </Card>
-      <Choices {...props} draft={{ ...shown, ...edits }} />
+      <Choices {...props} draft={draft} />
     </>
   );
 }

@@ -29,6 +29,9 @@ export function useAccessPoints({ pins }: FloorPlan): AccessPoint[] {
   }, [pins, repeaters, nameOf, t]);
 }
 
+export const placedPoints = (points: AccessPoint[]): (AccessPoint & { at: PlanPoint })[] =>
+  points.flatMap(({ at, ...point }) => (at ? { ...point, at } : []));
+
 /** Where the Wi-Fi comes from. */
 export const wifiSources = (points: Pick<AccessPoint, 'at' | 'online'>[]): PlanPoint[] =>
   points.flatMap(({ at, online }) => (online && at) || []);

@@ -1,9 +1,6 @@
 import type { TicketRequest } from '@modem/core';
-import { useQuery } from '@tanstack/react-query';
-import { inBackground } from '@/services/errors.service';
-import { queryClient } from '@/services/query.service';
-import { accountStorage } from '@/services/storage.service';
 import { useLine } from '../session/useLine';
+import { store, useStored } from '../useStored';
 
 export interface ReportDraft {
   loading: boolean;
@@ -15,18 +12,6 @@ export interface ReportDraft {
 /** The line's unsent report, which stays on the phone until it is sent or discarded. */
 export function useReportDraft(): ReportDraft {
   const name = `report-draft.${useLine().id}`;
-  const { data, isPending } = useQuery({
-    queryKey: [name],
-    queryFn: () => accountStorage.get<TicketRequest>(name),
-    staleTime: Infinity,
-  });
-  return {
-    loading: isPending,
-    draft: data ?? null,
-    keep(draft) {
-      queryClient.setQueryData([name], draft);
-      const stored = draft ? accountStorage.set(name, draft) : accountStorage.remove(name);
-      inBackground(stored, 'keep a draft');
-    },
-  };
+  const draft = useStored<TicketRequest>(name);
+  return { loading: draft === undefined, draft: draft ?? null, keep: (next) => store(name, next) };
 }

@@ -5,14 +5,11 @@ import {
   wifiRoutes,
   type WifiBackupSummary,
 } from '@modem/core';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { inBackground } from '@/services/errors.service';
-import { queryClient } from '@/services/query.service';
-import { accountStorage } from '@/services/storage.service';
 import { useSnapshot } from '../modem/useSnapshot';
 import { useLine } from '../session/useLine';
 import { useLineQuery } from '../useLineQuery';
+import { store, useStored } from '../useStored';
 
 /** Serial numbers: the last modem that needed no restore, and one whose offer was declined. */
 interface Modems {
@@ -22,10 +19,7 @@ interface Modems {
 
 const storageName = (lineId: string): string => `restore-offer.${lineId}`;
 
-function remember(lineId: string, modems: Modems): void {
-  queryClient.setQueryData([storageName(lineId)], modems);
-  inBackground(accountStorage.set(storageName(lineId), modems), 'remember the modem');
-}
+const remember = (lineId: string, modems: Modems): void => store(storageName(lineId), modems);
 
 export interface RestoreOfferState {
   backup: WifiBackupSummary | null;
@@ -36,17 +30,13 @@ export interface RestoreOfferState {
 export function useRestoreOffer(eager: boolean): RestoreOfferState {
   const { id } = useLine();
   const serial = useSnapshot().snapshot?.modem?.serial ?? undefined;
-  const { data: modems } = useQuery({
-    queryKey: [storageName(id)],
-    queryFn: async () => (await accountStorage.get<Modems>(storageName(id))) ?? {},
-    staleTime: Infinity,
-  });
-  const open = !!modems && !!serial && !sameSerial(modems.declined, serial);
-  const replaced = open && serialsDiffer(modems.settled, serial);
+  const modems = useStored<Modems>(storageName(id));
+  const open = modems !== undefined && !!serial && !sameSerial(modems?.declined, serial);
+  const replaced = open && serialsDiffer(modems?.settled, serial);
   const { data, refetch } = useLineQuery(wifiRoutes.backups, { persist: true, enabled: eager });
   const backup = open ? backupToOffer(data ?? [], serial) : null;
 
-  const firstSight = open && !modems.settled;
+  const firstSight = open && !modems?.settled;
   useEffect(() => {
     if (firstSight) remember(id, { settled: serial });
   }, [id, serial, firstSight]);

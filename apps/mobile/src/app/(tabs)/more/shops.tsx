@@ -2,10 +2,9 @@ import { SHOP_QUERY_LENGTH } from '@modem/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/connection/QueryState';
-import { IconButton } from '@/components/IconButton';
 import { ShopResults } from '@/components/more/ShopResults';
 import { Screen } from '@/components/Screen';
-import { TextField } from '@/components/TextField';
+import { SearchField } from '@/components/SearchField';
 import { useShops } from '@/hooks/more/useContent';
 
 export default function ShopsScreen(): ReactElement {
@@ -15,21 +14,12 @@ export default function ShopsScreen(): ReactElement {
 
   return (
     <Screen title={t('shops.title')} onRefresh={query.refetch}>
-      <TextField
-        hideLabel
-        icon="search"
+      <SearchField
         label={t('shops.search')}
-        placeholder={t('shops.search')}
-        returnKeyType="search"
-        autoCorrect={false}
+        clearLabel={t('shops.clear')}
         maxLength={SHOP_QUERY_LENGTH}
         value={text}
-        onChangeText={setText}
-        trailing={
-          text !== '' && (
-            <IconButton plain icon="close" label={t('shops.clear')} onPress={() => setText('')} />
-          )
-        }
+        onChange={setText}
       />
       <QueryState query={query}>
         {(shops) => <ShopResults shops={shops} onChooseTown={setText} />}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Group } from '@/components/Group';
-import { Row, type RowProps } from '@/components/Row';
+import { MenuRow } from '@/components/MenuRow';
 import { Screen } from '@/components/Screen';
 import { OutageBanner } from '@/components/support/OutageBanner';
 import { useAccount } from '@/hooks/session/useAccount';
@@ -17,12 +17,8 @@ export default function SupportScreen(): ReactElement {
   const { hasTv, addressLabel } = useLine();
   const outage = useOutage().data?.outage;
   const { draft } = useReportDraft();
-  const barred = (subtitle: string): Partial<RowProps> => ({
-    subtitle,
-    tone: 'neutral',
-    disabled: true,
-  });
-  const limits = !hasFullSupport(useAccount().kind) && barred(t('residentialOnly'));
+  const barred = hasFullSupport(useAccount().kind) ? undefined : t('residentialOnly');
+  const noTv = hasTv ? undefined : t('tv.none');
 
   return (
     <Screen back={false} title={t('common:tabs.support')} subtitle={addressLabel}>
@@ -35,42 +31,13 @@ export default function SupportScreen(): ReactElement {
         />
       )}
       <Group title={t('groups.fix')}>
-        <Row
-          icon="troubleshoot"
-          title={t('diagnose.title')}
-          subtitle={t('diagnose.about')}
-          href="/support/diagnose"
-        />
-        <Row
-          icon="tv"
-          title={t('tv.title')}
-          subtitle={t('tv.about')}
-          href="/support/tv"
-          {...(!hasTv && barred(t('tv.none')))}
-          {...limits}
-        />
-        <Row
-          icon="forum"
-          title={t('assistant.title')}
-          subtitle={t('assistant.about')}
-          href="/support/assistant"
-          {...limits}
-        />
+        <MenuRow screen="support:diagnose" icon="troubleshoot" />
+        <MenuRow screen="support:tv" icon="tv" barred={barred ?? noTv} />
+        <MenuRow screen="support:assistant" icon="forum" barred={barred} />
       </Group>
       <Group title={t('groups.follow')}>
-        <Row
-          icon="assignment"
-          title={t('reports.title')}
-          subtitle={t('reports.about')}
-          href="/support/reports"
-        />
-        <Row
-          icon="cell-tower"
-          title={t('outages.title')}
-          subtitle={t('outages.about')}
-          href="/support/outages"
-          {...limits}
-        />
+        <MenuRow screen="support:reports" icon="assignment" />
+        <MenuRow screen="support:outages" icon="cell-tower" barred={barred} />
       </Group>
     </Screen>
   );

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Legend } from '@/components/charts/Legend';
 import { GRADE_TONES } from '@/components/GradeBadge';
-import { useAccessPoints, wifiSources } from '@/hooks/home/useAccessPoints';
+import { placedPoints, useAccessPoints, wifiSources } from '@/hooks/home/useAccessPoints';
 import { useTheme } from '@/theme';
 import { pinsDuring } from './drag';
 import { Pins, PlanCanvas, RoomShape, useGrid } from './PlanCanvas';
@@ -24,7 +24,7 @@ export function CoverageMap({ plan, model, onHold }: CoverageMapProps): ReactEle
   const { t } = useTranslation('home');
   const { colors } = useTheme();
   const { grid, onWidth } = useGrid(plan.rooms);
-  const placed = useAccessPoints(plan).flatMap(({ at, ...point }) => (at ? { ...point, at } : []));
+  const placed = placedPoints(useAccessPoints(plan));
   const { drag, gestures } = usePlanDrag({ plan, scene: { pins: placed }, grid, onHold });
   const pins = pinsDuring(placed, drag);
   const { cellsPerMetre, runs } = coverageHeatmap(model, wifiSources(pins), grid);

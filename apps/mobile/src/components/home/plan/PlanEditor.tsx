@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/Text';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
-import { useAccessPoints } from '@/hooks/home/useAccessPoints';
+import { placedPoints, useAccessPoints } from '@/hooks/home/useAccessPoints';
 import { toast } from '@/stores/toast.store';
 import { devicePins, pinNear, pinsDuring } from './drag';
 import { Pins, PlanCanvas, RoomShape, useGrid } from './PlanCanvas';
@@ -27,7 +27,7 @@ export function PlanEditor({ plan, entries, onEdit, ...events }: PlanEditorProps
   const selected = rooms.find(({ id }) => id === selectedId);
   const pins = [
     ...devicePins(plan, entries, words.name, grid),
-    ...useAccessPoints(plan).flatMap(({ at, ...point }) => (at ? { ...point, at } : [])),
+    ...placedPoints(useAccessPoints(plan)),
   ];
   const scene = { pins, rooms, selected };
   const { drag, gestures } = usePlanDrag({ plan, scene, grid, ...events });

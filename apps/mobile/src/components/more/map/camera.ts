@@ -11,8 +11,8 @@ export interface ShopMapProps {
 }
 
 export const MAP_HEIGHT = 300;
-export const TILE_POINTS = 256;
-export const MIN_ZOOM = Math.min(...operator.map.zooms);
+const TILE_POINTS = 256;
+const MIN_ZOOM = Math.min(...operator.map.zooms);
 export const MAX_ZOOM = Math.max(...operator.map.zooms);
 /** Keeps a pin and its name inside the frame. */
 export const MAP_MARGIN = 40;

@@ -1,18 +1,16 @@
-import { figureOf, gradeRsrp, gradeSinr, presentSignal, type SignalSetup } from '@modem/core';
+import { gradeRsrp, presentSignal, type SignalSetup } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { SignalTest } from '@/hooks/tests/useSignalTest';
 import { useTheme } from '@/theme';
 import { Card } from '../../Card';
 import { Gauge } from '../../charts/Gauge';
-import { Figure } from '../../Figure';
 import { GRADE_TONES } from '../../GradeBadge';
-import { GradedFigure } from '../../line/GradedFigure';
 import { Text } from '../../Text';
 import { Conclusion } from '../Conclusion';
 import { AimFeedback } from './AimFeedback';
 import { SignalAdvice } from './SignalAdvice';
+import { SignalFigures } from './SignalFigures';
 
 const RSRP_STOPS = [-125, -115, -105, -95, -85, -75, -65];
 
@@ -35,9 +33,6 @@ export function LiveSignalCard({
   const { level, survey, feed } = test;
   const pause = feed === 'none' || survey.state === 'live' ? 'unreachable' : survey.state;
   const present = level && presentSignal(survey.levels);
-  const figures = level
-    ? [...figureOf('rsrp', level.rsrp, gradeRsrp), ...figureOf('sinr', level.sinr, gradeSinr)]
-    : [];
 
   return (
     <Card testID="live-signal">
@@ -59,14 +54,7 @@ export function LiveSignalCard({
         color={colors[GRADE_TONES[gradeRsrp(level && level.rsrp)]].fill}
       />
       {setup === 'antenna' && level && <AimFeedback test={test} level={level} />}
-      {level && (
-        <View>
-          {figures.map((figure) => (
-            <GradedFigure key={figure.id} figure={figure} />
-          ))}
-          <Figure label={t('signal.band')} value={level.band} explanation={t('signal.bandAbout')} />
-        </View>
-      )}
+      {level && <SignalFigures {...level} />}
       {feed !== 'none' && (
         <Text variant="caption" muted center>
           {t(`signal.feed.${feed}`)}
