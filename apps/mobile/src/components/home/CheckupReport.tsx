@@ -2,7 +2,7 @@ import { FINDINGS, type CheckupAdvice, type CheckupCheck, type TestResultOf } fr
 import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ScoreRing } from '@/components/charts/ScoreRing';
@@ -74,12 +74,13 @@ function Check({
 export function CheckupScore({ result }: { result: TestResultOf<'checkup'> }): ReactElement {
   const { t } = useTranslation('home');
   const format = useFormat();
+  const { fontScale } = useWindowDimensions();
   const { status, startedAt, data } = result;
   const partial = status === 'warn' && !data.checks.some(({ grade }) => /fair|poor/.test(grade));
   return (
     <View aria-live="polite" style={styles.score}>
       <ScoreRing label={t('checkup.score')} score={data.score} tone={STATUS_TONES[status]} />
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis: 150 * fontScale }]}>
         <Text variant="lead">{t(`checkup.status.${partial ? 'partial' : status}`)}</Text>
         <Text muted>{t('checkup.when', { when: format.dateTime(startedAt) })}</Text>
       </View>
@@ -92,6 +93,6 @@ export const CheckupChecks = ({ checks }: { checks: CheckupCheck[] }): ReactElem
 
 const styles = StyleSheet.create({
   score: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
-  words: { flex: 1, minWidth: 150, gap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, gap: space.xs },
   issue: { gap: space.sm },
 });

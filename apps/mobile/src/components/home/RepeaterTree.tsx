@@ -58,8 +58,10 @@ function Branch({ branch, model }: { branch: MeshBranch; model?: string | null }
           tone={repeater?.online === false ? 'neutral' : 'accent'}
         />
         <View style={styles.words}>
-          <Text variant="heading">{name}</Text>
-          <Text variant="caption" muted>
+          <Text variant="heading" style={styles.text}>
+            {name}
+          </Text>
+          <Text variant="caption" muted style={styles.text}>
             {facts.filter((fact) => fact && fact !== name).join(' · ')}
           </Text>
           {repeater && <Backhaul repeater={repeater} />}
@@ -105,6 +107,7 @@ const STEM = TILE / 2 - 1;
 const styles = StyleSheet.create({
   node: { flexDirection: 'row', gap: space.gap },
   words: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  text: { maxWidth: '100%' },
   child: { paddingTop: space.md, paddingLeft: space.xl },
   trunk: { position: 'absolute', left: STEM, top: 0, bottom: 0, borderLeftWidth: 2 },
   fromTile: { top: TILE },

@@ -64,7 +64,7 @@ export default function WifiEditScreen(): ReactElement {
               disabled={!allowed || changes.length === 0 || !!errors.ssid || !!errors.password}
               onPress={() => change.propose({ kind: 'wifi', changes })}
             />
-            {reason && (
+            {reason && !change.running && (
               <Text variant="caption" muted center>
                 {reason}
               </Text>

@@ -4,7 +4,7 @@ import type { PlanRect, Room, RoomDraft } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { z } from 'zod';
 import { Banner } from '@/components/Banner';
 import { Button, ButtonRow } from '@/components/Button';
@@ -15,6 +15,8 @@ import { confirm } from '@/stores/confirm.store';
 import { space } from '@/theme';
 
 const MEASURES = ['w', 'h', 'x', 'y'] as const;
+/** The room that the longest label needs at normal text size. */
+const LABEL_WIDTH = 120;
 const typed = z.string().transform((text) => (text.trim() ? Number(text) : NaN));
 const formSchema = z
   .object({ name: z.string(), x: typed, y: typed, w: typed, h: typed })
@@ -32,6 +34,7 @@ interface RoomSheetProps {
 export function RoomSheet({ room, rect, rooms, onClose }: RoomSheetProps): ReactElement {
   const { t } = useTranslation(['home', 'common']);
   const changes = usePlanChanges();
+  const { fontScale } = useWindowDimensions();
   const [failure, setFailure] = useState<unknown>();
   const [warned, setWarned] = useState(false);
   const { control, handleSubmit, formState, setError } = useForm({
@@ -110,7 +113,7 @@ export function RoomSheet({ room, rect, rooms, onClose }: RoomSheetProps): React
       />
       <View style={styles.measures}>
         {MEASURES.map((key) => (
-          <View key={key} style={styles.measure}>
+          <View key={key} style={[styles.measure, { minWidth: LABEL_WIDTH * fontScale }]}>
             <FormField
               control={control}
               name={key}

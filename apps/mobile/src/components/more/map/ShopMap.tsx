@@ -59,7 +59,14 @@ export function ShopMap({ towns, onChoose }: ShopMapProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { height: MAP_HEIGHT, overflow: 'hidden' },
+  // Any wider, and a tablet would show where the tiles end.
+  map: {
+    width: '100%',
+    maxWidth: 520,
+    height: MAP_HEIGHT,
+    alignSelf: 'center',
+    overflow: 'hidden',
+  },
   pin: { position: 'absolute', width: TARGET, height: TARGET, alignItems: 'center' },
   name: { width: NAME_WIDTH, marginTop: -2, pointerEvents: 'none' },
 });

@@ -39,7 +39,7 @@ export function AimFeedback({
       <View aria-live="polite" style={[styles.trend, { backgroundColor: colors[tone].tint }]}>
         <Icon name={icon} tone={tone} size={40} />
         <View style={styles.words}>
-          <Text variant="title" tone={tone}>
+          <Text variant="title" tone={tone} maxFontSizeMultiplier={1.3}>
             {t(`signal.trend.${trend}`)}
           </Text>
           {best && (
