@@ -7,7 +7,7 @@ import BackgroundService from 'react-native-background-actions';
 import { flip, runDemo } from '../support/demo';
 import { boot } from '@/services/boot.service';
 import { openLine } from '@/services/line-session.service';
-import { remoteSnapshotQuery } from '@/services/modem.service';
+import { remoteSnapshotQuery, routeFor } from '@/services/modem.service';
 import { startOperation } from '@/services/operations.service';
 import { passphrasesQuery } from '@/services/passphrases.service';
 import { queryClient } from '@/services/query.service';
@@ -61,6 +61,8 @@ test('a Wi-Fi change outlives the app, and its password is stored only encrypted
 }, 120_000);
 
 test('a restart keeps the app awake, refuses a second tap, and ends with a notification', async () => {
+  // On a busy machine, the Wi-Fi change before this can leave the phone with no route for a moment.
+  await eventually(() => expect(routeFor('restart')).toBe('local'));
   const taps = await Promise.allSettled([1, 2].map(() => startOperation({ kind: 'restart' })));
   expect(taps).toMatchObject([
     { value: { state: 'running' } },
