@@ -49,6 +49,8 @@ export interface TimeChartProps {
 }
 
 const TIME_LABEL_WIDTH = 56;
+/** An empty chart takes the legend's room too, so that nothing moves when a reading comes. */
+const LEGEND_HEIGHT = 44;
 
 export function TimeChart({
   label,
@@ -72,7 +74,9 @@ export function TimeChart({
     return { ...each, runs, color, values: runs.flat().map(({ value }) => value) };
   });
   const values = lines.flatMap((line) => line.values);
-  if (values.length === 0) return <EmptyPlot height={height} message={props.emptyMessage} />;
+  if (values.length === 0) {
+    return <EmptyPlot height={height + LEGEND_HEIGHT} message={props.emptyMessage} />;
+  }
 
   const points = series.flatMap((each) => each.points);
   const times = points.map(({ at }) => at);

@@ -8,11 +8,15 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { Gauge } from '../charts/Gauge';
 import { Segmented } from '../Segmented';
+import { Skeleton } from '../Skeleton';
 import { Steps } from '../Steps';
 import { Text } from '../Text';
 import { LiveSpeed } from './LiveSpeed';
 import { TEST_ICONS } from './looks';
 import { SpeedResult } from './SpeedResult';
+
+/** Of the card's contents before a test, at home. */
+const IDLE_HEIGHT = 405;
 
 function ModemSteps({ phase }: { phase: SpeedPhase }): ReactElement {
   const { t } = useTranslation('tests');
@@ -33,6 +37,8 @@ export function SpeedTestCard({ test, busy }: { test: SpeedTest; busy: boolean }
   const { t } = useTranslation(['tests', 'common']);
   const words = useTestWords();
   const { place, places, progress, result, expected, obstacle, error } = test;
+  const idle = !progress && !result;
+  const learning = !place && !obstacle;
 
   const cancel = <Button variant="secondary" label={t('common:cancel')} onPress={test.cancel} />;
   const inDoubt = result?.ranOn === 'phone' && result.status !== 'ok';
@@ -87,7 +93,8 @@ export function SpeedTestCard({ test, busy }: { test: SpeedTest; busy: boolean }
       {!progress && error && <Banner tone="bad" title={t('failed')} message={error} />}
       {!progress && !place && obstacle && <Banner tone="neutral" message={obstacle} />}
       {!progress && result && <SpeedResult result={result}>{start}</SpeedResult>}
-      {!progress && !result && (
+      {idle && learning && <Skeleton height={IDLE_HEIGHT} />}
+      {idle && !learning && (
         <>
           {expected && (
             <Text muted center>
