@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton } from '@/components/IconButton';
-import { TextField } from '@/components/TextField';
+import { SearchField } from '@/components/SearchField';
 
 interface DeviceSearchProps {
   query: string;
@@ -11,22 +10,13 @@ interface DeviceSearchProps {
 export function DeviceSearch({ query, onChange }: DeviceSearchProps): ReactElement {
   const { t } = useTranslation('devices');
   return (
-    <TextField
-      hideLabel
-      icon="search"
+    <SearchField
       label={t('search.label')}
       placeholder={t('search.placeholder')}
-      autoCapitalize="none"
-      autoCorrect={false}
-      returnKeyType="search"
+      clearLabel={t('search.clear')}
       maxLength={100}
       value={query}
-      onChangeText={onChange}
-      trailing={
-        query !== '' && (
-          <IconButton plain icon="close" label={t('search.clear')} onPress={() => onChange('')} />
-        )
-      }
+      onChange={onChange}
     />
   );
 }
