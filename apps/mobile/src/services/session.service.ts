@@ -33,6 +33,10 @@ async function forgetAccount(): Promise<void> {
   await accountStorage.wipe();
 }
 
+/** The account's lines, as last heard from the backend. */
+export const knownLines = (): Line[] =>
+  queryClient.getQueryData(routeKey(accountRoutes.lines)) ?? [];
+
 /** Keeps the chosen line if the account still has it, and skips the picker for a single line. */
 export function settleLine(lines: Line[]): void {
   const chosen = useLineStore.getState().line;

@@ -1,6 +1,9 @@
+import { accountRoutes } from '@modem/core';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
+import { notify } from '@/services/notifications.service';
 import '@/services/push-task.service';
+import { queryClient, routeKey } from '@/services/query.service';
 import { accountStorage } from '@/services/storage.service';
 import { onNoticeTapped } from '@/services/system-notices.service';
 import { useSessionStore } from '@/stores/session.store';
@@ -36,6 +39,17 @@ test('a closed app catches up in the background, and notifies once', async () =>
     body: 'A visit has been scheduled.',
     data: { href: '/support/report/t1', lineId: 'line' },
   });
+});
+
+test('a notification names its line where the account has several', async () => {
+  queryClient.setQueryData(routeKey(accountRoutes.lines), [
+    { id: 'town', addressLabel: 'Via Roma 1', technology: 'FTTC' },
+    { id: 'lake', addressLabel: 'Via del Lago 2', technology: 'FWA' },
+  ]);
+  await notify({ title: 'Your modem is back', body: 'It is online.' }, 'lake');
+  expect(Notifications.scheduleNotificationAsync.mock.lastCall[0].content.body).toBe(
+    'Via del Lago 2 · FWA: It is online.',
+  );
 });
 
 test('the tap that launched the app opens its screen', () => {

@@ -1,13 +1,11 @@
-import { accountRoutes, type Line } from '@modem/core';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { queryClient, routeKey } from '@/services/query.service';
+import { knownLines } from '@/services/session.service';
 import { onNoticeTapped } from '@/services/system-notices.service';
 import { currentLine, useLineStore } from '@/stores/line.store';
 
 function open(href: string, lineId?: string): void {
-  const lines = queryClient.getQueryData<Line[]>(routeKey(accountRoutes.lines));
-  const line = lines?.find(({ id }) => id === lineId);
+  const line = knownLines().find(({ id }) => id === lineId);
   if (line && line.id !== currentLine()?.id) useLineStore.setState({ line });
   // The tabs of another line must mount before they can be navigated.
   setTimeout(() => router.navigate(href, { withAnchor: true }));
