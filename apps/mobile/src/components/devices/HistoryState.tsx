@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Skeleton } from '@/components/Skeleton';
 
-const CHART_HEIGHT = 218;
+const CHART_HEIGHT = 214;
 
 interface HistoryStateProps {
   query: UseQueryResult<DevicePoint[]>;

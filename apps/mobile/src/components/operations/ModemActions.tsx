@@ -37,7 +37,9 @@ export function ModemActions(): ReactElement {
       {idle && (
         <>
           {offer && <Text muted>{t('actions.offered', { version: offer.version })}</Text>}
-          {offer === null && backendUp && !operation && <Text muted>{t('actions.none')}</Text>}
+          {!offer && backendUp && !operation && (
+            <Text muted>{t(offer === null ? 'actions.none' : 'actions.unknown')}</Text>
+          )}
           <ButtonRow>
             <Button
               label={t('actions.restart')}

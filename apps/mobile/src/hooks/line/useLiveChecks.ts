@@ -28,6 +28,6 @@ export function useLiveChecks(verdict: Verdict, closely: boolean): LiveChecks {
     spot === 'dns' ? dns === 'awaited' : !facts || (spot === 'load' && lookingCloser);
   return {
     unchecked: unchecked.filter((spot) => !isAwaited(spot)),
-    underWay: unchecked.some(isAwaited),
+    underWay: lookingCloser || unchecked.some(isAwaited),
   };
 }
