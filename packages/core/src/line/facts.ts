@@ -32,7 +32,7 @@ export const MIN_LOAD_SPELL_MS = 10 * SECOND;
 const rates = { downBytesPerS: z.number().nullable(), upBytesPerS: z.number().nullable() };
 
 /** Mean traffic between the last two readings: the line's, and its busiest devices'. */
-export const lineLoadSchema = z.object({
+const lineLoadSchema = z.object({
   at: instantSchema,
   /** The time between the two readings. */
   spellS: z.number().optional(),

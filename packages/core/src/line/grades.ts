@@ -69,8 +69,7 @@ export function worstGrade(...grades: Grade[]): Grade {
   return (['poor', 'fair', 'good'] as const).find((grade) => grades.includes(grade)) ?? 'unknown';
 }
 
-export const bufferbloatGradeSchema = z.enum(['A+', 'A', 'B', 'C', 'D', 'F']);
-export type BufferbloatGrade = z.infer<typeof bufferbloatGradeSchema>;
+export type BufferbloatGrade = 'A+' | 'A' | 'B' | 'C' | 'D' | 'F';
 
 const BUFFERBLOAT_UNDER_MS: [BufferbloatGrade, number][] = [
   ['A+', 5],

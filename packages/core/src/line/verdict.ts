@@ -4,12 +4,12 @@ import { lineFigureSchema } from './figures';
 
 /** From the customer's hand to the Internet. */
 export const CHAIN_LINKS = ['device', 'wifi', 'repeater', 'modem', 'line', 'operator'] as const;
-export const chainLinkSchema = z.enum(CHAIN_LINKS);
+const chainLinkSchema = z.enum(CHAIN_LINKS);
 export type ChainLink = z.infer<typeof chainLinkSchema>;
 
-export const culpritSchema = z.enum(['none', ...CHAIN_LINKS, 'unknown']);
+const culpritSchema = z.enum(['none', ...CHAIN_LINKS, 'unknown']);
 
-export const nextStepSchema = z.enum([
+const nextStepSchema = z.enum([
   'wait',
   'follow-outage',
   'check-power',
@@ -91,7 +91,7 @@ export const findingSchema = z.object({
 });
 export type Finding = z.infer<typeof findingSchema>;
 
-export const linkStateSchema = z.enum(['ok', 'note', 'fault', 'unknown']);
+const linkStateSchema = z.enum(['ok', 'note', 'fault', 'unknown']);
 export type LinkState = z.infer<typeof linkStateSchema>;
 
 /** Causes that not every route can see. */
