@@ -125,10 +125,11 @@ async function begin(request: OperationRequest): Promise<Operation> {
     foundFirmware: currentSnapshot()?.modem?.offeredFirmware,
     beyondLan: await isBeyondLan(lineId, request),
   });
-  if (!route && mode.backend === 'down') throw new NetworkError('offline');
-  if (!route) throw new ModemError('unsupported', 'no route can do this now');
+  // A running restart also takes the routes away, and is the better reason to give.
   const reason = operationConflict(request, knownOperations());
   if (reason) throw new ApiError('conflict', 'another change is running', { reason });
+  if (!route && mode.backend === 'down') throw new NetworkError('offline');
+  if (!route) throw new ModemError('unsupported', 'no route can do this now');
 
   if (route === 'local') return runner.run(randomUUID(), request);
   const operation = await submitToServer(lineId, request);
