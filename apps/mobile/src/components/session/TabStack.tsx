@@ -1,7 +1,17 @@
-import { Stack } from 'expo-router';
-import type { ReactNode } from 'react';
+import { Stack, useIsFocused } from 'expo-router';
+import { useDeferredValue, type ReactNode } from 'react';
+import { OnTopContext } from '@/hooks/useVisible';
+
+/** A screen hears late that it is covered, so that it does not hold up the one that covers it. */
+function OnTop({ children }: { children: ReactNode }): ReactNode {
+  return <OnTopContext value={useDeferredValue(useIsFocused())}>{children}</OnTopContext>;
+}
+
+const screenLayout = ({ children }: { children: ReactNode }): ReactNode => (
+  <OnTop>{children}</OnTop>
+);
 
 /** The screens of one tab. Each draws its own header. */
 export function TabStack(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={{ headerShown: false }} screenLayout={screenLayout} />;
 }
