@@ -21,11 +21,13 @@ import { useModemBusy } from '@/hooks/operations/useModemBusy';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useSettled } from '@/stores/launch.store';
 
 export default function ModemHome(): ReactNode {
   const { t } = useTranslation('shell');
   const errorText = useErrorText();
   const line = useLine();
+  const settled = useSettled();
   const busy = useModemBusy();
   const severalLines = useAccount().lineIds.length > 1;
   const { snapshot, facts, loading, error, refresh } = useSnapshot({
@@ -80,6 +82,11 @@ export default function ModemHome(): ReactNode {
       {!loading && (
         <AfterFirstFrame>
           <Shortcuts />
+        </AfterFirstFrame>
+      )}
+      {/* On a phone these start below the screen's edge. */}
+      {!loading && settled && (
+        <AfterFirstFrame>
           {snapshot && <DevicesCard />}
           <ModemActions />
         </AfterFirstFrame>
