@@ -1,5 +1,5 @@
 import { Stack, useIsFocused } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { OnTopContext } from '@/hooks/useVisible';
 
 /** A screen hears late that it is covered, so that it does not hold up the one that covers it. */
@@ -7,7 +7,7 @@ function OnTop({ children }: { children: ReactNode }): ReactNode {
   return <OnTopContext value={useDeferredValue(useIsFocused())}>{children}</OnTopContext>;
 }
 
-const screenLayout = ({ children }: { children: ReactNode }): ReactNode => (
+const screenLayout = ({ children }: { children: ReactNode }): ReactElement => (
   <OnTop>{children}</OnTop>
 );
 
