@@ -3,7 +3,7 @@ import { SECOND } from '@modem/core';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
-import { whenSettled } from '@/stores/launch.store';
+import { startWhenSettled } from '@/stores/launch.store';
 import { onBackendUp, useModeStore } from '@/stores/mode.store';
 import { backendWitness, pingBackend } from './backend.service';
 import { inBackground } from './errors.service';
@@ -73,7 +73,7 @@ export function openLine(lineId: string): Stop {
     followTheBackend(lineId),
     startOperations(lineId),
     startReadingUploads(lineId),
+    startWhenSettled(startBackgroundWork),
   ];
-  stops.push(whenSettled(() => stops.push(...startBackgroundWork())));
   return () => stops.forEach((stop) => stop());
 }

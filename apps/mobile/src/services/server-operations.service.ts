@@ -13,7 +13,7 @@ import {
 import { endOperation } from '@modem/operations';
 import { focusManager, queryOptions } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { whenSettled } from '@/stores/launch.store';
+import { startWhenSettled } from '@/stores/launch.store';
 import { currentLine } from '@/stores/line.store';
 import { knownOperations, noteOperations } from '@/stores/operations.store';
 import { api, NetworkError, refusedAs } from './api.service';
@@ -110,10 +110,9 @@ export function watchServerOperations(
   ownedByPhone: (id: string) => boolean,
 ): () => void {
   isPhones = ownedByPhone;
-  const stops: (() => void)[] = [];
-  stops.push(whenSettled(() => stops.push(...follow(lineId))));
+  const stop = startWhenSettled(() => follow(lineId));
   return () => {
-    stops.forEach((stop) => stop());
+    stop();
     unanswered = undefined;
   };
 }

@@ -29,3 +29,10 @@ export function whenSettled(callback: () => void): () => void {
     if (now.settled && !before.settled) callback();
   });
 }
+
+/** Starts work once the launch has settled. Returns the function that stops it, begun or not. */
+export function startWhenSettled(start: () => (() => void)[]): () => void {
+  const stops: (() => void)[] = [];
+  stops.push(whenSettled(() => stops.push(...start())));
+  return () => stops.forEach((stop) => stop());
+}
