@@ -18,17 +18,19 @@ const INDEXES = {
 
 const isFile = (path) => statSync(path, { throwIfNoEntry: false })?.isFile();
 
+const FOLDERS = Object.values(INDEXES).map((index) => dirname(index) + sep);
+const BESIDE_WEB = dirname(installed('react-native-web'));
+
+function libraryPath(source, importer) {
+  if (source.startsWith('react-native-web/dist/')) return join(BESIDE_WEB, source);
+  if (!source.startsWith('.')) return INDEXES[source];
+  const inLibrary = FOLDERS.some((folder) => importer.startsWith(folder));
+  return inLibrary ? resolve(dirname(importer), source) : undefined;
+}
+
 /** The file that `importer` means by `source`, if it belongs to one of those libraries. */
 function libraryFile(source, importer) {
-  const inLibrary = Object.values(INDEXES).some((index) =>
-    importer.startsWith(dirname(index) + sep),
-  );
-  const path =
-    source.startsWith('.') && inLibrary
-      ? resolve(dirname(importer), source)
-      : source.startsWith('react-native-web/dist/')
-        ? join(installed('react-native-web'), '..', source)
-        : INDEXES[source];
+  const path = libraryPath(source, importer);
   if (!path) return undefined;
   const files = ['', '.ts', '.js', '/index.ts', '/index.js'].map((end) => resolve(path + end));
   return files.find((file) => /\.[jt]s$/.test(file) && isFile(file));
