@@ -30,7 +30,7 @@ describe.skipIf(!POSTGRES_URL)('two instances', { timeout: 5 * MINUTE }, () => {
     cluster = await startCluster(KILLS + 3);
     spare = cluster.lines.slice(KILLS);
   });
-  afterEach(() => (cluster.acs.reachable = undefined));
+  afterEach(() => cluster.setAcsUp(true));
   afterAll(() => cluster.close());
 
   const restart = (index, { id }) =>
@@ -107,16 +107,18 @@ describe.skipIf(!POSTGRES_URL)('two instances', { timeout: 5 * MINUTE }, () => {
   });
 
   test('watchers on both share one wake', async () => {
-    cluster.acs.requests.length = 0;
+    for (const { requests } of cluster.acsDoors) requests.length = 0;
     const params = { id: spare[1].id };
-    const wakes = () =>
-      cluster.acs.requests.filter(({ query }) => query.has('connection_request')).length;
     await Promise.all(
       [...BOTH, ...BOTH].map((index) =>
         cluster.phoneOn(index).call(lineRoutes.snapshot, { params, query: { wake: 'now' } }),
       ),
     );
-    expect(wakes()).toBe(1);
+    // Not a count of calls: a wake calls twice if the modem's own report falls in the same second.
+    const callers = cluster.acsDoors.filter(({ requests }) =>
+      requests.some(({ query }) => query.has('connection_request')),
+    );
+    expect(callers.length).toBe(1);
   });
 
   test('an ACS outage leaves stored readings served, and service resumes', async () => {
@@ -127,7 +129,7 @@ describe.skipIf(!POSTGRES_URL)('two instances', { timeout: 5 * MINUTE }, () => {
     const before = await read('never');
     const { output } = cluster.instances[0];
 
-    cluster.acs.reachable = () => false;
+    cluster.setAcsUp(false);
     await expect.poll(() => read('now').then(() => output.stdout), patiently).toContain('AcsError');
     expect(await read('now')).toMatchObject({
       modem: { serial: before.modem.serial },
@@ -135,7 +137,7 @@ describe.skipIf(!POSTGRES_URL)('two instances', { timeout: 5 * MINUTE }, () => {
     });
     expect(await outcome(cluster.phoneOn(0).call(operatorRoutes.health))).toBe('ok');
 
-    cluster.acs.reachable = undefined;
+    cluster.setAcsUp(true);
     const observedAt = async () => (await read('now')).parts.modem.observedAt;
     await expect.poll(observedAt, patiently).not.toBe(before.parts.modem.observedAt);
   });

@@ -19,7 +19,8 @@ export async function startCluster(lineCount) {
   const postgres = await startPostgres();
   const clock = createLiveClock();
   const simulated = createSimulatedAcs(clock);
-  const acs = await simulated.listen();
+  // One ACS with an address for each instance, to tell who called it.
+  const acsDoors = await Promise.all([simulated.listen(), simulated.listen()]);
   const gateway = await serveFace(() => ({ status: 200 }));
   const homes = Array.from({ length: lineCount }, (_, index) =>
     createHome({ ...fttcHome(100 + index), timings: QUICK_MODEM }, clock),
@@ -27,20 +28,21 @@ export async function startCluster(lineCount) {
   const box = createSandbox({
     ...KEYS,
     DATABASE_URL: postgres.url,
-    ACS_URL: acs.url,
     RATE_LIMIT_FACTOR: '1000',
     SMS_WEBHOOK_URL: gateway.url,
   });
 
+  const serve = (index) => box.serve([], { ACS_URL: acsDoors[index].url });
+
   async function close() {
     await box.remove();
-    await Promise.all([acs.close(), gateway.close()]);
+    await Promise.all([...acsDoors, gateway].map((server) => server.close()));
     postgres.remove();
   }
 
   async function launch() {
     // Started together on an empty database, as a deployment would.
-    const instances = await Promise.all([box.serve(), box.serve()]);
+    const instances = await Promise.all([serve(0), serve(1)]);
     const rows = homes.map((home, index) =>
       lineRow({
         password: PASSWORD,
@@ -63,7 +65,8 @@ export async function startCluster(lineCount) {
 
   return {
     postgres,
-    acs,
+    acsDoors,
+    setAcsUp: (up) => acsDoors.forEach((door) => (door.reachable = () => up)),
     gateway,
     instances,
     lines: phone.session.account.lineIds.map((id, index) => ({ id, home: homes[index] })),
@@ -72,7 +75,7 @@ export async function startCluster(lineCount) {
     operatorOn: (index) => createApiClient(instances[index].url, KEYS.OPERATOR_TOKEN),
     async killAndRestart(index) {
       await instances[index].stop('SIGKILL');
-      instances[index] = await box.serve();
+      instances[index] = await serve(index);
     },
     close,
   };
