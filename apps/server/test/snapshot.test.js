@@ -2,6 +2,8 @@ import { accountRoutes, lineRoutes, MINUTE, operationRoutes, SECOND } from '@mod
 import { AcsError } from '@modem/drivers/tr069';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { findLine } from '../src/features/lines/records';
+import { replaceModem } from '../src/features/lines/replace-modem';
+import { createWake } from '../src/features/lines/wake';
 import { startTestServer } from './support/server';
 
 let server;
@@ -42,6 +44,23 @@ describe('the snapshot', () => {
     expect(observedMs(await snapshot(phone, 'never'))).toBeGreaterThan(server.clock.now() - SECOND);
   });
 
+  test("counts the 30 s from another instance's wake, not from being turned away", async () => {
+    const line = await findLine(server.db, 'home-ftth');
+    const [first, second] = [createWake(server.services), createWake(server.services)];
+    server.clock.advance(MINUTE);
+    const wakes = vi.spyOn(server.services.acs, 'driver');
+
+    await first(line, 'watch');
+    server.clock.advance(29 * SECOND);
+    await second(line, 'watch');
+    await server.services.jobs.settled();
+    expect(wakes).toHaveBeenCalledTimes(1);
+    server.clock.advance(2 * SECOND);
+    await second(line, 'watch');
+    await server.services.jobs.settled();
+    expect(wakes).toHaveBeenCalledTimes(2);
+  });
+
   test('keeps the last reading of a silent modem, and says that it is silent', async () => {
     const phone = await server.signIn('office');
     const before = await snapshot(phone, 'now');
@@ -80,6 +99,25 @@ describe('the snapshot', () => {
       driver: null,
       credential: null,
     });
+  });
+
+  test('reads a new modem at once, though a late request asked for the old one', async () => {
+    const phone = await server.signIn('company');
+    const outdated = await findLine(server.db, phone.lineId);
+    await server.flip(phone.lineId, 'modem', 'replace-fritz');
+    await createWake(server.services)(outdated, 'now');
+    await server.services.jobs.settled();
+    expect((await snapshot(phone, 'now')).modem?.manufacturer).toBe('AVM');
+  });
+
+  test("reads a new modem at once, though it took over the old one's ACS id", async () => {
+    const phone = await server.signIn('company');
+    await snapshot(phone, 'now');
+    const line = await findLine(server.db, phone.lineId);
+    server.clock.advance(2 * SECOND);
+    await replaceModem(server.services, line.id, { ...line, lanPassword: null });
+    expect((await snapshot(phone, 'never')).modem).toBeNull();
+    expect((await snapshot(phone, 'now')).modem).not.toBeNull();
   });
 
   const params = { id: 'family-adsl', operationId: 'late-restart' };

@@ -1,12 +1,12 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { ALL_PARTS, SECOND } from '@modem/core';
 import { isModemSilent } from '@modem/drivers/tr069';
-import { lte } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Services } from '../../platform';
 import { recordReadings, recordSilence } from '../history';
 import { remoteDriver } from './records';
-import { lineWakes, type LineRecord } from './schema';
+import { lines, lineWakes, type LineRecord } from './schema';
 
 /** `gapMs` is the least time between two wakes of one modem, and `waitMs` a caller's patience. */
 export const URGENCIES = {
@@ -17,11 +17,17 @@ export const URGENCIES = {
 /** Reads the modem unless it has just been woken. Resolves when a read here ends, or takes too long. */
 type Wake = (line: LineRecord, urgency: keyof typeof URGENCIES) => Promise<void>;
 
-async function claim({ db, clock }: Services, lineId: string, gapMs: number): Promise<boolean> {
+/** Refused for a modem that has left the line, which would otherwise take the new one's turn. */
+async function claim({ db, clock }: Services, line: LineRecord, gapMs: number): Promise<boolean> {
   const at = new Date(clock.now());
+  const withSameModem = db
+    .select({ lineId: lines.id, at: sql`${at.toISOString()}::timestamptz`.as('at') })
+    .from(lines)
+    .where(and(eq(lines.id, line.id), eq(lines.acsId, line.acsId!)))
+    .for('key share');
   const { rowCount } = await db
     .insert(lineWakes)
-    .values({ lineId, at })
+    .select(withSameModem)
     .onConflictDoUpdate({
       target: lineWakes.lineId,
       set: { at },
@@ -49,7 +55,7 @@ export function createWake(services: Services): Wake {
   });
 
   function read(line: LineRecord, gapMs: number): Promise<void> {
-    const key = `${line.id} ${line.acsId}`;
+    const key = `${line.id} ${line.acsId} ${line.modemSince.getTime()}`;
     const last = tries.get(key);
     if (last && (last.busy || clock.now() - last.at < gapMs)) return last.ended;
 
@@ -57,7 +63,9 @@ export function createWake(services: Services): Wake {
     attempt.ended = new Promise((resolve) =>
       jobs.spawn('wake', async () => {
         try {
-          if (await claim(services, line.id, gapMs)) await readAndRecord(services, line);
+          if (await claim(services, line, gapMs)) await readAndRecord(services, line);
+          // The gap runs from the other instance's wake, whose time only the database has.
+          else tries.delete(key);
         } finally {
           attempt.busy = false;
           resolve();
