@@ -10,6 +10,8 @@ export const toolEnv = {
   PATH: [join(root, 'node_modules', '.bin'), process.env.PATH].join(delimiter),
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
+  // Otherwise Expo downloads its debugger, and sends DHCP and Bonjour to the LAN.
+  EXPO_UNSTABLE_HEADLESS: '1',
 };
 
 export function fail(message) {
