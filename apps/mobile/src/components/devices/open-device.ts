@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { openInTab } from '@/utils/open-in-tab';
 
 export const openDevice = (mac: string): void =>
-  router.push({ pathname: '/modem/device/[mac]', params: { mac } }, { withAnchor: true });
+  openInTab({ pathname: '/modem/device/[mac]', params: { mac } });

@@ -13,6 +13,7 @@ import { useGivenNames } from '@/hooks/devices/useGivenNames';
 import { useVerdictWords } from '@/hooks/line/useVerdictWords';
 import { useFormat } from '@/hooks/useFormat';
 import { space } from '@/theme';
+import { openInTab } from '@/utils/open-in-tab';
 
 const ICONS = { line: 'timeline', wifi: 'wifi', devices: 'devices', firmware: 'memory' } as const;
 const ADVICE_SCREENS: Record<CheckupAdvice, Href> = {
@@ -59,9 +60,7 @@ function Check({
               variant="secondary"
               label={action.label}
               onPress={() =>
-                action.href === '/modem'
-                  ? router.dismissTo(action.href)
-                  : router.push(action.href, { withAnchor: true })
+                action.href === '/modem' ? router.dismissTo(action.href) : openInTab(action.href)
               }
             />
           )}

@@ -1,5 +1,4 @@
 import type { VoiceAccount } from '@modem/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
@@ -7,6 +6,7 @@ import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 import { shareText } from '@/services/share.service';
+import { openInTab } from '@/utils/open-in-tab';
 
 const TONES = {
   registered: 'good',
@@ -25,7 +25,7 @@ export function VoiceLine({ account }: { account: VoiceAccount }): ReactElement 
     .join('\n');
   const help = {
     label: t('voice.help'),
-    onPress: () => router.push('/support/diagnose', { withAnchor: true }),
+    onPress: () => openInTab('/support/diagnose'),
   };
   return (
     <>

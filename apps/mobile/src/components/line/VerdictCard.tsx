@@ -1,5 +1,4 @@
 import type { Verdict } from '@modem/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { useGivenNames } from '@/hooks/devices/useGivenNames';
 import type { LiveChecks } from '@/hooks/line/useLiveChecks';
 import { isInHome, isLineClear, useVerdictWords } from '@/hooks/line/useVerdictWords';
 import { space, useTheme } from '@/theme';
+import { openInTab } from '@/utils/open-in-tab';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon, TONE_ICONS } from '../Icon';
@@ -91,7 +91,7 @@ export function VerdictCard({
               label={action.label}
               variant="secondary"
               compact
-              onPress={() => router.push(action.href, { withAnchor: true })}
+              onPress={() => openInTab(action.href)}
             />
           )}
         </View>

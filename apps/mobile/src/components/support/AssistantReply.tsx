@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/hooks/useLanguage';
+import { openInTab } from '@/utils/open-in-tab';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Text } from '../Text';
@@ -56,7 +57,7 @@ export function AssistantReply({ question, answer }: Props): ReactElement {
           <Button
             variant="secondary"
             label={t('assistant.openGuide')}
-            onPress={() => router.push(`/more/guide/${id}`, { withAnchor: true })}
+            onPress={() => openInTab(`/more/guide/${id}`)}
           />
         </Card>
       );

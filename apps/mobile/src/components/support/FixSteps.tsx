@@ -1,7 +1,7 @@
 import type { SelfFix } from '@modem/core';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openInTab } from '@/utils/open-in-tab';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { NumberedList } from '../NumberedList';
@@ -33,7 +33,7 @@ export function FixSteps({ fix }: { fix: SelfFix }): ReactElement {
         <Button
           variant="secondary"
           label={t(`actions.${action}`)}
-          onPress={() => router.push(`/modem/${action}`, { withAnchor: true })}
+          onPress={() => openInTab(`/modem/${action}`)}
         />
       )}
     </Card>
