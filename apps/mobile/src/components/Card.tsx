@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useRoomForIcon } from '@/hooks/useRoomForIcon';
 import { setCollapsed, usePreferences } from '@/stores/preferences.store';
 import { radius, space, TARGET, useTheme } from '@/theme';
 import { Icon, type IconName } from './Icon';
@@ -39,12 +40,13 @@ export function Card({
 }: CardProps): ReactElement {
   const frame = [styles.card, useCardSurface(), style];
   const collapsed = usePreferences((state) => !!collapseId && !!state.collapsed[collapseId]);
+  const roomForIcon = useRoomForIcon();
 
   const heading = title !== undefined && (
     <View style={styles.header}>
       <View style={styles.titles}>
         <View style={[styles.header, styles.title]}>
-          {icon && <Icon name={icon} size={20} tone="accent" />}
+          {icon && roomForIcon && <Icon name={icon} size={20} tone="accent" />}
           <Text variant="heading" role="heading" aria-level={2} style={styles.title}>
             {title}
           </Text>

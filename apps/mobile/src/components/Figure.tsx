@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   shrink: { flexShrink: 1 },
-  value: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  value: { flexShrink: 1, maxWidth: '100%', fontVariant: ['tabular-nums'] },
 });

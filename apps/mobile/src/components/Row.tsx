@@ -1,6 +1,7 @@
 import { type Href, router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useRoomForIcon } from '@/hooks/useRoomForIcon';
 import { space, type Tone } from '@/theme';
 import { useRowFrame } from './Group';
 import { Icon, type IconName } from './Icon';
@@ -26,9 +27,6 @@ export interface RowProps extends Pick<
   disabled?: boolean;
 }
 
-/** From this text size, a long word needs the room of the icon. */
-const LARGE_TEXT = 1.6;
-
 export function Row({
   title,
   subtitle,
@@ -43,7 +41,7 @@ export function Row({
 }: RowProps): ReactElement {
   // A disabled row's subtitle says why, so it is not faded with the rest.
   const frame = [styles.row, useRowFrame(), disabled && styles.unfaded];
-  const roomForIcon = useWindowDimensions().fontScale < LARGE_TEXT;
+  const roomForIcon = useRoomForIcon();
   const content = (
     <>
       {icon && roomForIcon && <IconTile icon={icon} tone={disabled ? 'neutral' : tone} />}

@@ -27,7 +27,8 @@ export function Fact({
   children,
 }: FactProps): ReactElement {
   return (
-    <View style={styles.fact}>
+    // A password's controls stay put as it is revealed; any other may move under its words.
+    <View style={[styles.fact, !exact && styles.wraps]}>
       <View style={styles.words}>
         <Text variant="caption" muted>
           {label}
@@ -64,6 +65,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
+  wraps: { flexWrap: 'wrap' },
   words: { flexGrow: 1, flexShrink: 1, gap: 1 },
   value: { fontSize: 17, lineHeight: 23, fontWeight: '500' },
   exact: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }) },
