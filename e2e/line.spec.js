@@ -1,3 +1,4 @@
+import { button } from './support/button.js';
 import { expect, shown, test, verdict } from './support/fixtures.js';
 
 const link = (page, name) => verdict(page).getByRole('img', { name });
@@ -45,6 +46,15 @@ test('a cut line is named at home', async ({ page, signIn }) => {
   await expect(verdict(page)).toContainText('Your line is down.');
   await expect(link(page, 'Modem: fine')).toBeVisible();
   await expect(link(page, 'Operator: not known')).toBeVisible();
+});
+
+test('a cut 4G/5G line is named once the customer says that the modem is theirs', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('family', { technology: 'FWA', switches: { line: 'cut', clock: 900 }, path });
+  await button(page, 'This is my modem').click();
+  await expect(verdict(page)).toContainText('Your modem has no 4G or 5G connection.');
 });
 
 test('away from home, a silent modem gets advice and no guess', async ({ page, signIn }) => {

@@ -8,6 +8,7 @@ import { LineFigures } from '@/components/line/LineFigures';
 import { PresentVerdict } from '@/components/line/PresentVerdict';
 import { ShareReport } from '@/components/line/ShareReport';
 import { TestButtons } from '@/components/line/TestButtons';
+import { LanPrompt } from '@/components/modem/LanPrompt';
 import { Screen } from '@/components/Screen';
 import { SkeletonCard } from '@/components/Skeleton';
 import { useLineStatus } from '@/hooks/line/useLineStatus';
@@ -31,9 +32,10 @@ export default function LineScreen(): ReactElement {
 
   return (
     <Screen title={t('title')} subtitle={t(`technology.${technology}`)} onRefresh={refresh}>
+      {snapshot && <ConnectionBanner />}
+      <LanPrompt />
       {snapshot ? (
         <>
-          <ConnectionBanner />
           <PresentVerdict snapshot={snapshot} detailed />
           <TestButtons />
           <LineFigures snapshot={snapshot} facts={facts} />
