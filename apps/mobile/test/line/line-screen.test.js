@@ -1,5 +1,7 @@
 import {
+  DAY,
   historyRoutes,
+  MINUTE,
   NEW_LINE_TRACK,
   summariseLine,
   toSnapshot,
@@ -15,6 +17,7 @@ import { useLineQuery } from '@/hooks/useLineQuery';
 import { deviceOf, NOW, readingOf } from '../../../../packages/core/test/line/readings';
 import { renderScreen } from '../support/render';
 
+jest.mock('@/components/modem/LanPrompt', () => ({ LanPrompt: () => null }));
 jest.mock('@/hooks/modem/useSnapshot');
 jest.mock('@/hooks/useLineQuery');
 jest.mock('@/hooks/devices/useGivenNames', () => ({ useGivenNames: () => () => null }));
@@ -31,11 +34,11 @@ const DSL = {
   wanAddress: '203.0.113.9',
 };
 
-function show(parts, drops = [], dnsWorks = null) {
-  const facts = { ...UNKNOWN_FACTS, ...PLAN, drops };
+function show(parts, drops = [], dnsWorks = null, { track, ...known } = {}) {
+  const facts = { ...UNKNOWN_FACTS, ...PLAN, drops, ...known };
   useSnapshot.mockReturnValue({ snapshot: toSnapshot(readingOf(parts), facts, NOW), facts });
-  const nothing = { track: NEW_LINE_TRACK, interruptions: [], stats: [] };
-  const history = summariseLine(nothing, '24h', NOW);
+  const stored = { track: { ...NEW_LINE_TRACK, ...track }, interruptions: [], stats: [] };
+  const history = summariseLine(stored, '24h', NOW);
   const dns = dnsWorks === 'awaited' ? undefined : { works: dnsWorks };
   useLineQuery.mockImplementation((route) => ({
     data: route === historyRoutes.checkDns ? dns : history,
@@ -75,6 +78,27 @@ test.each([
   show({ line: { ...DSL, sessionUptimeS: 900 }, devices: [deviceOf(1)] }, [], dnsWorks);
   await screen.findByText(caption);
   expect(screen.getByText(/Not checked: how busy the line is\.$/)).toBeTruthy();
+});
+
+test("dates the operator's fault while other checks are under way", async () => {
+  const outage = { startedAt: new Date(NOW - MINUTE).toISOString(), expectedFix: null };
+  show({ line: DSL }, [], 'awaited', { outage });
+  await screen.findByText('There is an outage in your area.');
+  expect(screen.getByText(/^Since /)).toBeTruthy();
+});
+
+test.each([
+  [1, /^No drops in the last 24 hours\.$/],
+  [20, /^No drops in the time that we could observe\. The history has no readings after \d/],
+])('claims no more than it saw of a day whose last reading is %i min old', async (age, words) => {
+  const track = { firstAt: NOW - 2 * DAY, last: { at: NOW - age * MINUTE } };
+  show({ line: DSL }, [], null, { track });
+  expect(await screen.findByText(words)).toBeTruthy();
+});
+
+test('does not round a trickle of traffic to 0% of the line', async () => {
+  show({ line: DSL, traffic: { downBytesPerS: 2000, upBytesPerS: 500 } });
+  expect(await screen.findByText('Downloads are using less than 0.1% of the line.')).toBeTruthy();
 });
 
 test('shows no rate or margin for a line that is down', async () => {

@@ -1,4 +1,4 @@
-import { lineCapacityKbps, MINUTE, type LineFacts, type Snapshot } from '@modem/core';
+import { clamp, lineCapacityKbps, MINUTE, type LineFacts, type Snapshot } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLineTraffic } from '@/hooks/line/useLineTraffic';
@@ -9,6 +9,9 @@ import { TimeChart } from '../charts/TimeChart';
 import { Stat, StatGrid } from '../Stat';
 import { Text } from '../Text';
 import { ShareBar } from './ShareBar';
+
+/** A smaller share would be rounded to 0%, beside a rate that is not zero. */
+const LEAST_PERCENT = 0.1;
 
 interface TrafficCardProps {
   snapshot: Snapshot;
@@ -45,7 +48,9 @@ export function TrafficCard({ snapshot, facts, current }: TrafficCardProps): Rea
       {percent !== null && (
         <ShareBar
           percent={percent}
-          caption={t('traffic.share', { share: format.percent(Math.min(100, percent), 1) })}
+          caption={t(percent < LEAST_PERCENT ? 'traffic.shareUnder' : 'traffic.share', {
+            share: format.percent(clamp(percent, LEAST_PERCENT, 100), 1),
+          })}
         />
       )}
       {live && current && (

@@ -34,9 +34,9 @@ export function VerdictCard({
   const { colors } = useTheme();
   const words = useVerdictWords(useGivenNames());
   const { tone, title, detail } = words.headline(verdict, checks?.unchecked);
+  const mayChange = checks?.underWay && isLineClear(verdict) && verdict.culprit !== 'operator';
   // One line for both, so that the card keeps its height as the checks end.
-  const caption =
-    checks?.underWay && isLineClear(verdict) ? t('verdict.checking') : words.since(verdict);
+  const caption = mayChange ? t('verdict.checking') : words.since(verdict);
   const step = withStep ? words.step(verdict) : null;
   const action = step?.action;
   const evidence = detailed

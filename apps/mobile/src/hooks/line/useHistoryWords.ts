@@ -26,12 +26,18 @@ export function useHistoryWords(): HistoryWords {
   }
 
   return {
-    headline({ drops, observedPercent }, key) {
+    headline({ drops, observedPercent, spans }, key) {
       const count = drops.filter(({ cause }) => cause !== 'restart').length;
       const range = t(`history.ranges.${key}`);
-      if (count) return t('history.dropped', { count, range });
-      const wellObserved = observedPercent >= WELL_OBSERVED_PERCENT;
-      return wellObserved ? t('history.steady', { range }) : t('history.steadyWhileSeen');
+      // A line that is down cannot report it, so its history just stops.
+      const last = spans.length > 1 ? spans.at(-1) : undefined;
+      const stop =
+        last?.state === 'unobserved'
+          ? ` ${t('history.stops', { when: format.dateTime(last.from) })}`
+          : '';
+      if (count) return t('history.dropped', { count, range }) + stop;
+      const wellObserved = observedPercent >= WELL_OBSERVED_PERCENT && !stop;
+      return wellObserved ? t('history.steady', { range }) : t('history.steadyWhileSeen') + stop;
     },
     drop: (drop) => ({
       cause: t(`history.cause.${drop.cause}`),
