@@ -94,12 +94,15 @@ export class ManagedModem {
     const outline = await this.#outline(asked);
     const wanted = possiblePaths(asked, outline);
     const parameterNames = (wanted.length ? wanted : UPTIME_PATHS) as [string, ...string[]];
+    let askedAt: number | undefined;
     for (let tries = 0; tries < 2; tries += 1) {
       if (tries) await this.clock.sleep(READ_GAP_MS);
       const task = await this.run({ name: 'getParameterValues', parameterNames });
       const root = await this.#savedValues(task, parameterNames, outline);
       const uptime = UPTIME_PATHS.map((path) => child(root, path)).find(Boolean);
-      if ((readAt(uptime) ?? task.at) >= task.at) return root;
+      // Another reader can make the ACS skip the second try too, but what it read is new enough.
+      askedAt ??= task.at;
+      if ((readAt(uptime) ?? askedAt) >= askedAt) return root;
     }
     throw new ModemError('no-answer', 'the ACS did not read the modem again');
   }

@@ -94,6 +94,16 @@ describe('the cache', () => {
     expect((await driver.read(['networks'])).networks[0].ssid).toBe('Changed at the modem');
   });
 
+  it('serves readers whose repeated reads fall in one second too', async () => {
+    const { clock, client, id, home } = homeOnAcs(ftthHome());
+    home.setWifi('2.4', { ssid: 'Changed at the modem' });
+    const reads = [100, 200, 300].map(async (ms) => {
+      await clock.sleep(ms);
+      return (await client.driver(id).read(['networks'])).networks[0].ssid;
+    });
+    expect(await clock.run(Promise.all(reads))).toEqual(Array(3).fill('Changed at the modem'));
+  });
+
   it.each([
     ['a read', 5000, 1],
     ['the read that follows a skipped one', 200, 2],
