@@ -72,9 +72,12 @@ test('failing DNS is found by opening the screen', async ({ page, signIn }) => {
 });
 
 test('a line with no ACS gets its history from the phone', async ({ page, signIn }) => {
-  const line = await signIn('family', { technology: 'FWA', switches: { management: 'none' } });
-  const upload = await page.waitForResponse(`**/lines/${line.id}/readings`);
-  expect(upload.status()).toBe(204);
+  const switches = { management: 'none' };
+  const line = await signIn('family', { technology: 'FWA', switches, path });
+  const answers = [];
+  page.on('response', (response) => answers.push(`${response.status()} ${response.url()}`));
+  // The history on screen is loaded again once it holds the reading.
+  await expect.poll(() => answers.join('\n')).toMatch(/^204 \S+\/readings$.*^200 \S+\/history/ms);
   expect((await line.call('GET', '/snapshot')).parts.line.source).toBe('local');
 });
 

@@ -12,7 +12,8 @@ import { currentLine } from '@/stores/line.store';
 import { inBackground } from './errors.service';
 import { onLocalReading, storedLocalReading } from './local-reading.service';
 import { readLocally } from './modem.service';
-import { enqueue } from './outbox.service';
+import { enqueue, flushOutbox } from './outbox.service';
+import { reloadRoute } from './query.service';
 
 /** About as often as a managed modem reports. A drop or a recovery is sent at once. */
 const UPLOAD_EVERY_MS = 4 * MINUTE;
@@ -36,9 +37,10 @@ export function startReadingUploads(lineId: string): () => void {
     const reading = latest();
     sent = { at: Date.now(), state: stateOf(reading) };
     gathering = undefined;
-    if (reading && !stopped) {
-      await enqueue(historyRoutes.upload, { params: { id: lineId }, body: reading });
-    }
+    if (!reading || stopped) return;
+    await enqueue(historyRoutes.upload, { params: { id: lineId }, body: reading });
+    await flushOutbox();
+    await reloadRoute(historyRoutes.history, lineId);
   }
 
   const stopListening = onLocalReading((id) => {
