@@ -14,6 +14,7 @@ import LineScreen from '@/app/(tabs)/modem/line';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { LineContext } from '@/hooks/session/useLine';
 import { useLineQuery } from '@/hooks/useLineQuery';
+import { useModeStore } from '@/stores/mode.store';
 import { deviceOf, NOW, readingOf } from '../../../../packages/core/test/line/readings';
 import { renderScreen } from '../support/render';
 
@@ -33,6 +34,8 @@ const DSL = {
   snrDownDb: 12.5,
   wanAddress: '203.0.113.9',
 };
+
+beforeEach(() => useModeStore.setState(useModeStore.getInitialState()));
 
 function show(parts, drops = [], dnsWorks = null, { track, ...known } = {}) {
   const facts = { ...UNKNOWN_FACTS, ...PLAN, drops, ...known };
@@ -99,6 +102,16 @@ test.each([
 test('does not round a trickle of traffic to 0% of the line', async () => {
   show({ line: DSL, traffic: { downBytesPerS: 2000, upBytesPerS: 500 } });
   expect(await screen.findByText('Downloads are using less than 0.1% of the line.')).toBeTruthy();
+});
+
+test.each([
+  [{ status: 'away' }, 1],
+  [{ status: 'local', capabilities: null }, 0],
+])('advises joining the Wi-Fi only to a phone that is not on it: %j', async (lan, advised) => {
+  useModeStore.setState({ lan });
+  show({});
+  await screen.findByText('We have no recent reading of your modem.');
+  expect(screen.queryAllByText(/Join the modem’s Wi-Fi/)).toHaveLength(advised);
 });
 
 test('shows no rate or margin for a line that is down', async () => {

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { ExpoRoot, router, Tabs } from 'expo-router';
+import { ExpoRoot, router, Tabs, useLocalSearchParams } from 'expo-router';
 import { inMemoryContext } from 'expo-router/build/testing-library/context-stubs';
 import * as modemLayout from '@/app/(tabs)/modem/_layout';
 import * as moreLayout from '@/app/(tabs)/more/_layout';
@@ -11,6 +11,8 @@ import { openInTab } from '@/utils/open-in-tab';
 
 const TABS = { modem: modemLayout, support: supportLayout, more: moreLayout };
 
+const Device = () => <Text>Device {useLocalSearchParams().mac}</Text>;
+
 function startIn(firstTab) {
   const routes = {
     _layout: () => (
@@ -20,6 +22,7 @@ function startIn(firstTab) {
         ))}
       </Tabs>
     ),
+    'modem/device/[mac]': Device,
   };
   for (const [tab, layout] of Object.entries(TABS)) {
     routes[`${tab}/_layout`] = layout;
@@ -57,4 +60,12 @@ test("a link to a tab's first screen does not stack it on itself", () => {
   startIn('support');
   act(() => openInTab('/modem'));
   expect(screen.getAllByText('First of modem', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+test("Back from one device's screen leads to the device that linked to it", () => {
+  startIn('modem');
+  for (const mac of ['one', 'two']) act(() => openInTab(`/modem/device/${mac}`));
+  expect(screen.getByText('Device two')).toBeOnTheScreen();
+  act(() => router.back());
+  expect(screen.getByText('Device one')).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import {
 } from '@modem/core';
 import type { Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { isAtHome, useModeStore } from '@/stores/mode.store';
 import type { Tone } from '@/theme';
 import { useAccount } from '../session/useAccount';
 import { useFormat } from '../useFormat';
@@ -81,6 +82,7 @@ export function useVerdictWords(nameOf?: (mac: string) => string | null): Verdic
   const { t } = useTranslation('line');
   const format = useFormat();
   const { kind } = useAccount();
+  const atHome = useModeStore(isAtHome);
 
   function finding({ code, subject }: Finding): Sentences {
     const nameless = t(
@@ -125,7 +127,7 @@ export function useVerdictWords(nameOf?: (mac: string) => string | null): Verdic
       return t(UNHEARD.includes(code) ? 'verdict.lastHeard' : 'verdict.since', { when });
     },
     step({ nextStep, findings }) {
-      if (!nextStep) return null;
+      if (!nextStep || (nextStep === 'join-wifi' && atHome)) return null;
       const advice = t(`step.${nextStep}`);
       const screen = STEP_SCREENS[nextStep];
       const barred = nextStep === 'follow-outage' && !hasFullSupport(kind);
