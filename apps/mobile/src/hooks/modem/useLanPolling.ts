@@ -1,4 +1,4 @@
-import { MINUTE, SECOND, type PartName } from '@modem/core';
+import { clamp, MINUTE, SECOND, type PartName } from '@modem/core';
 import { useEffect } from 'react';
 import { lastAskedMs, readLocally } from '@/services/modem.service';
 import { settleLaunch, useSettled } from '@/stores/launch.store';
@@ -45,7 +45,7 @@ export function useLanPolling(lineId: string, polling: Polling, active: boolean)
       const untilNextMs = Math.min(...intervals.map(dueMs)) - Date.now();
       // At launch, the first figures are drawn before anything else is asked for.
       timer = settled
-        ? setTimeout(poll, Math.max(SHORTEST_NAP_MS, Math.min(untilNextMs, LONGEST_NAP_MS)))
+        ? setTimeout(poll, clamp(untilNextMs, SHORTEST_NAP_MS, LONGEST_NAP_MS))
         : setTimeout(settleLaunch, SHORTEST_NAP_MS);
     }
     void poll();
