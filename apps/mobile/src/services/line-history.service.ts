@@ -12,7 +12,7 @@ import { currentLine } from '@/stores/line.store';
 import { inBackground } from './errors.service';
 import { onLocalReading, storedLocalReading } from './local-reading.service';
 import { readLocally } from './modem.service';
-import { enqueue, flushOutbox } from './outbox.service';
+import { enqueue, latestFlush } from './outbox.service';
 import { reloadRoute } from './query.service';
 
 /** About as often as a managed modem reports. A drop or a recovery is sent at once. */
@@ -39,7 +39,7 @@ export function startReadingUploads(lineId: string): () => void {
     gathering = undefined;
     if (!reading || stopped) return;
     await enqueue(historyRoutes.upload, { params: { id: lineId }, body: reading });
-    await flushOutbox();
+    await latestFlush();
     await reloadRoute(historyRoutes.history, lineId);
   }
 

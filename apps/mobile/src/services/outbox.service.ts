@@ -20,6 +20,7 @@ interface Letter {
 
 const editing = serialQueue();
 const sending = serialQueue();
+let flushing = Promise.resolve();
 
 const readLetters = async () => (await accountStorage.get<Letter[]>('outbox')) ?? [];
 const edit = (change: (letters: Letter[]) => Letter[]) =>
@@ -39,21 +40,25 @@ async function deliver({ method, path, answers, query, body }: Letter): Promise<
   }
 }
 
-/** Sends what is waiting, in order. A path that fails holds back only its own later letters. */
-export const flushOutbox = (): Promise<void> =>
-  sending(async () => {
-    const stuck = new Set<string>();
-    for (const letter of await editing(readLetters)) {
-      if (stuck.has(letter.path) || !(await deliver(letter))) {
-        stuck.add(letter.path);
-        continue;
-      }
-      await edit((letters) => letters.filter(({ id }) => id !== letter.id));
-      void queryClient.invalidateQueries({
-        predicate: ({ meta }) => typeof meta?.url === 'string' && letter.path.startsWith(meta.url),
-      });
+async function deliverAll(): Promise<void> {
+  const stuck = new Set<string>();
+  for (const letter of await editing(readLetters)) {
+    if (stuck.has(letter.path) || !(await deliver(letter))) {
+      stuck.add(letter.path);
+      continue;
     }
-  });
+    await edit((letters) => letters.filter(({ id }) => id !== letter.id));
+    void queryClient.invalidateQueries({
+      predicate: ({ meta }) => typeof meta?.url === 'string' && letter.path.startsWith(meta.url),
+    });
+  }
+}
+
+/** Sends what is waiting, in order. A path that fails holds back only its own later letters. */
+export const flushOutbox = (): Promise<void> => (flushing = sending(deliverAll));
+
+/** Ends as the latest flush does, such as the one that `enqueue` began, and starts no other. */
+export const latestFlush = (): Promise<void> => flushing;
 
 /**
  * Stores a call and sends it when the backend answers, however much later. The route must be

@@ -1,7 +1,7 @@
 import { accountRoutes, route } from '@modem/core';
 import { z } from 'zod';
 import { api, NetworkError } from '@/services/api.service';
-import { enqueue, flushOutbox } from '@/services/outbox.service';
+import { enqueue, flushOutbox, latestFlush } from '@/services/outbox.service';
 import { signOut } from '@/services/session.service';
 import { useModeStore } from '@/stores/mode.store';
 import { useSessionStore } from '@/stores/session.store';
@@ -110,5 +110,12 @@ describe('the outbox', () => {
     const later = answerWith(() => ({ status: 204 }));
     await flushOutbox();
     expect(texts(later)).toEqual(['first', 'next']);
+  });
+
+  test('waiting for a call to be sent does not try it a second time', async () => {
+    const calls = answerWith(() => undefined);
+    await post('1', 'once');
+    await expect(latestFlush()).rejects.toBeInstanceOf(NetworkError);
+    expect(texts(calls)).toEqual(['once']);
   });
 });
