@@ -4,7 +4,7 @@ import { expect, modeBadge, shown, test, title } from './support/fixtures.js';
 /** Each shortcut, its screen, and something that only a loaded screen shows. */
 const SHORTCUTS = [
   ['Line', 'line', /Your line/],
-  ['Tests', 'tests', /Speed/i],
+  ['Tests', 'line-tests', /Speed/i],
   ['Wi-Fi', 'wifi', 'Casa Rossi'],
   ['Devices', 'devices', 'Bedroom TV'],
   ['Guests', 'guest', /Guest/],
@@ -12,7 +12,7 @@ const SHORTCUTS = [
   ['Coverage', 'coverage', 'Draw your first room'],
   ['Floor plan', 'floor-plan', 'Draw your first room'],
   ['Check-up', 'checkup', 'Check your network'],
-  ['Managed Wi\u2011Fi', 'managed', 'Optimise at night'],
+  ['Managed Wi\u2011Fi', 'managed-wifi', 'Optimise at night'],
   ['USB', 'usb', 'USB sharing is on.'],
   ['Voice', 'voice', 'sip.operator.example'],
 ];
@@ -57,7 +57,7 @@ test('voice settings are shared without the password', async ({ page, context, s
 
 test('managed Wi-Fi moves a crowded channel at night, and lists it', async ({ page, signIn }) => {
   const switches = { 'home-fault': 'crowded-channel' };
-  const line = await signIn('home', { switches, path: '/modem/managed' });
+  const line = await signIn('home', { switches, path: '/modem/managed-wifi' });
   await expect(shown(page, 'None yet')).toBeVisible();
   await page.getByRole('switch', { name: /Optimise at night/ }).click();
   await expect(shown(page, /Next check: .* 0[2-5]:\d\d/)).toBeVisible();

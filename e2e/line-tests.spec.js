@@ -1,7 +1,7 @@
 import { button } from './support/button.js';
 import { expect, returnToApp, shown, test } from './support/fixtures.js';
 
-const path = '/modem/tests';
+const path = '/modem/line-tests';
 const WHOLE_TEST = { timeout: 90_000 };
 
 test('a speed test on the phone can be cancelled, run again and found in History', async ({

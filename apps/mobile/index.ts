@@ -1,2 +1,2 @@
-import '@/services/push-task.service';
+import '@/services/account/push-task';
 import '@/launch';

@@ -1,4 +1,4 @@
-import { launch } from '@/services/launch.service';
+import { launch } from '@/services/account/launch';
 
 // Opening Home directly saves the render in which the entrance would lead there.
 if (location.pathname === '/') history.replaceState(null, '', '/modem');

@@ -10,8 +10,8 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useLines } from '@/hooks/session/useLines';
-import { FRESH } from '@/services/query.service';
-import { signOut } from '@/services/session.service';
+import { FRESH } from '@/services/backend/query';
+import { signOut } from '@/services/account/session';
 import { useLineStore } from '@/stores/line.store';
 
 const ICONS = { FTTH: 'bolt', FTTC: 'cable', ADSL: 'call', FWA: 'cell-tower' } as const;

@@ -1,8 +1,8 @@
 import type { WifiQrNetwork } from '@modem/core';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { JoinOutcome } from '@/services/wifi-join';
-import { canJoinWifi, joinWifi } from '@/services/wifi-join.service';
+import type { JoinOutcome } from '@/services/platform/wifi-join-outcome';
+import { canJoinWifi, joinWifi } from '@/services/platform/wifi-join';
 import { Banner } from './Banner';
 import { Button } from './Button';
 

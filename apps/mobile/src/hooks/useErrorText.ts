@@ -1,6 +1,6 @@
 import { ApiError, ModemError } from '@modem/core';
 import { useTranslation } from 'react-i18next';
-import { NetworkError } from '@/services/api.service';
+import { NetworkError } from '@/services/backend/api';
 
 /** Turns any failure into words for the customer. */
 export function useErrorText(): (error: unknown) => string {

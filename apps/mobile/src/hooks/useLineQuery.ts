@@ -11,8 +11,8 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { api } from '@/services/api.service';
-import { FRESH, reloadRoute, routeKey } from '@/services/query.service';
+import { api } from '@/services/backend/api';
+import { FRESH, reloadRoute, routeKey } from '@/services/backend/query';
 import { useLine } from './session/useLine';
 import { useVisible } from './useVisible';
 

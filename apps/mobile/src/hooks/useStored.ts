@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { inBackground } from '@/services/errors.service';
-import { queryClient } from '@/services/query.service';
-import { accountStorage } from '@/services/storage.service';
+import { inBackground } from '@/services/backend/errors';
+import { queryClient } from '@/services/backend/query';
+import { accountStorage } from '@/services/platform/storage';
 
 /** A value in the account's sealed storage. Null if there is none, and undefined while it loads. */
 export function useStored<Value>(name: string): Value | null | undefined {

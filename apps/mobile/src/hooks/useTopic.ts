@@ -1,6 +1,6 @@
 import type { Topic } from '@modem/core';
 import { useEffect, useEffectEvent } from 'react';
-import { useSocketStore, watchTopic } from '@/services/socket.service';
+import { useSocketStore, watchTopic } from '@/services/backend/socket';
 import { useLine } from './session/useLine';
 import { useVisible } from './useVisible';
 

@@ -4,18 +4,18 @@ import { act, screen } from '@testing-library/react-native';
 import DiagnoseScreen from '@/app/(tabs)/support/diagnose';
 import { AccountContext } from '@/hooks/session/useAccount';
 import { LineContext } from '@/hooks/session/useLine';
-import { api } from '@/services/api.service';
-import { NetworkError } from '@/services/backend.service';
-import { lanDriver } from '@/services/lan.service';
-import { storeLocalReading } from '@/services/local-reading.service';
-import { queryClient } from '@/services/query.service';
+import { api } from '@/services/backend/api';
+import { NetworkError } from '@/services/backend/http';
+import { lanDriver } from '@/services/line/lan-link';
+import { storeLocalReading } from '@/services/line/local-reading';
+import { queryClient } from '@/services/backend/query';
 import { useLineStore } from '@/stores/line.store';
 import { useModeStore } from '@/stores/mode.store';
 import { readingOf } from '../../../../packages/core/test/line/readings';
 import { renderScreen } from '../support/render';
 
-jest.mock('@/services/api.service');
-jest.mock('@/services/lan.service');
+jest.mock('@/services/backend/api');
+jest.mock('@/services/line/lan-link');
 jest.mock('@/hooks/devices/useGivenNames', () => ({ useGivenNames: () => () => null }));
 
 const LINE = { id: 'line', technology: 'FTTC', managed: true };

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
-import { shareText } from '@/services/share.service';
+import { shareText } from '@/services/platform/share';
 import { confirm } from '@/stores/confirm.store';
 import { usePreferences } from '@/stores/preferences.store';
 import { dismissToast, toast, useToasts } from '@/stores/toast.store';

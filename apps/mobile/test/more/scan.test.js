@@ -5,7 +5,7 @@ import { requestForegroundPermissionsAsync } from 'expo-location';
 import { Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
 import ScanScreen from '@/app/(tabs)/more/scan';
-import { joinWifi } from '@/services/wifi-join.service';
+import { joinWifi } from '@/services/platform/wifi-join';
 import { renderScreen } from '../support/render';
 
 jest.mock('expo-linking', () => ({

@@ -1,7 +1,7 @@
 import { operationProblemSchema } from '@modem/core';
 import { createJob } from '@modem/operations';
 import { i18n } from '@/i18n';
-import { routeForRequest } from '@/services/operation-route.service';
+import { routeForRequest } from '@/services/line/routing';
 import { describeChanges, describeOutcome, describeRequest } from '@/utils/operation-words';
 
 const changes = [{ band: '5', ssid: '{{bands}} <R&D>', password: 'north;south9' }];

@@ -1,8 +1,8 @@
 import { accountRoutes, route } from '@modem/core';
 import { z } from 'zod';
-import { api, NetworkError } from '@/services/api.service';
-import { enqueue, flushOutbox, latestFlush } from '@/services/outbox.service';
-import { signOut } from '@/services/session.service';
+import { api, NetworkError } from '@/services/backend/api';
+import { enqueue, flushOutbox, latestFlush } from '@/services/backend/outbox';
+import { signOut } from '@/services/account/session';
 import { useModeStore } from '@/stores/mode.store';
 import { useSessionStore } from '@/stores/session.store';
 import { answerWith, refusal } from '../support/backend';

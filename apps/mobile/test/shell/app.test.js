@@ -4,7 +4,7 @@ import { ExpoRoot, router } from 'expo-router';
 import { requireContext } from 'expo-router/build/testing-library/context-stubs';
 import { join } from 'node:path';
 import { runDemo } from '../support/demo';
-import { signOut } from '@/services/session.service';
+import { signOut } from '@/services/account/session';
 
 // Signing out closes the line, whose timers would otherwise fire in the next test file.
 runDemo(signOut);

@@ -1,6 +1,6 @@
 import { log, recordError } from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
-import { reportError } from '@/services/crash.service';
+import { reportError } from '@/services/platform/crash';
 
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { crashlytics: true } } }));
 

@@ -1,4 +1,4 @@
-import { withAccess } from '@/services/lan-memory.service';
+import { withAccess } from '@/services/line/lan-memory';
 
 test.each([
   ['3c:a6:2f:00:11:ab', { username: null, password: 'on-the-label' }],

@@ -1,7 +1,7 @@
 import * as Network from 'expo-network';
 import { PermissionsAndroid, Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
-import { lanAvailability, overInternet, overLan, phoneBssid } from '@/services/network.service';
+import { lanAvailability, overInternet, overLan, phoneBssid } from '@/services/platform/network';
 
 const android = Platform.OS === 'android';
 let bound = false;

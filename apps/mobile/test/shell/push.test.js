@@ -1,11 +1,11 @@
 import { accountRoutes } from '@modem/core';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
-import { notify } from '@/services/notifications.service';
-import '@/services/push-task.service';
-import { queryClient, routeKey } from '@/services/query.service';
-import { accountStorage } from '@/services/storage.service';
-import { onNoticeTapped } from '@/services/system-notices.service';
+import { notify } from '@/services/backend/notifications';
+import '@/services/account/push-task';
+import { queryClient, routeKey } from '@/services/backend/query';
+import { accountStorage } from '@/services/platform/storage';
+import { onNoticeTapped } from '@/services/platform/system-notices';
 import { useSessionStore } from '@/stores/session.store';
 import { answerWith } from '../support/backend';
 

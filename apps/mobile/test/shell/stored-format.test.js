@@ -1,11 +1,11 @@
 // The fixture is a phone's storage as format 1 wrote it. Every later version must open it whole.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-import { boot } from '@/services/boot.service';
-import { recallLan } from '@/services/lan-memory.service';
-import { flushOutbox } from '@/services/outbox.service';
-import { createPhoneRunner } from '@/services/phone-runner.service';
-import { accountStorage } from '@/services/storage.service';
+import { boot } from '@/services/account/boot';
+import { recallLan } from '@/services/line/lan-memory';
+import { flushOutbox } from '@/services/backend/outbox';
+import { createPhoneRunner } from '@/services/line/phone-runner';
+import { accountStorage } from '@/services/platform/storage';
 import { currentLine } from '@/stores/line.store';
 import { knownOperations } from '@/stores/operations.store';
 import { usePreferences } from '@/stores/preferences.store';

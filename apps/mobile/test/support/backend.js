@@ -1,5 +1,5 @@
 import axios, { AxiosError } from 'axios';
-import { apiUrl } from '@/services/api-address.service';
+import { apiUrl } from '@/services/platform/api-address';
 
 export const refusal = (status, code) => ({ status, data: { code, message: code } });
 

@@ -8,7 +8,7 @@ jest.mock('axios', () => {
   axios.defaults.adapter = 'http';
   return axios;
 });
-jest.mock('@/services/api-address.service', () => ({ apiUrl: (path) => mockDemo.url + path }));
+jest.mock('@/services/platform/api-address', () => ({ apiUrl: (path) => mockDemo.url + path }));
 jest.mock('socket.io-client', () => ({ io: () => ({ on() {}, emit() {}, disconnect() {} }) }));
 
 let mockDemo;

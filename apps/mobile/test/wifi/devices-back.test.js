@@ -3,13 +3,13 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useDevicesBack } from '@/hooks/wifi/useDevicesBack';
-import { readRemotely } from '@/services/modem.service';
+import { readRemotely } from '@/services/line/readings';
 import { useModeStore } from '@/stores/mode.store';
 import { deviceOf, macOf, readingOf } from '../../../../packages/core/test/line/readings';
 
 jest.mock('@/hooks/modem/useSnapshot');
 jest.mock('@/hooks/useVisible', () => ({ useVisible: () => true }));
-jest.mock('@/services/modem.service', () => ({ readRemotely: jest.fn(async () => {}) }));
+jest.mock('@/services/line/readings', () => ({ readRemotely: jest.fn(async () => {}) }));
 jest.useFakeTimers();
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));

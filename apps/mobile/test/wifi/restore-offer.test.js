@@ -3,15 +3,15 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { create } from 'zustand';
 import { RestoreOffer } from '@/components/wifi/RestoreOffer';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
-import { api } from '@/services/api.service';
-import { queryClient } from '@/services/query.service';
-import { accountStorage } from '@/services/storage.service';
+import { api } from '@/services/backend/api';
+import { queryClient } from '@/services/backend/query';
+import { accountStorage } from '@/services/platform/storage';
 import { useSessionStore } from '@/stores/session.store';
 import { renderScreen } from '../support/render';
 
 jest.mock('@/hooks/modem/useSnapshot');
 jest.mock('@/hooks/session/useLine', () => ({ useLine: () => ({ id: 'line' }) }));
-jest.mock('@/services/api.service');
+jest.mock('@/services/backend/api');
 
 const BACKUP = { id: 'b', serial: 'OLD', reason: 'manual', createdAt: '2026-03-01T10:00:00.000Z' };
 const OFFER = 'You have a new modem';

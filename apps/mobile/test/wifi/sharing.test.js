@@ -28,7 +28,7 @@ jest.mock('expo-file-system', () => ({
     }
   },
 }));
-jest.mock('@/services/crash.service');
+jest.mock('@/services/platform/crash');
 
 const FILE = 'file:///cache/wifi-qr.png';
 

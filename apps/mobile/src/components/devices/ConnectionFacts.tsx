@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Figure } from '@/components/Figure';
 import { Group } from '@/components/Group';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
-import { useRepeaterName } from '@/hooks/home/useRepeaterName';
+import { useRepeaterName } from '@/hooks/repeaters/useRepeaterName';
 import { useFormat } from '@/hooks/useFormat';
 
 interface ConnectionFactsProps {

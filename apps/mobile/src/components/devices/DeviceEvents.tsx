@@ -5,7 +5,7 @@ import { Group } from '@/components/Group';
 import { Icon, type IconName } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
-import { useRepeaterName } from '@/hooks/home/useRepeaterName';
+import { useRepeaterName } from '@/hooks/repeaters/useRepeaterName';
 import { useFormat } from '@/hooks/useFormat';
 import type { Tone } from '@/theme';
 

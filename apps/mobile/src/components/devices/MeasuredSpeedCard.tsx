@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Stat, StatGrid } from '@/components/Stat';
-import { LiveSpeed } from '@/components/tests/LiveSpeed';
+import { LiveSpeed } from '@/components/line-tests/LiveSpeed';
 import { Text } from '@/components/Text';
 import { useWifiSpeedCheck } from '@/hooks/devices/useWifiSpeedCheck';
-import { usePhoneSpeedTest } from '@/hooks/tests/usePhoneSpeedTest';
-import { useTestHistory } from '@/hooks/tests/useTestHistory';
+import { usePhoneSpeedTest } from '@/hooks/line-tests/usePhoneSpeedTest';
+import { useTestHistory } from '@/hooks/line-tests/useTestHistory';
 import { useFormat } from '@/hooks/useFormat';
 
 export function MeasuredSpeedCard({ entry }: { entry: DeviceEntry }): ReactElement {

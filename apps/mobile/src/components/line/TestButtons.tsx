@@ -15,7 +15,7 @@ export function TestButtons(): ReactElement {
         label={t('action.tests')}
         icon="speed"
         disabled={disabled}
-        onPress={() => router.push('/modem/tests')}
+        onPress={() => router.push('/modem/line-tests')}
       />
       {technology === 'FWA' && (
         <Button

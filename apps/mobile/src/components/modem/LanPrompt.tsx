@@ -7,9 +7,9 @@ import { Button, ButtonRow } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useLine } from '@/hooks/session/useLine';
-import { recallLan, rememberLan } from '@/services/lan-memory.service';
-import { claimModem, probeAgain } from '@/services/lan.service';
-import { requestLanPermission } from '@/services/network.service';
+import { recallLan, rememberLan } from '@/services/line/lan-memory';
+import { claimModem, probeAgain } from '@/services/line/lan-link';
+import { requestLanPermission } from '@/services/platform/network';
 import { useModeStore } from '@/stores/mode.store';
 import { ModemLoginForm } from './ModemLoginForm';
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { claimModem, probeAgain } from '@/services/lan.service';
+import { claimModem, probeAgain } from '@/services/line/lan-link';
 import { modeOf, useModeStore } from '@/stores/mode.store';
 import { TARGET } from '@/theme';
 import { ModemLoginForm } from './ModemLoginForm';

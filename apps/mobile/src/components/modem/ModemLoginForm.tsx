@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useErrorText } from '@/hooks/useErrorText';
-import { claimModem } from '@/services/lan.service';
+import { claimModem } from '@/services/line/lan-link';
 
 /** Asks for the password on the modem's label, and tries it once. */
 export function ModemLoginForm({ onDone }: { onDone(): void }): ReactNode {

@@ -5,7 +5,7 @@ import { Shortcut, ShortcutGrid } from '@/components/Shortcut';
 
 const SHORTCUTS = [
   ['line', 'timeline'],
-  ['tests', 'speed'],
+  ['line-tests', 'speed'],
   ['wifi', 'wifi'],
   ['devices', 'devices'],
   ['guest', 'group-add'],
@@ -13,7 +13,7 @@ const SHORTCUTS = [
   ['coverage', 'radar'],
   ['floor-plan', 'grid-view'],
   ['checkup', 'health-and-safety'],
-  ['managed', 'auto-fix-high'],
+  ['managed-wifi', 'auto-fix-high'],
   ['usb', 'usb'],
   ['voice', 'call'],
 ] as const;

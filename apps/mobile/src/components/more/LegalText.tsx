@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { operator } from '@/config';
-import { openLink } from '@/services/links.service';
+import { openLink } from '@/services/platform/links';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Screen } from '../Screen';

@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { allowNotifications } from '@/services/notifications.service';
+import { allowNotifications } from '@/services/backend/notifications';
 import { usePreferences } from '@/stores/preferences.store';
 import { toast } from '@/stores/toast.store';
 import { PickerRow } from '../PickerRow';

@@ -1,7 +1,7 @@
 import { type Shop, SHOP_RESULT_LIMIT } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openLink, openPlace } from '@/services/links.service';
+import { openLink, openPlace } from '@/services/platform/links';
 import { EmptyState } from '../EmptyState';
 import { Group } from '../Group';
 import { IconButton } from '../IconButton';

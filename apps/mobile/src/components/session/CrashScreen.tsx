@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/Screen';
 import { i18n } from '@/i18n';
-import { reportError } from '@/services/crash.service';
+import { reportError } from '@/services/platform/crash';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   useEffect(() => reportError(error, 'render'), [error]);

@@ -10,8 +10,8 @@ import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
 import { Segmented } from '@/components/Segmented';
 import { useErrorText } from '@/hooks/useErrorText';
-import { refusedAs } from '@/services/api.service';
-import { signIn } from '@/services/session.service';
+import { refusedAs } from '@/services/backend/api';
+import { signIn } from '@/services/account/session';
 import { useSessionStore } from '@/stores/session.store';
 
 export function SignInForm(): ReactNode {

@@ -11,8 +11,8 @@ import { useLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
 import type { WifiChangeControl } from '@/hooks/wifi/useWifiChange';
 import { useWifiWords } from '@/hooks/wifi/useWifiWords';
-import { refusalReason } from '@/services/api.service';
-import { backUpWifi } from '@/services/wifi-backup.service';
+import { refusalReason } from '@/services/backend/api';
+import { backUpWifi } from '@/hooks/wifi/wifi-backup';
 import { toast } from '@/stores/toast.store';
 import { AskPasswordSheet } from './AskPasswordSheet';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
-import { copyText } from '@/services/share.service';
+import { copyText } from '@/services/platform/share';
 import { Fact } from './Fact';
 
 /** A password in the clear, to copy before it is needed. */

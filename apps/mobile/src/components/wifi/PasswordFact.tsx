@@ -6,7 +6,7 @@ import { IconButton } from '@/components/IconButton';
 import { useFormat } from '@/hooks/useFormat';
 import type { Wifi } from '@/hooks/wifi/useWifi';
 import { useWifiWords } from '@/hooks/wifi/useWifiWords';
-import { copyText } from '@/services/share.service';
+import { copyText } from '@/services/platform/share';
 import { AskPasswordSheet } from './AskPasswordSheet';
 import { Fact } from './Fact';
 

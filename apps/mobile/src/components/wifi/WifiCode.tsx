@@ -7,9 +7,9 @@ import type Svg from 'react-native-svg';
 import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { reportUnexpected } from '@/services/errors.service';
-import { forgetImage, IMAGE_SIZE, shareImage } from '@/services/image-share.service';
-import { copyText } from '@/services/share.service';
+import { reportUnexpected } from '@/services/backend/errors';
+import { forgetImage, IMAGE_SIZE, shareImage } from '@/services/platform/image-share';
+import { copyText } from '@/services/platform/share';
 import { toast } from '@/stores/toast.store';
 import { radius, space } from '@/theme';
 

@@ -1,8 +1,8 @@
 import { lanBlockObstacle, type DeviceEntry } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { recallLan } from '@/services/lan-memory.service';
-import { canRemotely } from '@/services/operation-route.service';
+import { recallLan } from '@/services/line/lan-memory';
+import { canRemotely } from '@/services/line/routing';
 import { confirm } from '@/stores/confirm.store';
 import { useConnection } from '../modem/useConnection';
 import { useOperation } from '../operations/useOperation';

@@ -8,7 +8,7 @@ import {
 } from '@modem/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { remoteSnapshotQuery } from '@/services/modem.service';
+import { remoteSnapshotQuery } from '@/services/line/readings';
 import { useSettled } from '@/stores/launch.store';
 import { readsLocally, useModeStore } from '@/stores/mode.store';
 import { useOperationsStore } from '@/stores/operations.store';

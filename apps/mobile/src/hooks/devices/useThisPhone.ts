@@ -1,6 +1,6 @@
 import { isDeviceOnline, type DeviceReading } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
-import { phoneAddress } from '@/services/network.service';
+import { phoneAddress } from '@/services/platform/network';
 import { useConnection } from '../modem/useConnection';
 import { useSnapshot } from '../modem/useSnapshot';
 

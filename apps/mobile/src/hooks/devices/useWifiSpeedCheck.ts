@@ -17,8 +17,8 @@ import type {
 } from '@modem/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { currentSnapshot, refreshModem } from '@/services/modem.service';
-import { saveTestResult } from '@/services/test-results.service';
+import { currentSnapshot, refreshModem } from '@/services/line/readings';
+import { saveTestResult } from '@/hooks/line-tests/test-results';
 import { toast } from '@/stores/toast.store';
 import { useSnapshot } from '../modem/useSnapshot';
 import { useLine } from '../session/useLine';

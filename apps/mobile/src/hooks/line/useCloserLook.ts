@@ -1,6 +1,6 @@
 import { CLOSER_LOOK_MS, needsCloserLook } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
-import { readRemotely } from '@/services/modem.service';
+import { readRemotely } from '@/services/line/readings';
 import { useSettled } from '@/stores/launch.store';
 import { useConnection } from '../modem/useConnection';
 import { useSnapshot } from '../modem/useSnapshot';

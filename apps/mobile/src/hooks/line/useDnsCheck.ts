@@ -1,6 +1,6 @@
 import { historyRoutes, lineRoutes, MINUTE } from '@modem/core';
 import { useEffect } from 'react';
-import { reloadRoute } from '@/services/query.service';
+import { reloadRoute } from '@/services/backend/query';
 import { useSettled } from '@/stores/launch.store';
 import { useSnapshot } from '../modem/useSnapshot';
 import { useLine } from '../session/useLine';

@@ -9,7 +9,7 @@ import {
   type Snapshot,
 } from '@modem/core';
 import { useTranslation } from 'react-i18next';
-import { shareText } from '@/services/share.service';
+import { shareText } from '@/services/platform/share';
 import { useLine } from '../session/useLine';
 import { useFormat } from '../useFormat';
 import { useFigureWords } from './useFigureWords';

@@ -1,6 +1,6 @@
 import type { Verdict } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
-import { remoteSnapshotQuery } from '@/services/modem.service';
+import { remoteSnapshotQuery } from '@/services/line/readings';
 import { useModeStore } from '@/stores/mode.store';
 import { useSnapshot } from '../modem/useSnapshot';
 import { useLine } from '../session/useLine';

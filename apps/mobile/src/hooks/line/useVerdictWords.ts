@@ -51,7 +51,7 @@ const STEP_SCREENS = {
   'move-closer': ['device', '/modem/device'],
   'see-device': ['device', '/modem/device'],
   'see-devices': ['devices', '/modem/devices'],
-  'run-tests': ['tests', '/modem/tests'],
+  'run-tests': ['tests', '/modem/line-tests'],
 } as const satisfies Record<NextStep, readonly [label: string, path: string] | null>;
 
 const UNHEARD: Verdict['code'][] = ['modem-silent', 'modem-cut-off', 'no-recent-reading'];

@@ -1,6 +1,6 @@
 import type { Capability, Source } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
-import { chooseRoute, remoteSnapshotQuery } from '@/services/modem.service';
+import { chooseRoute, remoteSnapshotQuery } from '@/services/line/readings';
 import { isAtHome, modeOf, readsLocally, useModeStore, type Mode } from '@/stores/mode.store';
 import { useLine } from '../session/useLine';
 

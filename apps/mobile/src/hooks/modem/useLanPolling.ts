@@ -1,6 +1,6 @@
 import { clamp, MINUTE, SECOND, type PartName } from '@modem/core';
 import { useEffect } from 'react';
-import { lastAskedMs, readLocally } from '@/services/modem.service';
+import { lastAskedMs, readLocally } from '@/services/line/readings';
 import { settleLaunch, useSettled } from '@/stores/launch.store';
 import { readsLocally, useModeStore } from '@/stores/mode.store';
 

@@ -8,9 +8,9 @@ import {
   type Snapshot,
 } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
-import { probeAgain } from '@/services/lan.service';
-import { localReadingQuery } from '@/services/local-reading.service';
-import { combine, refreshModem, remoteSnapshotQuery } from '@/services/modem.service';
+import { probeAgain } from '@/services/line/lan-link';
+import { localReadingQuery } from '@/services/line/local-reading';
+import { combine, refreshModem, remoteSnapshotQuery } from '@/services/line/readings';
 import { useLaunchStore } from '@/stores/launch.store';
 import { readsLocally, useModeStore } from '@/stores/mode.store';
 import { useLine } from '../session/useLine';

@@ -1,8 +1,8 @@
 import { contentRoutes, type Guide, HOUR, type ServiceLink, type Shop } from '@modem/core';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { api } from '@/services/api.service';
-import { routeKey } from '@/services/query.service';
+import { api } from '@/services/backend/api';
+import { routeKey } from '@/services/backend/query';
 import { useLineQuery } from '../useLineQuery';
 
 const TYPING_PAUSE_MS = 250;

@@ -1,7 +1,7 @@
 import { ACTIVITY_PAGE_SIZE, mergeOperations, operationRoutes, type Operation } from '@modem/core';
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { api } from '@/services/api.service';
-import { FRESH, routeKey } from '@/services/query.service';
+import { api } from '@/services/backend/api';
+import { FRESH, routeKey } from '@/services/backend/query';
 import { useOperationsStore } from '@/stores/operations.store';
 import { useLine } from '../session/useLine';
 import { useVisible } from '../useVisible';

@@ -2,9 +2,9 @@ import { FIRMWARE_MIN_BATTERY, takesModemDown, type FirmwareOffer } from '@modem
 import { getBatteryLevelAsync } from 'expo-battery';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { inBackground } from '@/services/errors.service';
-import { allowNotifications } from '@/services/notifications.service';
-import { routeForRequest } from '@/services/operation-route.service';
+import { inBackground } from '@/services/backend/errors';
+import { allowNotifications } from '@/services/backend/notifications';
+import { routeForRequest } from '@/services/line/routing';
 import { confirm } from '@/stores/confirm.store';
 import { useSnapshot } from '../modem/useSnapshot';
 import { useOperation, type OperationControl } from './useOperation';

@@ -1,7 +1,7 @@
 import { MINUTE, type Operation, type OperationRequest } from '@modem/core';
 import { useRef, useState } from 'react';
-import { reportUnexpected } from '@/services/errors.service';
-import { dismissOperation, startOperation } from '@/services/operations.service';
+import { reportUnexpected } from '@/services/backend/errors';
+import { dismissOperation, startOperation } from '@/services/line/operations';
 import { useOperationsStore } from '@/stores/operations.store';
 import { useOperationWords } from './useOperationWords';
 

@@ -1,6 +1,6 @@
 import { operationConflict, type OperationRequest, type Source } from '@modem/core';
 import { useTranslation } from 'react-i18next';
-import { routeForRequest } from '@/services/operation-route.service';
+import { routeForRequest } from '@/services/line/routing';
 import { useOperationsStore } from '@/stores/operations.store';
 import { useLine } from '../session/useLine';
 import { useRouteFacts } from './useRouteFacts';

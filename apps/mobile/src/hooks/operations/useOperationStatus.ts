@@ -1,6 +1,6 @@
 import { OPERATION_POLL_MS, type OperationStatus } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
-import { operationStatusQuery } from '@/services/server-operations.service';
+import { operationStatusQuery } from '@/services/line/server-operations';
 import { useLine } from '../session/useLine';
 import { useVisible } from '../useVisible';
 

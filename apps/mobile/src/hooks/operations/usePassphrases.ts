@@ -1,7 +1,7 @@
 import { passphraseOf, type KnownPassphrase, type Network } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { passphrasesQuery, rememberTypedPassphrase } from '@/services/passphrases.service';
+import { passphrasesQuery, rememberTypedPassphrase } from '@/services/line/passphrases';
 import { useConnection } from '../modem/useConnection';
 import { useSnapshot } from '../modem/useSnapshot';
 import { useLine } from '../session/useLine';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { localReadingQuery } from '@/services/local-reading.service';
-import { remoteSnapshotQuery } from '@/services/modem.service';
-import type { RouteFacts } from '@/services/operation-route.service';
+import { localReadingQuery } from '@/services/line/local-reading';
+import { remoteSnapshotQuery } from '@/services/line/readings';
+import type { RouteFacts } from '@/services/line/routing';
 import { useModeStore } from '@/stores/mode.store';
 import { useLine } from '../session/useLine';
 

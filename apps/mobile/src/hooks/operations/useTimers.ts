@@ -1,4 +1,4 @@
-import { canRemotely } from '@/services/operation-route.service';
+import { canRemotely } from '@/services/line/routing';
 import { useOperationStatus } from './useOperationStatus';
 import { useRouteFacts } from './useRouteFacts';
 

@@ -1,8 +1,8 @@
 import { accountRoutes, HOUR, type Line } from '@modem/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { api } from '@/services/api.service';
-import { routeKey } from '@/services/query.service';
-import { settleLine } from '@/services/session.service';
+import { api } from '@/services/backend/api';
+import { routeKey } from '@/services/backend/query';
+import { settleLine } from '@/services/account/session';
 
 /** The account's lines. Each answer also brings the chosen line's record up to date. */
 export function useLines({ staleTime = HOUR, enabled = true }): UseQueryResult<Line[]> {

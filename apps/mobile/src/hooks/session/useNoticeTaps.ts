@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { knownLines } from '@/services/session.service';
-import { onNoticeTapped } from '@/services/system-notices.service';
+import { knownLines } from '@/services/account/session';
+import { onNoticeTapped } from '@/services/platform/system-notices';
 import { currentLine, useLineStore } from '@/stores/line.store';
 import { openInTab } from '@/utils/open-in-tab';
 

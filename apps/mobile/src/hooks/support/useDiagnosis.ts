@@ -9,7 +9,7 @@ import {
 } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
-import { checkLine, type CheckProgress } from '@/services/diagnosis.service';
+import { checkLine, type CheckProgress } from './diagnosis';
 import { useModeStore } from '@/stores/mode.store';
 import { useLine } from '../session/useLine';
 import { useLineQuery } from '../useLineQuery';

@@ -14,9 +14,9 @@ import {
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
-import { inBackground } from '@/services/errors.service';
-import { currentSnapshot } from '@/services/modem.service';
-import { allowNotifications } from '@/services/notifications.service';
+import { inBackground } from '@/services/backend/errors';
+import { currentSnapshot } from '@/services/line/readings';
+import { allowNotifications } from '@/services/backend/notifications';
 import { useAccount } from '../session/useAccount';
 import { useLine } from '../session/useLine';
 import { useLineMutation } from '../useLineQuery';

@@ -1,6 +1,6 @@
 import { SECOND, supportRoutes, ticketTopic, type Ticket } from '@modem/core';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { queryClient, routeKey } from '@/services/query.service';
+import { queryClient, routeKey } from '@/services/backend/query';
 import { useLineQuery } from '../useLineQuery';
 import { useTopic } from '../useTopic';
 

@@ -1,7 +1,7 @@
 import { macsNotBack, SECOND, type Operation } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { readRemotely } from '@/services/modem.service';
+import { readRemotely } from '@/services/line/readings';
 import { readsLocally, useModeStore } from '@/stores/mode.store';
 import { useSnapshot } from '../modem/useSnapshot';
 import { useVisible } from '../useVisible';

@@ -1,12 +1,33 @@
 import common from './common.json';
 import shell from './shell.json';
 import line from './line.json';
-import tests from './tests.json';
+import lineTests from './line-tests.json';
 import wifi from './wifi.json';
 import operations from './operations.json';
 import devices from './devices.json';
-import home from './home.json';
+import floorPlan from './floor-plan.json';
+import repeaters from './repeaters.json';
+import managedWifi from './managed-wifi.json';
+import usb from './usb.json';
+import voice from './voice.json';
+import checkup from './checkup.json';
 import support from './support.json';
 import more from './more.json';
 
-export default { common, shell, line, tests, wifi, operations, devices, home, support, more };
+export default {
+  common,
+  shell,
+  line,
+  'line-tests': lineTests,
+  wifi,
+  operations,
+  devices,
+  'floor-plan': floorPlan,
+  repeaters,
+  'managed-wifi': managedWifi,
+  usb,
+  voice,
+  checkup,
+  support,
+  more,
+};

@@ -6,21 +6,21 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
 import { EmptyState } from '@/components/EmptyState';
-import { CheckupHistory } from '@/components/home/CheckupHistory';
-import { CheckupReminder } from '@/components/home/CheckupReminder';
-import { CheckupChecks, CheckupScore } from '@/components/home/CheckupReport';
+import { CheckupHistory } from '@/components/checkup/CheckupHistory';
+import { CheckupReminder } from '@/components/checkup/CheckupReminder';
+import { CheckupChecks, CheckupScore } from '@/components/checkup/CheckupReport';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useConnection } from '@/hooks/modem/useConnection';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useLine } from '@/hooks/session/useLine';
-import { useTestHistory } from '@/hooks/tests/useTestHistory';
+import { useTestHistory } from '@/hooks/line-tests/useTestHistory';
 import { useErrorText } from '@/hooks/useErrorText';
-import { checkUp } from '@/services/checkup.service';
+import { checkUp } from '@/hooks/checkup/checkup';
 
 export default function CheckupScreen(): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation('checkup');
   const errorText = useErrorText();
   const line = useLine();
   const { canAct } = useConnection();
@@ -31,7 +31,7 @@ export default function CheckupScreen(): ReactElement {
   const latest = run.data ?? results[0];
 
   return (
-    <Screen title={t('checkup.title')} onRefresh={history.query.refetch}>
+    <Screen title={t('title')} onRefresh={history.query.refetch}>
       <ConnectionBanner />
       <Card>
         {latest ? (
@@ -39,24 +39,20 @@ export default function CheckupScreen(): ReactElement {
         ) : history.query.isLoading ? (
           <Skeleton height={88} />
         ) : (
-          <EmptyState
-            icon="health-and-safety"
-            title={t('checkup.first')}
-            message={t('checkup.about')}
-          />
+          <EmptyState icon="health-and-safety" title={t('first')} message={t('about')} />
         )}
         <Button
-          label={t(run.isPending ? 'checkup.running' : 'checkup.run')}
+          label={t(run.isPending ? 'running' : 'run')}
           busy={run.isPending}
           disabled={!canAct || loading}
           onPress={run.mutate}
         />
         {run.error && <Banner tone="bad" message={errorText(run.error)} />}
-        {run.data === null && <Banner tone="warn" message={t('checkup.unseen')} />}
+        {run.data === null && <Banner tone="warn" message={t('unseen')} />}
       </Card>
       {latest && <CheckupChecks checks={latest.data.checks} />}
       {!history.query.isLoading && <CheckupReminder />}
-      {history.query.error && <Text muted>{t('checkup.historyFailed')}</Text>}
+      {history.query.error && <Text muted>{t('historyFailed')}</Text>}
       {results.length > 0 && <CheckupHistory results={results} />}
     </Screen>
   );

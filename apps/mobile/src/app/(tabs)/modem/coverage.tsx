@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/connection/QueryState';
-import { Coverage } from '@/components/home/plan/Coverage';
+import { Coverage } from '@/components/floor-plan/Coverage';
 import { Screen } from '@/components/Screen';
-import { useFloorPlan } from '@/hooks/home/useFloorPlan';
+import { useFloorPlan } from '@/hooks/floor-plan/useFloorPlan';
 
 export default function CoverageScreen(): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation('floor-plan');
   const query = useFloorPlan();
   const [held, setHeld] = useState(false);
   return (

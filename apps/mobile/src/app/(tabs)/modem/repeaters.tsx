@@ -1,16 +1,16 @@
 import { SECOND } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PartState } from '@/components/home/PartState';
-import { RepeaterTree } from '@/components/home/RepeaterTree';
+import { PartState } from '@/components/connection/PartState';
+import { RepeaterTree } from '@/components/repeaters/RepeaterTree';
 import { Screen } from '@/components/Screen';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 
 export default function RepeatersScreen(): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation('repeaters');
   const state = useSnapshot({ repeaters: 15 * SECOND, devices: Infinity, modem: Infinity });
   return (
-    <Screen title={t('repeaters.title')} onRefresh={state.refresh}>
+    <Screen title={t('title')} onRefresh={state.refresh}>
       <PartState state={state} part="repeaters">
         {(_, snapshot) => <RepeaterTree snapshot={snapshot} />}
       </PartState>

@@ -8,17 +8,17 @@ import { EmptyState } from '@/components/EmptyState';
 import { NumberedList } from '@/components/NumberedList';
 import { Screen } from '@/components/Screen';
 import { Segmented } from '@/components/Segmented';
-import { LiveSignalCard } from '@/components/tests/signal/LiveSignalCard';
-import { SignalTrace } from '@/components/tests/signal/SignalTrace';
-import { SpotsCard } from '@/components/tests/signal/SpotsCard';
+import { LiveSignalCard } from '@/components/line-tests/signal/LiveSignalCard';
+import { SignalTrace } from '@/components/line-tests/signal/SignalTrace';
+import { SpotsCard } from '@/components/line-tests/signal/SpotsCard';
 import { useLine } from '@/hooks/session/useLine';
-import { useSignalTest } from '@/hooks/tests/useSignalTest';
+import { useSignalTest } from '@/hooks/line-tests/useSignalTest';
 
 const SETUPS = ['indoor', 'antenna'] as const;
 const GUIDE_STEPS = ['1', '2', '3', '4'] as const;
 
 function SignalTest(): ReactElement {
-  const { t } = useTranslation('tests');
+  const { t } = useTranslation('line-tests');
   const test = useSignalTest();
   const { antenna, trace } = test.survey;
   const [chosen, choose] = useState<SignalSetup>();
@@ -53,7 +53,7 @@ function SignalTest(): ReactElement {
 }
 
 export default function SignalScreen(): ReactElement {
-  const { t } = useTranslation('tests');
+  const { t } = useTranslation('line-tests');
   return (
     <Screen title={t('kind.signal')}>
       {useLine().technology === 'FWA' ? (

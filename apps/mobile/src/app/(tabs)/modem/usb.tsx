@@ -2,8 +2,8 @@ import { SECOND } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
-import { PartState } from '@/components/home/PartState';
-import { UsbStatus } from '@/components/home/UsbStatus';
+import { PartState } from '@/components/connection/PartState';
+import { UsbStatus } from '@/components/usb/UsbStatus';
 import { LanPrompt } from '@/components/modem/LanPrompt';
 import { Screen } from '@/components/Screen';
 import { SkeletonCard } from '@/components/Skeleton';
@@ -11,11 +11,11 @@ import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useModeStore } from '@/stores/mode.store';
 
 export default function UsbScreen(): ReactElement {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation(['usb', 'common']);
   const lan = useModeStore((mode) => mode.lan.status);
   const state = useSnapshot({ usb: 30 * SECOND });
   return (
-    <Screen title={t('usb.title')} onRefresh={state.refresh}>
+    <Screen title={t('title')} onRefresh={state.refresh}>
       <LanPrompt />
       {lan === 'local' ? (
         <PartState state={state} part="usb">
@@ -26,8 +26,8 @@ export default function UsbScreen(): ReactElement {
       ) : (
         <EmptyState
           icon="wifi"
-          title={t('usb.connect')}
-          message={t('usb.connectWhy')}
+          title={t('connect')}
+          message={t('connectWhy')}
           action={{ label: t('common:retry'), onPress: () => void state.refresh() }}
         />
       )}

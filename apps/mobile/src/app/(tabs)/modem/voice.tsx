@@ -2,25 +2,25 @@ import { SECOND } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
-import { PartState } from '@/components/home/PartState';
-import { VoiceLine } from '@/components/home/VoiceLine';
+import { PartState } from '@/components/connection/PartState';
+import { VoiceLine } from '@/components/voice/VoiceLine';
 import { Screen } from '@/components/Screen';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useLine } from '@/hooks/session/useLine';
 
 export default function VoiceScreen(): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation('voice');
   const { hasVoip } = useLine();
   const state = useSnapshot({ voice: 30 * SECOND });
   const none = (
     <EmptyState
       icon="phone-disabled"
-      title={t('voice.none')}
-      message={t(hasVoip ? 'voice.notSetUp' : 'voice.notInPlan')}
+      title={t('none')}
+      message={t(hasVoip ? 'notSetUp' : 'notInPlan')}
     />
   );
   return (
-    <Screen title={t('voice.title')} onRefresh={state.refresh}>
+    <Screen title={t('title')} onRefresh={state.refresh}>
       {hasVoip || state.snapshot?.voice?.length ? (
         <PartState state={state} part="voice">
           {(accounts) =>

@@ -9,7 +9,7 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useServiceLinks } from '@/hooks/more/useContent';
 import { useLanguage } from '@/hooks/useLanguage';
-import { openLink } from '@/services/links.service';
+import { openLink } from '@/services/platform/links';
 
 const ICONS: Record<ServiceLink['kind'], IconName> = {
   account: 'person',

@@ -7,7 +7,7 @@ import { Screen } from '@/components/Screen';
 import { appVersion } from '@/config';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useLine } from '@/hooks/session/useLine';
-import { signOut } from '@/services/session.service';
+import { signOut } from '@/services/account/session';
 import { confirm } from '@/stores/confirm.store';
 
 export default function SettingsScreen(): ReactElement {

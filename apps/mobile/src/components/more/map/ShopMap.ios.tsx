@@ -6,7 +6,7 @@ import MapView, { Marker, type Region, UrlTile } from 'react-native-maps';
 import { useCardSurface } from '@/components/Card';
 import { highest, lowest } from '@/components/charts/geometry';
 import { Skeleton } from '@/components/Skeleton';
-import { unpackTiles } from '@/services/map-tiles.service';
+import { unpackTiles } from '@/services/platform/map-tiles';
 import { useTheme } from '@/theme';
 import { MAP_HEIGHT, MAX_ZOOM, type ShopMapProps, type Town } from './camera';
 

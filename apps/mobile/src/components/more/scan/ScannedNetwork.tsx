@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { JoinWifiButton } from '@/components/JoinWifiButton';
 import { Row } from '@/components/Row';
 import { TextField } from '@/components/TextField';
-import { copyText } from '@/services/share.service';
+import { copyText } from '@/services/platform/share';
 
 const SECURITY = { WPA: 'WPA2', SAE: 'WPA3', nopass: 'open' } as const;
 

@@ -1,8 +1,0 @@
-import { readableHostName, type Repeater } from '@modem/core';
-import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
-
-export function useRepeaterName(): (repeater: Repeater) => string {
-  const { t } = useTranslation('home');
-  return useCallback(({ name, model }) => readableHostName(name) ?? model ?? t('repeater'), [t]);
-}

@@ -1,0 +1,38 @@
+import {
+  capabilitiesNeeded,
+  timerChange,
+  type Capability,
+  type OperationRequest,
+  type Source,
+} from '@modem/core';
+import type { ModeState } from '@/stores/mode.store';
+import { chooseRoute } from './readings';
+
+export interface RouteFacts {
+  mode: ModeState;
+  remoteCapabilities: Capability[] | undefined;
+  /** The version that the modem has found by itself, which is all that it installs on the LAN. */
+  foundFirmware: string | null | undefined;
+  /** The LAN protocol cannot block the device that the request is about. */
+  beyondLan?: boolean;
+}
+
+export function canRemotely(capability: Capability, facts: RouteFacts): boolean {
+  const away: ModeState = { ...facts.mode, lan: { status: 'away' } };
+  return chooseRoute(capability, away, facts.remoteCapabilities) === 'remote';
+}
+
+/** The one route that can carry out all of a request now, if there is one. */
+export function routeForRequest(request: OperationRequest, facts: RouteFacts): Source | null {
+  const needs = capabilitiesNeeded(request);
+  const remote = needs.every((need) => canRemotely(need, facts)) ? 'remote' : null;
+  // Only the backend is sure to be there when a timer runs out.
+  if (timerChange(request)?.durationMs) return remote;
+  if (request.kind === 'firmware' && request.version !== facts.foundFirmware) return remote;
+  // Only the backend knows whether another phone has started an update.
+  if (request.kind === 'firmware' && facts.mode.backend === 'down') return null;
+  if (request.kind === 'optimise' && remote && canRemotely('neighbour-scan', facts)) return remote;
+  if (facts.beyondLan && remote) return remote;
+  const local = needs.every((need) => chooseRoute(need, facts.mode, undefined) === 'local');
+  return local ? 'local' : remote;
+}

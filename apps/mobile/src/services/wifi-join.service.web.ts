@@ -1,5 +1,0 @@
-import type { JoinOutcome } from './wifi-join';
-
-export const canJoinWifi: boolean = false;
-
-export const joinWifi = async (): Promise<JoinOutcome> => 'unsupported';
