@@ -1,5 +1,1 @@
-module.exports = (api) => {
-  // Exports move while developing, and Metro would not notice.
-  const release = api.caller((caller) => caller?.isDev === false);
-  return { presets: ['babel-preset-expo'], plugins: release ? ['./tools/direct-imports'] : [] };
-};
+module.exports = { presets: ['babel-preset-expo'] };
