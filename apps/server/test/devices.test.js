@@ -162,6 +162,22 @@ describe('merging', () => {
     expect(await directory()).toEqual(before);
   });
 
+  it('lends a name for as long as the merge lasts, unless it is cleared', async () => {
+    const rename = (device, name) => about(deviceRoutes.label, device, { body: { name } });
+    const nameOf = async (device) => (await recordOf(device)).label.name;
+    await rename(MAIN, null);
+    await rename(OTHER, 'Marco');
+    await merge(MAIN, OTHER);
+    expect(await nameOf(MAIN)).toBe('Marco');
+    await unmerge(OTHER);
+    expect([await nameOf(MAIN), await nameOf(OTHER)]).toEqual([null, 'Marco']);
+
+    await merge(MAIN, OTHER);
+    await rename(MAIN, null);
+    expect(await nameOf(MAIN)).toBeNull();
+    await unmerge(OTHER);
+  });
+
   it('refuses a device as its own twin', () =>
     expect(merge(MAIN, MAIN)).rejects.toMatchObject({ code: 'invalid' }));
 });

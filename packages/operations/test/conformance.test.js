@@ -108,6 +108,19 @@ describe.each(Object.keys(FAMILIES))('%s', (family) => {
     }
   });
 
+  test('a block covers every address of a device, also when one is blocked already', async () => {
+    const rig = await createRig(family);
+    const onWifi = rig.home
+      .devices()
+      .filter(({ link, role }) => link === 'wifi' && role !== 'phone');
+    const [mac, ...aliases] = onWifi.slice(0, 3).map((device) => device.mac);
+    await rig.run({ kind: 'block', mac, blocked: true });
+    for (const blocked of [true, false]) {
+      expect(await rig.run({ kind: 'block', mac, aliases, blocked })).toMatchObject(DONE);
+      expect(rig.home.blockedMacs().toSorted()).toEqual(blocked ? [mac, ...aliases].sort() : []);
+    }
+  });
+
   test('a restart is done once uptime has reset, twice in a row', async () => {
     const rig = await createRig(family);
     for (const restarts of [1, 2]) {

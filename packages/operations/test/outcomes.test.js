@@ -197,3 +197,13 @@ test('an update waits 30 minutes for a silent modem, and then does not guess', a
   expect(operation).toMatchObject({ state: 'unknown', problem: 'silent' });
   expect(tookMs(operation) / MINUTE).toBeCloseTo(30, 1);
 });
+
+test('a block names the addresses that a modem which goes by IP address had to leave out', async () => {
+  const rig = await createRig('tr064');
+  const [{ mac }, gone] = [rig.wifiDevice(), '02:00:00:00:00:99'];
+  const block = { kind: 'block', mac: gone, blocked: true };
+  expect(await rig.run(block)).toMatchObject({ state: 'failed', problem: 'no-address' });
+  const operation = await rig.run({ ...block, aliases: [mac] });
+  expect(operation).toMatchObject({ state: 'done', result: { unaddressed: [gone] } });
+  expect(rig.home.blockedMacs()).toEqual([mac]);
+});

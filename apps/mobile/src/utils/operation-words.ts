@@ -85,7 +85,8 @@ export function describeChanges({ request, result, state }: Operation): string[]
 
 function describeSuccess({ request, result }: Operation): Omit<Outcome, 'tone'> {
   if (request.kind === 'block') {
-    return { title: t(`done.${verbOf(request)}`), message: t('done.readBack') };
+    const message = t(result.unaddressed?.length ? 'done.unaddressed' : 'done.readBack');
+    return { title: t(`done.${verbOf(request)}`), message };
   }
   if (request.kind === 'optimise') {
     const scanned = result.channels.some(({ method }) => method === 'scan');

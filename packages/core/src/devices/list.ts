@@ -17,7 +17,10 @@ export interface DeviceEntry {
   type: DeviceType;
   room: Room | null;
   online: boolean;
+  /** On every address that the modem lists. */
   blocked: boolean;
+  /** Blocked on one address and free on another, as a merge or a new private address leaves it. */
+  partlyBlocked: boolean;
   quality: WifiQuality | null;
   /** Of the address in use. Null once the modem no longer lists it. */
   reading: DeviceReading | null;
@@ -41,6 +44,7 @@ export function listDevices(
     // A merged entry keeps its own name, whichever of its addresses is in use.
     const hostName =
       readings.find((own) => own.mac === mac)?.name ?? record?.hostName ?? reading?.name ?? null;
+    const [barred, free] = [true, false].map((is) => readings.some((own) => own.blocked === is));
     return {
       mac,
       macs,
@@ -48,7 +52,8 @@ export function listDevices(
       type: record?.label.type ?? guessDeviceType(hostName, record?.maker ?? null),
       room: rooms.get(record?.label.roomId ?? '') ?? null,
       online: isDeviceOnline(reading),
-      blocked: reading?.blocked === true,
+      blocked: !!barred && !free,
+      partlyBlocked: !!barred && !!free,
       quality: reading && wifiQuality(reading, record),
       reading,
       record,
@@ -64,7 +69,7 @@ export const DEVICE_FILTERS = {
   online: (entry) => entry.online,
   weak: (entry) => entry.quality?.grade === 'poor',
   guest: (entry) => entry.reading?.guest === true,
-  blocked: (entry) => entry.blocked,
+  blocked: (entry) => entry.blocked || entry.partlyBlocked,
 } satisfies Record<string, (entry: DeviceEntry) => boolean>;
 export type DeviceFilter = keyof typeof DEVICE_FILTERS;
 

@@ -39,6 +39,13 @@ function jointRate(tracks: DeviceTrack[]): DeviceRate | null {
   }));
 }
 
+/** What the first address's label leaves open comes from the others, so a merge stores nothing. */
+function jointLabel(labels: DeviceLabel[]): DeviceLabel {
+  const first = <Field extends keyof DeviceLabel>(field: Field): DeviceLabel[Field] =>
+    (labels.find((label) => label[field] !== null) ?? NO_DEVICE_LABEL)[field];
+  return { name: first('name'), type: first('type'), roomId: first('roomId') };
+}
+
 /** One record for each device, with merged addresses counted together. */
 export function toDeviceRecords(
   ledger: DeviceLedger | null,
@@ -56,7 +63,6 @@ export function toDeviceRecords(
 
   return [...groups].map(([mac, aliases]) => {
     const macs = [mac, ...aliases];
-    const { name, type, roomId } = labelByMac.get(mac) ?? NO_DEVICE_LABEL;
     const tracks = macs.flatMap((address) => ledger?.tracks[address] ?? []);
     const firstSeen = Math.min(...tracks.map((track) => track.firstSeen));
     const lastSeen = Math.max(0, ...tracks.map((track) => track.lastSeen ?? 0));
@@ -64,7 +70,7 @@ export function toDeviceRecords(
     return {
       mac,
       aliases,
-      label: { name, type, roomId },
+      label: jointLabel(macs.flatMap((address) => labelByMac.get(address) ?? [])),
       hostName: tracks.find((track) => track.name)?.name ?? null,
       maker: macs.map(makerOf).find(Boolean) ?? null,
       firstSeenAt: known ? toInstant(firstSeen) : null,

@@ -87,6 +87,8 @@ const operationResultSchema = z.object({
   firmware: z.object({ before: z.string().nullable(), after: z.string().nullable() }).nullable(),
   /** The devices that were connected to what changed. */
   dropped: z.array(macSchema).max(MAX_DROPPED_DEVICES),
+  /** Addresses that a block left out, since the modem blocks by IP address and they have none. */
+  unaddressed: z.array(macSchema).optional(),
 });
 export type OperationResult = z.infer<typeof operationResultSchema>;
 

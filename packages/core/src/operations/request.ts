@@ -5,6 +5,7 @@ import { wifiChangeSchema, type WifiChange } from '../wifi';
 
 export const GUEST_HOURS = { min: 1, max: 24 } as const;
 const MAX_PAUSE_MINUTES = 24 * 60;
+const MAX_BLOCK_ALIASES = 1024;
 
 const changesSchema = z
   .array(wifiChangeSchema)
@@ -40,12 +41,20 @@ const firmware = z.object({ kind: z.literal('firmware'), version: z.string().min
 const block = z.object({
   kind: z.literal('block'),
   mac: macSchema,
+  /** The device's other addresses, which get the same access. */
+  aliases: z.array(macSchema).max(MAX_BLOCK_ALIASES).optional(),
   blocked: z.boolean(),
   /** Unblocks the device again after this long. */
   pauseMinutes: z.int().min(1).max(MAX_PAUSE_MINUTES).optional(),
   /** What the activity list calls the device. */
   name: z.string().max(MAX_HOST_NAME_LENGTH).optional(),
 });
+
+export type BlockRequest = z.infer<typeof block>;
+
+export const blockAddresses = ({ mac, aliases = [] }: BlockRequest): string[] => [
+  ...new Set([mac, ...aliases]),
+];
 
 /** What a customer asks of the modem. It can hold passphrases. */
 export const operationRequestSchema = z.discriminatedUnion('kind', [

@@ -1,7 +1,12 @@
 import { RADIO_BANDS, type Capability } from '../modem';
 import { HOUR, MINUTE, SECOND } from '../time';
 import type { Operation } from './operation';
-import type { OperationKind, OperationRequest, RequestSummary } from './request';
+import {
+  blockAddresses,
+  type OperationKind,
+  type OperationRequest,
+  type RequestSummary,
+} from './request';
 
 type AnyRequest = OperationRequest | RequestSummary;
 
@@ -34,7 +39,7 @@ export const operationHoldMs = (request: AnyRequest): number =>
   takesModemDown(request) ? OPERATION_LIMIT_MS[request.kind] + MINUTE : 2 * MINUTE;
 
 function subjectsOf(request: AnyRequest): readonly string[] {
-  if (request.kind === 'block') return [request.mac];
+  if (request.kind === 'block') return blockAddresses(request);
   if (request.kind === 'optimise') return request.bands ?? RADIO_BANDS;
   return 'changes' in request ? request.changes.map(({ band }) => band) : [];
 }

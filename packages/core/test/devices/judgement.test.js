@@ -278,12 +278,14 @@ it('shows a confirmed block until the modem gives a newer list', () => {
   const block = (blocked, minute, state = 'done') => ({
     request: { kind: 'block', mac: MAC, blocked },
     state,
+    result: {},
     finishedAt: toInstant(minute * 60_000),
   });
   const blockedAfter = (...operations) =>
     withConfirmedBlocks([reading({ blocked: false })], toInstant(5 * 60_000), operations)[0]
       .blocked;
   expect(blockedAfter(block(true, 6))).toBe(true);
+  expect(blockedAfter(block(true, 4.8)), 'the list trails the block').toBe(true);
   expect(blockedAfter(block(true, 4))).toBe(false);
   expect(blockedAfter(block(true, 6, 'failed'))).toBe(false);
   expect(blockedAfter(block(false, 7), block(true, 6))).toBe(false);
@@ -295,6 +297,7 @@ it('holds a remote block until the backend’s own list is newer, unless undone 
   const done = (route, blocked, minute) => ({
     request: { kind: 'block', mac, blocked },
     state: 'done',
+    result: {},
     route,
     finishedAt: at(minute),
   });

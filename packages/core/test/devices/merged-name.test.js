@@ -11,3 +11,21 @@ test('a merged entry keeps its name while only its other address is connected', 
   const entries = listDevices({ devices, repeaters: null }, { devices: [record], rooms: [] });
   expect(entries).toMatchObject([{ name: 'Pixel', online: true }]);
 });
+
+test.each([
+  [[true, true], { blocked: true, partlyBlocked: false }],
+  [[true, false], { blocked: false, partlyBlocked: true }],
+  [[false, true], { blocked: false, partlyBlocked: true }],
+  [[false, false], { blocked: false, partlyBlocked: false }],
+])('a merged entry whose addresses are blocked %j is %j', (blocks, expected) => {
+  const devices = blocks.map((blocked, at) => ({
+    ...UNKNOWN_DEVICE,
+    mac: `00:00:00:00:00:0${at}`,
+    active: at === 0,
+    blocked,
+  }));
+  const [{ mac }, other] = devices;
+  const record = { mac, aliases: [other.mac], label: NO_DEVICE_LABEL, bestLinkKbps: {}, drops: 0 };
+  const entries = listDevices({ devices, repeaters: null }, { devices: [record], rooms: [] });
+  expect(entries).toMatchObject([expected]);
+});

@@ -24,7 +24,7 @@ export function AccessCard({ entry }: { entry: DeviceEntry }): ReactElement {
     <Card title={t('access.title')} icon="public">
       <Text>
         {!entry.blocked
-          ? t('access.open')
+          ? t(entry.partlyBlocked ? 'access.partly' : 'access.open')
           : endsAt
             ? t('access.paused', { time: format.time(endsAt) })
             : t('access.blocked')}
@@ -36,14 +36,15 @@ export function AccessCard({ entry }: { entry: DeviceEntry }): ReactElement {
           onDismiss={task.dismiss}
         />
       )}
-      {entry.blocked ? (
+      {(entry.blocked || entry.partlyBlocked) && (
         <Button
           icon="play-arrow"
           label={t(endsAt ? 'access.resume' : 'access.unblock')}
           disabled={!canSwitch}
           onPress={access.unblock}
         />
-      ) : (
+      )}
+      {!entry.blocked && (
         <ButtonRow>
           <Button
             variant="secondary"

@@ -16,6 +16,7 @@ export function DeviceBadges({ entry, isThisPhone }: DeviceBadgesProps): ReactEl
       {entry.record?.isNew && <Badge label={t('badge.new')} tone="good" />}
       {entry.reading?.guest && <Badge label={t('badge.guest')} />}
       {entry.blocked && <Badge label={t('badge.blocked')} tone="bad" icon="block" />}
+      {entry.partlyBlocked && <Badge label={t('badge.partlyBlocked')} tone="warn" icon="block" />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { lanBlockObstacle, type DeviceEntry } from '@modem/core';
+import { lanBlockObstacle, requestsOverlap, type DeviceEntry } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { recallLan } from '@/services/line/lan-memory';
@@ -33,9 +33,15 @@ export function useDeviceAccess(entry: DeviceEntry): DeviceAccess {
   const phone = useThisPhone();
   const { atHome } = useConnection();
   const timers = useTimers();
-  const mac = entry.reading?.mac ?? entry.mac;
-  const request = { kind: 'block', mac, name, blocked: !entry.blocked } as const;
-  const task = useOperation((op) => op.request.kind === 'block' && op.request.mac === mac);
+  const { mac, macs } = entry;
+  const request = {
+    kind: 'block' as const,
+    mac,
+    aliases: macs.slice(1),
+    name,
+    blocked: !entry.blocked,
+  };
+  const task = useOperation((op) => requestsOverlap(op.request, request));
   const { allowed, reason, route } = useOperationAbility(request);
   const { id } = useLine();
   const { data: driver = null } = useQuery({
@@ -51,7 +57,7 @@ export function useDeviceAccess(entry: DeviceEntry): DeviceAccess {
 
   async function block(pauseMinutes?: number): Promise<void> {
     const action = pauseMinutes ? 'pause' : 'block';
-    const isThisPhone = phone?.mac === mac;
+    const isThisPhone = !!phone && macs.includes(phone.mac);
     const mayBeThisPhone = !phone && atHome && entry.online && entry.reading?.link !== 'cable';
     const warning = isThisPhone ? 'thisPhone' : mayBeThisPhone ? 'maybeThisPhone' : null;
     const agreed = await confirm({
@@ -70,7 +76,7 @@ export function useDeviceAccess(entry: DeviceEntry): DeviceAccess {
 
   return {
     task,
-    endsAt: timers.endsAt(mac),
+    endsAt: macs.map(timers.endsAt).find(Boolean) ?? null,
     canSwitch: free && !obstacle,
     canPause: free && timed,
     refusal: task.running ? null : limit ? t(`access.cannot.${limit}`) : reason,

@@ -35,10 +35,17 @@ export const labelDevice = (
   withLineLocked(db, lineId, async (tx) => {
     if (changes.roomId)
       requireRoom((await listRooms(tx, lineId)).find(({ id }) => id === changes.roomId));
-    await saveLabel(tx, lineId, { ...mainLabel(await listLabels(tx, lineId), mac), ...changes });
+    const labels = await listLabels(tx, lineId);
+    const main = mainLabel(labels, mac);
+    await saveLabel(tx, lineId, { ...main, ...changes });
+    // What is cleared must not show through from a merged address.
+    const cleared = Object.fromEntries(Object.entries(changes).filter(([, to]) => to === null));
+    for (const alias of labels.filter(({ mergedInto }) => mergedInto === main.mac)) {
+      await saveLabel(tx, lineId, { ...alias, ...cleared });
+    }
   });
 
-/** Nothing is added up in storage, so a merge can be undone without loss. */
+/** Nothing is added up or copied in storage, so a merge can be undone without loss. */
 export const mergeDevices = (
   db: Db,
   lineId: string,
@@ -50,12 +57,7 @@ export const mergeDevices = (
     const labels = await listLabels(tx, lineId);
     const [main, other] = [mainLabel(labels, mac), mainLabel(labels, otherMac)];
     if (main.mac === other.mac) return;
-    await saveLabel(tx, lineId, {
-      ...main,
-      name: main.name ?? other.name,
-      type: main.type ?? other.type,
-      roomId: main.roomId ?? other.roomId,
-    });
+    await saveLabel(tx, lineId, main);
     await saveLabel(tx, lineId, other);
     await tx
       .update(deviceLabels)

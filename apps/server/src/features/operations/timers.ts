@@ -17,7 +17,7 @@ export async function timersOf(db: Db, lineId: string): Promise<OperationTimer[]
 
 function undoing(request: RequestSummary): OperationRequest {
   return request.kind === 'block'
-    ? { kind: 'block', mac: request.mac, name: request.name, blocked: false }
+    ? { ...request, blocked: false, pauseMinutes: undefined }
     : { kind: 'wifi', changes: [{ band: 'guest', enabled: false }] };
 }
 
