@@ -14,8 +14,8 @@ import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { expireDeviceHistory } from '../src/features/devices/retention';
 import { devicePeriods } from '../src/features/devices/schema';
-import { recordReadings } from '../src/features/history';
-import { collectDueLines } from '../src/features/history/collector';
+import { recordReadings } from '../src/features/readings';
+import { collectDueLines } from '../src/features/readings/collector';
 import { startTestServer } from './support/server';
 
 let server, phone;

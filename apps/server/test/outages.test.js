@@ -4,9 +4,8 @@ import { json } from 'node:stream/consumers';
 import { HOUR, lineRoutes, MINUTE, pushRoutes, supportRoutes } from '@modem/core';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { accounts } from '../src/features/accounts/schema';
-import { lines } from '../src/features/lines/schema';
 import { sendDueSms } from '../src/features/support/sms';
+import { accounts, lines } from '../src/platform/customers/schema';
 import { startTestServer } from './support/server';
 
 let server, home;

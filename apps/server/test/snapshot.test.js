@@ -3,7 +3,7 @@ import { AcsError } from '@modem/drivers/tr069';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { findLine } from '../src/features/lines/records';
 import { replaceModem } from '../src/features/lines/replace-modem';
-import { createWake } from '../src/features/lines/wake';
+import { createWake } from '../src/features/readings/wake';
 import { startTestServer } from './support/server';
 
 let server;

@@ -1,12 +1,14 @@
 import { accountRoutes } from './account';
 import type { Route } from './api';
+import { checkupRoutes } from './checkup';
 import { contentRoutes } from './content';
 import { demoRoutes } from './demo';
 import { deviceRoutes } from './devices';
+import { floorPlanRoutes } from './floor-plan';
 import { historyRoutes } from './history';
-import { homeRoutes } from './home';
 import { lineRoutes } from './line';
 import { lineTestRoutes } from './line-tests';
+import { managedWifiRoutes } from './managed-wifi';
 import { operationRoutes } from './operations';
 import { operatorRoutes } from './operator';
 import { pushRoutes } from './push';
@@ -22,7 +24,9 @@ export const contract: Record<string, Record<string, Route>> = {
   wifi: wifiRoutes,
   operations: operationRoutes,
   devices: deviceRoutes,
-  home: homeRoutes,
+  floorPlan: floorPlanRoutes,
+  managedWifi: managedWifiRoutes,
+  checkup: checkupRoutes,
   support: supportRoutes,
   content: contentRoutes,
   push: pushRoutes,

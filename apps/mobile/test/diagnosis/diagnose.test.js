@@ -1,4 +1,4 @@
-import { historyRoutes, toSnapshot, UNKNOWN_FACTS } from '@modem/core';
+import { lineRoutes, toSnapshot, UNKNOWN_FACTS } from '@modem/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import DiagnoseScreen from '@/app/(tabs)/support/diagnose';
@@ -27,7 +27,7 @@ async function open() {
   const calls = {};
   const held = (name) => new Promise((resolve, reject) => (calls[name] = { resolve, reject }));
   api.mockImplementation((route, { query }) =>
-    held(route === historyRoutes.checkDns ? 'dns' : (query?.wake ?? route.path)),
+    held(route === lineRoutes.checkDns ? 'dns' : (query?.wake ?? route.path)),
   );
   lanDriver.mockReturnValue({
     read: async () => storeLocalReading(LINE.id, readingOf(await held('lan'), Date.now(), 'local')),

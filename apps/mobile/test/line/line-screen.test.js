@@ -1,6 +1,6 @@
 import {
   DAY,
-  historyRoutes,
+  lineRoutes,
   MINUTE,
   NEW_LINE_TRACK,
   summariseLine,
@@ -44,7 +44,7 @@ function show(parts, drops = [], dnsWorks = null, { track, ...known } = {}) {
   const history = summariseLine(stored, '24h', NOW);
   const dns = dnsWorks === 'awaited' ? undefined : { works: dnsWorks };
   useLineQuery.mockImplementation((route) => ({
-    data: route === historyRoutes.checkDns ? dns : history,
+    data: route === lineRoutes.checkDns ? dns : history,
   }));
   renderScreen(
     <LineContext value={{ id: 'line', number: '0655504321', managed: true, ...PLAN }}>

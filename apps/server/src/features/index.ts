@@ -1,15 +1,19 @@
 import type { Feature } from '../platform';
 import { accountsFeature } from './accounts';
+import { checkupFeature } from './checkup';
 import { contentFeature } from './content';
 import { devicesFeature } from './devices';
 import { firmwareFeature } from './firmware';
+import { floorPlanFeature } from './floor-plan';
 import { historyFeature } from './history';
-import { homeFeature } from './home';
+import { lineStateFeature } from './line-state';
 import { lineTestsFeature } from './line-tests';
 import { linesFeature } from './lines';
+import { managedWifiFeature } from './managed-wifi';
 import { operationsFeature } from './operations';
 import { operatorFeature } from './operator';
 import { pushFeature } from './push';
+import { readingsFeature } from './readings';
 import { supportFeature } from './support';
 import { wifiFeature } from './wifi';
 
@@ -17,13 +21,17 @@ export const features: Feature[] = [
   accountsFeature,
   linesFeature,
   pushFeature,
+  lineStateFeature,
   historyFeature,
+  readingsFeature,
   lineTestsFeature,
   operationsFeature,
   wifiFeature,
   firmwareFeature,
   devicesFeature,
-  homeFeature,
+  floorPlanFeature,
+  managedWifiFeature,
+  checkupFeature,
   supportFeature,
   contentFeature,
   operatorFeature,

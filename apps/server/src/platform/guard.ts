@@ -3,9 +3,8 @@ import { ApiError, MINUTE, SECOND, type AccountKind, type Clock } from '@modem/c
 import { eq, sql } from 'drizzle-orm';
 import { createSigner, createVerifier } from 'fast-jwt';
 import { LRUCache } from 'lru-cache';
-import { sessions } from '../features/accounts/schema';
-import { lines, type LineRecord } from '../features/lines/schema';
 import { batched } from './batch';
+import { lines, sessions, type LineRecord } from './customers/schema';
 import type { Db } from './database/database';
 import type { Secrets } from './secrets';
 

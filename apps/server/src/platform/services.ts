@@ -1,10 +1,10 @@
 import type { Clock } from '@modem/core';
 import type { AcsClient } from '@modem/drivers/tr069';
 import type { Logger } from 'pino';
-import { createPush, type Push } from '../features/push/push';
 import type { Database, Db } from './database/database';
 import { createGuard, type Guard } from './guard';
 import { createJobs, type Jobs } from './jobs';
+import { createPush, type Push } from './push/push';
 import { createRealtime, type Realtime } from './realtime';
 import { createSecrets, type Secrets } from './secrets';
 import type { Env, Settings } from './settings';

@@ -1,6 +1,6 @@
 import { historyRoutes, judgeLine } from '@modem/core';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { readLineState } from '../../src/features/history';
+import { readLineState } from '../../src/features/line-state';
 import { startTestServer } from '../support/server';
 import { pass } from './support';
 

@@ -4,6 +4,7 @@ import {
   historyRoutes,
   HOUR,
   judgeLine,
+  lineRoutes,
   MINUTE,
   SECOND,
   toInstant,
@@ -11,17 +12,12 @@ import {
 import { fttcHome, ftthHome, fwaHome } from '@modem/simulator';
 import { eq } from 'drizzle-orm';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import {
-  declareOutage,
-  noteRestartAsked,
-  readLineState,
-  recordReadings,
-  recordSilence,
-  resolveOutage,
-} from '../../src/features/history';
-import { collectDueLines } from '../../src/features/history/collector';
+import { noteRestartAsked } from '../../src/features/history';
 import { lineStats } from '../../src/features/history/schema';
-import { lines } from '../../src/features/lines/schema';
+import { declareOutage, readLineState, resolveOutage } from '../../src/features/line-state';
+import { recordReadings, recordSilence } from '../../src/features/readings';
+import { collectDueLines } from '../../src/features/readings/collector';
+import { lines } from '../../src/platform/customers/schema';
 import { startTestServer } from '../support/server';
 import { addLine, pass, readAtHome } from './support';
 
@@ -163,7 +159,7 @@ test("an outage reaches its own area's lines, once, until it is resolved", async
 });
 
 describe("phones' readings", () => {
-  const upload = (id, body) => phone.call(historyRoutes.upload, { params: { id }, body });
+  const upload = (id, body) => phone.call(lineRoutes.upload, { params: { id }, body });
 
   test('make the history of a line with no ACS, however often each is sent', async () => {
     const { id, home } = await addLine(server, fwaHome(), { acsId: null });

@@ -1,8 +1,8 @@
 // Each simulated home lives with its faults for 40 minutes, and is then judged in three ways.
-import { ALL_PARTS, historyRoutes, judgeLine, mergeReadings, ModemError } from '@modem/core';
+import { ALL_PARTS, judgeLine, lineRoutes, mergeReadings, ModemError } from '@modem/core';
 import { adslHome, companyOffice, fttcHome, ftthHome, fwaHome } from '@modem/simulator';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { declareOutage, readLineState } from '../../src/features/history';
+import { declareOutage, readLineState } from '../../src/features/line-state';
 import { startTestServer } from '../support/server';
 import { addLine, pass, readAtHome } from './support';
 
@@ -88,7 +88,7 @@ beforeAll(async () => {
   const phone = await server.signIn('home');
   for (const [{ faults }, { id }] of lines) {
     if (!faults.includes('dns-failing')) continue;
-    await phone.call(historyRoutes.checkDns, { params: { id } });
+    await phone.call(lineRoutes.checkDns, { params: { id } });
   }
 });
 afterAll(() => server?.close());

@@ -2,7 +2,7 @@ import { MINUTE } from '@modem/core';
 import { lanDrivers } from '@modem/drivers';
 import { connectLan, createHome } from '@modem/simulator';
 import { randomBytes } from 'node:crypto';
-import { lines } from '../../src/features/lines/schema';
+import { lines } from '../../src/platform/customers/schema';
 
 let added = 0;
 

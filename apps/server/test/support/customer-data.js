@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import {
+  checkupRoutes,
   deviceRoutes,
-  homeRoutes,
+  floorPlanRoutes,
   lineRoutes,
   lineTestRoutes,
+  managedWifiRoutes,
   MINUTE,
   operationRoutes,
   pushRoutes,
@@ -59,11 +61,11 @@ export async function useEveryFeature(server, phone) {
   });
 
   const drawn = { name: `${mark} 2`, x: 0, y: 0, w: 4, h: 3 };
-  await phone.call(homeRoutes.drawRoom, { body: drawn });
+  await phone.call(floorPlanRoutes.drawRoom, { body: drawn });
   const pin = { kind: 'modem', id: '', from: null, to: { x: 1, y: 1 } };
-  await phone.call(homeRoutes.movePin, { body: pin });
-  await phone.call(homeRoutes.setManagedWifi, { body: { enabled: true } });
-  await phone.call(homeRoutes.setCheckupSchedule, { body: { frequency: 'weekly' } });
+  await phone.call(floorPlanRoutes.movePin, { body: pin });
+  await phone.call(managedWifiRoutes.setManagedWifi, { body: { enabled: true } });
+  await phone.call(checkupRoutes.setCheckupSchedule, { body: { frequency: 'weekly' } });
 
   await phone.call(lineTestRoutes.startOnModem, { params, body: { kind: 'reach' } });
   while ((await phone.call(lineTestRoutes.onModem, { params })).state === 'running') {

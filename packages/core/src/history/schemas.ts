@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { route } from '../api';
 import { dropCauseSchema } from '../line';
-import { readingSchema } from '../modem';
 import { instantSchema } from '../time';
 import { lineMetricSchema } from './metrics';
 
@@ -45,8 +44,6 @@ const lineHistorySchema = z.object({
 });
 export type LineHistory = z.infer<typeof lineHistorySchema>;
 
-const MAX_UPLOADED_DEVICES = 1024;
-
 export const historyRoutes = {
   history: route({
     method: 'GET',
@@ -54,22 +51,5 @@ export const historyRoutes = {
     summary: "The line's availability, drops and figures over time",
     query: z.object({ range: lineRangeSchema.default('24h') }),
     response: lineHistorySchema,
-  }),
-  checkDns: route({
-    method: 'POST',
-    path: '/lines/:id/dns-check',
-    summary: 'Have the modem look up a name, unless it just has; the verdict takes in the result',
-    response: z.object({ works: z.boolean().nullable() }),
-    limits: { perMinute: 12 },
-  }),
-  upload: route({
-    method: 'POST',
-    path: '/lines/:id/readings',
-    summary: 'Record what a phone read at home, on a line that has no ACS',
-    body: readingSchema.refine(
-      ({ devices }) => (devices?.length ?? 0) <= MAX_UPLOADED_DEVICES,
-      `At most ${MAX_UPLOADED_DEVICES} devices`,
-    ),
-    limits: { bodyBytes: 512 * 1024, perMinute: 120 },
   }),
 };

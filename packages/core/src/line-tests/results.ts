@@ -1,6 +1,6 @@
 // What a finished test leaves in History. Null always means "not measured".
 import { z } from 'zod';
-import { checkupDataSchema } from '../home';
+import { checkupDataSchema } from '../checkup';
 import type { Grade } from '../line';
 import { macSchema } from '../modem';
 import { instantSchema } from '../time';

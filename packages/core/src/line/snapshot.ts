@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { route } from '../api';
 import { capabilitySchema, readingSchema, type Reading } from '../modem';
 import { lineFactsSchema, type LineFacts } from './facts';
 import { judgeLine } from './judge';
@@ -24,19 +23,3 @@ export function toSnapshot(
 ): Snapshot {
   return { ...reading, verdict: judgeLine(reading, facts, nowMs, isOn) };
 }
-
-export const lineRoutes = {
-  snapshot: route({
-    method: 'GET',
-    path: '/lines/:id/snapshot',
-    summary: "The modem's latest readings and the verdict on them",
-    query: z.object({
-      /**
-       * `watch` answers at once and wakes the modem if its reading is over 30 s old; `now` waits a
-       * few seconds for a new reading; `never` leaves the modem alone.
-       */
-      wake: z.enum(['watch', 'now', 'never']).default('watch'),
-    }),
-    response: lineSnapshotSchema,
-  }),
-};

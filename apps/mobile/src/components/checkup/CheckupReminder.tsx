@@ -1,4 +1,4 @@
-import { checkupFrequencySchema, homeRoutes, type CheckupFrequency } from '@modem/core';
+import { checkupFrequencySchema, checkupRoutes, type CheckupFrequency } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
@@ -16,9 +16,9 @@ export function CheckupReminder(): ReactElement {
   const format = useFormat();
   const errorText = useErrorText();
   const { backendUp } = useConnection();
-  const schedule = useLineQuery(homeRoutes.checkupSchedule, { persist: true });
-  const save = useLineMutation(homeRoutes.setCheckupSchedule, {
-    refreshes: [homeRoutes.checkupSchedule],
+  const schedule = useLineQuery(checkupRoutes.checkupSchedule, { persist: true });
+  const save = useLineMutation(checkupRoutes.setCheckupSchedule, {
+    refreshes: [checkupRoutes.checkupSchedule],
   });
   const nextAt = schedule.data?.nextAt;
   const error = save.error ?? (schedule.data ? null : schedule.error);

@@ -1,4 +1,4 @@
-import { homeRoutes, type ManagedWifi } from '@modem/core';
+import { managedWifiRoutes, type ManagedWifi } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '@/components/Group';
@@ -16,7 +16,9 @@ export function ManagedWifiStatus({ status }: { status: ManagedWifi }): ReactEle
   const format = useFormat();
   const errorText = useErrorText();
   const { backendUp } = useConnection();
-  const save = useLineMutation(homeRoutes.setManagedWifi, { refreshes: [homeRoutes.managedWifi] });
+  const save = useLineMutation(managedWifiRoutes.setManagedWifi, {
+    refreshes: [managedWifiRoutes.managedWifi],
+  });
   const { nextAt, lastNight, leftAlone, optimisations } = status;
 
   return (

@@ -1,4 +1,4 @@
-import { deviceRoutes, findPin, homeRoutes, SECOND } from '@modem/core';
+import { deviceRoutes, findPin, floorPlanRoutes, SECOND } from '@modem/core';
 import type { FloorPlan, PinTarget, PlanPoint, Room, RoomDraft, RoomReading } from '@modem/core';
 import { useIsMutating, useMutation, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,7 @@ export const planRefusal = (error: unknown): (typeof REASONS)[number] | undefine
   refusalReason(error, REASONS);
 
 export const useFloorPlan = (): UseQueryResult<FloorPlan> =>
-  useLineQuery(homeRoutes.plan, { persist: true, staleMs: 0, pollMs: 15 * SECOND });
+  useLineQuery(floorPlanRoutes.plan, { persist: true, staleMs: 0, pollMs: 15 * SECOND });
 
 /** Each change resolves, or rejects, once the plan on screen is the backend's again. */
 export interface PlanChanges {
@@ -43,7 +43,7 @@ export function usePlanChanges(): PlanChanges {
   const { mutateAsync: change } = useMutation({
     mutationKey: CHANGE_KEY,
     async mutationFn(call: () => Promise<FloorPlan | void>): Promise<void> {
-      const plan = { queryKey: routeKey(homeRoutes.plan, id) };
+      const plan = { queryKey: routeKey(floorPlanRoutes.plan, id) };
       const saved = await call().catch(async (error: unknown) => {
         if (planRefusal(error)) await queryClient.invalidateQueries(plan);
         throw error;
@@ -66,8 +66,11 @@ export function usePlanChanges(): PlanChanges {
     saveRoom: (seen, room) =>
       change(() =>
         seen
-          ? api(homeRoutes.changeRoom, { ...inRoom(seen), body: { room, revision: seen.revision } })
-          : api(homeRoutes.drawRoom, { params: { id }, body: room }),
+          ? api(floorPlanRoutes.changeRoom, {
+              ...inRoom(seen),
+              body: { room, revision: seen.revision },
+            })
+          : api(floorPlanRoutes.drawRoom, { params: { id }, body: room }),
       ),
     deleteRoom: (seen) =>
       change(() =>
@@ -80,12 +83,12 @@ export function usePlanChanges(): PlanChanges {
         from: findPin(seen.pins, target) ?? null,
         to,
       };
-      return change(() => api(homeRoutes.movePin, { params: { id }, body }));
+      return change(() => api(floorPlanRoutes.movePin, { params: { id }, body }));
     },
     assignDevice: (mac, roomId) =>
       change(() => api(deviceRoutes.label, { params: { id, mac }, body: { roomId } })),
     saveReading: (room, body) =>
-      change(() => api(homeRoutes.saveReading, { ...inRoom(room), body })),
+      change(() => api(floorPlanRoutes.saveReading, { ...inRoom(room), body })),
     wordError,
     showError: (error) => toast(wordError(error), 'bad'),
   };

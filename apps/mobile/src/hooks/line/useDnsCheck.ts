@@ -1,4 +1,4 @@
-import { historyRoutes, lineRoutes, MINUTE } from '@modem/core';
+import { lineRoutes, MINUTE } from '@modem/core';
 import { useEffect } from 'react';
 import { reloadRoute } from '@/services/backend/query';
 import { useSettled } from '@/stores/launch.store';
@@ -18,7 +18,7 @@ export function useDnsCheck(closely: boolean): 'awaited' | 'answered' | 'impossi
   const settled = useSettled();
   const { id, managed } = useLine();
   const { snapshot, facts } = useSnapshot();
-  const { data, dataUpdatedAt, isError } = useLineQuery(historyRoutes.checkDns, {
+  const { data, dataUpdatedAt, isError } = useLineQuery(lineRoutes.checkDns, {
     enabled: settled && managed && facts?.contact === 'answering',
     ...(closely ? CLOSELY : SPARINGLY),
   });

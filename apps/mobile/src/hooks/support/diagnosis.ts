@@ -1,4 +1,4 @@
-import { ALL_PARTS, historyRoutes, SECOND, type Line, type Snapshot } from '@modem/core';
+import { ALL_PARTS, lineRoutes, SECOND, type Line, type Snapshot } from '@modem/core';
 import { readsLocally, useModeStore } from '@/stores/mode.store';
 import { api } from '@/services/backend/api';
 import { reportUnexpected } from '@/services/backend/errors';
@@ -51,7 +51,7 @@ export async function checkLine(
     remote && run('network', readRemotely(id, 'now')),
     remote &&
       managed &&
-      run('dns', api(historyRoutes.checkDns, { params }, { timeoutMs: DNS_CHECK_MS })),
+      run('dns', api(lineRoutes.checkDns, { params }, { timeoutMs: DNS_CHECK_MS })),
   ];
   report();
   await Promise.all(running);

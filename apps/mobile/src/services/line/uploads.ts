@@ -1,6 +1,7 @@
 // A line with no ACS has only its phones to write its history.
 import {
   historyRoutes,
+  lineRoutes,
   MINUTE,
   observeLine,
   partObservedMs,
@@ -38,7 +39,7 @@ export function startReadingUploads(lineId: string): () => void {
     sent = { at: Date.now(), state: stateOf(reading) };
     gathering = undefined;
     if (!reading || stopped) return;
-    await enqueue(historyRoutes.upload, { params: { id: lineId }, body: reading });
+    await enqueue(lineRoutes.upload, { params: { id: lineId }, body: reading });
     await latestFlush();
     await reloadRoute(historyRoutes.history, lineId);
   }

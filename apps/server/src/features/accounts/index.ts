@@ -1,8 +1,9 @@
 import { accountRoutes, ApiError, HOUR, type AccountKind } from '@modem/core';
 import { eq, lt } from 'drizzle-orm';
 import type { Feature } from '../../platform';
+import { accounts, sessions } from '../../platform/customers/schema';
 import { verifyPassword } from './passwords';
-import { accounts, sessions, signInAttempts } from './schema';
+import { signInAttempts } from './schema';
 import { endSession, openSession, refreshSession } from './sessions';
 import { countAttempt, forgetAttempts } from './throttle';
 

@@ -1,10 +1,10 @@
 import { DAY, type Session } from '@modem/core';
 import { and, between, eq, gt } from 'drizzle-orm';
 import type { Services } from '../../platform';
+import { accounts, sessions, type AccountRecord } from '../../platform/customers/schema';
 import { unauthenticated } from '../../platform/guard';
 import { isSameSecret } from '../../platform/secrets';
 import { linesOf } from '../lines/records';
-import { accounts, sessions, type AccountRecord } from './schema';
 
 const IDLE_LIFE_MS = 90 * DAY;
 

@@ -1,6 +1,6 @@
 import { deviceRoutes, MINUTE, toDeviceRecords, toInstant } from '@modem/core';
 import { SerialisedJson, type Services } from '../../platform';
-import { createStateCache } from '../history/state-cache';
+import { createStateCache } from '../line-state/state-cache';
 import { listLabels } from './labels';
 import { readLedger } from './ledgers';
 import { makerOf } from './makers';

@@ -16,7 +16,7 @@ import type {
 } from '@modem/core';
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform';
-import type { LineRecord } from '../lines/schema';
+import type { LineRecord } from '../../platform/customers/schema';
 import { deviceEvents, deviceLabels, deviceLedgers, devicePeriods } from './schema';
 
 type Line = Pick<LineRecord, 'id' | 'timeZone'>;

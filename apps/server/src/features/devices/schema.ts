@@ -16,7 +16,7 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { lineReference } from '../lines/schema';
+import { lineReference } from '../../platform/customers/schema';
 
 // Ledgers and periods hold all of a line's devices in one row, so a sample costs two writes
 // however many devices it has.

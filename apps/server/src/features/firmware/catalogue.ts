@@ -7,7 +7,7 @@ import {
 } from '@modem/core';
 import { arrayContains, desc } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
-import { createStateCache, readLineState } from '../history';
+import { createStateCache, readLineState } from '../line-state';
 import { firmwareImages } from './schema';
 
 /** Newest first. */

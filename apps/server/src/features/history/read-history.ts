@@ -7,7 +7,8 @@ import {
 } from '@modem/core';
 import { and, eq, gte, isNull, or } from 'drizzle-orm';
 import type { Services } from '../../platform';
-import { lineInterruptions, lineStates, lineStats } from './schema';
+import { lineStates } from '../line-state/schema';
+import { lineInterruptions, lineStats } from './schema';
 
 export function readLineHistory(
   { db, clock }: Pick<Services, 'db' | 'clock'>,

@@ -1,8 +1,8 @@
 import { RESTART_WITHIN_MS, SILENT_AFTER_MS } from '@modem/core';
 import { and, between, eq, gte, lte, sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
+import { changeStates } from '../line-state/states';
 import { lineInterruptions } from './schema';
-import { changeStates } from './states';
 
 /**
  * Notes that the customer asked for a restart or a firmware update, so that it is not counted as a

@@ -1,43 +1,9 @@
-import type {
-  Capability,
-  Interruption,
-  LineFacts,
-  LineSpan,
-  LineTrack,
-  MetricTotals,
-  Reading,
-} from '@modem/core';
-import { sql } from 'drizzle-orm';
-import {
-  bigint,
-  boolean,
-  index,
-  integer,
-  json,
-  pgTable,
-  primaryKey,
-  text,
-  timestamp,
-  uniqueIndex,
-} from 'drizzle-orm/pg-core';
-import { lineReference } from '../lines/schema';
+import type { Interruption, LineSpan, MetricTotals } from '@modem/core';
+import { bigint, boolean, index, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { lineReference } from '../../platform/customers/schema';
 
 /** Milliseconds since 1970. */
 const epochMs = () => bigint({ mode: 'number' });
-
-/**
- * All that the snapshot route needs, in one row. The columns are `json` because `jsonb` refuses the
- * NUL characters that devices put in their names.
- */
-export const lineStates = pgTable('line_states', {
-  lineId: lineReference().primaryKey(),
-  /** Changes with every write. */
-  version: integer().notNull().default(0),
-  reading: json().$type<Reading>().notNull(),
-  facts: json().$type<LineFacts>().notNull(),
-  capabilities: json().$type<Capability[]>().notNull(),
-  track: json().$type<LineTrack>().notNull(),
-});
 
 /** Samples, and the hours and days that have ended. The running ones are in the line's track. */
 export const lineStats = pgTable(
@@ -68,27 +34,3 @@ export const lineInterruptions = pgTable(
     index().on(table.end),
   ],
 );
-
-/** When each managed line is next read from the ACS. An instance claims a turn by moving it on. */
-export const collectorTurns = pgTable(
-  'collector_turns',
-  { lineId: lineReference().primaryKey(), dueAt: epochMs().notNull() },
-  (table) => [index().on(table.dueAt)],
-);
-
-export const outages = pgTable(
-  'outages',
-  {
-    id: text().primaryKey(),
-    area: text().notNull(),
-    startedAt: timestamp({ withTimezone: true }).notNull(),
-    expectedFix: timestamp({ withTimezone: true }),
-    resolvedAt: timestamp({ withTimezone: true }),
-  },
-  (table) => [
-    uniqueIndex()
-      .on(table.area)
-      .where(sql`resolved_at is null`),
-  ],
-);
-export type OutageRecord = typeof outages.$inferSelect;

@@ -15,7 +15,7 @@ import {
 import { and, eq, isNotNull, isNull, lte, ne, or } from 'drizzle-orm';
 import { z } from 'zod';
 import { checked, type Feature, type Services } from '../../platform';
-import { readLineFacts } from '../history';
+import { readLineFacts } from '../line-state';
 import { remoteDriver } from '../lines/records';
 import { testReachOnModem, testSpeedOnModem, type ModemRun } from './on-modem';
 import { listTestResults, recordTestResult } from './results';

@@ -18,8 +18,8 @@ import {
 } from '@modem/core';
 import type { RemoteDriver, TransferResult } from '@modem/drivers/tr069';
 import type { Services } from '../../platform';
-import { readLineState } from '../history';
-import type { LineRecord } from '../lines/schema';
+import type { LineRecord } from '../../platform/customers/schema';
+import { readLineState } from '../line-state';
 import { issueSpeedPath } from './passes';
 
 export interface ModemRun {

@@ -7,7 +7,7 @@ import {
 } from '@modem/core';
 import { and, desc, eq, notInArray } from 'drizzle-orm';
 import type { Db } from '../../platform';
-import { noteDnsResult } from '../history';
+import { noteDnsResult } from '../line-state';
 import { testResults } from './schema';
 
 const NEWEST_FIRST = [desc(testResults.startedAt), desc(testResults.id)];

@@ -1,6 +1,6 @@
 import type { SpeedPhase, TestFailure, TestResult, TestSetup } from '@modem/core';
 import { index, jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
-import { lineReference } from '../lines/schema';
+import { lineReference } from '../../platform/customers/schema';
 
 export const testResults = pgTable(
   'test_results',

@@ -1,7 +1,7 @@
 import { lineTestRoutes, testSetupSchema, type TestSetup } from '@modem/core';
 import { desc, inArray } from 'drizzle-orm';
 import type { Db, Feature } from '../../platform';
-import type { LineRecord } from '../lines/schema';
+import type { LineRecord } from '../../platform/customers/schema';
 import { testSetups } from './schema';
 
 const ANY_AREA = '';

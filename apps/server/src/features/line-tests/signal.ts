@@ -10,8 +10,8 @@ import {
 } from '@modem/core';
 import { LRUCache } from 'lru-cache';
 import type { Feature } from '../../platform';
+import type { LineRecord } from '../../platform/customers/schema';
 import { findLine, isManaged, remoteDriver } from '../lines/records';
-import type { LineRecord } from '../lines/schema';
 
 /** The pause between reads of one modem, however many watch it or ask. */
 const READ_GAP_MS = 2 * SECOND;

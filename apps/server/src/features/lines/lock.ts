@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform';
-import { lines } from './schema';
+import { lines } from '../../platform/customers/schema';
 
 /** Makes changes to one line's data take turns, across instances too. */
 export const withLineLocked = <T>(

@@ -2,7 +2,7 @@ import { ApiError, lineSchema, type Line } from '@modem/core';
 import type { RemoteDriver } from '@modem/drivers/tr069';
 import { eq } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
-import { lines, type LineRecord } from './schema';
+import { lines, type LineRecord } from '../../platform/customers/schema';
 
 export async function findLine(db: Db, id: string): Promise<LineRecord | null> {
   const [line] = await db.select().from(lines).where(eq(lines.id, id));

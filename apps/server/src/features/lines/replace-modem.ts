@@ -1,7 +1,7 @@
 import { ApiError, type ModemDetails } from '@modem/core';
 import { eq } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
-import { lines, type LineRecord } from './schema';
+import { lines, type LineRecord } from '../../platform/customers/schema';
 
 type ModemColumns = Pick<
   LineRecord,

@@ -10,7 +10,7 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { lineReference } from '../lines/schema';
+import { lineReference } from '../../platform/customers/schema';
 
 export const operations = pgTable(
   'operations',

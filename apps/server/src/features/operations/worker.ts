@@ -6,9 +6,9 @@ import { AcsError } from '@modem/drivers/tr069';
 import { advanceJob, jobRecord, type Job, type RunnerDeps } from '@modem/operations';
 import { and, eq, lte } from 'drizzle-orm';
 import type { Services } from '../../platform';
-import { recordReadings } from '../history';
+import type { LineRecord } from '../../platform/customers/schema';
 import { findLine, isManaged, remoteDriver } from '../lines/records';
-import type { LineRecord } from '../lines/schema';
+import { recordReadings } from '../readings';
 import {
   byKey,
   findOperation,

@@ -2,11 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { ApiError, operatorRoutes, phoneNumberSchema } from '@modem/core';
 import { eq, type SQL } from 'drizzle-orm';
 import { isUniqueViolation, type Feature } from '../../platform';
+import { accounts, lines, sessions } from '../../platform/customers/schema';
 import { hashPassword } from '../accounts/passwords';
-import { accounts, sessions } from '../accounts/schema';
 import { forgetAttempts } from '../accounts/throttle';
 import { replaceModem } from '../lines/replace-modem';
-import { lines } from '../lines/schema';
 
 const named = (username: string): SQL => eq(accounts.username, username.toLowerCase());
 

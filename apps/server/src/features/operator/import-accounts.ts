@@ -4,9 +4,9 @@ import { batchesOf } from '@modem/core';
 import { and, isNotNull } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type { Db } from '../../platform';
+import { accounts, type AccountRecord } from '../../platform/customers/schema';
 import { isAnyOf, upsertRows } from '../../platform/database/bulk';
 import { hashPassword } from '../accounts/passwords';
-import { accounts, type AccountRecord } from '../accounts/schema';
 import { BATCH_ROWS, type ImportRun } from './importing';
 import type { LineRow } from './line-rows';
 

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { batchesOf, serialsDiffer } from '@modem/core';
 import type { Db, Services } from '../../platform';
+import { lines, type LineRecord } from '../../platform/customers/schema';
 import { isAnyOf, upsertRows } from '../../platform/database/bulk';
-import { refreshLineFacts } from '../history';
+import { refreshLineFacts } from '../line-state';
 import { forgetModem } from '../lines/replace-modem';
-import { lines, type LineRecord } from '../lines/schema';
 import { refuseProblems } from './csv';
 import { hashNewPasswords, storeAccounts } from './import-accounts';
 import {

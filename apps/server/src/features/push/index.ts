@@ -1,7 +1,7 @@
 import { DAY, pushRoutes } from '@modem/core';
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Feature } from '../../platform';
-import { pushMessages, pushRegistrations } from './schema';
+import { pushMessages, pushRegistrations } from '../../platform/push/schema';
 
 const PAGE_SIZE = 200;
 const KEEP_MS = 30 * DAY;

@@ -1,7 +1,7 @@
 import { diagnoseService, toSnapshot, type LineService, type TicketEvidence } from '@modem/core';
 import type { Services } from '../../platform';
-import { readLineState } from '../history';
-import type { LineRecord } from '../lines/schema';
+import type { LineRecord } from '../../platform/customers/schema';
+import { readLineState } from '../line-state';
 import { listTvModels } from './tv-models';
 
 /** Diagnoses a service from the latest stored readings, and gives the figures behind that. */

@@ -9,9 +9,9 @@ import {
 } from '@modem/core';
 import { z } from 'zod';
 import { httpUrlSetting, readSettings, type Feature } from '../../platform';
+import type { LineRecord } from '../../platform/customers/schema';
 import { residentialOnly } from '../../platform/guard';
 import { checkedId } from '../content';
-import type { LineRecord } from '../lines/schema';
 import { createAssistant } from './assistant/answer';
 import {
   announceOutage,

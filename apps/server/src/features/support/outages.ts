@@ -7,11 +7,10 @@ import {
 } from '@modem/core';
 import { and, count, eq, isNotNull, isNull, or } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
-import { accounts } from '../accounts/schema';
-import { declareOutage, resolveOutage } from '../history';
-import { ACTIVE_OUTAGE, toAreaOutage } from '../history/facts';
-import { outages } from '../history/schema';
-import { lines, type LineRecord } from '../lines/schema';
+import { accounts, lines, type LineRecord } from '../../platform/customers/schema';
+import { declareOutage, resolveOutage } from '../line-state';
+import { ACTIVE_OUTAGE, toAreaOutage } from '../line-state/facts';
+import { outages } from '../line-state/schema';
 import { smsRequests } from './schema';
 
 const requestOf = (accountId: string, outageId: string | typeof outages.id) =>

@@ -16,9 +16,8 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { accounts } from '../accounts/schema';
-import { outages } from '../history/schema';
-import { lineReference } from '../lines/schema';
+import { accounts, lineReference } from '../../platform/customers/schema';
+import { outages } from '../line-state/schema';
 
 export const TICKET_IS_OPEN = sql.raw(`state in ('${OPEN_TICKET_STATES.join("', '")}')`);
 

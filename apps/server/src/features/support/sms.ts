@@ -2,7 +2,7 @@ import { MINUTE, SECOND, toInstant, type SmsChoice } from '@modem/core';
 import axios from 'axios';
 import { eq, sql } from 'drizzle-orm';
 import type { Services } from '../../platform';
-import { outages } from '../history/schema';
+import { outages } from '../line-state/schema';
 import { smsRequests } from './schema';
 
 export interface SmsWebhook {

@@ -16,8 +16,7 @@ import {
 } from '@modem/core';
 import { and, desc, eq, getTableColumns, gt } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
-import { accounts } from '../accounts/schema';
-import { lines, type LineRecord } from '../lines/schema';
+import { accounts, lines, type LineRecord } from '../../platform/customers/schema';
 import { examineLine } from './examine';
 import { TICKET_IS_OPEN, tickets } from './schema';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sameSerial, toBackupContent } from '@modem/core';
 import type { Db, Services } from '../../platform';
-import { readLineState } from '../history';
+import { readLineState } from '../line-state';
 import { backupsOf, storeBackup } from './backups';
 import { readMemory } from './memory';
 

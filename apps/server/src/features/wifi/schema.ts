@@ -1,6 +1,6 @@
 import type { BackupReason, RadioBand } from '@modem/core';
 import { bigserial, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core';
-import { lineReference } from '../lines/schema';
+import { lineReference } from '../../platform/customers/schema';
 
 /** What the modem cannot tell us of its own Wi-Fi. */
 export const wifiMemory = pgTable('wifi_memory', {

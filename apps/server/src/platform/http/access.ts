@@ -1,6 +1,6 @@
 import { hasFullSupport, type Route } from '@modem/core';
 import type { FastifyRequest, RouteShorthandOptions } from 'fastify';
-import type { LineRecord } from '../../features/lines/schema';
+import type { LineRecord } from '../customers/schema';
 import { residentialOnly, unauthenticated, type Caller } from '../guard';
 import { isSameSecret } from '../secrets';
 import type { Services } from '../services';

@@ -8,7 +8,7 @@ import {
   type RouteResponse,
 } from '@modem/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
-import type { LineRecord } from '../../features/lines/schema';
+import type { LineRecord } from '../customers/schema';
 import type { Caller } from '../guard';
 import type { Services } from '../services';
 import { accessHooks } from './access';

@@ -1,4 +1,4 @@
-import { homeRoutes, MINUTE } from '@modem/core';
+import { managedWifiRoutes, MINUTE } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/connection/QueryState';
@@ -14,7 +14,7 @@ export default function ManagedWifiScreen(): ReactElement {
   const { t } = useTranslation('managed-wifi');
   const { managed } = useLine();
   const { snapshot } = useSnapshot({ line: MINUTE, networks: Infinity, devices: MINUTE });
-  const query = useLineQuery(homeRoutes.managedWifi, {
+  const query = useLineQuery(managedWifiRoutes.managedWifi, {
     persist: true,
     pollMs: MINUTE,
     staleMs: 0,

@@ -1,9 +1,9 @@
 import { isTicketOpen, type AssistantAnswer } from '@modem/core';
 import type { Services } from '../../../platform';
+import type { LineRecord } from '../../../platform/customers/schema';
 import { listGuides } from '../../content/guides';
 import { isManaged } from '../../lines/records';
-import type { LineRecord } from '../../lines/schema';
-import { createWake } from '../../lines/wake';
+import { createWake } from '../../readings/wake';
 import { examineLine } from '../examine';
 import { readOutageStatus } from '../outages';
 import { listTickets } from '../tickets';

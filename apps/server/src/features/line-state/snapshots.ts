@@ -1,0 +1,32 @@
+import { lineSnapshotSchema, partObservedMs, SECOND, toSnapshot } from '@modem/core';
+import { SerialisedJson, type Services } from '../../platform';
+import { createStateCache, readLineState } from '.';
+
+interface StoredSnapshot {
+  body: SerialisedJson;
+  /** When the modem was last read as a whole. Null if never. */
+  observedMs: number | null;
+}
+
+/** A verdict also depends on how old its reading is. */
+const REJUDGE_AFTER_MS = 10 * SECOND;
+
+async function buildSnapshot({ db, clock }: Services, lineId: string): Promise<StoredSnapshot> {
+  const { reading, facts, capabilities } = await readLineState(db, lineId);
+  const snapshot = { ...toSnapshot(reading, facts, clock.now()), facts, capabilities };
+  return {
+    body: new SerialisedJson(lineSnapshotSchema.parse(snapshot)),
+    // The signal test refreshes the line alone, which must not pass for a whole reading.
+    observedMs: partObservedMs(reading, 'devices') ?? partObservedMs(reading, 'modem'),
+  };
+}
+
+export function createSnapshotReader(
+  services: Services,
+): (lineId: string) => Promise<StoredSnapshot> {
+  const cached = createStateCache<StoredSnapshot>(services, {
+    maxAgeMs: REJUDGE_AFTER_MS,
+    bytesOf: ({ body }) => body.json.length,
+  });
+  return (lineId) => cached(lineId, () => buildSnapshot(services, lineId));
+}

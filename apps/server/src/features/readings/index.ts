@@ -1,0 +1,55 @@
+import { ApiError, lineRoutes, readingTimeMs, SECOND } from '@modem/core';
+import { eq } from 'drizzle-orm';
+import { z } from 'zod';
+import { readSettings, type Feature } from '../../platform';
+import { createSnapshotReader } from '../line-state/snapshots';
+import { isManaged } from '../lines/records';
+import { collectDueLines } from './collector';
+import { MAX_CLOCK_LEAD_MS, recordReadings } from './record';
+import { lineWakes } from './schema';
+import { createWake, URGENCIES } from './wake';
+
+export { recordReadings, recordSilence } from './record';
+
+const SWEEP_EVERY_MS = 15 * SECOND;
+
+const SETTINGS = {
+  /** How many collectors run at once, over all instances. */
+  COLLECTORS: z.coerce.number().int().min(1).max(64).default(2),
+};
+
+export const readingsFeature: Feature = (api, services) => {
+  const { jobs, clock, acs, env, onModemReplaced } = services;
+  const { COLLECTORS } = readSettings(env, SETTINGS);
+  const readSnapshot = createSnapshotReader(services);
+  const wake = createWake(services);
+
+  api.handle(lineRoutes.snapshot, async ({ line, query: { wake: urgency } }) => {
+    const { body, observedMs } = await readSnapshot(line.id);
+    if (urgency === 'never' || !isManaged(services, line)) return body;
+    if (urgency === 'watch' && clock.now() - (observedMs ?? 0) < URGENCIES.watch.gapMs) return body;
+
+    const woken = wake(line, urgency);
+    // A watcher waits only when there is nothing at all to show.
+    if (urgency === 'watch' && observedMs !== null) return body;
+    await woken;
+    return (await readSnapshot(line.id)).body;
+  });
+
+  api.handle(lineRoutes.upload, ({ line, body: reading }) => {
+    if (isManaged(services, line)) {
+      throw new ApiError('conflict', "this line's history comes from the ACS", {
+        reason: 'managed',
+      });
+    }
+    if ((readingTimeMs(reading) ?? 0) > clock.now() + MAX_CLOCK_LEAD_MS) {
+      throw new ApiError('invalid', "the reading is dated in the future: check the phone's clock");
+    }
+    return recordReadings(services, [{ lineId: line.id, reading }]);
+  });
+
+  for (let lane = 1; acs && lane <= COLLECTORS; lane++) {
+    jobs.every(`collect-${lane}`, SWEEP_EVERY_MS, () => collectDueLines(services));
+  }
+  onModemReplaced.push((tx, lineId) => tx.delete(lineWakes).where(eq(lineWakes.lineId, lineId)));
+};

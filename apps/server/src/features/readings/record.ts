@@ -1,0 +1,160 @@
+import {
+  advanceTrack,
+  ALL_PARTS,
+  datedFindings,
+  MINUTE,
+  partObservedMs,
+  partsObserved,
+  SECOND,
+  SILENT_AFTER_MS,
+  toInstant,
+  trackedFacts,
+  trackSilence,
+  updateReading,
+  type Capability,
+  type PartName,
+  type Reading,
+} from '@modem/core';
+import type { Db, Services } from '../../platform';
+import type { LineRecord } from '../../platform/customers/schema';
+import { recordDevices } from '../devices';
+import { storeLineRows, type LineRows } from '../history/rows';
+import { changeStates, type HeldState } from '../line-state/states';
+
+export interface ReadingEntry {
+  lineId: string;
+  /** The modem that was read through the ACS. Its reading is dropped if it has left the line. */
+  acsId?: string | null;
+  reading: Reading;
+  capabilities?: Capability[];
+  /** For a reading out of the ACS's cache: when the modem last reported. Otherwise it just has. */
+  lastInformAt?: string | null;
+}
+
+type Recorder = Pick<Services, 'db' | 'clock'>;
+
+/** A part dated further ahead than this would shut out every true reading until then. */
+export const MAX_CLOCK_LEAD_MS = 2 * MINUTE;
+
+const fastestKbps = ({ line, reading }: HeldState): number | null =>
+  Math.max(
+    ...[line.planDownKbps, line.planUpKbps].map((kbps) => kbps ?? 0),
+    // Fibre's nominal rate would make every 32-bit counter look as if it could have wrapped.
+    line.planDownKbps && reading.line?.access !== 'dsl' ? 0 : (reading.line?.downKbps ?? 0),
+  ) || null;
+
+function markSilent(state: HeldState, nowMs: number): void {
+  state.facts.contact = 'silent';
+  state.track = trackSilence(state.track, nowMs);
+  state.changed = true;
+}
+
+function noteContact(state: HeldState, { lastInformAt }: ReadingEntry, nowMs: number): void {
+  const { facts } = state;
+  const at = lastInformAt === undefined ? nowMs : Date.parse(lastInformAt ?? '');
+  if (lastInformAt === undefined || at > (Date.parse(facts.lastContactAt ?? '') || 0)) {
+    facts.lastContactAt = toInstant(at);
+    if (facts.contact === 'silent' && at >= (state.track.silence?.to ?? 0) - SECOND) {
+      facts.contact = 'answering';
+    }
+    state.changed = true;
+  }
+}
+
+/** Lays the entry's new parts over the stored reading, and says which they were. */
+function takeNewParts(state: HeldState, entry: ReadingEntry, nowMs: number): PartName[] {
+  const stored = state.reading;
+  const storedMs = (part: PartName): number => partObservedMs(stored, part) ?? 0;
+  // The ACS stamps to the second.
+  const earliest = state.line.modemSince.getTime() - SECOND;
+  const usable = partsObserved(
+    entry.reading,
+    (ms, part) => ms > earliest && ms >= storedMs(part) && ms <= nowMs + MAX_CLOCK_LEAD_MS,
+  );
+  const fresh = ALL_PARTS.filter((part) => (partObservedMs(usable, part) ?? 0) > storedMs(part));
+  if (fresh.length || entry.lastInformAt === undefined) {
+    state.reading = updateReading(stored, usable);
+    state.capabilities = entry.capabilities ?? state.capabilities;
+    state.changed = true;
+  }
+  return fresh;
+}
+
+async function recordTheirDevices(tx: Db, states: HeldState[]): Promise<void> {
+  const batch = states.flatMap((state) => {
+    const { line, reading } = state;
+    const at = partObservedMs(reading, 'devices');
+    if (!reading.devices || at === null) return [];
+    const uptimeS = reading.modem?.uptimeS ?? null;
+    const uptimeLagS = (at - (partObservedMs(reading, 'modem') ?? at)) / SECOND;
+    return {
+      lineId: line.id,
+      timeZone: line.timeZone,
+      at,
+      modemUptimeS: uptimeS === null ? null : Math.max(0, Math.round(uptimeS + uptimeLagS)),
+      lineKbps: fastestKbps(state),
+      devices: reading.devices,
+    };
+  });
+  if (!batch.length) return;
+  const busiest = await recordDevices(tx, batch);
+  for (const state of states) {
+    const { load } = state.track;
+    if (load) state.track.load = { ...load, busiest: busiest.get(state.line.id) ?? [] };
+  }
+}
+
+/**
+ * Records readings from the ACS's cache, from wakes and from phones, one for each line. What was
+ * seen before is dropped, and the devices' bytes are counted in the same transaction, so a batch can
+ * be retried or raced without anything counting twice.
+ */
+export async function recordReadings(
+  { db, clock }: Recorder,
+  batch: ReadingEntry[],
+): Promise<void> {
+  if (!batch.length) return;
+  const entries = new Map(batch.map((entry) => [entry.lineId, entry]));
+  await changeStates(db, [...entries.keys()], async (states, tx) => {
+    const nowMs = clock.now();
+    const rows: LineRows[] = [];
+    const renewed: HeldState[] = [];
+    const withDevices: HeldState[] = [];
+
+    for (const state of states) {
+      const entry = entries.get(state.line.id)!;
+      if (entry.acsId !== undefined && entry.acsId !== state.line.acsId) continue;
+      noteContact(state, entry, nowMs);
+      const fresh = takeNewParts(state, entry, nowMs);
+      if (fresh.length) {
+        const { id: lineId, timeZone } = state.line;
+        const step = advanceTrack(state.track, state.reading, {
+          timeZone,
+          lineKbps: fastestKbps(state),
+        });
+        state.track = step.track;
+        rows.push({ lineId, ...step });
+        renewed.push(state);
+        if (fresh.includes('devices')) withDevices.push(state);
+      }
+      const quietMs = nowMs - (Date.parse(state.facts.lastContactAt ?? '') || 0);
+      if (quietMs > SILENT_AFTER_MS) markSilent(state, nowMs);
+    }
+
+    await recordTheirDevices(tx, withDevices);
+    await storeLineRows(tx, rows);
+    for (const { reading, facts, track } of renewed) {
+      facts.since = datedFindings(reading, { ...facts, ...trackedFacts(track) }, track);
+    }
+  });
+}
+
+/** Records that a modem was woken and did not answer. A failure of the ACS itself is not this. */
+export function recordSilence(
+  { db, clock }: Recorder,
+  { id, acsId }: Pick<LineRecord, 'id' | 'acsId'>,
+): Promise<void> {
+  return changeStates(db, [id], ([state]) => {
+    if (state?.line.acsId === acsId) markSilent(state, clock.now());
+  });
+}

@@ -1,0 +1,3 @@
+export * from './coverage';
+export * from './plan';
+export * from './routes';

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { route } from '../api';
+import { readingSchema } from '../modem';
+import { lineSnapshotSchema } from './snapshot';
+
+const MAX_UPLOADED_DEVICES = 1024;
+
+export const lineRoutes = {
+  snapshot: route({
+    method: 'GET',
+    path: '/lines/:id/snapshot',
+    summary: "The modem's latest readings and the verdict on them",
+    query: z.object({
+      /**
+       * `watch` answers at once and wakes the modem if its reading is over 30 s old; `now` waits a
+       * few seconds for a new reading; `never` leaves the modem alone.
+       */
+      wake: z.enum(['watch', 'now', 'never']).default('watch'),
+    }),
+    response: lineSnapshotSchema,
+  }),
+  checkDns: route({
+    method: 'POST',
+    path: '/lines/:id/dns-check',
+    summary: 'Have the modem look up a name, unless it just has; the verdict takes in the result',
+    response: z.object({ works: z.boolean().nullable() }),
+    limits: { perMinute: 12 },
+  }),
+  upload: route({
+    method: 'POST',
+    path: '/lines/:id/readings',
+    summary: 'Record what a phone read at home, on a line that has no ACS',
+    body: readingSchema.refine(
+      ({ devices }) => (devices?.length ?? 0) <= MAX_UPLOADED_DEVICES,
+      `At most ${MAX_UPLOADED_DEVICES} devices`,
+    ),
+    limits: { bodyBytes: 512 * 1024, perMinute: 120 },
+  }),
+};

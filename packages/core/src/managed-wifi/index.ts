@@ -1,0 +1,2 @@
+export * from './optimiser';
+export * from './routes';
