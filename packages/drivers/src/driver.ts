@@ -36,6 +36,14 @@ export interface ModemDriver {
   close(): Promise<void>;
 }
 
+export interface LanDriver extends ModemDriver {
+  /**
+   * A token that changes when the link or the Internet session goes down or comes up. It costs one
+   * request while the line is online, and fails as `read` does.
+   */
+  pulse(): Promise<string>;
+}
+
 export interface LanDriverOptions {
   /** Such as `http://192.168.8.1`. */
   url: string;

@@ -1,5 +1,5 @@
 import type { LanDriverKind } from '@modem/core';
-import type { LanDriverOptions, ModemDriver } from './driver';
+import type { LanDriver, LanDriverOptions } from './driver';
 import { createHilinkDriver } from './hilink';
 import { createTr064Driver } from './tr064';
 
@@ -9,7 +9,7 @@ export * from './shared/serial-queue';
 export * from './shared/xml';
 
 /** The modem families that a phone can talk to. The remote driver is `@modem/drivers/tr069`. */
-export const lanDrivers: Record<LanDriverKind, (options: LanDriverOptions) => ModemDriver> = {
+export const lanDrivers: Record<LanDriverKind, (options: LanDriverOptions) => LanDriver> = {
   tr064: createTr064Driver,
   hilink: createHilinkDriver,
 };

@@ -6,7 +6,7 @@ import {
   type PartName,
   type Reading,
 } from '@modem/core';
-import type { LanDriverOptions, ModemDriver } from '../driver';
+import type { LanDriver, LanDriverOptions } from '../driver';
 import { hasCode, ifGiven } from '../shared/failures';
 import { readParts } from '../shared/read-parts';
 import { serialQueue } from '../shared/serial-queue';
@@ -19,7 +19,7 @@ import { isBlocked, readFilters } from './mac-filter';
 import { readNetworks, readPassphrases } from './networks';
 import { readUsb, readVoice } from './services';
 import { Session } from './session';
-import { readLine, readModem, readTraffic } from './status';
+import { readLine, readModem, readPulse, readTraffic } from './status';
 import { writeWifi } from './wifi-write';
 import { plainPayload } from './wire';
 
@@ -104,7 +104,7 @@ async function execute(session: Session, command: Command): Promise<void> {
   }
 }
 
-export function createHilinkDriver(options: LanDriverOptions): ModemDriver {
+export function createHilinkDriver(options: LanDriverOptions): LanDriver {
   const session = new Session(options);
   const queue = serialQueue();
   const run = <T>(task: () => Promise<T>): Promise<T> =>
@@ -118,6 +118,7 @@ export function createHilinkDriver(options: LanDriverOptions): ModemDriver {
     identify: ({ brief = false } = {}) => run(() => identify(session, brief)),
     capabilities: () => run(async () => (capabilities ??= await detectCapabilities(session))),
     read: (parts, { brief = false } = {}) => run(() => read(session, parts, brief)),
+    pulse: () => run(() => readPulse(session)),
     readPassphrases: () => run(() => readPassphrases(session)),
     readBlocked: (mac) => run(async () => isBlocked(await readFilters(session), toMac(mac))),
     execute: (command) => run(() => execute(session, command)),

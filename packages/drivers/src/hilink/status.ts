@@ -111,3 +111,8 @@ export async function readLine(session: Session, brief: boolean): Promise<LineRe
     wanAddress: toAddress(address),
   };
 }
+
+export async function readPulse(session: Session): Promise<string> {
+  const { state, online } = toConnection(await ifGiven(session.get('monitoring/status')));
+  return `${state} ${online}`;
+}

@@ -78,13 +78,18 @@ export class Box {
     { args, maxAgeMs = 0 }: { args?: Call['args']; maxAgeMs?: number } = {},
   ): Promise<Fields> {
     const service = typeof from === 'string' ? await this.service(from) : from;
-    if (args) return this.call({ service, action, args });
+    if (args) return this.perform({ service, action, args });
     return this.memo.get(`${service.type}#${action}`, maxAgeMs, () =>
-      this.call({ service, action }),
+      this.perform({ service, action }),
     );
   }
 
-  async call(call: Call): Promise<Fields> {
+  /** Calls an action that may change something, after which that service is asked afresh. */
+  call(call: Call): Promise<Fields> {
+    return this.perform(call).finally(() => this.memo.clear(`${call.service.type}#`));
+  }
+
+  private async perform(call: Call): Promise<Fields> {
     const { service, action } = call;
     const { fault, fields } = await (service.open ? this.post(call) : this.login.send(call));
     if (!service.open) {

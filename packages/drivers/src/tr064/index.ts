@@ -1,5 +1,5 @@
 import type { Command } from '@modem/core';
-import type { LanDriverOptions, ModemDriver } from '../driver';
+import type { LanDriver, LanDriverOptions } from '../driver';
 import { readParts } from '../shared/read-parts';
 import { createBlocks } from './blocks';
 import { Box } from './box';
@@ -16,10 +16,10 @@ import { readTraffic } from './traffic';
 import { planWifi } from './wifi-writes';
 
 /** AVM FRITZ!Box, over SOAP on the home network. */
-export function createTr064Driver(options: LanDriverOptions): ModemDriver {
+export function createTr064Driver(options: LanDriverOptions): LanDriver {
   const box = new Box(options);
   const blocks = createBlocks(box, options.clock);
-  const readLine = createLineReader(box);
+  const line = createLineReader(box);
 
   function plan(command: Command): Promise<Call[]> {
     switch (command.type) {
@@ -42,7 +42,7 @@ export function createTr064Driver(options: LanDriverOptions): ModemDriver {
       const lists = createHomeLists(box);
       const readers = {
         modem: () => readModem(box),
-        line: readLine,
+        line: line.read,
         traffic: () => readTraffic(box),
         networks: () => readNetworks(box),
         devices: async () => blocks.correct(await readDevices(box, lists)),
@@ -52,6 +52,7 @@ export function createTr064Driver(options: LanDriverOptions): ModemDriver {
       };
       return readParts(parts, readers, options.clock);
     },
+    pulse: line.pulse,
     readPassphrases: () => readPassphrases(box),
     readBlocked: blocks.read,
     execute: (command) => carryOut(box, plan(command)),

@@ -154,7 +154,29 @@ async function readLine(box: Box, habits: Habits): Promise<LineReading> {
   };
 }
 
-export function createLineReader(box: Box): () => Promise<LineReading> {
+export interface LineReader {
+  read(): Promise<LineReading>;
+  pulse(): Promise<string>;
+}
+
+export function createLineReader(box: Box): LineReader {
   const habits: Habits = { access: null, connection: 'WANPPPConnection' };
-  return () => readLine(box, habits);
+  let lastUptimeS = 0;
+  let redials = 0;
+
+  async function pulse(): Promise<string> {
+    await box.describe();
+    const session = await readSession(box, habits);
+    // A session proves the link under it.
+    if (statusOf(session) !== 'Connected') {
+      const link = await ifGiven(box.read(WAN, 'GetCommonLinkProperties'));
+      return `offline ${toText(link?.PhysicalLinkStatus)}`;
+    }
+    const uptimeS = toNumber(session?.Uptime) ?? 0;
+    if (uptimeS < lastUptimeS) redials++;
+    lastUptimeS = uptimeS;
+    return `online ${habits.connection} ${redials}`;
+  }
+
+  return { read: () => readLine(box, habits), pulse };
 }

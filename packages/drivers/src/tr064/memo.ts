@@ -7,7 +7,8 @@ export const SETTLED_MS = 10 * MINUTE;
 export interface Memo {
   /** `load`'s last result if it is younger than `maxAgeMs`. Of failures, only `unsupported` is kept. */
   get<T>(key: string, maxAgeMs: number, load: () => Promise<T>): Promise<T>;
-  clear(): void;
+  /** Forgets the entries whose key starts with `prefix`, by default all. */
+  clear(prefix?: string): void;
 }
 
 export function createMemo(clock: Clock): Memo {
@@ -26,6 +27,8 @@ export function createMemo(clock: Clock): Memo {
       });
       return entry.result;
     },
-    clear: () => entries.clear(),
+    clear(prefix = '') {
+      for (const key of entries.keys()) if (key.startsWith(prefix)) entries.delete(key);
+    },
   };
 }

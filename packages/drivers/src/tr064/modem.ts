@@ -2,10 +2,11 @@ import type { ModemInfo } from '@modem/core';
 import { ifGiven } from '../shared/failures';
 import { toFlag, toNumber, toText } from '../shared/values';
 import type { Box } from './box';
+import { SETTLED_MS } from './memo';
 
 export async function readModem(box: Box): Promise<ModemInfo> {
   const info = await box.read('DeviceInfo', 'GetInfo');
-  const update = await ifGiven(box.read('UserInterface', 'GetInfo'));
+  const update = await ifGiven(box.read('UserInterface', 'GetInfo', { maxAgeMs: SETTLED_MS }));
   const { identity, firmware } = await box.describe();
   return {
     manufacturer: toText(info.ManufacturerName),

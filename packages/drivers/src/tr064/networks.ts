@@ -65,9 +65,16 @@ export async function findGuest(box: Box): Promise<Service | null> {
   return null;
 }
 
+/** Asked again once the radio has moved, as it does when someone sets a channel. */
+async function readChannels(box: Box, service: Service, info: Fields): Promise<Fields> {
+  const known = await box.read(service, 'GetChannelInfo', { maxAgeMs: SETTLED_MS });
+  const hasMoved = known.Channel !== undefined && known.Channel !== info.Channel;
+  return hasMoved ? box.read(service, 'GetChannelInfo') : known;
+}
+
 async function readNetwork(box: Box, service: Service, isGuest: boolean): Promise<Network | null> {
   const info = await box.read(service, 'GetInfo');
-  const channels = isGuest ? null : await ifGiven(box.read(service, 'GetChannelInfo'));
+  const channels = isGuest ? null : await ifGiven(readChannels(box, service, info));
   const beacon = await ifGiven(
     box.read(service, 'GetBeaconAdvertisement', { maxAgeMs: SETTLED_MS }),
   );
