@@ -1,7 +1,13 @@
-import { readFile, stat } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { access, constants, stat } from 'node:fs/promises';
 import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
-import { importEventSchema, MAX_IMPORT_BYTES, operatorRoutes } from '@modem/core';
+import {
+  importEventSchema,
+  MAX_IMPORT_BYTES,
+  operatorRoutes,
+  type ImportOptions,
+} from '@modem/core';
 import { readAnswer } from '../platform/http/client';
 import { withOperatorApi, type DataFlags } from './operator-api';
 
@@ -10,16 +16,19 @@ const ROUTES = { lines: operatorRoutes.importLines, shops: operatorRoutes.import
 export async function importFile(
   what: keyof typeof ROUTES,
   file: string,
-  flags: DataFlags & { dryRun?: boolean },
+  flags: DataFlags & Partial<ImportOptions>,
 ): Promise<void> {
-  if ((await stat(file)).size > MAX_IMPORT_BYTES) {
+  const stats = await stat(file);
+  if (stats.isDirectory()) throw new Error(`${file} is a folder`);
+  await access(file, constants.R_OK);
+  if (stats.size > MAX_IMPORT_BYTES) {
     throw new Error(`${file} is over ${MAX_IMPORT_BYTES / 2 ** 20} MB: split it`);
   }
-  const { dryRun = false } = flags;
-  const body = await readFile(file);
+  const { dryRun = false, allowNewOwners = false, allowRemovals = false } = flags;
+  const query = { dryRun, allowNewOwners, allowRemovals };
 
   await withOperatorApi(flags, async (request) => {
-    const response = await request(ROUTES[what], { query: { dryRun }, body });
+    const response = await request(ROUTES[what], { query, body: createReadStream(file) });
     await readAnswer(ROUTES[what], response);
     for await (const line of createInterface(Readable.fromWeb(response.body!))) {
       const event = importEventSchema.parse(JSON.parse(line));

@@ -59,6 +59,8 @@ dataCommand(program, 'import', 'load lines with their accounts, or shops, from a
   .addArgument(new Argument('<what>').choices(['lines', 'shops']))
   .argument('<file>')
   .option('--dry-run', 'check the file and say what would change')
+  .option('--allow-new-owners', 'let a line go to another username, which deletes its data')
+  .option('--allow-removals', 'remove the shops that the file lacks')
   .action(async (what, file, flags) => (await import('./import')).importFile(what, file, flags));
 
 const account = program.command('account').description("manage customers' accounts");

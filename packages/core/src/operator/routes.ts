@@ -1,13 +1,18 @@
 import { z } from 'zod';
 import { healthRoute, route } from '../api';
-import { accountPasswordSchema, modemDetailsSchema, newAccountSchema } from './schemas';
+import {
+  accountPasswordSchema,
+  importOptionsSchema,
+  modemDetailsSchema,
+  newAccountSchema,
+} from './schemas';
 
 export const MAX_IMPORT_BYTES = 64 * 1024 * 1024;
 
 const importing = {
   method: 'POST',
   access: 'operator',
-  query: z.object({ dryRun: z.stringbool().default(false) }),
+  query: importOptionsSchema,
   limits: { bodyBytes: MAX_IMPORT_BYTES, perMinute: 120 },
 } as const;
 

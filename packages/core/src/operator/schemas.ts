@@ -37,6 +37,16 @@ export const modemDetailsSchema = z.object({
 });
 export type ModemDetails = z.infer<typeof modemDetailsSchema>;
 
+const option = z.stringbool().default(false);
+export const importOptionsSchema = z.object({
+  dryRun: option,
+  /** A line may go to another username, which deletes its data. */
+  allowNewOwners: option,
+  /** Shops that the file lacks may be removed. */
+  allowRemovals: option,
+});
+export type ImportOptions = z.infer<typeof importOptionsSchema>;
+
 /** One line of an import's answer. The last is its `counts` or its `error`. */
 export const importEventSchema = z.union([
   z.object({ stage: z.string(), done: z.number(), total: z.number() }),

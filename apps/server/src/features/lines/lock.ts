@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import { lines } from '../../platform/customers/schema';
 
@@ -9,6 +9,11 @@ export const withLineLocked = <T>(
   work: (tx: Db) => Promise<T>,
 ): Promise<T> =>
   db.transaction(async (tx) => {
-    await tx.select({ id: lines.id }).from(lines).where(eq(lines.id, lineId)).for('no key update');
+    // The row's own lock is the weakest, which waits for a new modem but not for a long import.
+    await tx
+      .select({ turn: sql`pg_advisory_xact_lock(hashtextextended(${lines.id}, 0))` })
+      .from(lines)
+      .where(eq(lines.id, lineId))
+      .for('key share');
     return work(tx);
   });

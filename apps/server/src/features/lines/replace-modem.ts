@@ -16,6 +16,8 @@ export function toModemColumns({ secrets }: Services, modem: ModemDetails): Mode
 
 /** Has each feature drop what it knew of the line's old modem. */
 export async function forgetModem(services: Services, tx: Db, lineId: string): Promise<void> {
+  // Waits for whoever holds the line, and keeps the next out.
+  await tx.select({ id: lines.id }).from(lines).where(eq(lines.id, lineId)).for('update');
   for (const hook of services.onModemReplaced) await hook(tx, lineId);
 }
 

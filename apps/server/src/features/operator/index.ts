@@ -1,21 +1,15 @@
 import { ApiError, operatorRoutes } from '@modem/core';
 import type { Feature } from '../../platform';
 import { serveCustomerRoutes } from './customers';
-import { prepareLineImport } from './import-lines';
-import { prepareShopImport } from './import-shops';
-import { importHandler } from './importing';
+import { importLines } from './imports/lines';
+import { importHandler } from './imports/run';
+import { importShops } from './imports/shops';
 
 export const operatorFeature: Feature = (api, services) => {
   serveCustomerRoutes(api, services);
 
-  api.raw(
-    operatorRoutes.importLines,
-    importHandler((bytes) => prepareLineImport(services, bytes)),
-  );
-  api.raw(
-    operatorRoutes.importShops,
-    importHandler((bytes) => prepareShopImport(services.db, bytes)),
-  );
+  api.raw(operatorRoutes.importLines, importHandler(services, importLines));
+  api.raw(operatorRoutes.importShops, importHandler(services, importShops));
 
   api.raw(operatorRoutes.dump, async (_, reply) => {
     const archive = await services.database.dump?.();

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import {
   ApiError,
   apiErrorSchema,
@@ -19,7 +20,7 @@ export function requestApi(
   { params, query, body }: { params?: object; query?: unknown; body?: unknown } = {},
 ): Promise<Response> {
   const search = query ? `?${new URLSearchParams(query as Record<string, string>)}` : '';
-  const isBytes = body instanceof Uint8Array;
+  const isBytes = body instanceof Uint8Array || body instanceof Readable;
   return fetch(baseUrl + routeUrl(route, params as Record<string, string>) + search, {
     method: route.method,
     headers: {
@@ -29,6 +30,9 @@ export function requestApi(
       }),
     },
     body: isBytes ? body : JSON.stringify(body),
+    duplex: 'half',
+    // To be able to follow one, fetch would keep a copy of the whole body.
+    redirect: 'error',
   });
 }
 
