@@ -113,11 +113,15 @@ describe('importing lines', () => {
     const row = lineRow({ username: 'swapped', line_number: '0302' });
     const lan = { lan_url: 'http://127.0.0.1:9', lan_driver: 'tr064', lan_password: 'shared' };
     await importLines([{ ...row, ...lan, modem_serial: 'AA01' }]);
-    const { modemSince, ...before } = await stored('0302');
+    const before = await stored('0302');
     expect(await importLines([{ ...row, modem_serial: 'AA02' }])).toEqual({
       'lines with a new modem': 1,
     });
-    expect(await stored('0302')).toMatchObject({ ...before, modemSerial: 'AA02' });
+    expect(await stored('0302')).toMatchObject({
+      ...before,
+      modemSerial: 'AA02',
+      modemSince: expect.any(Date),
+    });
   });
 
   test("a contact number's lost + and an area's lost capital give the clean result", async () => {
@@ -254,7 +258,9 @@ describe('importing lines', () => {
 
 describe('reading a file', () => {
   const readChunks = async (chunks) =>
-    [...(await readLineSheet(chunks)).batches()].flat().map(({ spellings, ...row }) => row);
+    [...(await readLineSheet(chunks)).batches()]
+      .flat()
+      .map((row) => ({ ...row, spellings: undefined }));
   const read = (text) => readChunks([Buffer.from(text)]);
 
   test('a long file gives the same rows wherever its pieces break', async () => {

@@ -94,7 +94,7 @@ describe('with a webhook', () => {
 
     status = 202;
     server.clock.advance(MINUTE);
-    await Promise.all([1, 2, 3, 4].map(() => sendDueSms(server.services, { url })));
+    await Promise.all([1, 2, 3, 4].map(() => sendDueSms(server.services)));
     await server.advance(2 * HOUR);
     const keys = calls.map(({ headers }) => headers['idempotency-key']);
     expect(keys).toEqual([calls[0].body.id, calls[0].body.id]);

@@ -15,12 +15,14 @@ import { operatorFeature } from './operator';
 import { pushFeature } from './push';
 import { readingsFeature } from './readings';
 import { supportFeature } from './support';
+import { webhookFeature } from './webhook';
 import { wifiFeature } from './wifi';
 
 export const features: Feature[] = [
   accountsFeature,
   linesFeature,
   pushFeature,
+  webhookFeature,
   lineStateFeature,
   historyFeature,
   readingsFeature,

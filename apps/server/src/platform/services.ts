@@ -8,6 +8,7 @@ import { createPush, type Push } from './push/push';
 import { createRealtime, type Realtime } from './realtime';
 import { createSecrets, type Secrets } from './secrets';
 import type { Env, Settings } from './settings';
+import { createWebhooks, type Webhooks } from './webhooks';
 
 /** Runs inside the transaction that replaces the line's modem. */
 export type ModemReplacedHook = (tx: Db, lineId: string) => Promise<unknown>;
@@ -26,6 +27,7 @@ export interface Services {
   jobs: Jobs;
   realtime: Realtime;
   push: Push;
+  webhooks: Webhooks;
   /** Null where the operator has no ACS. */
   acs: AcsClient | null;
   onModemReplaced: ModemReplacedHook[];
@@ -47,6 +49,7 @@ export function createServices(foundations: Foundations): Services {
     realtime,
     jobs: createJobs(database, clock, log),
     push: createPush(db, realtime, clock),
+    webhooks: createWebhooks(settings, log),
     onModemReplaced: [],
   };
 }

@@ -40,6 +40,12 @@ export const platformSettings = {
   TRUSTED_PROXIES: listSetting(addressRange),
   /** Origins that may call the API from a browser, besides its own. */
   CORS_ORIGINS: listSetting(httpUrlSetting),
+  /** Where each SMS is posted, and its bearer token. Unset, none is offered. */
+  SMS_WEBHOOK_URL: httpUrlSetting.optional(),
+  SMS_WEBHOOK_TOKEN: z.string().optional(),
+  /** Where each new or changed fault report is posted, and its bearer token. */
+  REPORT_WEBHOOK_URL: httpUrlSetting.optional(),
+  REPORT_WEBHOOK_TOKEN: z.string().optional(),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 };

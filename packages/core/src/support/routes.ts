@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { route, topic } from '../api';
 import { areaOutageSchema } from '../line';
+import { phoneNumberSchema } from '../operator/schemas';
 import { assistantAnswerSchema, QUESTION_LENGTH } from './assistant';
 import { outageOverviewSchema, outageStatusSchema, smsChoiceSchema } from './outages';
 import {
@@ -74,6 +75,8 @@ export const supportRoutes = {
     query: z.object({
       state: ticketStateSchema.optional(),
       lineId: z.string().max(64).optional(),
+      lineNumber: phoneNumberSchema.optional(),
+      number: z.coerce.number<number>().int().min(0).optional(),
       /** The `number` of the previous page's last ticket. */
       after: z.coerce.number<number>().int().min(0).default(0),
     }),

@@ -7,8 +7,7 @@ import {
   type AccountKind,
   type LineService,
 } from '@modem/core';
-import { z } from 'zod';
-import { httpUrlSetting, readSettings, type Feature } from '../../platform';
+import type { Feature } from '../../platform';
 import type { LineRecord } from '../../platform/customers/schema';
 import { residentialOnly } from '../../platform/guard';
 import { checkedId } from '../content';
@@ -26,13 +25,6 @@ import { listTvModels, saveTvModel, withdrawTvModel } from './tv-models';
 
 const SMS_SWEEP_MS = 30 * SECOND;
 
-const SETTINGS = {
-  /** Where each outage SMS is posted. Unset, the requests stay pending. */
-  SMS_WEBHOOK_URL: httpUrlSetting.optional(),
-  /** Sent to the webhook as a bearer token. */
-  SMS_WEBHOOK_TOKEN: z.string().optional(),
-};
-
 function requireService(kind: AccountKind, line: LineRecord, service: LineService): void {
   if (supportedServices(kind, line).includes(service)) return;
   throw hasFullSupport(kind)
@@ -41,9 +33,8 @@ function requireService(kind: AccountKind, line: LineRecord, service: LineServic
 }
 
 export const supportFeature: Feature = (api, services) => {
-  const { db, jobs, env } = services;
-  const { SMS_WEBHOOK_URL: url, SMS_WEBHOOK_TOKEN: token } = readSettings(env, SETTINGS);
-  const sendSms = url ? (): Promise<void> => sendDueSms(services, { url, token }) : null;
+  const { db, jobs, webhooks } = services;
+  const sendSms = (): Promise<void> => sendDueSms(services);
   const answer = createAssistant(services);
 
   api.handle(supportRoutes.tickets, ({ line }) => listTickets(db, line.id));
@@ -66,9 +57,9 @@ export const supportFeature: Feature = (api, services) => {
   );
   api.handle(supportRoutes.resolveOutage, async ({ params }) => {
     await endOutage(services, params.area);
-    if (sendSms) jobs.spawn('send-sms', sendSms);
+    jobs.spawn('send-sms', sendSms);
   });
-  if (sendSms) jobs.every('send-sms', SMS_SWEEP_MS, sendSms);
+  if (webhooks.sms) jobs.every('send-sms', SMS_SWEEP_MS, sendSms);
 
   api.handle(supportRoutes.lineTvModels, ({ caller, line }) => {
     requireService(caller.kind, line, 'tv');

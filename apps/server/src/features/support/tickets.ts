@@ -17,6 +17,7 @@ import {
 import { and, desc, eq, getTableColumns, gt } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { accounts, lines, type LineRecord } from '../../platform/customers/schema';
+import { stageEvent } from '../webhook';
 import { examineLine } from './examine';
 import { TICKET_IS_OPEN, tickets } from './schema';
 
@@ -34,7 +35,7 @@ export const listTickets = (db: Db, lineId: string): Promise<Ticket[]> =>
 
 export const listTicketsForTechnicians = (
   db: Db,
-  { state, lineId, after }: RouteQuery<typeof supportRoutes.allTickets>,
+  { state, lineId, lineNumber, number, after }: RouteQuery<typeof supportRoutes.allTickets>,
 ): Promise<TechnicianTicket[]> =>
   db
     .select({
@@ -51,13 +52,23 @@ export const listTicketsForTechnicians = (
         gt(tickets.number, after),
         state && eq(tickets.state, state),
         lineId ? eq(tickets.lineId, lineId) : undefined,
+        lineNumber ? eq(lines.number, lineNumber) : undefined,
+        number === undefined ? undefined : eq(tickets.number, number),
       ),
     )
     .orderBy(tickets.number)
     .limit(TICKET_PAGE_SIZE);
 
-const announce = ({ realtime }: Services, ticket: Ticket): void =>
-  realtime.publish(ticketTopic, ticket.lineId, ticketSchema.parse(ticket));
+/** Tells the line's phones and the report webhook of a change. Call the result once it commits. */
+async function stageChange(services: Services, tx: Db, changed: Ticket): Promise<() => void> {
+  const { number, lineId } = changed;
+  const [ticket] = await listTicketsForTechnicians(tx, { number, after: 0 });
+  const post = await stageEvent(services, tx, { kind: 'ticket', ticket }, lineId);
+  return () => {
+    services.realtime.publish(ticketTopic, lineId, ticketSchema.parse(changed));
+    post();
+  };
+}
 
 async function addNote(tx: Db, ticket: Ticket, text: string, at: string): Promise<TicketReceipt> {
   const notes = ticket.events.filter(({ state }) => state === null).map((event) => event.text);
@@ -78,7 +89,7 @@ export async function openTicket(
   const evidence = { ...(await examineLine(services, line, form.service)), fromPhone };
   const events = [{ at, state: 'open' as const, text: null }];
 
-  const receipt = await services.db.transaction(async (tx): Promise<TicketReceipt> => {
+  const { receipt, announce } = await services.db.transaction(async (tx) => {
     // On a conflict the update locks and returns the open ticket, in the same statement.
     const [ticket] = await tx
       .insert(tickets)
@@ -89,10 +100,17 @@ export async function openTicket(
         set: { service: form.service },
       })
       .returning();
-    if (ticket!.id === id) return { ticket: ticket!, outcome: 'created' };
-    return addNote(tx, ticket!, form.description, at);
+    const receipt: TicketReceipt =
+      ticket!.id === id
+        ? { ticket: ticket!, outcome: 'created' }
+        : await addNote(tx, ticket!, form.description, at);
+    const isChanged = receipt.outcome === 'created' || receipt.ticket !== ticket;
+    return {
+      receipt,
+      announce: isChanged ? await stageChange(services, tx, receipt.ticket) : null,
+    };
   });
-  announce(services, receipt.ticket);
+  announce?.();
   return receipt;
 }
 
@@ -102,7 +120,7 @@ export async function moveTicket(
   { state, text }: { state: TicketState; text: string | null },
 ): Promise<Ticket> {
   const { db, clock, push } = services;
-  const { ticket, sendPush } = await db.transaction(async (tx) => {
+  const { ticket, announce, sendPush } = await db.transaction(async (tx) => {
     const [found] = await tx.select().from(tickets).where(eq(tickets.id, id)).for('update');
     if (!found) throw new ApiError('not-found', 'no such ticket');
     if (found.state === state) return { ticket: found };
@@ -118,15 +136,14 @@ export async function moveTicket(
     await tx.update(tickets).set({ state, events }).where(eq(tickets.id, id));
     return {
       ticket: { ...found, state, events },
+      announce: await stageChange(services, tx, { ...found, state, events }),
       sendPush: await push.stage(tx, found.lineId, {
         kind: 'ticket',
         data: { ticketId: id, state },
       }),
     };
   });
-  if (sendPush) {
-    announce(services, ticket);
-    sendPush();
-  }
+  announce?.();
+  sendPush?.();
   return ticket;
 }
