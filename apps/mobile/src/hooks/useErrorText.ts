@@ -1,4 +1,4 @@
-import { ApiError, ModemError } from '@modem/core';
+import { ApiError, ModemError, UnknownAnswerError } from '@modem/core';
 import { useTranslation } from 'react-i18next';
 import { NetworkError } from '@/services/backend/api';
 
@@ -9,6 +9,7 @@ export function useErrorText(): (error: unknown) => string {
     if (error instanceof NetworkError) return t('errors.network');
     if (error instanceof ApiError) return t(`errors.api.${error.code}`);
     if (error instanceof ModemError) return t(`errors.modem.${error.code}`);
+    if (error instanceof UnknownAnswerError) return t('errors.updateApp');
     return t('errors.unexpected');
   };
 }

@@ -32,7 +32,7 @@ test.each([
   expect(blamed(first)).toBeUndefined();
   expect(wantsMore(first)).toBe(true);
   // At a gigabit, the office's 32-bit counters cannot tell a quiet line from a full one.
-  expect(first.verdict.loadUnchecked).toBe(account === 'office');
+  expect(first.verdict.unchecked.includes('load')).toBe(account === 'office');
 
   // However the counters happen to wrap, the answer stays.
   for (let count = 0; count < 6; count++) {

@@ -29,6 +29,11 @@ export const apiErrorSchema = z.object({
 });
 export type ApiErrorBody = z.infer<typeof apiErrorSchema>;
 
+/** As the app reads it: a code from a later release is a failure of the backend's. */
+export const heardErrorSchema = apiErrorSchema.extend({
+  code: z.string().pipe(apiErrorSchema.shape.code.catch('internal')),
+});
+
 /** Thrown by a handler to refuse a call, and by the client when a call was refused. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';

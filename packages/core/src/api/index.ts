@@ -1,4 +1,5 @@
 export * from './errors';
 export * from './health';
 export * from './route';
+export * from './tolerance';
 export * from './topic';

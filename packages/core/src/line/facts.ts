@@ -44,7 +44,7 @@ export type LineLoad = z.infer<typeof lineLoadSchema>;
 /** What the verdict needs beyond the modem's readings. Only the backend can know it. */
 export const lineFactsSchema = z.object({
   /** Whether the modem answers the ACS. `unmanaged`: the line has no ACS. */
-  contact: z.enum(['answering', 'silent', 'unmanaged']),
+  contact: z.enum(['answering', 'silent', 'unmanaged']).default('unmanaged'),
   lastContactAt: instantSchema.nullable(),
   technology: technologySchema.nullable(),
   planDownKbps: z.number().nullable(),

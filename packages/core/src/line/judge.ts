@@ -149,21 +149,21 @@ export function judgeLine(
   const chain = CHAIN_LINKS.filter((link) => link !== 'repeater' || reading.repeaters?.length).map(
     (link) => ({ link, state: stateOf(link, findings, situation) }),
   );
-  const unseen = blindSpots(situation);
+  const unchecked = blindSpots(situation);
 
   const [first] = findings;
   if (first?.severity === 'fault') {
     const { link: culprit, step: nextStep } = FINDINGS[first.code];
     const { code, evidence, since } = first;
     const expectedFix = facts.outage?.expectedFix ?? null;
-    return { culprit, code, chain, findings, ...unseen, evidence, since, expectedFix, nextStep };
+    return { culprit, code, chain, findings, unchecked, evidence, since, expectedFix, nextStep };
   }
   return {
     culprit: 'none',
     code: 'healthy',
     chain,
     findings,
-    ...unseen,
+    unchecked,
     evidence: situation.line ? linkHealthFigures(situation.line, facts) : [],
     since: connectedSince(situation, reading),
     expectedFix: null,

@@ -74,6 +74,8 @@ export const FINDINGS = {
   'line-busy': { link: 'device', step: 'see-devices' },
   'line-full': { link: 'unknown', step: 'see-devices' },
   'line-unreadable': { link: 'unknown', step: 'run-tests' },
+  /** No rule finds this. It is how an app reads a finding of a later release. */
+  other: { link: 'unknown', step: 'run-tests' },
 } as const satisfies Record<string, { link: ChainLink | 'unknown'; step: NextStep }>;
 
 export type FindingCode = keyof typeof FINDINGS;
@@ -95,7 +97,7 @@ const linkStateSchema = z.enum(['ok', 'note', 'fault', 'unknown']);
 export type LinkState = z.infer<typeof linkStateSchema>;
 
 /** Causes that not every route can see. */
-export const blindSpotSchema = z.enum(['wifi', 'quality', 'drops', 'dns']);
+export const blindSpotSchema = z.enum(['wifi', 'quality', 'drops', 'dns', 'load']);
 export type BlindSpot = z.infer<typeof blindSpotSchema>;
 
 export const verdictSchema = z.object({
@@ -108,8 +110,6 @@ export const verdictSchema = z.object({
   findings: z.array(findingSchema),
   /** What could not be ruled out for want of a reading. */
   unchecked: z.array(blindSpotSchema),
-  /** Nor could a full line. It is not in `unchecked`, where older apps refuse a new value. */
-  loadUnchecked: z.boolean().optional(),
   /** The figures behind the fault, or those that show the line to be healthy. */
   evidence: z.array(lineFigureSchema),
   /** When the fault began, or the healthy line last connected. */

@@ -234,7 +234,7 @@ describe('whatever the modem reports', () => {
 });
 
 describe('what was not checked', () => {
-  const whole = { line: DSL, devices: [deviceOf(1)] };
+  const whole = { line: DSL, devices: [deviceOf(1)], traffic: traffic(1) };
   const known = { drops: [], dns: { at: ago(MINUTE), works: true } };
 
   test.each([
@@ -250,9 +250,9 @@ describe('what was not checked', () => {
 
   test('traffic that no rate and no mean shows', () => {
     const wrapped = { ...load(1), downBytesPerS: null };
-    expect(judge(whole, { load: wrapped }).loadUnchecked).toBe(true);
-    expect(judge(whole, { load: load(1) }).loadUnchecked).toBe(false);
-    expect(judge({ ...whole, traffic: traffic(1) }).loadUnchecked).toBe(false);
+    expect(judge({ ...whole, traffic: null }, { load: wrapped }).unchecked).toContain('load');
+    expect(judge({ ...whole, traffic: null }, { load: load(1) }).unchecked).not.toContain('load');
+    expect(judge(whole).unchecked).not.toContain('load');
   });
 });
 

@@ -1,4 +1,4 @@
-import type { Verdict } from '@modem/core';
+import type { BlindSpot, Verdict } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
 import { remoteSnapshotQuery } from '@/services/line/readings';
 import { useModeStore } from '@/stores/mode.store';
@@ -6,11 +6,10 @@ import { useSnapshot } from '../modem/useSnapshot';
 import { useLine } from '../session/useLine';
 import { useCloserLook } from './useCloserLook';
 import { useDnsCheck } from './useDnsCheck';
-import { uncheckedIn, type Unchecked } from './useVerdictWords';
 
 export interface LiveChecks {
   /** What the verdict could not check, less what is being or has just been found out. */
-  unchecked: Unchecked[];
+  unchecked: BlindSpot[];
   underWay: boolean;
 }
 
@@ -22,9 +21,9 @@ export function useLiveChecks(verdict: Verdict, closely: boolean): LiveChecks {
   const { isError } = useQuery({ ...remoteSnapshotQuery(useLine().id), enabled: false });
   const backendDown = useModeStore(({ backend }) => backend === 'down');
 
-  const unchecked = uncheckedIn(verdict).filter((spot) => spot !== 'dns' || dns !== 'answered');
+  const unchecked = verdict.unchecked.filter((spot) => spot !== 'dns' || dns !== 'answered');
   if (backendDown || isError) return { unchecked, underWay: false };
-  const isAwaited = (spot: Unchecked): boolean =>
+  const isAwaited = (spot: BlindSpot): boolean =>
     spot === 'dns' ? dns === 'awaited' : !facts || (spot === 'load' && lookingCloser);
   return {
     unchecked: unchecked.filter((spot) => !isAwaited(spot)),

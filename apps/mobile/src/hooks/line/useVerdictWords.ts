@@ -19,11 +19,9 @@ interface Sentences {
   detail: string;
 }
 
-export type Unchecked = BlindSpot | 'load';
-
 export interface VerdictWords {
   /** The answer in a sentence or two, and what it means. */
-  headline(verdict: Verdict, unchecked?: Unchecked[]): Sentences & { tone: Tone };
+  headline(verdict: Verdict, unchecked?: BlindSpot[]): Sentences & { tone: Tone };
   finding(finding: Finding): Sentences;
   since(verdict: Verdict): string | null;
   /** What to do, and the screen for it where there is one. */
@@ -58,9 +56,6 @@ const UNHEARD: Verdict['code'][] = ['modem-silent', 'modem-cut-off', 'no-recent-
 
 export const isInHome = ({ culprit }: Verdict): boolean =>
   culprit === 'device' || culprit === 'wifi' || culprit === 'repeater';
-
-export const uncheckedIn = ({ unchecked, loadUnchecked }: Verdict): Unchecked[] =>
-  loadUnchecked ? [...unchecked, 'load'] : unchecked;
 
 export const isLineClear = ({ chain }: Verdict): boolean =>
   chain.some(({ link, state }) => link === 'line' && state === 'ok');
@@ -98,7 +93,7 @@ export function useVerdictWords(nameOf?: (mac: string) => string | null): Verdic
 
   return {
     finding,
-    headline(verdict, unchecked = uncheckedIn(verdict)) {
+    headline(verdict, unchecked = verdict.unchecked) {
       const tone = toneOf(verdict);
       const [first] = verdict.findings;
       const ofLine = t(isLineProven(verdict) ? 'verdict.lineFine' : 'verdict.lineWorks');

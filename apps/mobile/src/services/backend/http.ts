@@ -1,7 +1,8 @@
 import {
   ApiError,
-  apiErrorSchema,
   healthRoute,
+  heardErrorSchema,
+  readAnswer,
   routeUrl,
   type Route,
   type RouteInput,
@@ -67,7 +68,7 @@ export async function callBackend<R extends Route>(
   });
 
   if (status >= 300) {
-    const refusal = apiErrorSchema.safeParse(data);
+    const refusal = heardErrorSchema.safeParse(data);
     if (!refusal.success) throw noAnswer(`HTTP ${status} from something else than the backend`);
     const { code, message, ...details } = refusal.data;
     noteBackend('up');
@@ -77,7 +78,7 @@ export async function callBackend<R extends Route>(
     throw noAnswer('a page came in place of the answer');
   }
   if (route.access !== 'demo') noteBackend('up');
-  return route.response?.parse(data) as RouteResponse<R>;
+  return (route.response && readAnswer(route.response, data)) as RouteResponse<R>;
 }
 
 /** Asks whether the backend is there. The answer shows in the mode. */

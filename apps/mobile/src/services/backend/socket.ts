@@ -1,4 +1,11 @@
-import { PUSH_EVENT, SECOND, type Topic, type TopicMessage, type TopicWatch } from '@modem/core';
+import {
+  PUSH_EVENT,
+  readKnown,
+  SECOND,
+  type Topic,
+  type TopicMessage,
+  type TopicWatch,
+} from '@modem/core';
 import type { Socket } from 'socket.io-client';
 import { create } from 'zustand';
 import { accessToken, apiUrl, renewToken } from './api';
@@ -74,8 +81,8 @@ export function watchTopic<Payload>(
   onData: (data: Payload) => void,
 ): () => void {
   const deliver = (data: unknown) => {
-    const parsed = payload.safeParse(data);
-    if (parsed.success) onData(parsed.data);
+    const known = readKnown(payload, data);
+    if (known.success) onData(known.data);
   };
   const watcher = { lineId, topic: name, deliver };
   watchers.add(watcher);
