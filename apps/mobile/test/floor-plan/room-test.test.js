@@ -2,7 +2,7 @@ import { UNKNOWN_DEVICE } from '@modem/core';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
-import { requestForegroundPermissionsAsync } from 'expo-location';
+import { getForegroundPermissionsAsync } from 'expo-location';
 import { Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
 import { RoomTestSheet } from '@/components/floor-plan/RoomTestSheet';
@@ -66,7 +66,7 @@ only('android')('on Android', () => {
   });
 
   test('a refused location permission is explained, links to settings and stores nothing', async () => {
-    requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
+    getForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
     await measure();
     await screen.findByText(/only to apps with the location permission/);
     fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
@@ -94,7 +94,7 @@ only('ios')('on iOS, which has no RSSI call', () => {
     await screen.findByText(/This is the modem's reading of this phone/);
     expect(mockSave.mock.calls[0][1]).toMatchObject({ rssiDbm: -68, source: 'modem' });
     expect(WifiManager.getCurrentSignalStrength).not.toHaveBeenCalled();
-    expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+    expect(getForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
   test("the backend's reading counts only if it was made after the tap", async () => {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { useCameraPermissions } from 'expo-camera';
+import { Camera } from 'expo-camera';
 import { openSettings } from 'expo-linking';
-import { requestForegroundPermissionsAsync } from 'expo-location';
+import { getForegroundPermissionsAsync } from 'expo-location';
 import { Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
 import ScanScreen from '@/app/(tabs)/more/scan';
@@ -26,6 +26,7 @@ beforeEach(() => {
 
 test('passes over other codes, then hands the scanned network to the system', async () => {
   renderScreen(<ScanScreen />);
+  await screen.findByTestId('camera');
   scan('https://operator.example');
   expect(screen.getByText('That is not a Wi-Fi code')).toBeOnTheScreen();
   scan('WIFI:T:SAE;S: Casa\\;1 ;P:long enough;;');
@@ -38,15 +39,15 @@ test('passes over other codes, then hands the scanned network to the system', as
   );
 });
 
-test('a camera that is blocked leads to the settings', () => {
-  useCameraPermissions.mockReturnValueOnce([{ granted: false, canAskAgain: false }]);
+test('a camera that is blocked leads to the settings', async () => {
+  Camera.getCameraPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: false });
   renderScreen(<ScanScreen />);
-  fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
   expect(openSettings).toHaveBeenCalled();
 });
 
 test('a refusal is told from a failure', async () => {
-  if (android) requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  if (android) getForegroundPermissionsAsync.mockResolvedValueOnce({ granted: false });
   else systemJoin.mockRejectedValueOnce({ code: 'userDenied' });
   expect(await joinWifi(network)).toBe('declined');
   systemJoin.mockRejectedValueOnce({ code: 'unableToConnect' });

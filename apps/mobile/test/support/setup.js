@@ -64,7 +64,6 @@ jest.mock('expo-location', () => ({
 
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5 },
-  PermissionStatus: { GRANTED: 'granted', DENIED: 'denied', UNDETERMINED: 'undetermined' },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: mockResolving(null),
   getPermissionsAsync: mockResolving(mockGranted),
@@ -107,7 +106,7 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
 
 jest.mock('expo-camera', () => ({
   CameraView: 'CameraView',
-  useCameraPermissions: jest.fn(() => [mockGranted, mockResolving(mockGranted)]),
+  Camera: { getCameraPermissionsAsync: mockResolving(mockGranted) },
 }));
 jest.mock('expo-video', () => ({
   VideoView: 'VideoView',

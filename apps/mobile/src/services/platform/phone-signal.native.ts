@@ -1,13 +1,13 @@
 import { bandOfFrequency, roomReadingSchema } from '@modem/core';
-import { requestForegroundPermissionsAsync } from 'expo-location';
 import { Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
+import { allowLocation } from './location-permission';
 import type { SignalOutcome } from '@/hooks/floor-plan/room-test';
 
 /** What this phone receives. Null on iOS, which tells no app. The network's name is never read. */
 export async function readPhoneSignal(): Promise<SignalOutcome | null> {
   if (Platform.OS !== 'android') return null;
-  if (!(await requestForegroundPermissionsAsync()).granted) return 'no-permission';
+  if (!(await allowLocation())) return 'no-permission';
   const rssiDbm = await WifiManager.getCurrentSignalStrength();
   // Android gives -127 when it is on no Wi-Fi.
   if (!roomReadingSchema.shape.rssiDbm.safeParse(rssiDbm).success) return 'not-at-home';

@@ -1,7 +1,7 @@
 import { ssidSchema, wifiPasswordSchema, type WifiQrNetwork } from '@modem/core';
-import { requestForegroundPermissionsAsync } from 'expo-location';
 import { Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
+import { allowLocation } from './location-permission';
 import type { JoinOutcome } from './wifi-join-outcome';
 
 export const canJoinWifi: boolean = true;
@@ -19,7 +19,7 @@ async function join({ ssid, security, hidden, ...network }: WifiQrNetwork): Prom
     // From Android 10 a direct connection serves this app alone, and has no Internet.
     const suggest = Number(Platform.Version) >= ANDROID_10;
     if (suggest && hidden) return 'unsupported';
-    if (!(await requestForegroundPermissionsAsync()).granted) return 'declined';
+    if (!(await allowLocation())) return 'declined';
     if (suggest) {
       await WifiManager.suggestWifiNetwork([{ ssid, password, isWpa3: security === 'WPA3' }]);
       return 'suggested';

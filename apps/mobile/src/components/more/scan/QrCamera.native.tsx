@@ -1,17 +1,23 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
-import { type ReactElement, useEffect } from 'react';
+import { Camera, CameraView } from 'expo-camera';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { obtainPermission } from '@/services/platform/permission';
 import type { QrCameraProps } from './camera';
 
-export function QrCamera({ onCode, onProblem }: QrCameraProps): ReactElement | null {
-  const [permission] = useCameraPermissions({ request: true });
+export function QrCamera({ active, onCode, onProblem }: QrCameraProps): ReactElement | null {
+  const [allowed, setAllowed] = useState(false);
 
   useEffect(() => {
-    if (permission && !permission.granted)
-      onProblem(permission.canAskAgain ? 'refused' : 'blocked');
-  }, [permission, onProblem]);
+    obtainPermission(Camera.getCameraPermissionsAsync, Camera.requestCameraPermissionsAsync).then(
+      ({ granted, canAskAgain }) => {
+        if (granted) setAllowed(true);
+        else onProblem(canAskAgain ? 'refused' : 'blocked');
+      },
+      () => onProblem('unavailable'),
+    );
+  }, [onProblem]);
 
-  if (!permission?.granted) return null;
+  if (!allowed || !active) return null;
   return (
     <CameraView
       testID="camera"

@@ -17,7 +17,7 @@ async function openCamera(): Promise<MediaStream> {
   return navigator.mediaDevices.getUserMedia({ video: { facingMode: 'environment' } });
 }
 
-export function QrCamera({ onCode, onProblem }: QrCameraProps): ReactElement {
+export function QrCamera({ active, onCode, onProblem }: QrCameraProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
   const scan = useEffectEvent(() => {
     const text = video.current && decodeFrame(video.current);
@@ -25,6 +25,7 @@ export function QrCamera({ onCode, onProblem }: QrCameraProps): ReactElement {
   });
 
   useEffect(() => {
+    if (!active) return;
     const element = video.current!;
     const timer = setInterval(() => scan(), SCAN_EVERY_MS);
     const camera = openCamera().then(
@@ -35,7 +36,7 @@ export function QrCamera({ onCode, onProblem }: QrCameraProps): ReactElement {
       clearInterval(timer);
       void camera.then((stream) => stream?.getTracks().forEach((track) => track.stop()));
     };
-  }, [onProblem]);
+  }, [active, onProblem]);
 
   return (
     <video

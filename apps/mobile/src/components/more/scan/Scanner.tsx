@@ -45,7 +45,7 @@ export function Scanner({ onFound }: { onFound: (code: WifiQrCode) => void }): R
     <>
       <Text variant="lead">{t('scan.lead')}</Text>
       <View accessible role="img" aria-label={t('scan.viewfinder')} style={styles.viewfinder}>
-        {visible && <QrCamera onCode={read} onProblem={setProblem} />}
+        <QrCamera active={visible} onCode={read} onProblem={setProblem} />
         <View style={styles.aim} />
       </View>
       {sawOtherCode ? (
