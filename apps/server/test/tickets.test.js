@@ -152,3 +152,17 @@ test('the operator adds and withdraws TV models, and one that matches nothing is
   await server.operator(supportRoutes.withdrawTvModel, { params });
   expect(await names()).toEqual(['TV Box HD']);
 });
+
+test('a push carries its words, in the language that the phone last registered', async () => {
+  const { ticket } = await report(home);
+  await move(ticket, 'in_progress');
+  const wordsIn = async (language) => {
+    await home.call(pushRoutes.register, { ...phone, query: { language } });
+    return (await home.call(pushRoutes.pending, phone)).at(-1);
+  };
+  expect(await wordsIn('it')).toMatchObject({
+    title: 'La tua segnalazione è stata aggiornata',
+    screen: `/support/report/${ticket.id}`,
+  });
+  expect((await wordsIn('en')).body).toBe('A technician is working on it.');
+});

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+export const languageSchema = z.enum(['en', 'it']);
+export type Language = z.infer<typeof languageSchema>;
+
 /** Lower case with no accents, so that "forli" finds "Forlì". */
 export const foldForSearch = (text: string): string =>
   text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();

@@ -13,6 +13,8 @@ function languageFor({ language }: Preferences): AppLanguage {
 /** For code outside React. Components call `useTranslation`. */
 export const i18n = i18next;
 
+export const currentLanguage = (): AppLanguage => i18n.language as AppLanguage;
+
 void i18n.use(initReactI18next).init({
   resources,
   lng: languageFor(usePreferences.getState()),

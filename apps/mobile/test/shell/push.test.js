@@ -4,6 +4,8 @@ import * as TaskManager from 'expo-task-manager';
 import { notify } from '@/services/backend/notifications';
 import '@/services/account/push-task';
 import { queryClient, routeKey } from '@/services/backend/query';
+import { startPushes } from '@/services/backend/push';
+import { useSocketStore } from '@/services/backend/socket';
 import { accountStorage } from '@/services/platform/storage';
 import { onNoticeTapped } from '@/services/platform/system-notices';
 import { useSessionStore } from '@/stores/session.store';
@@ -14,11 +16,14 @@ const message = {
   id: 'm1',
   at: '2027-01-06T10:00:00.000Z',
   lineId: 'line',
-  kind: 'ticket',
-  data: { ticketId: 't1', state: 'scheduled' },
+  kind: 'from-a-later-release',
+  title: 'Your report was updated',
+  body: 'A visit has been scheduled.',
+  screen: '/support/report/t1',
+  data: {},
 };
 
-test('a closed app catches up in the background, and notifies once', async () => {
+test('a closed app catches up in the background, and notifies once, of any kind', async () => {
   const session = { account: { id: 'a' }, tokens: { token: 'token' } };
   useSessionStore.setState(session);
   await accountStorage.set('session', session);
@@ -39,6 +44,29 @@ test('a closed app catches up in the background, and notifies once', async () =>
     body: 'A visit has been scheduled.',
     data: { href: '/support/report/t1', lineId: 'line' },
   });
+});
+
+test('pushes are fetched every 10 s, only while the socket is down', async () => {
+  jest.useFakeTimers();
+  useSessionStore.setState({ account: { id: 'a' }, tokens: { token: 'token' } });
+  const calls = answerWith(({ path }) =>
+    path.endsWith('/messages') ? { data: [] } : { status: 204 },
+  );
+  const fetchesIn = async (ms) => {
+    calls.length = 0;
+    await jest.advanceTimersByTimeAsync(ms);
+    return calls.filter(({ path }) => path.endsWith('/messages')).length;
+  };
+  const stop = startPushes();
+  expect(await fetchesIn(1000)).toBe(1);
+  expect(await fetchesIn(30_000)).toBe(3);
+  expect(calls).toHaveLength(3);
+  useSocketStore.setState({ connected: true });
+  expect(await fetchesIn(30_000)).toBe(1);
+  useSocketStore.setState({ connected: false });
+  stop();
+  expect(await fetchesIn(30_000)).toBe(0);
+  jest.useRealTimers();
 });
 
 test('a notification names its line where the account has several', async () => {

@@ -1,13 +1,25 @@
 import { z } from 'zod';
 import { route } from '../api';
+import { languageSchema } from '../text';
 import { instantSchema } from '../time';
+
+export * from './words';
+
+/** The most messages in one answer, and in one acknowledgement. */
+export const PUSH_PAGE_SIZE = 200;
 
 export const pushMessageSchema = z.object({
   id: z.string(),
   at: instantSchema,
   lineId: z.string(),
-  kind: z.enum(['ticket', 'outage', 'operation', 'checkup']),
-  /** Such as the ticket's id and state. The app words the message in the customer's language. */
+  /** Any text, since the app shows every kind alike. */
+  kind: z.string(),
+  /** In the language that the phone registered. */
+  title: z.string(),
+  body: z.string(),
+  /** The app's path that a tap opens. */
+  screen: z.string(),
+  /** Such as the ticket's id and state. */
   data: z.record(z.string(), z.string()),
 });
 export type PushMessage = z.infer<typeof pushMessageSchema>;
@@ -26,6 +38,7 @@ export const pushRoutes = {
     method: 'PUT',
     path: '/push/registrations/:token',
     summary: 'Register this phone for pushes until it signs out',
+    query: z.object({ language: languageSchema.default('en') }),
   }),
   unregister: route({
     method: 'DELETE',
@@ -42,6 +55,6 @@ export const pushRoutes = {
     method: 'POST',
     path: '/push/registrations/:token/acknowledgements',
     summary: 'Acknowledge messages',
-    body: z.object({ ids: z.array(z.string().max(64)).max(200) }),
+    body: z.object({ ids: z.array(z.string().max(64)).max(PUSH_PAGE_SIZE) }),
   }),
 };

@@ -1,45 +1,82 @@
-import { pushMessageSchema, pushRoutes, type PushChannel, type PushMessage } from '@modem/core';
+// Pushes with no vendor: live over the socket, and fetched whenever it may have missed some.
+import {
+  PUSH_PAGE_SIZE,
+  pushMessageSchema,
+  pushRoutes,
+  SECOND,
+  type PushChannel,
+  type PushMessage,
+} from '@modem/core';
 import { serialQueue } from '@modem/drivers';
+import { focusManager } from '@tanstack/react-query';
+import { currentLanguage, i18n } from '@/i18n';
+import { accountStorage } from '../platform/storage';
 import { api } from './api';
 import { inBackground } from './errors';
-import { onSocketPush } from './socket';
-import { accountStorage } from '../platform/storage';
+import { onSocketPush, useSocketStore } from './socket';
 
-/** Enough to outlast any acknowledgement that was lost on the way. */
-const REMEMBERED_IDS = 200;
+const FETCH_EVERY_MS = 10 * SECOND;
 
-const listeners = new Set<(message: PushMessage) => void>();
 const inTurn = serialQueue();
-let registered: string | undefined;
 
-/** Hands each message on once, however often it comes, and tells the backend. */
-async function receive(token: string, messages: PushMessage[]): Promise<void> {
-  if (messages.length === 0) return;
-  await inTurn(async () => {
-    const seen = (await accountStorage.get<string[]>('push.seen')) ?? [];
-    const fresh = messages.filter(({ id }) => !seen.includes(id));
-    const ids = [...seen, ...fresh.map(({ id }) => id)].slice(-REMEMBERED_IDS);
-    await accountStorage.set('push.seen', ids);
-    fresh.forEach((message) => listeners.forEach((listener) => listener(message)));
-  });
-  const ids = messages.map(({ id }) => id).slice(0, REMEMBERED_IDS);
-  await api(pushRoutes.acknowledge, { params: { token }, body: { ids } });
+export function createPushChannel(): PushChannel {
+  const listeners = new Set<(message: PushMessage) => void>();
+  let token: string | undefined;
+  /** The language in which the backend is known to word this phone's pushes. */
+  let registeredIn: string | undefined;
+  let fetching: Promise<void> | undefined;
+
+  /** Hands each message on once, however often it comes, and tells the backend. */
+  async function receive(messages: PushMessage[]): Promise<void> {
+    if (!token || messages.length === 0) return;
+    await inTurn(async () => {
+      const seen = (await accountStorage.get<string[]>('push.seen')) ?? [];
+      const fresh = messages.filter(({ id }) => !seen.includes(id));
+      const ids = [...seen, ...fresh.map(({ id }) => id)].slice(-PUSH_PAGE_SIZE);
+      await accountStorage.set('push.seen', ids);
+      fresh.forEach((message) => listeners.forEach((listener) => listener(message)));
+    });
+    const ids = messages.map(({ id }) => id);
+    await api(pushRoutes.acknowledge, { params: { token }, body: { ids } });
+  }
+
+  async function catchUp(): Promise<void> {
+    if (!token) return;
+    const [params, language] = [{ token }, currentLanguage()];
+    if (registeredIn !== language) await api(pushRoutes.register, { params, query: { language } });
+    registeredIn = language;
+    await receive(await api(pushRoutes.pending, { params }));
+  }
+
+  const catchUpNow = (): void => inBackground(catchUp(), 'catch up on pushes');
+
+  function fetchIfSocketIsDown(): void {
+    if (fetching || useSocketStore.getState().connected || !focusManager.isFocused()) return;
+    fetching = catchUp().finally(() => (fetching = undefined));
+    inBackground(fetching, 'fetch pushes');
+  }
+
+  return {
+    register(phoneToken) {
+      token = phoneToken;
+      registeredIn = undefined;
+      return catchUp();
+    },
+    onMessage(listener) {
+      listeners.add(listener);
+      const timer = setInterval(fetchIfSocketIsDown, FETCH_EVERY_MS);
+      i18n.on('languageChanged', catchUpNow);
+      const stops = [
+        () => listeners.delete(listener),
+        () => clearInterval(timer),
+        () => i18n.off('languageChanged', catchUpNow),
+        useSocketStore.subscribe(({ connected }) => connected && catchUpNow()),
+        onSocketPush((raw) => {
+          const { data: message } = pushMessageSchema.safeParse(raw);
+          if (message) inBackground(receive([message]), 'receive a push');
+        }),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+  };
 }
-
-onSocketPush((raw) => {
-  const message = pushMessageSchema.safeParse(raw);
-  if (message.success && registered) inBackground(receive(registered, [message.data]), 'push');
-});
-
-/** Pushes with no vendor: live over the socket, and caught up on at each registration. */
-export const pushChannel: PushChannel = {
-  async register(token) {
-    registered = token;
-    await api(pushRoutes.register, { params: { token } });
-    await receive(token, await api(pushRoutes.pending, { params: { token } }));
-  },
-  onMessage(callback) {
-    listeners.add(callback);
-    return () => listeners.delete(callback);
-  },
-};

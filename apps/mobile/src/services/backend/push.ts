@@ -1,55 +1,41 @@
-import { ticketStateSchema, type PushMessage } from '@modem/core';
+import type { PushChannel, PushMessage } from '@modem/core';
 import { randomUUID } from 'expo-crypto';
-import { i18n } from '@/i18n';
-import { inBackground } from './errors';
-import { operationNotice, type Notice } from '../platform/notice';
-import { notify } from './notifications';
-import { pushChannel } from './push-channel';
-import { reloadLine } from './query';
-import { useSocketStore } from './socket';
 import { accountStorage } from '../platform/storage';
+import { inBackground } from './errors';
+import { notify } from './notifications';
+import { createPushChannel } from './push-channel';
+import { reloadLine } from './query';
 
-function describe({ kind, data }: PushMessage): Notice {
-  switch (kind) {
-    case 'ticket':
-      return {
-        title: i18n.t('shell:push.ticket.title'),
-        body: i18n.t(`shell:push.ticket.${ticketStateSchema.catch('open').parse(data.state)}`),
-        href: `/support/report/${data.ticketId}`,
-      };
-    case 'outage': {
-      const state = data.state === 'resolved' ? 'resolved' : 'active';
-      return {
-        title: i18n.t(`shell:push.outage.${state}.title`),
-        body: i18n.t(`shell:push.outage.${state}.body`),
-        href: '/support/outages',
-      };
-    }
-    case 'operation':
-      return operationNotice(data.operationId, data.kind, data.state);
-    case 'checkup':
-      return {
-        title: i18n.t('shell:push.checkup.title'),
-        body: i18n.t('shell:push.checkup.body'),
-        href: '/modem/checkup',
-      };
-  }
+function show({ lineId, title, body, screen, data }: PushMessage): Promise<void> {
+  void reloadLine(lineId);
+  // An operation's late success replaces the notice of its failure.
+  return notify({ id: data.operationId, title, body, screen }, lineId);
 }
 
-pushChannel.onMessage((message) => {
-  void reloadLine(message.lineId);
-  void notify(describe(message), message.lineId);
-});
-
-/** Registers this phone, and shows whatever was sent while it was not listening. */
-export async function catchUpOnPushes(): Promise<void> {
+async function register(channel: PushChannel): Promise<void> {
   let token = await accountStorage.get<string>('push.token');
   if (!token) await accountStorage.set('push.token', (token = randomUUID()));
-  await pushChannel.register(token);
+  await channel.register(token);
 }
 
-/** Catches up each time the socket connects. Returns the function that stops. */
-export const startPushes = (): (() => void) =>
-  useSocketStore.subscribe(({ connected }) => {
-    if (connected) inBackground(catchUpOnPushes(), 'catch up on pushes');
-  });
+/** Shows pushes as they come. Returns the function that stops. */
+export function startPushes(): () => void {
+  const channel = createPushChannel();
+  const stop = channel.onMessage((message) => void show(message));
+  inBackground(register(channel), 'register for pushes');
+  return stop;
+}
+
+/** Shows whatever was sent while the app was closed. */
+export async function catchUpOnPushes(): Promise<void> {
+  const channel = createPushChannel();
+  const shown: Promise<void>[] = [];
+  const stop = channel.onMessage((message) => shown.push(show(message)));
+  try {
+    await register(channel);
+  } finally {
+    stop();
+    // The system may suspend the app as soon as this ends.
+    await Promise.all(shown);
+  }
+}

@@ -1,9 +1,12 @@
+import { serialQueue } from '@modem/drivers';
 import * as Notifications from 'expo-notifications';
 import { i18n } from '@/i18n';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import type { Notice } from './notice';
+import { obtainPermission } from './permission';
 
 const CHANNEL = 'updates';
+const inTurn = serialQueue();
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -14,7 +17,7 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Asks the system's permission, if it has not been answered. Call it when the need is plain. */
+/** Asks the system's permission, if it can still be given. Call it when the need is plain. */
 export async function allowNotifications(): Promise<boolean> {
   if (Platform.OS === 'android') {
     await Notifications.setNotificationChannelAsync(CHANNEL, {
@@ -22,19 +25,20 @@ export async function allowNotifications(): Promise<boolean> {
       importance: Notifications.AndroidImportance.DEFAULT,
     });
   }
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  if (granted || status !== Notifications.PermissionStatus.UNDETERMINED) return granted;
-  return (await Notifications.requestPermissionsAsync()).granted;
+  const { getPermissionsAsync: read, requestPermissionsAsync: request } = Notifications;
+  // Android counts a question that it could not put, to an app out of sight, as refused.
+  const ask = AppState.currentState === 'active' ? request : read;
+  return (await inTurn(() => obtainPermission(read, ask))).granted;
 }
 
 export async function showNotice(
-  { id, title, body, href }: Notice,
+  { id, title, body, screen }: Notice,
   lineId?: string,
 ): Promise<void> {
   if (!(await allowNotifications())) return;
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, data: { href, lineId } },
+    content: { title, body, data: { href: screen, lineId } },
     trigger: Platform.OS === 'android' ? { channelId: CHANNEL } : null,
   });
 }

@@ -6,12 +6,12 @@ let openScreen: ((href: string, lineId?: string) => void) | undefined;
 
 export const allowNotifications = async (): Promise<boolean> => true;
 
-export async function showNotice({ title, body, href }: Notice, lineId?: string): Promise<void> {
-  const open = href && {
+export async function showNotice({ title, body, screen }: Notice, lineId?: string): Promise<void> {
+  const open = {
     label: i18n.t('shell:push.open'),
-    onPress: () => openScreen?.(href, lineId),
+    onPress: () => openScreen?.(screen, lineId),
   };
-  toast(`${title}. ${body}`, 'accent', open || undefined);
+  toast(`${title}. ${body}`, 'accent', open);
 }
 
 export function onNoticeTapped(open: (href: string, lineId?: string) => void): () => void {

@@ -1,18 +1,19 @@
-import { DAY, pushRoutes } from '@modem/core';
+import { DAY, PUSH_PAGE_SIZE, pushRoutes, wordPush } from '@modem/core';
 import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import type { Feature } from '../../platform';
 import { pushMessages, pushRegistrations } from '../../platform/push/schema';
 
-const PAGE_SIZE = 200;
 const KEEP_MS = 30 * DAY;
 
 // A registration belongs to the caller's session, so knowing another phone's token gives nothing.
 export const pushFeature: Feature = (api, { db, clock, jobs }) => {
-  api.handle(pushRoutes.register, ({ caller: { sessionId }, params: { token } }) =>
-    db
-      .insert(pushRegistrations)
-      .values({ sessionId, token })
-      .onConflictDoUpdate({ target: pushRegistrations.sessionId, set: { token } }),
+  api.handle(
+    pushRoutes.register,
+    ({ caller: { sessionId }, params: { token }, query: { language } }) =>
+      db
+        .insert(pushRegistrations)
+        .values({ sessionId, token, language })
+        .onConflictDoUpdate({ target: pushRegistrations.sessionId, set: { token, language } }),
   );
 
   api.handle(pushRoutes.unregister, ({ caller }) =>
@@ -21,12 +22,18 @@ export const pushFeature: Feature = (api, { db, clock, jobs }) => {
 
   api.handle(pushRoutes.pending, async ({ caller }) => {
     const rows = await db
-      .select()
+      .select({ message: pushMessages, language: pushRegistrations.language })
       .from(pushMessages)
+      .innerJoin(pushRegistrations, eq(pushRegistrations.sessionId, pushMessages.sessionId))
       .where(eq(pushMessages.sessionId, caller.sessionId))
       .orderBy(pushMessages.id)
-      .limit(PAGE_SIZE);
-    return rows.map((row) => ({ ...row, id: String(row.id), at: row.at.toISOString() }));
+      .limit(PUSH_PAGE_SIZE);
+    return rows.map(({ message, language }) => ({
+      ...message,
+      ...wordPush(message, language),
+      id: String(message.id),
+      at: message.at.toISOString(),
+    }));
   });
 
   api.handle(pushRoutes.acknowledge, ({ caller, body }) =>

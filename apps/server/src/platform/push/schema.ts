@@ -1,4 +1,4 @@
-import type { PushMessage } from '@modem/core';
+import type { Language, PushContent } from '@modem/core';
 import { bigserial, index, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { lineReference, sessions } from '../customers/schema';
 
@@ -8,6 +8,7 @@ export const pushRegistrations = pgTable('push_registrations', {
     .primaryKey()
     .references(() => sessions.id, { onDelete: 'cascade' }),
   token: text().notNull(),
+  language: text().$type<Language>().notNull().default('en'),
 });
 
 /** A row for each phone that has yet to acknowledge a message. */
@@ -20,8 +21,8 @@ export const pushMessages = pgTable(
       .references(() => pushRegistrations.sessionId, { onDelete: 'cascade' }),
     lineId: lineReference(),
     at: timestamp({ withTimezone: true }).notNull(),
-    kind: text().$type<PushMessage['kind']>().notNull(),
-    data: jsonb().$type<PushMessage['data']>().notNull(),
+    kind: text().$type<PushContent['kind']>().notNull(),
+    data: jsonb().$type<PushContent['data']>().notNull(),
   },
   (table) => [index().on(table.sessionId), index().on(table.lineId)],
 );
