@@ -13,6 +13,7 @@ import { operationRoutes } from './operations';
 import { operatorRoutes } from './operator';
 import { pushRoutes } from './push';
 import { supportRoutes } from './support';
+import { timelineRoutes } from './timeline';
 import { wifiRoutes } from './wifi';
 
 /** Every route of the API, by feature. */
@@ -20,6 +21,7 @@ export const contract: Record<string, Record<string, Route>> = {
   account: accountRoutes,
   line: lineRoutes,
   history: historyRoutes,
+  timeline: timelineRoutes,
   lineTests: lineTestRoutes,
   wifi: wifiRoutes,
   operations: operationRoutes,

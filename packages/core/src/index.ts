@@ -21,4 +21,5 @@ export * from './repeaters';
 export * from './support';
 export * from './text';
 export * from './time';
+export * from './timeline';
 export * from './wifi';

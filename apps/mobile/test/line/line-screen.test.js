@@ -4,6 +4,7 @@ import {
   MINUTE,
   NEW_LINE_TRACK,
   summariseLine,
+  windowOf,
   toSnapshot,
   UNKNOWN_FACTS,
 } from '@modem/core';
@@ -41,7 +42,7 @@ function show(parts, drops = [], dnsWorks = null, { track, ...known } = {}) {
   const facts = { ...UNKNOWN_FACTS, ...PLAN, drops, ...known };
   useSnapshot.mockReturnValue({ snapshot: toSnapshot(readingOf(parts), facts, NOW), facts });
   const stored = { track: { ...NEW_LINE_TRACK, ...track }, interruptions: [], stats: [] };
-  const history = summariseLine(stored, '24h', NOW);
+  const history = summariseLine(stored, windowOf('24h', NOW), NOW);
   const dns = dnsWorks === 'awaited' ? undefined : { works: dnsWorks };
   useLineQuery.mockImplementation((route) => ({
     data: route === lineRoutes.checkDns ? dns : history,

@@ -15,6 +15,7 @@ import { operatorFeature } from './operator';
 import { pushFeature } from './push';
 import { readingsFeature } from './readings';
 import { supportFeature } from './support';
+import { timelineFeature } from './timeline';
 import { webhookFeature } from './webhook';
 import { wifiFeature } from './wifi';
 
@@ -26,6 +27,7 @@ export const features: Feature[] = [
   lineStateFeature,
   historyFeature,
   readingsFeature,
+  timelineFeature,
   lineTestsFeature,
   operationsFeature,
   wifiFeature,

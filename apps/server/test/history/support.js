@@ -6,14 +6,18 @@ import { lines } from '../../src/platform/customers/schema';
 
 let added = 0;
 
+/** A preset's TV can be weak, which would be one more fault than a test asked for. */
+export const withSoundWifi = (spec) => ({
+  ...spec,
+  devices: spec.devices.map((device) =>
+    device.role === 'weak' ? { ...device, rssiDbm: -58, eveningLossDb: 0 } : device,
+  ),
+});
+
 /** Gives the `home` account one more line, in an area of its own, with a simulated home behind it. */
 export async function addLine(server, spec, record = {}) {
   const id = `line-${++added}`;
-  // A preset's TV can be weak, which would be one more fault than a test asked for.
-  const devices = spec.devices.map((device) =>
-    device.role === 'weak' ? { ...device, rssiDbm: -58, eveningLossDb: 0 } : device,
-  );
-  const home = createHome({ ...spec, devices }, server.clock);
+  const home = createHome(withSoundWifi(spec), server.clock);
   await server.db.insert(lines).values({
     id,
     accountId: 'home',

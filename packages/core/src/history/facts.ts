@@ -1,4 +1,4 @@
-import { FINDINGS, judgeLine, readingTimeMs, type LineFacts } from '../line';
+import { FINDINGS, judgeLine, readingTimeMs, type Finding, type LineFacts } from '../line';
 import { ALL_PARTS, EMPTY_READING, type Reading } from '../modem';
 import { toInstant } from '../time';
 import type { LineTrack } from './track';
@@ -17,22 +17,25 @@ export function trackedFacts(
   };
 }
 
-/** Dates each finding of a new reading: by `facts.since` if it was there before, otherwise now. */
-export function datedFindings(
+/**
+ * Judges a new reading as of its own time. Each finding is dated by `facts.since` if it was there
+ * before, and otherwise by this reading.
+ */
+export function judgeReading(
   reading: Reading,
   facts: LineFacts,
-  { open }: LineTrack,
-): LineFacts['since'] {
+  track: LineTrack,
+): { findings: Finding[]; since: LineFacts['since'] } {
   const readAt = readingTimeMs(reading);
-  if (readAt === null) return {};
-  const { findings } = judgeLine(reading, { ...facts, contact: 'answering' }, readAt);
-  return Object.fromEntries(
-    findings.map(({ code, since }) => {
-      const { link } = FINDINGS[code];
-      const partOfDrop = open && (link === 'line' || link === 'operator');
-      return [code, since ?? toInstant(partOfDrop ? open.start : readAt)];
-    }),
-  );
+  if (readAt === null) return { findings: [], since: {} };
+  const known: LineFacts = { ...facts, ...trackedFacts(track), contact: 'answering' };
+  const { findings } = judgeLine(reading, known, readAt);
+  const dates = findings.map(({ code, since }) => {
+    const { link } = FINDINGS[code];
+    const drop = link === 'line' || link === 'operator' ? track.open : null;
+    return [code, since ?? toInstant(drop?.start ?? readAt)];
+  });
+  return { findings, since: Object.fromEntries(dates) };
 }
 
 /** The parts of a reading whose time passes a test. Absent parts, having no time, all pass. */

@@ -29,7 +29,7 @@ const pointSchema = z.object({
 });
 export type LinePoint = z.infer<typeof pointSchema>;
 
-const lineHistorySchema = z.object({
+export const lineHistorySchema = z.object({
   from: instantSchema,
   to: instantSchema,
   /** They cover the whole range, in order. Times are in ms since 1970. */

@@ -6,12 +6,24 @@ import { lineMetricSchema, type LineSpan, type LineStats } from './metrics';
 import type { Availability, LineDrop, LineHistory, LinePoint, LineRange } from './schemas';
 import type { LineTrack } from './track';
 
-/** Each range's length, the rows that chart it, and the spacing past which they leave a gap. */
-export const LINE_RANGES: Record<LineRange, { ms: number; span: LineSpan; gapMs: number }> = {
+const LINE_RANGES: Record<LineRange, { ms: number; span: LineSpan; gapMs: number }> = {
   '24h': { ms: DAY, span: 'sample', gapMs: SILENT_AFTER_MS },
   '7d': { ms: 7 * DAY, span: 'hour', gapMs: 1.5 * HOUR },
   '30d': { ms: 30 * DAY, span: 'day', gapMs: 1.5 * DAY },
 };
+
+/** A stretch of time in ms, the rows that chart it, and the spacing past which they leave a gap. */
+export interface LineWindow {
+  from: number;
+  to: number;
+  span: LineSpan;
+  gapMs: number;
+}
+
+export function windowOf(range: LineRange, nowMs: number): LineWindow {
+  const { ms, ...rows } = LINE_RANGES[range];
+  return { from: nowMs - ms, to: nowMs, ...rows };
+}
 
 const stateOf = ({ cause }: Interruption): Availability =>
   cause === 'unobserved' || cause === 'restart' ? cause : 'down';
@@ -25,8 +37,8 @@ function observedUntil({ last, silence }: LineTrack, nowMs: number): number {
 function spansOf(
   track: LineTrack,
   interruptions: Interruption[],
-  from: number,
-  to: number,
+  { from, to }: LineWindow,
+  nowMs: number,
 ): LineHistory['spans'] {
   const spans: LineHistory['spans'] = [];
   const extend = (until: number, state: Availability): void => {
@@ -36,7 +48,7 @@ function spansOf(
     if (last?.state === state) last.to = span.to;
     else spans.push(span);
   };
-  const until = observedUntil(track, to);
+  const until = observedUntil(track, nowMs);
   extend(track.firstAt ?? to, 'unobserved');
   for (const interruption of interruptions) {
     extend(interruption.start, 'up');
@@ -85,31 +97,39 @@ function seriesOf(rows: LineStats[], gapMs: number): LineHistory['series'] {
   return series;
 }
 
-/** Makes a range's history of the stored rows that touch it, each list oldest first. */
-export function summariseLine(
-  stored: { track: LineTrack; interruptions: Interruption[]; stats: LineStats[] },
-  range: LineRange,
-  nowMs: number,
-): LineHistory {
-  const { track, interruptions, stats } = stored;
-  const { ms, span, gapMs } = LINE_RANGES[range];
-  const from = nowMs - ms;
-  const spans = spansOf(track, interruptions, from, nowMs);
+/** The stored rows that touch a window, each list oldest first. */
+export interface StoredLine {
+  track: LineTrack;
+  interruptions: Interruption[];
+  stats: LineStats[];
+}
+
+export const statsIn = (
+  { track, stats }: StoredLine,
+  { span, from, to }: LineWindow,
+): LineStats[] =>
+  [...stats, ...track.running].filter(
+    (row) => row.span === span && row.start >= from && row.start <= to,
+  );
+
+export function summariseLine(stored: StoredLine, window: LineWindow, nowMs: number): LineHistory {
+  const { track, interruptions } = stored;
+  const { from, to, gapMs } = window;
+  const spans = spansOf(track, interruptions, window, nowMs);
   const total = (state: Availability): number =>
     sumOf(spans.map((one) => (one.state === state ? one.to - one.from : 0)));
   const [up, down] = [total('up'), total('down')];
-  const rows = [...stats, ...track.running].filter((row) => row.span === span && row.start >= from);
   return {
     from: toInstant(from),
-    to: toInstant(nowMs),
+    to: toInstant(to),
     spans,
     // Rounded down, so that a line that dropped never reads 100.
     availabilityPercent: up + down ? Math.floor((10_000 * up) / (up + down)) / 100 : null,
-    observedPercent: Math.round(100 - (100 * total('unobserved')) / ms),
+    observedPercent: Math.round(100 - (100 * total('unobserved')) / (to - from)),
     downS: Math.round(down / SECOND),
     drops: dropsOf(track, interruptions, nowMs).filter(
       ({ endedAt }) => endedAt === null || Date.parse(endedAt) >= from,
     ),
-    series: seriesOf(rows, gapMs),
+    series: seriesOf(statsIn(stored, window), gapMs),
   };
 }

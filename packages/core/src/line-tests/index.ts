@@ -7,6 +7,7 @@ export * from './setup';
 export * from './signal';
 export * from './speed-engine';
 export * from './speed-verdict';
+export { medianOf } from './statistics';
 export * from './targets';
 export type { TestFetch } from './web-client';
 export * from './signal-survey';

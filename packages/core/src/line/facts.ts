@@ -50,6 +50,8 @@ export const lineFactsSchema = z.object({
   planDownKbps: z.number().nullable(),
   planUpKbps: z.number().nullable(),
   outage: areaOutageSchema.nullable(),
+  /** When this modem and many others nearby fell silent together, if they have. */
+  areaDownSince: instantSchema.nullish(),
   /** When the customer last asked for a restart or an update. */
   restartAskedAt: instantSchema.nullable(),
   /** The last day's drops, oldest first. Null until two readings could be compared. */

@@ -4,6 +4,7 @@ import { blindSpots } from './blind-spots';
 import { STALE_AFTER_MS, UNKNOWN_FACTS, type LineFacts } from './facts';
 import { isLinkLost, linkHealthFigures } from './figures';
 import {
+  areaDown,
   areaOutage,
   connection,
   isBackFromRestart,
@@ -143,7 +144,11 @@ export function judgeLine(
 ): Verdict {
   const facts = known ?? UNKNOWN_FACTS;
   const situation = present(reading, facts, nowMs, isOn);
-  const findings = [...areaOutage(situation), ...find(situation, reading)]
+  const findings = [
+    ...areaOutage(situation),
+    ...areaDown(situation, readingTimeMs(reading)),
+    ...find(situation, reading),
+  ]
     .map((finding) => ({ ...finding, since: finding.since ?? facts.since[finding.code] ?? null }))
     .sort((a, b) => rank(a) - rank(b));
   const chain = CHAIN_LINKS.filter((link) => link !== 'repeater' || reading.repeaters?.length).map(

@@ -39,6 +39,7 @@ export type NextStep = z.infer<typeof nextStepSchema>;
  */
 export const FINDINGS = {
   'area-outage': { link: 'operator', step: 'follow-outage' },
+  'area-down': { link: 'operator', step: 'wait' },
   restarting: { link: 'modem', step: 'wait' },
   'modem-silent': { link: 'unknown', step: 'check-power' },
   'modem-cut-off': { link: 'unknown', step: 'check-cables' },

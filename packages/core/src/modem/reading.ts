@@ -63,3 +63,9 @@ export function partObservedMs(reading: Reading, part: PartName): number | null 
   const observedAt = reading.parts[part]?.observedAt;
   return observedAt ? Date.parse(observedAt) : null;
 }
+
+/** When any part was last observed. */
+export function latestObservedMs(reading: Reading): number | null {
+  const times = ALL_PARTS.flatMap((part) => partObservedMs(reading, part) ?? []);
+  return times.length ? Math.max(...times) : null;
+}

@@ -1,5 +1,6 @@
 // The backend words each push, so that a closed app, or one older than the push, can show it.
 import type { Language } from '../text';
+import { wordLineAlert } from './line-alerts';
 
 export type PushData = Record<string, string>;
 type Words = Record<Language, [title: string, body: string]>;
@@ -68,6 +69,7 @@ const PUSHES = {
     ...(kind === 'firmware' ? FIRMWARE : RESTART)[state === 'done' ? 'done' : 'failed'],
     screen: '/modem',
   }),
+  line: wordLineAlert,
   checkup: () => ({
     en: ['Time for a check-up', 'See how your line and Wi-Fi are doing.'],
     it: ['È ora del check-up', 'Guarda come stanno la linea e il Wi-Fi.'],

@@ -96,6 +96,7 @@ const FIX_BY_STEP: Record<NextStep, SelfFix | null> = {
 /** With these no service can work, or nothing can be said of one. */
 const STOPS_EVERYTHING: Verdict['code'][] = [
   'area-outage',
+  'area-down',
   'restarting',
   'modem-silent',
   'modem-cut-off',

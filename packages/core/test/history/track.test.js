@@ -6,12 +6,15 @@ import {
   NEW_LINE_TRACK,
   SECOND,
   summariseLine,
+  windowOf,
   trackSilence,
   UNKNOWN_TRAFFIC,
 } from '@modem/core';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { NOW, readingOf } from '../line/readings';
+
+const summarise = (stored, range, nowMs) => summariseLine(stored, windowOf(range, nowMs), nowMs);
 
 const LONG_AGO = -10_000;
 const at = (minute) => NOW + minute * MINUTE;
@@ -117,7 +120,7 @@ test("the line's mean traffic survives a counter's wrap", () => {
 describe('the summary', () => {
   test('counts neither unobserved time nor restarts against the line', () => {
     const events = [seen(0), seen(5, { boot: 2 }), 20, 60, seen(65, { boot: 2, link: 63 }), 80];
-    const history = summariseLine(follow(events, { restartAskedAt: at(1) }), '24h', at(100));
+    const history = summarise(follow(events, { restartAskedAt: at(1) }), '24h', at(100));
     expect(history.spans.slice(1).map(({ state, to }) => `${state} to ${minuteOf(to)}`)).toEqual([
       'restart to 2',
       'up to 5',
@@ -132,7 +135,7 @@ describe('the summary', () => {
   test("has days of the line's own time zone, the running one included", () => {
     const margins = [8, 12, 20];
     const events = [0, 600, 690].map((minute, n) => seen(minute, { snrDownDb: margins[n] }));
-    const { series } = summariseLine(follow(events, {}, 'Europe/Rome'), '30d', at(700));
+    const { series } = summarise(follow(events, {}, 'Europe/Rome'), '30d', at(700));
     expect(series.marginDown).toEqual([
       { at: Date.UTC(2026, 2, 9, 23), mean: 10, lowest: 8 },
       { at: Date.UTC(2026, 2, 10, 23), mean: 20, lowest: 20 },
@@ -140,7 +143,7 @@ describe('the summary', () => {
   });
 
   test('of a line never seen has no availability', () => {
-    expect(summariseLine(follow([]), '7d', NOW)).toMatchObject({
+    expect(summarise(follow([]), '7d', NOW)).toMatchObject({
       availabilityPercent: null,
       observedPercent: 0,
     });
@@ -163,7 +166,7 @@ describe('the summary', () => {
           if (dropped) link = minute - 1 - ((n + 1) * SECOND) / MINUTE;
           return [...(silent ? [minute - 2] : []), seen(minute, { link })];
         });
-        const history = summariseLine(follow([seen(0), ...events]), '24h', at(minute) + HOUR);
+        const history = summarise(follow([seen(0), ...events]), '24h', at(minute) + HOUR);
         expect(history.drops).toHaveLength(list.filter(({ dropped }) => dropped).length);
         expect(history.spans.reduce((sum, { from, to }) => sum + to - from, 0)).toBe(DAY);
       }),

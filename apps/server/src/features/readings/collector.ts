@@ -2,6 +2,7 @@ import { EMPTY_READING, SECOND } from '@modem/core';
 import { inArray, sql } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { lines } from '../../platform/customers/schema';
+import { noteReports } from '../timeline/reports';
 import { recordReadings } from './record';
 import { collectorTurns } from './schema';
 
@@ -37,10 +38,9 @@ async function collectBatch(services: Services, turns: Turn[]): Promise<void> {
   const byId = new Map(cached?.map((modem) => [modem.id, modem]));
   // A modem that the ACS has never heard of is as silent as one that stopped reporting.
   const unheard = { reading: EMPTY_READING, lastInformAt: null };
-  await recordReadings(
-    services,
-    managed.map((turn) => ({ ...turn, ...(byId.get(turn.acsId) ?? unheard) })),
-  );
+  const entries = managed.map((turn) => ({ ...turn, ...(byId.get(turn.acsId) ?? unheard) }));
+  await recordReadings(services, entries);
+  await noteReports(services, entries);
 }
 
 /**

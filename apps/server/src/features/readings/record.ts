@@ -1,14 +1,15 @@
 import {
   advanceTrack,
   ALL_PARTS,
-  datedFindings,
+  judgeReading,
+  latestObservedMs,
   MINUTE,
+  OVERDUE_AFTER_MS,
   partObservedMs,
   partsObserved,
   SECOND,
   SILENT_AFTER_MS,
   toInstant,
-  trackedFacts,
   trackSilence,
   updateReading,
   type Capability,
@@ -20,6 +21,7 @@ import type { LineRecord } from '../../platform/customers/schema';
 import { recordDevices } from '../devices';
 import { storeLineRows, type LineRows } from '../history/rows';
 import { changeStates, type HeldState } from '../line-state/states';
+import { recordSpells } from '../timeline/spells';
 
 export interface ReadingEntry {
   lineId: string;
@@ -43,8 +45,8 @@ const fastestKbps = ({ line, reading }: HeldState): number | null =>
     line.planDownKbps && reading.line?.access !== 'dsl' ? 0 : (reading.line?.downKbps ?? 0),
   ) || null;
 
-function markSilent(state: HeldState, nowMs: number): void {
-  state.facts.contact = 'silent';
+/** One missed report does not make a modem silent, but it dates a drop that shows later. */
+function markOverdue(state: HeldState, nowMs: number): void {
   state.track = trackSilence(state.track, nowMs);
   state.changed = true;
 }
@@ -118,13 +120,14 @@ export async function recordReadings(
   await changeStates(db, [...entries.keys()], async (states, tx) => {
     const nowMs = clock.now();
     const rows: LineRows[] = [];
-    const renewed: HeldState[] = [];
+    const renewed: { state: HeldState; previousAt: number | null }[] = [];
     const withDevices: HeldState[] = [];
 
     for (const state of states) {
       const entry = entries.get(state.line.id)!;
       if (entry.acsId !== undefined && entry.acsId !== state.line.acsId) continue;
       noteContact(state, entry, nowMs);
+      const previousAt = latestObservedMs(state.reading);
       const fresh = takeNewParts(state, entry, nowMs);
       if (fresh.length) {
         const { id: lineId, timeZone } = state.line;
@@ -134,18 +137,22 @@ export async function recordReadings(
         });
         state.track = step.track;
         rows.push({ lineId, ...step });
-        renewed.push(state);
+        renewed.push({ state, previousAt });
         if (fresh.includes('devices')) withDevices.push(state);
       }
       const quietMs = nowMs - (Date.parse(state.facts.lastContactAt ?? '') || 0);
-      if (quietMs > SILENT_AFTER_MS) markSilent(state, nowMs);
+      if (quietMs > OVERDUE_AFTER_MS) markOverdue(state, nowMs);
+      if (quietMs > SILENT_AFTER_MS) state.facts.contact = 'silent';
     }
 
     await recordTheirDevices(tx, withDevices);
     await storeLineRows(tx, rows);
-    for (const { reading, facts, track } of renewed) {
-      facts.since = datedFindings(reading, { ...facts, ...trackedFacts(track) }, track);
-    }
+    const judged = renewed.map(({ state: { line, reading, facts, track }, previousAt }) => {
+      const { findings, since } = judgeReading(reading, facts, track);
+      facts.since = since;
+      return { lineId: line.id, at: latestObservedMs(reading)!, previousAt, findings };
+    });
+    await recordSpells(tx, judged);
   });
 }
 
@@ -155,6 +162,8 @@ export function recordSilence(
   { id, acsId }: Pick<LineRecord, 'id' | 'acsId'>,
 ): Promise<void> {
   return changeStates(db, [id], ([state]) => {
-    if (state?.line.acsId === acsId) markSilent(state, clock.now());
+    if (state?.line.acsId !== acsId) return;
+    markOverdue(state, clock.now());
+    state.facts.contact = 'silent';
   });
 }

@@ -26,6 +26,14 @@ export function areaOutage({ facts: { outage } }: Situation): Finding[] {
   return outage ? fault('area-outage', [], { since: outage.startedAt }) : [];
 }
 
+/** Until the operator declares the outage, or a later reading shows this line to be working. */
+export function areaDown({ line, facts }: Situation, readAt: number | null): Finding[] {
+  const { areaDownSince: since, outage } = facts;
+  if (!since || outage) return [];
+  const isBack = line?.online && (readAt ?? 0) > Date.parse(since) + MINUTE;
+  return isBack ? [] : fault('area-down', [], { since });
+}
+
 export function isRestarting({ line, facts: { restartAskedAt }, nowMs }: Situation): boolean {
   if (!restartAskedAt || nowMs - Date.parse(restartAskedAt) > RESTART_GRACE_MS) return false;
   return !line || isLineOffline(line);

@@ -1,0 +1,111 @@
+// Turns the verdict's findings, reading after reading, into spells with a beginning and an end.
+import { SILENT_AFTER_MS, type Finding, type FindingCode, type LineFigure } from '../line';
+import { HOUR, MINUTE, SECOND } from '../time';
+
+/** A finding that lasted. Times are in ms. */
+export interface Spell {
+  code: FindingCode;
+  /** A device's MAC address or a repeater's id; empty where none is named. */
+  subjectId: string;
+  subjectName: string | null;
+  start: number;
+  /** Null while it lasts. */
+  end: number | null;
+  evidence: LineFigure[];
+  /** False while a single reading speaks for it, which may be noise. */
+  confirmed: boolean;
+}
+
+/** A finding that returns this soon continues its spell. */
+export const SPELL_HOLD_MS = 15 * MINUTE;
+/** So does a state that is still there after a gap in the readings, such as a drop. */
+const BRIDGED_GAP_MS = HOUR;
+/** Two readings closer than this are one look at the line. */
+const CONFIRM_AFTER_MS = 25 * SECOND;
+/** A line that was full on average for this long needs no second reading. */
+const SURE_MEAN_MS = 2 * MINUTE;
+
+/** These describe the time since the previous reading, where the others describe a moment. */
+export const FULL_LINE_CODES: FindingCode[] = ['device-saturating', 'line-busy', 'line-full'];
+
+/** These say that nothing is known, or that the line is down, which its drops record better. */
+const NOT_SPELLS: FindingCode[] = [
+  'area-outage',
+  'area-down',
+  'restarting',
+  'modem-silent',
+  'modem-cut-off',
+  'no-recent-reading',
+  'line-unreadable',
+  'connecting',
+  'no-session',
+  'link-down',
+  'no-light',
+  'no-cell',
+  'link-training',
+  'no-internet',
+  'device-blocked',
+];
+
+const makesSpell = ({ code, severity }: Finding): boolean =>
+  severity === 'fault' ? !NOT_SPELLS.includes(code) : FULL_LINE_CODES.includes(code);
+
+const isOf = (spell: Spell, { code, subject }: Finding): boolean =>
+  spell.code === code && spell.subjectId === (subject?.id ?? '');
+
+/** A finding names only the worst affected, so the one named earlier may be among its others. */
+const mayBeOf = (spell: Spell, finding: Finding): boolean =>
+  isOf(spell, finding) || (spell.code === finding.code && Boolean(finding.subject?.others));
+
+export interface Judged {
+  at: number;
+  /** Of the reading before this one. */
+  previousAt: number | null;
+  findings: Finding[];
+}
+
+/**
+ * The spells that a reading begins, confirms or ends. `recent` holds the line's open spells and
+ * those that ended within `SPELL_HOLD_MS`. A spell that simply goes on is not returned.
+ */
+export function advanceSpells(recent: Spell[], { at, previousAt, findings }: Judged): Spell[] {
+  const lastAt = previousAt ?? -Infinity;
+  const wasWatched = at - lastAt <= SILENT_AFTER_MS;
+  const isMean = (code: FindingCode): boolean => FULL_LINE_CODES.includes(code);
+  const mayGoOn = (code: FindingCode): boolean =>
+    wasWatched || (!isMean(code) && at - lastAt <= BRIDGED_GAP_MS);
+  const present = findings.filter(makesSpell);
+  const changed: Spell[] = [];
+
+  for (const spell of recent.filter(({ end }) => end === null)) {
+    if (mayGoOn(spell.code) && present.some((finding) => mayBeOf(spell, finding))) continue;
+    const end = wasWatched && !isMean(spell.code) ? at : lastAt;
+    changed.push({ ...spell, end: Math.max(spell.start, end) });
+  }
+
+  for (const finding of present) {
+    const { code, subject, evidence } = finding;
+    const same = recent.find(
+      (spell) => isOf(spell, finding) && at - (spell.end ?? at) <= SPELL_HOLD_MS,
+    );
+    if (same && mayGoOn(code)) {
+      const confirmed = same.confirmed || at - same.start >= CONFIRM_AFTER_MS;
+      if (same.end !== null || confirmed !== same.confirmed) {
+        changed.push({ ...same, end: null, confirmed });
+      }
+      continue;
+    }
+    // A line has one spell for each code and start, so this one begins just after the last reading.
+    const start = wasWatched && isMean(code) ? lastAt + 1 : at;
+    changed.push({
+      code,
+      subjectId: subject?.id ?? '',
+      subjectName: subject?.name ?? null,
+      start,
+      end: null,
+      evidence,
+      confirmed: at - start >= SURE_MEAN_MS,
+    });
+  }
+  return changed;
+}
