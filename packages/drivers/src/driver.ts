@@ -28,6 +28,8 @@ export interface ModemDriver {
   readPassphrases(): Promise<Record<string, string>>;
   /** Whether a device is blocked right now, which host lists can be slow to show. */
   readBlocked(mac: string): Promise<boolean>;
+  /** Every blocked address. Present where one `block` command can take many. */
+  readBlockList?(): Promise<string[]>;
   /** Resolves once the modem has accepted the command. Never sends it twice. */
   execute(command: Command): Promise<void>;
   /** Present where the family can have the `neighbour-scan` capability. */

@@ -16,7 +16,8 @@ export type Command =
   | { type: 'restart' }
   /** `file` names an image on the ACS; a LAN modem installs the one that it has found itself. */
   | { type: 'firmware'; file?: string }
-  | { type: 'block'; mac: string; blocked: boolean };
+  /** `others` is only for a driver that has `readBlockList`. */
+  | { type: 'block'; mac: string; others?: string[]; blocked: boolean };
 
 export const capabilitySchema = z.enum([
   'wifi',
@@ -27,6 +28,8 @@ export const capabilitySchema = z.enum([
   'restart',
   'firmware',
   'block',
+  /** Its blocks do not reach a device on a cable. */
+  'block-wifi-only',
   'device-bytes',
   'download-test',
   'upload-test',

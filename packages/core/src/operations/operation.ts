@@ -89,6 +89,10 @@ const operationResultSchema = z.object({
   dropped: z.array(macSchema).max(MAX_DROPPED_DEVICES),
   /** Addresses that a block left out, since the modem blocks by IP address and they have none. */
   unaddressed: z.array(macSchema).optional(),
+  /** Whether each address of a block was blocked when first read, and when last read. */
+  addresses: z
+    .array(z.object({ mac: macSchema, before: z.boolean(), after: z.boolean() }))
+    .optional(),
 });
 export type OperationResult = z.infer<typeof operationResultSchema>;
 

@@ -9,7 +9,7 @@ import {
   type Reading,
 } from '@modem/core';
 import type { ModemDriver } from '../driver';
-import { isBlocked, setBlocked } from './commands/block';
+import { readBlockList, setBlocked } from './commands/block';
 import {
   ping,
   scanNeighbours,
@@ -32,6 +32,7 @@ import { readAt, rows } from './tree';
 
 /** `identify` and `capabilities` answer from the ACS's cache, so they work for a dead modem too. */
 export interface RemoteDriver extends ModemDriver {
+  readBlockList(): Promise<string[]>;
   scanNeighbours(): Promise<Neighbour[]>;
   testDownload(url: string): Promise<TransferResult>;
   testUpload(url: string, bytes: number): Promise<TransferResult>;
@@ -79,7 +80,7 @@ async function execute(modem: ManagedModem, command: Command): Promise<void> {
     case 'wifi':
       return changeWifi(modem, command.networkId, command.settings);
     case 'block':
-      return setBlocked(modem, command.mac, command.blocked);
+      return setBlocked(modem, [command.mac, ...(command.others ?? [])], command.blocked);
     case 'firmware':
       return installFirmware(modem, command.file);
     case 'restart':
@@ -102,7 +103,8 @@ export function createRemoteDriver(modem: ManagedModem): RemoteDriver {
       return reading;
     },
     readPassphrases: () => readPassphrases(modem),
-    readBlocked: (mac) => isBlocked(modem, mac),
+    readBlocked: async (mac) => (await readBlockList(modem)).includes(mac),
+    readBlockList: () => readBlockList(modem),
     execute: (command) => execute(modem, command),
     scanNeighbours: () => scanNeighbours(modem),
     testDownload: (url) => testDownload(modem, url),

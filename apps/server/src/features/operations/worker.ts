@@ -73,7 +73,7 @@ function wayToModem(services: Services, line: LineRecord): Pick<RunnerDeps, 'dri
     acsDown: () => acsDown,
     driver: {
       ...driver,
-      readBlocked: (mac) => driver.readBlocked(mac).catch(noteFailure),
+      readBlockList: () => driver.readBlockList().catch(noteFailure),
       async read(parts) {
         const reading = await driver.read(parts).catch(noteFailure);
         await recordReadings(services, [{ lineId: line.id, acsId: line.acsId, reading }]);

@@ -1,4 +1,4 @@
-import { ModemError } from '@modem/core';
+import { ModemError, orNull } from '@modem/core';
 import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
 import {
   BLOCK_PATHS,
@@ -27,100 +27,136 @@ function requireLists(root: Branch): BlockList[] {
 const isRefusal = (error: unknown): boolean =>
   error instanceof ModemError && error.code !== 'no-answer' && error.code !== 'unreachable';
 
-const rowsFor = (list: BlockList, mac: string): Branch[] =>
-  denyingRows(list).flatMap(({ row, address }) => (address === mac ? row : []));
+const rowsFor = (list: BlockList, macs: string[]): Branch[] =>
+  denyingRows(list).flatMap(({ row, address }) => (macs.includes(address) ? row : []));
 
 /** Switching a list on would also bring any older entries into force. */
-function checkSafe(list: BlockList, mac: string): void {
+function checkSafe(list: BlockList, macs: string[]): void {
   if (list.kind.allows(list.owner)) {
     throw new ModemError('rejected', "the modem's filter is in use as an allow list");
   }
-  if (!isDenying(list) && denyingRows(list).some(({ address }) => address !== mac)) {
+  if (!isDenying(list) && denyingRows(list).some(({ address }) => !macs.includes(address))) {
     throw new ModemError('rejected', "the modem's filter is off, and lists other devices");
   }
 }
 
-/** The ACS does not say which row it added, so it is the one that was not there before. */
-async function addRow(modem: ManagedModem, { table }: BlockList): Promise<Branch> {
+/**
+ * Adds as many of `count` rows as the list has room for. The ACS does not say which rows it added,
+ * so they are those that were not there before.
+ */
+async function addRows(
+  modem: ManagedModem,
+  { table }: BlockList,
+  count: number,
+): Promise<Branch[]> {
   const before = new Set(rows(table, '*').map(({ path }) => path));
-  await modem.run({ name: 'addObject', objectName: table.path, uniqueKey: `add ${table.path}` });
+  const add = {
+    name: 'addObject',
+    objectName: table.path,
+    uniqueKey: `add ${table.path}`,
+  } as const;
+  let asked = 0;
+  while (asked < count && (await orNull(modem.run(add), ({ code }) => code === 'list-full'))) {
+    asked += 1;
+  }
+  if (asked === 0) return [];
   await modem.clock.sleep(READ_GAP_MS);
   const after = rows(child(await modem.refresh([table.path]), table.path), '*');
-  const [added, ...others] = after.filter(({ path }) => !before.has(path));
-  if (added && !others.length) return added;
+  const added = after.filter(({ path }) => !before.has(path));
+  if (added.length === asked) return added;
   throw new ModemError('busy', "the modem's filter changed while a row was being added");
 }
 
-const deleteRow = (modem: ManagedModem, { path }: Branch): Promise<unknown> =>
-  modem.run({ name: 'deleteObject', objectName: path, uniqueKey: `delete ${path}` });
+/** Last first, since some modems renumber the rows after one that goes. */
+async function deleteRows(modem: ManagedModem, doomed: Branch[]): Promise<void> {
+  const paths = doomed.map(({ path }) => path);
+  for (const path of paths.sort((a, b) => b.localeCompare(a, 'en', { numeric: true }))) {
+    await modem.run({ name: 'deleteObject', objectName: path, uniqueKey: `delete ${path}` });
+  }
+}
 
-async function deny(modem: ManagedModem, list: BlockList, mac: string): Promise<void> {
+/** Gives the addresses that the list now denies, which are fewer if it is full. */
+async function deny(modem: ManagedModem, list: BlockList, macs: string[]): Promise<string[]> {
   const { kind, owner } = list;
+  const missing = macs.filter((mac) => rowsFor(list, [mac]).length === 0);
   const switches = isDenying(list) ? [] : assignAll(owner, kind.switches);
-  if (rowsFor(list, mac).length) return modem.write(switches);
-  const row = await addRow(modem, list);
+  const added = await addRows(modem, list, missing.length);
+  const leftOut = missing.slice(added.length);
+  if (leftOut.length === macs.length) return [];
   try {
-    const entry = assignAll(row, { [kind.addressLeaf]: mac.toUpperCase(), ...kind.entry });
-    await modem.write([...entry, ...switches]);
+    const entries = added.flatMap((row, index) =>
+      assignAll(row, { [kind.addressLeaf]: missing[index]!.toUpperCase(), ...kind.entry }),
+    );
+    await modem.write([...entries, ...switches]);
   } catch (error) {
-    if (isRefusal(error)) await deleteRow(modem, row);
+    if (isRefusal(error)) await deleteRows(modem, added);
     throw error;
   }
+  return macs.filter((mac) => !leftOut.includes(mac));
 }
 
 const listsInUse = (root: Branch): BlockList[] => requireLists(root).filter(({ inUse }) => inUse);
 
-/** Only where the lists are the Wi-Fi's is it worth reading every device to find this one. */
-async function checkWithinReach(modem: ManagedModem, root: Branch, mac: string): Promise<void> {
+/** Only where the lists are the Wi-Fi's is it worth reading every device to find these. */
+async function checkWithinReach(modem: ManagedModem, root: Branch, macs: string[]): Promise<void> {
   if (!listsInUse(root).every(isWifiOnly)) return;
   await modem.clock.sleep(READ_GAP_MS);
   const home = await modem.prepare(DEVICE_PATHS);
-  const device = readHomeNetwork(home, findWlans(home)).devices?.find((one) => one.mac === mac);
-  if (device?.link === 'cable') {
+  const { devices } = readHomeNetwork(home, findWlans(home));
+  if (devices?.some(({ mac, link }) => link === 'cable' && macs.includes(mac))) {
     throw new ModemError('unsupported', 'this modem can block only Wi-Fi devices');
   }
 }
 
-async function block(modem: ManagedModem, root: Branch, mac: string): Promise<void> {
+async function block(modem: ManagedModem, root: Branch, macs: string[]): Promise<void> {
   const lists = listsInUse(root);
-  for (const list of lists) checkSafe(list, mac);
-  const listedBefore = lists.some((list) => rowsFor(list, mac).length);
+  for (const list of lists) checkSafe(list, macs);
+  const unlisted = macs.filter((mac) => lists.every((list) => !rowsFor(list, [mac]).length));
+  let placed = macs;
   for (const [index, { table }] of lists.entries()) {
     // Some modems show one list under every network.
     const now = index ? await modem.refresh(LIST_PATHS) : root;
     const list = requireLists(now).find((candidate) => candidate.table.path === table.path);
+    // A block that is reported as refused must not stay in force on the other networks.
+    const takeBack = (refused: string[]): Promise<void> =>
+      unblock(
+        modem,
+        now,
+        refused.filter((mac) => unlisted.includes(mac)),
+      );
+    const tried = placed;
     try {
-      if (list) await deny(modem, list, mac);
+      if (list) placed = await deny(modem, list, tried);
     } catch (error) {
-      // A block that is reported as refused must not stay in force on the other networks.
-      if (isRefusal(error) && !listedBefore) await unblock(modem, now, mac);
+      if (isRefusal(error)) await takeBack(tried);
       throw error;
     }
+    await takeBack(tried.filter((mac) => !placed.includes(mac)));
     await modem.clock.sleep(READ_GAP_MS);
   }
+  if (placed.length < macs.length) throw new ModemError('list-full', "the modem's filter is full");
 }
 
-async function unblock(modem: ManagedModem, root: Branch, mac: string): Promise<void> {
-  const ours = (tree: Branch): Branch[] =>
-    requireLists(tree).flatMap((list) => (isDenying(list) ? rowsFor(list, mac) : []));
-  let remaining = ours(root);
-  // Some modems renumber their rows, so each is looked up afresh.
+async function unblock(modem: ManagedModem, root: Branch, macs: string[]): Promise<void> {
+  const listing = (tree: Branch): BlockList[] =>
+    requireLists(tree).filter((list) => isDenying(list) && rowsFor(list, macs).length);
+  let remaining = listing(root);
   for (let left = remaining.length; left > 0 && remaining[0]; left -= 1) {
-    await deleteRow(modem, remaining[0]);
+    await deleteRows(modem, rowsFor(remaining[0], macs));
     await modem.clock.sleep(READ_GAP_MS);
-    if (left > 1) remaining = ours(await modem.refresh(LIST_PATHS));
+    if (left > 1) remaining = listing(await modem.refresh(LIST_PATHS));
   }
 }
 
-export async function setBlocked(modem: ManagedModem, mac: string, on: boolean): Promise<void> {
+export async function setBlocked(modem: ManagedModem, macs: string[], on: boolean): Promise<void> {
   const root = await modem.prepare(LIST_PATHS);
-  if (on) await checkWithinReach(modem, root, mac);
-  await (on ? block : unblock)(modem, root, mac).catch((error: unknown) => {
+  if (on) await checkWithinReach(modem, root, macs);
+  await (on ? block : unblock)(modem, root, macs).catch((error: unknown) => {
     // This takes several tasks, and an earlier one may have been done.
     throw recoded(error, 'unreachable', 'no-answer');
   });
 }
 
-export async function isBlocked(modem: ManagedModem, mac: string): Promise<boolean> {
-  return readBlocked(requireLists(await modem.refresh(LIST_PATHS)))?.has(mac) ?? false;
+export async function readBlockList(modem: ManagedModem): Promise<string[]> {
+  return [...(readBlocked(requireLists(await modem.refresh(LIST_PATHS))) ?? [])];
 }

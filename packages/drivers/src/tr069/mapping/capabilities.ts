@@ -1,6 +1,6 @@
 import type { Capability, DeviceReading } from '@modem/core';
 import { child, isWritable, type Branch } from '../tree';
-import { BLOCK_PATHS, findBlockLists } from './block-lists';
+import { BLOCK_PATHS, findBlockLists, isWifiOnly } from './block-lists';
 import { canSwitch, SCAN_SWITCHES, testSwitches } from './diagnostics';
 import { WLAN_PATHS, type Wlan } from './wlans';
 
@@ -27,13 +27,15 @@ export function readCapabilities(
   devices: DeviceReading[] | null,
 ): Capability[] {
   const editable = wlans.filter(({ ssid }) => isWritable(child(ssid, 'SSID')));
+  const blockLists = findBlockLists(root, wlans);
   const found: [Capability, boolean][] = [
     ['wifi', editable.length > 0],
     ['wifi-channel', wlans.some(({ radio }) => isWritable(child(radio, 'Channel')))],
     ['guest', editable.some(({ role }) => role === 'guest')],
     ['restart', true],
     ['firmware', true],
-    ['block', findBlockLists(root, wlans).length > 0],
+    ['block', blockLists.length > 0],
+    ['block-wifi-only', blockLists.length > 0 && blockLists.every(isWifiOnly)],
     ['device-bytes', devices?.some(({ rxBytes }) => rxBytes !== null) ?? false],
     ...SWITCHES.map(([name, paths]): [Capability, boolean] => [name, canSwitch(root, paths)]),
   ];
