@@ -1,13 +1,14 @@
 import cors from '@fastify/cors';
-import rateLimit from '@fastify/rate-limit';
-import { ApiError, MINUTE, operatorRoutes, SECOND, type Route } from '@modem/core';
+import { ApiError, MINUTE, operatorRoutes, type Route } from '@modem/core';
 import Fastify, { type FastifyInstance } from 'fastify';
 import type { z } from 'zod';
 import { features } from './features';
+import { recordActions } from './features/operator/actions';
 import { createApi, SerialisedJson, type Api } from './platform/http/api';
 import { sendError } from './platform/http/errors';
 import { monitor } from './platform/http/monitor';
 import { openApiDocument } from './platform/http/openapi';
+import { addRateLimits } from './platform/http/rate-limits';
 import { serveWebApp, type WebApp } from './platform/http/web-app';
 import type { Services } from './platform/services';
 
@@ -59,18 +60,8 @@ export async function buildApp(
   if (origin.length) {
     await app.register(cors, { origin, methods: 'GET,POST,PUT,PATCH,DELETE', maxAge: 3600 });
   }
-  await app.register(rateLimit, {
-    global: false,
-    timeWindow: MINUTE,
-    keyGenerator: ({ caller, ip }) => caller?.sessionId ?? ip,
-    addHeadersOnExceeding: {
-      'x-ratelimit-limit': false,
-      'x-ratelimit-remaining': false,
-      'x-ratelimit-reset': false,
-    },
-    errorResponseBuilder: (_, { ttl }) =>
-      new ApiError('throttled', 'too many calls', { retryAfterS: Math.ceil(ttl / SECOND) }),
-  });
+  await addRateLimits(app);
+  recordActions(app, services);
 
   const routes = new Set<Route>();
   app.addHook('onRoute', ({ config }) => void (config?.route && routes.add(config.route)));

@@ -30,7 +30,10 @@ const importLines = (file, query) => send(operatorRoutes.importLines, file, quer
 const importShops = (file, query) => send(operatorRoutes.importShops, file, query);
 const stored = async (number) =>
   (await server.db.select().from(lines).where(eq(lines.number, number)))[0];
-const dump = () => dumpTables(server.services.database);
+const dump = async () => ({
+  ...(await dumpTables(server.services.database)),
+  operator_actions: [],
+});
 
 async function signIn(username, password) {
   const body = { kind: 'residential', username, password };

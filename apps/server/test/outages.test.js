@@ -110,11 +110,17 @@ describe('with a webhook', () => {
     await resolve('Milano');
     expect(calls.map(({ body }) => body.to)).toEqual(['+393335550102']);
   });
+
+  test('an account with no contact number cannot ask', async () => {
+    await server.db.update(accounts).set({ contactNumber: null });
+    await declare('Milano');
+    await expect(ask(home)).rejects.toMatchObject({ details: { reason: 'no-number' } });
+  });
 });
 
 describe('with no webhook', () => {
   beforeAll(async () => {
-    server = await startTestServer();
+    server = await startTestServer({ env: { SMS_WEBHOOK_URL: '' } });
     home = await server.signIn('home');
   });
   afterAll(() => server.close());
@@ -126,17 +132,11 @@ describe('with no webhook', () => {
     expect(await overview()).toEqual([]);
   });
 
-  test('the request stays pending', async () => {
+  test('no SMS is offered or accepted', async () => {
     await declare('Milano');
-    await ask(home);
+    expect(await home.call(supportRoutes.outage)).toMatchObject({ smsOffered: false });
+    await expect(ask(home)).rejects.toMatchObject({ details: { reason: 'no-sms' } });
     await resolve('Milano');
-    await server.advance(2 * HOUR);
-    expect(await overview()).toMatchObject([{ resolvedAt: expect.any(String), smsPending: 1 }]);
-  });
-
-  test('an account with no contact number cannot ask', async () => {
-    await server.db.update(accounts).set({ contactNumber: null });
-    await declare('Milano');
-    await expect(ask(home)).rejects.toMatchObject({ details: { reason: 'no-number' } });
+    expect(await overview()).toEqual([]);
   });
 });

@@ -10,7 +10,7 @@ import { lineRoutes } from './line';
 import { lineTestRoutes } from './line-tests';
 import { managedWifiRoutes } from './managed-wifi';
 import { operationRoutes } from './operations';
-import { operatorRoutes } from './operator';
+import { helpDeskRoutes, operatorRoutes } from './operator';
 import { pushRoutes } from './push';
 import { supportRoutes } from './support';
 import { timelineRoutes } from './timeline';
@@ -33,5 +33,6 @@ export const contract: Record<string, Record<string, Route>> = {
   content: contentRoutes,
   push: pushRoutes,
   operator: operatorRoutes,
+  helpDesk: helpDeskRoutes,
   demo: demoRoutes,
 };

@@ -1,3 +1,4 @@
+export * from './passwords';
 export * from './recognise';
 export * from './routes';
 export * from './schemas';

@@ -55,11 +55,24 @@ export const lanAccessSchema = z.object({
 });
 export type LanAccess = z.infer<typeof lanAccessSchema>;
 
+export const usernameSchema = z.string().max(128).trim().toLowerCase().min(1);
+
+/** Text, so that leading zeros stay. Spacing and punctuation are dropped. */
+export const phoneNumberSchema = z
+  .string()
+  .max(32)
+  .overwrite((number) => number.replace(/[\s()/-]/g, ''))
+  .regex(/^\+?\d{4,20}$/, 'must be a phone number, such as 0255501234 or +390255501234');
+
+/** Random, and kept by the phone. One that has signed in before is not locked out by strangers. */
+export const phoneIdSchema = z.string().min(16).max(128);
+
 export const signInSchema = z.object({
   /** `business` also admits company accounts. */
   kind: accountKindSchema,
   username: z.string().trim().min(1).max(128),
   password: z.string().min(1).max(256),
+  phoneId: phoneIdSchema.optional(),
 });
 export type SignIn = z.infer<typeof signInSchema>;
 

@@ -54,7 +54,7 @@ export const operationProblemSchema = z.enum([
 ]);
 export type OperationProblem = z.infer<typeof operationProblemSchema>;
 
-const operationOriginSchema = z.enum(['customer', 'timer', 'optimiser']);
+const operationOriginSchema = z.enum(['customer', 'operator', 'timer', 'optimiser']);
 export type OperationOrigin = z.infer<typeof operationOriginSchema>;
 
 const bandResultSchema = z.object({

@@ -1,2 +1,3 @@
+export * from './help-desk';
 export * from './routes';
 export * from './schemas';

@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { accountPasswordSchema } from '../account';
 import { healthRoute, route } from '../api';
 import {
-  accountPasswordSchema,
+  ACTION_PAGE_SIZE,
+  operatorActionSchema,
   importOptionsSchema,
   modemDetailsSchema,
   newAccountSchema,
@@ -32,6 +34,15 @@ export const operatorRoutes = {
     path: '/operator/metrics',
     summary: "This instance's metrics, in Prometheus's text format",
     access: 'operator',
+  }),
+  actions: route({
+    method: 'GET',
+    path: '/operator/actions',
+    summary: `List ${ACTION_PAGE_SIZE} calls of the operator's API, newest first`,
+    access: 'operator',
+    /** `before` is the `id` of the previous page's last action. */
+    query: z.object({ before: z.coerce.number<number>().int().positive().optional() }),
+    response: z.array(operatorActionSchema),
   }),
   dump: route({
     method: 'GET',

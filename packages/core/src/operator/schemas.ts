@@ -1,16 +1,15 @@
 import { z } from 'zod';
-import { accountKindSchema, lanDriverKindSchema } from '../account';
+import {
+  accountKindSchema,
+  accountPasswordSchema,
+  lanDriverKindSchema,
+  phoneNumberSchema,
+  usernameSchema,
+} from '../account';
 import { apiErrorSchema } from '../api';
+import { instantSchema } from '../time';
 
 const text = (max: number): z.ZodString => z.string().min(1).max(max);
-
-export const usernameSchema = text(128).trim().toLowerCase().min(1);
-export const accountPasswordSchema = z.string().min(8, 'must have at least 8 characters').max(256);
-
-/** Text, so that leading zeros stay. Spacing and punctuation are dropped. */
-export const phoneNumberSchema = text(32)
-  .overwrite((number) => number.replace(/[\s()/-]/g, ''))
-  .regex(/^\+?\d{4,20}$/, 'must be a phone number, such as 0255501234 or +390255501234');
 
 export const newAccountSchema = z.object({
   username: usernameSchema,
@@ -54,3 +53,18 @@ export const importEventSchema = z.union([
   z.object({ error: apiErrorSchema }),
 ]);
 export type ImportEvent = z.infer<typeof importEventSchema>;
+
+/** Names the person or program behind a call of the operator's API, for its list of actions. */
+export const AGENT_HEADER = 'x-operator-agent';
+export const ACTION_PAGE_SIZE = 100;
+
+export const operatorActionSchema = z.object({
+  id: z.int(),
+  at: instantSchema,
+  method: z.string(),
+  url: z.string(),
+  address: z.string(),
+  agent: z.string().nullable(),
+  /** Null: the call was not answered, or not yet. */
+  status: z.int().nullable(),
+});

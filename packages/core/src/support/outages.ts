@@ -6,6 +6,8 @@ export const outageStatusSchema = z.object({
   outage: areaOutageSchema.extend({ smsRequested: z.boolean() }).nullable(),
   /** Where the SMS goes. Null: the account has no number, so none can be asked for. */
   contactNumber: z.string().nullable(),
+  /** Whether the operator has a gateway to send it by. */
+  smsOffered: z.boolean(),
 });
 export type OutageStatus = z.infer<typeof outageStatusSchema>;
 

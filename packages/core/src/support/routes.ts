@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { phoneNumberSchema } from '../account';
 import { route, topic } from '../api';
 import { areaOutageSchema } from '../line';
-import { phoneNumberSchema } from '../operator/schemas';
 import { assistantAnswerSchema, QUESTION_LENGTH } from './assistant';
 import { outageOverviewSchema, outageStatusSchema, smsChoiceSchema } from './outages';
 import {

@@ -10,9 +10,10 @@ import { Banner } from '../Banner';
 import { EmptyState } from '../EmptyState';
 import { Group } from '../Group';
 import { SwitchRow } from '../SwitchRow';
+import { Text } from '../Text';
 import { OutageBanner } from './OutageBanner';
 
-export function OutageDetail({ outage, contactNumber }: OutageStatus): ReactElement {
+export function OutageDetail({ outage, contactNumber, smsOffered }: OutageStatus): ReactElement {
   const { t } = useTranslation('support');
   const language = useLanguage();
   const errorText = useErrorText();
@@ -33,18 +34,22 @@ export function OutageDetail({ outage, contactNumber }: OutageStatus): ReactElem
   return (
     <>
       <OutageBanner outage={outage} />
-      <Group footer={t('outages.noNeed')}>
-        <SwitchRow
-          icon="sms"
-          title={t('outages.sms')}
-          subtitle={
-            contactNumber ? t('outages.smsTo', { number: contactNumber }) : t('outages.noNumber')
-          }
-          value={sms.isPending ? sms.variables.body.wanted : outage.smsRequested}
-          disabled={!backendUp || !contactNumber || sms.isPending}
-          onChange={(wanted) => sms.mutate({ body: { wanted, language } })}
-        />
-      </Group>
+      {smsOffered ? (
+        <Group footer={t('outages.noNeed')}>
+          <SwitchRow
+            icon="sms"
+            title={t('outages.sms')}
+            subtitle={
+              contactNumber ? t('outages.smsTo', { number: contactNumber }) : t('outages.noNumber')
+            }
+            value={sms.isPending ? sms.variables.body.wanted : outage.smsRequested}
+            disabled={!backendUp || !contactNumber || sms.isPending}
+            onChange={(wanted) => sms.mutate({ body: { wanted, language } })}
+          />
+        </Group>
+      ) : (
+        <Text muted>{t('outages.noNeed')}</Text>
+      )}
       {sms.error && <Banner tone="bad" message={errorText(sms.error)} />}
     </>
   );

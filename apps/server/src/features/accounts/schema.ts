@@ -1,6 +1,7 @@
 import { index, integer, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
 import { accounts } from '../../platform/customers/schema';
 
+/** What has been spent of each budget: of guesses, and of recovery codes. */
 export const signInAttempts = pgTable('sign_in_attempts', {
   /** A keyed hash, since people type passwords into the username field. */
   key: text().primaryKey(),

@@ -1,4 +1,4 @@
-import { DAY, type Session } from '@modem/core';
+import { accountRoutes, DAY, type Session } from '@modem/core';
 import { and, between, eq, gt } from 'drizzle-orm';
 import type { Services } from '../../platform';
 import { accounts, sessions, type AccountRecord } from '../../platform/customers/schema';
@@ -37,12 +37,29 @@ async function grant(
   };
 }
 
-export async function openSession(services: Services, account: AccountRecord): Promise<Session> {
-  const [session] = await services.db
-    .insert(sessions)
-    .values({ accountId: account.id, expiresAt: new Date(services.clock.now() + IDLE_LIFE_MS) })
-    .returning();
-  return grant(services, account, session!.id, session!.generation);
+/** The session of a body's refresh token, if that is one of ours. */
+export function sessionNamedBy(services: Services, body: unknown): string | undefined {
+  const token = accountRoutes.refresh.body.safeParse(body).data?.refreshToken;
+  return token === undefined ? undefined : readRefreshToken(services, token)?.id;
+}
+
+/** Null: the password that was checked is no longer the account's. */
+export async function openSession(
+  services: Services,
+  account: AccountRecord,
+): Promise<Session | null> {
+  const session = await services.db.transaction(async (tx) => {
+    // A change of password either comes first, or waits and then ends this session too.
+    const [current] = await tx
+      .select()
+      .from(accounts)
+      .where(eq(accounts.id, account.id))
+      .for('key share');
+    if (current?.passwordHash !== account.passwordHash) return null;
+    const expiresAt = new Date(services.clock.now() + IDLE_LIFE_MS);
+    return (await tx.insert(sessions).values({ accountId: account.id, expiresAt }).returning())[0]!;
+  });
+  return session && grant(services, account, session.id, session.generation);
 }
 
 /** Using a token retires its predecessor but not itself, so a lost reply signs nobody out. */

@@ -1,18 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError, operatorRoutes, phoneNumberSchema } from '@modem/core';
+import { ApiError, operatorRoutes } from '@modem/core';
 import { eq, type SQL } from 'drizzle-orm';
 import { isUniqueViolation, type Feature } from '../../platform';
-import { accounts, lines, sessions } from '../../platform/customers/schema';
+import { accounts } from '../../platform/customers/schema';
 import { hashPassword } from '../accounts/passwords';
-import { forgetAttempts } from '../accounts/throttle';
+import { setPassword } from '../accounts/set-password';
 import { replaceModem } from '../lines/replace-modem';
+import { found, lineNumbered } from './found';
 
 const named = (username: string): SQL => eq(accounts.username, username.toLowerCase());
-
-function found<Row>([row]: Row[], what: string): Row {
-  if (row) return row;
-  throw new ApiError('not-found', `there is no ${what}`);
-}
 
 const conflictAs =
   (message: string) =>
@@ -30,35 +26,19 @@ export const serveCustomerRoutes: Feature = (api, services) => {
       .catch(conflictAs(`${account.username} already has an account`)),
   );
 
-  api.handle(operatorRoutes.setPassword, async ({ params: { username }, body }) => {
-    const passwordHash = await hashPassword(body.password);
-    const account = await db.transaction(async (tx) => {
-      const updated = await tx
-        .update(accounts)
-        .set({ passwordHash })
-        .where(named(username))
-        .returning();
-      const owner = found(updated, `account ${username}`);
-      await tx.delete(sessions).where(eq(sessions.accountId, owner.id));
-      return owner;
-    });
-    await forgetAttempts(services, account.username);
-    realtime.evict({ accountId: account.id });
-  });
+  api.handle(operatorRoutes.setPassword, async ({ params: { username }, body }) =>
+    found(await setPassword(services, named(username), body.password), `account ${username}`),
+  );
 
   api.handle(operatorRoutes.deleteAccount, async ({ params: { username } }) => {
-    const deleted = await db.delete(accounts).where(named(username)).returning();
+    const [deleted] = await db.delete(accounts).where(named(username)).returning();
     realtime.evict({ accountId: found(deleted, `account ${username}`).id });
   });
 
   api.handle(operatorRoutes.replaceModem, async ({ params, body }) => {
     if (body.lanDriver && !body.lanUrl)
       throw new ApiError('invalid', 'a LAN driver needs a LAN URL');
-    const number = phoneNumberSchema.safeParse(params.number).data ?? '';
-    const line = found(
-      await db.select().from(lines).where(eq(lines.number, number)),
-      `line ${params.number}`,
-    );
+    const line = await lineNumbered(db, params.number);
     await replaceModem(services, line.id, body).catch(conflictAs('another line has that modem'));
   });
 };

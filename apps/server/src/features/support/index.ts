@@ -47,7 +47,7 @@ export const supportFeature: Feature = (api, services) => {
     moveTicket(services, params.ticketId, body),
   );
 
-  api.handle(supportRoutes.outage, ({ line }) => readOutageStatus(db, line));
+  api.handle(supportRoutes.outage, ({ line }) => readOutageStatus(services, line));
   api.handle(supportRoutes.chooseOutageSms, ({ line, body }) =>
     chooseOutageSms(services, line, body),
   );

@@ -16,7 +16,10 @@ import { smsRequests } from './schema';
 const requestOf = (accountId: string, outageId: string | typeof outages.id) =>
   and(eq(smsRequests.accountId, accountId), eq(smsRequests.outageId, outageId));
 
-export async function readOutageStatus(db: Db, line: LineRecord): Promise<OutageStatus> {
+export async function readOutageStatus(
+  { db, webhooks }: Services,
+  line: LineRecord,
+): Promise<OutageStatus> {
   const [row] = await db
     .select({ own: accounts.contactNumber, outage: outages, asked: smsRequests.contactNumber })
     .from(lines)
@@ -27,20 +30,24 @@ export async function readOutageStatus(db: Db, line: LineRecord): Promise<Outage
   return {
     outage: row?.outage ? { ...toAreaOutage(row.outage), smsRequested: row.asked !== null } : null,
     contactNumber: row?.asked ?? row?.own ?? null,
+    smsOffered: webhooks.sms !== null,
   };
 }
 
 /** An account gets one message for an outage, however many of its lines are in the area. */
 export async function chooseOutageSms(
-  { db, clock }: Services,
+  services: Services,
   line: LineRecord,
   { wanted, language }: SmsChoice,
 ): Promise<OutageStatus> {
+  const { db, clock } = services;
   const { accountId } = line;
-  const { outage, contactNumber } = await readOutageStatus(db, line);
+  const { outage, contactNumber, smsOffered } = await readOutageStatus(services, line);
   if (!outage) throw new ApiError('conflict', 'the area has no outage', { reason: 'no-outage' });
   if (!wanted) {
     await db.delete(smsRequests).where(requestOf(accountId, outage.id));
+  } else if (!smsOffered) {
+    throw new ApiError('unsupported', 'this operator sends no SMS', { reason: 'no-sms' });
   } else if (contactNumber) {
     const dueAt = new Date(clock.now());
     await db
@@ -50,7 +57,7 @@ export async function chooseOutageSms(
   } else {
     throw new ApiError('unsupported', 'the account has no contact number', { reason: 'no-number' });
   }
-  return readOutageStatus(db, line);
+  return readOutageStatus(services, line);
 }
 
 export async function listOutages(db: Db): Promise<OutageOverview[]> {

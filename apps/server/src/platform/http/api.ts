@@ -12,6 +12,7 @@ import type { LineRecord } from '../customers/schema';
 import type { Caller } from '../guard';
 import type { Services } from '../services';
 import { accessHooks } from './access';
+import { addressOf } from './rate-limits';
 
 type Identity<R extends Route> = R extends { access: 'public' | 'operator' | 'demo' }
   ? unknown
@@ -41,9 +42,14 @@ type Handler<R extends Route> = (
   call: Call<R>,
 ) => Answer<R> | SerialisedJson | Promise<Answer<R> | SerialisedJson>;
 
+interface HandlerOptions {
+  /** For a public route: the session that an unchecked body proves, by which its rate is counted. */
+  sessionOf?(body: unknown): string | undefined;
+}
+
 export interface Api {
   /** Implements a route of the contract. The handler refuses a call by throwing an `ApiError`. */
-  handle<R extends Route>(route: R, handler: Handler<R>): void;
+  handle<R extends Route>(route: R, handler: Handler<R>, options?: HandlerOptions): void;
   /**
    * For streams and files: the handler sends its own reply, and reads the body from `request.raw`.
    * A declared length over the route's limit is refused; the handler must count any other.
@@ -60,7 +66,10 @@ const toCall = <R extends Route>(request: FastifyRequest): Call<R> => {
 };
 
 export function createApi(app: FastifyInstance, services: Services): Api {
-  function describe(route: Route): Omit<RouteOptions, 'handler'> {
+  function describe(
+    route: Route,
+    { sessionOf }: HandlerOptions = {},
+  ): Omit<RouteOptions, 'handler'> {
     const { bodyBytes, perMinute } = { ...DEFAULT_LIMITS, ...route.limits };
     return {
       method: route.method,
@@ -72,16 +81,22 @@ export function createApi(app: FastifyInstance, services: Services): Api {
       },
       config: {
         route,
-        rateLimit: { max: Math.ceil(perMinute * services.settings.RATE_LIMIT_FACTOR) },
+        rateLimit: {
+          max: Math.ceil(perMinute * services.settings.RATE_LIMIT_FACTOR),
+          ...(sessionOf && {
+            hook: 'preValidation',
+            keyGenerator: (request) => sessionOf(request.body) ?? addressOf(request),
+          }),
+        },
       },
       ...accessHooks(route, services),
     };
   }
 
   return {
-    handle(route, handler) {
+    handle(route, handler, options) {
       app.route({
-        ...describe(route),
+        ...describe(route, options),
         async handler(request, reply) {
           const answer = await handler(toCall(request));
           reply.header('cache-control', 'no-store');

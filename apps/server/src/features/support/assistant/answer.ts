@@ -26,7 +26,7 @@ export function createAssistant(services: Services): Assistant {
         return { kind: 'diagnosis', diagnosis, verdict };
       }
       case 'outage':
-        return { kind: 'outage', outage: (await readOutageStatus(db, line)).outage };
+        return { kind: 'outage', outage: (await readOutageStatus(services, line)).outage };
       case 'reports':
         return { kind: 'reports', open: (await listTickets(db, line.id)).filter(isTicketOpen) };
       default:
