@@ -86,6 +86,17 @@ test('odd characters in an earlier change stop neither the page nor the night', 
   });
 });
 
+test('a restore of the channels that it chose leaves them its own', async () => {
+  const chosen = channels();
+  crowd();
+  await line.run({ kind: 'optimise' });
+  expect(channels()).not.toEqual(chosen);
+  const changes = ['2.4', '5'].map((band, at) => ({ band, channel: chosen[at] }));
+  await line.run({ kind: 'restore', backupId: 'b', changes, skipped: [] });
+  expect(channels()).toEqual(chosen);
+  expect((await status()).leftAlone).toEqual([]);
+});
+
 test('a channel that the customer set in the app stays, while the other band moves', async () => {
   await line.run(wifi({ band: '2.4', channel: 3 }));
   crowd();

@@ -8,6 +8,7 @@ import {
   operationTopic,
   pushRoutes,
   SECOND,
+  toInstant,
   wifiRoutes,
 } from '@modem/core';
 import { createJob, endOperation, jobRecord } from '@modem/operations';
@@ -74,6 +75,24 @@ describe('a remote operation', () => {
     expect(backup.reason).toBe('after-change');
     const full = await home.call(wifiRoutes.backup, { params: { backupId: backup.id } });
     expect(full.networks).toContainEqual(expect.objectContaining(change));
+  });
+
+  test('keeps both passwords while the modem may have ignored the new one, until the customer says', async () => {
+    const { band, ssid, password } = home.network('5');
+    const copies = async () =>
+      (await home.call(wifiRoutes.passphrases)).filter((copy) => copy.band === band);
+    home.modem.setFault('ignores-passphrase');
+    const { id, state } = await home.run(wifi({ band, password: 'never-in-use' }));
+    home.modem.setFault('ignores-passphrase', false);
+    expect(state).toBe('unknown');
+    expect(await copies()).toMatchObject([{ password }, { source: 'unconfirmed' }]);
+
+    const at = toInstant(server.clock.now());
+    const passphrases = [{ band, ssid, password, serial: null, source: 'typed', at }];
+    await home.call(wifiRoutes.savePassphrases, { body: { passphrases } });
+    await home.until(async () => (await home.get(id)).state !== 'unknown');
+    expect(await home.get(id)).toMatchObject({ state: 'failed', problem: 'not-applied' });
+    expect(await copies()).toMatchObject([{ password }]);
   });
 
   test('remembers a channel that the customer fixed, until they hand it back', async () => {
@@ -172,6 +191,29 @@ describe("a phone's operation", () => {
       await family.call(routes.report, { body });
     }
     expect(await family.call(routes.list)).toMatchObject([{ state: 'done', route: 'local' }]);
+  });
+
+  test('is settled from the modem once its phone has gone, or by any phone that reads it', async () => {
+    const line = await onLine(server, 'family', 'family-adsl');
+    const lease = async (request) => {
+      const { operation } = phoneJob('family-adsl', request);
+      await line.call(routes.lease, { body: operation });
+      return operation;
+    };
+    const update = await lease({ kind: 'firmware', version: '9' });
+    line.modem.updateFirmware('9');
+    await server.advance(3 * MINUTE);
+    await line.call(lineRoutes.snapshot, { query: { wake: 'now' } });
+    expect((await line.finish(update.id)).state).toBe('done');
+
+    const { id: operationId, result } = await lease(RESTART);
+    for (const [state, problem] of [
+      ['failed', 'not-applied'],
+      ['done', null],
+    ]) {
+      await line.call(routes.settle, { params: { operationId }, body: { state, problem, result } });
+    }
+    expect((await line.get(operationId)).state).toBe('failed');
   });
 
   test("cannot take over the server's, speak for another line or promise a timer", async () => {

@@ -35,6 +35,11 @@ test("another customer's ids, used under one's own line, show and change nothing
   const bodies = [
     { name: 'Taken', roomId: ids.roomId, mac: ids.alias, kind: 'restart' },
     { kind: 'reach' },
+    {
+      state: 'done',
+      problem: null,
+      result: { unchanged: false, bands: [], channels: [], firmware: null, dropped: [] },
+    },
     { room: { name: 'Taken', x: 0, y: 0, w: 2, h: 2 }, revision: 0 },
     { rssiDbm: -50, source: 'phone', band: null, correctionDb: null },
     { at: '2026-01-01T00:00:00Z', model: null, serial: null, networks: [], passwords: {} },

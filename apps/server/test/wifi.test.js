@@ -7,6 +7,7 @@ import {
   MINUTE,
   operationRoutes,
   planRestore,
+  SECOND,
   toInstant,
   wifiRoutes,
 } from '@modem/core';
@@ -43,6 +44,8 @@ test('a backup is offered to a replacement of another make, and restored onto it
   const { modem, networks, capabilities } = await snapshotOf(line);
   const offered = async () => backupToOffer(await line.call(wifiRoutes.backups), modem.serial);
   expect((await offered()).id).toBe(id);
+  await line.run(wifi({ band: '2.4', channel: 1 }));
+  expect((await offered()).id, 'after an unrelated change').toBe(id);
   const factoryName = line.network('5').ssid;
   const { changes, skipped } = planRestore(await open(line, id), {
     networks,
@@ -53,6 +56,7 @@ test('a backup is offered to a replacement of another make, and restored onto it
   expect((await line.run({ kind: 'restore', backupId: id, changes, skipped })).state).toBe('done');
 
   expect(line.network('5')).toMatchObject({ ssid, password });
+  expect(line.network('guest').enabled, 'a timed guest network is not opened for good').toBe(false);
   const [after, before] = await line.call(wifiRoutes.backups);
   expect([after.reason, before.reason]).toEqual(['after-change', 'before-restore']);
   expect(before.networks[0]).toMatchObject({ ssid: factoryName, hasPassword: false });
@@ -91,17 +95,25 @@ test("a copy from a phone whose clock is ahead does not outrank the server's lat
   await line.run(wifi({ band, password: 'north;south9' }));
   const copies = await line.call(wifiRoutes.passphrases);
   expect(copies.filter((copy) => copy.band === band)).toMatchObject([{ password: 'north;south9' }]);
+
+  await line.run(wifi({ band, channel: 44 }));
+  const [{ networks }] = await line.call(wifiRoutes.backups);
+  expect(networks.map(({ changed }) => changed)).toEqual([[], ['channel'], []]);
 });
 
-test('manual backups are made once for each id, and never deleted to make room', async () => {
+test('manual backups are made once for each id or tap, and never deleted to make room', async () => {
   const line = await onLine(server, 'office', 'office-ftth');
   const backupId = randomUUID();
   await backUp(line, backupId);
-  await backUp(line, backupId);
-  for (let count = 1; count < MAX_MANUAL_BACKUPS; count++) await backUp(line);
-  await expect(backUp(line)).rejects.toMatchObject({ details: { reason: 'backups-full' } });
+  expect((await backUp(line)).id, 'a double tap').toBe(backupId);
+  const later = () => {
+    server.clock.advance(10 * SECOND);
+    return backUp(line);
+  };
+  for (let count = 1; count < MAX_MANUAL_BACKUPS; count++) await later();
+  await expect(later()).rejects.toMatchObject({ details: { reason: 'backups-full' } });
   await line.call(wifiRoutes.deleteBackup, { params: { backupId } });
-  await backUp(line);
+  await later();
   expect(await line.call(wifiRoutes.backups)).toHaveLength(MAX_MANUAL_BACKUPS);
 });
 

@@ -32,6 +32,8 @@ export interface ModemDriver {
   readBlockList?(): Promise<string[]>;
   /** Resolves once the modem has accepted the command. Never sends it twice. */
   execute(command: Command): Promise<void>;
+  /** Why the last firmware update failed, which the modem reports long after accepting it. */
+  firmwareFailure(): Promise<string | null>;
   /** Present where the family can have the `neighbour-scan` capability. */
   scanNeighbours?(): Promise<Neighbour[]>;
   /** Logs out, since some modems allow one administrator at a time. */

@@ -19,10 +19,10 @@ const RESEND_AFTER_MS = 5 * SECOND;
 export interface Goal {
   key: string;
   /**
-   * `unmet`: the modem shows something else. `blind`: it does not show the setting. `slow`: what
-   * is missing would also be missing during a radar check.
+   * `unmet`: the modem shows something else. `blind`: it does not show the setting. `mute`: nor
+   * would waiting help. `slow`: what is missing would also be missing during a radar check.
    */
-  status: 'met' | 'unmet' | 'blind' | 'slow';
+  status: 'met' | 'unmet' | 'blind' | 'mute' | 'slow';
   /** The modem shows at least part of the change. */
   moved: boolean;
   /** Sends what is still missing. */
@@ -74,9 +74,10 @@ export async function converge(step: Step, goals: Goal[], onChange?: () => void)
   if (refusal && inDoubt.length < open.length) return step.end('failed', refusal);
   const patient = open.every(({ status }) => status === 'slow')
     ? step.overdueMs < 0
-    : step.now - step.lastSentMs < CLOSE_WATCH_MS;
+    : open.some(({ status }) => status !== 'mute') && step.now - step.lastSentMs < CLOSE_WATCH_MS;
   if (patient) return step.wait(...pace(step, 'waiting'));
-  if (inDoubt.length === open.length && open.every(({ status }) => status === 'blind')) {
+  const unseen = open.every(({ status }) => status === 'blind' || status === 'mute');
+  if (inDoubt.length === open.length && unseen) {
     return step.end('unknown', 'unverifiable');
   }
   const partly = goals.some(({ moved }) => moved);

@@ -9,8 +9,11 @@ import {
   type OperationRequest,
   type OperationState,
   type PartName,
+  type PasswordTrial,
   type Reading,
+  type WifiBand,
   type WifiChange,
+  type WifiPassphrase,
 } from '@modem/core';
 import type { ModemDriver } from '@modem/drivers';
 
@@ -39,6 +42,8 @@ export interface Job extends OperationRecord {
   file?: string;
   /** The Wi-Fi changes to make, once they have been worked out. */
   plan: WifiChange[];
+  /** For each band that gets a passphrase, and whether evidence has shown it in use. */
+  trials?: Partial<Record<WifiBand, { trial: PasswordTrial; taken: boolean | null }>>;
   sends: Record<string, Sends>;
   refusal: ModemErrorCode | null;
   uptime: Uptime | null;
@@ -53,11 +58,15 @@ export interface JobStore {
 }
 
 export interface RunnerDeps {
-  driver: ModemDriver & { firmwareFailure?(): Promise<string | null> };
+  driver: ModemDriver;
   store: JobStore;
   clock: Clock;
   /** Another way to read the modem while the driver cannot. It can only confirm a success. */
   witness?(parts: readonly PartName[]): Promise<Reading>;
+  /** The owner's copies of the passphrases, which a read on the LAN or the customer can add to. */
+  passphrases?(): Promise<WifiPassphrase[]>;
+  /** Whether the phone is on no network at all. */
+  offline?(): boolean;
   /** Whether the driver's last read failed in the ACS, before the modem was asked. */
   acsDown?(): boolean;
 }

@@ -1,11 +1,12 @@
 // A restart and a firmware update are sent at most once, whatever happens to the reply.
 import {
-  HOUR,
-  MINUTE,
+  CLOSE_WATCH_MS,
   OPERATION_POLL_MS,
   orNull,
+  OWN_RESTART_WITHIN_MS,
   partObservedMs,
   SECOND,
+  STABLE_UPTIME_MS,
   type Command,
   type Reading,
 } from '@modem/core';
@@ -15,8 +16,6 @@ import { requirePart, type Procedure, type Step } from './step';
 const KEY = 'modem';
 /** Readings take time to arrive, so a start time worked out from them wobbles by seconds. */
 const SLACK_MS = 10 * SECOND;
-/** Some modems restart twice in an update, so the old version counts only after this long up. */
-const STABLE_S = (5 * MINUTE) / SECOND;
 
 function uptimeIn(reading: Reading, nowMs: number): Uptime {
   return {
@@ -37,7 +36,9 @@ function hasReset(step: Step, now: Uptime, counter: 'modemS' | 'sessionS'): bool
   return startedLater && is * SECOND <= step.now - step.sentMs + SLACK_MS;
 }
 
-async function sendOnce(step: Step, command: Command): Promise<void> {
+async function sendOnce(step: Step, before: Reading, command: Command): Promise<void> {
+  step.job.uptime = uptimeIn(before, step.now);
+  step.operation.result.serial = before.modem?.serial;
   await step.send(KEY, command);
   if (step.job.refusal) {
     // It was refused outright, so the modem must not be shown as restarting.
@@ -57,8 +58,7 @@ async function readUptime(step: Step): Promise<Reading> {
 
 export const restartProcedure: Procedure = {
   async begin(step) {
-    step.job.uptime = uptimeIn(await readUptime(step), step.now);
-    await sendOnce(step, { type: 'restart' });
+    await sendOnce(step, await readUptime(step), { type: 'restart' });
   },
 
   async follow(step) {
@@ -67,9 +67,10 @@ export const restartProcedure: Procedure = {
     const uptime = reading && uptimeIn(reading, step.now);
     const reset = uptime && hasReset(step, uptime, 'modemS');
     if (uptime && reset) {
-      // A start long after the command is some other restart, such as a power cut.
       const startedMs = step.now - (uptime.modemS ?? 0) * SECOND;
-      return startedMs - step.sentMs > HOUR ? step.end('unknown', 'unverifiable') : step.succeed();
+      return startedMs - step.sentMs > OWN_RESTART_WITHIN_MS
+        ? step.end('unknown', 'unverifiable')
+        : step.succeed();
     }
     if (!direct || !uptime) return step.missed('away', OPERATION_POLL_MS, 'failed');
 
@@ -77,7 +78,10 @@ export const restartProcedure: Procedure = {
     const { wentAway, sends } = step.job;
     const redialled = wentAway && sends[KEY]?.accepted && hasReset(step, uptime, 'sessionS');
     if (reset === null && redialled) return step.succeed();
-    if (step.overdueMs < 0) return step.wait('waiting', OPERATION_POLL_MS);
+    // A command that nobody saw arrive, as when its sender died, would have taken effect by now.
+    const lost =
+      !sends[KEY]?.accepted && reset === false && step.now - step.sentMs >= CLOSE_WATCH_MS;
+    if (step.overdueMs < 0 && !lost) return step.wait('waiting', OPERATION_POLL_MS);
     if (reset === null) return step.end('unknown', 'unverifiable');
     step.end('failed', 'not-applied');
   },
@@ -92,8 +96,7 @@ export function firmwareProcedure({ version }: { version: string }): Procedure {
       // This is what makes Retry safe after an update whose end nobody saw.
       if (before === version) return step.succeed();
       if (before === null) return step.end('failed', 'unsupported');
-      step.job.uptime = uptimeIn(reading, step.now);
-      await sendOnce(step, { type: 'firmware', file: step.job.file });
+      await sendOnce(step, reading, { type: 'firmware', file: step.job.file });
     },
 
     async follow(step) {
@@ -109,9 +112,10 @@ export function firmwareProcedure({ version }: { version: string }): Procedure {
       if (!direct?.modem?.firmware) return step.missed('away', OPERATION_POLL_MS, 'unknown');
 
       const uptime = uptimeIn(direct, step.now);
-      const rolledBack = hasReset(step, uptime, 'modemS') && (uptime.modemS ?? 0) > STABLE_S;
-      const downloadFailed = driver.firmwareFailure && (await orNull(driver.firmwareFailure()));
-      if (rolledBack || downloadFailed || step.overdueMs >= 0) {
+      const rolledBack =
+        hasReset(step, uptime, 'modemS') && (uptime.modemS ?? 0) * SECOND > STABLE_UPTIME_MS;
+      const reportsFailure = await orNull(driver.firmwareFailure());
+      if (rolledBack || reportsFailure || step.overdueMs >= 0) {
         return step.end('failed', 'not-applied');
       }
       step.wait('waiting', OPERATION_POLL_MS);

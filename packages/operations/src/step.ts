@@ -97,13 +97,14 @@ export class Step {
     this.job.misses += 1;
     if (this.job.misses < 2) return this.wait(stage, SECOND);
     if (this.deps.acsDown?.()) return this.end('unknown', 'acs-down');
+    this.operation.result.phoneOffline = this.deps.offline?.();
     this.end(this.overdueMs > UNWATCHED_MS ? 'unknown' : verdict, 'silent');
   }
 
   /** What the witness has seen since the last send; null if it has nothing that new. */
-  async witnessed(part: PartName): Promise<Reading | null> {
+  async witnessed(part: PartName, ...more: PartName[]): Promise<Reading | null> {
     if (!this.deps.witness) return null;
-    const reading = await orNull(this.deps.witness([part]));
+    const reading = await orNull(this.deps.witness([part, ...more]));
     return reading?.[part] && (partObservedMs(reading, part) ?? 0) > this.lastSentMs
       ? reading
       : null;

@@ -1,6 +1,7 @@
 import {
   changedFields,
   mainNetwork,
+  networkShows,
   type BandResult,
   type WifiChange,
   type WifiField,
@@ -12,15 +13,11 @@ import type { Job } from './job';
 
 /** Whether the modem shows a field as asked; null when it does not show the field at all. */
 function shows(state: WifiState, change: WifiChange, field: WifiField): boolean | null {
-  const network = mainNetwork(state.networks, change.band);
-  if (!network) return null;
-  if (field === 'channel') {
-    if (change.channel === 'auto') return network.autoChannel;
-    if (network.channel === null) return null;
-    return network.channel === change.channel && network.autoChannel !== true;
+  if (field !== 'password') {
+    return networkShows(mainNetwork(state.networks, change.band), change, field);
   }
-  const value = field === 'password' ? state.passwords[change.band] : network[field];
-  return value === undefined || value === null ? null : value === change[field];
+  const password = state.passwords[change.band];
+  return password === undefined ? null : password === change.password;
 }
 
 function compare(job: Job, change: WifiChange, state: WifiState) {
@@ -34,7 +31,8 @@ function compare(job: Job, change: WifiChange, state: WifiState) {
     const alreadyDark =
       field === 'enabled' && change.enabled === false && shows(before, change, field);
     if (alreadyDark && shown) return accepted || null;
-    const writeOnly = field === 'password' || (field === 'channel' && change.channel === 'auto');
+    if (field === 'password') return shown ?? job.trials?.[change.band]?.taken ?? null;
+    const writeOnly = field === 'channel' && change.channel === 'auto';
     return shown ?? ((writeOnly && accepted) || null);
   };
 
@@ -64,6 +62,10 @@ export function wifiGoal(job: Job, change: WifiChange, state: WifiState): Goal {
 
   let status: Goal['status'] = contradicted.length > 0 ? 'unmet' : 'blind';
   if (missing.every(radar)) status = missing.length === 0 ? 'met' : 'slow';
+  const trial = job.trials?.[change.band]?.trial;
+  const watched =
+    trial && network?.enabled !== false && (trial.renamed || trial.stations.length > 0);
+  if (status === 'blind' && missing.join() === 'password' && !watched) status = 'mute';
   return { key: change.band, status, moved, command: { type: 'wifi', networkId, settings } };
 }
 
@@ -74,9 +76,10 @@ function passwordProof(job: Job, change: WifiChange, state: WifiState): BandResu
   if (shown) return 'read-back';
   // Only a read that came after the last write can rule the new passphrase out.
   const ruledOut = shown === false && state !== job.before && Date.parse(state.at) > sends.lastAt;
-  if (ruledOut) return null;
-  const { contradicted, moved } = compare(job, change, state);
-  if (sends.accepted && shown === null && contradicted.length === 0) return 'accepted';
+  const taken = job.trials?.[change.band]?.taken;
+  if (ruledOut || taken === false) return null;
+  if (taken && shown === null) return 'accepted';
+  const { moved } = compare(job, change, state);
   return sends.accepted || sends.unanswered > 0 || moved ? 'unconfirmed' : null;
 }
 
@@ -88,5 +91,6 @@ export function bandResults(job: Job): BandResult[] {
     band: change.band,
     applied: wifiGoal(job, change, state).status === 'met',
     password: passwordProof(job, change, state),
+    trial: job.trials?.[change.band]?.trial,
   }));
 }

@@ -5,9 +5,12 @@ import {
   MAX_DROPPED_DEVICES,
   orNull,
   passwordsByBand,
+  passwordTaken,
+  passwordTrial,
   toInstant,
   type ModemErrorCode,
   type Network,
+  type Reading,
   type WifiState,
 } from '@modem/core';
 import { converge, notAnswering, type Goal } from './converge';
@@ -47,6 +50,7 @@ async function begin(step: Step): Promise<void> {
   const networks = requirePart(reading, 'networks');
   const passwords = await readPasswords(step, networks);
   const { model = null, serial = null } = reading.modem ?? {};
+  operation.result.serial = serial;
   job.before = { at: toInstant(step.now), model, serial, networks, passwords };
 
   if (job.request.kind === 'optimise') {
@@ -71,11 +75,29 @@ async function begin(step: Step): Promise<void> {
     .filter(({ device }) => device.active)
     .map(({ device }) => device.mac)
     .slice(0, MAX_DROPPED_DEVICES);
+  job.trials = {};
+  for (const change of job.plan.filter(({ password }) => password)) {
+    const trial = passwordTrial(change, networks, reading.devices ?? []);
+    job.trials[change.band] = { trial, taken: null };
+  }
   await pursue(step, job.before);
 }
 
+/** Notes what is now known of the passphrases that have been sent and cannot be read back. */
+async function weighPasswords({ job, deps }: Step, reading: Reading): Promise<void> {
+  const evidence = { reading, request: job.request, copies: (await deps.passphrases?.()) ?? [] };
+  for (const { band, password } of job.operation.result.bands) {
+    const own = job.trials?.[band];
+    if (own && password) own.taken = passwordTaken(job.operation, band, evidence);
+  }
+}
+
 async function readBack(step: Step): Promise<Pick<WifiState, 'networks' | 'passwords'>> {
-  const networks = requirePart(await step.deps.driver.read(['networks']), 'networks');
+  const { plan, before } = step.job;
+  const undisclosed = plan.some(({ band, password }) => password && !before?.passwords[band]);
+  const reading = await step.deps.driver.read(undisclosed ? ['networks', 'devices'] : ['networks']);
+  const networks = requirePart(reading, 'networks');
+  if (undisclosed) await weighPasswords(step, reading);
   return { networks, passwords: await readPasswords(step, networks) };
 }
 
@@ -88,11 +110,17 @@ async function follow(step: Step): Promise<void> {
     return pursue(step, job.after);
   }
 
-  const networks = (await step.witnessed('networks'))?.networks;
-  const seen = networks && { at: toInstant(step.now), model, serial, networks, passwords: {} };
-  if (!seen || goalsIn(step, seen).some(({ status }) => status !== 'met')) {
-    return notAnswering(step);
-  }
+  const reading = await step.witnessed('networks', 'devices');
+  if (!reading?.networks) return notAnswering(step);
+  await weighPasswords(step, reading);
+  const seen = {
+    at: toInstant(step.now),
+    model,
+    serial,
+    networks: reading.networks,
+    passwords: {},
+  };
+  if (goalsIn(step, seen).some(({ status }) => status !== 'met')) return notAnswering(step);
   job.after = seen;
   await pursue(step, seen);
 }

@@ -156,7 +156,9 @@ describe.each(Object.keys(FAMILIES))('%s', (family) => {
     const rig = await createRig(family);
     const request = { kind: 'firmware', version: rig.home.modem().offeredFirmware };
     rig.home.setFault('firmware-fails');
-    expect(await rig.run(request)).toMatchObject({ state: 'failed', problem: 'not-applied' });
+    const { state, problem, sentAt, finishedAt } = await rig.run(request);
+    expect({ state, problem }).toEqual({ state: 'failed', problem: 'not-applied' });
+    expect(Date.parse(finishedAt) - Date.parse(sentAt)).toBeLessThan(2 * MINUTE);
     rig.home.setFault('firmware-fails', false);
     expect(await rig.run(request)).toMatchObject(DONE);
   });

@@ -20,7 +20,7 @@ const changeOf = (request) => ({
 
 const OPERATIONS = {
   wifi: changeOf(wifi(...BOTH)),
-  guest: changeOf(wifi({ band: 'guest', enabled: true, password: NEW.password })),
+  guest: changeOf(wifi({ band: 'guest', enabled: true, ssid: NEW.ssid })),
   restore: changeOf({ kind: 'restore', backupId: 'b', changes: BOTH, skipped: ['6'] }),
   optimise: {
     prepare({ home }) {

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { HOUR, passphraseOf, passphrasesAfter, toInstant } from '@modem/core';
+import { HOUR, outcomeShown, passphraseOf, passphrasesAfter, SECOND, toInstant } from '@modem/core';
 import { lanDrivers } from '@modem/drivers';
 import { createAcsClient } from '@modem/drivers/tr069';
 import * as simulator from '@modem/simulator';
@@ -82,12 +82,22 @@ export async function createRig(family, { spec = {}, hilink } = {}) {
 
     /** Runs the stored job as a newly started process would, until `until` or its end. */
     async work({ http = connection.link.http, save = rig.save, until, witness } = {}) {
-      const deps = { driver: connection.newDriver(http), store: { save }, clock, witness };
+      const passphrases = async () => rig.copies;
+      const driver = connection.newDriver(http);
+      const deps = { driver, store: { save }, clock, witness, passphrases };
       while (rig.stored.operation.state === 'running' && !until?.(rig.stored.operation)) {
         await clock.sleep(Math.max(0, rig.stored.nextAt - clock.now()));
         await advanceJob(rig.stored, deps);
       }
       return rig.stored.operation;
+    },
+
+    /** How someone who reads the modem now would settle an operation. */
+    async outcomeShown(operation = rig.stored.operation, { others = [], request } = {}) {
+      await clock.advance(SECOND);
+      const driver = connection.newDriver(connection.link.http);
+      const reading = await clock.run(driver.read(['modem', 'networks', 'devices']));
+      return outcomeShown(operation, others, { reading, copies: rig.copies, request });
     },
 
     resume: (options) => clock.run(rig.work(options)),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { radioBandSchema, type Network, type RadioBand } from '../modem';
-import type { ChannelResult, OperationResult } from '../operations';
+import type { ChannelResult, Operation, OperationResult } from '../operations';
 import { localHour, periodAround } from '../periods';
 import { HOUR, instantSchema, MINUTE } from '../time';
 
@@ -50,6 +50,23 @@ export const channelMoves = ({ channels, bands }: OperationResult): ChannelResul
     ({ band, before, after }) =>
       before !== after && bands.some((sent) => sent.band === band && sent.applied),
   );
+
+/** Where optimising has left the channels, newest first, counting a restore that went back to one. */
+export function channelsOptimised(newestFirst: readonly Operation[]): ChannelResult[] {
+  const chosenBy = ({ origin, state, result }: Operation): ChannelResult[] =>
+    // The customer's own request hands a channel back even when it stays where it is.
+    origin === 'customer' && state === 'done' ? result.channels : channelMoves(result);
+  const ever = newestFirst.flatMap(chosenBy);
+  return newestFirst.flatMap((operation) => {
+    const { request, result } = operation;
+    if (request.kind !== 'restore') return chosenBy(operation);
+    return ever.filter(
+      ({ band, after }) =>
+        request.changes.some((change) => change.band === band && change.channel === after) &&
+        result.bands.some((sent) => sent.band === band && sent.applied),
+    );
+  });
+}
 
 /**
  * Splits the bands that are on. A channel is the customer's if they chose it in the app, or if it is

@@ -57,14 +57,25 @@ export type OperationProblem = z.infer<typeof operationProblemSchema>;
 const operationOriginSchema = z.enum(['customer', 'operator', 'timer', 'optimiser']);
 export type OperationOrigin = z.infer<typeof operationOriginSchema>;
 
+export const MAX_TRIAL_STATIONS = 24;
+
+/** What devices can tell of a passphrase that has not been read back. */
+const passwordTrialSchema = z.object({
+  renamed: z.boolean(),
+  /** Some of the devices that were on the network before. */
+  stations: z.array(macSchema).max(MAX_TRIAL_STATIONS),
+});
+export type PasswordTrial = z.infer<typeof passwordTrialSchema>;
+
 const bandResultSchema = z.object({
   band: wifiBandSchema,
   applied: z.boolean(),
   /**
-   * The new passphrase: `accepted` by a modem that never discloses it, or `unconfirmed` when it
-   * was sent with no answer. Null when there is none, or the modem does not have it.
+   * The new passphrase: `accepted` when it cannot be read back but other evidence shows it in use,
+   * and `unconfirmed` until then. Null when there is none, or the modem does not have it.
    */
   password: z.enum(['read-back', 'accepted', 'unconfirmed']).nullable(),
+  trial: passwordTrialSchema.optional(),
 });
 export type BandResult = z.infer<typeof bandResultSchema>;
 
@@ -85,6 +96,10 @@ const operationResultSchema = z.object({
   bands: z.array(bandResultSchema).max(4),
   channels: z.array(channelResultSchema).max(3),
   firmware: z.object({ before: z.string().nullable(), after: z.string().nullable() }).nullable(),
+  /** The modem that it was sent to. Another one's readings say nothing of it. */
+  serial: z.string().max(128).nullable().optional(),
+  /** The phone had no network when it gave up waiting for the modem. */
+  phoneOffline: z.boolean().optional(),
   /** The devices that were connected to what changed. */
   dropped: z.array(macSchema).max(MAX_DROPPED_DEVICES),
   /** Addresses that a block left out, since the modem blocks by IP address and they have none. */
@@ -116,6 +131,11 @@ export const operationSchema = z.object({
   revision: z.int().min(0).max(1_000_000),
 });
 export type Operation = z.infer<typeof operationSchema>;
+
+export const operationOutcomeSchema = operationSchema
+  .pick({ problem: true, result: true })
+  .extend({ state: operationStateSchema.extract(['done', 'failed']) });
+export type OperationOutcome = z.infer<typeof operationOutcomeSchema>;
 
 /** An operation with its secrets: what passphrase copies and backups are made from. */
 export const operationRecordSchema = z.object({

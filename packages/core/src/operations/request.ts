@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { MAX_HOST_NAME_LENGTH } from '../devices/identity';
-import { macSchema, RADIO_BANDS, radioBandSchema, WIFI_BANDS, wifiBandSchema } from '../modem';
+import {
+  macSchema,
+  RADIO_BANDS,
+  radioBandSchema,
+  WIFI_BANDS,
+  wifiBandSchema,
+  type Network,
+} from '../modem';
 import { wifiChangeSchema, type WifiChange } from '../wifi';
 
 export const GUEST_HOURS = { min: 1, max: 24 } as const;
@@ -103,4 +110,16 @@ export type WifiField = (typeof WIFI_FIELDS)[number];
 
 export function changedFields(change: WifiChange): WifiField[] {
   return WIFI_FIELDS.filter((field) => change[field] !== undefined);
+}
+
+/** Whether a network shows a field as asked; null when it does not show the field at all. */
+export function networkShows(
+  network: Network | undefined,
+  change: WifiChange,
+  field: Exclude<WifiField, 'password'>,
+): boolean | null {
+  if (!network) return null;
+  if (field === 'channel' && change.channel === 'auto') return network.autoChannel;
+  if (network[field] === null) return null;
+  return network[field] === change[field] && !(field === 'channel' && network.autoChannel);
 }

@@ -2,11 +2,16 @@ import { z } from 'zod';
 import { route, topic } from '../api';
 import { instantSchema } from '../time';
 import { firmwareImageSchema, firmwareOfferSchema } from './firmware';
-import { operationRecordSchema, operationSchema, operationTimerSchema } from './operation';
+import {
+  operationOutcomeSchema,
+  operationRecordSchema,
+  operationSchema,
+  operationTimerSchema,
+} from './operation';
 import { operationRequestSchema } from './request';
 
 const operationStatusSchema = z.object({
-  /** Those that are running, and the latest few. */
+  /** Those that are running or await evidence, and the latest few. */
   operations: z.array(operationSchema),
   timers: z.array(operationTimerSchema),
   /** What the catalogue offers this line's modem. */
@@ -64,6 +69,13 @@ export const operationRoutes = {
     summary: "Report how a phone's operation stands. A late or repeated report changes nothing",
     body: operationRecordSchema,
     limits: { bodyBytes: 96 * 1024 },
+  }),
+  settle: route({
+    method: 'PUT',
+    path: '/lines/:id/operations/:operationId/outcome',
+    summary: 'Say how an unconfirmed operation ended, by what a phone read. A known outcome stays',
+    body: operationOutcomeSchema,
+    limits: { perMinute: 60 },
   }),
   firmwareImages: route({
     method: 'GET',

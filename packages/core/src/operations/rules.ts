@@ -105,15 +105,25 @@ export function timerChange(
   return { target: GUEST_TIMER, durationMs: hours ? hours * HOUR : null };
 }
 
-const isLater = (a: Operation, b: Operation): boolean =>
-  a.revision > b.revision || (a.revision === b.revision && a.state !== 'running');
+/** Whether the outcome is known. A restart that failed by silence may yet turn out to have worked. */
+export const isConclusive = ({ state, problem }: Pick<Operation, 'state' | 'problem'>): boolean =>
+  state === 'done' || (state === 'failed' && problem !== 'silent');
 
-/** The latest copy of each operation, newest operation first. Copies may arrive in any order. */
+/** Whoever is not an operation's owner ends it under the same revision, so the owner's word wins. */
+export function outranks(a: Operation, b: Operation): boolean {
+  const order =
+    Number(isConclusive(a)) - Number(isConclusive(b)) ||
+    a.revision - b.revision ||
+    Number(a.state !== 'running') - Number(b.state !== 'running');
+  return order > 0;
+}
+
+/** The best copy of each operation, newest operation first. Copies may arrive in any order. */
 export function mergeOperations(...lists: (readonly Operation[])[]): Operation[] {
   const latest = new Map<string, Operation>();
   for (const operation of lists.flat()) {
     const known = latest.get(operation.id);
-    if (!known || isLater(operation, known)) latest.set(operation.id, operation);
+    if (!known || outranks(operation, known)) latest.set(operation.id, operation);
   }
   return [...latest.values()].sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
 }

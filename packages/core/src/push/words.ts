@@ -38,6 +38,10 @@ const RESTART = {
     en: ['The restart did not finish', SEE_THE_APP.en],
     it: ['Il riavvio non è terminato', SEE_THE_APP.it],
   },
+  unknown: {
+    en: ['The restart is not confirmed yet', SEE_THE_APP.en],
+    it: ['Il riavvio non è ancora confermato', SEE_THE_APP.it],
+  },
 } satisfies Record<string, Words>;
 
 const FIRMWARE = {
@@ -48,6 +52,10 @@ const FIRMWARE = {
   failed: {
     en: ['The update did not finish', SEE_THE_APP.en],
     it: ['L’aggiornamento non è terminato', SEE_THE_APP.it],
+  },
+  unknown: {
+    en: ['The update is not confirmed yet', SEE_THE_APP.en],
+    it: ['L’aggiornamento non è ancora confermato', SEE_THE_APP.it],
   },
 } satisfies Record<string, Words>;
 
@@ -66,7 +74,9 @@ const PUSHES = {
     screen: '/support/outages',
   }),
   operation: ({ kind, state }) => ({
-    ...(kind === 'firmware' ? FIRMWARE : RESTART)[state === 'done' ? 'done' : 'failed'],
+    ...(kind === 'firmware' ? FIRMWARE : RESTART)[
+      state === 'done' || state === 'failed' ? state : 'unknown'
+    ],
     screen: '/modem',
   }),
   line: wordLineAlert,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { securitySchema, serialsDiffer, wifiBandSchema } from '../modem';
-import { instantSchema } from '../time';
+import { DAY, instantSchema } from '../time';
 import {
   passphraseOf,
   storedPasswordSchema,
@@ -46,10 +46,16 @@ export const wifiBackupSchema = backupContentSchema.extend({
 });
 export type WifiBackup = z.infer<typeof wifiBackupSchema>;
 
+const BACKUP_FIELDS = ['ssid', 'password', 'security', 'enabled', 'channel'] as const;
+
 /** A backup without its secrets, for lists. */
 export const wifiBackupSummarySchema = wifiBackupSchema.extend({
   networks: z.array(
-    backupNetworkSchema.omit({ password: true }).extend({ hasPassword: z.boolean() }),
+    backupNetworkSchema.omit({ password: true }).extend({
+      hasPassword: z.boolean(),
+      /** How it differs from the backup before, which is what tells backups apart. */
+      changed: z.array(z.enum(BACKUP_FIELDS)).default([]),
+    }),
   ),
 });
 export type WifiBackupSummary = z.infer<typeof wifiBackupSummarySchema>;
@@ -68,19 +74,45 @@ export function toBackupContent(state: WifiState, copies: WifiPassphrase[]): Bac
   return { format: 1, model: state.model, serial: state.serial, networks };
 }
 
-export function summariseBackup(backup: WifiBackup): WifiBackupSummary {
-  const networks = backup.networks.map(({ password, ...rest }) => ({
-    ...rest,
-    hasPassword: password !== null,
-  }));
+export function summariseBackup(backup: WifiBackup, previous?: WifiBackup): WifiBackupSummary {
+  const networks = backup.networks.map((network) => {
+    const { password, ...rest } = network;
+    const was = previous?.networks.find(({ band }) => band === network.band);
+    const changed = BACKUP_FIELDS.filter(
+      (field) =>
+        was && was[field] !== null && network[field] !== null && was[field] !== network[field],
+    );
+    return { ...rest, hasPassword: password !== null, changed };
+  });
   return { ...backup, networks };
 }
 
-/** The backup to offer when the line's modem has been replaced. `backups` is newest first. */
+/** After this long with a new modem, the customer has made their peace with its Wi-Fi. */
+const OFFER_FOR_MS = 14 * DAY;
+
+const hasNamesOf = (backup: WifiBackupSummary, old: WifiBackupSummary): boolean =>
+  backup.networks.some(({ band, ssid }) =>
+    old.networks.some((each) => band !== 'guest' && each.band === band && each.ssid === ssid),
+  );
+
+/**
+ * The backup to offer when the line's modem has been replaced, until the new one has been given an
+ * old name. `backups` is newest first.
+ */
 export function backupToOffer(
   backups: readonly WifiBackupSummary[],
   serial: string | null,
+  nowMs: number,
 ): WifiBackupSummary | null {
-  const latest = backups.find(({ reason }) => reason !== 'before-restore');
-  return latest && serialsDiffer(latest.serial, serial) ? latest : null;
+  const chosen = backups.filter(({ reason }) => reason !== 'before-restore');
+  const at = chosen.findIndex((backup) => serialsDiffer(backup.serial, serial));
+  if (at < 0) return null;
+  const settled = chosen
+    .slice(0, at)
+    .some(
+      (own) =>
+        nowMs - Date.parse(own.createdAt) > OFFER_FOR_MS ||
+        chosen.slice(at).some((old) => serialsDiffer(old.serial, serial) && hasNamesOf(own, old)),
+    );
+  return settled ? null : chosen[at]!;
 }

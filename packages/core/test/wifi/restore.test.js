@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import {
   backupContentSchema,
   backupToOffer,
+  DAY,
   mergePassphrases,
   passphraseOf,
   planRestore,
@@ -78,12 +79,15 @@ describe('a restore', () => {
     );
   });
 
-  test('is offered until the new modem has a backup of its own', () => {
-    const old = { serial: 'OLD', reason: 'manual' };
+  test('is offered until the new modem has the old name, whatever else is changed', () => {
+    const old = { serial: 'OLD', reason: 'manual', ...saved() };
+    const own = (ssid) => ({ serial: 'NEW', createdAt: toInstant(0), ...saved({ ssid }) });
     expect(backupToOffer([old], 'OLD')).toBeNull();
     expect(backupToOffer([old], null)).toBeNull();
     expect(backupToOffer([{ serial: 'NEW', reason: 'before-restore' }, old], 'NEW')).toBe(old);
-    expect(backupToOffer([{ serial: 'NEW', reason: 'after-change' }, old], 'NEW')).toBeNull();
+    expect(backupToOffer([own('Factory'), old], 'NEW', DAY)).toBe(old);
+    expect(backupToOffer([own('Factory'), old], 'NEW', 15 * DAY)).toBeNull();
+    expect(backupToOffer([own('Villa'), own('Casa'), old], 'NEW', DAY)).toBeNull();
   });
 });
 

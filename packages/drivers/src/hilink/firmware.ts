@@ -1,4 +1,5 @@
 import { ModemError } from '@modem/core';
+import { ifGiven } from '../shared/failures';
 import { toNumber, toText } from '../shared/values';
 import { MAX_AGE_MS } from './endpoints';
 import { listIn } from './reply';
@@ -9,6 +10,9 @@ import { plainPayload } from './wire';
 const SEARCHING = [10, 11];
 const WAITING_FOR_CONSENT = [12, 31, 50];
 const UNDER_WAY = [30, 40, 60];
+const FAILED = [20, 70, 80];
+
+const CONTROL_RESTART = 1;
 
 const SEARCH_POLL_MS = 2000;
 const SEARCH_POLLS = 15;
@@ -35,10 +39,24 @@ async function search(session: Session): Promise<number> {
   throw new ModemError('busy', 'the modem is still looking for newer firmware');
 }
 
+function refuseWhileUpdating(stage: number | null): void {
+  if (stage && UNDER_WAY.includes(stage)) throw new ModemError('busy', 'the modem is updating');
+}
+
+export async function firmwareFailure(session: Session): Promise<string | null> {
+  const stage = await readStage(session);
+  return FAILED.includes(stage) ? `the modem's update ended with status ${stage}` : null;
+}
+
+export async function restart(session: Session): Promise<void> {
+  refuseWhileUpdating(await ifGiven(readStage(session)));
+  await session.change('device/control', plainPayload({ Control: CONTROL_RESTART }));
+}
+
 /** Has the modem install the version that it finds by itself. */
 export async function updateFirmware(session: Session): Promise<void> {
   let stage = await readStage(session);
-  if (UNDER_WAY.includes(stage)) throw new ModemError('busy', 'the modem is already updating');
+  refuseWhileUpdating(stage);
   if (!WAITING_FOR_CONSENT.includes(stage)) stage = await search(session);
   if (!WAITING_FOR_CONSENT.includes(stage)) {
     throw new ModemError('rejected', 'the modem found no newer firmware');

@@ -14,17 +14,15 @@ import { toText } from '../shared/values';
 import { blockDevice, readDevices, toMac } from './devices';
 import { ENDPOINTS, MAX_AGE_MS } from './endpoints';
 import { HilinkFault } from './errors';
-import { updateFirmware } from './firmware';
+import { firmwareFailure, restart, updateFirmware } from './firmware';
 import { isBlocked, readFilters } from './mac-filter';
 import { readNetworks, readPassphrases } from './networks';
 import { readUsb, readVoice } from './services';
 import { Session } from './session';
 import { readLine, readModem, readPulse, readTraffic } from './status';
 import { writeWifi } from './wifi-write';
-import { plainPayload } from './wire';
 
 /** The neighbours of this value are a factory reset (2) and power off (4). */
-const CONTROL_RESTART = 1;
 
 const notHilink = (): ModemError =>
   new ModemError('malformed', 'what answers at this address is not a HiLink modem');
@@ -87,7 +85,7 @@ function carryOut(session: Session, command: Command): Promise<void> {
     case 'block':
       return blockDevice(session, toMac(command.mac), command.blocked);
     case 'restart':
-      return session.change('device/control', plainPayload({ Control: CONTROL_RESTART }));
+      return restart(session);
     case 'firmware':
       return updateFirmware(session);
   }
@@ -122,6 +120,7 @@ export function createHilinkDriver(options: LanDriverOptions): LanDriver {
     readPassphrases: () => run(() => readPassphrases(session)),
     readBlocked: (mac) => run(async () => isBlocked(await readFilters(session), toMac(mac))),
     execute: (command) => run(() => execute(session, command)),
+    firmwareFailure: () => run(() => firmwareFailure(session)),
     close: () => run(() => session.close()),
   };
 }

@@ -4,7 +4,7 @@ import { toFlag, toText } from '../shared/values';
 import { HOST_FILTER } from './blocks';
 import type { Box } from './box';
 import { findGuest, WLAN } from './networks';
-import type { Call } from './soap';
+import type { Call, Fields } from './soap';
 
 const NEEDS: [Capability, service: string, ...actions: string[]][] = [
   ['wifi', WLAN, 'SetSSID', 'SetSecurityKeys', 'SetEnable'],
@@ -24,18 +24,28 @@ export async function readCapabilities(box: Box): Promise<Capability[]> {
   return capabilities;
 }
 
+function refuseWhileUpdating(info: Fields | null): void {
+  if (toText(info?.X_UpdateState) === 'Started') {
+    throw new ModemError('busy', 'the modem is updating');
+  }
+}
+
+export async function firmwareFailure(box: Box): Promise<string | null> {
+  const state = toText((await box.read('UserInterface', 'GetInfo')).X_UpdateState);
+  return state === 'Error' ? 'the modem says that its update ended in an error' : null;
+}
+
 export async function planRestart(box: Box): Promise<Call[]> {
   // Logging in first means that a failure to do so is known to have restarted nothing.
   await ifGiven(box.read('DeviceInfo', 'GetInfo'));
+  refuseWhileUpdating(await ifGiven(box.read('UserInterface', 'GetInfo')));
   return [{ service: await box.service('DeviceConfig'), action: 'Reboot' }];
 }
 
 export async function planFirmware(box: Box): Promise<Call[]> {
   const service = await box.service('UserInterface');
   let info = await box.read(service, 'GetInfo');
-  if (toText(info.X_UpdateState) === 'Started') {
-    throw new ModemError('busy', 'the modem is already updating');
-  }
+  refuseWhileUpdating(info);
   if (!toFlag(info.UpgradeAvailable)) {
     await ifGiven(box.call({ service, action: 'X_AVM-DE_CheckUpdate' }));
     info = await box.read(service, 'GetInfo');

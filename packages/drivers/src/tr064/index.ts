@@ -3,7 +3,7 @@ import type { LanDriver, LanDriverOptions } from '../driver';
 import { readParts } from '../shared/read-parts';
 import { createBlocks } from './blocks';
 import { Box } from './box';
-import { carryOut, planFirmware, planRestart, readCapabilities } from './commands';
+import { carryOut, firmwareFailure, planFirmware, planRestart, readCapabilities } from './commands';
 import { readDevices } from './devices';
 import { createHomeLists } from './hosts';
 import { createLineReader } from './line';
@@ -56,6 +56,7 @@ export function createTr064Driver(options: LanDriverOptions): LanDriver {
     readPassphrases: () => readPassphrases(box),
     readBlocked: blocks.read,
     execute: (command) => carryOut(box, plan(command)),
+    firmwareFailure: () => firmwareFailure(box),
     // Each call carries its own proof, so there is no session to end.
     close: () => Promise.resolve(),
   };

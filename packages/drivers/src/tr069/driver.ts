@@ -37,8 +37,6 @@ export interface RemoteDriver extends ModemDriver {
   testDownload(url: string): Promise<TransferResult>;
   testUpload(url: string, bytes: number): Promise<TransferResult>;
   ping(host: string, count?: number): Promise<PingResult>;
-  /** Why the last firmware update failed, which the modem reports long after accepting it. */
-  firmwareFailure(): Promise<string | null>;
 }
 
 const DEFAULT_PINGS = 4;

@@ -7,6 +7,7 @@ export const FAULTS = {
   'never-returns': 'The modem does not come back from a restart',
   'firmware-fails': 'A firmware update fails',
   'ignores-changes': 'The modem accepts Wi-Fi changes and blocks, but applies none',
+  'ignores-passphrase': 'The modem accepts a new Wi-Fi password, but keeps the old one',
   'apps-disabled': "Access for apps is off in a FRITZ!Box's settings",
   'confirm-at-modem': 'A FRITZ!Box wants each change confirmed with its button',
   'upnp-off': "A FRITZ!Box's UPnP status reporting is off",

@@ -159,6 +159,11 @@ export class Home {
     return true;
   }
 
+  /** Looking for firmware again puts the last attempt's failure out of the modem's mind. */
+  searchFirmware(): void {
+    if (this.modem().update === 'failed') this.#change((state) => (state.update = 'none'));
+  }
+
   offerFirmware(version: string | null): void {
     this.#change((state) => (state.modem.offeredFirmware = version));
   }

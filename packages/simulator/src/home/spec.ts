@@ -70,6 +70,8 @@ export interface Timings {
   /** Download and install; the reboot comes on top. */
   firmwareMs: number;
   wifiDropMs: number;
+  /** How long it takes to give a new password to devices other than the phone. */
+  retypeMs: number;
   /** How long 5 GHz channels 52-140 listen for radar before they transmit. */
   radarMs: number;
   lockoutMs: number;
@@ -110,6 +112,7 @@ export const DEFAULT_TIMINGS: Timings = {
   sessionMs: 2000,
   firmwareMs: 60_000,
   wifiDropMs: 6000,
+  retypeMs: 60_000,
   radarMs: 60_000,
   lockoutMs: 60_000,
 };

@@ -1,6 +1,13 @@
 import type { RadioBand, WifiBand, WifiSettings } from '@modem/core';
 import { macAfter, noise } from './noise';
-import { presentCredentials, type NetworkState, type RadioState, type State } from './state';
+import {
+  presentCredentials,
+  schedule,
+  type Known,
+  type NetworkState,
+  type RadioState,
+  type State,
+} from './state';
 import type { NeighbourView, NetworkView, RadioView } from './views';
 
 const CHANNELS: Record<RadioBand, number[]> = {
@@ -41,11 +48,14 @@ export function restartRadios(state: State, backAt: number): void {
 }
 
 /** Tells the present names and passwords to every device that someone looks after. */
-export function tellDevices(state: State): void {
-  const known = presentCredentials(state.networks);
-  for (const device of state.devices) {
+export function tellDevices(
+  state: State,
+  known: Known = presentCredentials(state.networks),
+  devices = state.devices,
+): void {
+  for (const device of devices) {
     const forgotten = device.spec.role === 'phone' && state.faults.has('phone-stays-behind');
-    if (!device.spec.staysBehind && !forgotten) device.known = known;
+    if (!device.spec.staysBehind && !forgotten) device.known = { ...device.known, ...known };
   }
 }
 
@@ -53,8 +63,10 @@ export function applyWifi(state: State, band: WifiBand, settings: WifiSettings):
   const network = state.networks.find((candidate) => candidate.band === band);
   const radio = network && radioOf(state, network.radio);
   if (!network || !radio) throw new RangeError(`this modem has no ${band} network`);
-  network.ssid = settings.ssid ?? network.ssid;
-  network.password = settings.password ?? network.password;
+  const { ssid = network.ssid, password = network.password } = settings;
+  const renamed = ssid !== network.ssid;
+  network.ssid = ssid;
+  if (!state.faults.has('ignores-passphrase')) network.password = password;
   network.security = settings.security ?? network.security;
   network.enabled = settings.enabled ?? network.enabled;
   if (settings.channel === 'auto') {
@@ -64,7 +76,13 @@ export function applyWifi(state: State, band: WifiBand, settings: WifiSettings):
     Object.assign(radio, { autoChannel: false, channel: settings.channel });
   }
   if (band !== 'guest') restartRadios(state, state.settledAt + state.timings.wifiDropMs);
-  tellDevices(state);
+
+  // Whoever sets devices up for a new name types the password that they asked for.
+  if (renamed) return tellDevices(state, { [band]: { ssid, password } });
+  if (settings.password === undefined) return;
+  const phones = state.devices.filter(({ spec }) => spec.role === 'phone');
+  tellDevices(state, { [band]: { ssid, password: network.password } }, phones);
+  schedule(state, state.settledAt + state.timings.retypeMs, () => tellDevices(state));
 }
 
 export function switchRadio(state: State, band: RadioBand, enabled: boolean): void {

@@ -91,11 +91,12 @@ test('after an idle logout, takes a new cookie and token and sends the change on
   link.requests.length = 0;
   await driver.execute({ type: 'restart' });
   expect(paths()).toEqual([
-    'device/control',
+    'online-update/status',
     'webserver/SesTokInfo',
     'user/state-login',
     'user/challenge_login',
     'user/authentication_login',
+    'online-update/status',
     'device/control',
   ]);
   expect(home.counts.restarts).toBe(1);

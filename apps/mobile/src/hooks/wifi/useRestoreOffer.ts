@@ -33,8 +33,11 @@ export function useRestoreOffer(eager: boolean): RestoreOfferState {
   const modems = useStored<Modems>(storageName(id));
   const open = modems !== undefined && !!serial && !sameSerial(modems?.declined, serial);
   const replaced = open && serialsDiffer(modems?.settled, serial);
-  const { data, refetch } = useLineQuery(wifiRoutes.backups, { persist: true, enabled: eager });
-  const backup = open ? backupToOffer(data ?? [], serial) : null;
+  const { data, dataUpdatedAt, refetch } = useLineQuery(wifiRoutes.backups, {
+    persist: true,
+    enabled: eager,
+  });
+  const backup = open ? backupToOffer(data ?? [], serial, dataUpdatedAt) : null;
 
   const firstSight = open && !modems?.settled;
   useEffect(() => {
@@ -46,7 +49,7 @@ export function useRestoreOffer(eager: boolean): RestoreOfferState {
   useEffect(() => {
     if (!replaced) return;
     void refetch({ cancelRefetch: false }).then((answer) => {
-      if (answer.isSuccess && !backupToOffer(answer.data, serial))
+      if (answer.isSuccess && !backupToOffer(answer.data, serial, answer.dataUpdatedAt))
         remember(id, { settled: serial });
     });
   }, [id, serial, replaced, offered, refetch]);

@@ -175,6 +175,7 @@ export function lanDriver(lineId: string): ModemDriver {
         return reading;
       }),
     readPassphrases: () => withDriver(lineId, (driver) => driver.readPassphrases()),
+    firmwareFailure: () => withDriver(lineId, (driver) => driver.firmwareFailure()),
     readBlocked: (mac) => withDriver(lineId, (driver) => driver.readBlocked(mac)),
     execute: (command) => withDriver(lineId, (driver) => driver.execute(command)),
     close: async () => undefined,

@@ -1,6 +1,6 @@
-import { channelMoves, nextOptimiserMs, optimiserBands } from '@modem/core';
+import { channelMoves, channelsOptimised, nextOptimiserMs, optimiserBands } from '@modem/core';
 import type { ManagedWifi, Operation } from '@modem/core';
-import { and, desc, eq, like, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import type { LineRecord } from '../../platform/customers/schema';
 import { readLineState } from '../line-state';
@@ -11,15 +11,15 @@ import { managedWifi } from './schema';
 
 const LISTED = 100;
 
-/** The customer's and the service's, newest first. */
-async function listOptimiseOperations(db: Db, lineId: string): Promise<Operation[]> {
+/** Optimisations, the customer's and the service's, and restores. Newest first. */
+async function listChannelChoices(db: Db, lineId: string): Promise<Operation[]> {
   const { operation, startedAt } = operations;
   // PostgreSQL's JSON operators refuse a document with a NUL or half a character anywhere in it.
-  const isOptimise = like(sql`${operation}::text`, '%"kind":"optimise"%');
+  const choosesChannels = sql`${operation}::text ~ '"kind":"(optimise|restore)"'`;
   const rows = await db
     .select({ operation })
     .from(operations)
-    .where(and(eq(operations.lineId, lineId), isOptimise))
+    .where(and(eq(operations.lineId, lineId), choosesChannels))
     .orderBy(desc(startedAt))
     .limit(LISTED);
   return rows.map((row) => row.operation);
@@ -32,11 +32,8 @@ interface OptimiserState extends ReturnType<typeof optimiserBands> {
 
 export async function readOptimiserState(db: Db, lineId: string): Promise<OptimiserState> {
   const { networks } = (await readLineState(db, lineId)).reading;
-  const past = await listOptimiseOperations(db, lineId);
-  const results = past.flatMap(({ origin, state, result }) =>
-    // The customer's own request hands a channel back even when it stays where it is.
-    origin === 'customer' && state === 'done' ? result.channels : channelMoves(result),
-  );
+  const past = await listChannelChoices(db, lineId);
+  const results = channelsOptimised(past);
   const bands = optimiserBands(networks ?? [], await userChosenChannelBands(db, lineId), results);
   return { ...bands, networksKnown: networks !== null, past };
 }

@@ -12,9 +12,10 @@ import { checked, type Db, type Feature, type Services } from '../../platform';
 import { createOfferReader } from '../firmware/catalogue';
 import { endDueTimers } from './end-timers';
 import { acceptReport, expireLeases, grantLease } from './phone';
-import { findOperation, listOperations, runningOn, supersede } from './records';
+import { findOperation, listOperations, openOperations, runningOn, supersede } from './records';
 import { operations, operationTimers } from './schema';
 import { submitOperation } from './service';
+import { acceptOutcome, settleFromReadings } from './settle';
 import { timersOf } from './timers';
 import { resumeOperations } from './worker';
 
@@ -52,23 +53,26 @@ export const operationsFeature: Feature = (api, services) => {
   api.handle(operationRoutes.list, ({ line, query }) => listOperations(db, line.id, query));
 
   api.handle(operationRoutes.status, async ({ line }) => {
-    const [running, latest, timers, firmware] = await Promise.all([
-      runningOn(db, line.id),
+    const [open, latest, timers, firmware] = await Promise.all([
+      openOperations(db, line.id),
       listOperations(db, line.id, { limit: LATEST }),
       timersOf(db, line.id),
       readOffer(line.id),
     ]);
-    const current = running.map((row) => row.operation);
-    return { operations: mergeOperations(current, latest), timers, firmware };
+    return { operations: mergeOperations(open, latest), timers, firmware };
   });
 
   api.handle(operationRoutes.lease, ({ line, body }) => grantLease(services, line.id, body));
   api.handle(operationRoutes.report, ({ line, body }) => acceptReport(services, line.id, body));
+  api.handle(operationRoutes.settle, ({ line, params, body }) =>
+    acceptOutcome(services, { lineId: line.id, id: params.operationId }, body),
+  );
 
   jobs.every('operations', SWEEP_MS, async () => {
     await expireLeases(services);
     await resumeOperations(services);
     await endDueTimers(services);
+    await settleFromReadings(services);
   });
   jobs.every('prune-operations', 6 * HOUR, async () => {
     const old = lt(operations.startedAt, new Date(clock.now() - KEEP_MS));

@@ -2,6 +2,7 @@
 import {
   ApiError,
   operationHoldMs,
+  outranks,
   summariseRequest,
   takesModemDown,
   timerChange,
@@ -66,7 +67,7 @@ export function acceptReport(
   return withLine(services, lineId, async (work) => {
     const stored = await findOperation(work.tx, { lineId, id: reported.id });
     checkIsPhones(lineId, reported, stored);
-    if (stored && stored.operation.revision >= reported.revision) return;
+    if (stored && !outranks(reported, stored.operation)) return;
     const now = services.clock.now();
     const startedMs = stored?.startedAt.getTime() ?? Math.min(Date.parse(reported.startedAt), now);
     const operation = { ...reported, startedAt: toInstant(startedMs) };

@@ -1,6 +1,8 @@
 import {
   ACTIVITY_PAGE_SIZE,
   ApiError,
+  awaitsEvidence,
+  isConclusive,
   operationConflict,
   operationTopic,
   requestsOverlap,
@@ -9,7 +11,7 @@ import {
   type OperationRecord,
 } from '@modem/core';
 import { jobRecord, supersedeJob, type Job } from '@modem/operations';
-import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { noteRestartAsked } from '../history';
 import { withLineLocked } from '../lines/lock';
@@ -56,6 +58,15 @@ export const runningOn = (db: Db, lineId: string): Promise<OperationRow[]> =>
     .from(operations)
     .where(and(eq(operations.lineId, lineId), isRunning));
 
+/** Those that are running, or whose outcome is in doubt. */
+export async function openOperations(db: Db, lineId: string): Promise<Operation[]> {
+  const rows = await db
+    .select({ operation: operations.operation })
+    .from(operations)
+    .where(and(eq(operations.lineId, lineId), or(isRunning, isNotNull(operations.checkAt))));
+  return rows.map((row) => row.operation);
+}
+
 export async function listOperations(
   db: Db,
   lineId: string,
@@ -76,7 +87,12 @@ export async function listOperations(
   return rows.map((row) => row.operation);
 }
 
-type Columns = Pick<OperationRow, 'dueAt'> & Partial<Pick<OperationRow, 'sealedJob' | 'claim'>>;
+type Columns = Pick<OperationRow, 'dueAt'> &
+  Partial<Pick<OperationRow, 'sealedJob' | 'claim' | 'sealedRecord'>>;
+
+/** The server's own runner needs no help while it is at work. */
+export const mayBeSettled = (operation: Operation): boolean =>
+  awaitsEvidence(operation) && !(operation.route === 'remote' && operation.state === 'running');
 
 export async function writeOperation(
   { services, tx, announcements }: LineWork,
@@ -84,7 +100,8 @@ export async function writeOperation(
   columns: Columns,
 ): Promise<void> {
   const { lineId, id, route, state } = operation;
-  const set = { ...columns, state, operation };
+  const checkAt = mayBeSettled(operation) ? new Date(services.clock.now()) : null;
+  const set = { ...columns, state, operation, checkAt };
   await tx
     .insert(operations)
     .values({ lineId, id, route, startedAt: new Date(operation.startedAt), ...set })
@@ -95,14 +112,16 @@ export async function writeOperation(
 /** Stores an operation's new state with all that follows from it, whoever is carrying it out. */
 export async function recordProgress(
   work: LineWork,
-  record: OperationRecord,
+  record: OperationRecord | Pick<OperationRecord, 'operation'>,
   columns: Columns,
 ): Promise<void> {
   const { services, tx, announcements } = work;
   const { operation } = record;
   const { id, lineId, request, state, stage, sentAt } = operation;
-  await writeOperation(work, operation, columns);
-  await absorbOperation(services, tx, record);
+  const inDoubt = 'changes' in request && 'request' in record && !isConclusive(operation);
+  const sealedRecord = inDoubt ? services.secrets.seal(JSON.stringify(record)) : null;
+  await writeOperation(work, operation, { ...columns, sealedRecord });
+  if ('request' in record) await absorbOperation(services, tx, record);
 
   const ended = state !== 'running';
   if (ended) await settleTimer(tx, operation, services.clock.now());
@@ -110,11 +129,7 @@ export async function recordProgress(
   await noteRestartAsked(tx, lineId, Date.parse(sentAt));
   // A phone announces the end of its own operation.
   if (ended && operation.route === 'remote') {
-    const data = {
-      operationId: id,
-      kind: request.kind,
-      state: state === 'done' ? state : 'failed',
-    };
+    const data = { operationId: id, kind: request.kind, state };
     announcements.push(await services.push.stage(tx, lineId, { kind: 'operation', data }));
   }
 }
@@ -122,7 +137,6 @@ export async function recordProgress(
 export const openJob = ({ secrets }: Services, sealed: string): Job =>
   JSON.parse(secrets.open(sealed));
 
-/** A finished job's passphrases are kept by the Wi-Fi feature alone. */
 export const sealJob = ({ secrets }: Services, job: Job): string | null =>
   job.operation.state === 'running' ? secrets.seal(JSON.stringify(job)) : null;
 

@@ -28,6 +28,9 @@ export const operations = pgTable(
     dueAt: timestamp({ withTimezone: true }).notNull(),
     /** Held for one step. Only its holder can store progress. */
     claim: uuid(),
+    /** While its outcome is in doubt: when to look for evidence again, and the secrets to judge by. */
+    checkAt: timestamp({ withTimezone: true }),
+    sealedRecord: text(),
   },
   (table) => [
     primaryKey({ columns: [table.lineId, table.id] }),
@@ -35,6 +38,9 @@ export const operations = pgTable(
     index()
       .on(table.dueAt)
       .where(sql`${table.state} = 'running'`),
+    index()
+      .on(table.checkAt)
+      .where(sql`${table.checkAt} is not null`),
   ],
 );
 export type OperationRow = typeof operations.$inferSelect;

@@ -42,10 +42,12 @@ export async function settleTimer(tx: Db, operation: Operation, nowMs: number): 
 
   // What may have been switched on must be switched off too.
   if (!applied && state !== 'unknown' && operation.problem !== 'partly-applied') return;
-  const endsAt = new Date(nowMs + durationMs);
+  // One that is settled long after it ended has had its timer since then.
+  const endedMs = Math.min(nowMs, Date.parse(operation.finishedAt ?? ''));
+  const endsAt = new Date(endedMs + durationMs);
   const set = {
     request: undoing(request),
-    setAt: new Date(nowMs),
+    setAt: new Date(endedMs),
     endsAt,
     dueAt: endsAt,
     tries: 0,

@@ -9,6 +9,7 @@ import type { Services } from '../../platform';
 import type { LineRecord } from '../../platform/customers/schema';
 import { findLine, isManaged, remoteDriver } from '../lines/records';
 import { recordReadings } from '../readings';
+import { passphrasesOn } from '../wifi';
 import {
   byKey,
   findOperation,
@@ -101,6 +102,7 @@ async function takeStep(services: Services, key: OperationKey): Promise<number |
     const job = await advanceJob(claimed.job, {
       ...wayToModem(services, claimed.line),
       store: { save: (next) => saveUnder(services, claim, next) },
+      passphrases: () => passphrasesOn(services, db, key.lineId),
       clock,
     });
     await db

@@ -3,15 +3,31 @@ import {
   ApiError,
   backupContentSchema,
   MAX_MANUAL_BACKUPS,
+  SECOND,
+  toBackupContent,
   type BackupContent,
   type BackupReason,
   type WifiBackup,
+  type WifiState,
 } from '@modem/core';
 import { and, desc, eq, inArray } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
+import type { WifiMemory } from './memory';
 import { wifiBackups } from './schema';
 
 const MAX_AUTOMATIC = 20;
+const SAME_TAP_MS = 10 * SECOND;
+
+/** A guest network that is on for a time is saved as off: a restore would bring no timer back. */
+export function backupContent(
+  state: WifiState,
+  { passphrases, guestTimed }: WifiMemory,
+): BackupContent {
+  const networks = state.networks.map((network) =>
+    guestTimed && network.band === 'guest' ? { ...network, enabled: false } : network,
+  );
+  return toBackupContent({ ...state, networks }, passphrases);
+}
 
 /** Newest first. */
 export async function backupsOf(
@@ -60,6 +76,8 @@ export async function storeBackup(
   const repeats = newest && isDeepStrictEqual(backupContentSchema.parse(newest), content);
   const optional = reason === 'after-change' || reason === 'before-replacement';
   if (repeats && optional && newest.reason !== 'before-restore') return newest;
+  const tappedTwice = reason === 'manual' && newest?.reason === 'manual';
+  if (repeats && tappedTwice && atMs - Date.parse(newest.createdAt) < SAME_TAP_MS) return newest;
 
   const automatic = all.filter((backup) => backup.reason !== 'manual');
   if (reason !== 'manual') {

@@ -3,26 +3,22 @@ import {
   mergePassphrases,
   operationIdSchema,
   summariseBackup,
-  toBackupContent,
   wifiRoutes,
 } from '@modem/core';
 import { eq } from 'drizzle-orm';
 import { checked, type Feature } from '../../platform';
 import { withLineLocked } from '../lines/lock';
-import { backupsOf, deleteBackups, storeBackup } from './backups';
-import { readMemory, writeMemory } from './memory';
+import { backupContent, backupsOf, deleteBackups, storeBackup } from './backups';
+import { passphrasesOn, readMemory, writeMemory } from './memory';
 import { backUpOutgoingModem } from './outgoing-modem';
 import { wifiMemory } from './schema';
 
-export { userChosenChannelBands } from './memory';
+export { passphrasesOn, userChosenChannelBands } from './memory';
 
 export const wifiFeature: Feature = (api, services) => {
   const { db, clock } = services;
 
-  api.handle(
-    wifiRoutes.passphrases,
-    async ({ line }) => (await readMemory(services, db, line.id)).passphrases,
-  );
+  api.handle(wifiRoutes.passphrases, ({ line }) => passphrasesOn(services, db, line.id));
 
   api.handle(wifiRoutes.savePassphrases, ({ line, body }) =>
     withLineLocked(db, line.id, async (tx) => {
@@ -33,7 +29,9 @@ export const wifiFeature: Feature = (api, services) => {
   );
 
   api.handle(wifiRoutes.backups, async ({ line }) =>
-    (await backupsOf(services, db, line.id)).map(summariseBackup),
+    (await backupsOf(services, db, line.id)).map((backup, at, all) =>
+      summariseBackup(backup, all[at + 1]),
+    ),
   );
 
   api.handle(wifiRoutes.backup, async ({ line, params }) => {
@@ -50,8 +48,7 @@ export const wifiFeature: Feature = (api, services) => {
       'a backup id is 8 to 48 letters, digits or dashes',
     );
     return withLineLocked(db, line.id, async (tx) => {
-      const { passphrases } = await readMemory(services, tx, line.id);
-      const content = toBackupContent(body, passphrases);
+      const content = backupContent(body, await readMemory(services, tx, line.id));
       if (content.networks.length === 0)
         throw new ApiError('invalid', 'there is no network to back up');
       const backup = { id, lineId: line.id, reason: 'manual', content, atMs: clock.now() } as const;

@@ -6,6 +6,7 @@ import { wifiMemory } from './schema';
 export interface WifiMemory {
   passphrases: WifiPassphrase[];
   chosenChannels: RadioBand[];
+  guestTimed: boolean;
 }
 
 async function findMemory(db: Db, lineId: string) {
@@ -19,10 +20,16 @@ export async function readMemory(
   lineId: string,
 ): Promise<WifiMemory> {
   const row = await findMemory(db, lineId);
-  if (!row) return { passphrases: [], chosenChannels: [] };
+  if (!row) return { passphrases: [], chosenChannels: [], guestTimed: false };
   const passphrases: WifiPassphrase[] = JSON.parse(secrets.open(row.sealedPassphrases));
-  return { passphrases, chosenChannels: row.chosenChannels };
+  return { passphrases, chosenChannels: row.chosenChannels, guestTimed: row.guestTimed };
 }
+
+export const passphrasesOn = async (
+  services: Services,
+  db: Db,
+  lineId: string,
+): Promise<WifiPassphrase[]> => (await readMemory(services, db, lineId)).passphrases;
 
 /** The bands whose channel the customer fixed, which automatic optimisation must leave alone. */
 export const userChosenChannelBands = async (db: Db, lineId: string): Promise<RadioBand[]> =>
@@ -45,10 +52,10 @@ export async function writeMemory(
   { secrets, clock }: Services,
   tx: Db,
   lineId: string,
-  { passphrases, chosenChannels }: WifiMemory,
+  { passphrases, ...rest }: WifiMemory,
 ): Promise<void> {
   const sealedPassphrases = secrets.seal(JSON.stringify(notInFuture(passphrases, clock.now())));
-  const set = { sealedPassphrases, chosenChannels };
+  const set = { sealedPassphrases, ...rest };
   await tx
     .insert(wifiMemory)
     .values({ lineId, ...set })

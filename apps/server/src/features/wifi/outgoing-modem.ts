@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { sameSerial, toBackupContent } from '@modem/core';
+import { sameSerial } from '@modem/core';
 import type { Db, Services } from '../../platform';
 import { readLineState } from '../line-state';
-import { backupsOf, storeBackup } from './backups';
+import { backupContent, backupsOf, storeBackup } from './backups';
 import { readMemory } from './memory';
 
 /** Saves a replaced modem's last known Wi-Fi, for the customer who never made a backup. */
@@ -18,13 +18,12 @@ export async function backUpOutgoingModem(
   // A stand-in modem that was never set up must not take the place of the one before it.
   if (newest && (!sameSerial(newest.serial, modem.serial) || newest.createdAt >= at)) return;
 
-  const { passphrases } = await readMemory(services, tx, lineId);
   const state = { at, model: modem.model, serial: modem.serial, networks, passwords: {} };
   await storeBackup(services, tx, {
     id: randomUUID(),
     lineId,
     reason: 'before-replacement',
-    content: toBackupContent(state, passphrases),
+    content: backupContent(state, await readMemory(services, tx, lineId)),
     atMs: Date.parse(at),
   });
 }

@@ -1,5 +1,5 @@
 import type { BackupReason, RadioBand } from '@modem/core';
-import { bigserial, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core';
+import { bigserial, boolean, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core';
 import { lineReference } from '../../platform/customers/schema';
 
 /** What the modem cannot tell us of its own Wi-Fi. */
@@ -8,6 +8,8 @@ export const wifiMemory = pgTable('wifi_memory', {
   sealedPassphrases: text().notNull(),
   /** The bands whose channel the customer fixed. */
   chosenChannels: text().array().$type<RadioBand[]>().notNull(),
+  /** The guest network was last switched on for a limited time. */
+  guestTimed: boolean().notNull().default(false),
 });
 
 export const wifiBackups = pgTable(

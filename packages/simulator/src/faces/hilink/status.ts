@@ -4,7 +4,7 @@ import type { CellView, LineView, ModemView } from '../../home/views';
 import { bit, FAULT, Refusal, type Reads, type Writes } from './messages';
 import type { HilinkOptions } from './options';
 
-const UPDATE_STAGES = { found: 12, upToDate: 14, downloading: 30 };
+const UPDATE_STAGES = { found: 12, upToDate: 14, failed: 20, downloading: 30 };
 const DIAL_FAILED = 905;
 
 function connectionStatus({ state, online }: LineView): number {
@@ -26,6 +26,7 @@ function figures(prefix: string, cell: CellView | null | undefined): object {
 
 function updateStage({ update, offeredFirmware }: ModemView): number {
   if (update === 'running') return UPDATE_STAGES.downloading;
+  if (update === 'failed') return UPDATE_STAGES.failed;
   return offeredFirmware ? UPDATE_STAGES.found : UPDATE_STAGES.upToDate;
 }
 
@@ -157,7 +158,7 @@ export function systemWrites(home: Home): Writes {
       if (Control !== '1') throw new Refusal(FAULT.badValue);
       home.reboot();
     },
-    'online-update/check-new-version'() {},
+    'online-update/check-new-version': () => home.searchFirmware(),
     'online-update/ack-newversion'() {
       if (!home.updateFirmware()) throw new Refusal(FAULT.busy);
     },
