@@ -34,6 +34,8 @@ const addressRange = z.union(
 export const platformSettings = {
   SECRET_KEY: secretSetting,
   OPERATOR_TOKEN: secretSetting,
+  /** The address at which customers reach this server. */
+  PUBLIC_URL: httpUrlSetting.optional(),
   /** GenieACS's northbound interface. */
   ACS_URL: httpUrlSetting.optional(),
   /** The addresses of reverse proxies whose X-Forwarded-For is believed. */

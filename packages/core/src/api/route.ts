@@ -48,11 +48,14 @@ export type RouteResponse<R extends Route> = R['response'] extends z.ZodType
   ? z.output<R['response']>
   : void;
 
+/** A query whose every field has a default can be left out. */
+type QueryInput<Query> = object extends Query ? { query?: Query } : { query: Query };
+
 /** What a caller supplies: only the pieces that the route has. */
 export type RouteInput<R extends Route> = ([ParamNames<R['path']>] extends [never]
   ? { params?: undefined }
   : { params: RouteParams<R> }) &
-  (R['query'] extends z.ZodType ? { query: z.input<R['query']> } : { query?: undefined }) &
+  (R['query'] extends z.ZodType ? QueryInput<z.input<R['query']>> : { query?: undefined }) &
   (R['body'] extends z.ZodType ? { body: z.input<R['body']> } : { body?: undefined });
 
 export function routeUrl({ path }: Route, params: Record<string, string> = {}): string {

@@ -4,3 +4,4 @@ export * from './metrics';
 export * from './schemas';
 export * from './summary';
 export * from './track';
+export * from './watched';

@@ -132,6 +132,22 @@ function followDrops(track: LineTrack, at: number, found: Interruption[]): LineT
     .slice(-MAX_RECENT_DROPS);
 }
 
+/** Takes in an observation that is newer than the track's last. */
+export function followConnection(track: LineTrack, after: Observation): Omit<TrackStep, 'stats'> {
+  const interruptions = inferInterruptions({ ...track, before: track.last, after });
+  return {
+    interruptions,
+    track: {
+      ...track,
+      firstAt: track.firstAt ?? after.at,
+      last: after,
+      silence: null,
+      open: interruptions.find(({ end }) => end === null) ?? null,
+      drops: followDrops(track, after.at, interruptions),
+    },
+  };
+}
+
 /** Takes in a line's next reading. One that is not newer than the last changes nothing. */
 export function advanceTrack(
   previous: LineTrack,
@@ -144,16 +160,8 @@ export function advanceTrack(
     return { track, stats: [], interruptions: [] };
   }
 
-  const interruptions = inferInterruptions({ ...track, before: track.last, after });
-  const next: LineTrack = {
-    ...track,
-    ...followErrors(track, after.at, reading.line.crcErrors),
-    firstAt: track.firstAt ?? after.at,
-    last: after,
-    silence: null,
-    open: interruptions.find(({ end }) => end === null) ?? null,
-    drops: followDrops(track, after.at, interruptions),
-  };
+  const { track: observed, interruptions } = followConnection(track, after);
+  const next = { ...observed, ...followErrors(track, after.at, reading.line.crcErrors) };
   if (after.at - (track.sampledAt ?? -Infinity) < MIN_SAMPLE_GAP_MS) {
     return { track: next, stats: [], interruptions };
   }

@@ -10,6 +10,9 @@ export const SILENT_AFTER_MS = 12 * MINUTE;
 /** A reading older than this no longer describes the present. */
 export const STALE_AFTER_MS = 16 * MINUTE;
 
+/** A look-up says nothing of DNS after this long, whether it worked or not. */
+export const DNS_RESULT_HOLDS_MS = 2 * MINUTE;
+
 /**
  * `link`: the physical link was lost. `session`: the link held and the Internet session ended.
  * `connection`: one of the two, on a modem that does not tell which. `reboot`: the modem started

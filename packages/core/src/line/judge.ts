@@ -74,6 +74,7 @@ function present(reading: Reading, facts: LineFacts, nowMs: number, isOn: boolea
     repeaters: current('repeaters'),
     facts,
     nowMs,
+    linkLostMs: Date.parse(reading.parts.line?.linkLostAt ?? '') || null,
     isOn,
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { route } from '../api';
 import { readingSchema } from '../modem';
+import { lineFactsSchema } from './facts';
 import { lineSnapshotSchema } from './snapshot';
 
 const MAX_UPLOADED_DEVICES = 1024;
@@ -12,7 +13,7 @@ export const lineRoutes = {
     summary: "The modem's latest readings and the verdict on them",
     query: z.object({
       /**
-       * `watch` answers at once and wakes the modem if its reading is over 30 s old; `now` waits a
+       * `watch` answers at once and wakes the modem if its reading is over 25 s old; `now` waits a
        * few seconds for a new reading; `never` leaves the modem alone.
        */
       wake: z.enum(['watch', 'now', 'never']).default('watch'),
@@ -22,14 +23,20 @@ export const lineRoutes = {
   checkDns: route({
     method: 'POST',
     path: '/lines/:id/dns-check',
-    summary: 'Have the modem look up a name, unless it just has; the verdict takes in the result',
-    response: z.object({ works: z.boolean().nullable() }),
+    summary: 'Have the modem look up a name; the verdict takes in the result',
+    query: z.object({
+      /** `watch` shares a look-up of the last 45 s; `now` only one of the last few seconds. */
+      wake: z.enum(['watch', 'now']).default('watch'),
+    }),
+    /** Both are null when DNS could not be checked. */
+    response: z.object({ works: z.boolean().nullable(), dns: lineFactsSchema.shape.dns }),
     limits: { perMinute: 12 },
   }),
   upload: route({
     method: 'POST',
     path: '/lines/:id/readings',
-    summary: 'Record what a phone read at home, on a line that has no ACS',
+    summary:
+      'Record what a phone read at home; on a line with an ACS, only the drops that it shows',
     body: readingSchema.refine(
       ({ devices }) => (devices?.length ?? 0) <= MAX_UPLOADED_DEVICES,
       `At most ${MAX_UPLOADED_DEVICES} devices`,

@@ -91,5 +91,8 @@ export function updateReading(previous: Reading | null, next: Reading): Reading 
     Object.assign(updated, { [part]: next[part] });
     updated.parts[part] = status;
   }
+  const { observedAt, linkLostAt: earlier } = previous.parts.line ?? {};
+  const linkLostAt = (previous.line?.state ?? 'up') === 'up' ? earlier : observedAt;
+  if (linkLostAt && updated.parts.line) updated.parts.line = { ...updated.parts.line, linkLostAt };
   return updated;
 }

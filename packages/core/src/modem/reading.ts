@@ -38,6 +38,8 @@ const partStatusSchema = z.object({
   observedAt: instantSchema.nullable(),
   /** Why the part is null. */
   absent: z.enum(['unsupported', 'refused', 'unreachable', 'malformed']).nullable(),
+  /** Of the line: when this route last saw its link lost, since few modems give a link's age. */
+  linkLostAt: instantSchema.optional(),
 });
 export type PartStatus = z.infer<typeof partStatusSchema>;
 

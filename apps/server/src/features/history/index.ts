@@ -4,6 +4,7 @@ import { readLineHistory } from './read-history';
 import { pruneLineHistory } from './retention';
 
 export { noteRestartAsked } from './restarts';
+export { recordWatched } from './watched';
 
 export const historyFeature: Feature = (api, services) => {
   const { jobs } = services;

@@ -12,7 +12,7 @@ import {
   type TestFailure,
   type TestResult,
 } from '@modem/core';
-import { and, eq, isNotNull, isNull, lte, ne, or } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, lte, ne, or } from 'drizzle-orm';
 import { z } from 'zod';
 import { checked, type Feature, type Services } from '../../platform';
 import { readLineFacts } from '../line-state';
@@ -60,6 +60,11 @@ async function findTest(
     return { state: 'running', phase: row.phase };
   }
   return { state: 'failed', failure: row.failure ?? 'modem-away' };
+}
+
+export async function isModemTesting({ db, clock }: Services, lineId: string): Promise<boolean> {
+  const running = and(isNotNull(modemTests.phase), gt(modemTests.expiresAt, new Date(clock.now())));
+  return (await db.$count(modemTests, and(eq(modemTests.lineId, lineId), running))) > 0;
 }
 
 /** False while the modem is busy with another test, or if this one has already begun. */

@@ -2,6 +2,7 @@ import { ApiError, lineRoutes, readingTimeMs, SECOND } from '@modem/core';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { readSettings, type Feature } from '../../platform';
+import { recordWatched } from '../history';
 import { createSnapshotReader } from '../line-state/snapshots';
 import { isManaged } from '../lines/records';
 import { collectDueLines } from './collector';
@@ -36,16 +37,13 @@ export const readingsFeature: Feature = (api, services) => {
     return (await readSnapshot(line.id)).body;
   });
 
-  api.handle(lineRoutes.upload, ({ line, body: reading }) => {
-    if (isManaged(services, line)) {
-      throw new ApiError('conflict', "this line's history comes from the ACS", {
-        reason: 'managed',
-      });
-    }
+  api.handle(lineRoutes.upload, async ({ line, body: reading }) => {
     if ((readingTimeMs(reading) ?? 0) > clock.now() + MAX_CLOCK_LEAD_MS) {
       throw new ApiError('invalid', "the reading is dated in the future: check the phone's clock");
     }
-    return recordReadings(services, [{ lineId: line.id, reading }]);
+    // Counters have one source, but a drop counts whoever saw it.
+    if (!isManaged(services, line)) await recordReadings(services, [{ lineId: line.id, reading }]);
+    await recordWatched(services.db, line.id, reading);
   });
 
   for (let lane = 1; acs && lane <= COLLECTORS; lane++) {

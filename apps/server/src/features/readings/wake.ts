@@ -11,7 +11,7 @@ import { lineWakes } from './schema';
 
 /** `gapMs` is the least time between two wakes of one modem, and `waitMs` a caller's patience. */
 export const URGENCIES = {
-  watch: { gapMs: 30 * SECOND, waitMs: 2 * SECOND },
+  watch: { gapMs: 25 * SECOND, waitMs: 2 * SECOND },
   now: { gapMs: 3 * SECOND, waitMs: 5 * SECOND },
 };
 

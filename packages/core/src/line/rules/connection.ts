@@ -1,6 +1,6 @@
 // Whether the line is connected at all, and whether it stays so.
 import { HOUR, MINUTE, SECOND } from '../../time';
-import { recentDrops, STALE_AFTER_MS, type DropCause } from '../facts';
+import { DNS_RESULT_HOLDS_MS, recentDrops, type DropCause } from '../facts';
 import {
   cellLegs,
   figureOf,
@@ -45,7 +45,7 @@ export function isBackFromRestart({ modem, facts: { restartAskedAt }, nowMs }: S
 }
 
 export function connection(situation: Situation): Finding[] {
-  const { line, modem, facts } = situation;
+  const { line, modem, facts, linkLostMs, nowMs } = situation;
   if (!line) return [];
   const evidence = linkHealthFigures(line, facts);
 
@@ -63,8 +63,8 @@ export function connection(situation: Situation): Finding[] {
   }
 
   if (line.online === false) {
-    const starting =
-      (modem?.uptimeS ?? Infinity) < BOOT_GRACE_S || (line.linkUptimeS ?? Infinity) < LINK_GRACE_S;
+    const linkAgeS = line.linkUptimeS ?? (nowMs - (linkLostMs ?? -Infinity)) / SECOND;
+    const starting = (modem?.uptimeS ?? Infinity) < BOOT_GRACE_S || linkAgeS < LINK_GRACE_S;
     if (starting) return fault('connecting');
     return fault(line.state === 'up' ? 'no-session' : 'no-internet', evidence);
   }
@@ -73,7 +73,7 @@ export function connection(situation: Situation): Finding[] {
 
 /** Null where the modem does not say, and has not been made to try lately. */
 export function dnsWorks({ line, facts: { dns }, nowMs }: Situation): boolean | null {
-  const checked = dns && nowMs - Date.parse(dns.at) <= STALE_AFTER_MS ? dns.works : null;
+  const checked = dns && nowMs - Date.parse(dns.at) <= DNS_RESULT_HOLDS_MS ? dns.works : null;
   return line?.dnsWorks ?? checked;
 }
 

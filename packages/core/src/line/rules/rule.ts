@@ -7,6 +7,8 @@ import type { Finding, FindingCode } from '../verdict';
 export interface Situation extends Omit<PartValues, 'voice' | 'usb'> {
   facts: LineFacts;
   nowMs: number;
+  /** When the link was last seen down or training. */
+  linkLostMs: number | null;
   /** The modem answers this phone at home, even if it cannot be read there. */
   isOn: boolean;
 }
