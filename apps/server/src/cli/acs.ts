@@ -1,6 +1,6 @@
 import { systemClock } from '@modem/core';
 import { createHttpTransport } from '@modem/drivers';
-import { createAcsClient, PRESET_NAME } from '@modem/drivers/tr069';
+import { createAcsClient, PRESET_NAME, TAG } from '@modem/drivers/tr069';
 
 export async function installPreset({ url }: { url: string }): Promise<void> {
   if (!URL.canParse(url) || !/^https?:\/\//i.test(url)) {
@@ -8,7 +8,8 @@ export async function installPreset({ url }: { url: string }): Promise<void> {
   }
   await createAcsClient({ url, http: createHttpTransport(), clock: systemClock }).installPreset();
   console.log(
-    `Installed the preset and provision "${PRESET_NAME}". From its next contact, each modem ` +
-      'reports every 5 minutes, and the ACS reads its line, Wi-Fi and devices.',
+    `Installed the presets "${PRESET_NAME}" and "${PRESET_NAME}-interval". They apply to modems ` +
+      `with the tag "${TAG}", which the running server gives to each line's modem. Those report ` +
+      'every 5 minutes, and the ACS reads their line, Wi-Fi and devices.',
   );
 }

@@ -1,20 +1,23 @@
 import { ALL_PARTS, batchesOf, type PartName } from '@modem/core';
-import { storeFirmware, type FirmwareFile } from './commands/firmware';
+import { findFailedDownloads, storeFirmware, type FirmwareFile } from './commands/firmware';
 import { createRemoteDriver, type RemoteDriver } from './driver';
 import { findDevices, ManagedModem } from './managed-modem';
 import { mapDevice, type CachedModem } from './mapping';
 import { CAPABILITY_PATHS } from './mapping/capabilities';
 import { pathsOf } from './mapping/paths';
 import { Nbi, type AcsOptions } from './nbi';
-import { installPreset } from './preset';
+import { installPreset, setTagged } from './preset';
 
 export interface AcsClient {
   /** Wakes no modem, and answers for dead ones too. Ids that the ACS lacks are left out. */
   readCached(ids: readonly string[], parts?: readonly PartName[]): Promise<CachedModem[]>;
   driver(id: string): RemoteDriver;
   storeFirmware(file: FirmwareFile): Promise<void>;
-  /** Makes every modem report every 5 minutes, and refreshes what we read when it does. */
+  /** The modems on which an update of ours has failed, and will be ordered again. */
+  findFailedDownloads(): Promise<string[]>;
+  /** Makes each tagged modem report every 5 minutes, and refreshes what we read when it does. */
   installPreset(): Promise<void>;
+  setTagged(id: string, tagged: boolean): Promise<void>;
 }
 
 /** Keeps a query's address under Node's 16 KiB limit for headers, and its reply to megabytes. */
@@ -35,6 +38,8 @@ export function createAcsClient(options: AcsOptions): AcsClient {
     },
     driver: (id) => createRemoteDriver(new ManagedModem(nbi, id)),
     storeFirmware: (file) => storeFirmware(nbi, file),
+    findFailedDownloads: () => findFailedDownloads(nbi),
     installPreset: () => installPreset(nbi),
+    setTagged: (id, tagged) => setTagged(nbi, id, tagged),
   };
 }

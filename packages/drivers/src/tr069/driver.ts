@@ -9,6 +9,7 @@ import {
   type Reading,
 } from '@modem/core';
 import type { ModemDriver } from '../driver';
+import { COLLECTED_PATHS } from './collected';
 import { readBlockList, setBlocked } from './commands/block';
 import {
   ping,
@@ -18,7 +19,7 @@ import {
   type PingResult,
   type TransferResult,
 } from './commands/diagnostics';
-import { firmwareFailure, installFirmware } from './commands/firmware';
+import { dropFailedDownloads, firmwareFailure, installFirmware } from './commands/firmware';
 import { changeWifi, readPassphrases } from './commands/wifi';
 import type { ManagedModem } from './managed-modem';
 import { mapDevice } from './mapping';
@@ -26,7 +27,6 @@ import { CAPABILITY_PATHS, readCapabilities } from './mapping/capabilities';
 import { readHomeNetwork } from './mapping/devices';
 import { pathsOf } from './mapping/paths';
 import { findWlans } from './mapping/wlans';
-import { COLLECTED_PATHS } from './preset';
 import { TaskFault } from './tasks';
 import { readAt, rows } from './tree';
 
@@ -37,6 +37,8 @@ export interface RemoteDriver extends ModemDriver {
   testDownload(url: string): Promise<TransferResult>;
   testUpload(url: string, bytes: number): Promise<TransferResult>;
   ping(host: string, count?: number): Promise<PingResult>;
+  /** Call it once a failed update has been noted, or the ACS orders it again by itself. */
+  dropFailedDownloads(): Promise<void>;
 }
 
 const DEFAULT_PINGS = 4;
@@ -109,6 +111,7 @@ export function createRemoteDriver(modem: ManagedModem): RemoteDriver {
     testUpload: (url, bytes) => testUpload(modem, url, bytes),
     ping: (host, count = DEFAULT_PINGS) => ping(modem, host, count),
     firmwareFailure: () => firmwareFailure(modem),
+    dropFailedDownloads: () => dropFailedDownloads(modem),
     close: async () => undefined,
   };
 }

@@ -1,4 +1,5 @@
 import { DAY, ModemError, type Clock } from '@modem/core';
+import { DEVICE_TABLES, narrowTables } from './collected';
 import { UPTIME_PATHS } from './mapping/modem';
 import { recoded, unknownDevice, type Nbi } from './nbi';
 import { ancestorsOf, nameRows, rowProbes, stemOf, stemsOf, toProjection } from './projection';
@@ -19,7 +20,7 @@ export const findDevices = (
   ids: readonly string[],
   paths: readonly string[],
 ): Promise<ParameterNode[]> => {
-  const projection = ['_id', '_deviceId', '_lastInform', ...toProjection(paths)];
+  const projection = ['_id', '_deviceId', '_lastInform', '_tags', ...toProjection(paths)];
   return nbi.find('devices', { _id: ids.length === 1 ? `${ids[0]}` : { $in: ids } }, projection);
 };
 
@@ -93,12 +94,14 @@ export class ManagedModem {
     const asked = [...new Set([...UPTIME_PATHS, ...paths])];
     const outline = await this.#outline(asked);
     const wanted = possiblePaths(asked, outline);
-    const parameterNames = (wanted.length ? wanted : UPTIME_PATHS) as [string, ...string[]];
+    const tables = wanted.filter((path) => DEVICE_TABLES.has(path));
+    const leaves = tables.length ? narrowTables(wanted, await this.#find(tables)) : wanted;
+    const parameterNames = (leaves.length ? leaves : UPTIME_PATHS) as [string, ...string[]];
     let askedAt: number | undefined;
     for (let tries = 0; tries < 2; tries += 1) {
       if (tries) await this.clock.sleep(READ_GAP_MS);
       const task = await this.run({ name: 'getParameterValues', parameterNames });
-      const root = await this.#savedValues(task, parameterNames, outline);
+      const root = await this.#savedValues(task, wanted.length ? wanted : UPTIME_PATHS, outline);
       const uptime = UPTIME_PATHS.map((path) => child(root, path)).find(Boolean);
       // Another reader can make the ACS skip the second try too, but what it read is new enough.
       askedAt ??= task.at;

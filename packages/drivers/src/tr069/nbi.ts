@@ -30,7 +30,7 @@ const TIMEOUT_MS = 15 * SECOND;
 const MAX_REPLY_BYTES = 64 * 1024 * 1024;
 
 type Call = Omit<HttpRequest, 'url'> & { path: string; accept: number[] };
-type Filter = Record<string, string | { $in: readonly string[] }>;
+type Filter = Record<string, string | { $in: readonly string[] } | { $regex: string }>;
 
 export class Nbi {
   readonly clock: Clock;
@@ -57,7 +57,7 @@ export class Nbi {
     );
   }
 
-  /** The filter is MongoDB's, so its values are only ever strings to match. */
+  /** The filter is MongoDB's, so only our own constants are ever patterns. */
   async find(
     collection: 'devices' | 'tasks' | 'faults' | 'files',
     filter: Filter,

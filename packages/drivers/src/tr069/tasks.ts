@@ -12,8 +12,10 @@ export type Task = (
   | { name: 'setParameterValues'; parameterValues: Some<Assignment> }
   | { name: 'addObject' | 'deleteObject'; objectName: string }
   | { name: 'reboot' }
-  | { name: 'download'; file: string }
+  | { name: 'provisions'; provisions: Some<[name: string, ...args: ParameterValue[]]> }
 ) & {
+  /** It is not run before this time. */
+  timestamp?: string;
   /** Replaces a task with the same key, such as one that a killed server left behind. */
   uniqueKey?: string;
 };
@@ -24,10 +26,14 @@ export interface QueuedTask {
   at: number;
 }
 
+export type Withdrawal = 'withdrawn' | 'gone' | 'in-session';
+
 const CALL_BACK_MS = 10 * SECOND;
-const GIVE_UP_MS = 55 * SECOND;
+/** A modem that is about to open a session refuses a call, so one refusal proves nothing. */
+const SECOND_CALL_MS = 2 * SECOND;
+const GIVE_UP_MS = 85 * SECOND;
 /** Longer than we wait, so a task that vanishes while we watch was done and did not expire. */
-const EXPIRY_S = 60;
+const EXPIRY_S = 90;
 const FIRST_POLL_MS = 150;
 const SLOWEST_POLL_MS = SECOND;
 
@@ -84,42 +90,88 @@ async function wake(nbi: Nbi, deviceId: string): Promise<boolean> {
 }
 
 /** Also removes the task's fault, which would be retried, and holds its values in clear text. */
-async function withdraw(nbi: Nbi, taskId: string): Promise<'withdrawn' | 'gone' | 'in-session'> {
+export async function withdraw(nbi: Nbi, taskId: string): Promise<Withdrawal> {
   const path = `/tasks/${taskId}`;
   const { status } = await nbi.call({ method: 'DELETE', path, accept: [200, 404, 503] });
   return status === 200 ? 'withdrawn' : status === 404 ? 'gone' : 'in-session';
 }
 
-async function awaitTask(nbi: Nbi, deviceId: string, taskId: string): Promise<void> {
-  const startedAt = nbi.clock.now();
-  const callBackBy = startedAt + ((await wake(nbi, deviceId)) ? CALL_BACK_MS : 0);
-  let wokenAgain = false;
-  let mayHaveRun = false;
-  for (let pause = FIRST_POLL_MS; ; pause = Math.min(pause * 1.5, SLOWEST_POLL_MS)) {
-    const faultId = `${deviceId}:task_${taskId}`;
-    const [fault] = await nbi.find('faults', { _id: faultId }, ['code', 'detail']);
-    const [waiting] = await nbi.find('tasks', { _id: taskId }, ['_id']);
-    if (!fault && !waiting) return;
+export async function taskFault(
+  nbi: Nbi,
+  deviceId: string,
+  taskId: string,
+): Promise<ModemError | null> {
+  const [fault] = await nbi.find('faults', { _id: `${deviceId}:task_${taskId}` }, [
+    'code',
+    'detail',
+  ]);
+  return fault ? faultError(fault) : null;
+}
 
-    const now = nbi.clock.now();
-    const givenUp = now >= startedAt + GIVE_UP_MS;
+/** When the modem's last finished session began, by the ACS's clock. */
+export async function lastSessionAt(nbi: Nbi, deviceId: string): Promise<number | null> {
+  const [device] = await nbi.find('devices', { _id: deviceId }, ['_lastInform']);
+  return toTime(device?._lastInform);
+}
+
+/**
+ * A session takes only the tasks that were queued before it began, and a modem that is in one may
+ * refuse or ignore a call. So the modem is called again when such a session ends. False if the task
+ * was withdrawn just as one ended.
+ */
+async function awaitTask(
+  nbi: Nbi,
+  deviceId: string,
+  taskId: string,
+  giveUpAt: number,
+): Promise<boolean> {
+  const { clock } = nbi;
+  const startedAt = clock.now();
+  let withdrawAt = startedAt;
+  const call = async (): Promise<void> => {
+    if (await wake(nbi, deviceId)) withdrawAt = clock.now() + CALL_BACK_MS;
+  };
+  await call();
+  if (withdrawAt === startedAt) await clock.sleep(SECOND_CALL_MS);
+  let calledAgain = false;
+  let lastSession: number | null | undefined;
+  let mayBeRunning = false;
+
+  for (let pause = FIRST_POLL_MS; ; pause = Math.min(pause * 1.5, SLOWEST_POLL_MS)) {
+    const fault = await taskFault(nbi, deviceId, taskId);
+    const [waiting] = await nbi.find('tasks', { _id: taskId }, ['_id']);
+    if (!fault && !waiting) return true;
+
+    const givenUp = clock.now() >= giveUpAt;
     if (fault) {
-      if ((await withdraw(nbi, taskId)) !== 'in-session' || givenUp) throw faultError(fault);
-    } else if (now >= callBackBy) {
-      const outcome = await withdraw(nbi, taskId);
-      if (outcome === 'withdrawn' && !mayHaveRun) {
-        throw new ModemError('unreachable', 'the modem does not answer the ACS');
+      if ((await withdraw(nbi, taskId)) !== 'in-session' || givenUp) throw fault;
+    } else if (givenUp || clock.now() >= startedAt + SECOND_CALL_MS) {
+      const session = await lastSessionAt(nbi, deviceId);
+      const sessionEnded = calledAgain && session !== lastSession;
+      lastSession = session;
+      if (sessionEnded) {
+        mayBeRunning = false;
+        withdrawAt = clock.now() + SECOND_CALL_MS;
       }
-      if (outcome === 'withdrawn' || givenUp) {
-        throw new ModemError('no-answer', 'the modem did not finish in time');
+      if (!givenUp && (sessionEnded || !calledAgain)) {
+        calledAgain = true;
+        await call();
       }
-      mayHaveRun = true;
-    } else if (!wokenAgain && now >= startedAt + CALL_BACK_MS / 3) {
-      // A modem that was already in a session may have ignored the first call.
-      wokenAgain = true;
-      await wake(nbi, deviceId);
+      if (givenUp || clock.now() >= withdrawAt) {
+        const outcome = await withdraw(nbi, taskId);
+        if (outcome === 'withdrawn') {
+          if ((await lastSessionAt(nbi, deviceId)) !== session) return false;
+          if (!mayBeRunning)
+            throw new ModemError('unreachable', 'the modem does not answer the ACS');
+        }
+        // A session that the ACS never saved may have carried the task out.
+        if (outcome === 'withdrawn' || givenUp) {
+          throw new ModemError('no-answer', 'the modem did not finish in time');
+        }
+        mayBeRunning = true;
+      }
     }
-    await nbi.clock.sleep(pause);
+    await clock.sleep(pause);
   }
 }
 
@@ -129,19 +181,22 @@ async function awaitTask(nbi: Nbi, deviceId: string, taskId: string): Promise<vo
  * The outcome is then looked up, since GenieACS tells it only in a reason phrase.
  */
 export async function runTask(nbi: Nbi, deviceId: string, task: Task): Promise<QueuedTask> {
-  const queued = await queueTask(nbi, deviceId, task).catch(async (error: unknown) => {
-    if (!(error instanceof AcsError) || error.code === 'unreachable') throw error;
-    if (task.uniqueKey) await withdrawByKey(nbi, deviceId, task.uniqueKey).catch(leaveToExpire);
-    throw new AcsError('no-answer', error.message);
-  });
-  try {
-    await awaitTask(nbi, deviceId, queued.id);
-    return queued;
-  } catch (error) {
-    if (!(error instanceof AcsError)) throw error;
-    await withdraw(nbi, queued.id).catch(leaveToExpire);
-    throw new AcsError('no-answer', error.message);
+  const giveUpAt = nbi.clock.now() + GIVE_UP_MS;
+  while (nbi.clock.now() < giveUpAt) {
+    const queued = await queueTask(nbi, deviceId, task).catch(async (error: unknown) => {
+      if (!(error instanceof AcsError) || error.code === 'unreachable') throw error;
+      if (task.uniqueKey) await withdrawByKey(nbi, deviceId, task.uniqueKey).catch(leaveToExpire);
+      throw new AcsError('no-answer', error.message);
+    });
+    try {
+      if (await awaitTask(nbi, deviceId, queued.id, giveUpAt)) return queued;
+    } catch (error) {
+      if (!(error instanceof AcsError)) throw error;
+      await withdraw(nbi, queued.id).catch(leaveToExpire);
+      throw new AcsError('no-answer', error.message);
+    }
   }
+  throw new ModemError('busy', 'the modem is never done talking to the ACS');
 }
 
 /** For a task whose id was lost with the reply. */

@@ -2,7 +2,8 @@ import { readingSchema, toSnapshot } from '@modem/core';
 import { COLLECTED_PATHS, mapDevice, parseDump } from '@modem/drivers/tr069';
 import { describe, expect, it } from 'vitest';
 import { capture, captureNames, noCaptures } from '../../../../test-support/captures.js';
-import { WHOLE_TABLES } from '../../src/tr069/mapping/paths';
+import { DEVICE_TABLES } from '../../src/tr069/collected';
+import { BLOCK_TABLES } from '../../src/tr069/mapping/block-lists';
 import { readDump } from './trees.js';
 
 const NAMES = captureNames('dumps').flatMap((file) => /^(.*)\.csv$/.exec(file)?.[1] ?? []);
@@ -10,8 +11,13 @@ const ACCESS = { GPON: 'fibre', DSL: 'dsl', Ethernet: 'ethernet', WiMAX: 'cellul
 const read = (name) => readDump(capture(`dumps/${name}.csv`));
 
 const asPattern = (path) => path.replaceAll('.', '\\.').replaceAll('*', '\\d+');
+const anyOf = (paths) => `(${paths.map(asPattern).join('|')})`;
+const ROW_LEAVES = [...DEVICE_TABLES].map(
+  ([table, leaves]) => `${asPattern(`${table}.*.`)}(${anyOf(leaves)}|[^.]*(rssi|signalstrength)),`,
+);
 const COLLECTED_ROW = new RegExp(
-  `^(Parameter,|DeviceID\\.|(${COLLECTED_PATHS.map(asPattern).join('|')}),|(${WHOLE_TABLES.map(asPattern).join('|')})\\.)`,
+  `^(Parameter,|DeviceID\\.|${anyOf(COLLECTED_PATHS)},|${anyOf(BLOCK_TABLES)}\\.|${ROW_LEAVES.join('|')})`,
+  'i',
 );
 
 describe.skipIf(noCaptures)('real dumps', () => {

@@ -11,6 +11,7 @@ export const FAULTS = {
   'apps-disabled': "Access for apps is off in a FRITZ!Box's settings",
   'confirm-at-modem': 'A FRITZ!Box wants each change confirmed with its button',
   'upnp-off': "A FRITZ!Box's UPnP status reporting is off",
+  'cannot-be-woken': 'The modem reports to the ACS, but the ACS cannot call it',
   'line-cut': 'The line is cut',
   'line-training': 'The line keeps trying to connect',
   'noisy-line': 'The line is noisy',

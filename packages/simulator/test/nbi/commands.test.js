@@ -27,7 +27,7 @@ describe.each(['TR-181', 'TR-098'])('commands over %s', (dataModel) => {
     expect(home.radios()[0]).toMatchObject({ channel: 11, autoChannel: false });
     expect(home.counts.wifiWrites).toBe(1);
     const held = await Promise.all(['devices', 'tasks', 'faults'].map(list));
-    expect(JSON.stringify(held)).not.toContain('4821');
+    expect(JSON.stringify(held)).not.toContain('secret');
     expect(await driver.readPassphrases()).toEqual({});
   });
 
@@ -37,10 +37,10 @@ describe.each(['TR-181', 'TR-098'])('commands over %s', (dataModel) => {
       if (request.method === 'GET' && home.counts.wifiWrites) home.setFault('line-cut');
     };
     await change(driver, '2.4', { password: PASSWORD });
-    expect(JSON.stringify(await list('devices'))).toContain('4821');
+    expect(JSON.stringify(await list('devices'))).toContain('secret');
     home.setFault('line-cut', false);
     await clock.advance(HOUR);
-    expect(JSON.stringify(await list('devices'))).not.toContain('4821');
+    expect(JSON.stringify(await list('devices'))).not.toContain('secret');
   });
 
   it('writes a value that the stale cache already holds', async () => {
@@ -115,6 +115,28 @@ describe.each(['TR-181', 'TR-098'])('commands over %s', (dataModel) => {
     await clock.advance(MINUTE / 2);
     await driver.read(['modem']);
     expect([home.counts.restarts, await list('tasks')]).toEqual([0, []]);
+  });
+
+  it.each([1, 8, 40])('waits out a session of %d s, and calls again', async (seconds) => {
+    const { home, driver, acs, id, list } = start();
+    acs.holdSession(id, seconds * 1000);
+    await driver.execute({ type: 'restart' });
+    expect([home.counts.restarts, await list('tasks')]).toEqual([1, []]);
+  });
+
+  it('keeps the ACS from ordering a failed download again', async () => {
+    const { home, driver, client, clock, acs, id } = start();
+    await client.storeFirmware({ name: 'new.bin', bytes: new Uint8Array(8), version: '9.0' });
+    home.setFault('firmware-fails');
+    await driver.execute({ type: 'firmware', file: 'new.bin' });
+    const faultsAfter = async (ms) => clock.advance(ms).then(client.findFailedDownloads);
+    expect(await faultsAfter(3 * MINUTE)).toEqual([id]);
+    // Left alone, it is ordered again.
+    expect([await faultsAfter(10 * MINUTE), home.modem().update]).toEqual([[], 'running']);
+    expect(await faultsAfter(3 * MINUTE)).toEqual([id]);
+    acs.holdSession(id, 3000);
+    await driver.dropFailedDownloads();
+    expect([await faultsAfter(HOUR), home.modem().update]).toEqual([[], 'failed']);
   });
 
   it("withdraws a restart whose id was lost with the ACS's reply", async () => {

@@ -11,6 +11,7 @@ import { and, eq, lt, ne } from 'drizzle-orm';
 import { checked, type Db, type Feature, type Services } from '../../platform';
 import { createOfferReader } from '../firmware/catalogue';
 import { endDueTimers } from './end-timers';
+import { dropFailedDownloads } from './failed-downloads';
 import { acceptReport, expireLeases, grantLease } from './phone';
 import { findOperation, listOperations, openOperations, runningOn, supersede } from './records';
 import { operations, operationTimers } from './schema';
@@ -32,7 +33,7 @@ async function dropOldModemsWork(services: Services, tx: Db, lineId: string): Pr
 }
 
 export const operationsFeature: Feature = (api, services) => {
-  const { db, clock, jobs } = services;
+  const { db, clock, jobs, acs } = services;
   const readOffer = createOfferReader(services);
 
   api.handle(operationRoutes.submit, ({ line, params, body }) => {
@@ -74,6 +75,7 @@ export const operationsFeature: Feature = (api, services) => {
     await endDueTimers(services);
     await settleFromReadings(services);
   });
+  if (acs) jobs.every('failed-downloads', 30 * SECOND, () => dropFailedDownloads(db, acs));
   jobs.every('prune-operations', 6 * HOUR, async () => {
     const old = lt(operations.startedAt, new Date(clock.now() - KEEP_MS));
     await db.delete(operations).where(and(old, ne(operations.state, 'running')));

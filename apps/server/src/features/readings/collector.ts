@@ -5,6 +5,7 @@ import { lines } from '../../platform/customers/schema';
 import { noteReports } from '../timeline/reports';
 import { recordReadings } from './record';
 import { collectorTurns } from './schema';
+import { tagNewModems } from './tags';
 
 /** A little under the modems' 5 minutes, so that no report is overwritten unread. */
 const COLLECT_EVERY_MS = 270 * SECOND;
@@ -41,6 +42,7 @@ async function collectBatch(services: Services, turns: Turn[]): Promise<void> {
   const entries = managed.map((turn) => ({ ...turn, ...(byId.get(turn.acsId) ?? unheard) }));
   await recordReadings(services, entries);
   await noteReports(services, entries);
+  if (services.acs && cached) await tagNewModems(services.db, services.acs, cached);
 }
 
 /**

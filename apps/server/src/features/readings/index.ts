@@ -1,4 +1,4 @@
-import { ApiError, lineRoutes, readingTimeMs, SECOND } from '@modem/core';
+import { ApiError, HOUR, lineRoutes, readingTimeMs, SECOND } from '@modem/core';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { readSettings, type Feature } from '../../platform';
@@ -7,7 +7,8 @@ import { createSnapshotReader } from '../line-state/snapshots';
 import { isManaged } from '../lines/records';
 import { collectDueLines } from './collector';
 import { MAX_CLOCK_LEAD_MS, recordReadings } from './record';
-import { lineWakes } from './schema';
+import { collectorTurns, lineWakes } from './schema';
+import { untagDepartedModems } from './tags';
 import { createWake, URGENCIES } from './wake';
 
 export { recordReadings, recordSilence } from './record';
@@ -49,5 +50,10 @@ export const readingsFeature: Feature = (api, services) => {
   for (let lane = 1; acs && lane <= COLLECTORS; lane++) {
     jobs.every(`collect-${lane}`, SWEEP_EVERY_MS, () => collectDueLines(services));
   }
-  onModemReplaced.push((tx, lineId) => tx.delete(lineWakes).where(eq(lineWakes.lineId, lineId)));
+  if (acs) jobs.every('untag-modems', HOUR, () => untagDepartedModems(services.db, acs));
+  onModemReplaced.push(async (tx, lineId) => {
+    await tx.delete(lineWakes).where(eq(lineWakes.lineId, lineId));
+    // The new modem is collected, and so tagged, in the next sweep.
+    await tx.update(collectorTurns).set({ dueAt: 0 }).where(eq(collectorTurns.lineId, lineId));
+  });
 };

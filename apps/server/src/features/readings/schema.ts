@@ -1,4 +1,4 @@
-import { bigint, index, pgTable, timestamp } from 'drizzle-orm/pg-core';
+import { bigint, index, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
 import { lineReference } from '../../platform/customers/schema';
 
 /** When each managed line is next read from the ACS. An instance claims a turn by moving it on. */
@@ -13,3 +13,6 @@ export const lineWakes = pgTable('line_wakes', {
   lineId: lineReference().primaryKey(),
   at: timestamp({ withTimezone: true }).notNull(),
 });
+
+/** The modems that we have tagged on the ACS, kept so that one that leaves its line is untagged. */
+export const taggedModems = pgTable('tagged_modems', { acsId: text().primaryKey() });

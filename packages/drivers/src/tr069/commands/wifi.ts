@@ -4,29 +4,16 @@ import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
 import { NETWORK_PATHS, readPossibleChannels } from '../mapping/networks';
 import {
   disclosedPassphrase,
-  PASSPHRASE_LEAVES,
+  PASSPHRASE_PATHS,
   passphraseLeaf,
   readSecurity,
   SAE_PASSPHRASE,
   securityValues,
 } from '../mapping/security';
-import {
-  ACCESS_POINTS,
-  EXTRA_SSIDS,
-  findWlans,
-  GUEST_SWITCHES,
-  WLAN_CONFIGURATIONS,
-  type Wlan,
-} from '../mapping/wlans';
+import { findWlans, GUEST_SWITCHES, type Wlan } from '../mapping/wlans';
 import { queueTask, type Assignment } from '../tasks';
-import { child, flag, isWritable, under, writableLeaves } from '../tree';
+import { child, flag, isWritable, writableLeaves } from '../tree';
 import { assignAll, assignAny } from './assignments';
-
-const [TR181_PASSPHRASE = '', ...TR098_PASSPHRASES] = PASSPHRASE_LEAVES;
-const PASSPHRASE_PATHS = [
-  ...under(ACCESS_POINTS, TR181_PASSPHRASE, SAE_PASSPHRASE),
-  ...under(WLAN_CONFIGURATIONS, ...TR098_PASSPHRASES, `${EXTRA_SSIDS}.PreSharedKey`),
-];
 
 const refusal = (reason: string): ModemError => new ModemError('rejected', reason);
 

@@ -11,6 +11,13 @@ const HOST_BYTES: CounterLeaves[] = [
   ['WANStats.BytesReceived', 'WANStats.BytesSent'],
   ['X_HW_Stats.BytesReceived', 'X_HW_Stats.BytesSent'],
 ];
+/** All that is read of a host besides its signal. The ACS collects no other leaf. */
+export const HOST_LEAVES = [
+  ...['PhysAddress', 'MACAddress', 'HostName', 'IPAddress', 'Active', 'VendorClassID'],
+  ...['InterfaceType', 'Layer1Interface', 'Layer2Interface', 'X_TP_LanConnType', 'X_TP_ConnIntf'],
+  'X_HW_NegotiatedRate',
+  ...HOST_BYTES.flat(),
+];
 /** The DHCP vendor class of Huawei's repeaters, which may be in no mesh table. */
 const REPEATER_CLASS = 'HWAP';
 const TP_LINK_MEDIA: Record<number, Sighting['link']> = { 0: 'cable', 1: 'wifi' };

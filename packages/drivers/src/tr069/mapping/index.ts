@@ -29,6 +29,7 @@ export interface CachedModem {
   /** `device-bytes` shows only when the devices were among the parts asked for. */
   capabilities: Capability[];
   lastInformAt: string | null;
+  tags: unknown[];
 }
 
 function readWan(root: Branch): { line: LineReading | null; traffic: Traffic | null } {
@@ -83,5 +84,6 @@ export function mapDevice(
     reading,
     capabilities: readCapabilities(root, wlans, values.devices ?? null),
     lastInformAt: informedAt === null ? null : toInstant(informedAt),
+    tags: Array.isArray(device._tags) ? device._tags : [],
   };
 }

@@ -98,6 +98,7 @@ export const MESH_PATHS = [
     ...under(joined(nodes, radios, accessPoints), 'BSSID', 'SSID'),
   ]),
 ];
+export const MESH_NODE_TABLES = TABLES.flatMap(({ nodes }) => /^(.*)\.\*$/.exec(nodes)?.[1] ?? []);
 export const MESH_NODE_PATHS = TABLES.flatMap(({ nodes }) => under(nodes, ...LEAVES.id));
 
 const inside = (branch: Branch, pattern: string): Branch[] =>

@@ -1,10 +1,9 @@
 import type { PartName } from '@modem/core';
 import { TR098, TR181 } from '../tree';
-import { BLOCK_TABLES } from './block-lists';
 import { DEVICE_PATHS, STATION_TABLES } from './devices';
 import { HOST_TABLES } from './hosts';
 import { LINK_PATHS, LINK_STATE_PATHS } from './link';
-import { MESH_NODE_PATHS, MESH_STATION_TABLES } from './mesh';
+import { MESH_NODE_PATHS } from './mesh';
 import { LAN_COUNT, MODEM_PATHS, UPTIME_PATHS } from './modem';
 import { NETWORK_PATHS } from './networks';
 import { USB_PATHS, VOICE_PATHS, VOICE_STATE_PATHS } from './services';
@@ -42,14 +41,6 @@ export const PART_PATHS: Record<PartName, PartPaths> = {
 
 export const pathsOf = (parts: readonly PartName[]): string[] => [
   ...new Set([...UPTIME_PATHS, ...parts.flatMap((part) => PART_PATHS[part].reads)]),
-];
-
-/** The paths that are read with all that is below them. The rest are leaves. */
-export const WHOLE_TABLES = [
-  ...HOST_TABLES,
-  ...STATION_TABLES,
-  ...MESH_STATION_TABLES,
-  ...BLOCK_TABLES,
 ];
 
 /** A table whose rows hold hosts or stations, and the leaf that counts its rows. */

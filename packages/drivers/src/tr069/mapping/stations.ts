@@ -57,6 +57,14 @@ const UP_RATES = ['LastDataUplinkRate', 'X_HW_RxRate', 'RxRate'];
 const NAMES = ['Hostname', 'HostName', 'X_TP_HostName', 'X_TP_StaHostName'];
 const ADDRESSES = ['AssociatedDeviceIPAddress', 'IPAddress', 'IPV4Address', 'IPv4Address'];
 
+/** All that is read of a station besides its signal. The ACS collects no other leaf. */
+export const STATION_LEAVES = [
+  ...['MACAddress', 'AssociatedDeviceMACAddress', 'MAC', 'Active', 'AccessType'],
+  ...['Retransmissions', 'Stats.RetransCount', 'RetransCount', 'Stats.PacketsSent', 'PacketsSent'],
+  ...['LastConnectTime', 'X_HW_Uptime', 'Uptime', 'AssociationTime'],
+  ...[NAMES, ADDRESSES, DOWN_RATES, UP_RATES, ...STATION_BYTES].flat(),
+];
+
 const ofLastHundred = between(1, 100);
 
 /** Most modems leave retries at 0, so 0 is no reading. */

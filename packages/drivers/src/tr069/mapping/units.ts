@@ -17,11 +17,13 @@ export const rcpiAsDbm = reader((value) => {
   return level < 0 ? level : level / 2 - 110;
 });
 
-/** The standard leaf, or else any vendor's: they differ only in prefix and spelling. */
+/** Vendors' leaves for a station's signal differ only in prefix and spelling. */
+export const SIGNAL_NAME = /(rssi|signalstrength)$/i;
+
 export function stationDbm(station: Branch): number | null {
   return (
     dbm(station, 'SignalStrength') ??
-    dbm(station, ...childNames(station.node).filter((name) => /(rssi|signalstrength)$/i.test(name)))
+    dbm(station, ...childNames(station.node).filter((name) => SIGNAL_NAME.test(name)))
   );
 }
 

@@ -13,6 +13,8 @@ export interface Cpe {
   /** Its id as the ACS keeps it, in `_deviceId`. */
   identity(): Record<string, unknown>;
   reachable(): boolean;
+  /** Whether the ACS's connection requests get through to it. */
+  takesCalls(): boolean;
   bootedAt(): number;
   /** All its parameters as they are now, with no dates. */
   tree(): ParameterNode;

@@ -41,6 +41,7 @@ export function createDumpCpe(dump: ParameterNode, clock: Clock): Cpe {
   return {
     identity: () => (isNode(dump._deviceId) ? dump._deviceId : {}),
     reachable: () => clock.now() >= runningAt,
+    takesCalls: () => true,
     bootedAt: () => startedAt,
     tree() {
       const elapsedS = Math.floor((clock.now() - startedAt) / SECOND);

@@ -25,6 +25,7 @@ export function createHomeCpe(home: Home, dataModel?: 'TR-181' | 'TR-098'): Cpe 
       };
     },
     reachable: () => home.acsReachable(),
+    takesCalls: () => !home.hasFault('cannot-be-woken'),
     bootedAt: () => home.modem().bootedAt,
     tree,
     set(assignments) {

@@ -1,6 +1,6 @@
 import type { Clock } from '@modem/core';
 import type { HttpTransport } from '@modem/drivers';
-import { isNode, parseDump } from '@modem/drivers/tr069';
+import { isNode, parseDump, TAG } from '@modem/drivers/tr069';
 import type { Home } from '../../home/home';
 import { connectFace } from '../../lan/connect-face';
 import type { Face } from '../../lan/face';
@@ -15,6 +15,8 @@ export interface HomeOnAcs {
   /** The modem's own by default. */
   dataModel?: 'TR-181' | 'TR-098';
   id?: string;
+  /** Default: ours, without which its reports are not collected. */
+  tags?: string[];
 }
 
 /** A GenieACS with our preset installed. Both `add` calls give the modem's id on it. */
@@ -23,6 +25,8 @@ export interface SimulatedAcs {
   /** Takes the text of a CSV or JSON export. Writes change the dump's values. */
   addDump(text: string): string;
   remove(id: string): void;
+  /** Keeps the modem in a session for so long, during which it refuses calls. */
+  holdSession(id: string, ms: number): void;
   /** For `connectFace` or `serveFace`, to count requests or drop them. */
   face: Face;
   /** Reaches it with no socket, at any address. */
@@ -55,15 +59,16 @@ export function createSimulatedAcs(clock: Clock, saveMs: number = 0): SimulatedA
     return isNode(metadata) ? String(metadata.version) : undefined;
   }
 
-  function add(cpe: Cpe, id: string = deviceId(cpe.identity())): string {
-    state.devices.set(id, new ManagedDevice(id, cpe, clock, versionOf));
+  function add(cpe: Cpe, id: string = deviceId(cpe.identity()), tags: string[] = [TAG]): string {
+    state.devices.set(id, new ManagedDevice(id, cpe, clock, versionOf, new Set(tags)));
     return id;
   }
 
   return {
-    addHome: (home, { dataModel, id } = {}) => add(createHomeCpe(home, dataModel), id),
+    addHome: (home, { dataModel, id, tags } = {}) => add(createHomeCpe(home, dataModel), id, tags),
     addDump: (text) => add(createDumpCpe(parseDump(text), clock)),
     remove: (id) => void state.devices.delete(id),
+    holdSession: (id, ms) => state.devices.get(id)?.holdSession(ms),
     face,
     transport: connectFace(face).http,
     listen: (port) => serveFace(face, { port }),

@@ -1,10 +1,12 @@
-import { toInstant, type Clock } from '@modem/core';
+import { MINUTE, toInstant, type Clock } from '@modem/core';
 import {
   child,
   COLLECTED_PATHS,
   INFORM_INTERVAL_MS,
   rootOf,
+  TAG,
   type ParameterNode,
+  type ParameterValue,
 } from '@modem/drivers/tr069';
 import { refreshCache, select } from './cache';
 import { INVALID_ARGUMENTS, type Assignment, type Cpe, type CwmpFault } from './cpe';
@@ -19,12 +21,16 @@ export interface StoredTask extends ParameterNode {
   parameterNames?: string[];
   parameterValues?: Assignment[];
   objectName?: string;
-  file?: string;
+  provisions?: ParameterValue[][];
 }
 
 const COLLECTED = select(COLLECTED_PATHS);
 const FILE_NOT_FOUND = 9016;
 const FILE_CORRUPTED = 9018;
+const RETRY_DELAY_MS = 5 * MINUTE;
+
+const fileOf = ({ name, file, provisions }: StoredTask): unknown =>
+  name === 'download' ? file : provisions?.find(([kind]) => kind === 'download')?.[2];
 
 /** What the ACS keeps of one modem, and the sessions in which it learns more. */
 export class ManagedDevice {
@@ -36,6 +42,9 @@ export class ManagedDevice {
   #bootedAt = NaN;
   #serial: unknown;
   #download: StoredTask | undefined;
+  /** Downloads that failed after their task had gone, which are ordered again while they have a fault. */
+  readonly #retries = new Map<string, { task: StoredTask; count: number; at: number }>();
+  #busy: { since: number; until: number } | undefined;
   /** What queries still see while a session is being saved. */
   #saving: { before: ParameterNode; until: number } | undefined;
 
@@ -44,6 +53,7 @@ export class ManagedDevice {
     readonly cpe: Cpe,
     private readonly clock: Clock,
     private readonly versionOf: (file: string) => string | undefined,
+    readonly tags: Set<string>,
   ) {
     this.cache = { _id: id, _deviceId: cpe.identity() };
     this.catchUp();
@@ -51,7 +61,17 @@ export class ManagedDevice {
 
   get saved(): ParameterNode {
     const saving = this.#saving;
-    return saving && this.clock.now() < saving.until ? saving.before : this.cache;
+    const cache = saving && this.clock.now() < saving.until ? saving.before : this.cache;
+    return { ...cache, _tags: [...this.tags] };
+  }
+
+  get inSession(): boolean {
+    return this.#busy !== undefined;
+  }
+
+  /** Opens a session that lasts so long, and takes no task that is queued meanwhile. */
+  holdSession(ms: number): void {
+    this.#busy = { since: this.clock.now(), until: this.clock.now() + ms };
   }
 
   /** Hides the session that follows from queries for so long, though its tasks go at once. */
@@ -61,12 +81,17 @@ export class ManagedDevice {
 
   /** Holds the session that a modem opens by itself: after a boot, and every 5 minutes. */
   catchUp(): void {
+    if (this.#busy) {
+      if (this.clock.now() < this.#busy.until) return;
+      this.cache._lastInform = toInstant(this.#busy.since + 1);
+      this.#busy = undefined;
+    }
     const period = Math.floor(this.clock.now() / INFORM_INTERVAL_MS);
     const due = period > this.#informedPeriod || this.cpe.bootedAt() !== this.#bootedAt;
     if (!due && !(this.#download && this.cpe.installFailed())) return;
     if (!this.connect()) return;
     this.#informedPeriod = period;
-    refreshCache(this.cache, this.cpe.tree(), COLLECTED, this.clock.now());
+    if (this.tags.has(TAG)) refreshCache(this.cache, this.cpe.tree(), COLLECTED, this.clock.now());
   }
 
   /** Holds a session and runs the queue. False if the modem cannot reach the ACS. */
@@ -84,12 +109,18 @@ export class ManagedDevice {
     }
     if (this.#download && this.cpe.installFailed()) {
       this.#recordFault(this.#download, { code: FILE_CORRUPTED });
+      const count = this.#retries.get(this.#download._id)?.count ?? 0;
+      const at = this.clock.now() + RETRY_DELAY_MS * 2 ** count;
+      this.#retries.set(this.#download._id, { task: this.#download, count: count + 1, at });
       this.#download = undefined;
+    }
+    for (const { task, at } of this.#retries.values()) {
+      if (at <= this.clock.now() && this.faults.delete(task._id)) this.#run(task);
     }
     let reboots = false;
     for (const task of this.tasks) {
       const expired = task.expiry !== undefined && task.expiry <= now;
-      if (!expired && this.faults.has(task._id)) continue;
+      if (task.timestamp > now || (!expired && this.faults.has(task._id))) continue;
       reboots ||= !expired && task.name === 'reboot';
       const fault = expired ? undefined : this.#run(task);
       if (fault) this.#recordFault(task, fault);
@@ -106,9 +137,10 @@ export class ManagedDevice {
   }
 
   #run(task: StoredTask): CwmpFault | undefined {
-    const { name, objectName = '', parameterNames = [objectName], file = '' } = task;
+    const { name, objectName = '', parameterNames = [objectName] } = task;
+    const file = fileOf(task);
     if (name === 'setParameterValues') return this.#write(task.parameterValues ?? []);
-    if (name === 'download') {
+    if (typeof file === 'string') {
       const version = this.versionOf(file);
       const fault = version === undefined ? { code: FILE_NOT_FOUND } : this.cpe.install(version);
       this.#download = fault ? undefined : task;
@@ -140,9 +172,8 @@ export class ManagedDevice {
 
   #recordFault(task: StoredTask, { code, parameter }: CwmpFault): void {
     const refused = [{ parameterName: parameter, faultCode: '9007' }];
-    const provisions = task.parameterValues?.map((pair) => ['value', ...pair]) ?? [
-      [task.name, task.file],
-    ];
+    const values = task.parameterValues?.map((pair) => ['value', ...pair]);
+    const provisions = task.provisions ?? values ?? [[task.name, task.file]];
     this.faults.set(task._id, {
       _id: `${this.id}:task_${task._id}`,
       device: this.id,

@@ -34,11 +34,17 @@ const TASK_CHECKS = new Map<unknown, (task: ParameterNode) => boolean>([
   ['addObject', namesObject],
   ['deleteObject', namesObject],
   ['reboot', () => true],
+  ['provisions', (task) => filledList(task.provisions)],
   ['download', (task) => typeof task.file === 'string'],
 ]);
 
 const wanted = (condition: unknown): unknown[] =>
   isNode(condition) && Array.isArray(condition.$in) ? condition.$in : [condition];
+
+const matches = (condition: unknown, value: unknown): boolean =>
+  isNode(condition) && typeof condition.$regex === 'string'
+    ? new RegExp(condition.$regex).test(`${value}`)
+    : wanted(condition).includes(value);
 
 export function createNbiFace({ clock, devices, stored, saveMs }: AcsState): Face {
   let taskCount = 0;
@@ -71,7 +77,7 @@ export function createNbiFace({ clock, devices, stored, saveMs }: AcsState): Fac
   function find(collection: string, query: URLSearchParams): FaceReply {
     const filter: ParameterNode = JSON.parse(query.get('query') ?? '{}');
     const found = documents(collection, filter)?.filter((document) =>
-      Object.entries(filter).every(([key, value]) => wanted(value).includes(document[key])),
+      Object.entries(filter).every(([key, value]) => matches(value, document[key])),
     );
     if (!found) return { status: 404, body: '404 Not Found' };
     const projection = query.get('projection');
@@ -82,10 +88,10 @@ export function createNbiFace({ clock, devices, stored, saveMs }: AcsState): Fac
   function queue(device: ManagedDevice, given: ParameterNode): StoredTask {
     const _id = (taskCount += 1).toString(16).padStart(24, '0');
     const task = {
+      timestamp: toInstant(clock.now()),
       ...given,
       _id,
       device: device.id,
-      timestamp: toInstant(clock.now()),
     } as StoredTask;
     if (given.expiry) task.expiry = toInstant(clock.now() + Number(given.expiry) * SECOND);
     const replaced = device.tasks.find(
@@ -97,6 +103,7 @@ export function createNbiFace({ clock, devices, stored, saveMs }: AcsState): Fac
   }
 
   function wake(device: ManagedDevice): boolean {
+    if (device.inSession || !device.cpe.takesCalls()) return false;
     if (saveMs) device.saveSlowly(saveMs);
     return device.connect();
   }
@@ -117,9 +124,18 @@ export function createNbiFace({ clock, devices, stored, saveMs }: AcsState): Fac
   function remove(collection: string, id: string): FaceReply {
     const taskId = id.slice(-24);
     const device = ownerOf(taskId);
+    device?.catchUp();
     const queued = device?.tasks.some(({ _id }) => _id === taskId);
     if (collection === 'tasks' && !queued) return { status: 404, body: 'Task not found' };
+    if (device?.inSession) return { status: 503, body: 'Device is in session' };
     device?.withdraw(taskId);
+    return {};
+  }
+
+  function tag(id: string, name: string, { method }: FaceRequest): FaceReply {
+    const device = devices.get(id);
+    if (!device) return { status: 404, body: 'No such device' };
+    device.tags[method === 'POST' ? 'add' : 'delete'](name);
     return {};
   }
 
@@ -137,12 +153,13 @@ export function createNbiFace({ clock, devices, stored, saveMs }: AcsState): Fac
 
   return (request) => {
     try {
-      const [, collection = '', id, action] = request.path.split('/').map(decodeURIComponent);
+      const [, collection = '', id, action, name] = request.path.split('/').map(decodeURIComponent);
       const { method } = request;
       if (!id) return method === 'GET' ? find(collection, request.query) : { status: 405 };
       if (method === 'POST' && collection === 'devices' && action === 'tasks') {
         return postTask(id, request);
       }
+      if (collection === 'devices' && action === 'tags' && name) return tag(id, name, request);
       if (method === 'DELETE' && /^(tasks|faults)$/.test(collection)) return remove(collection, id);
       return method === 'PUT' ? store(collection, id, request) : { status: 405 };
     } catch (error) {
