@@ -22,6 +22,7 @@ import {
 import { cellSignal, copperNoise, fibreLight, rateAgainstPlan } from './rules/link-quality';
 import { fault, type Rule, type Situation } from './rules/rule';
 import { saturation } from './rules/saturation';
+import { withSetup } from './rules/setup';
 import {
   CHAIN_LINKS,
   FINDING_CODES,
@@ -99,10 +100,10 @@ function find(situation: Situation, reading: Reading): Finding[] {
     return fault('no-recent-reading', [], { since: readAt === null ? null : toInstant(readAt) });
   }
   const unreadable = !isLinkKnown(situation) && line?.online !== false;
-  return [
+  return withSetup(situation, [
     ...RULES.flatMap((rule) => rule(situation)),
     ...(unreadable ? fault('line-unreadable') : []),
-  ];
+  ]);
 }
 
 /** Whether the readings show a link at all. One that cannot be seen is never called fine. */

@@ -4,5 +4,6 @@ export * from './mac';
 export * from './merge';
 export * from './parts';
 export * from './presence';
+export * from './ranges';
 export * from './reading';
 export * from './serial';

@@ -1,5 +1,5 @@
 import { MINUTE } from '../time';
-import type { DeviceReading } from './parts';
+import type { DeviceReading, LineReading } from './parts';
 import { isDeviceOnline } from './presence';
 import { ALL_PARTS, EMPTY_READING, partObservedMs, type PartName, type Reading } from './reading';
 
@@ -36,6 +36,9 @@ function mergeDevices(local: DeviceReading[], remote: DeviceReading[]): DeviceRe
   });
 }
 
+const isSameState = (a: LineReading, b: LineReading): boolean =>
+  a.state === b.state && a.online === b.online && (a.setup ?? null) === (b.setup ?? null);
+
 /** How far the remote reading may lag and still fill in what the local driver cannot read. */
 const MAX_REMOTE_LAG_MS = 11 * MINUTE;
 
@@ -67,9 +70,7 @@ export function mergeReadings(
     merged.modem = { ...fillGaps(local.modem, remote.modem), uptimeS: local.modem.uptimeS };
   }
   if (fillable.has('line') && local.line && remote.line) {
-    const agree =
-      local.line.state === remote.line.state && local.line.online === remote.line.online;
-    if (agree) merged.line = fillGaps(local.line, remote.line);
+    if (isSameState(local.line, remote.line)) merged.line = fillGaps(local.line, remote.line);
   }
   if (fillable.has('devices') && local.devices && remote.devices) {
     merged.devices = mergeDevices(local.devices, remote.devices);

@@ -50,12 +50,32 @@ const cellSignalSchema = z.object({
 });
 export type CellSignal = z.infer<typeof cellSignalSchema>;
 
+/** How a modem is set up, where it is not simply the router on its own line. */
+const lineSetupSchema = z.enum([
+  /** Another router has the line, of which this box sees nothing. */
+  'access-point',
+  /** It has the link, and another router has the Internet session. */
+  'bridge',
+  /** A mobile modem that is online through its network port instead. */
+  'ethernet-wan',
+  /** Online over mobile while its fixed line is dead. The figures are the mobile link's. */
+  'fallback',
+  /** It has IPv6, and no IPv4 address of its own. */
+  'ds-lite',
+  'data-off',
+  'no-sim',
+  'sim-locked',
+]);
+export type LineSetup = z.infer<typeof lineSetupSchema>;
+
 export const lineReadingSchema = z.object({
   access: z.enum(['dsl', 'fibre', 'cellular', 'cable', 'ethernet']).nullable(),
   /** The physical link. */
   state: z.enum(['up', 'training', 'down']).nullable(),
   /** The Internet session on the link. */
   online: flag,
+  /** Missing from readings that 0.1.0 stored or sends. */
+  setup: lineSetupSchema.nullish(),
   /** Sync or link rates, never traffic. On fibre they are nominal, not the customer's speed. */
   downKbps: number,
   upKbps: number,

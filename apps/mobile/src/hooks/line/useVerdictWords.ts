@@ -39,6 +39,11 @@ const STEP_SCREENS = {
   'check-cables': ['help', '/support/diagnose'],
   'check-fibre': ['help', '/support/diagnose'],
   'check-filters': ['help', '/support/diagnose'],
+  'check-sim': ['help', '/support/diagnose'],
+  'unlock-sim': ['help', '/support/diagnose'],
+  'turn-on-data': ['help', '/support/diagnose'],
+  'check-router': ['help', '/support/diagnose'],
+  'avoid-ipv4': null,
   'restart-modem': ['help', '/support/diagnose'],
   'report-fault': ['report', '/support/diagnose'],
   'aim-antenna': ['signal', '/modem/signal'],
@@ -52,6 +57,7 @@ const STEP_SCREENS = {
   'run-tests': ['tests', '/modem/line-tests'],
 } as const satisfies Record<NextStep, readonly [label: string, path: string] | null>;
 
+const UNSEEN: Verdict['code'][] = ['no-recent-reading', 'line-unreadable', 'access-point'];
 const UNHEARD: Verdict['code'][] = ['modem-silent', 'modem-cut-off', 'no-recent-reading'];
 
 export const isInHome = ({ culprit }: Verdict): boolean =>
@@ -67,7 +73,7 @@ const isLineProven = (verdict: Verdict): boolean =>
 function toneOf(verdict: Verdict): Tone {
   if (verdict.culprit === 'none') return 'good';
   if (verdict.code === 'restarting' || verdict.code === 'connecting') return 'accent';
-  if (verdict.code === 'no-recent-reading' || verdict.code === 'line-unreadable') return 'neutral';
+  if (UNSEEN.includes(verdict.code)) return 'neutral';
   if (verdict.code === 'no-internet') return 'bad';
   return isInHome(verdict) || verdict.culprit === 'unknown' ? 'warn' : 'bad';
 }
