@@ -5,11 +5,10 @@ import {
   UNKNOWN_DEVICE,
   type DeviceReading,
 } from '@modem/core';
-import { ifGiven } from '../shared/failures';
+import { firstOf, ifGiven } from '../shared/failures';
 import { toAddress, toCount, toFlag, toHostName, toText } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { MAX_AGE_MS } from './endpoints';
-import { firstOf } from './errors';
 import { deniedEntries, isBlocked, readFilters, writeBlocked } from './mac-filter';
 import { exactText, listIn } from './reply';
 import type { Session } from './session';

@@ -2,16 +2,20 @@ import { MINUTE } from '@modem/core';
 
 /** The endpoints that are read, each with the elements of which a true reply has at least one. */
 export const ENDPOINTS = {
+  'cradle/status-info': ['connectstatus'],
   'device/antenna_type': ['antenna1type', 'antennatype'],
   'device/basic_information': ['devicename', 'productfamily'],
   'device/information': ['DeviceName', 'SoftwareVersion'],
   'device/signal': ['rsrp', 'nrrsrp', 'rssi'],
+  'dialup/mobile-dataswitch': ['dataswitch'],
   'global/module-switch': [],
   'lan/HostInfo': ['Hosts'],
   'monitoring/status': ['ConnectionStatus'],
   'monitoring/traffic-statistics': ['CurrentDownload', 'TotalDownload', 'CurrentDownloadRate'],
   'online-update/status': ['CurrentComponentStatus'],
   'online-update/url-list': ['ComponentList'],
+  'pin/status': ['SimState'],
+  'security/bridgemode': ['bridgemode'],
   'usbprinter/printerlist': [],
   'usbstorage/fsstatus': [],
   'voice/sipaccount': [],

@@ -1,5 +1,4 @@
 import { ModemError, type ModemErrorCode } from '@modem/core';
-import { isIsolated } from '../shared/failures';
 
 const REFUSED = ['login-refused', 'the user name or password is wrong'] as const;
 const TAKEN = ['login-taken', 'another administrator is logged in'] as const;
@@ -41,17 +40,3 @@ export const isFault = (error: unknown, ...faults: string[]): boolean =>
 
 /** The cookie or token was not accepted, so the modem did nothing. */
 export const isStale = (error: unknown): boolean => isFault(error, '125001', '125002', '125003');
-
-/** The first source that answers; if none does, the failure that says the most. */
-export async function firstOf<T>(...sources: (() => Promise<T>)[]): Promise<T> {
-  const failures: ModemError[] = [];
-  for (const source of sources) {
-    try {
-      return await source();
-    } catch (error) {
-      if (!isIsolated(error) || error.code === 'busy') throw error;
-      failures.push(error);
-    }
-  }
-  throw failures.find(({ code }) => code !== 'unsupported') ?? failures[0];
-}

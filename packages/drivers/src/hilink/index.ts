@@ -15,14 +15,13 @@ import { blockDevice, readDevices, toMac } from './devices';
 import { ENDPOINTS, MAX_AGE_MS } from './endpoints';
 import { HilinkFault } from './errors';
 import { firmwareFailure, restart, updateFirmware } from './firmware';
+import { readLine, readPulse } from './line';
 import { isBlocked, readFilters } from './mac-filter';
 import { readNetworks, readPassphrases } from './networks';
 import { readUsb, readVoice } from './services';
 import { Session } from './session';
-import { readLine, readModem, readPulse, readTraffic } from './status';
+import { readModem, readTraffic } from './status';
 import { writeWifi } from './wifi-write';
-
-/** The neighbours of this value are a factory reset (2) and power off (4). */
 
 const notHilink = (): ModemError =>
   new ModemError('malformed', 'what answers at this address is not a HiLink modem');
@@ -49,6 +48,7 @@ async function read(
   brief: boolean,
 ): Promise<Reading> {
   await session.open();
+  session.bePatient();
   const readers = {
     modem: () => readModem(session, brief),
     line: () => readLine(session, brief),

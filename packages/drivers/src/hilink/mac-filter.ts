@@ -1,8 +1,8 @@
 // Blocking: each Wi-Fi network has a list of addresses that it denies, or the only ones it allows.
 import { ModemError, normaliseMac } from '@modem/core';
+import { firstOf } from '../shared/failures';
 import { toFlag, toHostName, toText } from '../shared/values';
 import { xmlList, type XmlElement } from '../shared/xml';
-import { firstOf } from './errors';
 import { listIn } from './reply';
 import type { Session } from './session';
 import { plainPayload } from './wire';

@@ -41,8 +41,8 @@ export async function readNetworks(session: Session): Promise<Network[]> {
       enabled: radioOn === false ? false : toFlag(block.WifiEnable),
       security: securityOf(block),
       securityChoices: securityChoicesOf(block),
-      // WifiBroadcast is left alone: sources disagree on which way round it is.
-      hidden: toFlag(block.WifiHide),
+      // Despite its name, WifiBroadcast is 1 on a hidden network.
+      hidden: toFlag(block.WifiHide) ?? toFlag(block.WifiBroadcast),
       channel: channel || null,
       autoChannel: channel === null ? null : channel === 0,
       possibleChannels: null,

@@ -1,9 +1,8 @@
 // Voice and USB, which many models lack.
 import type { Usb, VoiceAccount } from '@modem/core';
-import { ifGiven } from '../shared/failures';
+import { firstOf, ifGiven } from '../shared/failures';
 import { toFlag, toText } from '../shared/values';
 import { xmlList, type XmlElement } from '../shared/xml';
-import { firstOf } from './errors';
 import type { Session } from './session';
 
 const REGISTRATION: VoiceAccount['state'][] = ['unregistered', 'registering', 'registered'];

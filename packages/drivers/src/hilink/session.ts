@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, ModemError } from '@modem/core';
 import type { LanDriverOptions } from '../driver';
 import { hasCode } from '../shared/failures';
+import { createPatience, SlowReply, type Patience } from '../shared/slow-replies';
 import { toText } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { rsaEncrypt, toRsaKey } from './crypto';
@@ -25,6 +26,8 @@ export class Session {
   private loginState: XmlElement = {};
   private greeted = false;
   private task = 0;
+  private patience: Patience | null = null;
+  private readonly patiently = createPatience(() => this.wire.knock());
   private replacedInTask = -1;
   private readonly replies = new Map<Endpoint, { reply: XmlElement; at: number; task: number }>();
   private readonly refusals = new Map<string, { error: ModemError; until: number }>();
@@ -38,6 +41,12 @@ export class Session {
   beginTask(): void {
     this.task++;
     this.changesSent = 0;
+    this.patience = null;
+  }
+
+  /** For the rest of this task, a reply that is too slow fails only itself. */
+  bePatient(): void {
+    this.patience = this.patiently;
   }
 
   /** Takes the first step of `open`, which needs no credential, ahead of the rest. */
@@ -149,14 +158,19 @@ export class Session {
     if (refusal && refusal.until > clock.now()) throw refusal.error;
     await this.open();
     try {
-      return await this.persist(call);
+      return await this.persist(() => {
+        // A read has no outcome to be unsure of, and one such reply must not fail the other parts.
+        const reply = call().catch((error: unknown) => {
+          throw isFault(error, '-1') ? new ModemError('rejected', (error as Error).message) : error;
+        });
+        return this.patience?.(key, reply) ?? reply;
+      });
     } catch (error) {
       if (hasCode(error, 'unsupported', 'forbidden')) {
         const memory = error.code === 'unsupported' ? UNSUPPORTED_MEMORY_MS : FORBIDDEN_MEMORY_MS;
         this.refusals.set(key, { error, until: clock.now() + memory });
       }
-      // A read has no outcome to be unsure of, and one such reply must not fail the other parts.
-      throw isFault(error, '-1') ? new ModemError('rejected', (error as Error).message) : error;
+      throw error;
     }
   }
 
@@ -168,7 +182,7 @@ export class Session {
       try {
         return await call();
       } catch (error) {
-        if (hasCode(error, 'busy') && waits.length > 0) {
+        if (hasCode(error, 'busy') && !(error instanceof SlowReply) && waits.length > 0) {
           await this.options.clock.sleep(waits.shift()!);
           continue;
         }

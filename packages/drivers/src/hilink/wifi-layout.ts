@@ -1,12 +1,12 @@
 // Where a modem keeps its Wi-Fi settings, which differs between generations of firmware.
 import type { RadioBand } from '@modem/core';
-import { ifGiven, ifSupported } from '../shared/failures';
+import { firstOffered, ifGiven, ifSupported } from '../shared/failures';
 import { toFlag, toNumber, toText } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
 import { MAX_AGE_MS, type Endpoint } from './endpoints';
-import { firstOf } from './errors';
 import { listIn } from './reply';
 import type { Session } from './session';
+import { isEnterprise } from './wifi-security';
 
 /** A reply and the blocks in it. Writing means changing a block and sending the whole back. */
 export interface Sheet {
@@ -72,7 +72,7 @@ async function radiosOf(session: Session, blocks: XmlElement[]): Promise<(number
 }
 
 export function readLayout(session: Session): Promise<Layout> {
-  return firstOf<Layout>(
+  return firstOffered<Layout>(
     async () => {
       const names = await listSheet(session, 'wlan/multi-basic-settings', 'Ssids', 'Ssid');
       const radios = await radiosOf(session, names.blocks);
@@ -82,7 +82,7 @@ export function readLayout(session: Session): Promise<Layout> {
         radio: radios[at] ?? null,
         guest: toFlag(block.wifiisguestnetwork) === true,
       }));
-      return { names, security: null, slots };
+      return { names, security: null, slots: slots.filter(({ block }) => !isEnterprise(block)) };
     },
     async () => {
       const names = await flatSheet(session, 'wlan/basic-settings');
@@ -105,7 +105,7 @@ export const readRadioSwitches = (session: Session): Promise<Sheet | null> =>
 export async function readChannels(session: Session, layout: Layout): Promise<Sheet | null> {
   if (isSingleNetwork(layout)) return layout.names;
   return ifSupported(
-    firstOf(
+    firstOffered(
       () => listSheet(session, 'wlan/multi-security-settings-ex', 'ssids', 'ssid'),
       () => flatSheet(session, 'wlan/basic-settings'),
     ),

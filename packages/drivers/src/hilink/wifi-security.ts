@@ -18,8 +18,14 @@ export function disclosed(value: XmlElement[string]): string | null {
   return secret && !/^\*+$/.test(secret) ? secret : null;
 }
 
+const ENTERPRISE = /enterprise|802|EAP/i;
+
+/** Such a network's users are on someone's login server, so it is not ours to show or change. */
+export const isEnterprise = (block: XmlElement): boolean =>
+  ENTERPRISE.test(toText(block.WifiAuthmode) ?? '');
+
 function securityOfMode(mode: string): Security | null {
-  if (/enterprise|802/i.test(mode)) return null;
+  if (ENTERPRISE.test(mode)) return null;
   if (/WPA3|SAE/i.test(mode)) return /WPA2/i.test(mode) ? 'mixed' : 'WPA3';
   if (/WPA(?!2)|^SHARE$/i.test(mode)) return 'legacy';
   return /WPA2/i.test(mode) ? 'WPA2' : null;

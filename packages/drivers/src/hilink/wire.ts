@@ -1,9 +1,10 @@
 import { ModemError } from '@modem/core';
-import { hasCode, ifGiven } from '../shared/failures';
+import { firstOf, hasCode, ifGiven } from '../shared/failures';
 import { bodyText, type HttpResponse, type HttpTransport } from '../shared/http';
+import { SIGN_OF_LIFE_MS } from '../shared/slow-replies';
 import { toText } from '../shared/values';
 import { buildXml, type XmlElement } from '../shared/xml';
-import { firstOf, HilinkFault, isFault } from './errors';
+import { HilinkFault, isFault } from './errors';
 import { expectKind, homePageToken, parseReply } from './reply';
 
 const MAX_REPLY_BYTES = 1024 * 1024;
@@ -52,6 +53,11 @@ export class Wire {
 
   async get(path: string, marks: readonly string[] = []): Promise<XmlElement> {
     return expectKind(path, this.parse(path, await this.exchange(`api/${path}`)), marks);
+  }
+
+  /** Resolves if anything answers at once. */
+  async knock(): Promise<void> {
+    await this.exchange('api/device/basic_information', {}, undefined, SIGN_OF_LIFE_MS);
   }
 
   /** Spends a token from `takeToken`. */
@@ -118,12 +124,14 @@ export class Wire {
     path: string,
     headers: Record<string, string> = {},
     body?: string,
+    timeoutMs?: number,
   ): Promise<HttpResponse> {
     const reply = await this.http({
       method: body === undefined ? 'GET' : 'POST',
       url: `${this.url.replace(/\/$/, '')}/${path}`,
       headers: { ...headers, ...(this.cookie && { Cookie: `SessionID=${this.cookie}` }) },
       body,
+      timeoutMs,
       maxBytes: MAX_REPLY_BYTES,
     });
     const cookie = /SessionID=([^;,\s]+)/.exec(reply.headers['set-cookie'] ?? '')?.[1];

@@ -1,4 +1,5 @@
 import {
+  dropImpossible,
   EMPTY_READING,
   ModemError,
   toInstant,
@@ -48,5 +49,5 @@ export async function readParts(
     reading.parts[part] = { source: 'local', observedAt, absent };
   }
   if (garbled && parts.every((part) => reading[part] === null)) throw garbled;
-  return reading;
+  return dropImpossible(reading);
 }

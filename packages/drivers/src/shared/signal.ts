@@ -1,15 +1,9 @@
 // Cellular modems give signal figures as text, such as `-95dBm`, `>=30dB` or `&lt;-20dB`.
-import type { CellSignal } from '@modem/core';
+import { ifPossible, type CellSignal, type LineReading } from '@modem/core';
 import { toText } from './values';
 
-/** Modems use values outside these ranges to mean "no reading". */
-const RANGES = {
-  rsrp: [-156, -31],
-  rsrq: [-43, 20],
-  sinr: [-23, 40],
-  rssi: [-120, -20],
-} as const;
-export type SignalField = keyof typeof RANGES;
+const FIGURES = { rsrp: 'rsrpDbm', rsrq: 'rsrqDb', sinr: 'sinrDb' } as const;
+export type SignalField = keyof typeof FIGURES;
 
 export interface SignalValue {
   value: number | null;
@@ -22,16 +16,15 @@ const FIGURE = /^(?:(?:(>|&gt;)|(<|&lt;))=? ?)?([+-]?\d+(?:\.\d+)?) ?(?:dBm?)?$/
 
 export function parseSignal(field: SignalField, raw: unknown): SignalValue {
   const [, above, below, digits] = FIGURE.exec(toText(raw) ?? '') ?? [];
-  const value = Number(digits);
-  const [min, max] = RANGES[field];
-  if (!(value >= min && value <= max)) return { value: null, bound: null };
+  const value = ifPossible(FIGURES[field], Number(digits));
+  if (value === null) return { value, bound: null };
   return { value, bound: above ? 'upper-end' : below ? 'lower-end' : null };
 }
 
-/** The bands in `3` or `20MHz@1700(B3) + 100MHz@647424(N78)`. A bare number is a 4G band. */
-export function parseBands(raw: unknown): string[] {
+/** The bands in `3` or `20MHz@1700(B3) + 100MHz@647424(N78)`. `letter` is that of a bare number. */
+export function parseBands(raw: unknown, letter: 'B' | 'N' = 'B'): string[] {
   const text = toText(raw)?.toUpperCase() ?? '';
-  if (/^[1-9]\d{0,2}$/.test(text)) return [`B${text}`];
+  if (/^[1-9]\d{0,2}$/.test(text)) return [letter + text];
   return [...new Set(text.match(/\b[BN][1-9]\d{0,2}\b/g))];
 }
 
@@ -41,11 +34,18 @@ export function toCellSignal(
   bands: string[],
 ): CellSignal | null {
   const cell: CellSignal = { rsrpDbm: null, rsrqDb: null, sinrDb: null, bands, bounds: {} };
-  const keys = { rsrp: 'rsrpDbm', rsrq: 'rsrqDb', sinr: 'sinrDb' } as const;
   for (const field of ['rsrp', 'rsrq', 'sinr'] as const) {
     const { value, bound } = parseSignal(field, raw[field]);
-    cell[keys[field]] = value;
-    if (bound) cell.bounds[keys[field]] = bound;
+    cell[FIGURES[field]] = value;
+    if (bound) cell.bounds[FIGURES[field]] = bound;
   }
   return (cell.rsrpDbm ?? cell.rsrqDb ?? cell.sinrDb) === null ? null : cell;
+}
+
+/** A line's radio figures from its cells. Only its RSRP shows that a 5G cell is in use. */
+export function toRadio(lte: CellSignal | null, heard: CellSignal | null): Partial<LineReading> {
+  const nr = heard?.rsrpDbm == null ? null : heard;
+  const { rsrpDbm = null, rsrqDb = null, sinrDb = null } = nr ?? lte ?? {};
+  const band = [...(lte?.bands ?? []), ...(nr?.bands ?? [])].join('+') || null;
+  return { lte, nr, rsrpDbm, rsrqDb, sinrDb, band };
 }

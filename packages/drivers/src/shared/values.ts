@@ -22,6 +22,13 @@ export function toAddress(value: unknown): string | null {
   return address === '0.0.0.0' || address === '::' ? null : address;
 }
 
+/** An address that the line could be known by: not a self-assigned or local one, nor a tunnel's end. */
+export function toWanAddress(value: unknown): string | null {
+  const address = toAddress(value)?.replace(/\/\d+$/, '') ?? '';
+  const isAddress = /^([1-9]\d{0,2}(\.\d{1,3}){3}|[23][\da-f]{3}:[\da-f:]+)$/i.test(address);
+  return isAddress && !/^(169\.254\.|192\.0\.0\.)/.test(address) ? address : null;
+}
+
 /** For totals and ages, which are never negative. */
 export function toCount(value: unknown): number | null {
   const count = toNumber(value);

@@ -21,7 +21,12 @@ const builder = new XMLBuilder({ ignoreAttributes: false, suppressBooleanAttribu
 /** Parses a reply, or fails as `malformed` with a message that names `what` and the cause. */
 export function parseXml(text: string, what: string): XmlElement {
   const fail = (cause: string) => new ModemError('malformed', `${what} ${cause}`);
-  const xml = text.trim();
+  // Some firmware leaves the `&` in a device's name unescaped.
+  const xml = text
+    .trim()
+    .replace(/<!\[CDATA\[.*?(?:\]\]>|$)|&(?!#?\w{1,8};)/gs, (found) =>
+      found === '&' ? '&amp;' : found,
+    );
   if (!xml) throw fail('is empty');
   if (/<!doctype html|<html[\s>]/i.test(xml.slice(0, 500))) throw fail('is an HTML page, not XML');
   if (!xml.startsWith('<')) throw fail('is not XML');

@@ -1,7 +1,8 @@
-import { ModemError, type ModemErrorCode, type ModemIdentity } from '@modem/core';
+import { MINUTE, ModemError, type ModemErrorCode, type ModemIdentity } from '@modem/core';
 import type { LanDriverOptions } from '../driver';
 import { ifGiven } from '../shared/failures';
 import { bodyText, type HttpRequest, type HttpResponse } from '../shared/http';
+import { createPatience, SIGN_OF_LIFE_MS, SlowReply, type Patience } from '../shared/slow-replies';
 import { onModem, parseActions, parseDescription } from './description';
 import type { Description, Service } from './description';
 import { createLogin, type Login } from './login';
@@ -22,6 +23,10 @@ const UNIVERSAL_ACTIONS = new Set([
 export class Box {
   private readonly memo: Memo;
   private readonly login: Login;
+  private readonly patiently: Patience = createPatience(() =>
+    this.confirmSameModem(SIGN_OF_LIFE_MS),
+  );
+  private readonly slowUntil = new Map<string, number>();
   private description: Description | null = null;
   /** The connection or the login was lost, so another network's modem may be answering now. */
   private inDoubt = false;
@@ -62,7 +67,10 @@ export class Box {
     await this.describe();
     const { services } = await this.memo.get('gateway', SETTLED_MS, async () => {
       const what = 'the UPnP description';
-      return parseDescription(await this.download('/igddesc.xml', what), what);
+      return parseDescription(
+        await this.patiently(what, this.download('/igddesc.xml', what)),
+        what,
+      );
     });
     return required(services, name);
   }
@@ -78,10 +86,25 @@ export class Box {
     { args, maxAgeMs = 0 }: { args?: Call['args']; maxAgeMs?: number } = {},
   ): Promise<Fields> {
     const service = typeof from === 'string' ? await this.service(from) : from;
-    if (args) return this.perform({ service, action, args });
-    return this.memo.get(`${service.type}#${action}`, maxAgeMs, () =>
-      this.perform({ service, action }),
-    );
+    const ask = () => this.patiently(action, this.perform({ service, action, args }));
+    return args ? ask() : this.memo.get(`${service.type}#${action}`, maxAgeMs, ask);
+  }
+
+  /** Like `read`, but no answer fails at once, with no check on whether the modem is just slow. */
+  async poll(name: string, action: string): Promise<Fields> {
+    const service = await this.service(name);
+    return this.memo.get(`${service.type}#${action}`, 0, () => this.perform({ service, action }));
+  }
+
+  /** Downloads a list. One that was too slow is let be for a while, or it would hold up each read. */
+  readFile(path: string, what: string): Promise<string> {
+    if (this.options.clock.now() < (this.slowUntil.get(what) ?? 0)) {
+      return Promise.reject(new SlowReply(what));
+    }
+    return this.patiently(what, this.download(path, what)).catch((error: unknown) => {
+      if (error instanceof SlowReply) this.slowUntil.set(what, this.options.clock.now() + MINUTE);
+      throw error;
+    });
   }
 
   /** Calls an action that may change something, after which that service is asked afresh. */
@@ -117,12 +140,14 @@ export class Box {
     return actions.every((action) => listed?.has(action));
   }
 
-  async download(
+  private async download(
     path: string,
     what: string,
     ifMissing: ModemErrorCode = 'unsupported',
+    timeoutMs?: number,
   ): Promise<string> {
-    const response = await this.send({ method: 'GET', url: onModem(this.options.url, path) });
+    const url = onModem(this.options.url, path);
+    const response = await this.send({ method: 'GET', url, timeoutMs });
     if (response.status === 200) return bodyText(response);
     const code = response.status === 404 ? ifMissing : 'malformed';
     throw new ModemError(code, `${what} is not there (HTTP ${response.status})`);
@@ -135,14 +160,14 @@ export class Box {
     return description;
   }
 
-  private async fetchDescription(): Promise<Description> {
+  private async fetchDescription(timeoutMs?: number): Promise<Description> {
     const what = 'the TR-064 description';
-    const text = await this.download('/tr64desc.xml', what, 'malformed');
+    const text = await this.download('/tr64desc.xml', what, 'malformed', timeoutMs);
     return parseDescription(text, what);
   }
 
-  private async confirmSameModem(): Promise<void> {
-    const found = await ifGiven(this.fetchDescription());
+  private async confirmSameModem(timeoutMs?: number): Promise<void> {
+    const found = await ifGiven(this.fetchDescription(timeoutMs));
     const known = this.description?.identity;
     if (!found || found.identity.mac !== known?.mac || found.identity.serial !== known.serial) {
       throw new ModemError('unreachable', 'something other than the modem answers at its address');

@@ -37,8 +37,8 @@ export async function firmwareFailure(box: Box): Promise<string | null> {
 
 export async function planRestart(box: Box): Promise<Call[]> {
   // Logging in first means that a failure to do so is known to have restarted nothing.
-  await ifGiven(box.read('DeviceInfo', 'GetInfo'));
-  refuseWhileUpdating(await ifGiven(box.read('UserInterface', 'GetInfo')));
+  await ifGiven(box.poll('DeviceInfo', 'GetInfo'));
+  refuseWhileUpdating(await ifGiven(box.poll('UserInterface', 'GetInfo')));
   return [{ service: await box.service('DeviceConfig'), action: 'Reboot' }];
 }
 

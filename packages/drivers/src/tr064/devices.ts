@@ -3,7 +3,7 @@ import { ifGiven } from '../shared/failures';
 import { toNumber } from '../shared/values';
 import type { Box } from './box';
 import { toBand, mbpsAsKbps } from './figures';
-import { byMac, isRepeater, type HomeLists } from './hosts';
+import { byMac, isRepeater, type HomeLists, type Host } from './hosts';
 import { readList, type ListSource } from './lists';
 import { SETTLED_MS } from './memo';
 import type { MeshNode } from './mesh';
@@ -47,20 +47,29 @@ async function addStationFigures(box: Box, devices: DeviceReading[]): Promise<vo
       const radio = station.AssociatedDeviceChannel
         ? { X_FrequencyBand: station.X_FrequencyBand, Channel: station.AssociatedDeviceChannel }
         : await ifGiven(box.read(service, 'GetInfo', { maxAgeMs: SETTLED_MS }));
-      const percent = toNumber(station.X_SignalStrength);
       device.link = 'wifi';
       device.band ??= toBand(radio?.X_FrequencyBand, radio?.Channel);
-      device.signalPercent = percent !== null && percent > 0 && percent <= 100 ? percent : null;
+      device.signalPercent = toNumber(station.X_SignalStrength);
       device.linkDownKbps ??= mbpsAsKbps(station.X_Speed);
     }
   }
+}
+
+/** Each link of a Wi-Fi 7 device can be listed as a host, with no address or with the same one. */
+function withoutSpareLinks(hosts: Host[], nodes: Map<string, MeshNode>): Host[] {
+  const devices = new Map(hosts.map(({ device }) => [device.mac, device]));
+  return hosts.filter(({ device }) => {
+    const twins = (nodes.get(device.mac)?.macs ?? []).flatMap((mac) => devices.get(mac) ?? []);
+    const first = twins.find(({ active, ip }) => active && ip && ip === (device.ip ?? ip));
+    return (first ?? device) === device;
+  });
 }
 
 export async function readDevices(box: Box, lists: HomeLists): Promise<DeviceReading[]> {
   const hosts = await lists.hosts();
   const nodes = byMac((await ifGiven(lists.mesh())) ?? []);
   const ownMac = (await box.describe()).identity.mac;
-  const devices = hosts
+  const devices = withoutSpareLinks(hosts, nodes)
     .filter((host) => host.device.mac !== ownMac && !isRepeater(host))
     .filter(({ device }) => (nodes.get(device.mac)?.role ?? 'device') === 'device')
     .map(({ device }) => placeInMesh({ ...device }, nodes.get(device.mac)));

@@ -1,10 +1,9 @@
-import { orNull } from '@modem/core';
-import { hasCode } from '../shared/failures';
+import { orNull, type ModemError } from '@modem/core';
+import { isIsolated } from '../shared/failures';
 import { SoapFault } from './soap';
 
-/** Null if this modem does not have it, or not for this user. */
-export const ifAllowed = <T>(answer: Promise<T>): Promise<T | null> =>
-  orNull(answer, (error) => hasCode(error, 'unsupported', 'forbidden'));
+/** A failure of one request that asking again would not mend. */
+export const isLasting = (error: ModemError): boolean => isIsolated(error) && error.code !== 'busy';
 
 /** Null if a list has no such entry: faults 713 and 714. */
 export const ifListed = <T>(answer: Promise<T>): Promise<T | null> =>

@@ -7,10 +7,9 @@ export function toPositive(value: unknown, unit: number = 1): number | null {
   return number !== null && number > 0 ? number / unit : null;
 }
 
-/** Signal levels are negative. 0 and 255 both mean that there is no reading. */
-export function toDbm(value: unknown): number | null {
+export function toScaled(value: unknown, unit: number): number | null {
   const number = toNumber(value);
-  return number !== null && number < 0 && number > -160 ? number : null;
+  return number === null ? null : number / unit;
 }
 
 export function toIpv4(value: unknown): string | null {

@@ -1,9 +1,9 @@
-import { ModemError } from '@modem/core';
-import { ifGiven } from '../shared/failures';
+import { ModemError, orNull } from '@modem/core';
+import { firstOf, hasCode } from '../shared/failures';
 import { toNumber, toText } from '../shared/values';
 import { parseXml, xmlList } from '../shared/xml';
 import type { Box } from './box';
-import { ifAllowed, ifListed } from './failures';
+import { ifListed } from './failures';
 import type { Service } from './description';
 import { SETTLED_MS } from './memo';
 import { toFields, type Fields } from './soap';
@@ -20,9 +20,12 @@ export async function readFile<T>(
   const load = async (maxAgeMs: number): Promise<T> => {
     const path = toText(Object.values(await box.read(service, action, { maxAgeMs }))[0]);
     if (!path) throw new ModemError('unsupported', `${action} gave no path`);
-    return parse(await box.download(path, `the file from ${action}`));
+    return parse(await box.readFile(path, `the file from ${action}`));
   };
-  return (await ifGiven(load(SETTLED_MS))) ?? load(0);
+  const known = await orNull(load(SETTLED_MS), (error) =>
+    hasCode(error, 'unsupported', 'malformed'),
+  );
+  return known ?? load(0);
 }
 
 /** A list that newer firmware gives as one file, and older firmware entry by entry. */
@@ -46,9 +49,14 @@ async function readEntries(box: Box, service: Service, source: ListSource): Prom
     throw new ModemError('malformed', `${source.what} gives no length of up to ${MAX_ENTRIES}`);
   }
   const entries: Fields[] = [];
-  while (entries.length < count) {
-    const args = { [source.indexArgument]: entries.length };
-    const entry = await ifListed(box.read(service, source.entryAction, { args }));
+  for (let index = 0; index < count; index++) {
+    const args = { [source.indexArgument]: index };
+    const asked = ifListed(box.read(service, source.entryAction, { args }));
+    // An entry that cannot be read is blank, and so stands for no device.
+    const entry = await asked.catch((error: unknown) => {
+      if (hasCode(error, 'malformed')) return {};
+      throw error;
+    });
     // The list can shrink while it is read.
     if (!entry) break;
     entries.push(entry);
@@ -56,7 +64,8 @@ async function readEntries(box: Box, service: Service, source: ListSource): Prom
   return entries;
 }
 
-export async function readList(box: Box, service: Service, source: ListSource): Promise<Fields[]> {
-  const file = readFile(box, service, source.pathAction, (xml) => parseItems(xml, source.what));
-  return (await ifAllowed(file)) ?? readEntries(box, service, source);
-}
+export const readList = (box: Box, service: Service, source: ListSource): Promise<Fields[]> =>
+  firstOf(
+    () => readFile(box, service, source.pathAction, (xml) => parseItems(xml, source.what)),
+    () => readEntries(box, service, source),
+  );

@@ -1,8 +1,8 @@
-import { ModemError, normaliseMac, type RadioBand } from '@modem/core';
+import { ifPossible, ModemError, normaliseMac, type RadioBand } from '@modem/core';
 import { z } from 'zod';
 import { parseJson } from '../shared/json';
-import { toText } from '../shared/values';
-import { lookUp, toDbm, toPositive } from './figures';
+import { toNumber, toText } from '../shared/values';
+import { lookUp, toPositive } from './figures';
 
 const figure = z.unknown().optional();
 const text = z.string().nullish();
@@ -33,7 +33,8 @@ const nodeSchema = z.object({
   mesh_role: text,
   node_interfaces: z.array(interfaceSchema).default([]),
 });
-const meshSchema = z.object({ nodes: z.array(nodeSchema) });
+/** A node that cannot be read loses only itself. */
+const meshSchema = z.object({ nodes: z.array(nodeSchema.nullable().catch(null)) });
 type RawNode = z.infer<typeof nodeSchema>;
 
 /** A node's own link towards the modem. */
@@ -66,11 +67,13 @@ interface Hop {
 const MEDIA: Record<string, Uplink['medium']> = { WLAN: 'wifi', LAN: 'cable', PLC: 'cable' };
 const BANDS: Record<string, RadioBand> = { '2G': '2.4', '5G': '5', '6G': '6' };
 
+const toDbm = (level: unknown): number | null => ifPossible('rssiDbm', toNumber(level));
+
 function parseNodes(json: string): RawNode[] {
   const mesh = meshSchema.safeParse(parseJson(json, 'the mesh list'));
   if (!mesh.success)
     throw new ModemError('malformed', 'the mesh list is JSON, but not a list of nodes');
-  return mesh.data.nodes;
+  return mesh.data.nodes.filter((node) => node !== null);
 }
 
 /** Each connected link as a hop in both directions, since either end may be the upstream one. */

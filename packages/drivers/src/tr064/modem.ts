@@ -1,11 +1,13 @@
-import type { ModemInfo } from '@modem/core';
+import { orNull, type ModemInfo } from '@modem/core';
 import { ifGiven } from '../shared/failures';
 import { toFlag, toNumber, toText } from '../shared/values';
 import type { Box } from './box';
 import { SETTLED_MS } from './memo';
 
 export async function readModem(box: Box): Promise<ModemInfo> {
-  const info = await box.read('DeviceInfo', 'GetInfo');
+  // The description tells the model and the firmware to a user who may not ask for more.
+  const info =
+    (await orNull(box.read('DeviceInfo', 'GetInfo'), ({ code }) => code === 'forbidden')) ?? {};
   const update = await ifGiven(box.read('UserInterface', 'GetInfo', { maxAgeMs: SETTLED_MS }));
   const { identity, firmware } = await box.describe();
   return {

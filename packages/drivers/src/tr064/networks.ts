@@ -1,9 +1,10 @@
-import { normaliseMac, securityChoiceSchema } from '@modem/core';
-import type { Network, Security, SecurityChoice } from '@modem/core';
+import { normaliseMac, orNull, securityChoiceSchema } from '@modem/core';
+import type { ModemError, Network, Security, SecurityChoice } from '@modem/core';
 import { ifGiven, ifSupported } from '../shared/failures';
 import { toFlag, toText } from '../shared/values';
 import type { Box } from './box';
 import type { Service } from './description';
+import { isLasting } from './failures';
 import { lookUp, toBand, toPositive } from './figures';
 import { SETTLED_MS } from './memo';
 import type { Fields } from './soap';
@@ -107,16 +108,27 @@ export async function readNetworks(box: Box): Promise<Network[] | null> {
   if (services.length === 0) return null;
   const guest = await findGuest(box);
   const networks: Network[] = [];
+  let failure: ModemError | undefined;
   for (const service of services) {
-    const network = await readNetwork(box, service, service.type === guest?.type);
+    const network = await orNull(
+      readNetwork(box, service, service.type === guest?.type),
+      (error) => {
+        failure = error;
+        return isLasting(error);
+      },
+    );
     if (!network) continue;
-    networks.push({ ...network, main: networks.every(({ band }) => band !== network.band) });
+    // After a network that could not be read, one on 5 GHz may be that band's second.
+    const isDoubtful = network.band === '5' && !!failure && service !== services[1];
+    const main = !isDoubtful && networks.every(({ band }) => band !== network.band);
+    networks.push({ ...network, main });
   }
+  if (failure && networks.length === 0) throw failure;
   return networks;
 }
 
 export async function readPassphrase(box: Box, service: Service): Promise<string | null> {
-  return (await ifGiven(box.read(service, 'GetSecurityKeys')))?.KeyPassphrase || null;
+  return (await orNull(box.read(service, 'GetSecurityKeys'), isLasting))?.KeyPassphrase || null;
 }
 
 export async function readPassphrases(box: Box): Promise<Record<string, string>> {

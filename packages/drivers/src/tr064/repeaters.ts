@@ -36,12 +36,14 @@ function repeaterOfHost({ device, model }: Host): Repeater {
 
 /** The mesh's repeaters, and any that only the host list knows: unpaired or long switched off. */
 export async function readRepeaters(lists: HomeLists): Promise<Repeater[]> {
-  const mesh = await ifSupported(lists.mesh());
+  const mesh = await ifGiven(lists.mesh());
   const meshed = mesh?.filter((node) => node.role === 'repeater') ?? [];
   // Without addresses, a host cannot be told from a repeater that is already listed.
   if (meshed.some((node) => node.macs.length === 0)) return meshed.map(repeaterOfNode);
   const known = byMac(meshed);
-  const hosts = await (mesh ? ifGiven(lists.hosts()) : lists.hosts());
+  const hosts = await ifGiven(lists.hosts());
   const others = (hosts ?? []).filter((host) => isRepeater(host) && !known.has(host.device.mac));
+  // The host list does not show every kind of repeater, so it cannot prove that there is none.
+  if (!mesh && others.length === 0) await ifSupported(lists.mesh()).then(lists.hosts);
   return [...meshed.map(repeaterOfNode), ...others.map(repeaterOfHost)];
 }

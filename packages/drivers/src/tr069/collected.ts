@@ -7,6 +7,7 @@ import { STATION_TABLES } from './mapping/devices';
 import { TESTS } from './mapping/diagnostics';
 import { HOST_LEAVES, HOST_TABLES } from './mapping/hosts';
 import { MESH_NODE_TABLES, MESH_STATION_TABLES } from './mapping/mesh';
+import { MULTI_LINK_TABLES } from './mapping/multi-link';
 import { pathsOf } from './mapping/paths';
 import { STATION_LEAVES } from './mapping/stations';
 import { SIGNAL_NAME } from './mapping/units';
@@ -44,19 +45,20 @@ export const CHANGING_TABLES = [
   ...DEVICE_TABLES.keys(),
   ...BLOCK_TABLES,
   ...MESH_NODE_TABLES,
+  ...MULTI_LINK_TABLES,
   `${TR181}.USB.USBHosts.Host.*.Device`,
 ];
 
 /** What a modem is, and how it is put together. Any other leaf is read in each report. */
 const LASTING = new RegExp(
   [
-    /DeviceInfo\.(Manufacturer|ModelName|ProductClass|SerialNumber)/,
+    /DeviceInfo\.(Manufacturer|ModelName|ProductClass|SerialNumber|Description)/,
     /(LANHostConfigManagement|LANEthernetInterfaceConfig\.\*|Ethernet\.Link\.\*)\.MACAddress/,
     /(LANDevice|AccessPoint|LANWLANConfiguration)NumberOfEntries/,
     /\.(Name|Alias|SSIDReference|BSSID|Upstream|ModesSupported|PossibleChannels|Standard)/,
     /(FrequencyBands?|RFBand|X_TP_Band|OperatingClassProfile\.\*\.Class)/,
-    /(ServiceList|SERVICELIST|X_TP_ServiceType|X_TP_ConnType|X_TP_APType)/,
-    /(SSID|Ethernet\.\w+)\.\*\.LowerLayers/,
+    /(ServiceList|SERVICELIST|X_TP_ServiceType|X_TP_ConnType|X_TP_APType|MultiAPType|BssHotSpot)/,
+    /(SSID|PPP\.Interface|Ethernet\.\w+)\.\*\.LowerLayers/,
     /(RegistrarServer|ProxyServer)/,
   ]
     .map(({ source }) => `${source}$`)

@@ -1,7 +1,7 @@
 // GenieACS keeps a modem as nested objects. Keys that start with `_` are attributes, and the rest
 // are children. Nothing about a tree is trusted: any key may be missing or of another type.
-import { normaliseMac } from '@modem/core';
-import { toAddress, toFlag, toNumber, toText } from '../shared/values';
+import { FIGURE_RANGES, normaliseMac, type FigureName } from '@modem/core';
+import { toAddress, toFlag, toNumber, toText, toWanAddress } from '../shared/values';
 
 export interface ParameterNode {
   [key: string]: unknown;
@@ -112,6 +112,7 @@ export const exactText = reader((value) => (value === null ? null : `${value}` |
 export const number = reader(toQuantity);
 export const flag = reader(toFlag);
 export const address = reader(toAddress);
+export const wanAddress = reader(toWanAddress);
 export const mac = reader((value) => normaliseMac(toText(value)));
 
 export const between = (min: number, max: number) =>
@@ -119,6 +120,10 @@ export const between = (min: number, max: number) =>
     const quantity = toQuantity(value);
     return quantity !== null && quantity >= min && quantity <= max ? quantity : null;
   });
+
+/** For a figure that several leaves may hold, of which the first possible one counts. */
+export const possible = (figure: FigureName) =>
+  between(FIGURE_RANGES[figure][0], FIGURE_RANGES[figure][1]);
 
 /** For leaves that modems leave at 0 when they have no reading. */
 export const positive = between(Number.MIN_VALUE, Infinity);

@@ -22,7 +22,7 @@ const EXPECTED = {
   'e5186/wlan.multi-basic-settings.REQUEST.xml': {
     networks: [
       { band: '2.4', main: true, ssid: 'MY_WIFI_SSID', security: 'WPA2', enabled: true },
-      { band: '2.4', main: false, hidden: null },
+      { band: '2.4', main: false, hidden: false },
       { band: '5', main: true, ssid: 'MY_WIFI_SSID_5G' },
       { band: '5', main: false, channel: null },
     ],

@@ -189,7 +189,7 @@ describe('Wi-Fi', () => {
     [{ WifiAuthmode: 'WPA2-PSK/WPA3-SAE' }, 'mixed'],
     [{ WifiAuthmode: 'AUTO', WifiBasicencryptionmodes: 'WEP128' }, 'legacy'],
     [{ WifiAuthmode: 'OPEN', WifiBasicencryptionmodes: 'NONE' }, 'open'],
-    [{ WifiAuthmode: 'WPA2 Enterprise' }, null],
+    [{ WifiAuthmode: 'WAPI' }, null],
   ])('%o is %s', async (block, security) => {
     expect((await readPart('networks', { [NAMES]: ssids(block) }))[0].security).toBe(security);
   });

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
   envelope,
+  fault,
   list,
   scriptedModem,
   URL_OF_MODEM,
@@ -44,7 +45,8 @@ test.each([
   ['repeaters', withMesh(HTML), 'the mesh list is an HTML page'],
   ['repeaters', withMesh('[]'), 'not a list of nodes'],
 ])('a bad reply for %s names its cause', async (part, script, cause) => {
-  await expect(scriptedModem(script).read(part)).rejects.toThrow(cause);
+  const actions = { 'Hosts#GetHostNumberOfEntries': fault(606), ...script.actions };
+  await expect(scriptedModem({ ...script, actions }).read(part)).rejects.toThrow(cause);
 });
 
 /** Either a reading that fits the contract, or one line that holds no session id. */

@@ -10,7 +10,7 @@ import {
   SAE_PASSPHRASE,
   securityValues,
 } from '../mapping/security';
-import { findWlans, GUEST_SWITCHES, type Wlan } from '../mapping/wlans';
+import { findWlans, GUEST_SWITCHES, isOwn, type Wlan } from '../mapping/wlans';
 import { queueTask, type Assignment } from '../tasks';
 import { child, flag, isWritable, writableLeaves } from '../tree';
 import { assignAll, assignAny } from './assignments';
@@ -99,7 +99,7 @@ export async function changeWifi(
 ): Promise<void> {
   const { ssid, password, enabled, channel } = settings;
   const root = await modem.prepare([...NETWORK_PATHS, ...PASSPHRASE_PATHS]);
-  const wlans = findWlans(root);
+  const wlans = findWlans(root).filter(isOwn);
   const wlan = wlans.find((candidate) => candidate.ssid.path === networkId);
   if (!wlan) throw new ModemError('unsupported', 'this modem has no such Wi-Fi network');
   const secrets = password === undefined ? [] : assignPassphrase(wlan, password);
@@ -119,7 +119,7 @@ export async function changeWifi(
 export async function readPassphrases(modem: ManagedModem): Promise<Record<string, string>> {
   const wlans = findWlans(await modem.refresh([...NETWORK_PATHS, ...PASSPHRASE_PATHS]));
   return Object.fromEntries(
-    wlans.flatMap(({ ssid, accessPoint }) => {
+    wlans.filter(isOwn).flatMap(({ ssid, accessPoint }) => {
       const sae = readSecurity(accessPoint) === 'WPA3' && child(accessPoint, SAE_PASSPHRASE);
       const passphrase = disclosedPassphrase(sae || passphraseLeaf(accessPoint));
       return passphrase ? [[ssid.path, passphrase]] : [];

@@ -13,7 +13,7 @@ import {
   type LeafValues,
 } from '../tree';
 import { isOnAir } from './networks';
-import { WLAN_CONFIGURATIONS, type Wlan } from './wlans';
+import { isOwn, WLAN_CONFIGURATIONS, type Wlan } from './wlans';
 
 interface ListKind {
   table: string;
@@ -78,11 +78,13 @@ export function findBlockLists(root: Branch, wlans: Wlan[]): BlockList[] {
   };
   return [
     ...list(HOST_LIST, child(root, `${TR181}.Hosts`), true),
-    ...wlans.flatMap((wlan) =>
-      WIFI_LISTS.flatMap((kind) =>
-        list(kind, wlan.accessPoint, wlan.role === 'main' || isOnAir(wlan) === true),
+    ...wlans
+      .filter(isOwn)
+      .flatMap((wlan) =>
+        WIFI_LISTS.flatMap((kind) =>
+          list(kind, wlan.accessPoint, wlan.role === 'main' || isOnAir(wlan) === true),
+        ),
       ),
-    ),
   ];
 }
 

@@ -2,7 +2,7 @@ import type { Capability, DeviceReading } from '@modem/core';
 import { child, isWritable, type Branch } from '../tree';
 import { BLOCK_PATHS, findBlockLists, isWifiOnly } from './block-lists';
 import { canSwitch, SCAN_SWITCHES, testSwitches } from './diagnostics';
-import { WLAN_PATHS, type Wlan } from './wlans';
+import { isOwn, WLAN_PATHS, type Wlan } from './wlans';
 
 const SWITCHES: [Capability, string[]][] = [
   ['neighbour-scan', SCAN_SWITCHES],
@@ -26,7 +26,7 @@ export function readCapabilities(
   wlans: Wlan[],
   devices: DeviceReading[] | null,
 ): Capability[] {
-  const editable = wlans.filter(({ ssid }) => isWritable(child(ssid, 'SSID')));
+  const editable = wlans.filter(isOwn).filter(({ ssid }) => isWritable(child(ssid, 'SSID')));
   const blockLists = findBlockLists(root, wlans);
   const found: [Capability, boolean][] = [
     ['wifi', editable.length > 0],

@@ -5,6 +5,7 @@ import { BLOCK_PATHS, findBlockLists, readBlocked } from './block-lists';
 import { HOST_TABLES, readHosts, type Host } from './hosts';
 import { MESH_PATHS, readMesh } from './mesh';
 import { readUptime } from './modem';
+import { joinLinks, MULTI_LINK_PATHS, readLinkOwners } from './multi-link';
 import { ownAddresses } from './networks';
 import { readStation, type Sighting } from './stations';
 import { NO_COUNTERS, stationDbm } from './units';
@@ -18,6 +19,7 @@ export const DEVICE_PATHS = [
   ...STATION_TABLES,
   ...WLAN_PATHS,
   ...MESH_PATHS,
+  ...MULTI_LINK_PATHS,
   ...BLOCK_PATHS,
 ];
 
@@ -104,17 +106,20 @@ export interface HomeNetwork {
 export function readHomeNetwork(root: Branch, wlans: Wlan[]): HomeNetwork {
   const uptimeS = readUptime(root);
   const mesh = readMesh(root, wlans, uptimeS);
-  const hosts = readHosts(root, wlans);
-  const stations = [...readOwnStations(wlans, uptimeS), ...mesh.sightings];
+  const owners = readLinkOwners(root);
+  const ownerOf = (link: string): string => owners.get(link) ?? link;
+  const hosts = readHosts(root, wlans).map((host) => ({ ...host, mac: ownerOf(host.mac) }));
+  const stations = joinLinks([...readOwnStations(wlans, uptimeS), ...mesh.sightings], owners);
   const hostsByMac = groupBy(hosts, (host) => host.mac);
   const stationsByMac = groupBy(stations, (station) => station.mac);
   const hostlessByIp = groupBy(stations, ({ mac: own, ip }) => (hostsByMac.has(own) ? null : ip));
 
   /** A repeater's backhaul radio is a station with its own MAC, but with the repeater's IP. */
   function withBackhaul(repeater: Repeater): Repeater {
-    const asHost = repeater.macs.flatMap((own) => hostsByMac.get(own) ?? []);
+    const addresses = [...new Set(repeater.macs.map(ownerOf))];
+    const asHost = addresses.flatMap((own) => hostsByMac.get(own) ?? []);
     const radios = [
-      ...repeater.macs.flatMap((own) => stationsByMac.get(own) ?? []),
+      ...addresses.flatMap((own) => stationsByMac.get(own) ?? []),
       ...asHost.flatMap(({ ip, active }) => (active && hostlessByIp.get(ip ?? '')) || []),
     ].filter(({ active }) => active !== false);
     const views = repeater.online === false ? [] : [...radios, ...asHost];
@@ -128,7 +133,7 @@ export function readHomeNetwork(root: Branch, wlans: Wlan[]): HomeNetwork {
       backhaul,
       backhaulRssiDbm: repeater.backhaulRssiDbm ?? firstKnown(wireless, 'rssiDbm'),
       backhaulKbps: repeater.backhaulKbps ?? firstKnown(wireless, 'linkDownKbps'),
-      macs: [...new Set([...repeater.macs, ...radios.map((radio) => radio.mac)])],
+      macs: [...new Set([...repeater.macs, ...addresses, ...radios.map((radio) => radio.mac)])],
     };
   }
 
@@ -137,7 +142,19 @@ export function readHomeNetwork(root: Branch, wlans: Wlan[]): HomeNetwork {
     host?.isRepeater && !listed.has(host.mac) ? unlistedRepeater(host) : [],
   );
   const repeaters = [...(mesh.repeaters ?? []), ...unlisted].map(withBackhaul);
-  const notDevices = new Set([...ownAddresses(wlans), ...repeaters.flatMap(({ macs }) => macs)]);
+  const notDevices = new Set([
+    ...ownAddresses(wlans),
+    ...repeaters.flatMap(({ macs }) => macs),
+    // Only repeaters join a backhaul, and a hotspot's users are passers-by with no place in the home.
+    ...readOwnStations(
+      wlans.filter(({ role }) => role === 'backhaul'),
+      null,
+    ).map((radio) => ownerOf(radio.mac)),
+    ...readOwnStations(
+      wlans.filter(({ role }) => role === 'foreign'),
+      null,
+    ).flatMap((user) => (hostsByMac.has(user.mac) ? [] : user.mac)),
+  ]);
   const blocked = readBlocked(findBlockLists(root, wlans));
   const devices = [...new Set([...hostsByMac.keys(), ...stationsByMac.keys()])]
     .filter((own) => !notDevices.has(own))

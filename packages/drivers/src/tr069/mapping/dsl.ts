@@ -1,5 +1,5 @@
 import type { LineReading } from '@modem/core';
-import { between, positive, type Branch } from '../tree';
+import { number, positive, possible, type Branch } from '../tree';
 
 /** Each figure's leaves: TR-181's on the line or its channel, then TR-098's. */
 const LEAVES = {
@@ -17,10 +17,7 @@ const LEAVES = {
 };
 export const DSL_LEAVES = Object.values(LEAVES).flat();
 
-/** TR-098 writes "not available" as the largest 32-bit number. */
-const total = between(0, 2 ** 32 - 2);
-const margin = between(-640, 630);
-const attenuation = between(1, 1270);
+const total = possible('crcErrors');
 
 const tenths = (value: number | null): number | null => (value === null ? null : value / 10);
 
@@ -41,8 +38,8 @@ export function readDsl(
     resyncs: total(line, ...LEAVES.resyncs),
   };
   if (state === 'down' || state === 'training') return totals;
-  const snrDown = margin(line, ...LEAVES.snrDownDb);
-  const snrUp = margin(line, ...LEAVES.snrUpDb);
+  const snrDown = number(line, ...LEAVES.snrDownDb);
+  const snrUp = number(line, ...LEAVES.snrUpDb);
   const marginsFilled = snrDown !== 0 || snrUp !== 0;
   return {
     ...totals,
@@ -52,8 +49,8 @@ export function readDsl(
     attainableUpKbps: kbps(line, LEAVES.attainableUpKbps),
     snrDownDb: marginsFilled ? tenths(snrDown) : null,
     snrUpDb: marginsFilled ? tenths(snrUp) : null,
-    attenuationDownDb: tenths(attenuation(line, ...LEAVES.attenuationDownDb)),
-    attenuationUpDb: tenths(attenuation(line, ...LEAVES.attenuationUpDb)),
+    attenuationDownDb: tenths(number(line, ...LEAVES.attenuationDownDb)),
+    attenuationUpDb: tenths(number(line, ...LEAVES.attenuationUpDb)),
     linkUptimeS: positive(line, ...LEAVES.linkUptimeS),
   };
 }

@@ -1,25 +1,21 @@
 import {
   ALL_PARTS,
+  dropImpossible,
   EMPTY_READING,
   toInstant,
-  UNKNOWN_LINE,
-  UNKNOWN_TRAFFIC,
   type Capability,
-  type LineReading,
   type PartName,
   type PartValues,
   type Reading,
-  type Traffic,
 } from '@modem/core';
 import { readAt, rootOf, rows, toTime, type Branch, type ParameterNode } from '../tree';
 import { readCapabilities } from './capabilities';
 import { readHomeNetwork } from './devices';
-import { readLink } from './link';
 import { readModem } from './modem';
 import { readNetworks } from './networks';
 import { PART_PATHS } from './paths';
 import { readUsb, readVoice } from './services';
-import { readSession } from './session';
+import { readWan } from './wan';
 import { findWlans } from './wlans';
 
 /** What the ACS last heard from a modem, which may since have died. */
@@ -30,18 +26,6 @@ export interface CachedModem {
   capabilities: Capability[];
   lastInformAt: string | null;
   tags: unknown[];
-}
-
-function readWan(root: Branch): { line: LineReading | null; traffic: Traffic | null } {
-  const link = readLink(root);
-  const { counters: sessionCounters, ...session } = readSession(root) ?? { counters: null };
-  const line = { ...UNKNOWN_LINE, ...link?.figures, ...session };
-  // TP-Link's IP interfaces count the wrong way round, so the port comes first.
-  const counters = link?.counters ?? sessionCounters;
-  return {
-    line: Object.values(line).some((value) => value !== null) ? line : null,
-    traffic: counters && { ...UNKNOWN_TRAFFIC, ...counters },
-  };
 }
 
 function observedAt(root: Branch, part: PartName): string | null {
@@ -81,7 +65,7 @@ export function mapDevice(
   const informedAt = toTime(device._lastInform);
   return {
     id: typeof device._id === 'string' ? device._id : '',
-    reading,
+    reading: dropImpossible(reading),
     capabilities: readCapabilities(root, wlans, values.devices ?? null),
     lastInformAt: informedAt === null ? null : toInstant(informedAt),
     tags: Array.isArray(device._tags) ? device._tags : [],

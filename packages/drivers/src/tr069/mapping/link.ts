@@ -13,7 +13,7 @@ import {
   under,
   type Branch,
 } from '../tree';
-import { CELL_LEAVES, readCells } from './cellular';
+import { CELL_LEAVES, CELLS, readCells } from './cellular';
 import { DSL_LEAVES, readDsl } from './dsl';
 import { OPTICAL_PATHS, OPTICAL_STATUS_LEAVES, readLight } from './optical';
 import { counters, type CounterLeaves, type Counters } from './units';
@@ -54,9 +54,9 @@ const WAN_BYTES: CounterLeaves[] = [
 const DSL_LINES = under(TR181, 'DSL.Line.*', 'FAST.Line.*');
 const DSL_CHANNELS = `${TR181}.DSL.Channel.*`;
 const OPTICAL_PORTS = under(TR181, 'Optical.Interface.*', 'XPON.ONU.*.ANI.*');
-const CELLS = `${TR181}.Cellular.Interface.*`;
+const DESCRIPTION = `${TR181}.DeviceInfo.Description`;
 const ETHERNET_PORTS = `${TR181}.Ethernet.Interface.*`;
-const WANS = `${TR098}.WANDevice.*`;
+export const WANS = `${TR098}.WANDevice.*`;
 const PORT_LEAVES = ['Enable', 'Status', 'LastChange', ...BYTES];
 
 export const LINK_STATE_PATHS = [
@@ -71,7 +71,8 @@ export const LINK_PATHS = [
   ...OPTICAL_PORTS.flatMap((path) => under(path, ...PORT_LEAVES)),
   ...OPTICAL_PATHS,
   ...under(CELLS, ...PORT_LEAVES, ...CELL_LEAVES),
-  ...under(ETHERNET_PORTS, ...PORT_LEAVES, 'Upstream', 'CurrentBitRate'),
+  ...under(ETHERNET_PORTS, ...PORT_LEAVES, 'Upstream', 'CurrentBitRate', 'Name'),
+  DESCRIPTION,
   ...under(WANS, 'WANEthernetInterfaceConfig.Status', ...WAN_BYTES.flat()),
   ...under(`${WANS}.WANDSLInterfaceConfig`, ...DSL_LEAVES),
   ...under(`${WANS}.${COMMON}`, 'WANAccessType', 'EnabledForInternet'),
@@ -90,6 +91,18 @@ function portLink(port: Branch, figures: Partial<LineReading>): Link {
   };
 }
 
+/** RDK-B's names for the way out through the gateway's own modem, whatever its kind. */
+const INNER_PORT = /^(erouter|lbr)\d/;
+
+function ethernetFigures(root: Branch, port: Branch): Partial<LineReading> {
+  if (INNER_PORT.test(text(port, 'Name') ?? '')) {
+    return { access: /docsis|cable/i.test(text(root, DESCRIPTION) ?? '') ? 'cable' : null };
+  }
+  const mbps = positive(port, 'CurrentBitRate');
+  const kbps = mbps && mbps * 1000;
+  return { access: 'ethernet', downKbps: kbps, upKbps: kbps };
+}
+
 function tr181Links(root: Branch): Link[] {
   const channels = rows(root, DSL_CHANNELS);
   const channel = channels.find((row) => positive(row, 'DownstreamCurrRate')) ?? channels[0];
@@ -103,11 +116,7 @@ function tr181Links(root: Branch): Link[] {
   );
   const ethernet = rows(root, ETHERNET_PORTS)
     .filter((port) => flag(port, 'Upstream'))
-    .map((port) => {
-      const mbps = positive(port, 'CurrentBitRate');
-      const kbps = mbps && mbps * 1000;
-      return portLink(port, { access: 'ethernet', downKbps: kbps, upKbps: kbps });
-    });
+    .map((port) => portLink(port, ethernetFigures(root, port)));
   const cells = rows(root, CELLS);
   const cellular = cells.map((cell) => portLink(cell, { access: 'cellular', ...readCells(cells) }));
   return [...dsl, ...fibre, ...cellular, ...ethernet];
@@ -146,12 +155,11 @@ function wanLink(root: Branch, wan: Branch): Link {
   };
 }
 
-/** TR-098's WAN devices, less the USB dongles that stand by for the line. */
-export const lineWans = (root: Branch): Branch[] =>
-  rows(root, WANS).filter((wan) => !/dongle|usb/i.test(text(wan, `${COMMON}.WANAccessType`) ?? ''));
+/** A TR-098 WAN device that is a USB stick, standing by for the line. */
+export const isDongle = (wan: Branch): boolean =>
+  /dongle|usb/i.test(text(wan, `${COMMON}.WANAccessType`) ?? '');
 
-export function readLink(root: Branch): Link | undefined {
-  const links = [...tr181Links(root), ...lineWans(root).map((wan) => wanLink(root, wan))];
-  const inState = (wanted: State) => links.find(({ figures }) => figures.state === wanted);
-  return inState('up') ?? inState('training') ?? links.find(({ unused }) => !unused) ?? links[0];
-}
+export const readLinks = (root: Branch): Link[] => [
+  ...tr181Links(root),
+  ...rows(root, WANS).flatMap((wan) => (isDongle(wan) ? [] : wanLink(root, wan))),
+];

@@ -81,6 +81,7 @@ const LEAVES = {
 /** A band's name counts, and a cable's speed such as `2.5G` does not. */
 const WIRELESS = /wi-?fi|wireless|802\.11|(?<![\d.])(2|2\.4|5|6) ?G/i;
 const RADIO_BAND = ['OperatingFrequencyBand', 'X_TP_Band', 'RFBand'];
+const RADIO_ADDRESSES = ['MACAddress', 'BackhaulSta.MACAddress'];
 const OPERATING_CLASS = 'CurrentOperatingClassProfile.*';
 
 const joined = (...segments: string[]): string => segments.filter(Boolean).join('.');
@@ -94,7 +95,7 @@ export const MESH_PATHS = [
   ...MESH_STATION_TABLES,
   ...TABLES.flatMap(({ nodes, radios, accessPoints }) => [
     ...under(nodes, ...Object.values(LEAVES).flat()),
-    ...under(joined(nodes, radios), ...RADIO_BAND, 'MACAddress', `${OPERATING_CLASS}.Class`),
+    ...under(joined(nodes, radios), ...RADIO_BAND, ...RADIO_ADDRESSES, `${OPERATING_CLASS}.Class`),
     ...under(joined(nodes, radios, accessPoints), 'BSSID', 'SSID'),
   ]),
 ];
@@ -118,7 +119,7 @@ function readNode(table: MeshTable, node: Branch): Repeater {
   const radios = inside(node, table.radios);
   const macs = [
     ...[...LEAVES.id, ...LEAVES.otherAddresses].map((leaf) => mac(node, leaf)),
-    ...radios.map((radio) => mac(radio, 'MACAddress')),
+    ...radios.flatMap((radio) => RADIO_ADDRESSES.map((leaf) => mac(radio, leaf))),
     ...radios.flatMap((radio) => inside(radio, table.accessPoints)).map((ap) => mac(ap, 'BSSID')),
   ].filter((own) => own !== null);
   const medium = text(node, ...LEAVES.medium) ?? 'None';

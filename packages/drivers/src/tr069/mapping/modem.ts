@@ -1,6 +1,17 @@
 import { UNKNOWN_MODEM, type ModemInfo } from '@modem/core';
 import { toText } from '../../shared/values';
-import { between, child, isNode, mac, rows, text, TR098, TR181, under, type Branch } from '../tree';
+import {
+  child,
+  isNode,
+  mac,
+  possible,
+  rows,
+  text,
+  TR098,
+  TR181,
+  under,
+  type Branch,
+} from '../tree';
 
 const INFO = ['Manufacturer', 'ModelName', 'ProductClass', 'SerialNumber', 'SoftwareVersion'];
 const ADDRESSES = [
@@ -20,7 +31,7 @@ export const MODEM_PATHS = [
 ];
 
 export const readUptime = (root: Branch): number | null =>
-  between(0, Infinity)(root, ...UPTIME_PATHS);
+  possible('uptimeS')(root, ...UPTIME_PATHS);
 
 export function readModem(root: Branch): ModemInfo | null {
   const info = child(root, `${TR098}.DeviceInfo`) ?? child(root, `${TR181}.DeviceInfo`);

@@ -1,53 +1,62 @@
-import type { LineReading } from '@modem/core';
+import { ifPossible, type LineReading } from '@modem/core';
 import { child, number, rows, TR098, TR181, under, type Branch } from '../tree';
+
+/** Turns either of a pair of raw figures into dBm. The received one can show their unit. */
+type Unit = (value: number, received: number | null) => number;
 
 interface OpticalRow {
   /** From the root, or for TR-098 from the WAN device. */
   path: string;
   rx: string;
   tx: string;
-  toDbm(value: number): number;
+  unit: Unit;
 }
 
-const asDbm = (value: number): number => value;
-/** China Telecom's profile counts in 0.1 µW, though some of its makers give dBm. */
-const fromTenthMicrowatts = (value: number): number =>
-  value > 10 ? Math.round(1000 * Math.log10(value / 10_000)) / 100 : value;
+const dbm: Unit = (value) => value;
+const tenthMicrowatts: Unit = (value) => Math.round(1000 * Math.log10(value / 10_000)) / 100;
+/** The Chinese operators' profiles count in 0.1 µW, and some firmware gives dBm in the same leaves. */
+const eitherUnit: Unit = (value, received) =>
+  (received ? received > 0 : value > 12) ? tenthMicrowatts(value, received) : value;
+/** Sources dispute this unit, so it is believed only up to -8 dBm, where a GPON receiver overloads. */
+const tpLink: Unit = (value, received) =>
+  tenthMicrowatts(received ?? 0, null) <= -8 ? tenthMicrowatts(value, received) : NaN;
 
-const vendor = (path: string, toDbm: OpticalRow['toDbm']): OpticalRow => ({
+const vendor = (path: string, unit: Unit): OpticalRow => ({
   path,
   rx: 'RXPower',
   tx: 'TXPower',
-  toDbm,
+  unit,
 });
 
 const UNDER_WAN: OpticalRow[] = [
   // Huawei's own spelling comes first.
-  vendor('X_GponInterafceConfig', asDbm),
-  vendor('X_GponInterfaceConfig', asDbm),
-  vendor('X_ZTE-COM_WANPONInterfaceConfig', asDbm),
-  vendor('X_FH_GponInterfaceConfig', asDbm),
-  vendor('X_CT-COM_GponInterfaceConfig', fromTenthMicrowatts),
-  vendor('X_CT-COM_EponInterfaceConfig', fromTenthMicrowatts),
-  vendor('X_CMCC_GponInterfaceConfig', fromTenthMicrowatts),
-  vendor('X_CMCC_EponInterfaceConfig', fromTenthMicrowatts),
+  vendor('X_GponInterafceConfig', dbm),
+  vendor('X_GponInterfaceConfig', dbm),
+  vendor('X_FH_GponInterfaceConfig', dbm),
+  vendor('X_ZTE-COM_WANPONInterfaceConfig', eitherUnit),
+  vendor('X_CT-COM_GponInterfaceConfig', eitherUnit),
+  vendor('X_CT-COM_EponInterfaceConfig', eitherUnit),
+  vendor('X_CMCC_GponInterfaceConfig', eitherUnit),
+  vendor('X_CMCC_EponInterfaceConfig', eitherUnit),
+  vendor('X_CU_WANEPONInterfaceConfig.OpticalTransceiver', eitherUnit),
+  vendor('X_CU_WANGPONInterfaceConfig.OpticalTransceiver', eitherUnit),
 ];
 
-// TP-Link's X_TP_GPON_Config is left out: its unit is not stated.
 const UNDER_ROOT: OpticalRow[] = [
   {
     path: `${TR181}.Optical.Interface.*`,
     rx: 'OpticalSignalLevel',
     tx: 'TransmitOpticalLevel',
-    toDbm: (value) => value / 1000,
+    unit: (value) => value / 1000,
   },
   {
     path: `${TR181}.XPON.ONU.*.ANI.*.Transceiver.*`,
     rx: 'RxPower',
     tx: 'TxPower',
-    toDbm: (value) => value / 10,
+    unit: (value) => value / 10,
   },
-  vendor(`${TR098}.X_ALU_OntOpticalParam`, asDbm),
+  vendor(`${TR181}.Optical.Interface.*.X_TP_GPON_Config`, tpLink),
+  vendor(`${TR098}.X_ALU_OntOpticalParam`, dbm),
 ];
 
 export const OPTICAL_STATUS_LEAVES = UNDER_WAN.map(({ path }) => `${path}.Status`);
@@ -60,10 +69,13 @@ export const OPTICAL_PATHS = [
 
 type Light = Pick<LineReading, 'rxPowerDbm' | 'txPowerDbm'>;
 
-function level(branch: Branch | undefined, leaf: string, row: OpticalRow): number | null {
-  const raw = number(branch, leaf);
-  const dbm = raw ? row.toDbm(raw) : NaN;
-  return dbm >= -60 && dbm <= 12 ? dbm : null;
+/** Modems leave a level that they do not measure at 0. */
+function levels(branch: Branch | undefined, { rx, tx, unit }: OpticalRow): Light {
+  const [received, sent] = [number(branch, rx), number(branch, tx)];
+  return {
+    rxPowerDbm: received ? ifPossible('rxPowerDbm', unit(received, received)) : null,
+    txPowerDbm: sent ? ifPossible('txPowerDbm', unit(sent, received)) : null,
+  };
 }
 
 /** Null where the modem reports no light level at all. */
@@ -72,10 +84,10 @@ export function readLight(root: Branch, wan?: Branch): Light | null {
     ...UNDER_ROOT.flatMap((row) => rows(root, row.path).map((branch) => ({ row, branch }))),
     ...UNDER_WAN.map((row) => ({ row, branch: child(wan, row.path) })),
   ];
-  for (const { row, branch } of sources) {
-    const rxPowerDbm = level(branch, row.rx, row);
-    const txPowerDbm = level(branch, row.tx, row);
-    if (rxPowerDbm !== null || txPowerDbm !== null) return { rxPowerDbm, txPowerDbm };
-  }
-  return null;
+  const found = sources.flatMap(({ row, branch }) => (branch ? levels(branch, row) : []));
+  return (
+    found.find(({ rxPowerDbm }) => rxPowerDbm !== null) ??
+    found.find(({ txPowerDbm }) => txPowerDbm !== null) ??
+    null
+  );
 }

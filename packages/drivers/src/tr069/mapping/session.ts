@@ -1,18 +1,7 @@
 // The Internet session. A modem has several connections, some dead and some for voice, TV or the
 // ACS, and the ACS's own says nothing of the customer's.
-import {
-  address,
-  flag,
-  follow,
-  positive,
-  rows,
-  text,
-  TR098,
-  TR181,
-  under,
-  type Branch,
-} from '../tree';
-import { lineWans } from './link';
+import { flag, follow, positive, rows, text, TR181, under, wanAddress, type Branch } from '../tree';
+import { isDongle, WANS } from './link';
 import { counters, type CounterLeaves, type Counters } from './units';
 
 export interface Session {
@@ -20,6 +9,12 @@ export interface Session {
   wanAddress: string | null;
   sessionUptimeS: number | null;
   counters: Counters | null;
+  /** The kind of link under it, where the modem says. */
+  over: 'fixed' | 'mobile' | null;
+  /** It has no IPv4 address of its own, as on DS-Lite. */
+  isTunnelled: boolean;
+  /** Switched off, as against merely down. */
+  unused: boolean;
 }
 
 const ROLE_LEAVES = [
@@ -40,25 +35,40 @@ const CONNECTIONS = ['WANPPPConnection', 'WANIPConnection'].map(
 );
 const IP_INTERFACES = `${TR181}.IP.Interface.*`;
 const PPP_INTERFACES = `${TR181}.PPP.Interface.*`;
+const TUNNELS = `${TR181}.DSLite.InterfaceSetting.*`;
+/** TR-098 has no IPv6 of its own. */
+const IPV6_LEAVES = [
+  'X_HW_IPv6.IPv6Address.1.IPAddress',
+  'X_ALU-COM_IPv6IPAddress',
+  'X_CT-COM_IPv6IPAddress',
+];
 const CONNECTION_BYTES: CounterLeaves = ['Stats.EthernetBytesReceived', 'Stats.EthernetBytesSent'];
 const INTERFACE_BYTES: CounterLeaves = ['Stats.BytesReceived', 'Stats.BytesSent'];
 
 export const SESSION_STATE_PATHS = [
   `${IP_INTERFACES}.Status`,
-  ...CONNECTIONS.map((path) => `${TR098}.WANDevice.*.${path}.ConnectionStatus`),
+  ...CONNECTIONS.map((path) => `${WANS}.${path}.ConnectionStatus`),
 ];
 
 export const SESSION_PATHS = [
   ...SESSION_STATE_PATHS,
-  ...under(`${TR098}.WANDevice.*`, ...CONNECTIONS).flatMap((path) => [
-    ...under(path, 'ConnectionType', 'ExternalIPAddress', 'Uptime'),
+  ...under(WANS, ...CONNECTIONS).flatMap((path) => [
+    ...under(path, 'Enable', 'ConnectionType', 'ExternalIPAddress', 'Uptime', ...IPV6_LEAVES),
     ...under(path, ...ROLE_LEAVES, ...NAME_LEAVES, ...CONNECTION_BYTES),
   ]),
-  ...under(IP_INTERFACES, 'LowerLayers', 'LastChange', 'X_TP_ConnType', 'X_TP_ServiceType'),
+  ...under(
+    IP_INTERFACES,
+    'Enable',
+    'LowerLayers',
+    'LastChange',
+    'X_TP_ConnType',
+    'X_TP_ServiceType',
+  ),
   ...under(IP_INTERFACES, ...NAME_LEAVES, ...INTERFACE_BYTES, 'IPv6Address.*.IPAddress'),
   ...under(`${IP_INTERFACES}.IPv4Address.*`, 'IPAddress', 'AddressingType'),
-  ...under(PPP_INTERFACES, 'ConnectionStatus', 'LastChange', ...NAME_LEAVES),
+  ...under(PPP_INTERFACES, 'ConnectionStatus', 'LowerLayers', 'LastChange', ...NAME_LEAVES),
   ...under(`${TR181}.Ethernet`, 'Link.*.LowerLayers', 'VLANTermination.*.LowerLayers'),
+  `${TUNNELS}.Status`,
 ];
 
 function carriesInternet(connection: Branch): boolean {
@@ -72,27 +82,52 @@ function isConnected(connection: Branch | undefined): boolean | null {
   return status === null ? null : /^(connected|up)$/i.test(status);
 }
 
-function connectionSession(connection: Branch): Session {
+const isBridge = (connection: Branch): boolean =>
+  /bridge/i.test(text(connection, 'ConnectionType', 'X_TP_ConnType') ?? '');
+
+/** False where the leaf was not read, which says nothing. */
+const isBlank = (branch: Branch, pattern: string): boolean =>
+  rows(branch, pattern).some(({ node }) => '_value' in node);
+
+function connectionSession(connection: Branch, over: Session['over']): Session {
+  const ipv4 = wanAddress(connection, 'ExternalIPAddress');
+  const ipv6 = wanAddress(connection, ...IPV6_LEAVES);
   return {
     online: isConnected(connection),
-    wanAddress: address(connection, 'ExternalIPAddress'),
+    wanAddress: ipv4 ?? ipv6,
     sessionUptimeS: positive(connection, 'Uptime', 'LastChange'),
     counters: counters(connection, [CONNECTION_BYTES]),
+    over,
+    isTunnelled: !ipv4 && !!ipv6 && isBlank(connection, 'ExternalIPAddress'),
+    unused: flag(connection, 'Enable') === false,
   };
 }
 
-const WAN_LAYER = /^Device\.(PPP|ATM|PTM|DSL|Optical|XPON|Cellular)\./;
 const MAX_LAYERS = 6;
+const WAN_LAYERS: [RegExp, Session['over']][] = [
+  [/^Device\.Cellular\./, 'mobile'],
+  [/^Device\.(ATM|PTM|DSL|FAST|Optical|XPON|DOCSIS)\./, 'fixed'],
+];
+
+/** Follows an interface down to its port, if that faces the operator. */
+function portUnder(root: Branch, ip: Branch): Session['over'] {
+  if (/[345]G$/.test(text(ip, 'X_TP_ConnType') ?? '')) return 'mobile';
+  let layer: Branch | undefined = ip;
+  for (let depth = 0; layer && depth < MAX_LAYERS; depth += 1) {
+    const lower = text(layer, 'LowerLayers') ?? '';
+    const kind = WAN_LAYERS.find(([path]) => path.test(lower))?.[1];
+    if (kind || flag(layer, 'Upstream')) return kind ?? 'fixed';
+    layer = follow(root, layer, 'LowerLayers');
+  }
+  return null;
+}
 
 function facesWan(root: Branch, ip: Branch): boolean {
   const type = text(ip, 'X_TP_ConnType');
-  if (type) return !/^LAN$|[34]G$/.test(type);
-  let layer: Branch | undefined = ip;
-  for (let depth = 0; layer && depth < MAX_LAYERS; depth += 1) {
-    if (flag(layer, 'Upstream') || WAN_LAYER.test(text(layer, 'LowerLayers') ?? '')) return true;
-    layer = follow(root, layer, 'LowerLayers');
-  }
+  if (type) return type !== 'LAN';
   return (
+    portUnder(root, ip) !== null ||
+    /^Device\.PPP\./.test(text(ip, 'LowerLayers') ?? '') ||
     NAME_LEAVES.some((leaf) => /(?<![a-z])w?wan|internet/i.test(text(ip, leaf) ?? '')) ||
     rows(ip, 'IPv4Address.*').some((row) => /DHCP|IPCP/.test(text(row, 'AddressingType') ?? ''))
   );
@@ -100,38 +135,52 @@ function facesWan(root: Branch, ip: Branch): boolean {
 
 function interfaceSession(root: Branch, ip: Branch): Session {
   const lower = follow(root, ip, 'LowerLayers');
-  const ipv4 = rows(ip, 'IPv4Address.*');
-  const addresses = [
-    ...ipv4.map((row) => address(row, 'IPAddress')),
-    ...rows(ip, 'IPv6Address.*').map((row) => address(row, 'IPAddress')),
-  ];
-  const wanAddress = addresses.find((own) => own && !/^(169\.254\.|f[cde])/i.test(own)) ?? null;
-  // An interface that is waiting for a lease is already "Up".
-  const leaseless =
-    !wanAddress && rows(ip, 'IPv4Address.*.IPAddress').some(({ node }) => '_value' in node);
+  const [ipv4 = null, ipv6 = null] = ['IPv4Address.*', 'IPv6Address.*'].map((table) =>
+    rows(ip, table)
+      .map((row) => wanAddress(row, 'IPAddress'))
+      .find(Boolean),
+  );
+  const hasNoIpv4 = !ipv4 && isBlank(ip, 'IPv4Address.*.IPAddress');
   const status = text(ip, 'Status');
   const connected = isConnected(lower);
+  // An interface that is waiting for a lease is already "Up".
+  const works = connected ?? !(hasNoIpv4 && !ipv6);
   return {
-    online: status === null ? connected : /^up$/i.test(status) && (connected ?? !leaseless),
-    wanAddress,
+    online: status === null ? connected : /^up$/i.test(status) && works,
+    wanAddress: ipv4 ?? ipv6,
     sessionUptimeS:
       (connected ? positive(lower, 'LastChange') : null) ?? positive(ip, 'LastChange'),
     counters: counters(ip, [INTERFACE_BYTES]),
+    over: portUnder(root, ip),
+    isTunnelled:
+      (hasNoIpv4 && !!ipv6) || rows(root, TUNNELS).some((row) => text(row, 'Status') === 'Enabled'),
+    unused: flag(ip, 'Enable') === false,
   };
 }
 
-export function readSession(root: Branch): Session | undefined {
+const connectionsOf = (wan: Branch): Branch[] =>
+  CONNECTIONS.flatMap((path) => rows(wan, path)).filter(carriesInternet);
+
+const routes = (connection: Branch): boolean =>
+  carriesInternet(connection) && !isBridge(connection);
+
+/** The sessions that could carry the customer's traffic. */
+export function readSessions(root: Branch): Session[] {
   const interfaces = rows(root, IP_INTERFACES).filter((ip) => facesWan(root, ip));
-  const connections = [
-    ...(interfaces.length ? [] : rows(root, PPP_INTERFACES)),
-    ...lineWans(root).flatMap((wan) => CONNECTIONS.flatMap((path) => rows(wan, path))),
-  ].filter((connection) => !/bridge/i.test(text(connection, 'ConnectionType') ?? ''));
-  const sessions = [
-    ...interfaces.filter(carriesInternet).map((ip) => interfaceSession(root, ip)),
-    ...connections.filter(carriesInternet).map(connectionSession),
+  const bare = interfaces.length ? [] : rows(root, PPP_INTERFACES);
+  return [
+    ...interfaces.filter(routes).map((ip) => interfaceSession(root, ip)),
+    ...bare.filter(routes).map((ppp) => connectionSession(ppp, null)),
+    ...rows(root, WANS).flatMap((wan) =>
+      connectionsOf(wan)
+        .filter(routes)
+        .map((connection) => connectionSession(connection, isDongle(wan) ? 'mobile' : null)),
+    ),
   ];
-  const live = sessions.find(({ online }) => online);
-  if (live) return live;
-  const dead = sessions.find(({ online }) => online === false);
-  return dead ? { ...dead, wanAddress: null, sessionUptimeS: null } : sessions[0];
 }
+
+/** Whether the modem passes the Internet connection on to another router. */
+export const isBridged = (root: Branch): boolean =>
+  [...rows(root, WANS).flatMap(connectionsOf), ...rows(root, IP_INTERFACES)].some(
+    (one) => isBridge(one) && carriesInternet(one) && flag(one, 'Enable') !== false,
+  );

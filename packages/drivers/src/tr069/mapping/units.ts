@@ -1,5 +1,5 @@
-import type { RadioBand } from '@modem/core';
-import { between, child, childNames, number, reader, toQuantity, type Branch } from '../tree';
+import { ifPossible, type RadioBand } from '@modem/core';
+import { child, childNames, number, possible, reader, toQuantity, type Branch } from '../tree';
 
 export const band = reader((value): RadioBand | null => {
   const match = /^(2[._]?4|5|6)(?:\.\d)? ?(?:G|GHz)?$/i.exec(`${value}`.trim());
@@ -8,13 +8,12 @@ export const band = reader((value): RadioBand | null => {
 });
 
 /** Anything outside this range is a level, a percentage or "no reading". */
-export const dbm = between(-110, -1);
+export const dbm = possible('rssiDbm');
 
 /** EasyMesh tables give RCPI, though some vendors put dBm in them. */
 export const rcpiAsDbm = reader((value) => {
   const level = toQuantity(value);
-  if (!level || level < -110 || level >= 220) return null;
-  return level < 0 ? level : level / 2 - 110;
+  return level ? ifPossible('rssiDbm', level < 0 ? level : level / 2 - 110) : null;
 });
 
 /** Vendors' leaves for a station's signal differ only in prefix and spelling. */

@@ -2,11 +2,11 @@
 import type { RadioBand } from '@modem/core';
 import { bandOfChannel } from '../../shared/values';
 import {
-  between,
   child,
   exactText,
   flag,
   follow,
+  possible,
   rows,
   text,
   TR098,
@@ -16,7 +16,9 @@ import {
   type Branch,
 } from '../tree';
 import { LAN_COUNT } from './modem';
+import { readSecurity, TR098_SECURITY_LEAVES } from './security';
 import { band } from './units';
+import { PURPOSE_LEAVES, purposeOf, vendorRole, type Purpose } from './wlan-purpose';
 
 export interface Wlan {
   /** Holds the name and the BSSID. Its path is the network's id. */
@@ -25,7 +27,8 @@ export interface Wlan {
   accessPoint: Branch | undefined;
   radio: Branch | undefined;
   band: RadioBand;
-  role: 'main' | 'guest' | 'other';
+  /** A `backhaul` or `foreign` network, such as the operator's hotspot, is never written to. */
+  role: 'main' | 'guest' | 'other' | Purpose;
 }
 
 export const WLAN_CONFIGURATIONS = `${TR098}.LANDevice.*.WLANConfiguration.*`;
@@ -36,6 +39,9 @@ export const SSIDS = `${TR181}.WiFi.SSID.*`;
 export const RADIOS = `${TR181}.WiFi.Radio.*`;
 /** TP-Link's TR-098 modems keep their further networks inside each radio's main one. */
 export const EXTRA_SSIDS = 'X_TP_MultiSSID.MultiSSIDEntry.*';
+
+const END_POINTS = `${TR181}.WiFi.EndPoint.*`;
+const ADVERTISED = 'SSIDAdvertisementEnabled';
 
 const BAND_LEAVES = [
   'OperatingFrequencyBand',
@@ -54,16 +60,19 @@ const RADIO_LEAVES = [...BAND_LEAVES, 'Channel', 'ChannelsInUse', 'PossibleChann
 
 export const WLAN_PATHS = [
   ...under(WLAN_CONFIGURATIONS, 'SSID', 'BSSID', 'Enable', ...RADIO_LEAVES, ...GUEST_SWITCHES),
+  ...under(WLAN_CONFIGURATIONS, ADVERTISED, ...PURPOSE_LEAVES.tr098, ...TR098_SECURITY_LEAVES),
   ...under(`${WLAN_CONFIGURATIONS}.${EXTRA_SSIDS}`, 'SSID', 'Enable', 'IsolateClients'),
   ...under(SSIDS, 'SSID', 'BSSID', 'Enable', 'LowerLayers'),
-  ...under(ACCESS_POINTS, 'SSIDReference', 'Enable', 'X_TP_APType', 'IsolationEnable'),
+  ...under(ACCESS_POINTS, 'SSIDReference', 'Enable', 'IsolationEnable', ADVERTISED),
+  ...under(ACCESS_POINTS, ...PURPOSE_LEAVES.tr181),
+  `${END_POINTS}.SSIDReference`,
   ...under(RADIOS, ...RADIO_LEAVES),
   ACCESS_POINT_COUNT,
   LAN_COUNT,
   `${TR098}.LANDevice.*.${WLAN_COUNT}`,
 ];
 
-const channelNumber = between(1, 233);
+const channelNumber = possible('channel');
 
 /** With automatic choice some modems give 0, and the channel only among those in use. */
 export const readChannel = (radio: Branch | undefined): number | null =>
@@ -88,11 +97,17 @@ function tr181Wlans(root: Branch): Found[] {
     accessPoints.set(follow(root, row, 'SSIDReference')?.path ?? sameInstance, row);
   }
   const radios = rows(root, RADIOS);
-  return rows(root, SSIDS).map((ssid) => ({
-    ssid,
-    accessPoint: accessPoints.get(ssid.path),
-    radio: follow(root, ssid, 'LowerLayers') ?? (radios.length === 1 ? radios[0] : undefined),
-  }));
+  const clients = rows(root, END_POINTS).map((row) => follow(root, row, 'SSIDReference')?.path);
+  // An SSID with no access point is a dummy, or one that the modem joins as a client.
+  const isOffered = ({ path }: Branch): boolean =>
+    !clients.includes(path) && (accessPoints.size === 0 || accessPoints.has(path));
+  return rows(root, SSIDS)
+    .filter(isOffered)
+    .map((ssid) => ({
+      ssid,
+      accessPoint: accessPoints.get(ssid.path),
+      radio: follow(root, ssid, 'LowerLayers') ?? (radios.length === 1 ? radios[0] : undefined),
+    }));
 }
 
 const tr098Wlans = (root: Branch): Found[] =>
@@ -100,39 +115,55 @@ const tr098Wlans = (root: Branch): Found[] =>
     [radio, ...rows(radio, EXTRA_SSIDS)].map((ssid) => ({ ssid, accessPoint: ssid, radio })),
   );
 
-const vendorRole = ({ accessPoint }: Found): string => text(accessPoint, 'X_TP_APType') ?? '';
-const isReserved = (wlan: Found): boolean => /^(Backhaul|Public)$/.test(vendorRole(wlan));
+/** Whether the network is the customer's to change. */
+export const isOwn = ({ role }: Wlan): boolean => role !== 'backhaul' && role !== 'foreign';
+
+const isHidden = ({ accessPoint }: Found): boolean => flag(accessPoint, ADVERTISED) === false;
+const isIsolated = ({ accessPoint }: Found): boolean =>
+  GUEST_SWITCHES.some((leaf) => flag(accessPoint, leaf));
 
 /** In order of certainty. TP-Link calls every spare network `Guest` where it has `GuestNetwork`. */
 const GUEST_SIGNS: ((wlan: Wlan) => boolean)[] = [
-  (wlan) => vendorRole(wlan) === 'GuestNetwork',
-  (wlan) => vendorRole(wlan) === 'Guest',
-  ({ accessPoint }) => GUEST_SWITCHES.some((leaf) => flag(accessPoint, leaf)),
+  ({ accessPoint }) => vendorRole(accessPoint) === 'GuestNetwork',
+  ({ accessPoint }) => vendorRole(accessPoint) === 'Guest',
+  ({ accessPoint }) => flag(accessPoint, 'X_ALU_COM_IsGuestSSID') === true,
+  // Hotspots keep their users apart too, and so do the operator's hidden networks.
+  (wlan) => isIsolated(wlan) && !isHidden(wlan) && readSecurity(wlan.accessPoint) !== 'open',
   ({ ssid }) => /guest|ospiti/i.test(exactText(ssid, 'SSID') ?? ''),
 ];
 
 /** A network that is off and that the guest switch will mark once it is turned on. */
-const isSpare = ({ accessPoint }: Wlan): boolean =>
-  flag(accessPoint, 'Enable') === false &&
-  writableLeaves(accessPoint, ...GUEST_SWITCHES).length > 0;
+const isSpare = (wlan: Wlan): boolean =>
+  flag(wlan.accessPoint, 'Enable') === false &&
+  !isIsolated(wlan) &&
+  !isHidden(wlan) &&
+  writableLeaves(wlan.accessPoint, ...GUEST_SWITCHES).length > 0;
 
-function findGuests(others: Wlan[]): Wlan[] {
+function findGuests(wlans: Wlan[]): Wlan[] {
+  const others = wlans.filter(({ role }) => role === 'other');
   const marked = GUEST_SIGNS.map((sign) => others.filter(sign)).find((list) => list.length);
-  return marked ?? others.filter(isSpare).slice(0, 1);
+  // Where the operator runs networks of its own, one that looks spare may be another of them.
+  const isShared = wlans.some(({ role }) => role === 'foreign');
+  return marked ?? (isShared ? [] : others.filter(isSpare).slice(0, 1));
+}
+
+/** A band's first network that can be the customer's. Behind a foreign one it must look the part. */
+function isMain(found: Found, earlier: Wlan[]): boolean {
+  if (/^Guest/.test(vendorRole(found.accessPoint))) return false;
+  if (earlier.some(({ role }) => role === 'main')) return false;
+  return earlier.every(({ role }) => role !== 'foreign') || !(isHidden(found) || isIsolated(found));
 }
 
 export function findWlans(root: Branch): Wlan[] {
   const wlans: Wlan[] = [];
-  const bandsWithMain = new Set<RadioBand>();
   for (const found of [...tr181Wlans(root), ...tr098Wlans(root)]) {
     const wlanBand = radioBand(found.radio);
     if (!wlanBand || !child(found.ssid, 'SSID')) continue;
-    const main =
-      !bandsWithMain.has(wlanBand) && !isReserved(found) && !/^Guest/.test(vendorRole(found));
-    if (main) bandsWithMain.add(wlanBand);
-    wlans.push({ ...found, band: wlanBand, role: main ? 'main' : 'other' });
+    const earlier = wlans.filter((wlan) => wlan.band === wlanBand);
+    const role =
+      purposeOf(found.ssid, found.accessPoint) ?? (isMain(found, earlier) ? 'main' : 'other');
+    wlans.push({ ...found, band: wlanBand, role });
   }
-  const others = wlans.filter((wlan) => wlan.role === 'other' && !isReserved(wlan));
-  for (const guest of findGuests(others)) guest.role = 'guest';
+  for (const guest of findGuests(wlans)) guest.role = 'guest';
   return wlans;
 }
