@@ -4,6 +4,7 @@ import {
   HOUR,
   lineRoutes,
   MINUTE,
+  peopleRoutes,
   operationRoutes as routes,
   operationTopic,
   pushRoutes,
@@ -274,12 +275,11 @@ describe('a timer', () => {
         ({ origin, request }) => origin === 'timer' && request.mac,
       );
     await family.until(async () => (await tries())[0]?.state === 'failed');
-    expect(await timers()).toHaveLength(1);
 
     family.modem.setFault('line-cut', false);
-    await family.until(async () => (await timers()).length === 0);
+    await family.until(async () => (await tries())[0]?.state === 'done');
     expect(family.modem.blockedMacs()).toEqual([]);
-    expect(await tries()).toMatchObject([{ state: 'done', request: { name: ODD_NAME } }]);
+    expect(await tries()).toMatchObject([{ state: 'done', request: { mac } }]);
   });
 
   test('is cancelled by a later change, but not by the late report of an earlier one', async () => {
@@ -309,7 +309,7 @@ describe('a timer', () => {
     const { mac } = family.wifiDevice();
     const pause = { kind: 'block', mac, blocked: true, pauseMinutes: 5 };
     expect(await family.run(pause)).toMatchObject({ state: 'failed', problem: 'unreachable' });
-    expect(await timers()).toEqual([]);
+    expect((await family.call(peopleRoutes.household)).addresses).toEqual([]);
     family.modem.setFault('line-cut', false);
   });
 });

@@ -35,6 +35,7 @@ test("another customer's ids, used under one's own line, show and change nothing
   const bodies = [
     { name: 'Taken', roomId: ids.roomId, mac: ids.alias, kind: 'restart' },
     { kind: 'reach' },
+    { name: 'Taken', macs: [ids.mac], schedules: [] },
     {
       state: 'done',
       problem: null,

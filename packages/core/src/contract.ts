@@ -11,6 +11,7 @@ import { lineTestRoutes } from './line-tests';
 import { managedWifiRoutes } from './managed-wifi';
 import { operationRoutes } from './operations';
 import { helpDeskRoutes, operatorRoutes } from './operator';
+import { peopleRoutes } from './people';
 import { pushRoutes } from './push';
 import { supportRoutes } from './support';
 import { timelineRoutes } from './timeline';
@@ -26,6 +27,7 @@ export const contract: Record<string, Record<string, Route>> = {
   wifi: wifiRoutes,
   operations: operationRoutes,
   devices: deviceRoutes,
+  people: peopleRoutes,
   floorPlan: floorPlanRoutes,
   managedWifi: managedWifiRoutes,
   checkup: checkupRoutes,

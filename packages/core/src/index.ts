@@ -15,6 +15,7 @@ export * from './modem';
 export * from './numbers';
 export * from './operations';
 export * from './operator';
+export * from './people';
 export * from './periods';
 export * from './push';
 export * from './repeaters';

@@ -12,6 +12,7 @@ import { linesFeature } from './lines';
 import { managedWifiFeature } from './managed-wifi';
 import { operationsFeature } from './operations';
 import { operatorFeature } from './operator';
+import { peopleFeature } from './people';
 import { pushFeature } from './push';
 import { readingsFeature } from './readings';
 import { supportFeature } from './support';
@@ -33,6 +34,7 @@ export const features: Feature[] = [
   wifiFeature,
   firmwareFeature,
   devicesFeature,
+  peopleFeature,
   floorPlanFeature,
   managedWifiFeature,
   checkupFeature,

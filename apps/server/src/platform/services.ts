@@ -1,4 +1,4 @@
-import type { Clock } from '@modem/core';
+import type { Clock, Operation } from '@modem/core';
 import type { AcsClient } from '@modem/drivers/tr069';
 import type { Logger } from 'pino';
 import type { Database, Db } from './database/database';
@@ -31,6 +31,9 @@ export interface Services {
   /** Null where the operator has no ACS. */
   acs: AcsClient | null;
   onModemReplaced: ModemReplacedHook[];
+  /** These two run inside the transaction that makes the change, which holds the line. */
+  onOperationEnded: ((tx: Db, operation: Operation) => Promise<unknown>)[];
+  onDevicesRegrouped: ((tx: Db, lineId: string) => Promise<unknown>)[];
 }
 
 type Foundations = Pick<Services, 'database' | 'clock' | 'log' | 'env' | 'settings' | 'acs'>;
@@ -51,5 +54,7 @@ export function createServices(foundations: Foundations): Services {
     push: createPush(db, realtime, clock),
     webhooks: createWebhooks(settings, log),
     onModemReplaced: [],
+    onOperationEnded: [],
+    onDevicesRegrouped: [],
   };
 }

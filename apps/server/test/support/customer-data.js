@@ -8,6 +8,7 @@ import {
   managedWifiRoutes,
   MINUTE,
   operationRoutes,
+  peopleRoutes,
   pushRoutes,
   SECOND,
   supportRoutes,
@@ -38,10 +39,12 @@ export async function useEveryFeature(server, phone) {
     backupId: 'first-backup',
     operationId: 'first-change',
     testId: randomUUID(),
+    personId: randomUUID(),
   };
   const params = ids;
   await phone.call(deviceRoutes.label, { params, body: { name: mark, roomId: room.id } });
   await phone.call(deviceRoutes.merge, { params, body: { mac: alias } });
+  await phone.call(peopleRoutes.save, { params, body: { name: mark, macs: [mac], schedules: [] } });
 
   const changes = [{ band: '2.4', ssid: mark, password: WIFI_PASSWORD }];
   await phone.call(operationRoutes.submit, { params, body: { kind: 'wifi', changes } });

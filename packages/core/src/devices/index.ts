@@ -9,6 +9,7 @@ export * from './records';
 export * from './rooms';
 export * from './routes';
 export * from './schemas';
+export * from './search';
 export * from './speed';
 export * from './tally';
 export { DEVICE_GAP_MS } from './track';

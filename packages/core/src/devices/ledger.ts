@@ -1,8 +1,9 @@
 // A line's running account of its devices. Each sample moves it on, and yields what is final.
-import type { DeviceReading } from '../modem';
+import { isDeviceOnline, type DeviceReading } from '../modem';
 import { BYTES_PER_KBIT } from '../numbers';
 import { periodAround, type PeriodSpan } from '../periods';
 import { DAY, SECOND, toInstant } from '../time';
+import { lossBound, notePeak, unclaimedBytes, type LineCounters } from './losses';
 import { beganAgain, meterDevice, readCounters } from './meter';
 import type { MeteredBytes, MeterInterval } from './meter';
 import type { DeviceEvent, DeviceRate, DeviceSpan } from './schemas';
@@ -17,6 +18,8 @@ export interface DeviceSample {
   modemUptimeS: number | null;
   /** The most that the line carries either way, which bounds how fast a counter can wrap. */
   lineKbps: number | null;
+  /** The whole line's counters, if they were read together with the devices. */
+  lineCounters?: LineCounters | null;
   devices: DeviceReading[];
 }
 
@@ -24,6 +27,9 @@ export interface DeviceLedger {
   startedAt: number;
   at: number;
   uptimeS: number | null;
+  lineCounters?: LineCounters | null;
+  /** When a replacement modem first listed a device; null until it has. */
+  replacedAt?: number | null;
   tracks: Record<string, DeviceTrack>;
   /** The hour, day and month that are still being counted. */
   open: Record<PeriodSpan, DevicePeriod>;
@@ -72,16 +78,15 @@ function shareOf(
   span: PeriodSpan,
   period: DevicePeriod,
 ): DeviceTally {
-  const { rx, tx, from, exact } = bytes;
+  const { rx, tx, from } = bytes;
   const overlap = Math.min(at, period.end) - Math.max(from, period.start);
-  const lossy = exact ? undefined : true;
-  if (from >= period.start && at <= period.end) return { rx, tx, lossy };
-  if (overlap <= 0) return at > period.end ? { lossy } : { rx: 0, tx: 0 };
-  if (at - from > DEVICE_GAP_MS) return { rx: 0, tx: 0, unplaced: rx + tx, lossy };
+  if (from >= period.start && at <= period.end) return { rx, tx };
+  if (overlap <= 0) return at > period.end ? {} : { rx: 0, tx: 0 };
+  if (at - from > DEVICE_GAP_MS) return { rx: 0, tx: 0, unplaced: rx + tx };
   const share = overlap / (at - from);
   // Hours only shape a chart. A day or a month is a figure, and must never exceed the truth.
-  if (span !== 'hour') return { rx: 0, tx: 0, unplaced: Math.ceil((rx + tx) * share), lossy };
-  return { rx: Math.floor(rx * share), tx: Math.floor(tx * share), lossy };
+  if (span !== 'hour') return { rx: 0, tx: 0, unplaced: Math.ceil((rx + tx) * share) };
+  return { rx: Math.floor(rx * share), tx: Math.floor(tx * share) };
 }
 
 function rateOf(
@@ -133,17 +138,47 @@ function forgetOldDevices({ tracks, at }: DeviceLedger, listed: Map<string, unkn
   }
 }
 
+/** Another modem's counters and link rates say nothing of this one's. The history stays. */
+export function changeLedgersModem(ledger: DeviceLedger): void {
+  Object.assign(ledger, { lineCounters: null, replacedAt: null });
+  for (const track of Object.values(ledger.tracks)) {
+    Object.assign(track, { base: null, rate: null, online: false, bestLinkKbps: {} });
+  }
+}
+
+/**
+ * The devices that connect for the first time, but for guests. On a replacement modem the home's
+ * own come back under new private addresses, so for a day a known host name is no stranger.
+ */
+function findStrangers(
+  { tracks, replacedAt }: DeviceLedger,
+  { at, devices }: DeviceSample,
+): string[] {
+  if (replacedAt === null) return [];
+  const settling = at - (replacedAt ?? -Infinity) < DAY;
+  const names = new Set(settling ? Object.values(tracks).map(({ name }) => name) : []);
+  return devices
+    .filter((device) => !tracks[device.mac] && isDeviceOnline(device) && !device.guest)
+    .filter(({ name }) => !name || !names.has(name))
+    .map(({ mac }) => mac);
+}
+
 /**
  * Adds a sample to the ledger, in place. A sample that is not newer than the last changes nothing,
  * so two collectors or two phones never count the same bytes twice.
  */
-export function advanceLedger(ledger: DeviceLedger, sample: DeviceSample): LedgerEntries {
+export function advanceLedger(
+  ledger: DeviceLedger,
+  sample: DeviceSample,
+): LedgerEntries & { strangers: string[] } {
   const { at } = sample;
-  if (at <= ledger.at) return { periods: [], events: [] };
+  if (at <= ledger.at) return { periods: [], events: [], strangers: [] };
 
   const first = ledger.at < ledger.startedAt;
   const interval = intervalOf(ledger, sample);
   const readings = new Map(sample.devices.map((device) => [device.mac, device]));
+  const strangers = first ? [] : findStrangers(ledger, sample);
+  if (ledger.replacedAt === null && sample.devices.some(isDeviceOnline)) ledger.replacedAt = at;
   let room = MAX_TRACKED_DEVICES - Object.keys(ledger.tracks).length;
   for (const mac of readings.keys()) {
     if (!ledger.tracks[mac] && room-- > 0) ledger.tracks[mac] = newTrack(at);
@@ -159,10 +194,15 @@ export function advanceLedger(ledger: DeviceLedger, sample: DeviceSample): Ledge
   const open = SPANS.map((span) => ({ ...ledger.open[span], span }));
   const touched = [...entries.periods, ...open];
 
-  for (const [mac, track] of Object.entries(ledger.tracks)) {
+  const steps = Object.entries(ledger.tracks).map(([mac, track]) => {
     const reading = readings.get(mac);
     const change = connectionChange(track, reading, interval);
-    const bytes = bytesOf(track, reading, change, interval);
+    return { mac, track, reading, change, bytes: bytesOf(track, reading, change, interval) };
+  });
+  const counted = steps.flatMap(({ bytes }) => bytes ?? []);
+  const unclaimed = unclaimedBytes(ledger.lineCounters, sample.lineCounters, counted, interval);
+
+  for (const { mac, track, reading, change, bytes } of steps) {
     updateTrack(track, reading, change, at);
     if (change && !first) {
       const { band, repeaterId } = track;
@@ -172,18 +212,24 @@ export function advanceLedger(ledger: DeviceLedger, sample: DeviceSample): Ledge
     track.rate = bytes && rateOf(bytes, interval);
     if (!bytes && !track.online) continue;
 
+    if (bytes) notePeak(track, bytes, at);
+    const lost = bytes ? lossBound(track, bytes, unclaimed, interval) : 0;
     const signal = signalOf(reading);
     for (const period of touched) {
       const tally = (period.tallies[mac] ??= {});
       if (period.span === 'raw' || at < period.end) addTally(tally, signal);
-      if (!bytes) continue;
-      if (period.span !== 'raw') addTally(tally, shareOf(bytes, at, period.span, period));
-      else if (track.rate) addTally(tally, shareOf(bytes, at, 'hour', period));
+      if (!bytes || (period.span === 'raw' && !track.rate)) continue;
+      addTally(tally, shareOf(bytes, at, period.span === 'raw' ? 'hour' : period.span, period));
+      if (lost > 0 && at > period.start) {
+        addTally(tally, lost < Infinity ? { unplaced: lost } : { lossy: true });
+      }
     }
   }
 
   ledger.at = at;
   ledger.uptimeS = sample.modemUptimeS;
+  const { rxBytes = null, txBytes = null, counterBits = null } = sample.lineCounters ?? {};
+  ledger.lineCounters = { rxBytes, txBytes, counterBits };
   if (entries.periods.some(({ span }) => span === 'day')) forgetOldDevices(ledger, readings);
-  return entries;
+  return { ...entries, strangers: strangers.filter((mac) => ledger.tracks[mac]) };
 }

@@ -1,5 +1,4 @@
 import { isDeviceOnline, type DeviceReading, type Reading } from '../modem';
-import { foldForSearch } from '../text';
 import { guessDeviceType, readableHostName } from './identity';
 import { signalScore, wifiQuality, type WifiQuality } from './quality';
 import type { Room } from './rooms';
@@ -68,28 +67,14 @@ export const DEVICE_FILTERS = {
   all: () => true,
   online: (entry) => entry.online,
   weak: (entry) => entry.quality?.grade === 'poor',
+  new: (entry) => entry.record?.isNew === true,
   guest: (entry) => entry.reading?.guest === true,
   blocked: (entry) => entry.blocked || entry.partlyBlocked,
 } satisfies Record<string, (entry: DeviceEntry) => boolean>;
 export type DeviceFilter = keyof typeof DEVICE_FILTERS;
 
-/** Every word must be in the device's name, room, maker or an address. */
-export function searchDevices(
-  entries: DeviceEntry[],
-  query: string,
-  nameOf: (entry: DeviceEntry) => string,
-): DeviceEntry[] {
-  const words = foldForSearch(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return entries;
-  return entries.filter((entry) => {
-    const { room, record, reading, macs } = entry;
-    const fields = [nameOf(entry), room?.name, record?.maker, reading?.name, reading?.ip, ...macs];
-    const text = foldForSearch(fields.join(' '));
-    return words.every((word) => text.includes(word));
-  });
-}
-
-export type UsageWindow = 'now' | 'today' | 'month';
+export const USAGE_WINDOWS = ['now', 'today', 'month'] as const;
+export type UsageWindow = (typeof USAGE_WINDOWS)[number];
 
 /** Bytes a second for `now`, otherwise bytes. */
 export function deviceTraffic({ record, online }: DeviceEntry, window: UsageWindow): number | null {
@@ -105,25 +90,26 @@ export const DEVICE_SORTS = ['traffic', 'signal', 'name'] as const;
 export type DeviceSort = (typeof DEVICE_SORTS)[number];
 
 const LAST = Number.MAX_SAFE_INTEGER;
-const RANK: Record<DeviceSort, (entry: DeviceEntry) => number> = {
-  traffic: (entry) => -(deviceTraffic(entry, 'today') ?? -LAST),
+const RANK: Record<DeviceSort, (entry: DeviceEntry, window: UsageWindow) => number> = {
+  traffic: (entry, window) => -(deviceTraffic(entry, window) ?? -LAST),
   signal: ({ reading, online }) => (online && reading ? signalScore(reading) : null) ?? LAST,
   name: () => 0,
 };
 
-/** Connected devices come first: the heaviest, the weakest, or by name. */
+/** The heaviest in the period, connected or not; or the connected first, weakest or by name. */
 export function sortDevices(
   entries: DeviceEntry[],
   sort: DeviceSort,
   nameOf: (entry: DeviceEntry) => string,
+  window: UsageWindow = 'today',
 ): DeviceEntry[] {
   const { compare } = new Intl.Collator(undefined, { numeric: true });
   return entries
-    .map((entry) => ({ entry, rank: RANK[sort](entry), name: nameOf(entry) }))
+    .map((entry) => ({ entry, rank: RANK[sort](entry, window), name: nameOf(entry) }))
     .sort(
       (a, b) =>
-        Number(b.entry.online) - Number(a.entry.online) ||
         a.rank - b.rank ||
+        Number(b.entry.online) - Number(a.entry.online) ||
         compare(a.name, b.name) ||
         compare(a.entry.mac, b.entry.mac),
     )

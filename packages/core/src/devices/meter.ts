@@ -26,6 +26,8 @@ export interface MeteredBytes {
   /** The bytes passed between this time and the sample's. */
   from: number;
   exact: boolean;
+  /** The line is fast enough to take the counters right round between two samples. */
+  mayHaveWrapped?: boolean;
 }
 
 /**
@@ -82,5 +84,6 @@ export function meterDevice(
     tx: up.bytes,
     from: rebootedAt ?? (fresh ? since : base.at),
     exact: down.exact && up.exact,
+    mayHaveWrapped: bits === 32 && (maxBytesPerS * (at - since)) / SECOND >= 2 ** 32,
   };
 }

@@ -9,6 +9,8 @@ import { DEVICE_GAP_MS, type DeviceTrack } from './track';
 export interface StoredDeviceLabel extends DeviceLabel {
   mac: string;
   mergedInto: string | null;
+  /** The customer has said that it is no stranger. */
+  known: boolean;
 }
 
 export const NO_DEVICE_LABEL: DeviceLabel = { name: null, type: null, roomId: null };
@@ -76,7 +78,10 @@ export function toDeviceRecords(
       firstSeenAt: known ? toInstant(firstSeen) : null,
       lastSeenAt: lastSeen ? toInstant(lastSeen) : null,
       // Whatever was there when counting began is not news.
-      isNew: known && firstSeen > Math.max(ledger.startedAt, now - DAY),
+      isNew:
+        known &&
+        firstSeen > Math.max(ledger.startedAt, now - DAY) &&
+        !macs.some((address) => labelByMac.get(address)?.known),
       rate: known && now - ledger.at <= DEVICE_GAP_MS ? jointRate(tracks) : null,
       today: ledger && usageIn(ledger, 'day', macs, now),
       month: ledger && usageIn(ledger, 'month', macs, now),

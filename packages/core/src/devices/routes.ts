@@ -37,8 +37,8 @@ export const deviceRoutes = {
   label: route({
     method: 'PATCH',
     path: '/lines/:id/devices/:mac',
-    summary: "Set a device's name, type or room",
-    body: deviceLabelSchema.partial(),
+    summary: "Set a device's name, type or room, or say that it is known",
+    body: deviceLabelSchema.extend({ known: z.boolean() }).partial(),
   }),
   merge: route({
     method: 'POST',

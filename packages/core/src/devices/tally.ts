@@ -8,9 +8,9 @@ type Mean = [sum: number, count: number];
 export interface DeviceTally {
   rx?: number;
   tx?: number;
-  /** Bytes left out because they passed across the edge of the period and may not be its own. */
+  /** The most that was left out: bytes that crossed the period's edge, and bounded losses. */
   unplaced?: number;
-  /** An unknown number of bytes went uncounted. */
+  /** Bytes went uncounted, and nothing bounds how many. */
   lossy?: true;
   dbm?: Mean;
   percent?: Mean;

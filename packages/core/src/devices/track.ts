@@ -17,6 +17,8 @@ export interface DeviceTrack {
   connectedS: number | null;
   base: MeterBase | null;
   rate: DeviceRate | null;
+  /** The fastest that it has gone from one sample to the next, both ways together. */
+  peakBytesPerS?: number;
   bestLinkKbps: Partial<Record<RadioBand, number | null>>;
   droppedAt: number[];
 }

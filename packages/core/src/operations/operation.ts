@@ -147,9 +147,9 @@ export const operationRecordSchema = z.object({
 });
 export type OperationRecord = z.infer<typeof operationRecordSchema>;
 
-/** The backend's promise to end a guest period or a pause. It stays until that has been done. */
+/** The backend's promise to end a guest period. It stays until that has been done. */
 export const operationTimerSchema = z.object({
-  /** `guest`, or the MAC address of a paused device. */
+  /** `guest`. */
   target: z.string(),
   endsAt: instantSchema,
 });

@@ -53,12 +53,18 @@ export function requestsOverlap(a: AnyRequest, b: AnyRequest): boolean {
 export const OPERATION_CONFLICTS = ['update-running', 'restart-running', 'change-running'] as const;
 export type OperationConflict = (typeof OPERATION_CONFLICTS)[number];
 
+/** The backend's own block or unblock. It gives way to other changes, and is made again after. */
+export const enforcesRules = ({ origin, request }: Operation): boolean =>
+  origin === 'timer' && request.kind === 'block';
+
 /** Why a request must wait for the line's other operations; null if it need not. */
 export function operationConflict(
   request: AnyRequest,
   others: readonly Operation[],
 ): OperationConflict | null {
-  const busy = others.filter(({ state, stage }) => state === 'running' && stage !== 'settling');
+  const busy = others.filter(
+    (other) => other.state === 'running' && other.stage !== 'settling' && !enforcesRules(other),
+  );
   if (busy.some((other) => other.request.kind === 'firmware')) return 'update-running';
   if (busy.some((other) => other.request.kind === 'restart')) return 'restart-running';
   const clash = busy.some(
@@ -94,16 +100,16 @@ export const GUEST_TIMER = 'guest';
 export function timerChange(
   request: AnyRequest,
 ): { target: string; durationMs: number | null } | null {
-  if (request.kind === 'block') {
-    const { mac, pauseMinutes } = request;
-    return { target: mac, durationMs: pauseMinutes ? pauseMinutes * MINUTE : null };
-  }
   if (!('changes' in request)) return null;
   const guest = request.changes.find(({ band }) => band === 'guest');
   if (guest?.enabled === undefined) return null;
   const hours = request.kind === 'wifi' ? request.guestHours : undefined;
   return { target: GUEST_TIMER, durationMs: hours ? hours * HOUR : null };
 }
+
+/** Only the backend can carry it out, since only the backend can end it. */
+export const endsByItself = (request: AnyRequest): boolean =>
+  !!(request.kind === 'block' ? request.pauseMinutes : timerChange(request)?.durationMs);
 
 /** Whether the outcome is known. A restart that failed by silence may yet turn out to have worked. */
 export const isConclusive = ({ state, problem }: Pick<Operation, 'state' | 'problem'>): boolean =>

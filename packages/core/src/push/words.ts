@@ -1,5 +1,6 @@
 // The backend words each push, so that a closed app, or one older than the push, can show it.
 import type { Language } from '../text';
+import { wordRuleFailure, wordStranger } from './device-alerts';
 import { wordLineAlert } from './line-alerts';
 
 export type PushData = Record<string, string>;
@@ -80,6 +81,8 @@ const PUSHES = {
     screen: '/modem',
   }),
   line: wordLineAlert,
+  device: wordStranger,
+  rule: wordRuleFailure,
   checkup: () => ({
     en: ['Time for a check-up', 'See how your line and Wi-Fi are doing.'],
     it: ['È ora del check-up', 'Guarda come stanno la linea e il Wi-Fi.'],

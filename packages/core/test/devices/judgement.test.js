@@ -211,13 +211,14 @@ describe('the list', () => {
   const nameOf = (entry) => entry.name;
   const names = (found) => found.map(nameOf);
 
-  it('sorts connected devices first, with unknown figures last', () => {
+  it('sorts by the period, the signal or the name, with unknown figures last', () => {
     expect(names(sortDevices(entries, 'traffic', nameOf))).toEqual([
+      'Away',
       'Caffè 10',
       'Caffè 9',
       'Box',
-      'Away',
     ]);
+    expect(names(sortDevices(entries, 'traffic', nameOf, 'now')).at(-1)).toBe('Away');
     expect(names(sortDevices(entries, 'signal', nameOf))).toEqual([
       'Caffè 9',
       'Caffè 10',
@@ -232,11 +233,30 @@ describe('the list', () => {
     ]);
   });
 
+  const wording = { name: nameOf, tags: (entry) => [entry.type] };
+
+  it('finds by name before address, by type, and by a MAC address in any spelling', () => {
+    const office = list(
+      [
+        reading({ mac: mac(1), name: 'Latitude-12', ip: '192.168.178.20' }),
+        reading({ mac: mac(2), name: 'Latitude-1780' }),
+        reading({ mac: mac(3), name: 'Latitude-178' }),
+        reading({ mac: mac(4), name: 'LaserJet' }),
+      ],
+      [],
+    );
+    const found = (query) => names(searchDevices(office, query, wording));
+    expect(found('Latitude 178')).toEqual(['Latitude 178', 'Latitude 1780', 'Latitude 12']);
+    for (const query of ['printer', '00-11-32-00-00-04', '0011.3200.0004', '001132000004']) {
+      expect(found(query)).toEqual(['LaserJet']);
+    }
+  });
+
   it('searches, filters and ranks', () => {
-    expect(names(searchDevices(entries, ' 9 CAFFE ', nameOf))).toEqual(['Caffè 9']);
-    expect(searchDevices(entries, '.*', nameOf)).toEqual([]);
+    expect(names(searchDevices(entries, ' 9 CAFFE ', wording))).toEqual(['Caffè 9']);
+    expect(searchDevices(entries, '.*', wording)).toEqual([]);
     const counts = Object.values(DEVICE_FILTERS).map((keep) => entries.filter(keep).length);
-    expect(counts).toEqual([4, 3, 1, 1, 1]);
+    expect(counts).toEqual([4, 3, 1, 0, 1, 1]);
     expect(names(topDeviceUsers(entries, 'today', 2))).toEqual(['Away', 'Caffè 10']);
     expect(weakestDevice(entries).name).toBe('Caffè 9');
   });

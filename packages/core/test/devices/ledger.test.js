@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { DAY, HOUR, MINUTE, periodAround, periodsUpTo, toDeviceRecords } from '@modem/core';
+import {
+  changeLedgersModem,
+  DAY,
+  HOUR,
+  MINUTE,
+  periodAround,
+  periodsUpTo,
+  toDeviceRecords,
+} from '@modem/core';
 import { createBooks, MAC, reading, ROME } from './support.js';
 
 const NOON = Date.UTC(2026, 0, 14, 11);
@@ -77,6 +85,19 @@ describe('the ledger', () => {
     const books = sampled([null, { rxBytes: 1 }, null]);
     expect(recordOf(books)).toMatchObject({ isNew: true, lastSeenAt: '2026-01-14T11:05:00.000Z' });
     expect(recordOf(books, NOON + 2 * DAY).isNew).toBe(false);
+  });
+
+  it('names strangers, but not the first reading, guests, or those of a replaced modem', () => {
+    const device = (n, fields) => reading({ mac: `02:00:00:00:00:0${n}`, ...fields });
+    const books = createBooks();
+    const sample = (step, ...devices) => books.add(NOON + step * STEP, null, devices);
+    sample(0, device(1, { name: 'Pixel' }));
+    sample(1, device(2), device(3, { guest: true }), device(4, { active: false }));
+    changeLedgersModem(books.ledger);
+    sample(2);
+    sample(3, device(5));
+    sample(4, device(6, { name: 'Pixel' }), device(7, { name: 'Intruder' }));
+    expect(books.strangers).toEqual([device(2).mac, device(7).mac]);
   });
 
   it('gives no live rate from an old sample', () => {

@@ -17,12 +17,14 @@ export function createBooks(lineKbps = 100_000) {
     ledger: null,
     periods: [],
     events: [],
-    add(at, modemUptimeS, devices) {
-      const sample = { at, timeZone: ROME, modemUptimeS, lineKbps, devices };
+    strangers: [],
+    add(at, modemUptimeS, devices, lineCounters) {
+      const sample = { at, timeZone: ROME, modemUptimeS, lineKbps, devices, lineCounters };
       books.ledger ??= openLedger(sample);
-      const { periods, events } = advanceLedger(books.ledger, sample);
+      const { periods, events, strangers } = advanceLedger(books.ledger, sample);
       books.periods.push(...periods);
       books.events.push(...events);
+      books.strangers.push(...strangers);
     },
     closed: (span) => books.periods.filter((period) => period.span === span),
     usage: (period, mac = MAC) => tallyUsage(tallyOf(period, [mac], true)),

@@ -21,7 +21,7 @@ function specOf(counterBits, countersRestartOnJoin, downKbps) {
 /** Samples a home every five minutes, by default never on a day's boundary. */
 function collect(
   spec,
-  { deliver = (add) => add(), stampOf = (time) => time, offsetMs = 97_000 } = {},
+  { deliver = (add) => add(), stampOf = (time) => time, offsetMs = 97_000, lineCounts } = {},
 ) {
   const clock = createTestClock(spec.startedAt);
   const home = createHome(spec, clock);
@@ -39,7 +39,8 @@ function collect(
       }),
     );
     const { uptimeS } = home.modem();
-    deliver(() => books.add(stampOf(time), uptimeS, devices));
+    const line = lineCounts && { ...home.traffic(), counterBits: 64 };
+    deliver(() => books.add(stampOf(time), uptimeS, devices, line));
   }
   return books;
 }
@@ -99,9 +100,16 @@ describe.each([
     }
   });
 
-  it('marks the days of the reboots and of the outage', () => {
-    const disturbed = rows.filter(({ day }) => [1, 2, 3, 5].includes(day));
+  it('marks the days of the outage', () => {
+    const disturbed = rows.filter(({ day }) => day === 2 || day === 3);
     expect(disturbed.filter(({ counted }) => !counted.atLeast)).toEqual([]);
+  });
+
+  it("gives whole figures for those that roam or leave too, by the line's own counters", () => {
+    const bounded = compare(spec, collect(spec, { lineCounts: true }));
+    expectHonest(bounded);
+    const movers = bounded.filter(({ day, name }) => day === 6 && MOVERS.includes(name));
+    expect(movers.some(({ counted }) => !counted.atLeast)).toBe(true);
   });
 
   it('loses little to a reboot or a roam', () => {
@@ -163,4 +171,32 @@ it('records comings, goings and roaming, and blames no device for a reboot', () 
     { kind: 'roamed', repeaterId: null },
   ]);
   expect(events.filter(({ kind }) => kind === 'dropped')).toEqual([]);
+});
+
+it('marks few monthly figures, though the modem restarts and devices come and go', () => {
+  const [start, end] = [Date.UTC(2026, 0, 31, 23), Date.UTC(2026, 1, 21, 12)];
+  const incidents = [4.6, 13.8].map((day) => ({
+    fault: 'powered-off',
+    at: start + day * DAY,
+    forMs: MINUTE,
+  }));
+  const spec = { ...specOf(64, true, 1_000_000), incidents, startedAt: start - 3 * DAY };
+  const clock = createTestClock(spec.startedAt);
+  const home = createHome(spec, clock);
+  const books = createBooks(spec.downKbps);
+  let before;
+  for (let time = spec.startedAt + HOUR; time <= end; time += 5 * MINUTE) {
+    clock.advance(time - clock.now());
+    if (time === start) before = home.devices();
+    if (!home.acsReachable()) continue;
+    const devices = home.devices().map((device) => reading({ ...device, counterBits: 64 }));
+    books.add(time, home.modem().uptimeS, devices, { ...home.traffic(), counterBits: 64 });
+  }
+  const rows = home.devices().map(({ mac, trueRxBytes, trueTxBytes }, index) => ({
+    counted: books.usage(books.ledger.open.month, mac),
+    rx: trueRxBytes - before[index].trueRxBytes,
+    tx: trueTxBytes - before[index].trueTxBytes,
+  }));
+  expectHonest(rows);
+  expect(rows.filter(({ counted }) => counted.atLeast).length).toBeLessThanOrEqual(2);
 });

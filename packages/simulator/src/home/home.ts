@@ -4,8 +4,8 @@ import { reconcileDevices, viewDevice } from './devices';
 import type { Fault } from './faults';
 import { viewLine } from './line';
 import { viewRepeaters } from './repeaters';
-import type { HomeSpec, ModemSpec, Timings } from './spec';
-import { createState, schedule, type State } from './state';
+import type { DeviceSpec, HomeSpec, ModemSpec, Timings } from './spec';
+import { createState, newDevice, presentCredentials, schedule, type State } from './state';
 import { catchUp, changeAt } from './timeline';
 import { viewTraffic } from './traffic';
 import type * as View from './views';
@@ -138,6 +138,13 @@ export class Home {
     this.counts.wifiWrites += 1;
     if (this.hasFault('ignores-changes')) return;
     this.#change((state) => switchRadio(state, band, enabled));
+  }
+
+  /** A device that knows the Wi-Fi's password joins for the first time. */
+  addDevice(device: DeviceSpec): void {
+    this.#change(({ devices, spec, networks }) =>
+      devices.push(newDevice(device, devices.length, spec.seed, presentCredentials(networks))),
+    );
   }
 
   setBlocked(mac: string, blocked: boolean): void {

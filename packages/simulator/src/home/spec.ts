@@ -23,6 +23,8 @@ export interface ModemSpec {
   counterBits: 32 | 64;
   /** Whether a device's counters start again whenever it reconnects or roams. */
   countersRestartOnJoin: boolean;
+  /** How many devices it blocks through the ACS. Default: any number. */
+  maxBlocks?: number;
   factoryWifi: { ssid: string; password: string };
 }
 

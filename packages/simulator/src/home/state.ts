@@ -99,6 +99,23 @@ export function installWifi(
 export const presentCredentials = (networks: NetworkState[]): Known =>
   Object.fromEntries(networks.map(({ band, ssid, password }) => [band, { ssid, password }]));
 
+export const newDevice = (
+  spec: DeviceSpec,
+  index: number,
+  seed: number,
+  known: Known,
+): DeviceState => ({
+  spec,
+  index,
+  shares: dayShares(spec),
+  phase: noise(seed, index) * 10,
+  place: null,
+  joinedAt: 0,
+  known,
+  total: { rx: 0, tx: 0 },
+  zero: { rx: 0, tx: 0 },
+});
+
 export function createState(spec: HomeSpec, startedAt: number): State {
   const timings = { ...DEFAULT_TIMINGS, ...spec.timings };
   const bootedAt = startedAt - (spec.uptimeMs ?? 3 * DAY);
@@ -127,17 +144,7 @@ export function createState(spec: HomeSpec, startedAt: number): State {
     radios,
     networks,
     crowded: [],
-    devices: spec.devices.map((device, index) => ({
-      spec: device,
-      index,
-      shares: dayShares(device),
-      phase: noise(spec.seed, index) * 10,
-      place: null,
-      joinedAt: bootedAt,
-      known,
-      total: { rx: 0, tx: 0 },
-      zero: { rx: 0, tx: 0 },
-    })),
+    devices: spec.devices.map((device, index) => newDevice(device, index, spec.seed, known)),
     blocked: new Set(),
   };
 }

@@ -96,6 +96,23 @@ describe.each(['TR-181', 'TR-098'])('commands over %s', (dataModel) => {
     expect(await driver.readBlocked(mac)).toBe(false);
   });
 
+  it('blocks several devices in one write, or as many as the list holds', async () => {
+    const spec = ftthHome();
+    const { home, driver, link } = homeOnAcs(
+      { ...spec, modem: { ...spec.modem, maxBlocks: 3 } },
+      dataModel,
+    );
+    const [mac, ...others] = home.devices().flatMap((one) => (one.link === 'wifi' ? one.mac : []));
+    const command = { type: 'block', mac, others };
+    await expect(driver.execute({ ...command, blocked: true })).rejects.toMatchObject({
+      code: 'list-full',
+    });
+    expect(await driver.readBlockList()).toEqual([mac, others[0], others[1]]);
+    expect(link.requests.filter(({ body }) => /setParameterValues/.test(body))).toHaveLength(1);
+    await driver.execute({ ...command, blocked: false });
+    expect(home.blockedMacs()).toEqual([]);
+  });
+
   it('restarts once, which shows in the uptime', async () => {
     const { home, driver, clock, client, id } = start();
     await driver.execute({ type: 'restart' });

@@ -7,6 +7,7 @@ import { OperationProgress } from '@/components/operations/OperationProgress';
 import { PickerSheet } from '@/components/PickerSheet';
 import { Text } from '@/components/Text';
 import { useDeviceAccess } from '@/hooks/devices/useDeviceAccess';
+import { useHousehold } from '@/hooks/people/useHousehold';
 import { useFormat } from '@/hooks/useFormat';
 
 const PAUSE_MINUTES = [15, 30, 60, 120, 480];
@@ -16,7 +17,8 @@ export function AccessCard({ entry }: { entry: DeviceEntry }): ReactElement {
   const format = useFormat();
   const access = useDeviceAccess(entry);
   const [pausing, setPausing] = useState(false);
-  const { task, endsAt, refusal, canSwitch, canPause } = access;
+  const { task, refusal, canSwitch, canPause } = access;
+  const endsAt = useHousehold().data?.addresses.find(({ mac }) => mac === entry.mac)?.hold?.until;
 
   const note = task.error ?? refusal;
 

@@ -38,7 +38,7 @@ function Candidates({
   const others = searchDevices(
     entries.filter((other) => other !== entry),
     query,
-    words.name,
+    words,
   );
   const found = sortDevices(others, 'name', words.name).sort((a, b) => likeness(b) - likeness(a));
   return (

@@ -20,7 +20,8 @@ export interface DeviceListState {
  * asks, and once if the screen opened before the traffic figures were `current`.
  */
 export function useDeviceList(entries: DeviceEntry[], current: boolean): DeviceListState {
-  const { name } = useDeviceWords();
+  const words = useDeviceWords();
+  const { name } = words;
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<DeviceFilter>('all');
   const [sort, setSort] = useState<DeviceSort>('traffic');
@@ -36,8 +37,8 @@ export function useDeviceList(entries: DeviceEntry[], current: boolean): DeviceL
 
   const wanted = useDeferredValue(query);
   const rows = useMemo(
-    () => searchDevices(ordered.filter(DEVICE_FILTERS[filter]), wanted, name),
-    [ordered, filter, wanted, name],
+    () => searchDevices(ordered.filter(DEVICE_FILTERS[filter]), wanted, words),
+    [ordered, filter, wanted, words],
   );
   return { rows, query, setQuery, filter, setFilter, sort, setSort, resort: () => setOrder(null) };
 }

@@ -3,14 +3,14 @@ import {
   toKbps,
   type DeviceEntry,
   type DeviceReading,
+  type DeviceWording,
   type UsageWindow,
 } from '@modem/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../useFormat';
 
-export interface DeviceWords {
-  name(entry: DeviceEntry): string;
+export interface DeviceWords extends DeviceWording {
   /** In the modem's own unit: a percentage is never shown as dBm. */
   signal(reading: Pick<DeviceReading, 'rssiDbm' | 'signalPercent'>): string | null;
   /** The band, or "Cable". */
@@ -32,6 +32,7 @@ export function useDeviceWords(): DeviceWords {
         if (record?.maker) return t(`byMaker.${type}`, { maker: record.maker });
         return `${t(type === 'other' ? 'unnamed' : `type.${type}`)} ${mac.slice(-5).toUpperCase()}`;
       },
+      tags: ({ type }) => [t(`type.${type}`)],
       signal({ rssiDbm, signalPercent }) {
         if (rssiDbm !== null) return format.unit(rssiDbm, 'dBm', 0);
         return signalPercent === null ? null : format.percent(signalPercent);

@@ -1,4 +1,4 @@
-import { deviceRoutes, macSchema, MINUTE } from '@modem/core';
+import { deviceRoutes, macSchema, MINUTE, SECOND } from '@modem/core';
 import { checked, type Feature } from '../../platform';
 import { createDirectoryReader } from './directory';
 import { deviceActivity, deviceHistory } from './history';
@@ -6,6 +6,7 @@ import { labelDevice, mergeDevices, unmergeDevice } from './labels';
 import { forgetCounters } from './record';
 import { expireDeviceHistory } from './retention';
 import { addRoom, deleteRoom, listRooms } from './rooms';
+import { announceStrangers } from './strangers';
 
 export { recordDevices } from './record';
 
@@ -28,10 +29,10 @@ export const devicesFeature: Feature = (api, services) => {
     labelDevice(db, line.id, checkedMac(params.mac), body),
   );
   api.handle(deviceRoutes.merge, ({ line, params, body }) =>
-    mergeDevices(db, line.id, checkedMac(params.mac), body.mac),
+    mergeDevices(services, line.id, checkedMac(params.mac), body.mac),
   );
   api.handle(deviceRoutes.unmerge, ({ line, params }) =>
-    unmergeDevice(db, line.id, checkedMac(params.mac), checkedMac(params.alias)),
+    unmergeDevice(services, line.id, checkedMac(params.mac), checkedMac(params.alias)),
   );
 
   api.handle(deviceRoutes.rooms, ({ line }) => listRooms(db, line.id));
@@ -41,5 +42,6 @@ export const devicesFeature: Feature = (api, services) => {
   );
 
   onModemReplaced.push(forgetCounters);
+  jobs.every('announce-strangers', 15 * SECOND, () => announceStrangers(services));
   jobs.every('expire-device-history', 10 * MINUTE, () => expireDeviceHistory(db, clock.now()));
 };

@@ -1,7 +1,7 @@
 import { ApiError, MAX_TRACKED_DEVICES, NO_DEVICE_LABEL } from '@modem/core';
 import type { DeviceLabel, StoredDeviceLabel } from '@modem/core';
 import { and, eq, or } from 'drizzle-orm';
-import type { Db } from '../../platform';
+import type { Db, Services } from '../../platform';
 import { withLineLocked } from '../lines/lock';
 import { listRooms, requireRoom } from './rooms';
 import { deviceLabels } from './schema';
@@ -17,7 +17,7 @@ function mainLabel(labels: StoredDeviceLabel[], mac: string): StoredDeviceLabel 
   if (!label && labels.length >= MAX_TRACKED_DEVICES) {
     throw new ApiError('conflict', `a line has at most ${MAX_TRACKED_DEVICES} named devices`);
   }
-  return label ?? { ...NO_DEVICE_LABEL, mac, mergedInto: null };
+  return label ?? { ...NO_DEVICE_LABEL, mac, mergedInto: null, known: false };
 }
 
 const saveLabel = (tx: Db, lineId: string, label: StoredDeviceLabel): Promise<unknown> =>
@@ -30,7 +30,7 @@ export const labelDevice = (
   db: Db,
   lineId: string,
   mac: string,
-  changes: Partial<DeviceLabel>,
+  changes: Partial<DeviceLabel & { known: boolean }>,
 ): Promise<void> =>
   withLineLocked(db, lineId, async (tx) => {
     if (changes.roomId)
@@ -45,14 +45,33 @@ export const labelDevice = (
     }
   });
 
+export async function markKnown(tx: Db, lineId: string, macs: string[]): Promise<void> {
+  if (macs.length === 0) return;
+  const labels = await listLabels(tx, lineId);
+  for (const mac of macs) {
+    const label = mainLabel(labels, mac);
+    if (!label.known) await saveLabel(tx, lineId, { ...label, known: true });
+  }
+}
+
+const regroup = (
+  { db, onDevicesRegrouped }: Services,
+  lineId: string,
+  change: (tx: Db) => Promise<unknown>,
+): Promise<void> =>
+  withLineLocked(db, lineId, async (tx) => {
+    await change(tx);
+    for (const hook of onDevicesRegrouped) await hook(tx, lineId);
+  });
+
 /** Nothing is added up or copied in storage, so a merge can be undone without loss. */
 export const mergeDevices = (
-  db: Db,
+  services: Services,
   lineId: string,
   mac: string,
   otherMac: string,
 ): Promise<void> =>
-  withLineLocked(db, lineId, async (tx) => {
+  regroup(services, lineId, async (tx) => {
     if (mac === otherMac) throw new ApiError('invalid', 'a device cannot be merged with itself');
     const labels = await listLabels(tx, lineId);
     const [main, other] = [mainLabel(labels, mac), mainLabel(labels, otherMac)];
@@ -71,12 +90,12 @@ export const mergeDevices = (
   });
 
 export const unmergeDevice = (
-  db: Db,
+  services: Services,
   lineId: string,
   mac: string,
   alias: string,
-): Promise<unknown> =>
-  withLineLocked(db, lineId, (tx) =>
+): Promise<void> =>
+  regroup(services, lineId, (tx) =>
     tx
       .update(deviceLabels)
       .set({ mergedInto: null })

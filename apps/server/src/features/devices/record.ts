@@ -1,6 +1,13 @@
-import { advanceLedger, openLedger, type DeviceLedger, type DeviceSample } from '@modem/core';
+import {
+  advanceLedger,
+  changeLedgersModem,
+  openLedger,
+  type DeviceLedger,
+  type DeviceSample,
+} from '@modem/core';
 import type { Db } from '../../platform';
 import { readLedger, readLedgers, writeLedgers } from './ledgers';
+import { deviceStrangers } from './schema';
 
 interface BusyDevice {
   mac: string;
@@ -9,6 +16,8 @@ interface BusyDevice {
 }
 
 const BUSIEST_COUNT = 3;
+/** Of one sample. It keeps a batch of lines within one statement. */
+const MAX_STRANGERS = 99;
 
 function busiestDevices({ tracks }: DeviceLedger): BusyDevice[] {
   const busy: BusyDevice[] = [];
@@ -38,15 +47,18 @@ export async function recordDevices(
     return { lineId, ledger, ...advanceLedger(ledger, sample) };
   });
   await writeLedgers(tx, changes);
+  const strangers = changes.flatMap(({ lineId, ledger, strangers }) =>
+    strangers
+      .slice(0, MAX_STRANGERS)
+      .map((mac) => ({ lineId, mac, name: ledger.tracks[mac]!.name })),
+  );
+  if (strangers.length) await tx.insert(deviceStrangers).values(strangers).onConflictDoNothing();
   return new Map(changes.map(({ lineId, ledger }) => [lineId, busiestDevices(ledger)]));
 }
 
-/** Another modem's counters and link rates say nothing of this one's. The history stays. */
 export async function forgetCounters(tx: Db, lineId: string): Promise<void> {
   const ledger = await readLedger(tx, lineId);
   if (!ledger) return;
-  for (const track of Object.values(ledger.tracks)) {
-    Object.assign(track, { base: null, rate: null, online: false, bestLinkKbps: {} });
-  }
+  changeLedgersModem(ledger);
   await writeLedgers(tx, [{ lineId, ledger, periods: [], events: [] }]);
 }

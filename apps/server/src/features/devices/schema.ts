@@ -7,6 +7,7 @@ import type {
   RadioBand,
 } from '@modem/core';
 import {
+  boolean,
   index,
   integer,
   jsonb,
@@ -55,6 +56,13 @@ export const deviceEvents = pgTable(
   (table) => [primaryKey({ columns: [table.lineId, table.mac, table.at] }), index().on(table.at)],
 );
 
+/** Devices that have joined for the first time, until the customer has been told. */
+export const deviceStrangers = pgTable(
+  'device_strangers',
+  { lineId: lineReference(), mac: text().notNull(), name: text() },
+  (table) => [primaryKey({ columns: [table.lineId, table.mac] })],
+);
+
 export const rooms = pgTable(
   'rooms',
   {
@@ -79,6 +87,7 @@ export const deviceLabels = pgTable(
     type: text().$type<DeviceType>(),
     roomId: uuid().references(() => rooms.id, { onDelete: 'set null' }),
     mergedInto: text(),
+    known: boolean().notNull().default(false),
   },
   (table) => [primaryKey({ columns: [table.lineId, table.mac] }), index().on(table.roomId)],
 );

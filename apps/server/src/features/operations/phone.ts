@@ -1,11 +1,11 @@
 // Operations that a phone carries out on the LAN. The server only keeps their record.
 import {
   ApiError,
+  endsByItself,
   operationHoldMs,
   outranks,
   summariseRequest,
   takesModemDown,
-  timerChange,
   toInstant,
   type Operation,
   type OperationRecord,
@@ -35,7 +35,7 @@ function checkIsPhones(lineId: string, operation: Operation, stored?: OperationR
   if (operation.lineId !== lineId || route !== 'local' || origin !== 'customer') {
     throw new ApiError('invalid', "this is not a phone's operation on this line");
   }
-  if (timerChange(request)?.durationMs) {
+  if (endsByItself(request)) {
     throw new ApiError('invalid', 'an operation with a timer must be submitted to the server');
   }
   if (stored?.route === 'remote') throw new ApiError('conflict', 'the server owns this operation');

@@ -3,6 +3,7 @@ import {
   ApiError,
   awaitsEvidence,
   isConclusive,
+  enforcesRules,
   operationConflict,
   operationTopic,
   requestsOverlap,
@@ -124,7 +125,10 @@ export async function recordProgress(
   if ('request' in record) await absorbOperation(services, tx, record);
 
   const ended = state !== 'running';
-  if (ended) await settleTimer(tx, operation, services.clock.now());
+  if (ended) {
+    await settleTimer(tx, operation, services.clock.now());
+    for (const hook of services.onOperationEnded) await hook(tx, operation);
+  }
   if (!takesModemDown(request) || !sentAt || (stage === 'sending' && !ended)) return;
   await noteRestartAsked(tx, lineId, Date.parse(sentAt));
   // A phone announces the end of its own operation.
@@ -160,7 +164,11 @@ export async function makeWayFor(
   const live = (await runningOn(work.tx, lineId)).filter(
     ({ route, dueAt }) => route === 'remote' || dueAt.getTime() > now,
   );
-  const replaced = live.filter((row) => requestsOverlap(request, row.operation.request));
+  const replaced = live.filter(
+    ({ operation }) =>
+      requestsOverlap(request, operation.request) ||
+      (enforcesRules(operation) && takesModemDown(request)),
+  );
   const others = live.map((row) => row.operation);
   const yields = origin === 'optimiser' && live.length > 0;
   const reason = operationConflict(request, others) ?? (yields ? 'change-running' : null);

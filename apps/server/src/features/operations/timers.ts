@@ -1,10 +1,8 @@
 import {
-  GUEST_TIMER,
   timerChange,
   type Operation,
   type OperationRequest,
   type OperationTimer,
-  type RequestSummary,
 } from '@modem/core';
 import { and, eq, lte } from 'drizzle-orm';
 import type { Db } from '../../platform';
@@ -15,11 +13,7 @@ export async function timersOf(db: Db, lineId: string): Promise<OperationTimer[]
   return rows.map(({ target, endsAt }) => ({ target, endsAt: endsAt.toISOString() }));
 }
 
-function undoing(request: RequestSummary): OperationRequest {
-  return request.kind === 'block'
-    ? { ...request, blocked: false, pauseMinutes: undefined }
-    : { kind: 'wifi', changes: [{ band: 'guest', enabled: false }] };
-}
+const GUEST_OFF: OperationRequest = { kind: 'wifi', changes: [{ band: 'guest', enabled: false }] };
 
 /** Sets or cancels the timer that an ended operation concerns, in the transaction that ends it. */
 export async function settleTimer(tx: Db, operation: Operation, nowMs: number): Promise<void> {
@@ -28,8 +22,7 @@ export async function settleTimer(tx: Db, operation: Operation, nowMs: number): 
   if (!change) return;
   const { target, durationMs } = change;
   const applied =
-    state === 'done' ||
-    (target === GUEST_TIMER && result.bands.some((each) => each.band === 'guest' && each.applied));
+    state === 'done' || result.bands.some((each) => each.band === 'guest' && each.applied);
 
   if (durationMs === null) {
     if (!applied) return;
@@ -46,7 +39,7 @@ export async function settleTimer(tx: Db, operation: Operation, nowMs: number): 
   const endedMs = Math.min(nowMs, Date.parse(operation.finishedAt ?? ''));
   const endsAt = new Date(endedMs + durationMs);
   const set = {
-    request: undoing(request),
+    request: GUEST_OFF,
     setAt: new Date(endedMs),
     endsAt,
     dueAt: endsAt,

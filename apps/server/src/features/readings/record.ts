@@ -89,12 +89,14 @@ async function recordTheirDevices(tx: Db, states: HeldState[]): Promise<void> {
     if (!reading.devices || at === null) return [];
     const uptimeS = reading.modem?.uptimeS ?? null;
     const uptimeLagS = (at - (partObservedMs(reading, 'modem') ?? at)) / SECOND;
+    const together = Math.abs(at - (partObservedMs(reading, 'traffic') ?? 0)) <= SECOND;
     return {
       lineId: line.id,
       timeZone: line.timeZone,
       at,
       modemUptimeS: uptimeS === null ? null : Math.max(0, Math.round(uptimeS + uptimeLagS)),
       lineKbps: fastestKbps(state),
+      lineCounters: together ? reading.traffic : null,
       devices: reading.devices,
     };
   });

@@ -14,6 +14,10 @@ export class AccessList {
 
   constructor(private readonly home: Home) {}
 
+  get size(): number {
+    return this.#entries.size;
+  }
+
   add(entry: Entry): void {
     this.#entries.set((this.#lastInstance += 1), entry);
   }

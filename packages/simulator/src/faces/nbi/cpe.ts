@@ -20,7 +20,7 @@ export interface Cpe {
   tree(): ParameterNode;
   /** Takes all the values or none. */
   set(assignments: Assignment[]): CwmpFault | undefined;
-  addRow(table: string): void;
+  addRow(table: string): CwmpFault | void;
   deleteRow(row: string): void;
   reboot(): void;
   install(version: string): CwmpFault | undefined;
@@ -28,4 +28,5 @@ export interface Cpe {
 }
 
 export const INVALID_ARGUMENTS = 9003;
+export const RESOURCES_EXCEEDED = 9004;
 export const REQUEST_DENIED = 9001;

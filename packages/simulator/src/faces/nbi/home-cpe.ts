@@ -1,7 +1,7 @@
 import { child, rootOf, type ParameterNode } from '@modem/drivers/tr069';
 import type { Home } from '../../home/home';
 import { AccessList } from './access-list';
-import { INVALID_ARGUMENTS, REQUEST_DENIED, type Cpe } from './cpe';
+import { INVALID_ARGUMENTS, REQUEST_DENIED, RESOURCES_EXCEEDED, type Cpe } from './cpe';
 import { createDiagnostics } from './diagnostics';
 import { toTree, type Change, type Setter } from './parameters';
 import { tr098Parameters } from './tr098';
@@ -40,7 +40,11 @@ export function createHomeCpe(home: Home, dataModel?: 'TR-181' | 'TR-098'): Cpe 
       accessList.enforce();
       return undefined;
     },
-    addRow: () => accessList.add({ mac: '', policy: isTr098() ? 'Deny' : 'Allow', enabled: false }),
+    addRow() {
+      if (accessList.size >= (home.spec.modem.maxBlocks ?? Infinity))
+        return { code: RESOURCES_EXCEEDED };
+      return accessList.add({ mac: '', policy: isTr098() ? 'Deny' : 'Allow', enabled: false });
+    },
     deleteRow: (row) => accessList.delete(Number(row.split('.').at(-1))),
     reboot: () => home.reboot(),
     install: (version) => (home.updateFirmware(version) ? undefined : { code: REQUEST_DENIED }),

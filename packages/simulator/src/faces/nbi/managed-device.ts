@@ -147,8 +147,8 @@ export class ManagedDevice {
       return fault;
     }
     if (name === 'reboot') return undefined;
-    if (name === 'addObject') this.cpe.addRow(objectName);
-    else if (name === 'deleteObject') this.cpe.deleteRow(objectName);
+    if (name === 'addObject') return this.cpe.addRow(objectName) ?? undefined;
+    if (name === 'deleteObject') this.cpe.deleteRow(objectName);
     else refreshCache(this.cache, this.cpe.tree(), select(parameterNames), this.clock.now());
     return undefined;
   }
