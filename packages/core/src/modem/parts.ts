@@ -137,6 +137,8 @@ export const networkSchema = z.object({
   channel: number,
   autoChannel: flag,
   possibleChannels: z.array(z.number()).nullable(),
+  /** The only characters that the modem takes in a name, where it says. */
+  ssidCharacters: z.string().optional(),
   bssid: macSchema.nullable(),
 });
 export type Network = z.infer<typeof networkSchema>;

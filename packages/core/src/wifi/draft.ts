@@ -1,7 +1,7 @@
 import type { Network, SecurityChoice, WifiBand } from '../modem';
 import {
   securityStrength,
-  ssidSchema,
+  newSsidError,
   wifiFieldError,
   wifiPasswordSchema,
   type ChannelChoice,
@@ -59,13 +59,15 @@ export function planDraft(
     (edits[field] === shown[field] ? undefined : edits[field]) ?? undefined;
   const [ssid, password, channel] = [edited('ssid'), edited('password'), edited('channel')];
   const errors: DraftPlan['errors'] = {
-    ssid: wifiFieldError(ssidSchema, ssid),
     password: wifiFieldError(wifiPasswordSchema, password),
   };
 
   const changes = networks.flatMap((network): WifiChange[] => {
     const change: WifiChange = { band: network.band };
-    if (ssid !== undefined && ssid !== network.ssid) change.ssid = ssid;
+    if (ssid !== undefined && ssid !== network.ssid) {
+      change.ssid = ssid;
+      errors.ssid ??= newSsidError(ssid, network);
+    }
     if (password !== undefined) change.password = password;
     if (channel && networks.length === 1 && network.band !== 'guest') change.channel = channel;
 

@@ -1,6 +1,7 @@
 export * from './backup';
 export * from './channels';
 export * from './draft';
+export * from './edits';
 export * from './impact';
 export * from './passphrases';
 export * from './qr';

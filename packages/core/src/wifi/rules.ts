@@ -16,6 +16,8 @@ export type WifiFieldError =
   | 'ssid-empty'
   | 'ssid-too-long'
   | 'ssid-characters'
+  | 'ssid-spaces'
+  | 'ssid-not-on-modem'
   | 'password-too-short'
   | 'password-too-long'
   | 'password-characters';
@@ -40,6 +42,18 @@ export const wifiPasswordSchema = z
 /** The first rule that a name or password breaks. */
 export function wifiFieldError(schema: z.ZodString, text?: string): WifiFieldError | undefined {
   return schema.optional().safeParse(text).error?.issues[0]?.message as WifiFieldError | undefined;
+}
+
+/** The characters of a name that this network's modem says it does not take. */
+export const refusedCharacters = (ssid: string, { ssidCharacters }: Network): string[] =>
+  [...new Set(ssid)].filter((character) => ssidCharacters?.includes(character) === false);
+
+/** Why a new name would be refused. Many modems refuse or drop a space at either end. */
+export function newSsidError(ssid: string, network: Network): WifiFieldError | undefined {
+  const broken = wifiFieldError(ssidSchema, ssid);
+  if (broken) return broken;
+  if (ssid !== ssid.trim()) return 'ssid-spaces';
+  return refusedCharacters(ssid, network).length > 0 ? 'ssid-not-on-modem' : undefined;
 }
 
 const channelChoiceSchema = z.union([z.literal('auto'), z.int().min(1).max(233)]);

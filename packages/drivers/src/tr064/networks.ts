@@ -98,6 +98,7 @@ async function readNetwork(box: Box, service: Service, isGuest: boolean): Promis
       channel,
       autoChannel: toFlag(channels?.X_AutoChannelEnabled),
       possibleChannels,
+      ssidCharacters: info.AllowedCharsSSID || undefined,
       bssid: normaliseMac(info.BSSID),
     }
   );

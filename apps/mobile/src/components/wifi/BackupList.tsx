@@ -12,6 +12,7 @@ import { useConnection } from '@/hooks/modem/useConnection';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
 import { useLineMutation } from '@/hooks/useLineQuery';
+import { useWifiWords } from '@/hooks/wifi/useWifiWords';
 import { confirm } from '@/stores/confirm.store';
 import { toast } from '@/stores/toast.store';
 import { space } from '@/theme';
@@ -58,6 +59,16 @@ function BackupRow({
   const date = useFormat().dateTime(backup.createdAt);
   const own = backup.networks.filter(({ band }) => band !== 'guest');
   const names = [...new Set(own.map(({ ssid }) => ssid))].join(', ');
+  const words = useWifiWords();
+  const differences = backup.networks
+    .filter(({ changed }) => changed?.length)
+    .map(({ band, changed, enabled, channel }) => {
+      const facts = { channel: words.channel(channel).toLowerCase() };
+      const told = changed.map((field) =>
+        t(`backups.changed.${field !== 'enabled' ? field : enabled ? 'on' : 'off'}`, facts),
+      );
+      return `${words.band(band)}: ${told.join(', ')}`;
+    });
 
   async function askToRemove(): Promise<void> {
     const agreed = await confirm({
@@ -77,6 +88,9 @@ function BackupRow({
         <IconTile icon={ICONS[backup.reason]} />
         <View style={styles.words}>
           <Text variant="heading">{date}</Text>
+          {differences.map((line) => (
+            <Text key={line}>{line}</Text>
+          ))}
           <Text variant="caption" muted>
             {t(`backups.reason.${backup.reason}`)}
           </Text>

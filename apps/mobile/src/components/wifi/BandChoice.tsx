@@ -1,54 +1,61 @@
-import type { Network, WifiChange } from '@modem/core';
+import { networksIn, type EditScope, type Network } from '@modem/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Segmented } from '@/components/Segmented';
+import { Text } from '@/components/Text';
+import type { WifiEditing } from '@/hooks/wifi/useWifiEdits';
 import { useWifiWords } from '@/hooks/wifi/useWifiWords';
-
-export const ALL_BANDS = 'all';
-
-/** One band's network; or, for anything that is not a band of this modem, all but the guests'. */
-export function networksIn(scope: string, networks: Network[]): Network[] {
-  const one = networks.filter(({ band }) => band === scope);
-  return one.length > 0 ? one : networks.filter(({ band }) => band !== 'guest');
-}
 
 interface Props {
   networks: Network[];
-  targets: Network[];
-  changes: WifiChange[];
-  onChange(scope: string): void;
+  editing: WifiEditing;
 }
 
-/** Whether an edit is for one band or for all. */
-export function BandChoice({ networks, targets, changes, onChange }: Props): ReactNode {
+/** Whether an edit is for one band or for all, and which other bands have edits waiting. */
+export function BandChoice({ networks, editing }: Props): ReactNode {
   const { t } = useTranslation('wifi');
   const words = useWifiWords();
-  const bands = networksIn(ALL_BANDS, networks);
-  const only = targets.length === 1 ? targets[0] : undefined;
-  if (bands.length < 2 || only?.band === 'guest') return null;
+  const { scope, changes, elsewhere } = editing;
+  const bands = networksIn('all', networks);
+  if (bands.length < 2 || scope === 'guest') return null;
 
-  const [change] = changes;
-  const twins = bands.filter(
-    (other) => only && other !== only && other.ssid === (change?.ssid ?? only.ssid),
+  const after = bands.map(({ band, ssid }) => ({
+    ssid,
+    band,
+    ...changes.find((change) => change.band === band),
+  }));
+  const own = after.find(({ band }) => band === scope);
+  const twins = after.filter(
+    ({ ssid, password }) => ssid === own?.ssid && password !== own.password,
   );
-  const splits = twins.length > 0 && change?.password !== undefined && !change.security;
+  const splits = twins.length > 0 && own?.password !== undefined && !own.security;
+  const faulty = elsewhere.filter(({ valid }) => !valid);
+  const names = (some: Pick<Network, 'band'>[]): string =>
+    words.bands(some.map(({ band }) => band));
   return (
     <>
-      <Segmented<string>
+      <Segmented<EditScope>
         label={t('edit.scope')}
         options={[
-          { value: ALL_BANDS, label: t('edit.all') },
+          { value: 'all', label: t('edit.all') },
           ...bands.map(({ band }) => ({ value: band, label: words.band(band) })),
         ]}
-        value={only?.band ?? ALL_BANDS}
-        onChange={onChange}
+        value={scope}
+        onChange={editing.open}
       />
+      {elsewhere.length > 0 && (
+        <Text variant="caption" muted tone={faulty.length > 0 ? 'bad' : undefined}>
+          {faulty.length > 0
+            ? t('edit.faultElsewhere', { bands: names(faulty) })
+            : t('edit.elsewhere', { bands: names(elsewhere) })}
+        </Text>
+      )}
       {splits && (
         <Banner
           tone="warn"
-          message={t('edit.splits', { bands: words.bands(twins.map(({ band }) => band)) })}
-          action={{ label: t('edit.useAll'), onPress: () => onChange(ALL_BANDS) }}
+          message={t('edit.splits', { bands: names(twins) })}
+          action={{ label: t('edit.useAll'), onPress: editing.widen }}
         />
       )}
     </>

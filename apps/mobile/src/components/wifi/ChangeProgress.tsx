@@ -56,7 +56,7 @@ function Standing({ operation }: Pick<Props, 'operation'>): ReactElement {
   if (state === 'done' && result.unchanged && guestsStay) {
     return <Banner tone="good" title={t(request.guestHours ? 'guest.limited' : 'guest.freed')} />;
   }
-  const unusualName = changes.some(({ ssid }) => ssid && /[^\w -]|^ | $/.test(ssid));
+  const unusualName = changes.some(({ ssid }) => ssid && /[^\w -]/.test(ssid));
   return (
     <>
       <OperationProgress operation={operation} />

@@ -4,13 +4,12 @@ import {
   draftOf,
   generateWifiPassword,
   isWeakWifiPassword,
+  refusedCharacters,
   securityOptions,
   SSID_MAX_BYTES,
   ssidBytes,
   WIFI_PASSWORD_LENGTH,
   type ChannelChoice,
-  type DraftPlan,
-  type Network,
   type WifiDraft,
 } from '@modem/core';
 import { getRandomBytes } from 'expo-crypto';
@@ -23,33 +22,32 @@ import { PickerRow } from '@/components/PickerRow';
 import { TextField } from '@/components/TextField';
 import { useConnection } from '@/hooks/modem/useConnection';
 import type { Wifi } from '@/hooks/wifi/useWifi';
+import type { WifiEditing } from '@/hooks/wifi/useWifiEdits';
 import { useWifiWords } from '@/hooks/wifi/useWifiWords';
 import { AS_TYPED, PasswordField } from './PasswordField';
 
 interface Props {
   wifi: Wifi;
-  /** The networks that are being edited together. */
-  targets: Network[];
-  edits: Partial<WifiDraft>;
-  errors: DraftPlan['errors'];
-  onEdit(edits: Partial<WifiDraft>): void;
+  editing: WifiEditing;
 }
 
 const LIMITS = { ...WIFI_PASSWORD_LENGTH, bytes: SSID_MAX_BYTES };
 
-export function WifiForm(props: Props): ReactElement {
-  const { wifi, targets, edits, errors, onEdit } = props;
+export function WifiForm({ wifi, editing }: Props): ReactElement {
+  const { targets, edits, errors, edit } = editing;
   const { t } = useTranslation('wifi');
   const [generated, setGenerated] = useState(false);
   const shown = draftOf(targets, wifi.passwords);
   const draft = { ...shown, ...edits };
   const { ssid, password } = draft;
   const unknown = targets.some(({ band }) => !wifi.passwords[band]);
+  const refused = new Set(targets.flatMap((network) => refusedCharacters(ssid, network)));
+  const nameFacts = { ...LIMITS, used: ssidBytes(ssid), characters: [...refused].join(' ') };
   const open = targets.every(({ security }) => security === 'open');
 
   function generate(): void {
     setGenerated(true);
-    onEdit({ password: generateWifiPassword(getRandomBytes) });
+    edit({ password: generateWifiPassword(getRandomBytes) });
   }
 
   return (
@@ -59,16 +57,15 @@ export function WifiForm(props: Props): ReactElement {
           {...AS_TYPED}
           label={t('field.ssid')}
           value={ssid}
-          onChangeText={(text) => onEdit({ ssid: text })}
-          error={errors.ssid && t(`invalid.${errors.ssid}`, { ...LIMITS, used: ssidBytes(ssid) })}
-          warning={ssid === ssid.trim() ? undefined : t('edit.spaces')}
+          onChangeText={(text) => edit({ ssid: text })}
+          error={errors.ssid && t(`invalid.${errors.ssid}`, nameFacts)}
           hint={!shown.ssid && targets.length > 1 ? t('edit.namesDiffer') : undefined}
         />
         <PasswordField
           secret={!generated}
           label={t('field.password')}
           value={password}
-          onChangeText={(text) => onEdit({ password: text })}
+          onChangeText={(text) => edit({ password: text })}
           error={errors.password && t(`invalid.${errors.password}`, LIMITS)}
           warning={password && isWeakWifiPassword(password) ? t('edit.weak', LIMITS) : undefined}
           hint={
@@ -85,12 +82,13 @@ export function WifiForm(props: Props): ReactElement {
           onPress={generate}
         />
       </Card>
-      <Choices {...props} draft={draft} />
+      <Choices editing={editing} draft={draft} />
     </>
   );
 }
 
-function Choices({ targets, draft, onEdit }: Props & { draft: WifiDraft }): ReactElement {
+function Choices({ editing, draft }: { editing: WifiEditing; draft: WifiDraft }): ReactElement {
+  const { targets, edit } = editing;
   const { t } = useTranslation('wifi');
   const words = useWifiWords();
   const setsChannels = useConnection().routeFor('wifi-channel') !== null;
@@ -120,7 +118,7 @@ function Choices({ targets, draft, onEdit }: Props & { draft: WifiDraft }): Reac
         }))}
         value={draft.security}
         disabled={modes.length === 0}
-        onChange={(security) => onEdit({ security })}
+        onChange={(security) => edit({ security })}
       />
       {radio && (
         <PickerRow<ChannelChoice>
@@ -137,7 +135,7 @@ function Choices({ targets, draft, onEdit }: Props & { draft: WifiDraft }): Reac
           ]}
           value={draft.channel}
           disabled={!setsChannels}
-          onChange={(channel) => onEdit({ channel })}
+          onChange={(channel) => edit({ channel })}
         />
       )}
     </Group>
