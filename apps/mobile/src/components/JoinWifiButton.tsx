@@ -14,15 +14,23 @@ const TONES = {
   unsupported: 'neutral',
 } as const;
 
+interface Props {
+  network: WifiQrNetwork;
+  /** The phone is on it, which proves the password unless it was on it before. */
+  onJoined?(): void;
+}
+
 /** Joins this phone to a network and says how it went, or says how to join it by hand. */
-export function JoinWifiButton({ network }: { network: WifiQrNetwork }): ReactElement {
+export function JoinWifiButton({ network, onJoined }: Props): ReactElement {
   const { t } = useTranslation('more');
   const [outcome, setOutcome] = useState<JoinOutcome | null>(canJoinWifi ? null : 'unsupported');
   const [busy, setBusy] = useState(false);
 
   async function join(): Promise<void> {
     setBusy(true);
-    setOutcome(await joinWifi(network));
+    const result = await joinWifi(network);
+    if (result === 'joined') onJoined?.();
+    setOutcome(result);
     setBusy(false);
   }
 

@@ -72,7 +72,11 @@ export function describeChanges({ request, result, state }: Operation): string[]
     case 'optimise':
       return state === 'done' ? result.channels.map(describeChannel) : [];
     case 'firmware': {
-      const version = (state === 'done' && result.firmware?.after) || request.version;
+      if (state !== 'done') {
+        const key = state === 'failed' ? 'notInstalled' : 'toVersion';
+        return [t(`change.${key}`, { version: request.version })];
+      }
+      const version = result.firmware?.after ?? request.version;
       const before = result.firmware?.before;
       return [before && before !== version ? `${before} → ${version}` : version];
     }
@@ -104,7 +108,8 @@ function describeSuccess({ request, result }: Operation): Omit<Outcome, 'tone'> 
   return { title: t(`done.${request.kind}`), message: t(`done.${message}`) };
 }
 
-function describeProblem({ request, problem, route, retryAfterS }: Operation): string {
+function describeProblem({ request, problem, route, retryAfterS, result }: Operation): string {
+  if (problem === 'silent' && result.phoneOffline) return t('problem.phone-offline');
   switch (problem) {
     case 'silent':
     case 'not-applied':
@@ -142,6 +147,10 @@ function describeBands({ result: { bands } }: Operation): string {
   );
 }
 
+/** The modem answers and shows all else, but nothing has shown whether it took a password. */
+export const lacksOnlyPasswordProof = ({ problem, result }: Operation): boolean =>
+  problem === 'unverifiable' && result.bands.some(({ password }) => password === 'unconfirmed');
+
 export function describeOutcome(operation: Operation): Outcome {
   const { request, state, stage, route } = operation;
   if (state === 'done') return { tone: 'good', ...describeSuccess(operation) };
@@ -156,6 +165,9 @@ export function describeOutcome(operation: Operation): Outcome {
       title: t(`running.${request.kind}`),
       message: t(`meanwhile.${subjectOf(request)}`),
     };
+  }
+  if (lacksOnlyPasswordProof(operation)) {
+    return { tone: 'warn', title: t('unproven.title'), message: t('unproven.message') };
   }
   const message = sentences(describeProblem(operation), describeBands(operation));
   return state === 'failed'

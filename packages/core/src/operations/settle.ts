@@ -59,8 +59,9 @@ function judgeReboot(operation: Operation, reading: Reading): OperationOutcome |
   const tooLate = atMs >= lastChanceMs(operation);
 
   if (request.kind !== 'firmware') {
-    const isOwn = bootMs !== null && bootMs - sentMs <= OWN_RESTART_WITHIN_MS;
-    return conclude(operation, [isOwn ? restarted : null], tooLate);
+    // A start shortly before the command may be one after it, by a clock that is behind.
+    const isNear = bootMs !== null && Math.abs(bootMs - sentMs) <= OWN_RESTART_WITHIN_MS;
+    return conclude(operation, [restarted === isNear ? restarted : null], tooLate);
   }
   if (after === null) return null;
   const before = result.firmware?.before ?? null;

@@ -65,6 +65,8 @@ export interface KnownPassphrase {
   current: WifiPassphrase | null;
   /** When a change could not be confirmed, the passphrases that the modem may have, newest first. */
   candidates: WifiPassphrase[];
+  /** The one that was sent, unless it was sent from elsewhere. Show it only as doubtful. */
+  likely?: WifiPassphrase;
 }
 
 /** What is known of a network's passphrase. A copy for another modem or name does not count. */
@@ -77,7 +79,9 @@ export function passphraseOf(
     (copy) => copy.band === network.band && !serialsDiffer(copy.serial, serial),
   );
   if (own.some(({ source }) => source === 'unconfirmed')) {
-    return { current: null, candidates: own.reverse() };
+    const [sent, old] = own.reverse();
+    const likely = sent?.password === old?.password ? undefined : sent;
+    return { current: null, candidates: own, likely };
   }
   return { current: own.find(({ ssid }) => ssid === network.ssid) ?? null, candidates: [] };
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button, ButtonRow } from '@/components/Button';
 import { Lead } from '@/components/Lead';
+import { useConnection } from '@/hooks/modem/useConnection';
 import { useOperationWords } from '@/hooks/operations/useOperationWords';
 import { space } from '@/theme';
 import { OperationSteps } from './OperationSteps';
@@ -17,9 +18,10 @@ interface Props {
 
 /** An operation's stages while it runs, then its outcome. It has no frame: put it in a card. */
 export function OperationProgress({ operation, onRetry, onDismiss }: Props): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'operations']);
   const outcome = useOperationWords().outcome(operation);
-  const { state, stage, problem } = operation;
+  const { backendUp } = useConnection();
+  const { state, stage, problem, route } = operation;
 
   if (state === 'running') {
     return (
@@ -29,7 +31,11 @@ export function OperationProgress({ operation, onRetry, onDismiss }: Props): Rea
         ) : (
           <Lead title={outcome.title} detail={outcome.message} />
         )}
-        <OperationSteps operation={operation} />
+        {route === 'remote' && !backendUp ? (
+          <Banner tone="warn" message={t('operations:outOfTouch')} />
+        ) : (
+          <OperationSteps operation={operation} />
+        )}
       </View>
     );
   }

@@ -7,6 +7,7 @@ import { OperationProgress } from '@/components/operations/OperationProgress';
 import { Text } from '@/components/Text';
 import { useOperationWords } from '@/hooks/operations/useOperationWords';
 import type { WifiChangeControl } from '@/hooks/wifi/useWifiChange';
+import { lacksOnlyPasswordProof } from '@/utils/operation-words';
 import { ChannelResults } from './ChannelResults';
 import { DevicesBack } from './DevicesBack';
 import { Rejoin } from './Rejoin';
@@ -68,11 +69,13 @@ function Standing({ operation }: Pick<Props, 'operation'>): ReactElement {
 /** Puts an outcome away, or tries again. */
 export function OutcomeButtons({
   change,
-  operation: { state, problem },
+  operation,
   onClose,
 }: Props & { onClose(): void }): ReactElement {
   const { t } = useTranslation();
+  const { state, problem } = operation;
   if (state === 'done') return <Button label={t('done')} onPress={onClose} />;
+  if (lacksOnlyPasswordProof(operation)) return <Button label={t('close')} onPress={onClose} />;
   return (
     <ButtonRow>
       <Button variant="secondary" label={t('close')} onPress={onClose} />

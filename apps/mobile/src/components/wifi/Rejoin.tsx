@@ -8,6 +8,7 @@ import type { WifiChangeControl } from '@/hooks/wifi/useWifiChange';
 import { Fact } from './Fact';
 import { NewPassword } from './NewPassword';
 import { Panel } from './Panel';
+import { PasswordVerdict } from './PasswordVerdict';
 
 interface Props {
   change: WifiChangeControl;
@@ -35,10 +36,13 @@ export function Rejoin({ change: { wifi, sent }, operation }: Props): ReactNode 
   const renamed = state !== 'failed' || outcome?.applied;
   const ssid = (renamed ? last.ssid : undefined) ?? network.ssid;
   const asked = sent && 'changes' in sent.request ? sent.request.changes : [];
-  const { current, candidates } = wifi.passphrases.of(network);
+  const { current, likely } = wifi.passphrases.of(network);
   // Until the modem has had the new password, the copy is still the old one.
-  const copy = last.newPassword && !outcome?.password ? undefined : (candidates[0] ?? current);
-  const password = asked.find(({ band }) => band === last.band)?.password ?? copy?.password;
+  const copy = last.newPassword && !outcome?.password ? undefined : (likely ?? current);
+  const refused = state === 'failed' && !outcome?.password;
+  const typed = refused ? undefined : asked.find(({ band }) => band === last.band)?.password;
+  const password = typed ?? copy?.password;
+  const doubtful = last.newPassword && (outcome?.password ?? 'unconfirmed') === 'unconfirmed';
   if (!ssid) return null;
 
   const dropped = sent?.phoneRejoins ?? (route === 'local' && last.band !== 'guest');
@@ -50,11 +54,24 @@ export function Rejoin({ change: { wifi, sent }, operation }: Props): ReactNode 
   return (
     <Panel title={t(joins ? 'rejoin.phone' : 'rejoin.devices')} testID="rejoin">
       <Fact label={t('field.ssid')} value={ssid} />
-      {password && <NewPassword label={t('field.password')} password={password} />}
+      {password && (
+        <NewPassword
+          label={t(doubtful ? 'password.newDoubtful' : 'field.password')}
+          password={password}
+        />
+      )}
       {joins && password && (
-        <JoinWifiButton network={{ ssid, password, security, hidden: network.hidden }} />
+        <JoinWifiButton
+          network={{ ssid, password, security, hidden: network.hidden }}
+          onJoined={
+            atHome
+              ? undefined
+              : () => void wifi.passphrases.remember({ ...network, ssid }, password)
+          }
+        />
       )}
       {halfway && <Text>{t('rejoin.halfway', { ssid: network.ssid })}</Text>}
+      {state !== 'running' && <PasswordVerdict wifi={wifi} network={network} />}
     </Panel>
   );
 }
