@@ -2,7 +2,7 @@
 import { DAY, MINUTE, SECOND } from '@modem/core';
 import { CHANGING_TABLES, COLLECTED_PATHS, DEVICE_TABLES, isLasting } from './collected';
 import { BLOCK_TABLES } from './mapping/block-lists';
-import { PASSPHRASE_PATHS } from './mapping/security';
+import { PASSPHRASE_PATHS } from './mapping/networks';
 import { SIGNAL_NAME } from './mapping/units';
 import { pathSegment, type Nbi } from './nbi';
 import { stemOf } from './projection';

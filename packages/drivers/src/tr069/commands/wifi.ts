@@ -1,10 +1,9 @@
 import { DAY, ModemError, SECOND, type WifiSettings } from '@modem/core';
 import { securityToSet } from '../../shared/security';
 import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
-import { NETWORK_PATHS, readPossibleChannels } from '../mapping/networks';
+import { NETWORK_PATHS, PASSPHRASE_PATHS, readPossibleChannels } from '../mapping/networks';
 import {
   disclosedPassphrase,
-  PASSPHRASE_PATHS,
   passphraseLeaf,
   readSecurity,
   SAE_PASSPHRASE,

@@ -1,8 +1,10 @@
 import { WIFI_BANDS, type Network } from '@modem/core';
 import { exactText, flag, mac, text, under } from '../tree';
 import {
+  PASSPHRASE_LEAVES,
   readSecurity,
   readSecurityChoices,
+  SAE_PASSPHRASE,
   TR098_SECURITY_LEAVES,
   TR181_SECURITY_LEAVES,
 } from './security';
@@ -26,6 +28,12 @@ export const NETWORK_PATHS = [
   ),
   ...under(ACCESS_POINTS, ...ADVERTISED, ...TR181_SECURITY_LEAVES),
   ...under(RADIOS, 'Enable', 'AutoChannelEnable'),
+];
+
+const [TR181_PASSPHRASE = '', ...TR098_PASSPHRASES] = PASSPHRASE_LEAVES;
+export const PASSPHRASE_PATHS = [
+  ...under(ACCESS_POINTS, TR181_PASSPHRASE, SAE_PASSPHRASE),
+  ...under(WLAN_CONFIGURATIONS, ...TR098_PASSPHRASES, `${EXTRA_SSIDS}.PreSharedKey`),
 ];
 
 const inSteps = (first: number, last: number, step: number): number[] =>

@@ -1,6 +1,5 @@
 import { securityChoiceSchema, type Security, type SecurityChoice } from '@modem/core';
-import { child, text, under, type Branch, type LeafValues } from '../tree';
-import { ACCESS_POINTS, EXTRA_SSIDS, WLAN_CONFIGURATIONS } from './wlans';
+import { child, text, type Branch, type LeafValues } from '../tree';
 
 const MODE = 'Security.ModeEnabled';
 const MODES_SUPPORTED = 'Security.ModesSupported';
@@ -17,18 +16,13 @@ export const SAE_PASSPHRASE = 'Security.SAEPassphrase';
  * The first that a modem has is the one in use. TR-098's own `KeyPassphrase` is meant for WEP, so
  * it comes after the pre-shared key's.
  */
-const PASSPHRASE_LEAVES = [
+export const PASSPHRASE_LEAVES = [
   'Security.KeyPassphrase',
   'X_TP_PreSharedKey',
   'PreSharedKey.1.KeyPassphrase',
   'KeyPassphrase',
   'PreSharedKey.1.PreSharedKey',
   'PreSharedKey',
-];
-const [TR181_PASSPHRASE = '', ...TR098_PASSPHRASES] = PASSPHRASE_LEAVES;
-export const PASSPHRASE_PATHS = [
-  ...under(ACCESS_POINTS, TR181_PASSPHRASE, SAE_PASSPHRASE),
-  ...under(WLAN_CONFIGURATIONS, ...TR098_PASSPHRASES, `${EXTRA_SSIDS}.PreSharedKey`),
 ];
 
 const MODES: [RegExp, Security | null][] = [
