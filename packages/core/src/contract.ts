@@ -7,7 +7,7 @@ import { deviceRoutes } from './devices';
 import { floorPlanRoutes } from './floor-plan';
 import { historyRoutes } from './history';
 import { lineRoutes } from './line';
-import { lineTestRoutes } from './line-tests';
+import { lineTestRoutes, testScheduleRoutes } from './line-tests';
 import { managedWifiRoutes } from './managed-wifi';
 import { operationRoutes } from './operations';
 import { helpDeskRoutes, operatorRoutes } from './operator';
@@ -23,7 +23,7 @@ export const contract: Record<string, Record<string, Route>> = {
   line: lineRoutes,
   history: historyRoutes,
   timeline: timelineRoutes,
-  lineTests: lineTestRoutes,
+  lineTests: { ...lineTestRoutes, ...testScheduleRoutes },
   wifi: wifiRoutes,
   operations: operationRoutes,
   devices: deviceRoutes,

@@ -6,6 +6,7 @@ import { devicesFeature } from './devices';
 import { firmwareFeature } from './firmware';
 import { floorPlanFeature } from './floor-plan';
 import { historyFeature } from './history';
+import { lineReportFeature } from './line-report';
 import { lineStateFeature } from './line-state';
 import { lineTestsFeature } from './line-tests';
 import { linesFeature } from './lines';
@@ -30,6 +31,7 @@ export const features: Feature[] = [
   readingsFeature,
   timelineFeature,
   lineTestsFeature,
+  lineReportFeature,
   operationsFeature,
   wifiFeature,
   firmwareFeature,

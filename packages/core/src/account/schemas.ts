@@ -26,6 +26,9 @@ export const lineSchema = z.object({
   hasVoip: z.boolean(),
   planDownKbps: z.number().nullable(),
   planUpKbps: z.number().nullable(),
+  /** What the contract guarantees, where it does. */
+  minDownKbps: z.number().nullable().default(null),
+  minUpKbps: z.number().nullable().default(null),
   /** An IANA name. History's days are this zone's. */
   timeZone: z.string(),
   /** Whether an ACS manages the modem. Without one, only a phone at home can reach it. */

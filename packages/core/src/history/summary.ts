@@ -6,7 +6,7 @@ import { lineMetricSchema, type LineSpan, type LineStats } from './metrics';
 import type { Availability, LineDrop, LineHistory, LinePoint, LineRange } from './schemas';
 import type { LineTrack } from './track';
 
-const LINE_RANGES: Record<LineRange, { ms: number; span: LineSpan; gapMs: number }> = {
+export const LINE_RANGES: Record<LineRange, { ms: number; span: LineSpan; gapMs: number }> = {
   '24h': { ms: DAY, span: 'sample', gapMs: SILENT_AFTER_MS },
   '7d': { ms: 7 * DAY, span: 'hour', gapMs: 1.5 * HOUR },
   '30d': { ms: 30 * DAY, span: 'day', gapMs: 1.5 * DAY },

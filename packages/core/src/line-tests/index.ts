@@ -3,6 +3,7 @@ export * from './librespeed';
 export * from './meter';
 export * from './results';
 export * from './routes';
+export * from './schedule';
 export * from './setup';
 export * from './signal';
 export * from './speed-engine';

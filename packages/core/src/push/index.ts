@@ -3,6 +3,7 @@ import { route } from '../api';
 import { languageSchema } from '../text';
 import { instantSchema } from '../time';
 
+export { wordMinutes } from './line-alerts';
 export * from './words';
 
 /** The most messages in one answer, and in one acknowledgement. */

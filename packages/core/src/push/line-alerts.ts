@@ -48,6 +48,6 @@ export function wordLineAlert(data: Record<string, string>): Words & { screen: s
   return {
     en: [en[0], `${data.address}. ${en[1]}`],
     it: [it[0], `${data.address}. ${it[1]}`],
-    screen: data.alert === 'down' ? '/modem' : '/modem/line-history',
+    screen: data.alert === 'down' ? '/modem' : '/modem/timeline',
   };
 }

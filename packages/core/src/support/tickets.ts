@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { lineFactsSchema, verdictSchema } from '../line';
 import { readingSchema } from '../modem';
 import { instantSchema } from '../time';
+import { episodeSchema } from '../timeline';
 import { diagnosisSchema, lineServiceSchema, selfFixSchema } from './diagnosis';
 
 /** A ticket passes through each in turn. */
@@ -72,6 +73,8 @@ const ticketEvidenceSchema = readingSchema.pick({ modem: true, line: true, parts
   verdict: verdictSchema,
   diagnosis: diagnosisSchema,
   drops: lineFactsSchema.shape.drops,
+  /** The last two weeks' latest episodes, newest first. */
+  timeline: z.array(episodeSchema).optional(),
   fromPhone: phoneEvidenceSchema.nullable(),
 });
 export type TicketEvidence = z.infer<typeof ticketEvidenceSchema>;

@@ -12,10 +12,7 @@ export const alertSettingsSchema = z.object({
   back: z.boolean(),
   unsteady: z.boolean(),
   /** Hours on the line's clock in which alerts wait. Null: they never do. */
-  quiet: z
-    .object({ fromHour: hourSchema, toHour: hourSchema })
-    .refine(({ fromHour, toHour }) => fromHour !== toHour, 'quiet hours must end at another hour')
-    .nullable(),
+  quiet: z.object({ fromHour: hourSchema, toHour: hourSchema }).nullable(),
 });
 export type AlertSettings = z.infer<typeof alertSettingsSchema>;
 

@@ -6,3 +6,4 @@ export * from './routes';
 export * from './schemas';
 export * from './silences';
 export * from './spells';
+export * from './words';

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 import { route } from '../api';
+import { lineRangeSchema } from '../history';
+import { verdictSchema } from '../line';
+import { languageSchema } from '../text';
 import { instantSchema } from '../time';
 import { alertSettingsSchema } from './alerts';
 import {
@@ -35,6 +38,27 @@ export const timelineRoutes = {
     summary: 'What has kept happening, or got worse, in the last two weeks',
     response: z.array(patternSchema),
   }),
+  report: route({
+    method: 'GET',
+    path: '/lines/:id/report',
+    summary: "A PDF of the line's drops, episodes, figures and speed tests",
+    query: z.object({
+      range: lineRangeSchema.default('30d'),
+      language: languageSchema.default('en'),
+    }),
+    response: z.object({ fileName: z.string(), base64: z.string() }),
+    limits: { perMinute: 6 },
+  }),
+  lineStates: route({
+    method: 'GET',
+    path: '/line-states',
+    summary: "The verdict on each of the account's lines that has been read, waking no modem",
+    response: z.array(
+      verdictSchema
+        .pick({ code: true, culprit: true })
+        .extend({ lineId: z.string(), readAt: instantSchema.nullable() }),
+    ),
+  }),
   alertSettings: route({
     method: 'GET',
     path: '/lines/:id/alerts',
@@ -45,7 +69,10 @@ export const timelineRoutes = {
     method: 'PUT',
     path: '/lines/:id/alerts',
     summary: 'Choose which alerts this line sends, and when',
-    body: alertSettingsSchema,
+    body: alertSettingsSchema.refine(
+      ({ quiet }) => !quiet || quiet.fromHour !== quiet.toHour,
+      'quiet hours must end at another hour',
+    ),
   }),
   suspectedOutages: route({
     method: 'GET',

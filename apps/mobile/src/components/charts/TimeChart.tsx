@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from '@modem/core';
-import { Fragment, type ReactElement, useState } from 'react';
+import { createContext, Fragment, type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Circle, Line, Path } from 'react-native-svg';
@@ -48,6 +48,9 @@ export interface TimeChartProps {
   emptyMessage?: string;
 }
 
+/** The charts inside it show one time, which a touch on any of them moves. */
+export const SharedCursor = createContext<[at: number, move: (at: number) => void] | null>(null);
+
 const TIME_LABEL_WIDTH = 56;
 /** An empty chart takes the legend's room too, so that nothing moves when a reading comes. */
 const LEGEND_HEIGHT = 44;
@@ -66,7 +69,8 @@ export function TimeChart({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const format = useFormat();
-  const [touched, setTouched] = useState<number | null>(null);
+  const ownCursor = useState<number | null>(null);
+  const [touched, setTouched] = use(SharedCursor) ?? ownCursor;
 
   const lines = series.map((each, index) => {
     const runs = unbrokenRuns(each.points, maxGapMs);

@@ -6,6 +6,7 @@ import { useTestWords } from '@/hooks/line-tests/useTestWords';
 import { Figure } from '../Figure';
 import { Conclusion } from './Conclusion';
 import { STATUS_TONES } from './looks';
+import { MinimumNote } from './MinimumNote';
 import { SpeedChart } from './SpeedChart';
 import { SpeedStats } from './SpeedStats';
 
@@ -31,6 +32,7 @@ export function SpeedResult({
     <>
       <Conclusion tone={STATUS_TONES[status]} {...speed(data)} />
       <SpeedStats {...data} />
+      <MinimumNote data={data} />
       {children}
       {data.downTrace.length > 0 && <SpeedChart download={data.downTrace} upload={data.upTrace} />}
       <View>

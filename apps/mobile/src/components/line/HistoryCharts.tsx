@@ -1,4 +1,4 @@
-import { FIGURE_UNITS, type LineHistory, type LinePoint, type LineRange } from '@modem/core';
+import { FIGURE_UNITS, type LineHistory, type LinePoint, type LineSpan } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
@@ -23,19 +23,20 @@ const seriesOf = (
 });
 
 interface HistoryChartsProps {
-  history: LineHistory;
-  range: LineRange;
+  history: Pick<LineHistory, 'from' | 'to' | 'series'>;
+  /** What each point stands for. */
+  span: LineSpan;
 }
 
 /** One chart for each thing that this line's modem reports. */
-export function HistoryCharts({ history, range }: HistoryChartsProps): ReactElement {
+export function HistoryCharts({ history, span }: HistoryChartsProps): ReactElement {
   const { t } = useTranslation(['line', 'common']);
   const format = useFormat();
   const { series } = history;
   const axis = {
     from: Date.parse(history.from),
     to: Date.parse(history.to),
-    formatTime: range === '30d' ? format.dayMonth : undefined,
+    formatTime: span === 'day' ? format.dayMonth : undefined,
   };
 
   return (
@@ -43,7 +44,7 @@ export function HistoryCharts({ history, range }: HistoryChartsProps): ReactElem
       {SIGNALS.filter((metric) => series[metric]).map((metric) => {
         const label = t(`figure.${metric}.label`);
         const mean = seriesOf(
-          t(range === '24h' ? 'history.chart.reading' : 'history.chart.mean'),
+          t(span === 'sample' ? 'history.chart.reading' : 'history.chart.mean'),
           series[metric],
         );
         const limit = poorLimit(metric);
@@ -59,7 +60,7 @@ export function HistoryCharts({ history, range }: HistoryChartsProps): ReactElem
                   ? []
                   : [{ value: limit, label: t('history.chart.poor'), tone: 'bad' }]
               }
-              series={range === '30d' ? [mean, lowest] : [mean]}
+              series={span === 'day' ? [mean, lowest] : [mean]}
               formatValue={(value) => format.unit(value, FIGURE_UNITS[metric])}
             />
             <Text variant="caption" muted>

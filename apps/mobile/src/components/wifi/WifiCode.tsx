@@ -8,7 +8,7 @@ import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { reportUnexpected } from '@/services/backend/errors';
-import { forgetImage, IMAGE_SIZE, shareImage } from '@/services/platform/image-share';
+import { forgetFile, IMAGE_SIZE, shareFile } from '@/services/platform/file-share';
 import { copyText } from '@/services/platform/share';
 import { toast } from '@/stores/toast.store';
 import { radius, space } from '@/theme';
@@ -31,11 +31,11 @@ export function WifiCode({ network, children }: Props): ReactElement {
   const drawing = useRef<Svg>(null);
   const { ssid, password, security } = network;
   // The image holds the password.
-  useEffect(() => () => forgetImage(FILE_NAME), []);
+  useEffect(() => () => forgetFile(FILE_NAME), []);
 
   function share(): void {
     drawing.current?.toDataURL((png) => {
-      shareImage(png, FILE_NAME, ssid).catch((error: unknown) => {
+      shareFile('png', png, FILE_NAME, ssid).catch((error: unknown) => {
         reportUnexpected(error, 'share the Wi-Fi code');
         toast(t('common:shareFailed'), 'bad');
       });

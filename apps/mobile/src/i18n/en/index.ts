@@ -2,6 +2,7 @@ import common from './common.json';
 import shell from './shell.json';
 import line from './line.json';
 import lineTests from './line-tests.json';
+import timeline from './timeline.json';
 import wifi from './wifi.json';
 import operations from './operations.json';
 import devices from './devices.json';
@@ -19,6 +20,7 @@ export default {
   shell,
   line,
   'line-tests': lineTests,
+  timeline,
   wifi,
   operations,
   devices,

@@ -3,6 +3,7 @@ import type { Feature } from '../../platform';
 import { createDnsCheck } from './dns-check';
 import { serveModemTests } from './modem-tests';
 import { listTestResults, recordTestResult } from './results';
+import { serveSchedule } from './schedule';
 import { serveSetups } from './setups';
 import { serveSignal } from './signal';
 import { serveSpeedEndpoints } from './speed-endpoints';
@@ -24,7 +25,13 @@ export const lineTestsFeature: Feature = (api, services) => {
     return { works: dns && dns.works, dns };
   });
 
-  for (const serve of [serveSetups, serveSpeedEndpoints, serveModemTests, serveSignal]) {
+  for (const serve of [
+    serveSetups,
+    serveSpeedEndpoints,
+    serveModemTests,
+    serveSchedule,
+    serveSignal,
+  ]) {
     serve(api, services);
   }
 };

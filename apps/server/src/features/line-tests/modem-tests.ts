@@ -12,9 +12,10 @@ import {
   type TestFailure,
   type TestResult,
 } from '@modem/core';
-import { and, eq, gt, isNotNull, isNull, lte, ne, or } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, isNull, lte, ne, or, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { checked, type Feature, type Services } from '../../platform';
+import type { LineRecord } from '../../platform/customers/schema';
 import { readLineFacts } from '../line-state';
 import { remoteDriver } from '../lines/records';
 import { testReachOnModem, testSpeedOnModem, type ModemRun } from './on-modem';
@@ -117,25 +118,47 @@ async function carryOut(
   }
 }
 
+/** Refuses a test that this line's modem cannot run. */
+export async function prepareModemTest(
+  services: Services,
+  line: LineRecord,
+  kind: ModemTestKind,
+): Promise<Omit<ModemRun, 'enter'>> {
+  const driver = remoteDriver(services, line);
+  const setup = await findTestSetup(services.db, line);
+  if (kind === 'speed' ? !setup.speedServer : !setup.services.length) {
+    throw new ApiError('unsupported', 'the test has no target', { reason: 'no-target' });
+  }
+  if (!(await readLineFacts(services.db, line.id)).capabilities.includes(TESTS[kind].needs)) {
+    throw new ApiError('unsupported', 'this modem cannot run the test');
+  }
+  return { services, line, driver, setup };
+}
+
+/** Does nothing while the modem is busy with another test. */
+export async function startModemTest(
+  run: Omit<ModemRun, 'enter'>,
+  id: string,
+  kind: ModemTestKind,
+): Promise<void> {
+  if (await claim(run.services, run.line.id, id)) {
+    run.services.jobs.spawn('modem-test', () => carryOut(run, id, kind));
+  }
+}
+
+/** Holds for the rows of the modems that are running a test. */
+export const isTestRunning = ({ clock }: Services): SQL | undefined =>
+  and(isNotNull(modemTests.phase), gt(modemTests.expiresAt, new Date(clock.now())));
+
 export const serveModemTests: Feature = (api, services) => {
-  const { db, jobs } = services;
+  const { db } = services;
 
   api.handle(lineTestRoutes.startOnModem, async ({ line, params, body: { kind } }) => {
     const id = checkedId(params.testId);
     const begun = await findTest(services, line.id, id);
     if (begun) return begun;
 
-    const driver = remoteDriver(services, line);
-    const setup = await findTestSetup(db, line);
-    if (kind === 'speed' ? !setup.speedServer : !setup.services.length) {
-      throw new ApiError('unsupported', 'the test has no target', { reason: 'no-target' });
-    }
-    if (!(await readLineFacts(db, line.id)).capabilities.includes(TESTS[kind].needs)) {
-      throw new ApiError('unsupported', 'this modem cannot run the test');
-    }
-    if (await claim(services, line.id, id)) {
-      jobs.spawn('modem-test', () => carryOut({ services, line, driver, setup }, id, kind));
-    }
+    await startModemTest(await prepareModemTest(services, line, kind), id, kind);
     const test = await findTest(services, line.id, id);
     if (test) return test;
     throw new ApiError('conflict', 'the modem is running another test', { reason: 'test-running' });

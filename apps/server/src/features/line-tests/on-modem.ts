@@ -7,6 +7,7 @@ import {
   judgeTargets,
   lineTestRoutes,
   MEBIBYTE,
+  modemTestBytes,
   speedDownloadUrl,
   speedUploadUrl,
   TestError,
@@ -31,14 +32,17 @@ export interface ModemRun {
   enter(phase: SpeedPhase): Promise<void>;
 }
 
-/** A modem moves a file of fixed size, chosen to take about this long. */
-const TRANSFER_S = 8;
-/** Where neither the plan nor a sync rate is known. */
-const ASSUMED_MBPS = { down: 30, up: 5 };
 /** The modem may fetch the file on this many connections at once. */
 const DOWNLOAD_CONNECTIONS = 4;
 
-const bytesAt = (mbps: number): number => Math.round((mbps * 1e6 * TRANSFER_S) / 8);
+/** What only a test from a phone finds out. */
+export const UNMEASURED = {
+  jitterMs: null,
+  downPingMs: null,
+  upPingMs: null,
+  downTrace: [],
+  upTrace: [],
+};
 
 function rateOf({ outcome, mbps }: TransferResult): number {
   if (outcome === 'ok' && mbps !== null) return mbps;
@@ -56,7 +60,7 @@ export async function testSpeedOnModem(run: ModemRun): Promise<TestFinding> {
   const ping = capabilities.includes('ping-test') ? await driver.ping(hostOf(url)) : null;
 
   await enter('download');
-  const downBytes = bytesAt(expected?.downMbps ?? ASSUMED_MBPS.down) / DOWNLOAD_CONNECTIONS;
+  const downBytes = modemTestBytes(expected).down / DOWNLOAD_CONNECTIONS;
   const mebibytes = Math.min(1024, Math.ceil(downBytes / MEBIBYTE));
   const downMbps = rateOf(await driver.testDownload(speedDownloadUrl(folder, mebibytes)));
 
@@ -64,20 +68,13 @@ export async function testSpeedOnModem(run: ModemRun): Promise<TestFinding> {
   if (capabilities.includes('upload-test')) {
     await enter('upload');
     const { bodyBytes } = lineTestRoutes.speedUploadByModem.limits;
-    const bytes = Math.min(bodyBytes, bytesAt(expected?.upMbps ?? ASSUMED_MBPS.up));
+    const bytes = Math.min(bodyBytes, modemTestBytes(expected).up);
     // Many LibreSpeed servers refuse a modem's PUT, which leaves the download worth having.
     upMbps = (await driver.testUpload(speedUploadUrl(folder), bytes)).mbps;
   }
 
-  const unmeasured = {
-    jitterMs: null,
-    downPingMs: null,
-    upPingMs: null,
-    downTrace: [],
-    upTrace: [],
-  };
   return judgeSpeed(
-    { downMbps, upMbps, pingMs: ping?.avgMs ?? null, ...unmeasured },
+    { downMbps, upMbps, pingMs: ping?.avgMs ?? null, ...UNMEASURED },
     expected,
     null,
   );

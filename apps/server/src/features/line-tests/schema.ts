@@ -1,5 +1,14 @@
 import type { SpeedPhase, TestFailure, TestResult, TestSetup } from '@modem/core';
-import { index, jsonb, pgTable, primaryKey, text, timestamp, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { lineReference } from '../../platform/customers/schema';
 
 export const testResults = pgTable(
@@ -35,3 +44,10 @@ export const testSetups = pgTable('test_setups', {
   area: text().primaryKey(),
   setup: jsonb().$type<TestSetup>().notNull(),
 });
+
+/** A row for each line whose modem tests its speed by itself. `dueAt` is in ms. */
+export const testSchedules = pgTable(
+  'test_schedules',
+  { lineId: lineReference().primaryKey(), dueAt: bigint({ mode: 'number' }).notNull() },
+  (table) => [index().on(table.dueAt)],
+);

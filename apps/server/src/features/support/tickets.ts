@@ -17,6 +17,7 @@ import {
 import { and, desc, eq, getTableColumns, gt } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { accounts, lines, type LineRecord } from '../../platform/customers/schema';
+import { readTimelineForReport } from '../timeline';
 import { stageEvent } from '../webhook';
 import { examineLine } from './examine';
 import { TICKET_IS_OPEN, tickets } from './schema';
@@ -86,7 +87,11 @@ export async function openTicket(
 ): Promise<TicketReceipt> {
   const id = randomUUID();
   const at = toInstant(services.clock.now());
-  const evidence = { ...(await examineLine(services, line, form.service)), fromPhone };
+  const evidence = {
+    ...(await examineLine(services, line, form.service)),
+    timeline: await readTimelineForReport(services, line),
+    fromPhone,
+  };
   const events = [{ at, state: 'open' as const, text: null }];
 
   const { receipt, announce } = await services.db.transaction(async (tx) => {

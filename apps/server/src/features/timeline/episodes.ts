@@ -5,6 +5,7 @@ import {
   MAX_EPISODES,
   OVERDUE_AFTER_MS,
   overlaps,
+  PATTERN_DAYS,
   stretchOf,
   type Episode,
   type LinePast,
@@ -56,4 +57,16 @@ export async function readEpisodes(
   return episodesOf(past, clock.now())
     .filter((episode) => overlaps(stretchOf(episode), { start: from, end: to }))
     .slice(0, MAX_EPISODES);
+}
+
+const REPORTED_EPISODES = 100;
+
+/** Technicians get the latest episodes, without the names of the customer's devices. */
+export async function readTimelineForReport(
+  services: Services,
+  line: LineRecord,
+): Promise<Episode[]> {
+  const to = services.clock.now();
+  const episodes = await readEpisodes(services, line, { from: to - PATTERN_DAYS * DAY, to });
+  return episodes.slice(0, REPORTED_EPISODES).map((episode) => ({ ...episode, name: null }));
 }

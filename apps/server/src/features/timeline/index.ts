@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Feature } from '../../platform';
 import { readAlertSettings, saveAlertSettings, sendDueAlerts } from './alerts';
 import { readEpisodes } from './episodes';
+import { readLineStates } from './line-states';
 import { readMoment } from './moment';
 import { listSuspectedOutages } from './outage-posts';
 import { findWorseningLines, listWorseningLines, readPatterns } from './patterns';
@@ -10,7 +11,7 @@ import { pruneTimeline } from './retention';
 import { quietLines } from './schema';
 import { judgeSilences } from './silences';
 
-export { readEpisodes } from './episodes';
+export { readEpisodes, readTimelineForReport } from './episodes';
 
 const WATCH_EVERY_MS = 30 * SECOND;
 
@@ -27,6 +28,7 @@ export const timelineFeature: Feature = (api, services) => {
     readMoment(services, line, Date.parse(query.at)),
   );
   api.handle(timelineRoutes.patterns, ({ line }) => readPatterns(services, line));
+  api.handle(timelineRoutes.lineStates, ({ caller }) => readLineStates(services, caller.accountId));
 
   api.handle(timelineRoutes.alertSettings, ({ line }) => readAlertSettings(db, line.id));
   api.handle(timelineRoutes.setAlertSettings, ({ line, body }) =>

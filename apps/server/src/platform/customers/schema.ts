@@ -43,6 +43,8 @@ export const lines = pgTable(
     hasVoip: boolean().notNull(),
     planDownKbps: integer(),
     planUpKbps: integer(),
+    minDownKbps: integer(),
+    minUpKbps: integer(),
     area: text(),
     timeZone: text().notNull(),
     /** The modem's id in GenieACS. Null: no ACS manages it. */

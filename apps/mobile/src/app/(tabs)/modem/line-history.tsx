@@ -1,4 +1,4 @@
-import { lineRangeSchema, type LineRange } from '@modem/core';
+import { LINE_RANGES, lineRangeSchema, type LineRange } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/connection/QueryState';
@@ -41,7 +41,7 @@ export default function LineHistoryScreen(): ReactElement {
             <>
               <HistorySummary history={history} range={range} />
               <DropList key={range} drops={history.drops} />
-              <HistoryCharts history={history} range={range} />
+              <HistoryCharts history={history} span={LINE_RANGES[range].span} />
               <ShareReport range={range} />
             </>
           )

@@ -11,7 +11,7 @@ import { signOut } from '@/services/account/session';
 import { confirm } from '@/stores/confirm.store';
 
 export default function SettingsScreen(): ReactElement {
-  const { t } = useTranslation('more');
+  const { t } = useTranslation(['more', 'timeline']);
   const account = useAccount();
   const line = useLine();
   const lineLabel = `${line.addressLabel} · ${line.number}`;
@@ -47,6 +47,12 @@ export default function SettingsScreen(): ReactElement {
       </Group>
       <Group title={t('groups.app')}>
         <PreferenceRows />
+        <Row
+          icon="notifications-active"
+          title={t('timeline:alerts.title')}
+          subtitle={t('timeline:alerts.about')}
+          href="/more/alerts"
+        />
       </Group>
       <Group title={t('groups.about')}>
         <Row icon="privacy-tip" title={t('privacy.title')} href="/more/privacy" />

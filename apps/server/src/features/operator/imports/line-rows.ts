@@ -61,6 +61,8 @@ const COLUMNS = {
   has_voip: flag.nullish(),
   plan_down_kbps: kbps.nullish(),
   plan_up_kbps: kbps.nullish(),
+  min_down_kbps: kbps.nullish(),
+  min_up_kbps: kbps.nullish(),
   area: z.string().max(64).nullish(),
   time_zone: timeZone,
   acs_id: modem.acsId.unwrap().optional(),
@@ -95,6 +97,11 @@ export async function readLineSheet(bytes: Bytes): Promise<LineSheet> {
     }
     if (line.lan_driver && line.lan_url === null) {
       problems.add(row, 'lan_url', 'is needed with a lan_driver');
+    }
+    for (const way of ['down', 'up'] as const) {
+      if ((line[`min_${way}_kbps`] ?? 0) > (line[`plan_${way}_kbps`] ?? Infinity)) {
+        problems.add(row, `min_${way}_kbps`, `must not exceed plan_${way}_kbps`);
+      }
     }
     const spellings = spellingsOf(line.line_number, time_zone);
     numbers.count(spellings[0]);

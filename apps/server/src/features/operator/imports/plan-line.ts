@@ -39,6 +39,8 @@ export function planLine(
     hasVoip: cellOr(row.has_voip, old?.hasVoip) ?? false,
     planDownKbps: cellOr(row.plan_down_kbps, old?.planDownKbps),
     planUpKbps: cellOr(row.plan_up_kbps, old?.planUpKbps),
+    minDownKbps: cellOr(row.min_down_kbps, old?.minDownKbps),
+    minUpKbps: cellOr(row.min_up_kbps, old?.minUpKbps),
     area: cellOr(row.area, old?.area),
     timeZone: row.time_zone,
     acsId,

@@ -1,0 +1,5 @@
+export const FILE_TYPES = {
+  png: { mimeType: 'image/png', UTI: 'public.png' },
+  pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
+};
+export type FileType = keyof typeof FILE_TYPES;
