@@ -1,26 +1,24 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { answerQuestion, useQuestion } from '@/stores/confirm.store';
 import { radius, space, useTheme } from '@/theme';
 import { Button, ButtonRow } from './Button';
+import { Layer } from './Layer';
 import { Text } from './Text';
 
 export function ConfirmDialog(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { question } = useQuestion();
+  useEffect(() => {
+    if (question) Keyboard.dismiss();
+  }, [question]);
   if (!question) return null;
 
   const decline = (): void => answerQuestion(false);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={question.title}
-      onRequestClose={decline}
-    >
+    <Layer label={question.title} onRequestClose={decline}>
       <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
         <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
           <ScrollView contentContainerStyle={styles.words}>
@@ -43,7 +41,7 @@ export function ConfirmDialog(): ReactElement | null {
           </ButtonRow>
         </View>
       </View>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnimatedTo } from '@/hooks/useAnimatedTo';
 import { confirmDiscard } from '@/stores/confirm.store';
@@ -8,7 +8,7 @@ import { CONTENT_WIDTH, radius, space, useTheme } from '@/theme';
 import { OutsideGroup } from './Group';
 import { IconButton } from './IconButton';
 import { AboveKeyboard } from './keyboard';
-import { Overlays } from './Overlays';
+import { Layer } from './Layer';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -43,13 +43,7 @@ function OpenSheet({
   }
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Layer label={title} onRequestClose={close}>
       <AboveKeyboard
         style={[styles.scrim, { backgroundColor: colors.scrim, paddingTop: insets.top + space.lg }]}
       >
@@ -82,8 +76,7 @@ function OpenSheet({
           </OutsideGroup>
         </Animated.View>
       </AboveKeyboard>
-      <Overlays />
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, type Ref, useId, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { radius, space, useTheme } from '@/theme';
@@ -33,6 +33,8 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  value,
+  onChangeText,
   ...input
 }: TextFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -40,6 +42,10 @@ export function TextField({
   const noteId = useId();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
+  // A sheet gets its owner's value one render late, and the old one would move the caret.
+  const [justTyped, setJustTyped] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect
+  useEffect(() => setJustTyped(undefined), [justTyped]);
 
   const note = error || warning || hint;
   const tone = error ? 'bad' : warning ? 'warn' : undefined;
@@ -70,6 +76,11 @@ export function TextField({
           maxFontSizeMultiplier={2}
           {...(secret && VERBATIM)}
           {...input}
+          value={value === undefined ? undefined : (justTyped ?? value)}
+          onChangeText={(text) => {
+            setJustTyped(text);
+            onChangeText?.(text);
+          }}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

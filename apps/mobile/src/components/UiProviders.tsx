@@ -1,11 +1,13 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import { FiberProvider } from 'its-fine';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { Appearance, Platform } from 'react-native';
 import { i18n } from '@/i18n';
 import { usePreferences } from '@/stores/preferences.store';
 import { useTheme } from '@/theme';
+import { ConfirmDialog } from './ConfirmDialog';
 import { KeyboardProvider } from './keyboard';
 import { Overlays } from './Overlays';
 
@@ -36,8 +38,11 @@ export function UiProviders({ children }: { children: ReactNode }): ReactElement
       <ThemeProvider value={navigationTheme}>
         <KeyboardProvider>
           <StatusBar style={dark ? 'light' : 'dark'} />
-          {children}
-          <Overlays />
+          <FiberProvider>
+            {children}
+            <ConfirmDialog />
+            <Overlays />
+          </FiberProvider>
         </KeyboardProvider>
       </ThemeProvider>
     </I18nextProvider>

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { Share } from 'react-native';
+import { createContext, use, useState } from 'react';
+import { Modal, Share, TextInput } from 'react-native';
 import { Card } from '@/components/Card';
 import { Screen } from '@/components/Screen';
 import { Sheet } from '@/components/Sheet';
@@ -43,6 +44,41 @@ test('a sheet with unsaved text closes only after a question', async () => {
   expect(onClose).not.toHaveBeenCalled();
   await press('Discard');
   await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+});
+
+test('a sheet, a sheet in it and a question share one Modal, and keep their contexts', async () => {
+  const Room = createContext();
+  const Name = () => <Text>{use(Room)}</Text>;
+  renderScreen(
+    <Sheet visible title="Outer">
+      <Room value="Kitchen">
+        <Sheet visible dirty title="Inner">
+          <Name />
+        </Sheet>
+      </Room>
+    </Sheet>,
+  );
+  expect(screen.getByText('Kitchen')).toBeOnTheScreen();
+  await press('Close');
+  expect(screen.getAllByRole('heading')).toHaveLength(1);
+  expect(screen.UNSAFE_getByType(Modal).props.supportedOrientations).toContain('landscape');
+  await press('Keep editing');
+  expect(screen.getByRole('heading')).toHaveTextContent('Inner');
+});
+
+test('a field in a sheet ends with what its owner made of the text', () => {
+  function Form() {
+    const [code, setCode] = useState('');
+    const keepDigits = (text) => setCode(text.replace(/\D/g, ''));
+    return (
+      <Sheet visible title="Code">
+        <TextField label="Digits" value={code} onChangeText={keepDigits} />
+      </Sheet>
+    );
+  }
+  renderScreen(<Form />);
+  for (const text of ['1', '1x']) fireEvent.changeText(screen.getByLabelText('Digits'), text);
+  expect(screen.UNSAFE_getByType(TextInput).props.value).toBe('1');
 });
 
 test('a form with unsaved text is left only after a question', async () => {
