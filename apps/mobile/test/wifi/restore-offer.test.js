@@ -44,7 +44,7 @@ test('asks the backend nothing until the modem changes, then offers until declin
   await screen.findByText(OFFER);
   fireEvent.press(screen.getByText('No, thanks'));
   await waitFor(async () => expect(await remembered()).toMatchObject({ declined: 'NEW' }));
-  expect(screen.queryByText(OFFER)).toBeNull();
+  await waitFor(() => expect(screen.queryByText(OFFER)).toBeNull());
 });
 
 test('with no backup to offer, it asks once and takes the new modem as settled', async () => {

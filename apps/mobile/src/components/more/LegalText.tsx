@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { operator } from '@/config';
 import { openLink } from '@/services/platform/links';
 import { Button } from '../Button';
@@ -9,7 +10,8 @@ import { Text } from '../Text';
 
 export function LegalText({ name }: { name: 'privacy' | 'terms' }): ReactElement {
   const { t } = useTranslation('more');
-  const sections = t(`${name}.sections`, { returnObjects: true });
+  const key = t(Platform.OS === 'web' ? 'privacy.key.browser' : 'privacy.key.phone');
+  const sections = t(`${name}.sections`, { returnObjects: true, key });
   const fullText = operator.links[name];
   return (
     <Screen title={t(`${name}.title`)}>

@@ -1,65 +1,49 @@
-import { managedNonce } from '@noble/ciphers/utils.js';
-import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
+import { serialQueue } from '@modem/drivers';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { base64 } from '@scure/base';
-import { getRandomBytes } from 'expo-crypto';
 import { useSessionStore } from '@/stores/session.store';
-import { readStorageKey, writeStorageKey } from './storage-key';
+import { loadCipher } from './cipher';
+import { ACCOUNT_PREFIX, type Cipher } from './storage-format';
 
-/** Everything under this prefix is the signed-in account's. The 1 is the format version. */
-export const ACCOUNT_PREFIX = 'modem.1.account.';
+export { ACCOUNT_PREFIX };
 
-async function loadKey(): Promise<Uint8Array> {
-  const stored = await readStorageKey();
-  if (stored) return base64.decode(stored);
-  const fresh = getRandomBytes(32);
-  await writeStorageKey(base64.encode(fresh));
-  return fresh;
-}
+/** Sealing takes its time, and calls must take effect in the order that they were made. */
+const inTurn = serialQueue();
+let loaded: Cipher | undefined;
 
-let key: Promise<Uint8Array> | undefined;
+const withCipher = <T>(work: (cipher: Cipher) => Promise<T>): Promise<T> =>
+  inTurn(async () => work((loaded ??= await loadCipher())));
 
-async function cipher() {
-  key ??= loadKey().catch((error: unknown) => {
-    key = undefined;
-    throw error;
-  });
-  const nonce = (length = 24) => getRandomBytes(length) as Uint8Array<ArrayBuffer>;
-  return managedNonce(xchacha20poly1305, nonce)(await key);
-}
-
-/** The account's data on this phone, as JSON sealed with a key from the system's keychain. */
+/** The account's data on this phone, as JSON sealed with a key that the system keeps. */
 export const accountStorage = {
-  async get<T>(name: string): Promise<T | null> {
-    const [sealer, sealed] = await Promise.all([
-      cipher(),
-      AsyncStorage.getItem(ACCOUNT_PREFIX + name),
-    ]);
-    if (sealed === null) return null;
-    try {
-      return JSON.parse(new TextDecoder().decode(sealer.decrypt(base64.decode(sealed)))) as T;
-    } catch {
-      // Storage restored from another phone's backup comes without its key.
-      return null;
-    }
-  },
+  get: <T>(name: string): Promise<T | null> =>
+    withCipher(async (cipher) => {
+      const sealed = await AsyncStorage.getItem(ACCOUNT_PREFIX + name);
+      if (sealed === null) return null;
+      try {
+        return JSON.parse(new TextDecoder().decode(await cipher.open(base64.decode(sealed)))) as T;
+      } catch {
+        // Storage restored from another phone's backup comes without its key.
+        return null;
+      }
+    }),
 
-  async set(name: string, value: unknown): Promise<void> {
+  set(name: string, value: unknown): Promise<void> {
     const plain = new TextEncoder().encode(JSON.stringify(value));
-    const sealed = base64.encode((await cipher()).encrypt(plain));
-    // Work that was under way at sign-out must not write the account's data back.
-    if (useSessionStore.getState().account)
-      await AsyncStorage.setItem(ACCOUNT_PREFIX + name, sealed);
+    return withCipher(async (cipher) => {
+      const sealed = base64.encode(await cipher.seal(plain));
+      // Work that was under way at sign-out must not write the account's data back.
+      if (useSessionStore.getState().account)
+        await AsyncStorage.setItem(ACCOUNT_PREFIX + name, sealed);
+    });
   },
 
-  async remove(name: string): Promise<void> {
-    // Waits as `set` does, so that writes and removals land in the order they were asked for.
-    await cipher();
-    await AsyncStorage.removeItem(ACCOUNT_PREFIX + name);
-  },
+  remove: (name: string): Promise<void> =>
+    inTurn(() => AsyncStorage.removeItem(ACCOUNT_PREFIX + name)),
 
-  async wipe(): Promise<void> {
-    const names = await AsyncStorage.getAllKeys();
-    await AsyncStorage.multiRemove(names.filter((name) => name.startsWith(ACCOUNT_PREFIX)));
-  },
+  wipe: (): Promise<void> =>
+    inTurn(async () => {
+      const names = await AsyncStorage.getAllKeys();
+      await AsyncStorage.multiRemove(names.filter((name) => name.startsWith(ACCOUNT_PREFIX)));
+    }),
 };
