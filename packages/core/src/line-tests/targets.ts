@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import type { Grade } from '../line';
 import { MEBIBYTE } from '../numbers';
+import type { Language } from '../text';
 import { SECOND, type Clock } from '../time';
 import { withDeadline } from './deadline';
 import { TestError } from './errors';
@@ -22,9 +23,19 @@ export interface TargetTestOptions {
 
 const LIMIT_MS = { reach: 5 * SECOND, browse: 15 * SECOND };
 const MAX_PAGE_BYTES = 5 * MEBIBYTE;
-/** How Android, iOS and Node say that a name did not resolve. Browsers do not say. */
-const UNRESOLVED =
-  /UnknownHost|resolve host|hostname could not be found|-100[36]\b|ENOTFOUND|EAI_AGAIN/;
+/** iOS passes on no code, only a sentence, in whichever of the app's languages suits the phone. */
+const UNRESOLVED_ON_IOS: Record<Language, string> = {
+  en: 'hostname could not be found',
+  it: 'trovare un server con il nome host',
+};
+/** How Android, Node and iOS say that a name did not resolve. Browsers do not say. */
+const UNRESOLVED = [
+  'UnknownHost',
+  'resolve host',
+  'ENOTFOUND',
+  'EAI_AGAIN',
+  ...Object.values(UNRESOLVED_ON_IOS),
+];
 
 const addressSchema = z.union([z.ipv4(), z.ipv6()]);
 
@@ -80,7 +91,8 @@ async function ask(
   } catch (error) {
     if (options.signal.aborted) throw new TestError('cancelled');
     const words = error instanceof Error ? `${error.message} ${String(error.cause)}` : '';
-    return { outcome: UNRESOLVED.test(words) ? 'dns-failure' : 'no-answer', ms: null };
+    const unresolved = UNRESOLVED.some((sign) => words.includes(sign));
+    return { outcome: unresolved ? 'dns-failure' : 'no-answer', ms: null };
   }
 }
 

@@ -106,6 +106,10 @@ describe('reachability and browsing', () => {
   test.each([
     ['Android', new Error('fetch failed: java.net.UnknownHostException: Unable to resolve host')],
     ['iOS', new Error('fetch failed: A server with the specified hostname could not be found.')],
+    [
+      'an Italian iPhone',
+      new Error('fetch failed: Impossibile trovare un server con il nome host specificato.'),
+    ],
     ['Node', new TypeError('fetch failed', { cause: new Error('getaddrinfo ENOTFOUND') })],
   ])('knows how %s words a DNS failure', async (_, error) => {
     const result = await reach(() => Promise.reject(error), { ...target, addressUrl: undefined });
