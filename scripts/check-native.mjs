@@ -20,7 +20,6 @@ import { root } from './lib/run.mjs';
 const ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
-  'ACCESS_LOCAL_NETWORK',
   'ACCESS_NETWORK_STATE',
   'ACCESS_WIFI_STATE',
   'CAMERA',
@@ -89,6 +88,12 @@ function checkAndroid(backendHost) {
   const asked = new Set(tags.map(nameIn));
   for (const tag of tags) if (tag.includes('tools:node="remove"')) asked.delete(nameIn(tag));
   assert.deepEqual([...asked].sort(), ANDROID_PERMISSIONS);
+  const versions = read(root, 'node_modules/react-native/gradle/libs.versions.toml');
+  assert.equal(
+    asked.has('ACCESS_LOCAL_NETWORK'),
+    Number(/^targetSdk = "(\d+)"/m.exec(versions)[1]) >= 37,
+    'ACCESS_LOCAL_NETWORK must be declared and requested from target SDK 37, and never before',
+  );
 
   assert.match(manifests[0], /networkSecurityConfig="@xml\/network_security_config"/);
   assert.match(
@@ -108,22 +113,28 @@ function checkAndroid(backendHost) {
   );
 }
 
-function checkIos() {
+function checkIos(backendHost) {
   const file = readdirSync(join(app, 'ios'), { recursive: true }).find((name) =>
     /[\\/]Info\.plist$/.test(name),
   );
   const plist = read(app, 'ios', file);
   assert.deepEqual(plist.match(/(?<=<key>NS)\w+(?=UsageDescription<)/g).sort(), IOS_PURPOSES);
-  assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false/);
-  assert.match(plist, /NSAllowsLocalNetworking<\/key>\s*<true/);
+  assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<true/);
+  assert.doesNotMatch(plist, /NSAllowsLocalNetworking/, 'It would cancel NSAllowsArbitraryLoads');
+  const [, host, rules] = /NSExceptionDomains<\/key>\s*<dict>\s*<key>(.*?)<(.*?)<\/dict>/s.exec(
+    plist,
+  );
+  assert.equal(host, backendHost);
+  assert.match(rules, /NSExceptionAllowsInsecureHTTPLoads<\/key>\s*<false/);
 }
 
 try {
   copyApp();
   const operator = JSON.parse(read(app, 'operator.json'));
   tool(app, 'expo', 'prebuild --no-install');
-  checkAndroid(new URL(operator.apiUrl).hostname);
-  checkIos();
+  const { hostname } = new URL(operator.apiUrl);
+  checkAndroid(hostname);
+  checkIos(hostname);
   writeFileSync(
     join(app, 'operator.json'),
     JSON.stringify({ ...operator, apiUrl: 'http://127.0.0.1' }),

@@ -48,6 +48,20 @@ const UNUSED_PERMISSIONS = android([
   'READ_APP_BADGE',
 ]);
 
+/**
+ * Modems and test targets speak plain HTTP under names known only at run time, such as fritz.box.
+ * So, as on Android, it is allowed in general and forbidden for the backend. iOS would ignore the
+ * general rule if `NSAllowsLocalNetworking` were set too.
+ */
+const transportSecurity = (tlsOnlyHost: string | null): object => ({
+  NSAllowsArbitraryLoads: true,
+  ...(tlsOnlyHost && {
+    NSExceptionDomains: {
+      [tlsOnlyHost]: { NSIncludesSubdomains: true, NSExceptionAllowsInsecureHTTPLoads: false },
+    },
+  }),
+});
+
 const firebasePlugins: Plugins = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
@@ -56,6 +70,7 @@ const firebasePlugins: Plugins = [
 
 export default function config(): ExpoConfig {
   const backend = backendUrl();
+  const tlsOnlyHost = development ? null : backend.hostname;
   return {
     name: development ? `${operator.name} Dev` : operator.name,
     slug: 'modem-manager',
@@ -69,8 +84,7 @@ export default function config(): ExpoConfig {
       supportsTablet: true,
       infoPlist: {
         ...PURPOSES.en,
-        // Modems speak plain HTTP on the LAN. Every named host needs TLS.
-        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        NSAppTransportSecurity: transportSecurity(tlsOnlyHost),
       },
       ...(hasFirebase && { googleServicesFile: FIREBASE_FILES.ios }),
     },
@@ -83,7 +97,6 @@ export default function config(): ExpoConfig {
         monochromeImage: './assets/icon-mark.png',
         backgroundColor: operator.colors.brand,
       },
-      permissions: android(['ACCESS_LOCAL_NETWORK']),
       blockedPermissions: UNUSED_PERMISSIONS,
       ...(hasFirebase && { googleServicesFile: FIREBASE_FILES.android }),
     },
@@ -106,7 +119,7 @@ export default function config(): ExpoConfig {
       'expo-background-task',
       'react-native-wifi-reborn',
       './plugins/with-background-actions',
-      ['./plugins/with-lan-cleartext', { tlsOnlyHost: development ? null : backend.hostname }],
+      ['./plugins/with-lan-cleartext', { tlsOnlyHost }],
       ...(hasFirebase ? firebasePlugins : []),
     ],
     extra: { apiUrl: backend.href.replace(/\/$/, ''), crashlytics: hasFirebase },
