@@ -1,7 +1,21 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { useLayers } from '@/stores/layers.store';
 import { ToastView } from './ToastView';
+
+/** The empty Modal stays this long: another layer often follows, and so does a second tap. */
+const LINGER_MS = 350;
+
+function useLingering(open: boolean): boolean {
+  const [wasOpen, setWasOpen] = useState(open);
+  if (open && !wasOpen) setWasOpen(true);
+  useEffect(() => {
+    if (open || !wasOpen) return;
+    const timer = setTimeout(() => setWasOpen(false), LINGER_MS);
+    return () => clearTimeout(timer);
+  }, [open, wasOpen]);
+  return wasOpen;
+}
 
 /**
  * Draws every sheet, question and toast, in the app's only Modal. iOS presents and dismisses one
@@ -10,12 +24,11 @@ import { ToastView } from './ToastView';
 export function Overlays(): ReactElement {
   const { layers } = useLayers();
   const top = layers.at(-1);
-  // It stays up for a moment when empty, since one layer often follows another.
-  const visible = useDeferredValue(!!top) || !!top;
+  const visible = useLingering(!!top);
 
   return (
     <>
-      {!visible && <ToastView />}
+      {!top && <ToastView />}
       <Modal
         visible={visible}
         transparent
@@ -30,7 +43,7 @@ export function Overlays(): ReactElement {
             {layer.content}
           </Level>
         ))}
-        {visible && <ToastView />}
+        {top && <ToastView />}
       </Modal>
     </>
   );
