@@ -1,8 +1,17 @@
-import { accountRoutes, HOUR, MINUTE, operationRoutes, operatorRoutes } from '@modem/core';
+import {
+  accountRoutes,
+  HOUR,
+  lineRoutes,
+  MINUTE,
+  operationRoutes,
+  operatorRoutes,
+  SECOND,
+} from '@modem/core';
 import { TAG } from '@modem/drivers/tr069';
 import { createHome, ftthHome } from '@modem/simulator';
-import { afterAll, beforeAll, expect, test } from 'vitest';
-import { onLine } from './support/operations.js';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { addLine } from './history/support.js';
+import { onLine, wifi } from './support/operations.js';
 import { startTestServer } from './support/server.js';
 
 let server;
@@ -38,4 +47,105 @@ test('a failed download is not ordered again', async () => {
   expect(await line.run({ kind: 'firmware', version })).toMatchObject({ state: 'failed' });
   for (let minutes = 0; minutes < 20; minutes += 4) await server.advance(4 * MINUTE);
   expect(line.modem.counts.updates).toBe(1);
+});
+
+describe('a modem that cannot be woken', () => {
+  const RESTART = { kind: 'restart' };
+  /** Lets the server's own work run between small steps of the clock. */
+  async function pass(seconds) {
+    for (let left = seconds; left > 0; left -= 5) {
+      server.clock.advance(5 * SECOND);
+      await new Promise((resolve) => setTimeout(resolve, 5));
+    }
+  }
+  const hurry = () => pass(5);
+
+  async function behindNat() {
+    const { id, home } = await addLine(server, ftthHome());
+    home.setFault('cannot-be-woken');
+    await server.advance(5 * MINUTE);
+    const line = await onLine({ ...server, home: () => home }, 'home', id);
+    const reach = (id, wanted) => line.until(async () => wanted(await line.get(id)), hurry);
+    return {
+      ...line,
+      async queue(request) {
+        // Just after a report, so that the next one is far off.
+        server.clock.advance(5 * MINUTE - (server.clock.now() % (5 * MINUTE)));
+        const { id } = await line.submit(request);
+        await reach(id, ({ stage, state }) => stage === 'queued' || state !== 'running');
+        return line.get(id);
+      },
+      end: (id) => line.finish(id, hurry),
+      async look() {
+        await pass(5);
+        let snapshot;
+        const asked = line.call(lineRoutes.snapshot, { query: { wake: 'now' } });
+        void asked.then((answer) => (snapshot = answer));
+        await line.until(
+          () => snapshot,
+          () => pass(1),
+        );
+        return snapshot;
+      },
+    };
+  }
+
+  test('shows its last report, and is silent only after 12 minutes', async () => {
+    const line = await behindNat();
+    expect(await line.look()).toMatchObject({
+      facts: { wakeable: false, contact: 'answering' },
+      verdict: { culprit: 'none' },
+    });
+    line.modem.setFault('powered-off');
+    expect((await line.look()).facts.contact).toBe('answering');
+    server.clock.advance(12 * MINUTE);
+    expect((await line.look()).verdict.code).toBe('modem-silent');
+  });
+
+  test('is told from one that took calls, until it reports without having been away', async () => {
+    const line = await behindNat();
+    line.modem.setFault('cannot-be-woken', false);
+    expect((await line.look()).facts.wakeable).toBe(true);
+    line.modem.setFault('cannot-be-woken');
+    expect((await line.look()).facts.contact).toBe('silent');
+    server.clock.advance(5 * MINUTE);
+    expect((await line.look()).facts).toMatchObject({ contact: 'answering', wakeable: false });
+  });
+
+  test('takes each change with its next report, and clocks start then', async () => {
+    const line = await behindNat();
+    const { mac } = line.wifiDevice();
+    for (const request of [
+      wifi({ band: '5', ssid: 'Later', password: 'a new password' }),
+      { kind: 'block', mac, blocked: true },
+      RESTART,
+    ]) {
+      const queued = await line.queue(request);
+      expect(queued).toMatchObject({ stage: 'queued', sentAt: null, result: { bands: [] } });
+      const ended = await line.end(queued.id);
+      expect(ended).toMatchObject({ state: 'done' });
+      expect(Date.parse(ended.sentAt) - Date.parse(queued.startedAt)).toBeGreaterThan(4 * MINUTE);
+    }
+    expect(line.network('5')).toMatchObject({ ssid: 'Later', password: 'a new password' });
+    expect([line.modem.blockedMacs(), line.modem.counts.restarts]).toEqual([[mac], 1]);
+  });
+
+  test('never gets a change that was cancelled or waited too long, nor an update', async () => {
+    const line = await behindNat();
+    const { id } = await line.queue(RESTART);
+    expect(await line.call(operationRoutes.cancel, { params: { operationId: id } })).toMatchObject({
+      state: 'failed',
+      problem: 'cancelled',
+    });
+
+    const late = await line.queue(RESTART);
+    line.modem.setFault('line-cut');
+    expect(await line.end(late.id)).toMatchObject({ state: 'failed', problem: 'expired' });
+    line.modem.setFault('line-cut', false);
+    await server.advance(10 * MINUTE);
+
+    const { version } = (await line.call(operationRoutes.status)).firmware;
+    expect((await line.queue({ kind: 'firmware', version })).problem).toBe('cannot-wake');
+    expect(line.modem.counts).toMatchObject({ restarts: 0, updates: 0 });
+  });
 });

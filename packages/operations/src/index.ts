@@ -1,2 +1,3 @@
 export * from './job';
 export * from './runner';
+export * from './by-report';

@@ -48,6 +48,10 @@ export interface Job extends OperationRecord {
   refusal: ModemErrorCode | null;
   uptime: Uptime | null;
   wentAway: boolean;
+  /** While commands wait for the modem's report: the job as it will be once they are delivered. */
+  queued?: { at: number; asSent: Job };
+  /** When a report last took queued commands. */
+  deliveredAt?: number;
   /** Failed looks that count towards giving up. */
   misses: number;
 }

@@ -101,6 +101,8 @@ export function firmwareProcedure({ version }: { version: string }): Procedure {
 
     async follow(step) {
       const { driver } = step.deps;
+      // Asked first, since waking the modem can make an ACS order a failed download again.
+      if (await orNull(driver.firmwareFailure())) return step.end('failed', 'not-applied');
       const direct = await orNull(driver.read(['modem']));
       const reading = direct?.modem ? direct : await step.witnessed('modem');
       const before = step.operation.result.firmware?.before ?? null;
@@ -114,8 +116,7 @@ export function firmwareProcedure({ version }: { version: string }): Procedure {
       const uptime = uptimeIn(direct, step.now);
       const rolledBack =
         hasReset(step, uptime, 'modemS') && (uptime.modemS ?? 0) * SECOND > STABLE_UPTIME_MS;
-      const reportsFailure = await orNull(driver.firmwareFailure());
-      if (rolledBack || reportsFailure || step.overdueMs >= 0) {
+      if (rolledBack || step.overdueMs >= 0) {
         return step.end('failed', 'not-applied');
       }
       step.wait('waiting', OPERATION_POLL_MS);

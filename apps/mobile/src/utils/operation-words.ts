@@ -1,5 +1,6 @@
 import {
   modemErrorCodeSchema,
+  REPORT_WAIT_MS,
   type ChannelResult,
   type Operation,
   type RequestSummary,
@@ -121,6 +122,8 @@ function describeProblem({ request, problem, route, retryAfterS, result }: Opera
     case 'band-missing':
     case 'radio-off':
     case 'expired':
+    case 'cancelled':
+    case 'cannot-wake':
     case 'superseded':
     case 'phone-silent':
     case 'backend-silent':
@@ -151,9 +154,28 @@ function describeBands({ result: { bands } }: Operation): string {
 export const lacksOnlyPasswordProof = ({ problem, result }: Operation): boolean =>
   problem === 'unverifiable' && result.bands.some(({ password }) => password === 'unconfirmed');
 
+/** The whole wait for a modem that takes and confirms changes only when it reports. */
+function describeWait({ request, stage, startedAt }: Operation, dueAt: string): Outcome {
+  const { time } = formats[i18n.language as AppLanguage];
+  const times = { due: time(dueAt), limit: time(Date.parse(startedAt) + REPORT_WAIT_MS) };
+  if (stage !== 'queued') {
+    return { tone: 'accent', title: t('byReport.sent'), message: t('byReport.confirming', times) };
+  }
+  const then = t(request.kind === 'restart' ? 'byReport.thenRestart' : 'byReport.thenConfirm');
+  const message = sentences(t('byReport.why', times), then, t('byReport.limit', times));
+  return { tone: 'accent', title: t('byReport.title'), message };
+}
+
 export function describeOutcome(operation: Operation): Outcome {
   const { request, state, stage, route } = operation;
   if (state === 'done') return { tone: 'good', ...describeSuccess(operation) };
+  const { reportDueAt, problem } = operation;
+  if (state === 'running' && reportDueAt && (stage === 'queued' || stage === 'settling')) {
+    return describeWait(operation, reportDueAt);
+  }
+  if (state === 'failed' && problem === 'cancelled') {
+    return { tone: 'accent', title: t('byReport.cancelled'), message: t('problem.cancelled') };
+  }
   if (state === 'running' && stage === 'settling') {
     const advice = request.kind === 'block' ? 'block' : route;
     const message = sentences(describeBands(operation), t(`settling.${advice}`));

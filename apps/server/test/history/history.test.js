@@ -15,7 +15,7 @@ import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { noteRestartAsked } from '../../src/features/history';
 import { lineStats } from '../../src/features/history/schema';
 import { declareOutage, readLineState, resolveOutage } from '../../src/features/line-state';
-import { recordReadings, recordSilence } from '../../src/features/readings';
+import { recordFailedWake, recordReadings } from '../../src/features/readings/record';
 import { collectDueLines } from '../../src/features/readings/collector';
 import { lines } from '../../src/platform/customers/schema';
 import { startTestServer } from '../support/server';
@@ -128,8 +128,9 @@ describe('a restart that the customer asked for', () => {
 test('a modem that missed a wake stays silent until it is heard again', async () => {
   const { id } = await collectedLine(ftthHome());
   const [cached] = await server.services.acs.readCached([id]);
+  await recordReadings(server.services, [{ lineId: id, acsId: id, reading: cached.reading }]);
   server.clock.advance(MINUTE);
-  await recordSilence(server.services, { id, acsId: id });
+  await recordFailedWake(server.services, { id, acsId: id });
   await recordReadings(server.services, [{ lineId: id, ...cached }]);
   expect((await verdictOf(id)).code).toBe('modem-silent');
   await pass(server, 5);

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { technologySchema } from '../account';
-import { macSchema } from '../modem';
+import { macSchema, type Capability } from '../modem';
 import { DAY, instantSchema, MINUTE, SECOND } from '../time';
 import { findingCodeSchema } from './verdict';
 
-/** Modems report every 5 minutes, so this is two missed reports and some slack. */
+export const REPORT_INTERVAL_MS = 5 * MINUTE;
+
+/** This is two missed reports and some slack. */
 export const SILENT_AFTER_MS = 12 * MINUTE;
 
 /** A reading older than this no longer describes the present. */
@@ -49,6 +51,8 @@ export const lineFactsSchema = z.object({
   /** Whether the modem answers the ACS. `unmanaged`: the line has no ACS. */
   contact: z.enum(['answering', 'silent', 'unmanaged']).default('unmanaged'),
   lastContactAt: instantSchema.nullable(),
+  /** Whether the modem takes the ACS's calls, which carrier NAT stops. Null until it is tried. */
+  wakeable: z.boolean().nullable().default(null),
   technology: technologySchema.nullable(),
   planDownKbps: z.number().nullable(),
   planUpKbps: z.number().nullable(),
@@ -72,6 +76,7 @@ export type LineFacts = z.infer<typeof lineFactsSchema>;
 export const UNKNOWN_FACTS: LineFacts = {
   contact: 'unmanaged',
   lastContactAt: null,
+  wakeable: null,
   technology: null,
   planDownKbps: null,
   planUpKbps: null,
@@ -98,3 +103,15 @@ export type LinePlan = Pick<LineFacts, 'technology' | 'planDownKbps' | 'planUpKb
 export function factsOfPlan({ technology, planDownKbps, planUpKbps }: LinePlan): LineFacts {
   return { ...UNKNOWN_FACTS, technology, planDownKbps, planUpKbps };
 }
+
+const NEED_A_CALL: readonly Capability[] = [
+  'firmware',
+  'neighbour-scan',
+  'download-test',
+  'upload-test',
+  'ping-test',
+];
+
+/** What the ACS can have the modem do on request. Anything else can wait for its next report. */
+export const usableCapabilities = (all: Capability[], { wakeable }: LineFacts): Capability[] =>
+  wakeable === false ? all.filter((each) => !NEED_A_CALL.includes(each)) : all;

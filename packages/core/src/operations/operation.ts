@@ -19,6 +19,8 @@ export type OperationState = z.infer<typeof operationStateSchema>;
 const operationStageSchema = z.enum([
   /** Reading the modem. Nothing has been sent. */
   'preparing',
+  /** The modem cannot be woken, so the change waits for its next report. It can be cancelled. */
+  'queued',
   'sending',
   /** Sent. The modem answers, and does not show the change yet. */
   'waiting',
@@ -43,6 +45,9 @@ export const operationProblemSchema = z.enum([
   'radio-off',
   /** It waited too long to be sent, so it never was. */
   'expired',
+  'cancelled',
+  /** The modem cannot be woken, and an update is never left to wait for its report. */
+  'cannot-wake',
   /** A later change took its place before it was confirmed. */
   'superseded',
   /** The phone that was carrying it out has not reported back. */
@@ -127,6 +132,8 @@ export const operationSchema = z.object({
   startedAt: instantSchema,
   sentAt: instantSchema.nullable(),
   finishedAt: instantSchema.nullable(),
+  /** Set if the modem cannot be woken: when the report is due that takes or confirms the change. */
+  reportDueAt: instantSchema.optional(),
   /** Rises with every change, so that a late or repeated copy can be told from a new one. */
   revision: z.int().min(0).max(1_000_000),
 });

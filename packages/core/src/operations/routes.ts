@@ -39,6 +39,13 @@ export const operationRoutes = {
     summary: 'One operation',
     response: operationSchema,
   }),
+  cancel: route({
+    method: 'DELETE',
+    path: '/lines/:id/operations/:operationId',
+    summary: "Take back a change that waits for the modem's report. Any other is left as it is",
+    response: operationSchema,
+    limits: { perMinute: 60 },
+  }),
   list: route({
     method: 'GET',
     path: '/lines/:id/operations',

@@ -15,6 +15,9 @@ export const OPERATION_POLL_MS = 10 * SECOND;
 /** How long a Wi-Fi change or block is watched closely, before it is left to settle. */
 export const CLOSE_WATCH_MS = 60 * SECOND;
 
+/** How long a change waits for the report of a modem that cannot be woken. */
+export const REPORT_WAIT_MS = 12 * MINUTE;
+
 /** How long after sending the modem has to show a change. A radar check can take 10 minutes. */
 export const OPERATION_LIMIT_MS: Record<OperationKind, number> = {
   wifi: 15 * MINUTE,

@@ -6,12 +6,15 @@ import { mapDevice, type CachedModem } from './mapping';
 import { CAPABILITY_PATHS } from './mapping/capabilities';
 import { pathsOf } from './mapping/paths';
 import { Nbi, type AcsOptions } from './nbi';
+import { createOrder, type Order } from './order';
 import { installPreset, setTagged } from './preset';
 
 export interface AcsClient {
   /** Wakes no modem, and answers for dead ones too. Ids that the ACS lacks are left out. */
   readCached(ids: readonly string[], parts?: readonly PartName[]): Promise<CachedModem[]>;
   driver(id: string): RemoteDriver;
+  /** For a modem that cannot be woken. The same name gives the same order. */
+  order(id: string, name: string): Order;
   storeFirmware(file: FirmwareFile): Promise<void>;
   /** The modems on which an update of ours has failed, and will be ordered again. */
   findFailedDownloads(): Promise<string[]>;
@@ -37,6 +40,7 @@ export function createAcsClient(options: AcsOptions): AcsClient {
       return modems;
     },
     driver: (id) => createRemoteDriver(new ManagedModem(nbi, id)),
+    order: (id, name) => createOrder(nbi, id, name),
     storeFirmware: (file) => storeFirmware(nbi, file),
     findFailedDownloads: () => findFailedDownloads(nbi),
     installPreset: () => installPreset(nbi),

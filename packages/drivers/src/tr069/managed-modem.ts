@@ -1,9 +1,9 @@
-import { DAY, ModemError, type Clock } from '@modem/core';
+import { DAY, ModemError, SECOND, toInstant, type Clock } from '@modem/core';
 import { DEVICE_TABLES, narrowTables } from './collected';
 import { UPTIME_PATHS } from './mapping/modem';
 import { recoded, unknownDevice, type Nbi } from './nbi';
 import { ancestorsOf, nameRows, rowProbes, stemOf, stemsOf, toProjection } from './projection';
-import { runTask, type Assignment, type QueuedTask, type Task } from './tasks';
+import { queueTask, runTask, type Assignment, type QueuedTask, type Task } from './tasks';
 import { child, readAt, rootOf, toTime, type Branch, type ParameterNode } from './tree';
 
 /** GenieACS skips a read of anything that it read or wrote within the same second. */
@@ -108,6 +108,17 @@ export class ManagedModem {
       if ((readAt(uptime) ?? askedAt) >= askedAt) return root;
     }
     throw new ModemError('no-answer', 'the ACS did not read the modem again');
+  }
+
+  /** Has the ACS forget the values that were written to these leaves, now or when it can. */
+  async reread(paths: [string, ...string[]]): Promise<Branch | undefined> {
+    return this.refresh(paths).catch(() => this.readLater(paths, 0));
+  }
+
+  protected async readLater(paths: [string, ...string[]], afterMs: number): Promise<undefined> {
+    const timestamp = toInstant(this.clock.now() + afterMs);
+    const task = { name: 'getParameterValues', parameterNames: paths, timestamp } as const;
+    await queueTask(this.nbi, this.id, task, (30 * DAY) / SECOND).catch(() => undefined);
   }
 
   /** A read that precedes a change: if it fails, the change was never sent. */

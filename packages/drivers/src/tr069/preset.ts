@@ -1,5 +1,5 @@
 // What we have GenieACS do in the sessions of the modems that carry our tag.
-import { DAY, MINUTE, SECOND } from '@modem/core';
+import { DAY, REPORT_INTERVAL_MS, SECOND } from '@modem/core';
 import { CHANGING_TABLES, COLLECTED_PATHS, DEVICE_TABLES, isLasting } from './collected';
 import { BLOCK_TABLES } from './mapping/block-lists';
 import { PASSPHRASE_PATHS } from './mapping/networks';
@@ -10,7 +10,6 @@ import { TR098, TR181 } from './tree';
 
 export const PRESET_NAME = 'modem-manager';
 export const TAG = 'modem-manager';
-export const INFORM_INTERVAL_MS = 5 * MINUTE;
 
 /** Of two presets that set one value, the heavier wins. */
 const WEIGHT = 1000;
@@ -45,7 +44,7 @@ const intervalScript = (): string => `const daily = Date.now(${DAY});
 for (const root of ${JSON.stringify([TR181, TR098])}) {
   const inform = root + '.ManagementServer.PeriodicInform';
   declare(inform + 'Enable', { value: daily }, { value: true });
-  declare(inform + 'Interval', { value: daily }, { value: ${INFORM_INTERVAL_MS / SECOND} });
+  declare(inform + 'Interval', { value: daily }, { value: ${REPORT_INTERVAL_MS / SECOND} });
 }
 `;
 

@@ -10,7 +10,8 @@ type Some<T> = [T, ...T[]];
 export type Task = (
   | { name: 'getParameterValues'; parameterNames: Some<string> }
   | { name: 'setParameterValues'; parameterValues: Some<Assignment> }
-  | { name: 'addObject' | 'deleteObject'; objectName: string }
+  | { name: 'addObject'; objectName: string; parameterValues?: Assignment[] }
+  | { name: 'deleteObject'; objectName: string }
   | { name: 'reboot' }
   | { name: 'provisions'; provisions: Some<[name: string, ...args: ParameterValue[]]> }
 ) & {

@@ -294,6 +294,16 @@ describe.skipIf(noCaptures)('a real dump as a modem', () => {
     },
   );
 
+  it.each([
+    ['huawei-eg8145x6-mesh', 'PreSharedKey'],
+    ['nokia-g1425ga', 'KeyPassphrase'],
+  ])('%s gets its passphrase in %s', async (name, leaf) => {
+    const { driver, link } = dumped(name);
+    await change(driver, '2.4', { password: PASSWORD });
+    const { parameterValues } = JSON.parse(link.requests.find(carries('setParameterValues')).body);
+    expect(parameterValues).toEqual([[expect.stringMatching(`PreSharedKey.1.${leaf}$`), PASSWORD]]);
+  });
+
   it('runs on, restarts and scans', async () => {
     const { driver, clock } = dumped('huawei-eg8145x6-mesh');
     const uptimeS = async () => (await driver.read(['modem'])).modem.uptimeS;
@@ -303,5 +313,47 @@ describe.skipIf(noCaptures)('a real dump as a modem', () => {
     await clock.advance(MINUTE);
     expect(await uptimeS()).toBe(60);
     expect((await driver.scanNeighbours())[0]).toEqual({ band: '2.4', channel: 1, rssiDbm: -14 });
+  });
+});
+
+describe("TR-181's own rules", () => {
+  const [ROW, SECURITY] = ['Device.Hosts.AccessControl.1', 'Device.WiFi.AccessPoint.1.Security'];
+  const mac = 'aa:bb:cc:00:00:01';
+  const modem = (...rows) =>
+    onAcs((acs) => acs.addDump(['Parameter,Object,Writable,Value,Value type', ...rows].join('\n')));
+
+  it('blocks a device through its parental row, and gives the row back', async () => {
+    const { driver, list } = modem(
+      'Device.Hosts.AccessControl,true,true,,',
+      `${ROW}.PhysAddress,false,true,${mac},xsd:string`,
+      `${ROW}.Enable,false,true,true,xsd:boolean`,
+      `${ROW}.AccessPolicy,false,true,Allow,xsd:string`,
+      `${ROW}.ScheduleNumberOfEntries,false,false,1,xsd:unsignedInt`,
+    );
+    for (const blocked of [true, false]) {
+      await driver.execute({ type: 'block', mac, blocked });
+      expect(await driver.readBlocked(mac)).toBe(blocked);
+      const table = (await list('devices'))[0].Device.Hosts.AccessControl;
+      expect([table[1].AccessPolicy._value, table[2]]).toEqual([
+        blocked ? 'Deny' : 'Allow',
+        undefined,
+      ]);
+    }
+  });
+
+  it('requires protected frames with WPA3 alone', async () => {
+    const { driver, list } = modem(
+      'Device.WiFi.Radio.1.Channel,false,true,6,xsd:unsignedInt',
+      'Device.WiFi.SSID.1.SSID,false,true,Home,xsd:string',
+      `${SECURITY}.ModeEnabled,false,true,WPA2-Personal,xsd:string`,
+      `${SECURITY}.ModesSupported,false,false,"WPA2-Personal,WPA3-Personal,WPA3-Personal-Transition",xsd:string`,
+      `${SECURITY}.MFPConfig,false,true,Disabled,xsd:string`,
+    );
+    const found = [];
+    for (const security of ['WPA3', 'mixed', 'WPA3', 'WPA2']) {
+      await change(driver, '2.4', { security });
+      found.push((await list('devices'))[0].Device.WiFi.AccessPoint[1].Security.MFPConfig._value);
+    }
+    expect(found).toEqual(['Required', 'Optional', 'Required', 'Optional']);
   });
 });

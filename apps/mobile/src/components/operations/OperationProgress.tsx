@@ -8,6 +8,7 @@ import { Lead } from '@/components/Lead';
 import { useConnection } from '@/hooks/modem/useConnection';
 import { useOperationWords } from '@/hooks/operations/useOperationWords';
 import { space } from '@/theme';
+import { CancelQueued } from './CancelQueued';
 import { OperationSteps } from './OperationSteps';
 
 interface Props {
@@ -36,6 +37,7 @@ export function OperationProgress({ operation, onRetry, onDismiss }: Props): Rea
         ) : (
           <OperationSteps operation={operation} />
         )}
+        {stage === 'queued' && <CancelQueued operation={operation} />}
       </View>
     );
   }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Steps, type Step } from '@/components/Steps';
 import { subjectOf } from '@/utils/operation-words';
 
-const POSITION = { preparing: 0, sending: 1, waiting: 2, settling: 2, away: 3 } as const;
+const POSITION = { preparing: 0, queued: 1, sending: 1, waiting: 2, settling: 2, away: 3 } as const;
 
 /** The stages of a running operation. */
 export function OperationSteps({ operation }: { operation: Operation }): ReactElement {

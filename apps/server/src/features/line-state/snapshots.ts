@@ -1,4 +1,10 @@
-import { lineSnapshotSchema, partObservedMs, SECOND, toSnapshot } from '@modem/core';
+import {
+  lineSnapshotSchema,
+  partObservedMs,
+  SECOND,
+  toSnapshot,
+  usableCapabilities,
+} from '@modem/core';
 import { SerialisedJson, type Services } from '../../platform';
 import { createStateCache, readLineState } from '.';
 
@@ -12,7 +18,8 @@ interface StoredSnapshot {
 const REJUDGE_AFTER_MS = 10 * SECOND;
 
 async function buildSnapshot({ db, clock }: Services, lineId: string): Promise<StoredSnapshot> {
-  const { reading, facts, capabilities } = await readLineState(db, lineId);
+  const { reading, facts, capabilities: all } = await readLineState(db, lineId);
+  const capabilities = usableCapabilities(all, facts);
   const snapshot = { ...toSnapshot(reading, facts, clock.now()), facts, capabilities };
   return {
     body: new SerialisedJson(lineSnapshotSchema.parse(snapshot)),

@@ -82,7 +82,7 @@ export function resetModemState(db: Db, lineId: string, nowMs: number): Promise<
       Object.assign(state, {
         reading: EMPTY_READING,
         capabilities: [],
-        facts: { ...facts, dns: null, since: {} },
+        facts: { ...facts, dns: null, wakeable: null, since: {} },
         track: { ...track, ...fresh, restartAskedAt: nowMs },
         changed: true,
       });

@@ -1,7 +1,7 @@
 // No modem reports whether DNS works, so it is made to ping a name.
 import { isIP } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
-import { orNull, SECOND, toInstant, type LineFacts } from '@modem/core';
+import { orNull, SECOND, toInstant, usableCapabilities, type LineFacts } from '@modem/core';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import { readSettings, type Services } from '../../platform';
@@ -59,7 +59,8 @@ export function createDnsCheck(services: Services): DnsCheck {
     // The stored result may be another instance's.
     const { facts, capabilities } = await readLineFacts(db, line.id);
     if (facts.dns && isShared(Date.parse(facts.dns.at))) return facts.dns;
-    if (!capabilities.includes('ping-test') || facts.contact !== 'answering') return null;
+    const canPing = usableCapabilities(capabilities, facts).includes('ping-test');
+    if (!canPing || facts.contact !== 'answering') return null;
 
     const key = `${line.id} ${line.acsId}`;
     let attempt = tries.get(key);

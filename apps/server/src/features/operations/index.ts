@@ -6,6 +6,7 @@ import {
   operationIdSchema,
   operationRoutes,
   SECOND,
+  type Operation,
 } from '@modem/core';
 import { and, eq, lt, ne } from 'drizzle-orm';
 import { checked, type Db, type Feature, type Services } from '../../platform';
@@ -18,7 +19,7 @@ import { operations, operationTimers } from './schema';
 import { submitOperation } from './service';
 import { acceptOutcome, settleFromReadings } from './settle';
 import { timersOf } from './timers';
-import { resumeOperations } from './worker';
+import { cancelOperation, resumeOperations } from './worker';
 
 const SWEEP_MS = 5 * SECOND;
 const KEEP_MS = 400 * DAY;
@@ -45,10 +46,18 @@ export const operationsFeature: Feature = (api, services) => {
     return submitOperation(services, { id, lineId: line.id, request: body, origin: 'customer' });
   });
 
-  api.handle(operationRoutes.get, async ({ line, params }) => {
-    const row = await findOperation(db, { lineId: line.id, id: params.operationId });
+  async function stored(lineId: string, id: string): Promise<Operation> {
+    const row = await findOperation(db, { lineId, id });
     if (!row) throw new ApiError('not-found', 'no such operation');
     return row.operation;
+  }
+
+  api.handle(operationRoutes.get, ({ line, params }) => stored(line.id, params.operationId));
+
+  api.handle(operationRoutes.cancel, async ({ line, params }) => {
+    const operation = await stored(line.id, params.operationId);
+    if (operation.stage === 'queued') await cancelOperation(services, operation);
+    return stored(line.id, operation.id);
   });
 
   api.handle(operationRoutes.list, ({ line, query }) => listOperations(db, line.id, query));

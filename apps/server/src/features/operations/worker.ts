@@ -1,15 +1,14 @@
 // Any instance may take an operation's next step. A claim keeps steps apart, and since progress is
 // stored only under the claim, an instance that stalls and loses it can send nothing more.
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 import { SECOND } from '@modem/core';
-import { AcsError } from '@modem/drivers/tr069';
-import { advanceJob, jobRecord, type Job, type RunnerDeps } from '@modem/operations';
+import { jobRecord, type Job, type JobStore } from '@modem/operations';
 import { and, eq, lte } from 'drizzle-orm';
 import type { Services } from '../../platform';
 import type { LineRecord } from '../../platform/customers/schema';
-import { findLine, isManaged, remoteDriver } from '../lines/records';
-import { recordReadings } from '../readings';
-import { passphrasesOn } from '../wifi';
+import { findLine, isManaged } from '../lines/records';
+import { advance, cancel } from './moves';
 import {
   byKey,
   findOperation,
@@ -27,16 +26,21 @@ import { operations } from './schema';
 const CLAIM_MS = 30 * SECOND;
 const RENEW_MS = 10 * SECOND;
 const BATCH = 500;
+const CANCEL_TURNS = 20;
+const TURN_MS = 250;
 
 class ClaimLost extends Error {}
 
+/** What is done under a claim. */
+type Move = (services: Services, line: LineRecord, job: Job, store: JobStore) => Promise<Job>;
+
 /** The job with its line, the time at which to try again, or null if there is nothing to do. */
-function claimStep(services: Services, key: OperationKey, claim: string) {
+function claimStep(services: Services, key: OperationKey, claim: string, onlyIfDue: boolean) {
   return withLine(services, key.lineId, async (work) => {
     const now = services.clock.now();
     const running = await runningOn(work.tx, key.lineId);
     const row = running.find(({ id }) => id === key.id);
-    if (!row?.sealedJob || row.dueAt.getTime() > now) return null;
+    if (!row?.sealedJob || (onlyIfDue && row.dueAt.getTime() > now)) return null;
     // Some writes read, merge and write back, so a modem gets one step at a time.
     if (running.some((other) => other.claim && other.dueAt.getTime() > now)) return now + SECOND;
 
@@ -62,33 +66,15 @@ function saveUnder(services: Services, claim: string, job: Job): Promise<void> {
   });
 }
 
-/** Whatever an operation reads goes into the snapshot, which so shows the change at once. */
-function wayToModem(services: Services, line: LineRecord): Pick<RunnerDeps, 'driver' | 'acsDown'> {
-  const driver = remoteDriver(services, line);
-  let acsDown = false;
-  const noteFailure = (error: unknown): never => {
-    acsDown = error instanceof AcsError;
-    throw error;
-  };
-  return {
-    acsDown: () => acsDown,
-    driver: {
-      ...driver,
-      readBlockList: () => driver.readBlockList().catch(noteFailure),
-      async read(parts) {
-        const reading = await driver.read(parts).catch(noteFailure);
-        await recordReadings(services, [{ lineId: line.id, acsId: line.acsId, reading }]);
-        return reading;
-      },
-    },
-  };
-}
-
 /** Takes one step if it is due. Gives the time of the next, or null to leave the operation. */
-async function takeStep(services: Services, key: OperationKey): Promise<number | null> {
+async function takeStep(
+  services: Services,
+  key: OperationKey,
+  move: Move = advance,
+): Promise<number | null> {
   const { db, clock, jobs } = services;
   const claim = randomUUID();
-  const claimed = await claimStep(services, key, claim);
+  const claimed = await claimStep(services, key, claim, move === advance);
   if (claimed === null || typeof claimed === 'number') return claimed;
 
   const held = and(byKey(key), eq(operations.claim, claim));
@@ -99,12 +85,8 @@ async function takeStep(services: Services, key: OperationKey): Promise<number |
       .where(held);
   const renewal = setInterval(() => jobs.spawn('renew-claim', renew), RENEW_MS).unref();
   try {
-    const job = await advanceJob(claimed.job, {
-      ...wayToModem(services, claimed.line),
-      store: { save: (next) => saveUnder(services, claim, next) },
-      passphrases: () => passphrasesOn(services, db, key.lineId),
-      clock,
-    });
+    const store = { save: (next: Job) => saveUnder(services, claim, next) };
+    const job = await move(services, claimed.line, claimed.job, store);
     await db
       .update(operations)
       .set({ claim: null, dueAt: new Date(job.nextAt) })
@@ -115,6 +97,16 @@ async function takeStep(services: Services, key: OperationKey): Promise<number |
     throw error;
   } finally {
     clearInterval(renewal);
+  }
+}
+
+/** Takes back a queued operation, once no step of it is under way. Any other is left as it is. */
+export async function cancelOperation(services: Services, key: OperationKey): Promise<void> {
+  let tried = false;
+  const move: Move = (...args) => ((tried = true), cancel(...args));
+  for (let turns = 0; turns < CANCEL_TURNS; turns += 1) {
+    if ((await takeStep(services, key, move)) === null || tried) return;
+    await delay(TURN_MS);
   }
 }
 

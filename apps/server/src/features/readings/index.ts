@@ -11,7 +11,8 @@ import { collectorTurns, lineWakes } from './schema';
 import { untagDepartedModems } from './tags';
 import { createWake, URGENCIES } from './wake';
 
-export { recordReadings, recordSilence } from './record';
+export { recordReadings } from './record';
+export { takesOnlyReports } from './wake';
 
 const SWEEP_EVERY_MS = 15 * SECOND;
 

@@ -51,13 +51,24 @@ function markOverdue(state: HeldState, nowMs: number): void {
   state.changed = true;
 }
 
-function noteContact(state: HeldState, { lastInformAt }: ReadingEntry, nowMs: number): void {
+function redialledSince(reading: Reading, ms: number): boolean {
+  const { line, modem } = reading;
+  const uptimeS = line?.sessionUptimeS ?? line?.linkUptimeS ?? modem?.uptimeS ?? Infinity;
+  return (latestObservedMs(reading) ?? 0) - uptimeS * SECOND > ms;
+}
+
+function noteContact(state: HeldState, entry: ReadingEntry, nowMs: number): void {
+  const { acsId, lastInformAt, reading } = entry;
   const { facts } = state;
+  const heardAt = Date.parse(facts.lastContactAt ?? '') || 0;
   const at = lastInformAt === undefined ? nowMs : Date.parse(lastInformAt ?? '');
-  if (lastInformAt === undefined || at > (Date.parse(facts.lastContactAt ?? '') || 0)) {
+  if (acsId && lastInformAt === undefined) facts.wakeable = true;
+  if (lastInformAt === undefined || at > heardAt) {
     facts.lastContactAt = toInstant(at);
     if (facts.contact === 'silent' && at >= (state.track.silence?.to ?? 0) - SECOND) {
       facts.contact = 'answering';
+      // If it was online all along, it has stopped taking calls.
+      if (lastInformAt !== undefined && !redialledSince(reading, heardAt)) facts.wakeable = null;
     }
     state.changed = true;
   }
@@ -158,14 +169,23 @@ export async function recordReadings(
   });
 }
 
-/** Records that a modem was woken and did not answer. A failure of the ACS itself is not this. */
-export function recordSilence(
+/**
+ * Records that a modem did not answer the ACS's call, which means silence only if it is known to
+ * take such calls. A failure of the ACS itself is not this.
+ */
+export function recordFailedWake(
   { db, clock }: Recorder,
   { id, acsId }: Pick<LineRecord, 'id' | 'acsId'>,
 ): Promise<void> {
   return changeStates(db, [id], ([state]) => {
     if (state?.line.acsId !== acsId) return;
-    markOverdue(state, clock.now());
-    state.facts.contact = 'silent';
+    const { facts } = state;
+    if (facts.wakeable) {
+      markOverdue(state, clock.now());
+      facts.contact = 'silent';
+    } else if (facts.wakeable === null && facts.contact === 'answering') {
+      facts.wakeable = false;
+      state.changed = true;
+    }
   });
 }

@@ -1,12 +1,13 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { ALL_PARTS, SECOND } from '@modem/core';
+import { ALL_PARTS, orNull, SECOND } from '@modem/core';
 import { isModemSilent } from '@modem/drivers/tr069';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Services } from '../../platform';
 import { lines, type LineRecord } from '../../platform/customers/schema';
+import { readLineFacts } from '../line-state';
 import { remoteDriver } from '../lines/records';
-import { recordReadings, recordSilence } from '.';
+import { recordFailedWake, recordReadings } from './record';
 import { lineWakes } from './schema';
 
 /** `gapMs` is the least time between two wakes of one modem, and `waitMs` a caller's patience. */
@@ -45,8 +46,23 @@ async function readAndRecord(services: Services, line: LineRecord): Promise<void
     await recordReadings(services, [{ lineId: line.id, acsId: line.acsId, reading, capabilities }]);
   } catch (error) {
     if (!isModemSilent(error)) throw error;
-    await recordSilence(services, line);
+    // Its last report can be newer than the collector's copy.
+    const cached = await services.acs!.readCached([line.acsId!]);
+    await recordReadings(
+      services,
+      cached.map((modem) => ({ ...modem, lineId: line.id, acsId: line.acsId })),
+    );
+    await recordFailedWake(services, line);
   }
+}
+
+/** Whether the modem reports but cannot be woken. One that is not known to take calls is tried. */
+export async function takesOnlyReports(services: Services, line: LineRecord): Promise<boolean> {
+  const factsNow = async () => (await readLineFacts(services.db, line.id)).facts;
+  if ((await factsNow()).wakeable) return false;
+  await orNull(readAndRecord(services, line));
+  const { wakeable, contact } = await factsNow();
+  return wakeable === false && contact === 'answering';
 }
 
 export function createWake(services: Services): Wake {

@@ -1,9 +1,11 @@
 import { ModemError, orNull } from '@modem/core';
 import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
 import {
+  allowingRows,
   BLOCK_PATHS,
   denyingRows,
   findBlockLists,
+  hasSchedule,
   isDenying,
   isWifiOnly,
   readBlocked,
@@ -13,7 +15,8 @@ import { DEVICE_PATHS, readHomeNetwork } from '../mapping/devices';
 import { NETWORK_PATHS } from '../mapping/networks';
 import { findWlans } from '../mapping/wlans';
 import { recoded } from '../nbi';
-import { child, rows, type Branch } from '../tree';
+import type { Assignment } from '../tasks';
+import { child, rows, type Branch, type LeafValues } from '../tree';
 import { assignAll } from './assignments';
 
 const LIST_PATHS = [...NETWORK_PATHS, ...BLOCK_PATHS];
@@ -75,19 +78,33 @@ async function deleteRows(modem: ManagedModem, doomed: Branch[]): Promise<void> 
   }
 }
 
+/** The addresses that need a new row, and what must change in the rows and switches that exist. */
+function planDenial(list: BlockList, macs: string[]): { missing: string[]; changes: Assignment[] } {
+  const open = macs.filter((mac) => rowsFor(list, [mac]).length === 0);
+  const turned = allowingRows(list).filter(({ address }) => open.includes(address));
+  return {
+    missing: open.filter((mac) => turned.every(({ address }) => address !== mac)),
+    changes: [
+      ...turned.flatMap(({ row }) => assignAll(row, list.kind.entry)),
+      ...(isDenying(list) ? [] : assignAll(list.owner, list.kind.switches)),
+    ],
+  };
+}
+
+const entryFor = ({ kind }: BlockList, mac: string): LeafValues => ({
+  [kind.addressLeaf]: mac.toUpperCase(),
+  ...kind.entry,
+});
+
 /** Gives the addresses that the list now denies, which are fewer if it is full. */
 async function deny(modem: ManagedModem, list: BlockList, macs: string[]): Promise<string[]> {
-  const { kind, owner } = list;
-  const missing = macs.filter((mac) => rowsFor(list, [mac]).length === 0);
-  const switches = isDenying(list) ? [] : assignAll(owner, kind.switches);
+  const { missing, changes } = planDenial(list, macs);
   const added = await addRows(modem, list, missing.length);
   const leftOut = missing.slice(added.length);
   if (leftOut.length === macs.length) return [];
   try {
-    const entries = added.flatMap((row, index) =>
-      assignAll(row, { [kind.addressLeaf]: missing[index]!.toUpperCase(), ...kind.entry }),
-    );
-    await modem.write([...entries, ...switches]);
+    const entries = added.flatMap((row, index) => assignAll(row, entryFor(list, missing[index]!)));
+    await modem.write([...entries, ...changes]);
   } catch (error) {
     if (isRefusal(error)) await deleteRows(modem, added);
     throw error;
@@ -140,11 +157,19 @@ async function block(modem: ManagedModem, root: Branch, macs: string[]): Promise
 async function unblock(modem: ManagedModem, root: Branch, macs: string[]): Promise<void> {
   const listing = (tree: Branch): BlockList[] =>
     requireLists(tree).filter((list) => isDenying(list) && rowsFor(list, macs).length);
-  let remaining = listing(root);
-  for (let left = remaining.length; left > 0 && remaining[0]; left -= 1) {
-    await deleteRows(modem, rowsFor(remaining[0], macs));
+  for (const [index, { table }] of listing(root).entries()) {
+    const now = index ? await modem.refresh(LIST_PATHS) : root;
+    const list = listing(now).find((candidate) => candidate.table.path === table.path);
+    if (!list) continue;
+    const { allowing } = list.kind;
+    const theirs = rowsFor(list, macs);
+    const kept = allowing ? theirs.filter(hasSchedule) : [];
+    await modem.write(kept.flatMap((row) => assignAll(row, allowing!)));
+    await deleteRows(
+      modem,
+      theirs.filter((row) => !kept.includes(row)),
+    );
     await modem.clock.sleep(READ_GAP_MS);
-    if (left > 1) remaining = listing(await modem.refresh(LIST_PATHS));
   }
 }
 
@@ -155,6 +180,25 @@ export async function setBlocked(modem: ManagedModem, macs: string[], on: boolea
     // This takes several tasks, and an earlier one may have been done.
     throw recoded(error, 'unreachable', 'no-answer');
   });
+}
+
+/** A block that one session can carry out whole, since the ACS fills in each row as it adds it. */
+export async function queueBlock(modem: ManagedModem, macs: string[]): Promise<void> {
+  const root = await modem.prepare(LIST_PATHS);
+  await checkWithinReach(modem, root, macs);
+  const plans = listsInUse(root).map((list) => {
+    checkSafe(list, macs);
+    return { list, ...planDenial(list, macs) };
+  });
+  for (const { list, missing, changes } of plans) {
+    const objectName = list.table.path;
+    for (const mac of missing) {
+      const parameterValues = Object.entries(entryFor(list, mac));
+      const uniqueKey = `add ${objectName} ${mac}`;
+      await modem.run({ name: 'addObject', objectName, parameterValues, uniqueKey });
+    }
+    await modem.write(changes);
+  }
 }
 
 export async function readBlockList(modem: ManagedModem): Promise<string[]> {

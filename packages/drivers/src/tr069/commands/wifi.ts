@@ -1,4 +1,4 @@
-import { DAY, ModemError, SECOND, type WifiSettings } from '@modem/core';
+import { ModemError, type WifiSettings } from '@modem/core';
 import { securityToSet } from '../../shared/security';
 import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
 import { NETWORK_PATHS, PASSPHRASE_PATHS, readPossibleChannels } from '../mapping/networks';
@@ -10,7 +10,7 @@ import {
   securityValues,
 } from '../mapping/security';
 import { findWlans, GUEST_SWITCHES, isOwn, type Wlan } from '../mapping/wlans';
-import { queueTask, type Assignment } from '../tasks';
+import type { Assignment } from '../tasks';
 import { child, flag, isWritable, writableLeaves } from '../tree';
 import { assignAll, assignAny } from './assignments';
 
@@ -79,11 +79,7 @@ function assignChannel(wlan: Wlan, channel: number | 'auto'): Assignment[] {
  * Where one does give it, it must be ours. The change is made by now, so silence is no failure.
  */
 async function rereadPassphrase(modem: ManagedModem, secrets: Assignment[]): Promise<void> {
-  const parameterNames = secrets.map(([path]) => path) as [string, ...string[]];
-  const root = await modem.refresh(parameterNames).catch(async () => {
-    const later = { name: 'getParameterValues', parameterNames } as const;
-    await queueTask(modem.nbi, modem.id, later, (30 * DAY) / SECOND).catch(() => undefined);
-  });
+  const root = await modem.reread(secrets.map(([path]) => path) as [string, ...string[]]);
   for (const [path, password] of secrets) {
     const kept = root && disclosedPassphrase(child(root, path));
     if (kept && kept !== password) throw refusal('the modem kept its old passphrase');

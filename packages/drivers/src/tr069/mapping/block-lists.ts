@@ -20,6 +20,8 @@ interface ListKind {
   addressLeaf: string;
   /** What a row holds besides the address, when it denies. */
   entry: LeafValues;
+  /** What a row holds when it lets the device in. A device can have only one row in force. */
+  allowing?: LeafValues;
   /** What the table's owner holds while the list denies. */
   switches: LeafValues;
   /** Whether the list is in force as an allow list. */
@@ -30,6 +32,7 @@ const HOST_LIST: ListKind = {
   table: 'AccessControl',
   addressLeaf: 'PhysAddress',
   entry: { AccessPolicy: 'Deny', Enable: true },
+  allowing: { AccessPolicy: 'Allow', Enable: true },
   switches: {},
   allows: () => false,
 };
@@ -97,14 +100,26 @@ const holds = (branch: Branch, values: LeafValues): boolean =>
 
 export const isDenying = ({ kind, owner }: BlockList): boolean => holds(owner, kind.switches);
 
-/** The rows that deny at all hours. One with a schedule is a parental rule, not a block. */
-export function denyingRows({ kind, table }: BlockList): { row: Branch; address: string }[] {
+function rowsHolding(
+  { kind, table }: BlockList,
+  values: LeafValues,
+): { row: Branch; address: string }[] {
   return rows(table, '*').flatMap((row) => {
     const address = mac(row, kind.addressLeaf);
-    const scheduled = number(row, 'ScheduleNumberOfEntries') || rows(row, 'Schedule.*').length;
-    return address && !scheduled && holds(row, kind.entry) ? [{ row, address }] : [];
+    return address && holds(row, values) ? [{ row, address }] : [];
   });
 }
+
+/** A row that denies does so at all hours, whatever its schedule says. */
+export const denyingRows = (list: BlockList) => rowsHolding(list, list.kind.entry);
+
+export const allowingRows = (list: BlockList) =>
+  list.kind.allowing ? rowsHolding(list, list.kind.allowing) : [];
+
+/** Such a row is a parental rule, which must outlast a block. */
+export const hasSchedule = (row: Branch): boolean =>
+  Boolean(number(row, 'ScheduleNumberOfEntries') || text(row, 'ScheduleRef')) ||
+  rows(row, 'Schedule.*').length > 0;
 
 /** The devices that every list in use denies; null where the modem has no such list. */
 export function readBlocked(lists: BlockList[]): Set<string> | null {

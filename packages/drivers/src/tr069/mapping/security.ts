@@ -1,9 +1,10 @@
 import { securityChoiceSchema, type Security, type SecurityChoice } from '@modem/core';
-import { child, text, type Branch, type LeafValues } from '../tree';
+import { child, childNames, isWritable, text, type Branch, type LeafValues } from '../tree';
 
 const MODE = 'Security.ModeEnabled';
 const MODES_SUPPORTED = 'Security.ModesSupported';
-export const TR181_SECURITY_LEAVES = [MODE, MODES_SUPPORTED];
+const FRAME_PROTECTION = 'Security.MFPConfig';
+export const TR181_SECURITY_LEAVES = [MODE, MODES_SUPPORTED, FRAME_PROTECTION];
 export const TR098_SECURITY_LEAVES = [
   'BeaconType',
   'BasicEncryptionModes',
@@ -12,6 +13,8 @@ export const TR098_SECURITY_LEAVES = [
 ];
 
 export const SAE_PASSPHRASE = 'Security.SAEPassphrase';
+/** The standard means it for a key in hex. Huawei's fibre modems take the passphrase there. */
+const HUAWEI_PASSPHRASE = 'PreSharedKey.1.PreSharedKey';
 /**
  * The first that a modem has is the one in use. TR-098's own `KeyPassphrase` is meant for WEP, so
  * it comes after the pre-shared key's.
@@ -21,7 +24,7 @@ export const PASSPHRASE_LEAVES = [
   'X_TP_PreSharedKey',
   'PreSharedKey.1.KeyPassphrase',
   'KeyPassphrase',
-  'PreSharedKey.1.PreSharedKey',
+  HUAWEI_PASSPHRASE,
   'PreSharedKey',
 ];
 
@@ -45,6 +48,13 @@ export function readSecurity(accessPoint: Branch | undefined): Security | null {
   return encryption === 'None' ? 'open' : 'legacy';
 }
 
+/** WPA3 needs protected management frames, and older devices cannot join where they are required. */
+function frameProtection(accessPoint: Branch | undefined, choice: SecurityChoice): LeafValues {
+  const isFine = choice === 'WPA2' && text(accessPoint, FRAME_PROTECTION) !== 'Required';
+  if (isFine || !isWritable(child(accessPoint, FRAME_PROTECTION))) return {};
+  return { [FRAME_PROTECTION]: choice === 'WPA3' ? 'Required' : 'Optional' };
+}
+
 /** The leaves and values that select a kind of security; null where the modem lacks it. */
 export function securityValues(
   accessPoint: Branch | undefined,
@@ -53,7 +63,7 @@ export function securityValues(
   if (child(accessPoint, MODE)) {
     const modes = (text(accessPoint, MODES_SUPPORTED, MODE) ?? '').split(',');
     const mode = modes.map((name) => name.trim()).find((name) => toSecurity(name) === choice);
-    return mode ? { [MODE]: mode } : null;
+    return mode ? { [MODE]: mode, ...frameProtection(accessPoint, choice) } : null;
   }
   // TR-098 has no value for WPA3.
   if (choice !== 'WPA2' || !child(accessPoint, 'BeaconType')) return null;
@@ -69,7 +79,9 @@ export const readSecurityChoices = (accessPoint: Branch | undefined): SecurityCh
   securityChoiceSchema.options.filter((choice) => securityValues(accessPoint, choice));
 
 export function passphraseLeaf(accessPoint: Branch | undefined): Branch | undefined {
-  const leaves = PASSPHRASE_LEAVES.map((path) => child(accessPoint, path));
+  const isHuawei = accessPoint && childNames(accessPoint.node).some((name) => /^X_HW_/.test(name));
+  const paths = isHuawei ? [HUAWEI_PASSPHRASE, ...PASSPHRASE_LEAVES] : PASSPHRASE_LEAVES;
+  const leaves = paths.map((path) => child(accessPoint, path));
   return leaves.find((leaf) => leaf && !leaf.node._object && leaf.node._writable !== false);
 }
 

@@ -46,6 +46,7 @@ export function refreshCache(
   live: ParameterNode,
   selection: Selection,
   now: number,
+  namesOnly: boolean = false,
 ): void {
   const _timestamp = toInstant(now);
 
@@ -60,6 +61,8 @@ export function refreshCache(
         for (const gone of childNames(known)) if (!(gone in source)) delete known[gone];
         to[name] = Object.assign(known, { _object: true, _timestamp, _writable });
         copy(known, source, inner);
+      } else if (namesOnly) {
+        to[name] = { _object: false, _writable, ...known };
       } else if (_value === undefined) {
         to[name] = { _object: false, _writable };
       } else if (!justRead(known, now)) {

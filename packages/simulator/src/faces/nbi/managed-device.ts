@@ -1,8 +1,9 @@
-import { MINUTE, toInstant, type Clock } from '@modem/core';
+import { MINUTE, REPORT_INTERVAL_MS, toInstant, type Clock } from '@modem/core';
 import {
   child,
+  childNames,
   COLLECTED_PATHS,
-  INFORM_INTERVAL_MS,
+  PASSPHRASE_PATHS,
   rootOf,
   TAG,
   type ParameterNode,
@@ -25,6 +26,7 @@ export interface StoredTask extends ParameterNode {
 }
 
 const COLLECTED = select(COLLECTED_PATHS);
+const NAMED = select(PASSPHRASE_PATHS);
 const FILE_NOT_FOUND = 9016;
 const FILE_CORRUPTED = 9018;
 const RETRY_DELAY_MS = 5 * MINUTE;
@@ -86,12 +88,15 @@ export class ManagedDevice {
       this.cache._lastInform = toInstant(this.#busy.since + 1);
       this.#busy = undefined;
     }
-    const period = Math.floor(this.clock.now() / INFORM_INTERVAL_MS);
+    const period = Math.floor(this.clock.now() / REPORT_INTERVAL_MS);
     const due = period > this.#informedPeriod || this.cpe.bootedAt() !== this.#bootedAt;
     if (!due && !(this.#download && this.cpe.installFailed())) return;
     if (!this.connect()) return;
     this.#informedPeriod = period;
-    if (this.tags.has(TAG)) refreshCache(this.cache, this.cpe.tree(), COLLECTED, this.clock.now());
+    if (!this.tags.has(TAG)) return;
+    const tree = this.cpe.tree();
+    refreshCache(this.cache, tree, COLLECTED, this.clock.now());
+    refreshCache(this.cache, tree, NAMED, this.clock.now(), true);
   }
 
   /** Holds a session and runs the queue. False if the modem cannot reach the ACS. */
@@ -147,10 +152,17 @@ export class ManagedDevice {
       return fault;
     }
     if (name === 'reboot') return undefined;
-    if (name === 'addObject') return this.cpe.addRow(objectName) ?? undefined;
+    if (name === 'addObject') return this.#addRow(objectName, task.parameterValues ?? []);
     if (name === 'deleteObject') this.cpe.deleteRow(objectName);
     else refreshCache(this.cache, this.cpe.tree(), select(parameterNames), this.clock.now());
     return undefined;
+  }
+
+  #addRow(table: string, values: Assignment[]): CwmpFault | undefined {
+    const fault = this.cpe.addRow(table) ?? undefined;
+    if (fault || !values.length) return fault;
+    const row = childNames(child(rootOf(this.cpe.tree()), table)?.node ?? {}).at(-1);
+    return this.#write(values.map(([name, value]) => [`${table}.${row}.${name}`, value]));
   }
 
   /** Like GenieACS, sends nothing for a leaf that is unknown, read-only or equal in the cache. */

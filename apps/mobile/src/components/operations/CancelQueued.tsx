@@ -1,0 +1,27 @@
+import { operationRoutes, type Operation } from '@modem/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useLineMutation } from '@/hooks/useLineQuery';
+
+/** Takes back a change that waits for the modem's next report. */
+export function CancelQueued({ operation }: { operation: Operation }): ReactElement {
+  const { t } = useTranslation('operations');
+  const errorText = useErrorText();
+  const cancel = useLineMutation(operationRoutes.cancel, { refreshes: [operationRoutes.status] });
+  return (
+    <>
+      {cancel.error && <Banner tone="bad" message={errorText(cancel.error)} />}
+      {cancel.data?.state === 'running' && <Banner tone="warn" message={t('byReport.tooLate')} />}
+      <Button
+        variant="secondary"
+        icon="close"
+        label={t('byReport.cancel')}
+        busy={cancel.isPending}
+        onPress={() => cancel.mutate({ params: { operationId: operation.id } })}
+      />
+    </>
+  );
+}
