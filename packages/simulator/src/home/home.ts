@@ -153,6 +153,11 @@ export class Home {
     this.#change((state) => (blocked ? state.blocked.add(mac) : state.blocked.delete(mac)));
   }
 
+  /** Ends the Internet session, which the modem then dials again. */
+  redial(): void {
+    this.#change((state) => (state.sessionUpAt = Infinity));
+  }
+
   reboot(): void {
     this.counts.restarts += 1;
     this.#change(boot);

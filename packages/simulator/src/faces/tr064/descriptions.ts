@@ -18,6 +18,24 @@ export const scpdPath = (service: Service): string => `/${service.scpd}SCPD.xml`
 export const serviceType = ({ domain }: Family, { name, number = 1 }: Service): string =>
   `urn:${domain}:service:${name}:${number}`;
 
+/** Clients look a service up by the end of this, which for the UPnP ones is not their name. */
+const serviceId = ({ domain }: Family, { name, number = 1, idDomain, control }: Service): string =>
+  domain === 'schemas-upnp-org'
+    ? `urn:upnp-org:serviceId:${control}`
+    : `urn:${idDomain ?? name}-com:serviceId:${name}${number}`;
+
+/** Clients convert a value by its declared type, and to them the text `0` is true. */
+const DATA_TYPES: [RegExp, string][] = [
+  [/((?<!AP)Enabled?|Active|AuthState|Available|Disallow|Guest|RequestClient|MediaServer)$/, 'boolean'],
+  [/(Level|LeaseTimeRemaining)$/, 'i4'],
+  [/(Rate|Margin|Attenuation|Up[tT]ime|Bytes(Sent|Received)|Index|Entries|Port|Errors)$/, 'ui4'],
+  [
+    /(Channel|Associations|Numbers|Speed|Strength|Retrain|Showtime|Length|Lifetime|Duration)$/,
+    'ui4',
+  ],
+  [/^(Min|Max)Chars|^max_|SyncGroups$/, 'ui4'],
+];
+
 const SPEC_VERSION = { major: 1, minor: 0 };
 
 export function toDescription(family: Family, modem: ModemView): string {
@@ -31,7 +49,7 @@ export function toDescription(family: Family, modem: ModemView): string {
     serviceList: {
       service: services.map((service) => ({
         serviceType: serviceType(family, service),
-        serviceId: `urn:${service.idDomain ?? service.name}-com:serviceId:${service.name}${service.number ?? 1}`,
+        serviceId: serviceId(family, service),
         controlURL: controlPath(family, service),
         eventSubURL: controlPath(family, service),
         SCPDURL: scpdPath(service),
@@ -76,7 +94,7 @@ export function toScpd({ actions }: Service): string {
         stateVariable: [...new Set(variables)].map((name) => ({
           '@_sendEvents': 'no',
           name,
-          dataType: 'string',
+          dataType: DATA_TYPES.find(([names]) => names.test(name))?.[1] ?? 'string',
         })),
       },
     },

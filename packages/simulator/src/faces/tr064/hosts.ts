@@ -16,7 +16,12 @@ const ENTRY: Outputs<Host> = {
   Active: (host) => host.active,
   HostName: (host) => host.name ?? `PC-${host.ip.replaceAll('.', '-')}`,
 };
+const LEASE: Outputs<Host> = {
+  AddressSource: 'DHCP',
+  LeaseTimeRemaining: (host) => (host.active ? 777_600 : 0),
+};
 const ENTRY_WITH_MAC: Outputs<Host> = { MACAddress: (host) => host.mac.toUpperCase(), ...ENTRY };
+const { IPAddress: _asked, ...ENTRY_BY_ADDRESS } = ENTRY_WITH_MAC;
 const access = (host: Host): string => (host.blocked ? 'denied' : 'granted');
 
 const hostsOf = (home: Home): Host[] => [
@@ -51,6 +56,8 @@ export function createHosts(home: Home, pathOf: (file: string) => string): Hosts
   const hosts = () => hostsOf(home);
   const hostAt = ({ IPv4Address }: { IPv4Address: string }): Host =>
     hosts().find((host) => host.ip === IPv4Address) ?? fail(714);
+  const hostWith = ({ MACAddress }: { MACAddress: string }): Host =>
+    hosts().find(({ mac }) => mac === MACAddress.toLowerCase()) ?? fail(714);
 
   function toItem(host: Host, index: number): object {
     const lag = lagging.get(host.mac);
@@ -76,17 +83,19 @@ export function createHosts(home: Home, pathOf: (file: string) => string): Hosts
       scpd: 'hosts',
       actions: {
         GetHostNumberOfEntries: getter(hosts, { HostNumberOfEntries: (list) => list.length }),
-        GetGenericHostEntry: action(
-          ['Index'],
-          ({ Index }) => hosts()[Number(Index)] ?? fail(713),
-          ENTRY_WITH_MAC,
+        GetGenericHostEntry: action(['Index'], ({ Index }) => hosts()[Number(Index)] ?? fail(713), {
+          ...ENTRY_WITH_MAC,
+          ...LEASE,
+        }),
+        GetSpecificHostEntry: action(['MACAddress'], hostWith, { ...ENTRY, ...LEASE }),
+        'X_AVM-DE_GetSpecificHostEntryByIP': action(
+          ['IPAddress'],
+          ({ IPAddress }) => hostAt({ IPv4Address: IPAddress }),
+          ENTRY_BY_ADDRESS,
         ),
-        GetSpecificHostEntry: action(
-          ['MACAddress'],
-          ({ MACAddress }) =>
-            hosts().find(({ mac }) => mac === MACAddress.toLowerCase()) ?? fail(714),
-          ENTRY,
-        ),
+        'X_AVM-DE_GetAutoWakeOnLANByMACAddress': action(['MACAddress'], hostWith, {
+          AutoWOLEnabled: false,
+        }),
         'X_AVM-DE_GetHostListPath': getter(() => pathOf('devicehostlist'), {
           'X_AVM-DE_HostListPath': String,
         }),

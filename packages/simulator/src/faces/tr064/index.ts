@@ -6,7 +6,7 @@ import { NOT_FOUND } from './doorman';
 import { createHosts, toStationList } from './hosts';
 import { toMeshList } from './mesh';
 import { createSoapServer, xmlReply } from './soap';
-import { systemServices } from './system';
+import { systemServices, toDeviceLog } from './system';
 import { gatewayServices, wanServices } from './wan';
 import { wlanServices } from './wlan';
 
@@ -23,7 +23,7 @@ export function createTr064Face(home: Home): Face {
     descriptionPath: '/tr64desc.xml',
     controlRoot: '/upnp/control',
     services: {
-      root: [...systemServices(home), filterService],
+      root: [...systemServices(home, pathOf), filterService],
       lan: [...wlanServices(home, pathOf), hostsService],
       ...wanServices(home),
     },
@@ -47,6 +47,7 @@ export function createTr064Face(home: Home): Face {
     if (query.get('sid') !== sid()) return NOT_FOUND;
     if (path === '/devicehostlist.lua') return xmlReply(toHostList());
     if (path === '/wlandevicelist.lua') return xmlReply(toStationList(home));
+    if (path === '/devicelog.lua') return xmlReply(toDeviceLog(home));
     if (path !== '/meshlist.lua') return NOT_FOUND;
     return { headers: { 'content-type': 'application/json' }, body: toMeshList(home) };
   };

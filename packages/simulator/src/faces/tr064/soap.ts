@@ -61,8 +61,9 @@ export function createSoapServer(home: Home): SoapServer {
     } catch (error) {
       if (!(error instanceof Fault)) throw error;
       const header = 'header' in admission ? admission.header : undefined;
-      // Real boxes send the challenge with HTTP 200.
-      return xmlReply(toEnvelope(header, toFaultBody(error)), error.code === 503 ? 200 : 500);
+      // Real boxes put each element on a line, which clients count on, and challenge with HTTP 200.
+      const lines = toEnvelope(header, toFaultBody(error)).replaceAll('><', '>\n<');
+      return xmlReply(lines, error.code === 503 ? 200 : 500);
     }
   };
 }

@@ -1,7 +1,8 @@
+import { toInstant } from '@modem/core';
 import type { Home } from '../../home/home';
 import type { ModemView } from '../../home/views';
 import { action, fail, getter, type Outputs, type Service } from './actions';
-import { toFragment } from './xml';
+import { toDocument, toFragment } from './xml';
 
 function updateState({ update, offeredFirmware }: ModemView): string {
   if (update === 'running') return 'Started';
@@ -49,7 +50,21 @@ function storageService(home: Home): Service {
   };
 }
 
-export function systemServices(home: Home): Service[] {
+/** The one event that the simulated box logs is its start. */
+export function toDeviceLog(home: Home): string {
+  const [, year, month, day, time] =
+    /^..(..)-(..)-(..)T(.{8})/.exec(toInstant(home.modem().bootedAt)) ?? [];
+  const Event = {
+    id: 1,
+    group: 'sys',
+    date: `${day}.${month}.${year}`,
+    time,
+    msg: 'The device was started.',
+  };
+  return toDocument({ DeviceLog: { Event } });
+}
+
+export function systemServices(home: Home, pathOf: (file: string) => string): Service[] {
   const modem = () => home.modem();
   const update = (): ModemView => {
     home.updateFirmware();
@@ -73,6 +88,7 @@ export function systemServices(home: Home): Service[] {
           SpecVersion: '1.0',
           UpTime: (box) => box.uptimeS,
         }),
+        'X_AVM-DE_GetDeviceLogPath': getter(() => pathOf('devicelog'), { DeviceLogPath: String }),
         GetSecurityPort: getter(modem, { SecurityPort: 49443 }),
       },
     },
@@ -110,6 +126,28 @@ export function systemServices(home: Home): Service[] {
         }),
         'X_AVM-DE_CheckUpdate': action([], modem),
         'X_AVM-DE_DoUpdate': action([], update, UPDATE),
+      },
+    },
+    {
+      name: 'Layer3Forwarding',
+      control: 'layer3forwarding',
+      scpd: 'layer3forwarding',
+      actions: {
+        GetDefaultConnectionService: getter(() => home.line(), {
+          DefaultConnectionService: ({ access }) =>
+            `1.WAN${access === 'cellular' ? 'IP' : 'PPP'}Connection.1`,
+        }),
+      },
+    },
+    {
+      name: 'X_AVM-DE_UPnP',
+      control: 'x_upnp',
+      scpd: 'x_upnp',
+      actions: {
+        GetInfo: getter(() => !home.hasFault('upnp-off'), {
+          Enable: Boolean,
+          UPnPMediaServer: false,
+        }),
       },
     },
     voiceService(home),

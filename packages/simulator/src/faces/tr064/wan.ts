@@ -1,6 +1,7 @@
+import { BYTES_PER_KBIT } from '@modem/core';
 import type { Home } from '../../home/home';
 import type { LineView } from '../../home/views';
-import { fail, getter, type Action, type Outputs, type Service } from './actions';
+import { action, fail, getter, type Action, type Outputs, type Service } from './actions';
 import type { Family } from './descriptions';
 
 const ACCESS_TYPES = { dsl: 'DSL', fibre: 'X_AVM-DE_Fiber', cellular: 'X_AVM-DE_LTE' };
@@ -26,6 +27,19 @@ function commonActions(home: Home): Record<string, Action> {
       TotalBytesReceived: ({ rxBytes }) => wrap32(rxBytes),
     }),
   };
+}
+
+/** Despite their names, all its rates are bytes a second. Each series has 20 samples. */
+function onlineMonitor(home: Home): Action {
+  const series = (rate: number): string => Array(20).fill(Math.round(rate)).join();
+  return action(['SyncGroupIndex'], () => ({ line: home.line(), ...home.traffic() }), {
+    TotalNumberSyncGroups: 1,
+    SyncGroupName: 'sync_dsl',
+    max_ds: ({ line }) => line.capacityDownKbps * BYTES_PER_KBIT,
+    max_us: ({ line }) => line.capacityUpKbps * BYTES_PER_KBIT,
+    ds_current_bps: (wan) => series(wan.downBytesPerS),
+    us_current_bps: (wan) => series(wan.upBytesPerS),
+  });
 }
 
 /** Listed on every box, and refused on those with another kind of line. */
@@ -96,6 +110,7 @@ function connectionActions(home: Home, inUse: boolean): Record<string, Action> {
     GetInfo: getter(line, { Enable: inUse, ...STATUS, ...ADDRESS }),
     GetStatusInfo: getter(line, STATUS),
     GetExternalIPAddress: getter(line, ADDRESS),
+    ForceTermination: action([], () => inUse && home.redial()),
   };
 }
 
@@ -109,7 +124,7 @@ export function wanServices(home: Home): Pick<Family['services'], 'wan' | 'conne
         idDomain: 'WANCIfConfig',
         control: 'wancommonifconfig1',
         scpd: 'wancommonifconfig',
-        actions: commonActions(home),
+        actions: { ...commonActions(home), 'X_AVM-DE_GetOnlineMonitor': onlineMonitor(home) },
       },
       dslService(home),
       ...(access === 'fibre' ? [fibreService(home)] : []),
@@ -143,6 +158,13 @@ export function gatewayServices(home: Home): Family['services'] {
     X_AVM_DE_Layer1DownstreamMaxBitRate64: ({ line }) => line.downKbps * 1000,
   });
   const { GetInfo: _tr064Only, ...connection } = connectionActions(home, true);
+  // The simulated lines have no IPv6, of which a box gives blanks.
+  const noIpv6 = (name: string): Action =>
+    getter(() => null, { [name]: '', PrefixLength: 0, ValidLifetime: 0, PreferedLifetime: 0 });
+  const ipv6 = {
+    X_AVM_DE_GetExternalIPv6Address: noIpv6('ExternalIPv6Address'),
+    X_AVM_DE_GetIPv6Prefix: noIpv6('IPv6Prefix'),
+  };
   return {
     root: [],
     lan: [],
@@ -155,7 +177,12 @@ export function gatewayServices(home: Home): Family['services'] {
       },
     ],
     connection: [
-      { name: 'WANIPConnection', control: 'WANIPConn1', scpd: 'igdconn', actions: connection },
+      {
+        name: 'WANIPConnection',
+        control: 'WANIPConn1',
+        scpd: 'igdconn',
+        actions: { ...connection, ...ipv6 },
+      },
     ],
   };
 }

@@ -31,6 +31,8 @@ export const STATION: Outputs<DeviceView> = {
   'X_AVM-DE_SignalStrength': ({ rssiDbm }) => clamp(2 * ((rssiDbm ?? 0) + 92), 1, 100),
 };
 
+const { AssociatedDeviceMACAddress: _asked, ...STATION_BY_MAC } = STATION;
+
 /** The devices on the box's own radios; those on a repeater are in the mesh list alone. */
 export const stationsOf = (home: Home): DeviceView[] =>
   home.devices().filter((device) => device.band !== null && device.repeaterMac === null);
@@ -103,6 +105,7 @@ function wlanService(
       AllowedCharsSSID: PRINTABLE_ASCII,
       MinCharsPSK: 64,
       MaxCharsPSK: 64,
+      AllowedCharsPSK: '0123456789ABCDEFabcdef',
       ...channel,
       'X_AVM-DE_WLANGlobalEnable': () => !home.hasFault('wifi-off'),
     }),
@@ -127,6 +130,13 @@ function wlanService(
       ['AssociatedDeviceIndex'],
       (args) => stations()[Number(args.AssociatedDeviceIndex)] ?? fail(713),
       STATION,
+    ),
+    GetSpecificAssociatedDeviceInfo: action(
+      ['AssociatedDeviceMACAddress'],
+      (args) =>
+        stations().find(({ mac }) => mac === args.AssociatedDeviceMACAddress.toLowerCase()) ??
+        fail(714),
+      STATION_BY_MAC,
     ),
     'X_AVM-DE_GetWLANDeviceListPath': getter(() => pathOf('wlandevicelist'), {
       'X_AVM-DE_WLANDeviceListPath': String,
