@@ -21,9 +21,9 @@ afterEach(() => {
   vi.unstubAllEnvs();
 });
 
-async function printed(target, json) {
+async function printed(target, json, record) {
   const log = vi.spyOn(console, 'log').mockImplementation(() => undefined);
-  await inspect(target, { json });
+  await inspect(target, { json, record });
   return log.mock.lastCall[0];
 }
 const snapshotOf = async (target) => snapshotSchema.parse(JSON.parse(await printed(target, true)));
@@ -47,6 +47,19 @@ describe.each([
 ])('a %s modem', (kind, spec) => {
   const { username, password } = spec.modem.credential;
   const target = async () => `${kind}://${await hostOf(serveLan(createHome(spec, systemClock)))}`;
+
+  it('is recorded to a report that reads the same', async () => {
+    vi.stubEnv('MODEM_USER', username).stubEnv('MODEM_PASSWORD', password);
+    const record = await fileWith('');
+    const live = JSON.parse(await printed(await target(), true, record));
+    const { line, parts, devices, modem } = await snapshotOf(record);
+    expect(parts).toEqual(live.parts);
+    expect({ ...line, wanAddress: null }).toEqual({ ...live.line, wanAddress: null });
+    expect(devices).toHaveLength(live.devices.length);
+    expect(modem.serial).not.toBe(live.modem.serial);
+    await expect(inspect(record, { record })).rejects.toThrow('would replace');
+    await expect(inspect(await fileWith('{"modemReport": 2}'), {})).rejects.toThrow('damaged');
+  });
 
   it('is read with the login from the environment, and no secret is printed', async () => {
     vi.stubEnv('MODEM_USER', username).stubEnv('MODEM_PASSWORD', password);

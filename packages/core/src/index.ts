@@ -12,6 +12,7 @@ export * from './line-tests';
 export * from './lists';
 export * from './managed-wifi';
 export * from './modem';
+export * from './modem-report';
 export * from './numbers';
 export * from './operations';
 export * from './operator';

@@ -1,15 +1,6 @@
-import type { LanDriverKind } from '@modem/core';
-import type { LanDriver, LanDriverOptions } from './driver';
-import { createHilinkDriver } from './hilink';
-import { createTr064Driver } from './tr064';
-
 export type * from './driver';
+export * from './lan-drivers';
+export * from './report';
 export * from './shared/http';
 export * from './shared/serial-queue';
 export * from './shared/xml';
-
-/** The modem families that a phone can talk to. The remote driver is `@modem/drivers/tr069`. */
-export const lanDrivers: Record<LanDriverKind, (options: LanDriverOptions) => LanDriver> = {
-  tr064: createTr064Driver,
-  hilink: createHilinkDriver,
-};

@@ -6,19 +6,23 @@ import {
   ALL_PARTS,
   lanDriverKindSchema,
   ModemError,
+  modemReportSchema,
   systemClock,
   UNKNOWN_FACTS,
   type LanDriverKind,
   type LineFacts,
+  type ModemReport,
   type Reading,
 } from '@modem/core';
-import { createHttpTransport, lanDrivers } from '@modem/drivers';
+import { createHttpTransport, recordLan, replayLan } from '@modem/drivers';
 import {
   createAcsClient,
   isModemSilent,
   mapDevice,
   MAX_DUMP_BYTES,
   parseDump,
+  toDeviceReport,
+  type ParameterNode,
 } from '@modem/drivers/tr069';
 
 export interface Inspection {
@@ -26,6 +30,9 @@ export interface Inspection {
   facts?: LineFacts;
   notice?: string;
 }
+
+/** Takes the target's report, which is made only when asked for. */
+export type KeepReport = (report: ModemReport) => Promise<void>;
 
 const DEFAULT_PORTS = { tr064: 49000, hilink: 80, genieacs: 7557 };
 const USAGE =
@@ -47,30 +54,47 @@ async function readDumpFile(path: string): Promise<string> {
   throw new Error(`the dump is too large (over ${MAX_DUMP_BYTES / 2 ** 20} MiB)`);
 }
 
-async function readLan(kind: LanDriverKind, url: string): Promise<Inspection> {
+async function readDevice(device: ParameterNode, keep?: KeepReport): Promise<Inspection> {
+  await keep?.(toDeviceReport(device));
+  return { reading: mapDevice(device).reading };
+}
+
+function parseReport(text: string): ModemReport {
+  try {
+    return modemReportSchema.parse(JSON.parse(text));
+  } catch {
+    throw new Error('the modem report is damaged, or was made by a later release');
+  }
+}
+
+async function readFile(path: string, keep?: KeepReport): Promise<Inspection> {
+  const text = await readDumpFile(path);
+  if (!/^\s*\{\s*"modemReport"/.test(text)) return readDevice(parseDump(text), keep);
+  const report = parseReport(text);
+  if (report.driver === 'tr069') return readDevice(parseDump(JSON.stringify(report.device)), keep);
+  await keep?.(report);
+  return { reading: await replayLan(report) };
+}
+
+async function readLan(kind: LanDriverKind, url: string, keep?: KeepReport): Promise<Inspection> {
   const { MODEM_USER, MODEM_PASSWORD: password } = process.env;
-  const driver = lanDrivers[kind]({
+  const { report, outcome } = await recordLan(kind, {
     url,
     credential: password ? { username: MODEM_USER || null, password } : null,
     http: createHttpTransport(),
     clock: systemClock,
     randomBytes,
   });
-  try {
-    return { reading: await driver.read(ALL_PARTS) };
-  } catch (error) {
-    if (error instanceof ModemError && /^login-(required|refused)$/.test(error.code)) {
-      error.message += ': the login comes from MODEM_USER and MODEM_PASSWORD';
-    }
-    throw error;
-  } finally {
-    // A failed logout takes nothing from what was read.
-    await driver.close().catch(() => undefined);
+  await keep?.(report);
+  if (!(outcome instanceof ModemError)) return { reading: outcome };
+  if (/^login-(required|refused)$/.test(outcome.code)) {
+    outcome.message += ': the login comes from MODEM_USER and MODEM_PASSWORD';
   }
+  throw outcome;
 }
 
 /** Like the app, falls back on what the ACS last heard when the modem cannot be read now. */
-async function readRemote(url: string, typedId: string): Promise<Inspection> {
+async function readRemote(url: string, typedId: string, keep?: KeepReport): Promise<Inspection> {
   const acs = createAcsClient({ url, http: createHttpTransport(), clock: systemClock });
   // An id has `%` in it, so it may have been typed as it is or encoded as part of an address.
   const cachedAs = async (id: string) => (await acs.readCached([id]))[0];
@@ -88,13 +112,15 @@ async function readRemote(url: string, typedId: string): Promise<Inspection> {
       facts: silent ? { ...UNKNOWN_FACTS, contact: 'silent', lastContactAt } : undefined,
       notice: `${error.message}, so this is what the ACS last heard (${lastContactAt ?? 'undated'})`,
     };
+  } finally {
+    await keep?.(toDeviceReport(await acs.readTree(cached.id)));
   }
 }
 
-export async function readTarget(target: string): Promise<Inspection> {
+export async function readTarget(target: string, keep?: KeepReport): Promise<Inspection> {
   const [, scheme, authority = '', id = ''] =
     /^(\w[\w+-]*):\/\/([^/]*)\/?(.*)$/s.exec(target) ?? [];
-  if (!scheme) return { reading: mapDevice(parseDump(await readDumpFile(target))).reading };
+  if (!scheme) return readFile(target, keep);
   if (target.includes('@')) {
     throw new Error('the target takes no login: set MODEM_USER and MODEM_PASSWORD');
   }
@@ -106,7 +132,7 @@ export async function readTarget(target: string): Promise<Inspection> {
   const address = `http://${authority}${/:\d+$/.test(authority) ? '' : `:${DEFAULT_PORTS[kind]}`}`;
   if (!URL.canParse(address)) throw new Error(`the target has no valid host and port: ${USAGE}`);
   const { origin } = new URL(address);
-  if (kind !== 'genieacs') return readLan(kind, origin);
+  if (kind !== 'genieacs') return readLan(kind, origin, keep);
   if (!id) throw new Error('the target has no device id: give genieacs://HOST:PORT/DEVICE_ID');
-  return readRemote(origin, id);
+  return readRemote(origin, id, keep);
 }

@@ -65,6 +65,7 @@ const SECTIONS: Sections = {
     (line) =>
       facts([
         ['Access', line.access],
+        ['Setup', line.setup ? words(line.setup) : null],
         ['Link', line.state ?? 'unknown'],
         ['Internet', either(line.online, 'online', 'offline') ?? 'unknown'],
         [

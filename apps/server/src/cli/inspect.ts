@@ -1,9 +1,24 @@
-import { readingTimeMs, toSnapshot } from '@modem/core';
+import { writeFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { formatModemReport, readingTimeMs, toSnapshot, type ModemReport } from '@modem/core';
 import { readTarget } from './inspect-targets';
 import { describeSnapshot, escapeControls } from './inspect-text';
 
-export async function inspect(target: string, { json }: { json?: boolean }): Promise<void> {
-  const { reading, facts, notice } = await readTarget(target).catch((error: Error) => {
+async function save(file: string, report: ModemReport): Promise<void> {
+  await writeFile(file, formatModemReport(report)).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new Error(`cannot write ${file} (${code})`);
+  });
+}
+
+export async function inspect(
+  target: string,
+  { json, record }: { json?: boolean; record?: string },
+): Promise<void> {
+  if (record && resolve(record) === resolve(target)) {
+    throw new Error('the report would replace the file that it is made from');
+  }
+  const keep = record ? (report: ModemReport) => save(record, report) : undefined;
+  const { reading, facts, notice } = await readTarget(target, keep).catch((error: Error) => {
     throw new Error(escapeControls(error.message));
   });
   // A dump is judged as of the day that it was taken.

@@ -114,8 +114,12 @@ dataCommand(program, 'restore', 'load a backup into a new data folder or an empt
 program
   .command('inspect')
   .description('read one modem and print what the app would show')
-  .argument('<target>', 'tr064://HOST:PORT, hilink://HOST:PORT, genieacs://HOST:PORT/ID or a dump')
+  .argument(
+    '<target>',
+    'tr064://HOST:PORT, hilink://HOST:PORT, genieacs://HOST:PORT/ID, a dump or a report',
+  )
   .option('--json', 'print the snapshot as JSON')
+  .option('--record <file>', "save the modem's replies as a report, with no secret or identifier")
   .action(async (target, flags) => (await import('./inspect')).inspect(target, flags));
 
 program

@@ -1,4 +1,5 @@
 import { normaliseMac, UNKNOWN_DEVICE, type DeviceReading } from '@modem/core';
+import { MADE_UP_NAME } from '../shared/names';
 import { toFlag, toHostName, toText } from '../shared/values';
 import type { Box } from './box';
 import { lookUp, toIpv4, mbpsAsKbps } from './figures';
@@ -18,8 +19,6 @@ const LINKS: Record<string, DeviceReading['link']> = {
   Ethernet: 'cable',
   HomePlug: 'cable',
 };
-/** The box names a nameless host after its address. */
-const MADE_UP_NAME = /^PC(-[\da-f]{1,4}){4,}$/i;
 
 export interface Host {
   device: DeviceReading;

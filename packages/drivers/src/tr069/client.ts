@@ -8,10 +8,13 @@ import { pathsOf } from './mapping/paths';
 import { Nbi, type AcsOptions } from './nbi';
 import { createOrder, type Order } from './order';
 import { installPreset, setTagged } from './preset';
+import { TR098, TR181, type ParameterNode } from './tree';
 
 export interface AcsClient {
   /** Wakes no modem, and answers for dead ones too. Ids that the ACS lacks are left out. */
   readCached(ids: readonly string[], parts?: readonly PartName[]): Promise<CachedModem[]>;
+  /** All that the ACS knows of a modem, secrets included. */
+  readTree(id: string): Promise<ParameterNode>;
   driver(id: string): RemoteDriver;
   /** For a modem that cannot be woken. The same name gives the same order. */
   order(id: string, name: string): Order;
@@ -39,6 +42,7 @@ export function createAcsClient(options: AcsOptions): AcsClient {
       }
       return modems;
     },
+    readTree: async (id) => (await new ManagedModem(nbi, id).cached([TR181, TR098])).node,
     driver: (id) => createRemoteDriver(new ManagedModem(nbi, id)),
     order: (id, name) => createOrder(nbi, id, name),
     storeFirmware: (file) => storeFirmware(nbi, file),

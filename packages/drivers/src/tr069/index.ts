@@ -8,4 +8,5 @@ export { PASSPHRASE_PATHS } from './mapping/networks';
 export { AcsError, isModemSilent } from './nbi';
 export type { Delivery, Order } from './order';
 export { PRESET_NAME, TAG } from './preset';
+export { toDeviceReport } from './report';
 export { child, childNames, isNode, rootOf, type ParameterNode, type ParameterValue } from './tree';

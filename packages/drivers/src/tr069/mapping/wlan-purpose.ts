@@ -1,4 +1,5 @@
 // Networks on the customer's modem that are not the customer's.
+import { HOTSPOT_NAME } from '../../shared/names';
 import { flag, text, type Branch } from '../tree';
 import { readSecurity } from './security';
 
@@ -14,9 +15,6 @@ const LOGIN_METHODS: [beacon: RegExp, leaf: string][] = [
   [/11i|WPA2/, 'IEEE11iAuthenticationMode'],
   [/^WPA(and|$)/, 'WPAAuthenticationMode'],
 ];
-/** Operators' open networks. A customer's own, of whatever name, has a password. */
-const HOTSPOT_NAME =
-  /hot-?spot|homespot|xfinity|(^|[^a-z])fon([^a-z]|$)|wow.?fi|free.?wifi|community|public/i;
 
 export const PURPOSE_LEAVES = {
   tr181: [VENDOR_ROLE, MESH_ROLE, MODE, ...HOTSPOT_FLAGS],

@@ -26,7 +26,10 @@ const serviceId = ({ domain }: Family, { name, number = 1, idDomain, control }: 
 
 /** Clients convert a value by its declared type, and to them the text `0` is true. */
 const DATA_TYPES: [RegExp, string][] = [
-  [/((?<!AP)Enabled?|Active|AuthState|Available|Disallow|Guest|RequestClient|MediaServer)$/, 'boolean'],
+  [
+    /((?<!AP)Enabled?|Active|AuthState|Available|Disallow|Guest|RequestClient|MediaServer)$/,
+    'boolean',
+  ],
   [/(Level|LeaseTimeRemaining)$/, 'i4'],
   [/(Rate|Margin|Attenuation|Up[tT]ime|Bytes(Sent|Received)|Index|Entries|Port|Errors)$/, 'ui4'],
   [
