@@ -7,6 +7,10 @@ type Plugins = NonNullable<ExpoConfig['plugins']>;
 
 const development = process.env.APP_ENV === 'development';
 const id = development ? `${operator.app.id}.dev` : operator.app.id;
+const buildNumber = process.env.BUILD_NUMBER ?? '1';
+if (!/^[1-9]\d{0,8}$/.test(buildNumber)) {
+  throw new Error(`BUILD_NUMBER must be a whole number from 1, not ${buildNumber}`);
+}
 
 function backendUrl(): URL {
   const url = new URL((development && process.env.EXPO_PUBLIC_API_URL) || operator.apiUrl);
@@ -81,6 +85,7 @@ export default function config(): ExpoConfig {
     locales: { en: { ios: PURPOSES.en }, it: { ios: PURPOSES.it } },
     ios: {
       bundleIdentifier: id,
+      buildNumber,
       supportsTablet: true,
       infoPlist: {
         ...PURPOSES.en,
@@ -90,6 +95,7 @@ export default function config(): ExpoConfig {
     },
     android: {
       package: id,
+      versionCode: Number(buildNumber),
       // A restored copy could not be read anyway: its key stays in this phone's keystore.
       allowBackup: false,
       adaptiveIcon: {
