@@ -1,7 +1,8 @@
 // Every screen at its hardest: the narrowest phone, in the longer language, light and dark.
 import { button } from './support/button.js';
 import { expect, test } from './support/fixtures.js';
-import { inspect, ROUTES } from './support/screens.js';
+import { pathOf, ROUTES } from './support/routes.js';
+import { inspect } from './support/screens.js';
 
 test.use({ viewport: { width: 320, height: 640 }, reducedMotion: 'reduce' });
 test.describe.configure({ timeout: 480_000 });
@@ -16,19 +17,6 @@ async function speakItalian(page) {
 async function visit(page, path) {
   await page.goto(path, { waitUntil: 'networkidle' });
   await expect(page).toHaveURL(path);
-}
-
-/** A new route with a parameter needs its value here. */
-async function pathOf(route, line) {
-  const values = {
-    '/modem/device/[mac]': async () => {
-      const { devices } = await line.call('GET', '/snapshot');
-      return devices.find(({ rssiDbm }) => rssiDbm !== null).mac;
-    },
-    '/support/report/[id]': async () => (await line.call('GET', '/tickets'))[0].id,
-    '/more/guide/[id]': () => 'modem-placement',
-  };
-  return route.includes('[') ? route.replace(/\[.+]/, await values[route]()) : route;
 }
 
 async function tour(page, line, routes) {

@@ -1,5 +1,5 @@
-// Checks a release of the phone app as far as that goes with no SDK: it exports both bundles and
-// generates both native projects, in a temporary folder.
+// Checks a release of the phone app as far as that goes with no SDK: it compiles both bundles with
+// Hermes and generates both native projects, in a temporary folder.
 import assert from 'node:assert/strict';
 import {
   cpSync,
@@ -14,7 +14,8 @@ import {
 } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { exportNative, releaseTool as tool } from './lib/native-export.mjs';
+import { makesBytecode, releaseTool as tool } from './lib/native-export.mjs';
+import { buildPhones, PHONES, readPhoneBuild } from './lib/phone-builds.mjs';
 import { root } from './lib/run.mjs';
 
 const ANDROID_PERMISSIONS = [
@@ -41,15 +42,20 @@ const app = join(scratch, 'apps/mobile');
 
 const read = (...path) => readFileSync(join(...path), 'utf8');
 
+const HERMES = join(
+  root,
+  'node_modules/hermes-compiler/hermesc',
+  { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[process.platform],
+  'hermesc',
+);
+
 function checkBundles() {
-  const platforms = ['android', 'ios'];
-  for (const { platform, code, bytes } of exportNative(join(scratch, 'export'), platforms)) {
-    assert(code.includes('/auth/login'), `The ${platform} bundle cannot be searched for text`);
-    for (const text of DEMO_TEXTS)
-      assert(!code.includes(text), `The ${platform} bundle holds "${text}"`);
-    console.log(
-      `${platform}: ${(bytes / 1e6).toFixed(2)} MB of code and assets, with no demo code`,
-    );
+  buildPhones();
+  for (const { os, file, code } of PHONES.map(readPhoneBuild)) {
+    assert(code.includes('/auth/login'), `The ${os} bundle cannot be searched for text`);
+    for (const text of DEMO_TEXTS) assert(!code.includes(text), `The ${os} bundle holds "${text}"`);
+    if (makesBytecode) tool(scratch, HERMES, '-w -emit-binary -out bundle.hbc', file);
+    console.log(`${os}: no demo code${makesBytecode ? ', and Hermes compiles it' : ''}`);
   }
 }
 
@@ -57,7 +63,7 @@ function copyApp() {
   mkdirSync(app, { recursive: true });
   for (const name of readdirSync(source)) {
     if (name === 'node_modules') symlinkSync(join(source, name), join(app, name), 'junction');
-    else if (!['dist', 'android', 'ios'].includes(name))
+    else if (!['.expo', 'dist', 'android', 'ios'].includes(name))
       cpSync(join(source, name), join(app, name), { recursive: true });
   }
   symlinkSync(join(root, 'node_modules'), join(scratch, 'node_modules'), 'junction');

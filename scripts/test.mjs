@@ -15,6 +15,7 @@ const CHECKS = {
   types: () => attempt('npm', ['run', '-s', 'typecheck']),
   unit: () => built('vitest', ['run']),
   native: () => attempt('jest', ['--maxWorkers=2'], { cwd: join(root, 'apps/mobile') }),
+  phones: () => attempt('vitest', ['run', '-c', 'phone-tests/vitest.config.js']),
   browser: () => built('playwright', ['test']),
 };
 

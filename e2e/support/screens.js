@@ -1,17 +1,7 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from './fixtures.js';
-
-const SOURCE = new URL('../../apps/mobile/src/', import.meta.url);
-const filesIn = (folder) => readdirSync(new URL(folder, SOURCE), { recursive: true });
-
-/** Every screen's path, such as `/modem/device/[mac]`. The root and unknown paths only redirect. */
-export const ROUTES = filesIn('app')
-  .map((file) => `/${file.replaceAll('\\', '/')}`)
-  .filter((file) => file.endsWith('.tsx') && !/\/[_+]/.test(file))
-  .map((file) => file.replace(/\/\(.*?\)|(\/index)?\.tsx$/g, ''))
-  .filter(Boolean)
-  .sort();
+import { filesIn, SOURCE } from './routes.js';
 
 const keyRoots = filesIn('i18n/en')
   .filter((file) => file.endsWith('.json'))

@@ -19,21 +19,23 @@ export const releaseTool = (cwd, command, line, ...more) =>
   });
 
 /**
- * Exports a release into `output`, and gives each platform's code and its size with the assets.
- * As in a store build, source maps move the debug tables out of the bytecode.
+ * Exports a release into `output`, and gives each platform's bundle there and its sizes. As in a
+ * store build, source maps move the debug tables out of the bytecode.
  */
-export function exportNative(output, platforms, { sourceMaps = true } = {}) {
-  const flags = [
-    ...platforms.flatMap((platform) => ['-p', platform]),
-    ...(sourceMaps ? ['--source-maps'] : []),
-    ...(makesBytecode ? [] : ['--no-bytecode']),
-  ];
-  releaseTool(join(root, 'apps/mobile'), 'expo', 'export --output-dir', output, ...flags);
+export function exportNative(output, platforms, { bytecode = makesBytecode } = {}) {
+  const flags = [...platforms.flatMap((os) => ['-p', os]), ...(bytecode ? [] : ['--no-bytecode'])];
+  releaseTool(
+    join(root, 'apps/mobile'),
+    'expo',
+    'export --source-maps --output-dir',
+    output,
+    ...flags,
+  );
   const { fileMetadata } = JSON.parse(readFileSync(join(output, 'metadata.json'), 'utf8'));
-  return platforms.map((platform) => {
-    const { bundle, assets } = fileMetadata[platform];
-    const code = readFileSync(join(output, bundle));
-    const assetBytes = assets.reduce((sum, { path }) => sum + statSync(join(output, path)).size, 0);
-    return { platform, code, bytes: code.length + assetBytes };
+  const sizeOf = (path) => statSync(join(output, path)).size;
+  return platforms.map((os) => {
+    const { bundle, assets } = fileMetadata[os];
+    const assetBytes = assets.reduce((sum, { path }) => sum + sizeOf(path), 0);
+    return { os, bundle, codeBytes: sizeOf(bundle), bytes: sizeOf(bundle) + assetBytes };
   });
 }

@@ -1,0 +1,25 @@
+import { readdirSync } from 'node:fs';
+
+export const SOURCE = new URL('../../apps/mobile/src/', import.meta.url);
+export const filesIn = (folder) => readdirSync(new URL(folder, SOURCE), { recursive: true });
+
+/** Every screen's path, such as `/modem/device/[mac]`. The root and unknown paths only redirect. */
+export const ROUTES = filesIn('app')
+  .map((file) => `/${file.replaceAll('\\', '/')}`)
+  .filter((file) => file.endsWith('.tsx') && !/\/[_+]/.test(file))
+  .map((file) => file.replace(/\/\(.*?\)|(\/index)?\.tsx$/g, ''))
+  .filter(Boolean)
+  .sort();
+
+/** A new route with a parameter needs its value here. */
+export async function pathOf(route, line) {
+  const values = {
+    '/modem/device/[mac]': async () => {
+      const { devices } = await line.call('GET', '/snapshot');
+      return devices.find(({ rssiDbm }) => rssiDbm !== null).mac;
+    },
+    '/support/report/[id]': async () => (await line.call('GET', '/tickets'))[0].id,
+    '/more/guide/[id]': () => 'modem-placement',
+  };
+  return route.includes('[') ? route.replace(/\[.+]/, await values[route]()) : route;
+}
