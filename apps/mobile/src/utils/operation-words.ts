@@ -43,13 +43,16 @@ export function describeRequest({ request }: Operation): string {
   return t(`title.${guestOnly ? 'guest' : request.kind}`);
 }
 
-function describeChange({ band, ssid, newPassword, security, enabled, channel }: Change): string {
+function describeChange(change: Change): string {
+  const { band, ssid, newPassword, security, enabled, channel, limitHours } = change;
   const parts = [
     enabled !== undefined && t(enabled ? 'change.on' : 'change.off'),
     ssid !== undefined && t('change.ssid', { ssid }),
     newPassword && t('change.password'),
     security === 'mixed' ? 'WPA2 + WPA3' : security,
     channel === 'auto' ? t('change.auto') : channel && t('change.channel', { channel }),
+    limitHours !== undefined &&
+      (limitHours ? t('change.limit', { count: limitHours }) : t('change.noLimit')),
   ];
   return `${bandName(band)}: ${parts.filter(Boolean).join(', ')}`;
 }

@@ -8,6 +8,7 @@ export interface WifiSettings {
   security?: SecurityChoice;
   enabled?: boolean;
   channel?: number | 'auto';
+  limitHours?: number;
 }
 
 /** One change that a driver sends. Being accepted does not prove it: the runner reads back. */
@@ -23,6 +24,8 @@ export const capabilitySchema = z.enum([
   'wifi',
   'wifi-channel',
   'guest',
+  /** The modem has a time limit of its own for the guest network. */
+  'guest-limit',
   'read-passphrase',
   'neighbour-scan',
   'restart',

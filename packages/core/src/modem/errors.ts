@@ -23,6 +23,8 @@ export const modemErrorCodeSchema = z.enum([
   /** Blocking needs an IP address that the device does not have. */
   'no-address',
   'list-full',
+  /** The modem's filter is off but lists other devices, which a block would erase or shut out. */
+  'list-dormant',
   /** The reply was cut short, too large, or not of this protocol. */
   'malformed',
 ]);

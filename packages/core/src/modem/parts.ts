@@ -119,6 +119,9 @@ export const trafficSchema = z.object({
 });
 export type Traffic = z.infer<typeof trafficSchema>;
 
+const sharedFieldSchema = z.enum(['ssid', 'password', 'security']);
+export type SharedField = z.infer<typeof sharedFieldSchema>;
+
 export const networkSchema = z.object({
   /** The driver's own name for the network. It differs between the local and remote routes. */
   id: z.string(),
@@ -133,6 +136,10 @@ export const networkSchema = z.object({
   security: securitySchema.nullable(),
   securityChoices: z.array(securityChoiceSchema),
   hidden: flag,
+  /** Settings that the modem keeps once for all the networks that list them here. */
+  shared: z.array(sharedFieldSchema).optional(),
+  /** A guest network that the modem itself switches off after this long. 0 is no limit. */
+  limitHours: z.number().optional(),
   /** The channel in use. */
   channel: number,
   autoChannel: flag,

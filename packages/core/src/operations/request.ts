@@ -23,6 +23,10 @@ const changesSchema = z
   .refine(
     (all) => all.every(({ band, channel }) => band !== 'guest' || channel === undefined),
     'The guest network has no channel of its own',
+  )
+  .refine(
+    (all) => all.every(({ band, limitHours }) => band === 'guest' || limitHours === undefined),
+    'Only the guest network has a time limit',
   );
 
 const wifi = z.object({
@@ -105,7 +109,7 @@ export function summariseRequest(request: OperationRequest): RequestSummary {
   };
 }
 
-const WIFI_FIELDS = ['ssid', 'password', 'security', 'enabled', 'channel'] as const;
+const WIFI_FIELDS = ['ssid', 'password', 'security', 'enabled', 'channel', 'limitHours'] as const;
 export type WifiField = (typeof WIFI_FIELDS)[number];
 
 export function changedFields(change: WifiChange): WifiField[] {

@@ -90,9 +90,10 @@ export function modemBusyState(operations: readonly Operation[]): 'restarting' |
 export function capabilitiesNeeded(request: AnyRequest): Capability[] {
   if (request.kind === 'optimise') return ['wifi-channel'];
   if (!('changes' in request)) return [request.kind];
-  const needs = request.changes.flatMap(({ band, channel }): Capability[] => [
+  const needs = request.changes.flatMap(({ band, channel, limitHours }): Capability[] => [
     band === 'guest' ? 'guest' : 'wifi',
     ...(channel === undefined ? [] : (['wifi-channel'] as const)),
+    ...(limitHours === undefined ? [] : (['guest-limit'] as const)),
   ]);
   return [...new Set(needs)];
 }

@@ -1,6 +1,7 @@
 // The edit form has a tab for all bands and one for each. Nothing typed under one is lost by another.
 import type { Network, WifiBand } from '../modem';
 import { draftOf, planDraft, type DraftPlan, type KnownPasswords, type WifiDraft } from './draft';
+import { sharingWith } from './rules';
 
 export type EditScope = WifiBand | 'all';
 
@@ -13,13 +14,27 @@ export const networksIn = (scope: EditScope, networks: readonly Network[]): Netw
 const without = (draft: Partial<WifiDraft>, drop: (field: keyof WifiDraft) => boolean) =>
   Object.fromEntries(Object.entries(draft).filter(([field]) => !drop(field as keyof WifiDraft)));
 
-/** An edit for all bands replaces what each had in that field. */
-export function withEdit(edits: WifiEdits, scope: EditScope, edit: Partial<WifiDraft>): WifiEdits {
-  const kept = Object.entries(edits).map(([tab, draft]) => [
-    tab,
-    without(draft, (field) => scope === 'all' && field in edit),
-  ]);
-  return { ...Object.fromEntries(kept), [scope]: { ...edits[scope], ...edit } };
+/**
+ * An edit for all bands replaces what each had in that field. One for a single band also goes to
+ * those that share the field with it.
+ */
+export function withEdit(
+  edits: WifiEdits,
+  scope: EditScope,
+  edit: Partial<WifiDraft>,
+  networks: readonly Network[] = [],
+): WifiEdits {
+  const next: WifiEdits = Object.fromEntries(
+    Object.entries(edits).map(([tab, draft]) => [
+      tab,
+      without(draft, (field) => scope === 'all' && field in edit),
+    ]),
+  );
+  for (const [field, value] of Object.entries(edit)) {
+    const tabs = scope === 'all' ? [scope] : sharingWith(networks, scope, field);
+    for (const tab of tabs) next[tab] = { ...next[tab], [field]: value };
+  }
+  return next;
 }
 
 /** The edits that a tab shows. */

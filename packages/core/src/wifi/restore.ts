@@ -1,9 +1,17 @@
-import type { Capability, Network, Security, SecurityChoice, WifiBand } from '../modem';
+import type {
+  Capability,
+  Network,
+  Security,
+  SecurityChoice,
+  SharedField,
+  WifiBand,
+} from '../modem';
 import type { BackupContent, BackupNetwork } from './backup';
 import { securityOptions, type KnownPasswords } from './draft';
 import {
   mainNetwork,
   securityStrength,
+  sharingWith,
   ssidSchema,
   wifiPasswordSchema,
   type ChannelChoice,
@@ -24,6 +32,8 @@ export interface RestorePlan {
   skipped: WifiBand[];
   /** Bands to ask a passphrase for; plan again with the answers as `typed`. */
   missingPasswords: WifiBand[];
+  /** Bands that take a setting from a lower one, since this modem keeps one for both. */
+  joined: WifiBand[];
   /** Bands that would end up weaker than they were or are. The customer must agree first. */
   weaker: { band: WifiBand; from: Security; to: Security }[];
 }
@@ -55,24 +65,53 @@ function weakening(saved: BackupNetwork, network: Network, to: Security): Securi
     .find((from) => securityStrength(from) > securityStrength(to));
 }
 
+/** A saved network as this modem can have it. Of bands that share a setting, the lowest decides. */
+function asShared(
+  saved: BackupNetwork,
+  all: readonly BackupNetwork[],
+  networks: readonly Network[],
+): BackupNetwork {
+  const lowest = <Field extends SharedField>(field: Field): BackupNetwork[Field] =>
+    sharingWith(networks, saved.band, field)
+      .map((band) => all.find((each) => each.band === band)?.[field])
+      .find(Boolean) ?? saved[field];
+  return {
+    ...saved,
+    ssid: lowest('ssid'),
+    password: lowest('password'),
+    security: lowest('security'),
+  };
+}
+
 /** Works out how to bring a backup onto a modem, which may be of another make. */
 export function planRestore(
   backup: Pick<BackupContent, 'networks'>,
   target: RestoreTarget,
   typed: KnownPasswords = {},
 ): RestorePlan {
-  const plan: RestorePlan = { changes: [], skipped: [], missingPasswords: [], weaker: [] };
-  for (const saved of backup.networks) {
-    const { band } = saved;
+  const plan: RestorePlan = {
+    changes: [],
+    skipped: [],
+    missingPasswords: [],
+    joined: [],
+    weaker: [],
+  };
+  for (const own of backup.networks) {
+    const { band } = own;
+    const saved = asShared(own, backup.networks, target.networks);
     const network = mainNetwork(target.networks, band);
     if (!network || !ssidSchema.safeParse(saved.ssid).success) {
       plan.skipped.push(band);
       continue;
     }
 
+    const differs = (field: SharedField): boolean => !!own[field] && own[field] !== saved[field];
+    if ((['ssid', 'password', 'security'] as const).some(differs)) plan.joined.push(band);
+
     const change: WifiChange = { band };
     if (saved.enabled !== null && saved.enabled !== network.enabled) change.enabled = saved.enabled;
-    const password = [saved.password, typed[band]].find(
+    const answers = sharingWith(target.networks, band, 'password').map((each) => typed[each]);
+    const password = [saved.password, ...answers].find(
       (each): each is string => wifiPasswordSchema.safeParse(each).success,
     );
     // A network that stays off is not worth asking a passphrase for.
@@ -88,7 +127,7 @@ export function planRestore(
       if (channel && target.capabilities.includes('wifi-channel')) change.channel = channel;
 
       const to = security ?? network.security;
-      const from = to && weakening(saved, network, to);
+      const from = to && weakening(own, network, to);
       if (from) plan.weaker.push({ band, from, to });
     }
     if (Object.keys(change).length > 1) plan.changes.push(change);

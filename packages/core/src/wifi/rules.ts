@@ -60,6 +60,9 @@ const channelChoiceSchema = z.union([z.literal('auto'), z.int().min(1).max(233)]
 export type ChannelChoice = z.infer<typeof channelChoiceSchema>;
 
 /** What to change on one band's main network. Fields left out stay as they are. */
+/** The limits that a modem can put on its guest network by itself. 0 is none. */
+export const MODEM_GUEST_HOURS = [0, 4, 24] as const;
+
 export const wifiChangeSchema = z.object({
   band: wifiBandSchema,
   ssid: ssidSchema.optional(),
@@ -67,12 +70,25 @@ export const wifiChangeSchema = z.object({
   security: securityChoiceSchema.optional(),
   enabled: z.boolean().optional(),
   channel: channelChoiceSchema.optional(),
+  limitHours: z.literal(MODEM_GUEST_HOURS).optional(),
 });
 export type WifiChange = z.infer<typeof wifiChangeSchema>;
 
 /** The network that the customer manages on a band. */
 export function mainNetwork(networks: readonly Network[], band: WifiBand): Network | undefined {
   return networks.find((network) => network.band === band && network.main);
+}
+
+/** The main networks that a change of this field on one band reaches, that band's included. */
+export function sharingWith(
+  networks: readonly Network[],
+  band: WifiBand,
+  field: string,
+): WifiBand[] {
+  const bands = managedNetworks(networks).flatMap((network) =>
+    network.shared?.some((each) => each === field) ? network.band : [],
+  );
+  return bands.includes(band) ? bands : [band];
 }
 
 /** Each band's main network, lowest band first and guests last. */

@@ -40,6 +40,7 @@ describe('a restore', () => {
       ],
       skipped: ['6'],
       missingPasswords: [],
+      joined: [],
       weaker: [],
     });
   });
@@ -50,6 +51,7 @@ describe('a restore', () => {
     expect(plan({ 5: 'short' }).missingPasswords).toEqual(['5']);
     expect(plan({ 5: 'north;south9' })).toMatchObject({
       missingPasswords: [],
+      joined: [],
       changes: [{ password: 'north;south9' }],
     });
   });

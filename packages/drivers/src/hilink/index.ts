@@ -71,6 +71,7 @@ async function detectCapabilities(session: Session): Promise<Capability[]> {
     wifi: networks.length > 0,
     'wifi-channel': networks.some(({ autoChannel }) => autoChannel !== null),
     guest: networks.some(({ band }) => band === 'guest'),
+    'guest-limit': networks.some(({ limitHours }) => limitHours !== undefined),
     'read-passphrase': Object.keys((await ifGiven(readPassphrases(session))) ?? {}).length > 0,
     firmware: await ifGiven(session.get('online-update/status', MAX_AGE_MS.rare)),
     block: await ifGiven(readFilters(session, MAX_AGE_MS.rare)),

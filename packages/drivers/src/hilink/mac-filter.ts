@@ -1,7 +1,7 @@
 // Blocking: each Wi-Fi network has a list of addresses that it denies, or the only ones it allows.
 import { ModemError, normaliseMac } from '@modem/core';
-import { firstOf } from '../shared/failures';
-import { toFlag, toHostName, toText } from '../shared/values';
+import { firstOf, ifGiven, ifSupported } from '../shared/failures';
+import { toFlag, toHostName, toNumber, toText } from '../shared/values';
 import { xmlList, type XmlElement } from '../shared/xml';
 import { listIn } from './reply';
 import type { Session } from './session';
@@ -10,6 +10,7 @@ import { plainPayload } from './wire';
 const PATH = 'wlan/multi-macfilter-settings';
 const [OFF, ALLOW, DENY] = ['0', '1', '2'];
 const USUAL_SLOTS = 10;
+const MOST_SLOTS = 256;
 
 interface Entry {
   mac: string;
@@ -21,6 +22,8 @@ export interface MacFilter {
   mode: string;
   slots: number;
   entries: Entry[];
+  /** What a list that is off still holds. It may be an old allow list. */
+  dormant: Entry[];
 }
 
 function toFilter(block: XmlElement): MacFilter {
@@ -30,13 +33,13 @@ function toFilter(block: XmlElement): MacFilter {
     const mac = normaliseMac(toText(block[`WifiMacFilterMac${slot}`]));
     return mac ? [{ mac, name: toHostName(block[`wifihostname${slot}`]) }] : [];
   });
-  // A list that is off may be an old allow list, whose devices must not end up denied.
   const inForce = mode === ALLOW || mode === DENY;
   return {
     block,
     mode: inForce ? mode : OFF,
     slots: Math.max(slots.length, USUAL_SLOTS),
     entries: inForce ? entries : [],
+    dormant: inForce ? [] : entries,
   };
 }
 
@@ -75,6 +78,9 @@ function rewrite(filter: MacFilter, device: Entry, blocked: boolean, isMain: boo
   const listed = filter.mode === ALLOW ? !blocked && (isMain || wasListed) : blocked;
   if (listed === wasListed) return filter.block;
 
+  if (filter.dormant.some(({ mac }) => mac !== device.mac)) {
+    throw new ModemError('list-dormant', "the modem's filter is off, and lists other devices");
+  }
   const entries = listed ? [...others, device] : others;
   if (entries.length > filter.slots) {
     throw new ModemError('list-full', `the modem's list holds only ${filter.slots} devices`);
@@ -90,13 +96,27 @@ function rewrite(filter: MacFilter, device: Entry, blocked: boolean, isMain: boo
   return block;
 }
 
+/** The filters as a write needs them: with the deny list's own entries, and its real size. */
+async function filtersToWrite(session: Session): Promise<MacFilter[]> {
+  const filters = await readFilters(session);
+  // Where the two lists are kept apart, an old allow list is in nobody's way.
+  const apart =
+    filters.some(({ dormant }) => dormant.length) && (await ifSupported(session.get(`${PATH}-ex`)));
+  const features = await ifGiven(session.get('wlan/wifi-feature-switch', Infinity));
+  const size = toNumber(features?.wifimaxmacfilternum);
+  return (apart ? blocksInForce(apart).map(toFilter) : filters).map((filter) => ({
+    ...filter,
+    slots: Math.min(size || filter.slots, MOST_SLOTS),
+  }));
+}
+
 /** A write replaces every list, so the device is merged into what the modem holds now. */
 export async function writeBlocked(
   session: Session,
   device: Entry,
   blocked: boolean,
 ): Promise<void> {
-  const filters = await readFilters(session);
+  const filters = await filtersToWrite(session);
   const Ssid = filters.map((filter, at) => rewrite(filter, device, blocked, at === 0));
   if (Ssid.every((block, at) => block === filters[at]?.block)) return;
   await session.change(PATH, plainPayload({ Ssids: { Ssid } }));

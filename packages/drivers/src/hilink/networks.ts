@@ -15,6 +15,7 @@ import {
   readChannels,
   readLayout,
   readRadioSwitches,
+  steeredSlots,
 } from './wifi-layout';
 import { disclosed, securityChoicesOf, securityOf } from './wifi-security';
 
@@ -24,6 +25,7 @@ export async function readNetworks(session: Session): Promise<Network[]> {
   const switches = single ? null : await ifGiven(readRadioSwitches(session));
   const channels = await ifGiven(readChannels(session, layout));
 
+  const steered = steeredSlots(layout);
   const bandsSeen = new Set<Network['band']>();
   return layout.slots.map((slot) => {
     const { id, block, radio, guest } = slot;
@@ -43,6 +45,8 @@ export async function readNetworks(session: Session): Promise<Network[]> {
       securityChoices: securityChoicesOf(block),
       // Despite its name, WifiBroadcast is 1 on a hidden network.
       hidden: toFlag(block.WifiHide) ?? toFlag(block.WifiBroadcast),
+      shared: steered.includes(slot) ? ['ssid', 'password', 'security'] : undefined,
+      limitHours: (guest ? toNumber(block.wifiguestofftime) : null) ?? undefined,
       channel: channel || null,
       autoChannel: channel === null ? null : channel === 0,
       possibleChannels: null,

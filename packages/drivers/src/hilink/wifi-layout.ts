@@ -96,6 +96,19 @@ export function readLayout(session: Session): Promise<Layout> {
   );
 }
 
+/** With band steering, each radio's main network has the same name, key and mode. */
+export function steeredSlots({ names, slots }: Layout): Slot[] {
+  if (!toFlag(names.rebuild([]).DbhoEnable)) return [];
+  const mains = [0, 1].flatMap(
+    (radio) => slots.find((slot) => slot.radio === radio && !slot.guest) ?? [],
+  );
+  return mains.length > 1 ? mains : [];
+}
+
+/** Band steering's extra 5 GHz network, which has a name of its own and the main networks' key. */
+export const isSteeringExtra = ({ block }: Slot): boolean =>
+  toFlag(block.wifiisdbhospecial) === true;
+
 export const isSingleNetwork = ({ names }: Layout): boolean => names.path === 'wlan/basic-settings';
 
 /** Null on firmware that has no switch for its radios. */

@@ -9,9 +9,11 @@ import {
   blockOfRadio,
   channelBlock,
   isSingleNetwork,
+  isSteeringExtra,
   readChannels,
   readLayout,
   readRadioSwitches,
+  steeredSlots,
   type Layout,
   type Sheet,
   type Slot,
@@ -62,7 +64,7 @@ async function plan(
   slot: Slot,
   settings: WifiSettings,
 ): Promise<{ sheets: Sheet[]; edits: Edits }> {
-  const { ssid, enabled, channel } = settings;
+  const { ssid, enabled, channel, limitHours } = settings;
   const single = isSingleNetwork(layout);
   const edits: Edits = new Map();
   const edit = (block: XmlElement | undefined, values: XmlElement, what: string): void => {
@@ -74,6 +76,20 @@ async function plan(
   const own = single ? layout.names.blocks[0] : slot.block;
   if (ssid !== undefined) edit(own, { WifiSsid: ssid }, 'the name');
   edit(single ? layout.security?.blocks[0] : own, securityEdit(slot, settings), 'the security');
+  const steered = steeredSlots(layout);
+  if (steered.includes(slot)) {
+    for (const { block } of ssid === undefined ? [] : steered) {
+      edit(block, { WifiSsid: ssid }, 'the name');
+    }
+    // Left out, the extra network would go on letting in whoever has the old key.
+    for (const other of [...steered, ...layout.slots.filter(isSteeringExtra)]) {
+      edit(other.block, securityEdit(other, settings), 'the security');
+    }
+  }
+  if (limitHours !== undefined) {
+    const timed = slot.guest && 'wifiguestofftime' in slot.block ? own : undefined;
+    edit(timed, { wifiguestofftime: `${limitHours}` }, 'a time limit');
+  }
 
   const switches = enabled === undefined || single ? null : await readRadioSwitches(session);
   if (enabled !== undefined) {
@@ -91,10 +107,6 @@ async function plan(
       edit(radio, { wifienable: '1' }, 'the radio');
       // They were off with their radio, and nobody asked for them.
       for (const { block } of siblings) edit(block, { WifiEnable: '0' }, 'the switch');
-    }
-    // The modem's own timer, four hours from the factory, would cut a longer visit short.
-    if (enabled && slot.guest && 'wifiguestofftime' in slot.block) {
-      edit(own, { wifiguestofftime: '0' }, 'the guest time');
     }
   }
 

@@ -104,6 +104,15 @@ async function readNetwork(box: Box, service: Service, isGuest: boolean): Promis
   );
 }
 
+/**
+ * Some firmware has one key and mode for the main bands, and none says whether it does. Writing them
+ * together is right on either kind. 6 GHz has WPA3 whatever the others use.
+ */
+function sharedFields({ band, main }: Network): Network['shared'] {
+  if (band === 'guest' || !main) return undefined;
+  return band === '6' ? ['password'] : ['password', 'security'];
+}
+
 export async function readNetworks(box: Box): Promise<Network[] | null> {
   const services = await box.services(WLAN);
   if (services.length === 0) return null;
@@ -125,7 +134,7 @@ export async function readNetworks(box: Box): Promise<Network[] | null> {
     networks.push({ ...network, main });
   }
   if (failure && networks.length === 0) throw failure;
-  return networks;
+  return networks.map((network) => ({ ...network, shared: sharedFields(network) }));
 }
 
 export async function readPassphrase(box: Box, service: Service): Promise<string | null> {

@@ -83,11 +83,31 @@ describe('blocking', () => {
     );
   });
 
-  test('does not deny what a list that is off still holds', async () => {
-    expect(await written({ [FILTER]: ssids(filter(0, OTHER)) }, true)).toMatchObject({
-      WifiMacFilterMac0: MAC,
-      WifiMacFilterMac1: '',
+  test('neither erases nor enforces what a list that is off still holds', async () => {
+    const off = { [FILTER]: ssids(filter(0, OTHER)) };
+    await expect(written(off, true)).rejects.toMatchObject({ code: 'list-dormant' });
+
+    const apart = (list) => {
+      const Ssid = { Index: 0, [list]: { WifiMacFilterMac0: OTHER } };
+      return { ...off, [`${FILTER}-ex`]: response({ enable: 0, Ssids: { Ssid } }) };
+    };
+    await expect(written(apart('wifimacblacklist'), true)).rejects.toMatchObject({
+      code: 'list-dormant',
     });
+    expect(await written(apart('wifimacwhitelist'), true)).toMatchObject({
+      WifiMacFilterMac0: MAC,
+    });
+  });
+
+  test('fills as many slots as the modem says that it has', async () => {
+    const ten = Array.from({ length: 10 }, (_, n) => [
+      `WifiMacFilterMac${n}`,
+      `02:00:00:00:01:0${n}`,
+    ]);
+    const full = { [FILTER]: ssids({ ...filter(2, ''), ...Object.fromEntries(ten) }) };
+    await expect(written(full, true)).rejects.toMatchObject({ code: 'list-full' });
+    const roomy = { ...full, 'wlan/wifi-feature-switch': response({ wifimaxmacfilternum: 32 }) };
+    expect(await written(roomy, true)).toMatchObject({ WifiMacFilterMac10: MAC });
   });
 
   test("keeps the owner's allow list one", async () => {
@@ -134,7 +154,7 @@ describe('Wi-Fi', () => {
     expect(rest).toEqual({ DbhoEnable: '1', modify_guest_ssid: '1', WifiRestart: '1' });
     expect(Ssids.Ssid).toEqual([
       { Index: '0', ID, WifiEnable: '1', WifiBroadcast: '1', extra: 'kept' },
-      { Index: '1', ID, WifiEnable: '1', wifiisguestnetwork: '1', wifiguestofftime: '0' },
+      { Index: '1', ID, WifiEnable: '1', wifiisguestnetwork: '1', wifiguestofftime: '4' },
     ]);
   });
 

@@ -8,6 +8,7 @@ export const FAULTS = {
   'firmware-fails': 'A firmware update fails',
   'ignores-changes': 'The modem accepts Wi-Fi changes and blocks, but applies none',
   'ignores-passphrase': 'The modem accepts a new Wi-Fi password, but keeps the old one',
+  'one-password': 'The main bands have one password, as on an older FRITZ!Box',
   'apps-disabled': "Access for apps is off in a FRITZ!Box's settings",
   'confirm-at-modem': 'A FRITZ!Box wants each change confirmed with its button',
   'upnp-off': "A FRITZ!Box's UPnP status reporting is off",

@@ -67,6 +67,10 @@ export function applyWifi(state: State, band: WifiBand, settings: WifiSettings):
   const renamed = ssid !== network.ssid;
   network.ssid = ssid;
   if (!state.faults.has('ignores-passphrase')) network.password = password;
+  if (state.faults.has('one-password') && band !== 'guest') {
+    for (const other of state.networks)
+      if (other.band !== 'guest') other.password = network.password;
+  }
   network.security = settings.security ?? network.security;
   network.enabled = settings.enabled ?? network.enabled;
   if (settings.channel === 'auto') {

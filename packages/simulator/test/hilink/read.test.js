@@ -58,7 +58,7 @@ test.each([
 });
 
 test.each([
-  ['new', ['wifi-channel', 'guest'], ['2.4', 'guest', '5']],
+  ['new', ['wifi-channel', 'guest', 'guest-limit'], ['2.4', 'guest', '5']],
   ['old', ['wifi-channel'], ['2.4', '5']],
   ['pocket', ['wifi-channel'], ['2.4']],
 ])('knows what %s firmware can do', async (firmware, extras, bands) => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { hilinkExtras } from '../../src/faces/hilink/wifi';
 import { setUp } from './support';
 
 const BOXES = [
@@ -136,4 +137,27 @@ test('installs the offered firmware, once, and refuses when there is none', asyn
   });
   await expect(driver.execute({ type: 'firmware' })).rejects.toMatchObject({ code: 'rejected' });
   expect(home.counts.updates).toBe(1);
+});
+
+test('with band steering, no network keeps the old name or key', async () => {
+  const { setWifi, networks, home } = setUp({ bandSteering: true });
+  const change = { ssid: 'One name', password: 'one new password' };
+  await setWifi('5', change);
+  expect(home.networks().slice(0, 2)).toMatchObject([change, change]);
+  expect(hilinkExtras(home).steeringKey).toBe(change.password);
+  const sharing = (await networks()).filter(({ shared }) => shared?.includes('ssid'));
+  expect(sharing.map(({ band, main }) => [band, main])).toEqual([
+    ['2.4', true],
+    ['5', true],
+  ]);
+});
+
+test("the guest network keeps the modem's own limit until another is chosen", async () => {
+  const { setWifi, networks, driver } = setUp();
+  const guest = async () => (await networks()).find(({ band }) => band === 'guest');
+  await setWifi('guest', { enabled: true });
+  expect(await guest()).toMatchObject({ enabled: true, limitHours: 4 });
+  await setWifi('guest', { limitHours: 24 });
+  expect((await guest()).limitHours).toBe(24);
+  expect(await driver.capabilities()).toContain('guest-limit');
 });

@@ -273,9 +273,12 @@ describe("ZTE's filter", () => {
     expect(JSON.stringify(await list('devices'))).not.toContain(block.mac.toUpperCase());
   });
 
-  it.each(['Permit', 'Disabled'])('is left alone when it is %s and lists others', async (mode) => {
+  it.each([
+    ['Permit', 'rejected'],
+    ['Disabled', 'list-dormant'],
+  ])('is left alone when it is %s and lists others', async (mode, code) => {
     const { driver, link } = zte(mode, OTHER);
-    await expect(driver.execute(block)).rejects.toMatchObject({ code: 'rejected' });
+    await expect(driver.execute(block)).rejects.toMatchObject({ code });
     expect(link.requests.filter(({ body }) => /addObject|setParameter/.test(body))).toEqual([]);
   });
 });

@@ -1,4 +1,4 @@
-import { networksIn, type EditScope, type Network } from '@modem/core';
+import { networksIn, sharingWith, type EditScope, type Network } from '@modem/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
@@ -30,6 +30,9 @@ export function BandChoice({ networks, editing }: Props): ReactNode {
     ({ ssid, password }) => ssid === own?.ssid && password !== own.password,
   );
   const splits = twins.length > 0 && own?.password !== undefined && !own.security;
+  const joined = (own ? (['ssid', 'password'] as const) : [])
+    .map((field) => ({ field, bands: sharingWith(networks, own!.band, field) }))
+    .find((each) => each.bands.length > 1);
   const faulty = elsewhere.filter(({ valid }) => !valid);
   const names = (some: Pick<Network, 'band'>[]): string =>
     words.bands(some.map(({ band }) => band));
@@ -44,6 +47,12 @@ export function BandChoice({ networks, editing }: Props): ReactNode {
         value={scope}
         onChange={editing.open}
       />
+      {joined && (
+        <Banner
+          tone="accent"
+          message={t(`edit.shared.${joined.field}`, { bands: words.bands(joined.bands) })}
+        />
+      )}
       {elsewhere.length > 0 && (
         <Text variant="caption" muted tone={faulty.length > 0 ? 'bad' : undefined}>
           {faulty.length > 0

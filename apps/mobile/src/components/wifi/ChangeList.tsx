@@ -9,7 +9,7 @@ import { NewPassword } from './NewPassword';
 import { Panel } from './Panel';
 
 interface Difference {
-  field: 'state' | 'ssid' | 'security' | 'channel';
+  field: 'state' | 'ssid' | 'security' | 'channel' | 'duration';
   to: string;
   from?: string;
 }
@@ -30,7 +30,8 @@ export function ChangeList({ wifi, changes }: Props): ReactElement {
   const { t } = useTranslation(['wifi', 'common']);
   const words = useWifiWords();
 
-  function describe({ band, enabled, ssid, security, channel }: WifiChange): Difference[] {
+  function describe(change: WifiChange): Difference[] {
+    const { band, enabled, ssid, security, channel, limitHours } = change;
     const now = mainNetwork(wifi.networks ?? [], band);
     const quoted = (name: string): string => `“${name}”`;
     const all: (Difference | false | undefined)[] = [
@@ -49,6 +50,10 @@ export function ChangeList({ wifi, changes }: Props): ReactElement {
         field: 'channel',
         to: words.channel(channel),
         from: now && words.channelInUse(now),
+      },
+      limitHours !== undefined && {
+        field: 'duration',
+        to: limitHours ? t('guest.hours', { count: limitHours }) : t('guest.unlimited'),
       },
     ];
     return all.filter((each) => !!each);

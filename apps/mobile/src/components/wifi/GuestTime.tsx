@@ -1,4 +1,4 @@
-import { GUEST_HOURS, type Network } from '@modem/core';
+import { GUEST_HOURS, MODEM_GUEST_HOURS, type Network, type WifiChange } from '@modem/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,9 +10,15 @@ import { useOperationAbility } from '@/hooks/operations/useOperationAbility';
 import { useTimers } from '@/hooks/operations/useTimers';
 import { useFormat } from '@/hooks/useFormat';
 import { useGuestEnd, useSecondsUntil } from '@/hooks/wifi/useGuestTime';
+import type { WifiChangeControl, WifiRequest } from '@/hooks/wifi/useWifiChange';
 
 const { min, max } = GUEST_HOURS;
 const HOURS = Array.from({ length: max - min + 1 }, (_, index) => min + index);
+
+const limitRequest = (limitHours: WifiChange['limitHours']): WifiRequest => ({
+  kind: 'wifi',
+  changes: [{ band: 'guest', limitHours }],
+});
 
 const clockFace = (seconds: number): string =>
   [seconds / 3600, (seconds / 60) % 60, seconds % 60]
@@ -26,6 +32,10 @@ export function GuestStatus({ network }: { network: Network }): ReactElement {
   if (endsAt) return <Countdown endsAt={endsAt} />;
   if (network.enabled === null) {
     return <Lead title={t('guest.title')} detail={t('summary.unknown.detail')} />;
+  }
+  if (network.enabled && network.limitHours) {
+    const detail = t('guest.ownLimit.detail', { count: network.limitHours });
+    return <Lead title={t('guest.on.title')} detail={detail} />;
   }
   const state = network.enabled ? 'on' : 'off';
   return <Lead title={t(`guest.${state}.title`)} detail={t(`guest.${state}.detail`)} />;
@@ -91,6 +101,35 @@ export function GuestDuration({ network, hours, onChange }: DurationProps): Reac
       value={running ? (endsAt ? null : 0) : hours}
       disabled={!allowed}
       onChange={onChange}
+    />
+  );
+}
+
+/** The limit that the modem keeps by itself, where it has one. */
+export function ModemGuestLimit({
+  network: { limitHours },
+  change,
+}: {
+  network: Network;
+  change: WifiChangeControl;
+}): ReactNode {
+  const { t } = useTranslation('wifi');
+  const { allowed } = useOperationAbility(limitRequest(0));
+  const timed = useTimers().canTime('guest');
+  // Beside the backend's timer, it is shown only while it could cut that short.
+  if (limitHours === undefined || (timed && limitHours === 0)) return null;
+  return (
+    <PickerRow
+      icon="timer"
+      title={t(timed ? 'guest.ownLimit.title' : 'field.duration')}
+      placeholder={t('guest.change')}
+      options={MODEM_GUEST_HOURS.map((count) => ({
+        value: count,
+        label: count ? t('guest.hours', { count }) : t('guest.unlimited'),
+      }))}
+      value={MODEM_GUEST_HOURS.find((count) => count === limitHours) ?? null}
+      disabled={!allowed}
+      onChange={(count) => change.propose(limitRequest(count))}
     />
   );
 }

@@ -59,7 +59,11 @@ export function RestoreSheet({ change, backupId, onClose }: Props): ReactElement
     asks.set(ssid, [...(asks.get(ssid) ?? []), band]);
     answers[band] = typed[`ssid ${ssid}`];
   }
-  const { changes, skipped, missingPasswords, weaker } = planRestore(backup, target, answers);
+  const { changes, skipped, missingPasswords, joined, weaker } = planRestore(
+    backup,
+    target,
+    answers,
+  );
   const same = changes.length === 0 && lacking.length === 0;
 
   const preview = (createdAt: string): ReactElement => (
@@ -68,6 +72,9 @@ export function RestoreSheet({ change, backupId, onClose }: Props): ReactElement
         {t(same ? 'restore.same' : 'restore.about', { date: format.dateTime(createdAt) })}
       </Text>
       <SkippedBands bands={skipped} />
+      {joined.length > 0 && (
+        <Banner tone="warn" message={t('restore.joined', { bands: words.bands(joined) })} />
+      )}
       {[...asks].map(([ssid, bands]) => (
         <PasswordField
           key={ssid}

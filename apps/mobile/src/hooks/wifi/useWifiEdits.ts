@@ -59,7 +59,7 @@ export function useWifiEdits({ networks: read, passwords }: Wifi, first?: string
       .filter((plan) => !isShown(plan) && plan.changes.length > 0)
       .map((plan) => ({ band: plan.band, valid: isValid(plan) })),
     open,
-    edit: (edit) => setAll((before) => withEdit(before, scope, edit)),
+    edit: (edit) => setAll((before) => withEdit(before, scope, edit, networks)),
     widen() {
       const { channel, ...shared } = edits;
       setAll(withEdit(all, 'all', shared));

@@ -39,7 +39,7 @@ function checkSafe(list: BlockList, macs: string[]): void {
     throw new ModemError('rejected', "the modem's filter is in use as an allow list");
   }
   if (!isDenying(list) && denyingRows(list).some(({ address }) => !macs.includes(address))) {
-    throw new ModemError('rejected', "the modem's filter is off, and lists other devices");
+    throw new ModemError('list-dormant', "the modem's filter is off, and lists other devices");
   }
 }
 

@@ -15,6 +15,8 @@ export interface HilinkOptions {
   padding: 'oaep' | 'pkcs1';
   /** `shared` treats all callers as one, for a web page that sends no cookies across origins. */
   sessions: 'cookie' | 'shared';
+  /** Adds a 5 GHz network with a key of its own, which changes only if it is written too. */
+  bandSteering: boolean;
   oneAdministrator: boolean;
   idleLogoutMs: number;
 }
@@ -26,6 +28,7 @@ const NEW_BOX: HilinkOptions = {
   secrets: 'fields',
   padding: 'oaep',
   sessions: 'cookie',
+  bandSteering: false,
   oneAdministrator: false,
   idleLogoutMs: 5 * MINUTE,
 };

@@ -35,6 +35,21 @@ function ssidsOf(home: Home, { firmware }: HilinkOptions): Ssid[] {
   );
 }
 
+const EXTRA_INDEX = '9';
+
+/** What only this kind of box keeps. */
+interface Extras {
+  guestHours: string;
+  steeringKey: string;
+}
+const extras = new WeakMap<Home, Extras>();
+
+export function hilinkExtras(home: Home): Extras {
+  const own = extras.get(home) ?? { guestHours: '4', steeringKey: home.networks()[0]!.password };
+  extras.set(home, own);
+  return own;
+}
+
 const channelOf = (radio: RadioView): number => (radio.autoChannel ? 0 : radio.channel);
 
 export function wifiReads(home: Home, options: HilinkOptions): Reads {
@@ -73,10 +88,15 @@ export function wifiReads(home: Home, options: HilinkOptions): Reads {
           ID: id,
           MixWifiWpapsk: '',
           wifiisguestnetwork: bit(network.band === 'guest'),
-          wifiguestofftime: 0,
+          wifiguestofftime: hilinkExtras(home).guestHours,
           wifisupportsecmodelist: 'OPEN WPA2 WPA-WPA2 WPA3 WPA2-WPA3',
         }
       : { wifitotalswitch: bit(radioOn(network)) }),
+  });
+  const steeringExtra = (): object => ({
+    ...block({ index: Number(EXTRA_INDEX), id: `${RADIO_ID}.2.Ssid.5.`, network: first() }),
+    WifiSsid: `${first().ssid}_5G`,
+    wifiisdbhospecial: 1,
   });
   const eachRadio = (describe: (radio: RadioView, index: number) => object): object[] =>
     home.radios().map((radio, at) => ({ ID: `${RADIO_ID}.${at + 1}.`, ...describe(radio, at) }));
@@ -84,8 +104,13 @@ export function wifiReads(home: Home, options: HilinkOptions): Reads {
     ...basic,
     'wlan/wifi-feature-switch': () => ({ isdoublechip: bit(home.radios().length > 1) }),
     'wlan/multi-basic-settings': () => ({
-      Ssids: { Ssid: ssidsOf(home, options).map(block) },
-      ...(isNew && { DbhoEnable: 0, modify_guest_ssid: 0 }),
+      Ssids: {
+        Ssid: [
+          ...ssidsOf(home, options).map(block),
+          ...(options.bandSteering ? [steeringExtra()] : []),
+        ],
+      },
+      ...(isNew && { DbhoEnable: bit(options.bandSteering), modify_guest_ssid: 0 }),
     }),
     ...(isNew && {
       'wlan/status-switch-settings': () => ({
@@ -176,6 +201,11 @@ export function wifiWrites(home: Home, options: HilinkOptions): Writes {
     'wlan/multi-basic-settings': write((request) =>
       itemsOf(request, 'Ssids', 'Ssid').flatMap((block) => {
         const ssid = ssidsOf(home, options).find(({ index }) => `${index}` === block.Index);
+        const own = hilinkExtras(home);
+        if (block.Index === EXTRA_INDEX) {
+          return [() => (own.steeringKey = textOf(block.WifiWpapsk) ?? own.steeringKey)];
+        }
+        if (ssid?.network.band === 'guest') own.guestHours = textOf(block.wifiguestofftime) ?? '0';
         return changeTo(ssid?.network, block);
       }),
     ),

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { DeviceNames } from '@/components/wifi/DeviceNames';
-import { GuestDuration, GuestStatus } from '@/components/wifi/GuestTime';
+import { GuestDuration, GuestStatus, ModemGuestLimit } from '@/components/wifi/GuestTime';
 import { GuidedChange } from '@/components/wifi/GuidedChange';
 import { NetworkCard } from '@/components/wifi/NetworkCard';
 import { WifiState } from '@/components/wifi/WifiState';
@@ -55,8 +55,9 @@ export default function GuestScreen(): ReactElement {
                 guestHours={(timed && hours) || undefined}
               >
                 <GuestDuration network={network} hours={hours} onChange={chooseHours} />
+                <ModemGuestLimit network={network} change={change} />
               </NetworkCard>
-              {!change.running && (reason || !timed) && (
+              {!change.running && (reason || (!timed && network.limitHours === undefined)) && (
                 <Text variant="caption" muted center>
                   {reason ?? t('guest.noTimer')}
                 </Text>
