@@ -13,6 +13,7 @@ import {
   openPostgres,
   type Database,
 } from './platform/database/database';
+import { listenForModems } from './features/line-tests/modem-listener';
 import { isDatabaseAway, withoutQuery } from './platform/database/errors';
 import { checkKey } from './platform/key-check';
 import { createLog } from './platform/log';
@@ -113,6 +114,7 @@ export async function startServer(options: ServerOptions): Promise<Server> {
     const { jobs } = services;
     app = await buildApp(services, { web: webFolder ? { folder: webFolder } : undefined });
     const url = await app.listen({ host, port });
+    await listenForModems(app, env);
     const goLive = async (): Promise<void> => {
       await lock?.announce(url);
       await jobs.start();

@@ -64,6 +64,15 @@ test('a cancelled test leaves no result, and frees the modem', async () => {
   expect(result.data.items.map(({ outcome }) => outcome)).toEqual(Array(4).fill('dns-failure'));
 });
 
+test('a test can start straight after a cancelled one', async () => {
+  const [first, second] = [testOn('family-fttc', 'speed'), testOn('family-fttc', 'speed')];
+  await first.start();
+  await phone.call(routes.cancelOnModem, { params: first.params });
+  expect(await second.start()).toMatchObject({ state: 'running' });
+  expect(await second.end()).toMatchObject({ state: 'done', result: { status: 'ok' } });
+  expect((await historyOf('family-fttc')).map(({ id }) => id)).not.toContain(first.params.testId);
+});
+
 test('a test that died with its server is reported, and a silent modem gives no figure', async () => {
   const dead = testOn('family-adsl', 'speed');
   const row = {

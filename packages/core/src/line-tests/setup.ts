@@ -12,6 +12,8 @@ const testTargetSchema = z.object({
 });
 export type TestTarget = z.infer<typeof testTargetSchema>;
 
+const folderUrl = webUrl.overwrite((url) => url.replace(/\/$/, ''));
+
 const targetList = z.array(testTargetSchema).max(MAX_TEST_TARGETS).default([]);
 
 export const testSetupSchema = z.object({
@@ -20,7 +22,9 @@ export const testSetupSchema = z.object({
     .object({
       /** `backend`: an address of this server. `librespeed`: the folder that holds garbage.php. */
       kind: z.enum(['backend', 'librespeed']),
-      url: webUrl.overwrite((url) => url.replace(/\/$/, '')),
+      url: folderUrl,
+      /** Where modems reach the same server, since most take only plain HTTP. Default: `url`. */
+      modemUrl: folderUrl.optional(),
     })
     .nullable()
     .default(null),

@@ -17,6 +17,7 @@ import {
   testDownload,
   testUpload,
   type PingResult,
+  type TestFile,
   type TransferResult,
 } from './commands/diagnostics';
 import { dropFailedDownloads, firmwareFailure, installFirmware } from './commands/firmware';
@@ -34,7 +35,7 @@ import { readAt, rows } from './tree';
 export interface RemoteDriver extends ModemDriver {
   readBlockList(): Promise<string[]>;
   scanNeighbours(): Promise<Neighbour[]>;
-  testDownload(url: string): Promise<TransferResult>;
+  testDownload(file: TestFile): Promise<TransferResult>;
   testUpload(url: string, bytes: number): Promise<TransferResult>;
   ping(host: string, count?: number): Promise<PingResult>;
   /** Call it once a failed update has been noted, or the ACS orders it again by itself. */
@@ -107,7 +108,7 @@ export function createRemoteDriver(modem: ManagedModem): RemoteDriver {
     readBlockList: () => readBlockList(modem),
     execute: (command) => execute(modem, command),
     scanNeighbours: () => scanNeighbours(modem),
-    testDownload: (url) => testDownload(modem, url),
+    testDownload: (file) => testDownload(modem, file),
     testUpload: (url, bytes) => testUpload(modem, url, bytes),
     ping: (host, count = DEFAULT_PINGS) => ping(modem, host, count),
     firmwareFailure: () => firmwareFailure(modem),

@@ -344,6 +344,23 @@ describe("TR-181's own rules", () => {
     }
   });
 
+  it.each([
+    [1, []],
+    [2, ['DownloadDiagnosticMaxConnections,false,false,2', 'NumberOfConnections,false,true,1']],
+    [4, ['DownloadDiagnosticMaxConnections,false,false,8', 'NumberOfConnections,false,true,1']],
+  ])('asks for a file that suits %d connections', async (connections, leaves) => {
+    const test = 'Device.IP.Diagnostics.DownloadDiagnostics';
+    const { driver, link } = modem(
+      `${test}.DiagnosticsState,false,true,None,xsd:string`,
+      `${test}.DownloadURL,false,true,,xsd:string`,
+      ...leaves.map((leaf) => `${test}.${leaf},xsd:unsignedInt`),
+    );
+    await driver.testDownload((count) => `http://speed.example/${count}`);
+    expect(link.requests.find(carries('setParameterValues')).body).toContain(
+      `example/${connections}`,
+    );
+  });
+
   it('requires protected frames with WPA3 alone', async () => {
     const { driver, list } = modem(
       'Device.WiFi.Radio.1.Channel,false,true,6,xsd:unsignedInt',

@@ -6,6 +6,7 @@ import {
   ModemError,
   TestError,
   toInstant,
+  usableCapabilities,
   type ModemErrorCode,
   type ModemTest,
   type ModemTestKind,
@@ -72,7 +73,12 @@ export async function isModemTesting({ db, clock }: Services, lineId: string): P
 async function claim({ db, clock }: Services, lineId: string, id: string): Promise<boolean> {
   const expiresAt = new Date(clock.now() + STEP_LIMIT_MS);
   const test = { id, phase: 'ping' as const, failure: null, expiresAt };
-  const free = or(isNull(modemTests.phase), lte(modemTests.expiresAt, new Date(clock.now())));
+  // A cancelled test stops at its next step, and the driver waits for the one under way.
+  const free = or(
+    isNull(modemTests.phase),
+    isNotNull(modemTests.failure),
+    lte(modemTests.expiresAt, new Date(clock.now())),
+  );
   const { rowCount } = await db
     .insert(modemTests)
     .values({ lineId, ...test })
@@ -129,7 +135,8 @@ export async function prepareModemTest(
   if (kind === 'speed' ? !setup.speedServer : !setup.services.length) {
     throw new ApiError('unsupported', 'the test has no target', { reason: 'no-target' });
   }
-  if (!(await readLineFacts(services.db, line.id)).capabilities.includes(TESTS[kind].needs)) {
+  const { capabilities, facts } = await readLineFacts(services.db, line.id);
+  if (!usableCapabilities(capabilities, facts).includes(TESTS[kind].needs)) {
     throw new ApiError('unsupported', 'this modem cannot run the test');
   }
   return { services, line, driver, setup };

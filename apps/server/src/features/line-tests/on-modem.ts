@@ -32,9 +32,6 @@ export interface ModemRun {
   enter(phase: SpeedPhase): Promise<void>;
 }
 
-/** The modem may fetch the file on this many connections at once. */
-const DOWNLOAD_CONNECTIONS = 4;
-
 /** What only a test from a phone finds out. */
 export const UNMEASURED = {
   jitterMs: null,
@@ -51,7 +48,7 @@ function rateOf({ outcome, mbps }: TransferResult): number {
 
 export async function testSpeedOnModem(run: ModemRun): Promise<TestFinding> {
   const { services, line, driver, setup, enter } = run;
-  const { kind, url } = setup.speedServer!;
+  const { kind, url: phoneUrl, modemUrl: url = phoneUrl } = setup.speedServer!;
   const folder = kind === 'backend' ? url + issueSpeedPath(services, line.id) : url;
   const { reading, capabilities } = await readLineState(services.db, line.id);
   const expected = expectedSpeed(reading.line, line);
@@ -60,9 +57,11 @@ export async function testSpeedOnModem(run: ModemRun): Promise<TestFinding> {
   const ping = capabilities.includes('ping-test') ? await driver.ping(hostOf(url)) : null;
 
   await enter('download');
-  const downBytes = modemTestBytes(expected).down / DOWNLOAD_CONNECTIONS;
-  const mebibytes = Math.min(1024, Math.ceil(downBytes / MEBIBYTE));
-  const downMbps = rateOf(await driver.testDownload(speedDownloadUrl(folder, mebibytes)));
+  const fileFor = (connections: number): string => {
+    const mebibytes = Math.ceil(modemTestBytes(expected).down / connections / MEBIBYTE);
+    return speedDownloadUrl(folder, Math.min(1024, mebibytes));
+  };
+  const downMbps = rateOf(await driver.testDownload(fileFor));
 
   let upMbps = null;
   if (capabilities.includes('upload-test')) {

@@ -2,7 +2,7 @@
 import { ModemError, SECOND, type Neighbour } from '@modem/core';
 import { bandOfChannel } from '../../shared/values';
 import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
-import { SCAN_SWITCHES, SCANNERS, STATE, TESTS } from '../mapping/diagnostics';
+import { SCAN_SWITCHES, SCANNERS, STATE, TESTS, testSwitches } from '../mapping/diagnostics';
 import { band, dbm } from '../mapping/units';
 import { findWlans, WLAN_PATHS } from '../mapping/wlans';
 import { ownAddresses } from '../mapping/networks';
@@ -33,6 +33,7 @@ export interface PingResult {
 }
 
 const TEST_LIMIT_MS = 120 * SECOND;
+const IDLE_WITHIN_MS = 20 * SECOND;
 const SLOWEST_POLL_MS = 5 * SECOND;
 /** One stream cannot fill a fast line, and most modems run no more than this. */
 const STREAMS = 4;
@@ -58,13 +59,25 @@ async function awaitResult(modem: ManagedModem, path: string, stateLeaf: string)
   throw new ModemError('no-answer', 'the modem did not finish the test in time');
 }
 
+/** Reads a test's object, once any transfer or test of its kind has had a while to end. */
+async function whenIdle(modem: ManagedModem, kind: keyof typeof TESTS): Promise<Branch> {
+  const switches = [...testSwitches(kind), ...testSwitches('download'), ...testSwitches('upload')];
+  const deadline = modem.clock.now() + IDLE_WITHIN_MS;
+  for (;;) {
+    const root = await modem.prepare([...TESTS[kind], ...switches]);
+    const running = switches.some((path) => text(root, path) === 'Requested');
+    if (!running || modem.clock.now() >= deadline) return root;
+    await modem.clock.sleep(READ_GAP_MS);
+  }
+}
+
 async function runTest(
   modem: ManagedModem,
   kind: keyof typeof TESTS,
-  required: LeafValues,
+  required: (test: Branch) => LeafValues,
   optional: (test: Branch) => LeafValues = () => ({}),
 ): Promise<Branch> {
-  const root = await modem.prepare(TESTS[kind]);
+  const root = await whenIdle(modem, kind);
   const test = TESTS[kind].map((path) => child(root, path)).find(Boolean);
   if (!test) throw new ModemError('unsupported', `this modem has no ${kind} test`);
   // The ACS would not send a second `Requested`, and the other test's result is not ours.
@@ -72,7 +85,7 @@ async function runTest(
     throw new ModemError('busy', `the modem is already running a ${kind} test`, 10);
   }
   await modem.write([
-    ...assignAll(test, required),
+    ...assignAll(test, required(test)),
     ...assignAny(test, optional(test)),
     ...assignAll(test, { [STATE]: 'Requested' }),
   ]);
@@ -88,11 +101,22 @@ function transferResult(test: Branch, bytes: number | null): TransferResult {
   return { outcome, mbps: (bytes * 8) / (ended - begun) / 1000 };
 }
 
-export async function testDownload(modem: ManagedModem, url: string): Promise<TransferResult> {
-  const test = await runTest(modem, 'download', { DownloadURL: url }, (object): LeafValues => {
-    const most = positive(object, 'DownloadDiagnosticMaxConnections');
-    return most ? { NumberOfConnections: Math.min(most, STREAMS) } : {};
-  });
+/** A file's address, which can depend on how many connections will each fetch it whole. */
+export type TestFile = string | ((connections: number) => string);
+
+function connectionsOf(test: Branch): number {
+  const most = positive(test, 'DownloadDiagnosticMaxConnections');
+  if (most && isWritable(child(test, 'NumberOfConnections'))) return Math.min(most, STREAMS);
+  return positive(test, 'NumberOfConnections') ?? 1;
+}
+
+export async function testDownload(modem: ManagedModem, file: TestFile): Promise<TransferResult> {
+  const test = await runTest(
+    modem,
+    'download',
+    (object) => ({ DownloadURL: typeof file === 'string' ? file : file(connectionsOf(object)) }),
+    (object) => ({ NumberOfConnections: connectionsOf(object) }),
+  );
   return transferResult(test, positive(test, 'TestBytesReceived'));
 }
 
@@ -102,16 +126,21 @@ export async function testUpload(
   bytes: number,
 ): Promise<TransferResult> {
   // Older modems do not count what they sent, which is then the file, once.
-  const required = { UploadURL: url, TestFileLength: bytes };
+  const required = () => ({ UploadURL: url, TestFileLength: bytes });
   const test = await runTest(modem, 'upload', required, () => ({ NumberOfConnections: 1 }));
   return transferResult(test, positive(test, 'TestBytesSent', 'TestFileLength'));
 }
 
 export async function ping(modem: ManagedModem, host: string, count: number): Promise<PingResult> {
-  const test = await runTest(modem, 'ping', { Host: host }, () => ({
-    NumberOfRepetitions: count,
-    Timeout: SECOND,
-  }));
+  const test = await runTest(
+    modem,
+    'ping',
+    () => ({ Host: host }),
+    () => ({
+      NumberOfRepetitions: count,
+      Timeout: SECOND,
+    }),
+  );
   const outcome = outcomeOf(text(test, STATE));
   // After an error the figures may be an earlier test's.
   if (outcome !== 'ok') return { outcome, avgMs: null };
