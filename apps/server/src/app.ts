@@ -18,7 +18,11 @@ declare module 'fastify' {
   }
 }
 
+/** A certificate and its key, in PEM. */
+export type Tls = Record<'cert' | 'key', Buffer>;
+
 export interface AppOptions {
+  tls?: Tls;
   /** Browser origins allowed besides those in the settings. */
   origins?: RegExp[];
   web?: WebApp;
@@ -36,10 +40,11 @@ function validate(schema: z.ZodType, data: unknown): { value: unknown } | { erro
 /** The whole API, not yet listening. */
 export async function buildApp(
   services: Services,
-  { origins = [], web, extend }: AppOptions = {},
+  { origins = [], web, tls, extend }: AppOptions = {},
 ): Promise<FastifyInstance> {
   const { settings, realtime } = services;
   const app: FastifyInstance = Fastify({
+    ...(tls && { https: tls }),
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     requestTimeout: 2 * MINUTE,
     routerOptions: { maxParamLength: 256 },

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { HOUR, lineRoutes, MINUTE, pushRoutes, supportRoutes } from '@modem/core';
 import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { sendDueSms } from '../src/features/support/sms';
 import { accounts, lines } from '../src/platform/customers/schema';
 import { startTestServer } from './support/server';
@@ -64,6 +64,18 @@ describe('with a webhook', () => {
       (await customer.call(pushRoutes.pending, phone)).map(({ data }) => data.state);
     expect(await alerts(home)).toEqual(['active', 'resolved']);
     expect([await alerts(family), await alerts(office), calls]).toEqual([[], [], []]);
+  });
+
+  test("an area's alerts cross to other instances as one message", async () => {
+    const phones = await Promise.all(['home', 'home', 'home'].map(server.signIn));
+    for (const customer of phones) await customer.call(pushRoutes.register, phone);
+    const sockets = await Promise.all(phones.map((customer) => customer.connect()));
+    const sent = vi.spyOn(server.services.realtime, 'sendPushes');
+    await declare('Milano');
+    await expect.poll(() => sockets.map(({ pushes }) => pushes.length)).toEqual([1, 1, 1]);
+    expect(sent).toHaveBeenCalledOnce();
+    for (const socket of sockets) socket.close();
+    await resolve('Milano');
   });
 
   test('the SMS goes to the contact number once, and only when the outage ends', async () => {

@@ -1,24 +1,20 @@
 // The built command as an operator runs it: on PGlite, or on PostgreSQL if the tests have one.
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
 import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { get } from 'node:https';
 import { resolve } from 'node:path';
 import { accountRoutes, deviceRoutes, lineRoutes, operatorRoutes } from '@modem/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { requestApi } from '../src/platform/http/client';
-import { createPostgresDatabase, POSTGRES_URL } from './support/database';
+import { POSTGRES_URL } from './support/database';
+import { dropInstallations, newInstallation } from './support/installations';
 import { createSandbox, KEYS, signInAt } from './support/modemctl';
 import { lineRow, toCsv } from './support/records';
 
 const PASSWORD = 'correct horse battery';
 const LAN_PASSWORD = 'label-7731';
-const databases = [];
 let box, server;
-
-/** The settings of an installation that has no data yet. */
-async function newInstallation(name) {
-  if (!POSTGRES_URL) return { DATA_DIR: name };
-  databases.push(await createPostgresDatabase());
-  return { ...KEYS, DATABASE_URL: databases.at(-1).url };
-}
 
 async function succeed(args, env) {
   const { code, stdout, stderr } = await box.run(args, env);
@@ -46,7 +42,7 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await box.remove();
-  for (const { drop } of databases) await drop();
+  await dropInstallations();
 });
 
 describe('a running server', () => {
@@ -167,11 +163,45 @@ describe('stopping', () => {
   });
 });
 
+describe('a home installation', () => {
+  test('beyond loopback, it refuses to take passwords in clear', async () => {
+    expect(await fail(['serve', '--port', '0', '--host', '0.0.0.0'])).toContain('--insecure');
+    expect(await fail(['serve', '--tls-cert', 'ada.csv', '--tls-key', 'ada.csv'])).toContain(
+      'not a PEM certificate',
+    );
+  });
+
+  test('serves TLS, takes commands meanwhile, and syncs what it commits', async () => {
+    const files = ['-keyout', box.path('key.pem'), '-out', box.path('cert.pem')];
+    const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=home.test'.split(' ');
+    execFileSync('openssl', [...request, ...files], { stdio: 'pipe' });
+    writeFileSync(
+      box.path('spy.cjs'),
+      `const fs = require('node:fs');
+      const { fsyncSync } = fs;
+      fs.fsyncSync = (file) => (fs.appendFileSync('synced', '.'), fsyncSync(file));`,
+    );
+    writeFileSync(box.path('synced'), '');
+    server = await box.serve(['--tls-cert', 'cert.pem', '--tls-key', 'key.pem'], {
+      NODE_OPTIONS: '--require ./spy.cjs',
+    });
+
+    const trust = { ca: readFileSync(box.path('cert.pem')), servername: 'home.test' };
+    const [response] = await once(get(`${server.url}/healthz`, trust), 'response');
+    expect(response.resume().statusCode).toBe(200);
+    const before = statSync(box.path('synced')).size;
+    await succeed(['account', 'add', 'over-tls']);
+    expect(statSync(box.path('synced')).size > before).toBe(!POSTGRES_URL);
+    expect((await server.stop()).code).toBe(0);
+  });
+});
+
 describe('start-up stops at', () => {
   test.each([
     ["another database's key", { SECRET_KEY: 'x'.repeat(40) }, 'SECRET_KEY is not the key'],
     ['a short key', { SECRET_KEY: 'hunter2' }, 'SECRET_KEY: must have at least 32 characters'],
     ['a bad address', { ACS_URL: 'acs:7557' }, 'ACS_URL'],
+    ['recovery with no gateway', { SMS_RECOVERY: 'true' }, 'needs SMS_WEBHOOK_URL'],
     ['a bad proxy', { TRUSTED_PROXIES: 'everyone' }, 'TRUSTED_PROXIES'],
     ["a feature's bad setting", { COLLECTORS: 'many' }, 'COLLECTORS'],
     [

@@ -8,15 +8,17 @@ import { isCustomers, routeRows } from './support/contract';
 import { WIFI_PASSWORD } from './support/customer-data';
 import { POSTGRES_URL } from './support/database';
 import { writeDatabaseFixture } from './support/database-fixture';
+import { dropInstallations, newInstallation } from './support/installations';
 import { createSandbox, signInAt } from './support/modemctl';
 
 const KEPT = fileURLToPath(new URL('fixtures/databases', import.meta.url));
 const box = createSandbox();
-afterAll(() => box.remove());
+afterAll(() => box.remove().then(dropInstallations));
 
-async function expectToOpen(backup, data) {
-  expect(await box.run(['restore', backup, '--data', data])).toMatchObject({ code: 0, stderr: '' });
-  const server = await box.serve(['--data', data]);
+async function expectToOpen(backup, name) {
+  const env = await newInstallation(name);
+  expect(await box.run(['restore', backup], env)).toMatchObject({ code: 0, stderr: '' });
+  const server = await box.serve([], env);
   const phone = await signInAt(server.url, 'home', 'demo');
 
   expect((await phone.call(accountRoutes.lanAccess)).credential.password).toMatch(/^label\d{4}$/);
@@ -43,8 +45,8 @@ async function expectToOpen(backup, data) {
   expect((await server.stop()).stdout).not.toContain('"level":50');
 }
 
-describe.skipIf(POSTGRES_URL)('a database opens and serves, written by', () => {
-  test('this version', async () => {
+describe('a database opens and serves, written by', () => {
+  test.skipIf(POSTGRES_URL)('this version', async () => {
     await writeDatabaseFixture(box.path('fresh'));
     await expectToOpen('fresh', 'fresh-data');
   });

@@ -51,6 +51,9 @@ program
 
 dataCommand(program, 'serve', 'run the API and the web app')
   .addOption(new Option('--host <address>', 'where to listen').env('HOST').default('127.0.0.1'))
+  .addOption(new Option('--tls-cert <file>', 'serve HTTPS with this PEM chain').env('TLS_CERT'))
+  .addOption(new Option('--tls-key <file>', "the certificate's private key").env('TLS_KEY'))
+  .option('--insecure', 'allow plain HTTP beyond loopback, with passwords in clear')
   .addOption(portOption())
   .addOption(webOption())
   .action(async (flags) => (await import('./serve')).serve(flags));

@@ -1,20 +1,22 @@
 import { resolve } from 'node:path';
 import { startServer } from '../server';
+import { chooseTls, type ListeningFlags } from './listening';
 import { closeOnSignal } from './signals';
 
-interface ServeFlags {
+interface ServeFlags extends ListeningFlags {
   data: string;
-  host: string;
   port: number;
   web: string;
 }
 
-export async function serve({ data, host, port, web }: ServeFlags): Promise<void> {
+export async function serve(flags: ServeFlags): Promise<void> {
+  const { data, host, port, web } = flags;
   const server = await startServer({
     env: process.env,
     dataFolder: data,
     host,
     port,
+    tls: await chooseTls(flags),
     webFolder: web,
   });
   const { log, database, acs } = server.services;

@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { hostname, uptime } from 'node:os';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { SECOND } from '@modem/core';
+import pLimit from 'p-limit';
 import { lock } from 'proper-lockfile';
 import { randomToken } from './secrets';
 
@@ -38,6 +39,19 @@ async function readJson<Value>(path: string): Promise<Value | null> {
     // The parser's own message would quote the file, and so a key.
     throw new Error(`${path} is damaged: it is not JSON`);
   }
+}
+
+async function flush(path: string): Promise<void> {
+  const file = await open(path, 'r');
+  await file.sync().finally(() => file.close());
+}
+
+/** Gives a finished folder its name, in such a way that a power cut leaves all of it or none. */
+export async function publishFolder(partial: string, path: string): Promise<void> {
+  const names = ['.', ...(await readdir(partial, { recursive: true }))];
+  await pLimit(16).map(names, (name) => flush(join(partial, name)));
+  await rename(partial, path);
+  await flush(dirname(path));
 }
 
 async function writeJson(path: string, value: object): Promise<void> {

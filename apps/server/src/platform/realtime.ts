@@ -15,6 +15,8 @@ import type { Database } from './database/database';
 import type { Guard } from './guard';
 import { shareSockets } from './socket-adapter';
 
+export type SessionPush = [sessionId: string, message: PushMessage];
+
 export interface Realtime {
   io: Server;
   /** Starts to take sockets, and on PostgreSQL to share their messages with other instances. */
@@ -25,7 +27,8 @@ export interface Realtime {
   isWatched(topic: Topic, lineId: string): boolean;
   /** Calls `listener` each time that a phone on this instance starts to watch the topic. */
   onWatch(topic: Topic, listener: (lineId: string) => void): void;
-  sendPush(sessionId: string, message: PushMessage): void;
+  /** However many there are, they cross to the other instances as one message. */
+  sendPushes(pushes: SessionPush[]): void;
   /** Closes these sockets on every instance. Phones reconnect, and are checked again. */
   evict(who: { sessionId: string } | { accountId: string }): void;
   close(): Promise<void>;
@@ -36,6 +39,7 @@ const MAX_MESSAGE_BYTES = 4096;
 const MAX_EVENTS_PER_CHECK = 300;
 const CHECK_INTERVAL_MS = 30 * SECOND;
 const EVICT_EVENT = 'evict';
+const PUSHES_EVENT = 'pushes';
 
 const topicRoom = ({ topic, lineId }: TopicWatch): string => `topic:${topic}\n${lineId}`;
 // Unlike `disconnect()`, this makes the client connect again by itself.
@@ -107,6 +111,14 @@ export function createRealtime(guard: Guard, { kind, pool }: Database, log: Logg
     for (const id of localRooms().get(room) ?? []) drop(io.sockets.sockets.get(id)!);
   }
   io.on(EVICT_EVENT, evictHere);
+  function pushHere(pushes: SessionPush[]): void {
+    for (const [sessionId, message] of pushes) {
+      for (const id of localRooms().get(`session:${sessionId}`) ?? []) {
+        io.sockets.sockets.get(id)?.emit(PUSH_EVENT, message);
+      }
+    }
+  }
+  io.on(PUSHES_EVENT, pushHere);
 
   return {
     io,
@@ -120,7 +132,10 @@ export function createRealtime(guard: Guard, { kind, pool }: Database, log: Logg
     },
     isWatched: ({ name }, lineId) => localRooms().has(topicRoom({ topic: name, lineId })),
     onWatch: ({ name }, listener) => void watchListeners.push({ name, listener }),
-    sendPush: (sessionId, message) => void io.to(`session:${sessionId}`).emit(PUSH_EVENT, message),
+    sendPushes(pushes) {
+      if (stopSharing && pushes.length) io.serverSideEmit(PUSHES_EVENT, pushes);
+      pushHere(pushes);
+    },
     evict(who) {
       const room = 'sessionId' in who ? `session:${who.sessionId}` : `account:${who.accountId}`;
       evictHere(room);

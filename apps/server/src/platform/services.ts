@@ -4,6 +4,7 @@ import type { Logger } from 'pino';
 import type { Database, Db } from './database/database';
 import { createGuard, type Guard } from './guard';
 import { createJobs, type Jobs } from './jobs';
+import { createMetrics, type Metrics } from './metrics';
 import { createPush, type Push } from './push/push';
 import { createRealtime, type Realtime } from './realtime';
 import { createSecrets, type Secrets } from './secrets';
@@ -28,6 +29,7 @@ export interface Services {
   realtime: Realtime;
   push: Push;
   webhooks: Webhooks;
+  metrics: Metrics;
   /** Null where the operator has no ACS. */
   acs: AcsClient | null;
   onModemReplaced: ModemReplacedHook[];
@@ -52,6 +54,7 @@ export function createServices(foundations: Foundations): Services {
     realtime,
     jobs: createJobs(database, clock, log),
     push: createPush(db, realtime, clock),
+    metrics: createMetrics(),
     webhooks: createWebhooks(settings, log),
     onModemReplaced: [],
     onOperationEnded: [],

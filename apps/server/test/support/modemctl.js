@@ -46,7 +46,7 @@ export function createSandbox(sharedEnv = {}) {
         });
         ended.then(({ stderr }) => reject(new Error(stderr)));
       });
-      return { url, output, stop };
+      return { url, output, stop, pid: child.pid };
     },
     async remove() {
       await Promise.all([...children].map((stop) => stop('SIGKILL')));

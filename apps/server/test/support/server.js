@@ -47,10 +47,10 @@ async function signIn({ url, services }, username) {
  * The real server with the demo's seed, on a clock that stands still. Sweeps run only in
  * `advance(ms)`. Start one a file, in `beforeAll`, and `close()` it in `afterAll`.
  */
-export async function startTestServer({ startMs = START_MS, env, ...options } = {}) {
+export async function startTestServer({ startMs = START_MS, env, database, ...options } = {}) {
   const clock = createStillClock(startMs);
   const demo = await startDemo({
-    database: await openTestDatabase(),
+    database: database ?? (await openTestDatabase()),
     clock,
     withHistory: false,
     env: { RATE_LIMIT_FACTOR: '1000', ...env },

@@ -3,8 +3,9 @@ import type { AreaOutage } from '@modem/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { lines } from '../../platform/customers/schema';
-import { refreshLineFacts, toAreaOutage } from './facts';
-import { outages, type OutageRecord } from './schema';
+import { isAnyOf } from '../../platform/database/bulk';
+import { toAreaOutage } from './facts';
+import { lineStates, outages, type OutageRecord } from './schema';
 
 type Operator = Pick<Services, 'db' | 'clock'>;
 
@@ -14,15 +15,22 @@ export interface OutageChange {
   lineIds: string[];
 }
 
+/** One short statement, however large the area. A line with no state reads the outage itself. */
 async function tellArea(tx: Db, record: OutageRecord): Promise<OutageChange> {
-  const affected = await tx
-    .select({ id: lines.id })
-    .from(lines)
-    .where(eq(lines.area, record.area))
-    .orderBy(lines.id);
+  const affected = await tx.select({ id: lines.id }).from(lines).where(eq(lines.area, record.area));
   const lineIds = affected.map(({ id }) => id);
-  await refreshLineFacts(tx, lineIds);
-  return { outage: toAreaOutage(record), lineIds };
+  const outage = toAreaOutage(record);
+  const fact = JSON.stringify({ outage: record.resolvedAt ? null : outage });
+  const inOrder = tx
+    .select({ id: lineStates.lineId })
+    .from(lineStates)
+    .where(isAnyOf(lineStates.lineId, lineIds))
+    .orderBy(lineStates.lineId)
+    .for('update');
+  await tx.execute(sql`
+    update ${lineStates} set version = version + 1, facts = (facts::jsonb || ${fact}::jsonb)::json
+    where line_id = any(array${inOrder})`);
+  return { outage, lineIds };
 }
 
 /** An area has one outage at a time: declaring it again only changes the expected fix. */

@@ -1,6 +1,8 @@
 import { DAY, PUSH_PAGE_SIZE, pushRoutes, wordPush } from '@modem/core';
-import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 import type { Feature } from '../../platform';
+import { batched } from '../../platform/batch';
+import { arrayOf } from '../../platform/database/bulk';
 import { pushMessages, pushRegistrations } from '../../platform/push/schema';
 
 const KEEP_MS = 30 * DAY;
@@ -36,15 +38,20 @@ export const pushFeature: Feature = (api, { db, clock, jobs }) => {
     }));
   });
 
-  api.handle(pushRoutes.acknowledge, ({ caller, body }) =>
-    db
-      .delete(pushMessages)
-      .where(
-        and(
-          eq(pushMessages.sessionId, caller.sessionId),
-          inArray(sql`${pushMessages.id}::text`, body.ids),
-        ),
-      ),
+  // A whole area's phones acknowledge an outage within seconds.
+  const acknowledge = batched(async (calls: { sessionId: string; ids: string[] }[]) => {
+    const pairs = calls.flatMap(({ sessionId, ids }) =>
+      // Ours are numbers, and some other text would fail everybody's statement.
+      ids.filter((id) => /^\d{1,18}$/.test(id)).map((id) => ({ sessionId, id })),
+    );
+    await db.delete(pushMessages).where(sql`
+      (${pushMessages.id}, ${pushMessages.sessionId}) in (select * from unnest(
+        ${arrayOf(pairs, 'bigint', ({ id }) => id)},
+        ${arrayOf(pairs, 'uuid', ({ sessionId }) => sessionId)}))`);
+    return [];
+  });
+  api.handle(pushRoutes.acknowledge, ({ caller: { sessionId }, body: { ids } }) =>
+    acknowledge({ sessionId, ids }),
   );
 
   jobs.every('expire-pushes', DAY, () =>

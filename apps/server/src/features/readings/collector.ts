@@ -6,6 +6,7 @@ import { noteReports } from '../timeline/reports';
 import { recordReadings } from './record';
 import { collectorTurns } from './schema';
 import { tagNewModems } from './tags';
+import { collectAroundFailures } from './unreadable';
 
 /** A little under the modems' 5 minutes, so that no report is overwritten unread. */
 const COLLECT_EVERY_MS = 270 * SECOND;
@@ -58,7 +59,7 @@ export async function collectDueLines(services: Services): Promise<number> {
     const turns = await claimTurns(db, startedAt, clock.now());
     if (!turns.length) break;
     try {
-      await collectBatch(services, turns);
+      await collectAroundFailures(services, turns, collectBatch);
     } catch (error) {
       // Due again at once, but behind the others, so that one bad batch cannot starve them.
       const lineIds = turns.map(({ lineId }) => lineId);

@@ -8,6 +8,7 @@ import {
   type LineService,
 } from '@modem/core';
 import type { Feature } from '../../platform';
+import { batched } from '../../platform/batch';
 import type { LineRecord } from '../../platform/customers/schema';
 import { residentialOnly } from '../../platform/guard';
 import { checkedId } from '../content';
@@ -17,7 +18,7 @@ import {
   chooseOutageSms,
   endOutage,
   listOutages,
-  readOutageStatus,
+  readOutageStatuses,
 } from './outages';
 import { sendDueSms } from './sms';
 import { listTickets, listTicketsForTechnicians, moveTicket, openTicket } from './tickets';
@@ -47,7 +48,9 @@ export const supportFeature: Feature = (api, services) => {
     moveTicket(services, params.ticketId, body),
   );
 
-  api.handle(supportRoutes.outage, ({ line }) => readOutageStatus(services, line));
+  // A whole area's phones ask within seconds of an alert.
+  const readOutage = batched((lineIds: string[]) => readOutageStatuses(services, lineIds));
+  api.handle(supportRoutes.outage, ({ line }) => readOutage(line.id));
   api.handle(supportRoutes.chooseOutageSms, ({ line, body }) =>
     chooseOutageSms(services, line, body),
   );

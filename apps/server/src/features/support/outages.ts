@@ -5,34 +5,50 @@ import {
   type OutageStatus,
   type SmsChoice,
 } from '@modem/core';
-import { and, count, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, count, eq, isNotNull, isNull, or, type Column } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { accounts, lines, type LineRecord } from '../../platform/customers/schema';
+import { isAnyOf } from '../../platform/database/bulk';
 import { declareOutage, resolveOutage } from '../line-state';
 import { ACTIVE_OUTAGE, toAreaOutage } from '../line-state/facts';
 import { outages } from '../line-state/schema';
 import { smsRequests } from './schema';
 
-const requestOf = (accountId: string, outageId: string | typeof outages.id) =>
+const requestOf = (accountId: string | Column, outageId: string | Column) =>
   and(eq(smsRequests.accountId, accountId), eq(smsRequests.outageId, outageId));
 
-export async function readOutageStatus(
+/** In the order of `lineIds`. */
+export async function readOutageStatuses(
   { db, webhooks }: Services,
-  line: LineRecord,
-): Promise<OutageStatus> {
-  const [row] = await db
-    .select({ own: accounts.contactNumber, outage: outages, asked: smsRequests.contactNumber })
+  lineIds: string[],
+): Promise<OutageStatus[]> {
+  const rows = await db
+    .select({
+      id: lines.id,
+      own: accounts.contactNumber,
+      outage: outages,
+      asked: smsRequests.contactNumber,
+    })
     .from(lines)
     .innerJoin(accounts, eq(accounts.id, lines.accountId))
     .leftJoin(outages, ACTIVE_OUTAGE)
-    .leftJoin(smsRequests, requestOf(line.accountId, outages.id))
-    .where(eq(lines.id, line.id));
-  return {
-    outage: row?.outage ? { ...toAreaOutage(row.outage), smsRequested: row.asked !== null } : null,
-    contactNumber: row?.asked ?? row?.own ?? null,
-    smsOffered: webhooks.sms !== null,
-  };
+    .leftJoin(smsRequests, requestOf(lines.accountId, outages.id))
+    .where(isAnyOf(lines.id, lineIds));
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return lineIds.map((id) => {
+    const { outage, own = null, asked = null } = byId.get(id) ?? {};
+    return {
+      outage: outage ? { ...toAreaOutage(outage), smsRequested: asked !== null } : null,
+      contactNumber: asked ?? own,
+      smsOffered: webhooks.sms !== null,
+    };
+  });
 }
+
+export const readOutageStatus = async (
+  services: Services,
+  line: LineRecord,
+): Promise<OutageStatus> => (await readOutageStatuses(services, [line.id]))[0]!;
 
 /** An account gets one message for an outage, however many of its lines are in the area. */
 export async function chooseOutageSms(

@@ -20,10 +20,15 @@ export async function upsertRows<Table extends PgTable & { id: PgColumn }>(
   }));
   const list = (item: (column: (typeof columns)[number]) => SQL): SQL =>
     sql.join(columns.map(item), sql`, `);
+  const names = list(({ name }) => sql`${name}`);
+  // `on conflict` would lock each row as if its keys changed, and so hold up all that refers to it.
   await db.execute(sql`
-    insert into ${table} (${list(({ name }) => sql`${name}`)})
-    select * from unnest(${list(({ values }) => values)})
-    on conflict (id) do update set ${list(({ name }) => sql`${name} = excluded.${name}`)}`);
+    with given (${names}) as (select * from unnest(${list(({ values }) => values)})),
+    updated as (
+      update ${table} set ${list(({ name }) => sql`${name} = given.${name}`)}
+      from given where given.id = ${table.id} returning given.id
+    )
+    insert into ${table} (${names}) select * from given where id not in (select id from updated)`);
 }
 
 /** One column of many rows as a single parameter, for `unnest`. */

@@ -1,14 +1,14 @@
 import { operatorRoutes, SECOND } from '@modem/core';
 import { sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { collectDefaultMetrics, Gauge, Histogram } from 'prom-client';
 import type { Services } from '../services';
 import type { Api } from './api';
 
 /** Health, metrics and the request log. Only routes' patterns appear, never addresses or bodies. */
 export function monitor(app: FastifyInstance, api: Api, services: Services): void {
   const { db, database, realtime, jobs, log } = services;
-  const registry = new Registry();
+  const { registry } = services.metrics;
   const registers = [registry];
   const requests = new Histogram({
     name: 'modem_http_request_seconds',

@@ -11,5 +11,5 @@ export interface Delivery {
 
 /** Tries once and must not throw. A message stays stored until its phone acknowledges it. */
 export function deliverPushes(realtime: Realtime, deliveries: Delivery[]): void {
-  for (const { sessionId, message } of deliveries) realtime.sendPush(sessionId, message);
+  realtime.sendPushes(deliveries.map(({ sessionId, message }) => [sessionId, message]));
 }
