@@ -66,6 +66,16 @@ dataCommand(program, 'import', 'load lines with their accounts, or shops, from a
   .option('--allow-removals', 'remove the shops that the file lacks')
   .action(async (what, file, flags) => (await import('./import')).importFile(what, file, flags));
 
+program
+  .command('example')
+  .description('print a CSV file to start from')
+  .addArgument(new Argument('<what>').choices(['lines', 'one-home', 'shops']))
+  .action(async (what) => (await import('./first-steps')).printExample(what));
+
+dataCommand(program, 'token', "print the token for the operator's API").action(async (flags) =>
+  (await import('./first-steps')).printToken(flags),
+);
+
 const account = program.command('account').description("manage customers' accounts");
 
 dataCommand(account, 'add', 'add an account, with the password in ACCOUNT_PASSWORD or a random one')

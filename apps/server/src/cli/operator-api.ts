@@ -14,6 +14,9 @@ export type OperatorRequest = (
   input?: Parameters<typeof requestApi>[3],
 ) => Promise<Response>;
 
+export const operatorToken = async ({ data }: DataFlags): Promise<string | null> =>
+  process.env.OPERATOR_TOKEN ?? (await readKeys(data))?.OPERATOR_TOKEN ?? null;
+
 /**
  * Commands work through the operator's API: that of the server which has the data folder open, or
  * else of one that runs on loopback for the length of the command.
@@ -26,12 +29,7 @@ export async function withOperatorApi<Result>(
     use((route, input) => requestApi(url, token, route, input));
 
   const running = process.env.DATABASE_URL ? null : await liveHolder(data);
-  if (running?.url) {
-    return run(
-      running.url,
-      process.env.OPERATOR_TOKEN ?? (await readKeys(data))?.OPERATOR_TOKEN ?? null,
-    );
-  }
+  if (running?.url) return run(running.url, await operatorToken({ data }));
 
   if (!process.env.DATABASE_URL && !existsSync(databasePath(data))) {
     console.error(`Making a new database in ${resolve(data)}`);
