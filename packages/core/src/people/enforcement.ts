@@ -106,8 +106,8 @@ export function reviewAddresses(
 export interface AccessStep {
   /** What to ask of the modem now. */
   change: { blocked: boolean; macs: [string, ...string[]] } | null;
-  /** When a failed change is to be tried again. */
-  retryAt: number;
+  /** When there is more to ask: the opposite change, or a failed one again. */
+  moreAt: number;
 }
 
 /** Releases go first, since they make room in the modem's list. */
@@ -120,23 +120,27 @@ export function nextAccessStep(
     ([mac, { blocked }]) => !holds.has(mac) || !blocked,
   );
   const dueAt = ({ failure }: AddressState): number => failure?.retryAt ?? now;
-  const soonest = Math.min(...open.map(([, state]) => dueAt(state)));
   const due = open.filter(([, state]) => dueAt(state) <= now).map(([mac]) => mac);
   const blocked = due.every((mac) => holds.has(mac));
-  const [first, ...others] = due.filter((mac) => holds.has(mac) === blocked);
-  return { change: first ? { blocked, macs: [first, ...others] } : null, retryAt: soonest };
+  const macs = due.filter((mac) => holds.has(mac) === blocked);
+  const [first, ...others] = macs;
+  const moreAt = Math.min(
+    ...open.flatMap(([mac, state]) => (macs.includes(mac) ? [] : dueAt(state))),
+  );
+  return { change: first ? { blocked, macs: [first, ...others] } : null, moreAt };
 }
 
 /** Takes in what an ended block or unblock found and did, whoever asked for it. */
 export function noteBlockOutcome(
   enforcement: Enforcement,
-  { request, result, state, problem, origin, route, sentAt, startedAt }: Operation,
+  { request, result, state, stage, problem, origin, route, sentAt, startedAt }: Operation,
   now: number,
 ): Enforcement {
   if (request.kind !== 'block') return enforcement;
   const { blocked } = request;
   const addresses = { ...enforcement.addresses };
   const reads = new Map(result.addresses?.map((read) => [read.mac, read]));
+  const stillQueued = stage === 'queued' && state === 'unknown';
   const forGood = origin === 'customer' && !request.pauseMinutes && state === 'done';
 
   for (const mac of blockAddresses(request)) {
@@ -147,16 +151,16 @@ export function noteBlockOutcome(
     if (read) Object.assign(next, { blocked: met ? blocked : read.after, seenAt: now });
     // What was sent and not read back may have been done, and a late report may have been undone.
     const late = known.seenAt > Date.parse(startedAt) && known.blocked !== next.blocked;
-    if (late || (!met && sentAt && state === 'unknown')) next.blocked = null;
-    if (blocked && (forGood || (!!sentAt && read?.before === false && next.blocked !== false))) {
-      next.ours = true;
-    }
+    if (late || stillQueued || (!met && sentAt && state === 'unknown')) next.blocked = null;
+    const made = !!sentAt && read?.before === false && next.blocked !== false;
+    if (blocked && (forGood || made || stillQueued)) next.ours = true;
     // The LAN may not reach an entry that was made through the ACS.
     if (!blocked && met && !late && route === 'remote') next.ours = false;
 
     if (met) delete next.failure;
     else if (origin === 'timer' && problem && problem !== 'superseded') {
-      const earlier = known.failure?.blocked === blocked ? known.failure : { since: now };
+      const earlier =
+        known.failure?.blocked === blocked ? known.failure : { since: Date.parse(startedAt) };
       const soon = isPassingProblem(problem) && now - earlier.since < DAY;
       const retryAt = now + (soon ? RETRY_SOON_MS : RETRY_LATER_MS);
       next.failure = { ...earlier, blocked, problem, triedAt: now, retryAt };

@@ -35,6 +35,8 @@ export const householdSchema = z.object({
   wifiOnly: z.boolean(),
   /** How many addresses the modem took before its list was full, if it ever was. */
   capacity: z.number().nullable(),
+  /** The modem cannot be woken, so it takes a change only when it next reports. */
+  byReport: z.boolean(),
   /** When the modem last answered the backend. */
   heardAt: instantSchema.nullable(),
 });

@@ -1,6 +1,7 @@
 // GenieACS's northbound interface. It checks little and dies on a malformed call, so every call is
 // made here.
 import { ModemError, SECOND, type Clock, type ModemErrorCode } from '@modem/core';
+import pLimit from 'p-limit';
 import { hasCode } from '../shared/failures';
 import { bodyText, type HttpRequest, type HttpResponse, type HttpTransport } from '../shared/http';
 import { describeMarkup, parseJson } from '../shared/json';
@@ -27,6 +28,8 @@ export function recoded(error: unknown, from: ModemErrorCode, to: ModemErrorCode
 }
 
 const TIMEOUT_MS = 15 * SECOND;
+/** Thousands of bedtimes fall on the same minute. */
+const CALLS_AT_ONCE = 64;
 const MAX_REPLY_BYTES = 64 * 1024 * 1024;
 
 type Call = Omit<HttpRequest, 'url'> & { path: string; accept: number[] };
@@ -40,7 +43,8 @@ export class Nbi {
   constructor({ url, http, clock }: AcsOptions) {
     this.clock = clock;
     this.#base = url.replace(/\/$/, '');
-    this.#http = http;
+    const limit = pLimit(CALLS_AT_ONCE);
+    this.#http = (request) => limit(http, request);
   }
 
   /** Fails unless the status is one of `accept`. */

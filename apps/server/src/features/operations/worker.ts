@@ -86,7 +86,15 @@ async function takeStep(
   const renewal = setInterval(() => jobs.spawn('renew-claim', renew), RENEW_MS).unref();
   try {
     const store = { save: (next: Job) => saveUnder(services, claim, next) };
-    const job = await move(services, claimed.line, claimed.job, store);
+    let { job } = claimed;
+    // A step that follows at once, such as reading back, needs no new claim.
+    do job = await move(services, claimed.line, job, store);
+    while (
+      move === advance &&
+      job.operation.state === 'running' &&
+      job.nextAt <= clock.now() &&
+      !jobs.stopping.aborted
+    );
     await db
       .update(operations)
       .set({ claim: null, dueAt: new Date(job.nextAt) })

@@ -30,7 +30,7 @@ function ruleOf(
 }
 
 export async function absorbBlock(tx: Db, operation: Operation, now: number): Promise<void> {
-  const { lineId, request, origin, startedAt } = operation;
+  const { lineId, request, origin, state, startedAt } = operation;
   if (request.kind !== 'block') return;
   const row = (await findHousehold(tx, lineId)) ?? emptyHousehold(lineId);
   const rule = origin === 'customer' && ruleOf(request, operation);
@@ -41,7 +41,7 @@ export async function absorbBlock(tx: Db, operation: Operation, now: number): Pr
     ...row,
     rules: { ...row.rules, devices },
     enforcement: noteBlockOutcome(row.enforcement, operation, now),
-    dueAt: new Date(now),
+    dueAt: origin === 'timer' && state === 'done' ? row.dueAt : new Date(now),
   });
 }
 

@@ -128,6 +128,7 @@ export function toHousehold(situation: Situation): Household {
     obstacle,
     wifiOnly,
     capacity: enforcement.capacity,
+    byReport: state?.facts.wakeable === false,
     heardAt: state?.facts.lastContactAt ?? null,
   };
 }

@@ -97,12 +97,12 @@ export async function reconcile(work: LineWork, situation: Situation): Promise<b
   const sent = !!step?.change && (await send(work, situation, step.change));
   await tellOfFailures(work, situation);
 
-  // The end of a change makes the line due. Its time zone and its ACS can change unannounced.
-  const waitUntil = sent ? Infinity : step?.change ? time.now + SWEEP_MS : step?.retryAt;
+  // A change that fails makes the line due. Its time zone and its ACS can change unannounced.
+  const waitUntil = step?.change && !sent ? time.now : (step?.moreAt ?? Infinity);
   const watching = Object.keys(enforcement.addresses).length > 0;
-  const dueAt = Math.min(changesAt, waitUntil ?? Infinity, time.now + HOUR);
+  const dueAt = Math.min(changesAt, Math.max(waitUntil, time.now + SWEEP_MS), time.now + HOUR);
   row.dueAt = watching || changesAt < Infinity ? new Date(dueAt) : null;
-  row.seenVersion = watching && !sent ? (state?.version ?? 0) : null;
+  row.seenVersion = watching ? (state?.version ?? 0) : null;
   await saveHousehold(work.tx, row);
   return sent;
 }

@@ -49,10 +49,13 @@ const matches = (condition: unknown, value: unknown): boolean =>
 export function createNbiFace({ clock, devices, stored, saveMs }: AcsState): Face {
   let taskCount = 0;
 
-  const ownerOf = (taskId: string): ManagedDevice | undefined =>
-    [...devices.values()].find(
-      ({ tasks, faults }) => faults.has(taskId) || tasks.some(({ _id }) => _id === taskId),
-    );
+  const deviceIdByTask = new Map<string, string>();
+
+  function ownerOf(taskId: string): ManagedDevice | undefined {
+    const device = devices.get(deviceIdByTask.get(taskId) ?? '');
+    const holds = device?.faults.has(taskId) || device?.tasks.some(({ _id }) => _id === taskId);
+    return holds ? device : undefined;
+  }
 
   function devicesFor(condition: unknown): ManagedDevice[] {
     const found =
@@ -99,6 +102,7 @@ export function createNbiFace({ clock, devices, stored, saveMs }: AcsState): Fac
     );
     if (replaced) device.withdraw(replaced._id);
     device.tasks.push(task);
+    deviceIdByTask.set(_id, device.id);
     return task;
   }
 
