@@ -90,6 +90,7 @@ describe('importing lines', () => {
         hasVoip: false,
         planDownKbps: 100000,
         minDownKbps: 40000,
+        minUpKbps: null,
         planUpKbps: 20000,
         timeZone: 'Europe/Lisbon',
         managed: true,
@@ -199,6 +200,7 @@ describe('importing lines', () => {
   ])('%o names its row and column, and imports nothing', async (fault, message) => {
     const good = lineRow({
       plan_down_kbps: '',
+      min_down_kbps: '',
       acs_id: '',
       modem_serial: '',
       contact_number: '',
