@@ -1,11 +1,13 @@
 import { z } from 'zod';
-import { isLinkLost, type LineLoad } from '../line';
+import { isLinkLost, lossPercent, PING_FIGURES, type LineLoad, type NotedPings } from '../line';
 import type { LineReading } from '../modem';
 import { BYTES_PER_KBIT } from '../numbers';
 import { periodAround } from '../periods';
 import { DAY, HOUR } from '../time';
 
-export const lineMetricSchema = z.enum([
+export const PING_METRICS = [...PING_FIGURES.modem, ...PING_FIGURES.phone];
+
+const READ_METRICS = [
   'syncDown',
   'syncUp',
   'marginDown',
@@ -14,7 +16,9 @@ export const lineMetricSchema = z.enum([
   'sinr',
   'trafficDown',
   'trafficUp',
-]);
+] as const;
+
+export const lineMetricSchema = z.enum([...READ_METRICS, ...PING_METRICS]);
 export type LineMetric = z.infer<typeof lineMetricSchema>;
 
 export type LineSpan = 'sample' | 'hour' | 'day';
@@ -44,7 +48,7 @@ const wholeKbps = (bytesPerS: number | null = null): number | null =>
 export function sampleTotals(line: LineReading, load: LineLoad | null): MetricTotals {
   if (isLinkLost(line)) return {};
   const synced = line.access === 'dsl' || line.access === 'cable';
-  const values: Record<LineMetric, number | null> = {
+  const values: Record<(typeof READ_METRICS)[number], number | null> = {
     syncDown: synced ? line.downKbps : null,
     syncUp: synced ? line.upKbps : null,
     marginDown: line.snrDownDb,
@@ -55,7 +59,7 @@ export function sampleTotals(line: LineReading, load: LineLoad | null): MetricTo
     trafficUp: wholeKbps(load?.upBytesPerS),
   };
   const totals: MetricTotals = {};
-  for (const metric of lineMetricSchema.options) {
+  for (const metric of READ_METRICS) {
     const value = values[metric];
     if (value !== null) totals[metric] = [1, value, value];
   }
@@ -70,6 +74,13 @@ function addTotals(first: MetricTotals, second: MetricTotals): MetricTotals {
   }
   return totals;
 }
+
+export const withPings = (totals: MetricTotals, rounds: NotedPings[]): MetricTotals =>
+  rounds.reduce((sum, round) => {
+    const [delay, loss] = PING_FIGURES[round.by];
+    const [ms, lost] = [Math.round(round.ms), Math.round(lossPercent(round))];
+    return addTotals(sum, { [delay]: [1, ms, ms], [loss]: [1, lost, lost] });
+  }, totals);
 
 /** Adds a sample to the running hour and day, and hands back those that it has ended. */
 export function rollUp(

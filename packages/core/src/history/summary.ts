@@ -1,8 +1,8 @@
-import { SILENT_AFTER_MS } from '../line';
+import { PINGS_EVERY_MS, SILENT_AFTER_MS } from '../line';
 import { sumOf } from '../numbers';
 import { DAY, HOUR, SECOND, toInstant } from '../time';
 import type { Interruption } from './interruptions';
-import { lineMetricSchema, type LineSpan, type LineStats } from './metrics';
+import { lineMetricSchema, PING_METRICS, type LineSpan, type LineStats } from './metrics';
 import type { Availability, LineDrop, LineHistory, LinePoint, LineRange } from './schemas';
 import type { LineTrack } from './track';
 
@@ -79,11 +79,14 @@ function dropsOf(track: LineTrack, interruptions: Interruption[], nowMs: number)
     .reverse();
 }
 
-function seriesOf(rows: LineStats[], gapMs: number): LineHistory['series'] {
+function seriesOf(rows: LineStats[], rowGapMs: number): LineHistory['series'] {
   const series: LineHistory['series'] = {};
   for (const metric of lineMetricSchema.options) {
     const points: LinePoint[] = [];
-    for (const { start: at, totals } of rows) {
+    // Pings come less often than readings, so a reading without them is no gap.
+    const isPinged = PING_METRICS.some((one) => one === metric);
+    const gapMs = isPinged ? Math.max(rowGapMs, 1.5 * PINGS_EVERY_MS.modem) : rowGapMs;
+    for (const { start: at, totals } of rows.filter((row) => !isPinged || row.totals[metric])) {
       const previous = points.at(-1);
       if (previous && at - previous.at > gapMs) {
         points.push({ at: (previous.at + at) / 2, mean: null, lowest: null });

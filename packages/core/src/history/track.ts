@@ -1,6 +1,12 @@
 // The little that history remembers of a line from one reading to the next.
 import { counterStep, type CounterSample } from '../devices';
-import { MIN_LOAD_SPELL_MS, STALE_AFTER_MS, type DropCause, type LineLoad } from '../line';
+import {
+  MIN_LOAD_SPELL_MS,
+  STALE_AFTER_MS,
+  type DropCause,
+  type LineLoad,
+  type NotedPings,
+} from '../line';
 import { partObservedMs, type Reading } from '../modem';
 import { BYTES_PER_KBIT } from '../numbers';
 import { DAY, MINUTE, SECOND, toInstant } from '../time';
@@ -11,7 +17,7 @@ import {
   type Observation,
   type Silence,
 } from './interruptions';
-import { rollUp, sampleTotals, type LineStats } from './metrics';
+import { rollUp, sampleTotals, withPings, type LineStats } from './metrics';
 
 interface Counters {
   at: number;
@@ -152,7 +158,11 @@ export function followConnection(track: LineTrack, after: Observation): Omit<Tra
 export function advanceTrack(
   previous: LineTrack,
   reading: Reading,
-  { timeZone, lineKbps }: { timeZone: string; lineKbps: number | null },
+  {
+    timeZone,
+    lineKbps,
+    pings = [],
+  }: { timeZone: string; lineKbps: number | null; pings?: NotedPings[] },
 ): TrackStep {
   const track = followTraffic(previous, reading, lineKbps);
   const after = observeLine(reading);
@@ -167,7 +177,12 @@ export function advanceTrack(
   }
 
   const loadIsNew = track.load && Date.parse(track.load.at) > (track.sampledAt ?? -Infinity);
-  const totals = sampleTotals(reading.line, loadIsNew ? track.load : null);
+  const isSinceLastSample = ({ at }: NotedPings): boolean =>
+    Date.parse(at) >= (track.sampledAt ?? -Infinity) && Date.parse(at) < after.at;
+  const totals = withPings(
+    sampleTotals(reading.line, loadIsNew ? track.load : null),
+    pings.filter(isSinceLastSample),
+  );
   const sample: LineStats = { span: 'sample', start: after.at, totals };
   const { running, ended } = rollUp(track.running, sample, timeZone);
   return {

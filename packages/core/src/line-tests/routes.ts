@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { route, topic } from '../api';
+import { pingRoundSchema } from '../line';
 import { lineReadingSchema } from '../modem';
 import { MEBIBYTE } from '../numbers';
 import { instantSchema } from '../time';
@@ -29,6 +30,9 @@ const liveSignalSchema = z.object({
   line: lineReadingSchema.nullable(),
 });
 export type LiveSignal = z.infer<typeof liveSignalSchema>;
+
+/** The backend acknowledges this socket event at once, so that a phone can time the round trip. */
+export const ECHO_EVENT = 'echo';
 
 export const signalTopic = topic('signal', liveSignalSchema);
 
@@ -60,6 +64,13 @@ export const lineTestRoutes = {
     summary: 'Store a test result. One with the same id is stored once',
     body: testResultSchema,
     limits: { perMinute: 60 },
+  }),
+  savePings: route({
+    method: 'POST',
+    path: '/lines/:id/pings',
+    summary: 'Record a round of pings that a phone has just made over the home Wi-Fi',
+    body: pingRoundSchema.refine(({ lost, sent }) => lost < sent, 'some must have come back'),
+    limits: { perMinute: 10 },
   }),
   setup: route({
     method: 'GET',

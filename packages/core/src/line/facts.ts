@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { technologySchema } from '../account';
 import { macSchema, type Capability } from '../modem';
 import { DAY, instantSchema, MINUTE, SECOND } from '../time';
+import { notedPingsSchema } from './pings';
 import { findingCodeSchema } from './verdict';
 
 export const REPORT_INTERVAL_MS = 5 * MINUTE;
@@ -67,6 +68,8 @@ export const lineFactsSchema = z.object({
   load: lineLoadSchema.nullable(),
   /** The last time that the modem was made to look up a name. */
   dns: z.object({ at: instantSchema, works: z.boolean() }).nullable(),
+  /** The last few rounds of the modem's, and of the phones' at home, oldest first. */
+  pings: z.array(notedPingsSchema).optional(),
   /** When each present finding was first seen. */
   since: z.partialRecord(findingCodeSchema, instantSchema),
 });

@@ -40,6 +40,10 @@ export const FIGURE_UNITS = {
   wifiRetries: '%',
   backhaulRssi: 'dBm',
   backhaulPercent: '%',
+  delay: 'ms',
+  loss: '%',
+  phoneDelay: 'ms',
+  phoneLoss: '%',
   lineUse: '%',
   deviceRate: 'kbps',
 } as const;

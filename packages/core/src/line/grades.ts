@@ -61,6 +61,10 @@ export const gradeWifiRateShare: Grader = grader(atLeast(50), atLeast(20));
 export const gradeSignalPercent: Grader = grader(atLeast(60), atLeast(30));
 /** A sync or measured rate as a percentage of the plan's. Plans are sold as "up to". */
 export const gradePlanShare: Grader = grader(atLeast(70), atLeast(40));
+/** A round trip, in ms. Calls suffer past 150. */
+export const gradeDelay: Grader = grader(atMost(60), atMost(150));
+/** Percent of the pings. In a round of ten, one lost ping is chance. */
+export const gradeLoss: Grader = grader(atMost(4), atMost(12));
 /** Drops in the last 24 hours. Many operators renew the session once a day. */
 export const gradeDrops: Grader = grader(atMost(1), atMost(3));
 

@@ -4,6 +4,8 @@ export * from './figures';
 export * from './grades';
 export * from './judge';
 export { CLOSER_LOOK_MS, lineCapacityKbps, needsCloserLook } from './load';
+export * from './pings';
 export * from './routes';
+export { PING_FIGURES, pingFigures } from './rules/lag';
 export * from './snapshot';
 export * from './verdict';

@@ -19,6 +19,7 @@ import {
   wifiOff,
   wifiSignal,
 } from './rules/home';
+import { lag } from './rules/lag';
 import { cellSignal, copperNoise, fibreLight, rateAgainstPlan } from './rules/link-quality';
 import { fault, type Rule, type Situation } from './rules/rule';
 import { saturation } from './rules/saturation';
@@ -40,6 +41,7 @@ const RULES: Rule[] = [
   rateAgainstPlan,
   fibreLight,
   cellSignal,
+  lag,
   repeaterLinks,
   wifiOff,
   wifiSignal,

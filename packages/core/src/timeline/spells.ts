@@ -28,31 +28,35 @@ const SURE_MEAN_MS = 2 * MINUTE;
 /** These describe the time since the previous reading, where the others describe a moment. */
 export const FULL_LINE_CODES: FindingCode[] = ['device-saturating', 'line-busy', 'line-full'];
 
-/** These say that nothing is known, or that the line is down, which its drops record better. */
-const NOT_SPELLS: FindingCode[] = [
-  'area-outage',
-  'area-down',
-  'restarting',
-  'modem-silent',
-  'modem-cut-off',
-  'no-recent-reading',
-  'line-unreadable',
-  'connecting',
-  'no-session',
-  'link-down',
-  'no-light',
-  'no-cell',
+/** A lost connection is not among these, since the line's drops record it better. */
+const LASTING_FAULTS: FindingCode[] = [
   'no-sim',
   'sim-locked',
   'data-off',
-  'access-point',
-  'link-training',
-  'no-internet',
-  'device-blocked',
+  'fallback',
+  'dns-failing',
+  'session-drops',
+  'line-drops',
+  'modem-reboots',
+  'weak-light',
+  'weak-cell',
+  'noisy-cell',
+  'low-margin',
+  'line-errors',
+  'line-lag',
+  'slow-sync',
+  'repeater-offline',
+  'weak-backhaul',
+  'wifi-off',
+  'weak-wifi',
+  'wifi-interference',
 ];
 
+/** These explain a frozen call even where the verdict blames nobody for them. */
+const LASTING_NOTES: FindingCode[] = [...FULL_LINE_CODES, 'phone-lag'];
+
 const makesSpell = ({ code, severity }: Finding): boolean =>
-  severity === 'fault' ? !NOT_SPELLS.includes(code) : FULL_LINE_CODES.includes(code);
+  LASTING_NOTES.includes(code) || (severity === 'fault' && LASTING_FAULTS.includes(code));
 
 const isOf = (spell: Spell, { code, subject }: Finding): boolean =>
   spell.code === code && spell.subjectId === (subject?.id ?? '');

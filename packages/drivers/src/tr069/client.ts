@@ -1,5 +1,6 @@
-import { ALL_PARTS, batchesOf, type PartName } from '@modem/core';
+import { ALL_PARTS, batchesOf, type PartName, type PingRound } from '@modem/core';
 import { findFailedDownloads, storeFirmware, type FirmwareFile } from './commands/firmware';
+import { askForPings, readPings } from './commands/routine-pings';
 import { createRemoteDriver, type RemoteDriver } from './driver';
 import { findDevices, ManagedModem } from './managed-modem';
 import { mapDevice, type CachedModem } from './mapping';
@@ -18,6 +19,9 @@ export interface AcsClient {
   driver(id: string): RemoteDriver;
   /** For a modem that cannot be woken. The same name gives the same order. */
   order(id: string, name: string): Order;
+  /** Neither wakes a modem, and both take up to 50 ids. */
+  askForPings(ids: readonly string[], host: string): Promise<Map<string, number>>;
+  readPings(ids: readonly string[]): Promise<Map<string, PingRound>>;
   storeFirmware(file: FirmwareFile): Promise<void>;
   /** The modems on which an update of ours has failed, and will be ordered again. */
   findFailedDownloads(): Promise<string[]>;
@@ -45,6 +49,8 @@ export function createAcsClient(options: AcsOptions): AcsClient {
     readTree: async (id) => (await new ManagedModem(nbi, id).cached([TR181, TR098])).node,
     driver: (id) => createRemoteDriver(new ManagedModem(nbi, id)),
     order: (id, name) => createOrder(nbi, id, name),
+    askForPings: (ids, host) => askForPings(nbi, ids, host),
+    readPings: (ids) => readPings(nbi, ids),
     storeFirmware: (file) => storeFirmware(nbi, file),
     findFailedDownloads: () => findFailedDownloads(nbi),
     installPreset: () => installPreset(nbi),

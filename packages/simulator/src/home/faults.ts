@@ -17,6 +17,7 @@ export const FAULTS = {
   'line-training': 'The line keeps trying to connect',
   'noisy-line': 'The line is noisy',
   'weak-line': "The line's signal is weak",
+  'lossy-line': 'The line is slow to answer and loses packets',
   'flapping-line': 'The line drops every few minutes',
   'no-session': 'The line is up, but the operator gives no Internet session',
   'dns-failing': 'Names cannot be resolved',

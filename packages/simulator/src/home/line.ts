@@ -4,6 +4,7 @@ import type { State } from './state';
 import type { CellView, LineView } from './views';
 
 const ACCESS = { FTTH: 'fibre', FTTC: 'dsl', ADSL: 'dsl', FWA: 'cellular' } as const;
+const DELAY_MS = { fibre: 4, dsl: 14, cellular: 24 };
 const GPON_KBPS = { down: 2_488_320, up: 1_244_160 };
 
 const tenths = (value: number): number => Math.round(value * 10) / 10;
@@ -83,6 +84,11 @@ export function viewLine(state: State, now: number): LineView {
     upKbps: up && access === 'fibre' ? GPON_KBPS.up : upKbps,
     capacityDownKbps: Math.round(downKbps * payloadShare),
     capacityUpKbps: Math.round(upKbps * payloadShare),
+    delayMs:
+      DELAY_MS[access] +
+      (faults.has('saturating-device') ? 120 : 0) +
+      (faults.has('lossy-line') ? 200 : 0),
+    lossShare: faults.has('lossy-line') ? 0.2 : 0,
     linkUptimeS: secondsSince(state.linkUpAt, now),
     sessionUptimeS: secondsSince(state.sessionUpAt, now),
     wanAddress: online ? `203.0.113.${host}` : null,

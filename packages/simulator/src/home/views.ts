@@ -29,6 +29,9 @@ export interface LineView {
   /** What a speed test would find. */
   capacityDownKbps: number;
   capacityUpKbps: number;
+  /** What a ping from the modem would find. */
+  delayMs: number;
+  lossShare: number;
   linkUptimeS: number;
   sessionUptimeS: number;
   wanAddress: string | null;

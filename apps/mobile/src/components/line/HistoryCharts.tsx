@@ -13,6 +13,11 @@ const RATE_PAIRS = [
   ['traffic', 'trafficDown', 'trafficUp'],
 ] as const;
 
+const PING_PAIRS = [
+  ['delay', 'phoneDelay'],
+  ['loss', 'phoneLoss'],
+] as const;
+
 const seriesOf = (
   label: string,
   points: LinePoint[] = [],
@@ -79,6 +84,21 @@ export function HistoryCharts({ history, span }: HistoryChartsProps): ReactEleme
               seriesOf(t('common:upload'), series[up]),
             ]}
             formatValue={format.rate}
+          />
+        </Card>
+      ))}
+      {PING_PAIRS.filter((pair) => pair.some((metric) => series[metric])).map(([name, ofPhone]) => (
+        <Card key={name} title={t(`history.chart.${name}`)}>
+          <TimeChart
+            {...axis}
+            label={t(`history.chart.${name}`)}
+            series={[
+              seriesOf(t('history.chart.modem'), series[name]),
+              seriesOf(t('history.chart.phone'), series[ofPhone]),
+            ].filter(({ points }) => points.length)}
+            formatValue={(value) =>
+              name === 'loss' ? format.percent(value) : format.unit(value, 'ms', 0)
+            }
           />
         </Card>
       ))}

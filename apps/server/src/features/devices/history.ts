@@ -17,6 +17,7 @@ import type {
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import type { LineRecord } from '../../platform/customers/schema';
+import { unpackTallies } from './packing';
 import { deviceEvents, deviceLabels, deviceLedgers, devicePeriods } from './schema';
 
 type Line = Pick<LineRecord, 'id' | 'timeZone'>;
@@ -65,7 +66,9 @@ async function readPeriods(
         select min((ledger #> array['tracks', mac, 'firstSeen'])::float8) from books, macs
         where ledger #> array['tracks', mac, 'base'] <> 'null')
     ) as found`);
-  return rows[0]!.found;
+  const { found } = rows[0]!;
+  for (const period of found.periods) period.tallies = unpackTallies(period.tallies);
+  return found;
 }
 
 async function readPoints(

@@ -2,6 +2,7 @@ import { toInstant, type DeviceLedger, type LedgerEntries } from '@modem/core';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import { arrayOf, isAnyOf } from '../../platform/database/bulk';
+import { packTallies } from './packing';
 import { deviceEvents, deviceLedgers, devicePeriods } from './schema';
 
 export interface LedgerChange extends LedgerEntries {
@@ -36,7 +37,7 @@ export async function writeLedgers(tx: Db, changes: LedgerChange[]): Promise<voi
         ${arrayOf(periods, 'text', ({ span }) => span)},
         ${arrayOf(periods, 'timestamptz', ({ start }) => toInstant(start))},
         ${arrayOf(periods, 'timestamptz', ({ end }) => toInstant(end))},
-        ${arrayOf(periods, 'jsonb', ({ tallies }) => JSON.stringify(tallies))})`);
+        ${arrayOf(periods, 'jsonb', ({ tallies }) => JSON.stringify(packTallies(tallies)))})`);
   }
   if (events.length > 0) {
     await tx.execute(sql`

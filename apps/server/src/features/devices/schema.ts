@@ -1,11 +1,4 @@
-import type {
-  DeviceEvent,
-  DeviceLedger,
-  DevicePeriod,
-  DeviceSpan,
-  DeviceType,
-  RadioBand,
-} from '@modem/core';
+import type { DeviceEvent, DeviceLedger, DeviceSpan, DeviceType, RadioBand } from '@modem/core';
 import {
   boolean,
   index,
@@ -18,6 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { lineReference } from '../../platform/customers/schema';
+import type { StoredTallies } from './packing';
 
 // Ledgers and periods hold all of a line's devices in one row, so a sample costs two writes
 // however many devices it has.
@@ -35,7 +29,7 @@ export const devicePeriods = pgTable(
     span: text().$type<DeviceSpan>().notNull(),
     startAt: timestamp({ withTimezone: true }).notNull(),
     endAt: timestamp({ withTimezone: true }).notNull(),
-    tallies: jsonb().$type<DevicePeriod['tallies']>().notNull(),
+    tallies: jsonb().$type<StoredTallies>().notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.lineId, table.span, table.endAt] }),

@@ -93,7 +93,10 @@ export function drawChart(
   doc.fontSize(9).fillColor(INK).text(title);
   const values = [...points, ...guides].flatMap(({ value }) => value ?? []);
   const [x, top] = [timeScale(doc, axis), doc.y + 10];
-  const domain = [dots ? 0 : Math.min(...values) - 1, Math.max(...values) + 1];
+  const domain = [
+    dots ? 0 : Math.min(...values.map((value) => value && value - 1)),
+    Math.max(...values) + 1,
+  ];
   const y = scaleLinear(domain, [top + PLOT_HEIGHT, top]).nice(4);
   const across = (value: number): Doc =>
     doc.moveTo(x(axis.from), y(value)).lineTo(x(axis.to), y(value));

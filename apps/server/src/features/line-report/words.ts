@@ -51,6 +51,8 @@ const en = {
     rxPower: 'Light received, dBm',
     rsrp: 'Signal strength (RSRP), dBm',
     sinr: 'Signal clarity (SINR), dB',
+    delay: 'Delay from the modem, ms',
+    loss: 'Pings lost, %',
   },
 };
 export type ReportWords = typeof en;
@@ -106,6 +108,8 @@ const it: ReportWords = {
     rxPower: 'Luce ricevuta, dBm',
     rsrp: 'Potenza del segnale (RSRP), dBm',
     sinr: 'Chiarezza del segnale (SINR), dB',
+    delay: 'Ritardo dal modem, ms',
+    loss: 'Ping persi, %',
   },
 };
 

@@ -2,6 +2,7 @@ import { lineRoutes, lineTestRoutes, toInstant } from '@modem/core';
 import type { Feature } from '../../platform';
 import { createDnsCheck } from './dns-check';
 import { serveModemTests } from './modem-tests';
+import { servePings } from './pings';
 import { listTestResults, recordTestResult } from './results';
 import { serveSchedule } from './schedule';
 import { serveSetups } from './setups';
@@ -30,6 +31,7 @@ export const lineTestsFeature: Feature = (api, services) => {
     serveSpeedEndpoints,
     serveModemTests,
     serveSchedule,
+    servePings,
     serveSignal,
   ]) {
     serve(api, services);

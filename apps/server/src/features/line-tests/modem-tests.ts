@@ -64,10 +64,14 @@ async function findTest(
   return { state: 'failed', failure: row.failure ?? 'modem-away' };
 }
 
-export async function isModemTesting({ db, clock }: Services, lineId: string): Promise<boolean> {
-  const running = and(isNotNull(modemTests.phase), gt(modemTests.expiresAt, new Date(clock.now())));
-  return (await db.$count(modemTests, and(eq(modemTests.lineId, lineId), running))) > 0;
+export async function isModemTesting(services: Services, lineId: string): Promise<boolean> {
+  const running = and(eq(modemTests.lineId, lineId), isTestRunning(services));
+  return (await services.db.$count(modemTests, running)) > 0;
 }
+
+/** Holds for the rows of the modems that are running a test. */
+export const isTestRunning = ({ clock }: Services): SQL | undefined =>
+  and(isNotNull(modemTests.phase), gt(modemTests.expiresAt, new Date(clock.now())));
 
 /** False while the modem is busy with another test, or if this one has already begun. */
 async function claim({ db, clock }: Services, lineId: string, id: string): Promise<boolean> {
@@ -152,10 +156,6 @@ export async function startModemTest(
     run.services.jobs.spawn('modem-test', () => carryOut(run, id, kind));
   }
 }
-
-/** Holds for the rows of the modems that are running a test. */
-export const isTestRunning = ({ clock }: Services): SQL | undefined =>
-  and(isNotNull(modemTests.phase), gt(modemTests.expiresAt, new Date(clock.now())));
 
 export const serveModemTests: Feature = (api, services) => {
   const { db } = services;

@@ -2,6 +2,7 @@ import type { SpeedPhase, TestFailure, TestResult, TestSetup } from '@modem/core
 import {
   bigint,
   index,
+  integer,
   jsonb,
   pgTable,
   primaryKey,
@@ -49,5 +50,16 @@ export const testSetups = pgTable('test_setups', {
 export const testSchedules = pgTable(
   'test_schedules',
   { lineId: lineReference().primaryKey(), dueAt: bigint({ mode: 'number' }).notNull() },
+  (table) => [index().on(table.dueAt)],
+);
+
+/** When each modem is next asked for pings or, if it was `asked` for so many, when they are read. */
+export const pingTurns = pgTable(
+  'ping_turns',
+  {
+    lineId: lineReference().primaryKey(),
+    dueAt: bigint({ mode: 'number' }).notNull(),
+    asked: integer(),
+  },
   (table) => [index().on(table.dueAt)],
 );

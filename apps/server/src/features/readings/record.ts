@@ -147,6 +147,7 @@ export async function recordReadings(
         const step = advanceTrack(state.track, state.reading, {
           timeZone,
           lineKbps: fastestKbps(state),
+          pings: state.facts.pings,
         });
         state.track = step.track;
         rows.push({ lineId, ...step });

@@ -12,6 +12,7 @@ import { and, between, eq } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import type { LineRecord } from '../../platform/customers/schema';
 import { readLedger } from '../devices/ledgers';
+import { unpackTallies } from '../devices/packing';
 import { devicePeriods } from '../devices/schema';
 import { readStoredLine } from '../history/read-history';
 import { readEpisodes } from './episodes';
@@ -40,7 +41,7 @@ async function readDevicePeriods(
     return rows.map(({ startAt, endAt, tallies }) => ({
       start: startAt.getTime(),
       end: endAt.getTime(),
-      tallies,
+      tallies: unpackTallies(tallies),
     }));
   }
   return [];

@@ -5,7 +5,6 @@ import { dateTime, stored, writable, type Parameters } from './parameters';
 
 const DOWNLOAD_MS = 3 * SECOND;
 const SCAN_MS = 2 * SECOND;
-const PING_MS = { fibre: 4, dsl: 14, cellular: 24 };
 
 interface Run {
   takesMs: number;
@@ -62,9 +61,9 @@ export function createDiagnostics(home: Home): Diagnostics {
   });
   const ping = diagnostic(home, () => {
     if (unresolved(settings.host)) return failure('Error_CannotResolveHostName');
-    const answered = silent(settings.host) ? 0 : settings.count;
-    const queued = home.hasFault('saturating-device') ? 120 : 0;
-    const ms = answered && PING_MS[home.line().access] + queued;
+    const { delayMs, lossShare } = home.line();
+    const answered = silent(settings.host) ? 0 : Math.round(settings.count * (1 - lossShare));
+    const ms = answered && delayMs;
     const results = {
       SuccessCount: answered,
       FailureCount: settings.count - answered,
