@@ -1,6 +1,7 @@
 import type { Server as HttpServer } from 'node:http';
 import {
   ApiError,
+  ECHO_EVENT,
   PUSH_EVENT,
   SECOND,
   topicWatchSchema,
@@ -100,6 +101,10 @@ export function createRealtime(guard: Guard, { kind, pool }: Database, log: Logg
           },
         );
     });
+    socket.on(
+      ECHO_EVENT,
+      (acknowledge: unknown) => typeof acknowledge === 'function' && acknowledge(),
+    );
     socket.on('unwatch', (request: unknown) => {
       const asked = topicWatchSchema.safeParse(request).data;
       if (asked) queue = queue.then(() => socket.leave(topicRoom(asked)));

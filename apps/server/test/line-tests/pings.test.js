@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { historyRoutes, lineRoutes, lineTestRoutes, MINUTE, timelineRoutes } from '@modem/core';
+import {
+  ECHO_EVENT,
+  historyRoutes,
+  lineRoutes,
+  lineTestRoutes,
+  MINUTE,
+  timelineRoutes,
+} from '@modem/core';
 import { adslHome, fttcHome } from '@modem/simulator';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { findLine } from '../../src/features/lines/records';
@@ -69,4 +76,10 @@ test("a customer's test goes through although routine pings were waiting", async
   const hurry = setInterval(() => server.clock.advance(250), 10);
   await server.services.jobs.settled().finally(() => clearInterval(hurry));
   expect(await phone.call(lineTestRoutes.onModem, { params })).toMatchObject({ state: 'done' });
+});
+
+test("the socket answers a phone's ping", async () => {
+  const socket = await phone.connect();
+  await expect(socket.timeout(20_000).emitWithAck(ECHO_EVENT)).resolves.toBeUndefined();
+  socket.close();
 });

@@ -32,7 +32,7 @@ export function lag({ line, facts: { pings = [] }, nowMs }: Situation): Finding[
     const [first, second] = recentRounds(pings, by, nowMs).slice(-2);
     if (!first || !second || [first, second].some((one) => one.underLoad || !isPoor(one)))
       return null;
-    const hasMended = pings.some((one) => one.at > second.at && !isPoor(one));
+    const hasMended = pings.some((one) => one.at >= second.at && !isPoor(one));
     return hasMended ? null : pingFigures([first, second]);
   }
   const [ofModem, ofPhone] = [evidenceOf('modem'), evidenceOf('phone')];
