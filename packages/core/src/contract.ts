@@ -9,10 +9,12 @@ import { historyRoutes } from './history';
 import { lineRoutes } from './line';
 import { lineTestRoutes, testScheduleRoutes } from './line-tests';
 import { managedWifiRoutes } from './managed-wifi';
+import { modemReportRoutes } from './modem-report';
 import { operationRoutes } from './operations';
 import { helpDeskRoutes, operatorRoutes } from './operator';
 import { peopleRoutes } from './people';
 import { pushRoutes } from './push';
+import { settingRoutes } from './settings';
 import { supportRoutes } from './support';
 import { timelineRoutes } from './timeline';
 import { wifiRoutes } from './wifi';
@@ -25,6 +27,7 @@ export const contract: Record<string, Record<string, Route>> = {
   timeline: timelineRoutes,
   lineTests: { ...lineTestRoutes, ...testScheduleRoutes },
   wifi: wifiRoutes,
+  settings: { ...settingRoutes, ...modemReportRoutes },
   operations: operationRoutes,
   devices: deviceRoutes,
   people: peopleRoutes,

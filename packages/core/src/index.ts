@@ -20,6 +20,7 @@ export * from './people';
 export * from './periods';
 export * from './push';
 export * from './repeaters';
+export * from './settings';
 export * from './support';
 export * from './text';
 export * from './time';

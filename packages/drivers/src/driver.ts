@@ -4,6 +4,7 @@ import type {
   Command,
   ModemCredential,
   ModemIdentity,
+  ModemSettings,
   Neighbour,
   PartName,
   Reading,
@@ -24,6 +25,8 @@ export interface ModemDriver {
    * null, details that cost requests of their own.
    */
   read(parts: readonly PartName[], options?: { brief?: boolean }): Promise<Reading>;
+  /** Ports, fixed addresses and DNS servers, and which of them can be changed. */
+  readSettings(): Promise<ModemSettings>;
   /** Passphrases by network id, for the networks whose passphrase the modem discloses. */
   readPassphrases(): Promise<Record<string, string>>;
   /** Whether a device is blocked right now, which host lists can be slow to show. */

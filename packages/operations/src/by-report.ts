@@ -2,6 +2,7 @@
 // makes of sending them is held back until a report takes them, so its clocks start at delivery.
 // The report after that one is the reading back.
 import {
+  featuresNeeded,
   MINUTE,
   ModemError,
   orNull,
@@ -92,7 +93,8 @@ export async function advanceByReport(given: Job, deps: RunnerDeps, order: Order
   const reportMs = await orNull(order.lastReportMs());
   const { deliveredAt = -Infinity, request } = job;
   const isNews = (reportMs ?? 0) > deliveredAt + SAME_SESSION_MS;
-  const unsendable = request.kind === 'firmware';
+  // No report holds the settings, so none could confirm them.
+  const unsendable = request.kind === 'firmware' || featuresNeeded(request).length > 0;
   // A restart is followed by a report of its own, so there the usual limit holds.
   const patient = !isNews && request.kind !== 'restart' && step.now < deliveredAt + REPORT_WAIT_MS;
   if (unsendable || patient) {

@@ -2,6 +2,8 @@ import { MINUTE, ModemError, type ModemErrorCode, type OperationRequest } from '
 import { blockProcedure } from './block';
 import type { Job, RunnerDeps } from './job';
 import { firmwareProcedure, restartProcedure } from './reboot';
+import { reconnectProcedure } from './reconnect';
+import { settingsProcedure } from './settings';
 import { QUICK_POLL_MS, Step, type Procedure } from './step';
 import { wifiProcedure } from './wifi';
 
@@ -16,6 +18,10 @@ function procedureFor(request: OperationRequest): Procedure {
       return restartProcedure;
     case 'firmware':
       return firmwareProcedure(request);
+    case 'reconnect':
+      return reconnectProcedure;
+    case 'settings':
+      return settingsProcedure(request);
     case 'block':
       return blockProcedure(request);
     default:

@@ -1,29 +1,40 @@
 import { randomBytes } from 'node:crypto';
 import { formatModemReport, modemReportSchema, toSnapshot } from '@modem/core';
 import { recordLan, replayLan } from '@modem/drivers';
-import { createAcsClient, mapDevice, parseDump, toDeviceReport } from '@modem/drivers/tr069';
+import {
+  createAcsClient,
+  mapDevice,
+  mapSettings,
+  parseDump,
+  rootOf,
+  toDeviceReport,
+} from '@modem/drivers/tr069';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { capture, captureNames, noCaptures } from '../../../test-support/captures.js';
 import * as simulator from '../src';
 
 const IDENTIFYING =
-  /^(serial|mac|macs|bssid|ssid|name|ip|id|parentId|repeaterId|wanAddress|registrar|userName|number)$/;
+  /^(serial|mac|macs|bssid|ssid|name|ip|id|parentId|repeaterId|wanAddress|registrar|userName|number|\w*[dD]nsServers|lanAddress|ipv6Address|internalClient)$/;
 
 /** A snapshot with each identifier numbered as it appears, so that only their pattern is compared. */
-function patternOf(reading) {
+function patternOf({ reading, settings }) {
   const seen = [];
   const numbered = (text) =>
     text && (seen.includes(text) ? seen.indexOf(text) + 1 : seen.push(text));
   const { verdict, ...rest } = toSnapshot(reading, null, 0);
   return JSON.parse(
-    JSON.stringify({ ...rest, codes: verdict.findings.map(({ code }) => code) }),
+    JSON.stringify({ ...rest, settings, codes: verdict.findings.map(({ code }) => code) }),
     (key, value) => (IDENTIFYING.test(key) ? [value].flat().map(numbered) : value),
   );
 }
 
 const throughFile = (report) => modemReportSchema.parse(JSON.parse(formatModemReport(report)));
-const replay = (report) => (report.device ? mapDevice(report.device).reading : replayLan(report));
+const readDevice = (device) => ({
+  reading: mapDevice(device).reading,
+  settings: mapSettings(rootOf(device)),
+});
+const replay = (report) => (report.device ? readDevice(report.device) : replayLan(report));
 
 async function recordAtHome(home, { drop, credential = home.modem().credential } = {}) {
   const { url, http } = simulator.connectLan(home, { drop });
@@ -37,8 +48,9 @@ const recordOnAcs = (dataModel) => async (home) => {
   const client = createAcsClient({ url, http, clock: home.clock });
   await home.clock.run(client.driver(id).read(['modem', 'line', 'networks', 'devices', 'voice']));
   await home.clock.run(client.driver(id).readPassphrases());
+  await home.clock.run(client.driver(id).readSettings());
   const device = await client.readTree(id);
-  return { report: toDeviceReport(device), outcome: mapDevice(device).reading };
+  return { report: toDeviceReport(device), outcome: readDevice(device) };
 };
 
 const homeOf = (spec) => simulator.createHome(spec, simulator.createTestClock());
@@ -56,7 +68,17 @@ describe.each([
   ['TR-098', simulator.fttcHome, recordOnAcs('TR-098')],
 ])('a report of %s', (_kind, preset, record) => {
   test('replays to the same snapshot', async () => {
-    const { report, outcome } = await record(homeOf(preset()));
+    const home = homeOf(preset());
+    home.router.add('ports', {
+      protocol: 'UDP',
+      externalPort: 3074,
+      internalPort: 3074,
+      internalClient: home.devices()[0].ip,
+      enabled: true,
+      name: 'Console',
+    });
+    const { report, outcome } = await record(home);
+    expect(outcome.settings.portMappings).toHaveLength(1);
     expect(patternOf(await replay(throughFile(report)))).toEqual(patternOf(outcome));
   });
 
@@ -79,7 +101,7 @@ describe.each([
           },
         });
         const { report, outcome } = await record(home);
-        expect(outcome.devices).not.toHaveLength(0);
+        expect(outcome.reading.devices).not.toHaveLength(0);
         const addresses = [home.modem(), ...home.devices(), ...home.networks()].flatMap(
           ({ mac, bssid, ip }) => [mac, bssid, ip],
         );
@@ -105,7 +127,7 @@ describe.each([
 test('a reply that never came is missing from the replay too', async () => {
   const drop = ({ path }) => path === '/meshlist.lua' && 'reply';
   const { report, outcome } = await recordAtHome(homeOf(simulator.ftthHome()), { drop });
-  expect(outcome.devices.filter(({ rssiDbm }) => rssiDbm)).toEqual([]);
+  expect(outcome.reading.devices.filter(({ rssiDbm }) => rssiDbm)).toEqual([]);
   expect(patternOf(await replay(throughFile(report)))).toEqual(patternOf(outcome));
 });
 
@@ -135,6 +157,6 @@ describe.skipIf(noCaptures)('real dumps', () => {
   test.each(captureNames('dumps').filter((file) => file.endsWith('.csv')))('%s', (file) => {
     const device = parseDump(capture(`dumps/${file}`));
     const report = throughFile(toDeviceReport(device));
-    expect(patternOf(replay(report))).toEqual(patternOf(mapDevice(device).reading));
+    expect(patternOf(replay(report))).toEqual(patternOf(readDevice(device)));
   });
 });

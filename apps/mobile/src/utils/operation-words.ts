@@ -1,9 +1,12 @@
 import {
   modemErrorCodeSchema,
+  outsidePorts,
   REPORT_WAIT_MS,
   type ChannelResult,
   type Operation,
+  type PortMapping,
   type RequestSummary,
+  type SettingEdit,
   type WifiBand,
 } from '@modem/core';
 import { i18n } from '@/i18n';
@@ -27,8 +30,10 @@ const bandNames = (bands: { band: WifiBand }[]): string =>
   bands.map(({ band }) => bandName(band)).join(', ');
 const sentences = (...all: (string | false | undefined)[]): string => all.filter(Boolean).join(' ');
 
-export const subjectOf = ({ kind }: RequestSummary): 'restart' | 'firmware' | 'settings' =>
-  kind === 'restart' || kind === 'firmware' ? kind : 'settings';
+export const subjectOf = ({
+  kind,
+}: RequestSummary): 'restart' | 'firmware' | 'reconnect' | 'settings' =>
+  kind === 'restart' || kind === 'firmware' || kind === 'reconnect' ? kind : 'settings';
 
 const verbOf = (
   request: Extract<RequestSummary, { kind: 'block' }>,
@@ -63,6 +68,32 @@ function describeChannel({ band, before, after, method }: ChannelResult): string
   return t(`channel.${key}`, { band: bandName(band), before, after });
 }
 
+function describeEdit(edit: SettingEdit, device: string | undefined): string[] {
+  if (edit.type === 'dns') {
+    return [
+      t(edit.servers.length ? 'edit.dns' : 'edit.autoDns', { servers: edit.servers.join(', ') }),
+    ];
+  }
+  if (edit.type === 'fixed-address') {
+    return [t(edit.ip ? 'edit.fixed' : 'edit.freed', { ip: edit.ip, name: device ?? edit.mac })];
+  }
+  const { add, remove } = edit;
+  const ports = (rule: PortMapping): string =>
+    `${rule.protocol.replace('both', 'TCP + UDP')} ${outsidePorts(rule)}`;
+  const gone =
+    remove && (!add || ports(add) !== ports(remove))
+      ? [t('edit.removed', { ports: ports(remove) })]
+      : [];
+  if (!add) return gone;
+  return [
+    ...gone,
+    t(add.enabled ? 'edit.added' : 'edit.paused', {
+      ports: ports(add),
+      to: device ?? add.internalClient,
+    }),
+  ];
+}
+
 export function describeChanges({ request, result, state }: Operation): string[] {
   switch (request.kind) {
     case 'wifi': {
@@ -86,7 +117,10 @@ export function describeChanges({ request, result, state }: Operation): string[]
     }
     case 'block':
       return request.pauseMinutes ? [t('change.minutes', { count: request.pauseMinutes })] : [];
+    case 'settings':
+      return request.edits.flatMap((edit) => describeEdit(edit, request.name));
     case 'restart':
+    case 'reconnect':
       return [];
   }
 }

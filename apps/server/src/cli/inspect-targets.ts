@@ -7,11 +7,13 @@ import {
   lanDriverKindSchema,
   ModemError,
   modemReportSchema,
+  orNull,
   systemClock,
   UNKNOWN_FACTS,
   type LanDriverKind,
   type LineFacts,
   type ModemReport,
+  type ModemSettings,
   type Reading,
 } from '@modem/core';
 import { createHttpTransport, recordLan, replayLan } from '@modem/drivers';
@@ -19,14 +21,17 @@ import {
   createAcsClient,
   isModemSilent,
   mapDevice,
+  mapSettings,
   MAX_DUMP_BYTES,
   parseDump,
+  rootOf,
   toDeviceReport,
   type ParameterNode,
 } from '@modem/drivers/tr069';
 
 export interface Inspection {
   reading: Reading;
+  settings: ModemSettings | null;
   facts?: LineFacts;
   notice?: string;
 }
@@ -56,7 +61,7 @@ async function readDumpFile(path: string): Promise<string> {
 
 async function readDevice(device: ParameterNode, keep?: KeepReport): Promise<Inspection> {
   await keep?.(toDeviceReport(device));
-  return { reading: mapDevice(device).reading };
+  return { reading: mapDevice(device).reading, settings: mapSettings(rootOf(device)) };
 }
 
 function parseReport(text: string): ModemReport {
@@ -73,7 +78,7 @@ async function readFile(path: string, keep?: KeepReport): Promise<Inspection> {
   const report = parseReport(text);
   if (report.driver === 'tr069') return readDevice(parseDump(JSON.stringify(report.device)), keep);
   await keep?.(report);
-  return { reading: await replayLan(report) };
+  return replayLan(report);
 }
 
 async function readLan(kind: LanDriverKind, url: string, keep?: KeepReport): Promise<Inspection> {
@@ -86,7 +91,7 @@ async function readLan(kind: LanDriverKind, url: string, keep?: KeepReport): Pro
     randomBytes,
   });
   await keep?.(report);
-  if (!(outcome instanceof ModemError)) return { reading: outcome };
+  if (!(outcome instanceof ModemError)) return outcome;
   if (/^login-(required|refused)$/.test(outcome.code)) {
     outcome.message += ': the login comes from MODEM_USER and MODEM_PASSWORD';
   }
@@ -102,13 +107,15 @@ async function readRemote(url: string, typedId: string, keep?: KeepReport): Prom
   const cached = (await cachedAs(typedId)) ?? (await cachedAs(decodedId));
   if (!cached) throw new Error(`the ACS has no device with the id ${typedId}`);
   try {
-    return { reading: await acs.driver(cached.id).read(ALL_PARTS) };
+    const driver = acs.driver(cached.id);
+    return { reading: await driver.read(ALL_PARTS), settings: await orNull(driver.readSettings()) };
   } catch (error) {
     if (!(error instanceof ModemError)) throw error;
     const silent = isModemSilent(error);
     const { reading, lastInformAt: lastContactAt } = cached;
     return {
       reading,
+      settings: null,
       facts: silent ? { ...UNKNOWN_FACTS, contact: 'silent', lastContactAt } : undefined,
       notice: `${error.message}, so this is what the ACS last heard (${lastContactAt ?? 'undated'})`,
     };

@@ -1,4 +1,12 @@
-import { ALL_PARTS, toKbps, type PartName, type PartValues, type Snapshot } from '@modem/core';
+import {
+  ALL_PARTS,
+  outsidePorts,
+  toKbps,
+  type ModemSettings,
+  type PartName,
+  type PartValues,
+  type Snapshot,
+} from '@modem/core';
 
 /** Names come from other people's devices. The escapes are JSON's, so JSON stays valid. */
 export const escapeControls = (text: string): string =>
@@ -189,5 +197,37 @@ export function describeSnapshot(snapshot: Snapshot): string[] {
       ]),
     ),
     ...ALL_PARTS.flatMap((part) => section(snapshot, part)),
+  ];
+}
+
+export function describeSettings(settings: ModemSettings | null): string[] {
+  if (!settings) return ['', 'Settings', `  ${ABSENCES.unreachable}`];
+  const { dnsServers, lineDnsServers, ipv6Address, fixedAddresses, portMappings, features } =
+    settings;
+  const unreported = [`  ${ABSENCES.unsupported}`];
+  const ports = portMappings?.map((rule) => [
+    rule.protocol,
+    outsidePorts(rule),
+    `${rule.internalClient}:${rule.internalPort}`,
+    either(rule.enabled, 'on', 'off'),
+    rule.name,
+  ]);
+  return [
+    ...['', 'Settings'],
+    ...facts([
+      ['DNS for devices', dnsServers && (dnsServers.join(', ') || 'automatic')],
+      ['DNS of the line', lineDnsServers?.join(', ') || null],
+      ['IPv6 address', ipv6Address],
+      ['Can be changed', features.map(words).join(', ') || 'nothing'],
+    ]),
+    ...['', 'Fixed addresses'],
+    ...(fixedAddresses
+      ? list(
+          ['MAC', 'ADDRESS'],
+          fixedAddresses.map(({ mac, ip }) => [mac, ip]),
+        )
+      : unreported),
+    ...['', 'Forwarded ports'],
+    ...(ports ? list(['PROTOCOL', 'OUTSIDE', 'TO', 'STATE', 'NAME'], ports) : unreported),
   ];
 }

@@ -11,6 +11,7 @@ import { lineStateFeature } from './line-state';
 import { lineTestsFeature } from './line-tests';
 import { linesFeature } from './lines';
 import { managedWifiFeature } from './managed-wifi';
+import { modemSettingsFeature } from './modem-settings';
 import { operationsFeature } from './operations';
 import { operatorFeature } from './operator';
 import { peopleFeature } from './people';
@@ -33,6 +34,7 @@ export const features: Feature[] = [
   lineTestsFeature,
   lineReportFeature,
   operationsFeature,
+  modemSettingsFeature,
   wifiFeature,
   firmwareFeature,
   devicesFeature,

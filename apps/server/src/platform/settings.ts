@@ -1,3 +1,4 @@
+import { settingFeatureSchema } from '@modem/core';
 import { z } from 'zod';
 
 export type Env = Record<string, string | undefined>;
@@ -20,7 +21,7 @@ export function readSettings<Shape extends z.ZodRawShape>(
 
 export const httpUrlSetting = z.url({ protocol: /^https?$/ });
 const secretSetting = z.string().min(32, 'must have at least 32 characters');
-const listSetting = (item: z.ZodType<string, string>): z.ZodType<string[]> =>
+const listSetting = <Item extends string>(item: z.ZodType<Item, string>): z.ZodType<Item[]> =>
   z
     .string()
     .transform((text) => text.split(',').map((entry) => entry.trim()))
@@ -48,6 +49,8 @@ export const platformSettings = {
   /** Where each new or changed fault report is posted, and its bearer token. */
   REPORT_WEBHOOK_URL: httpUrlSetting.optional(),
   REPORT_WEBHOOK_TOKEN: z.string().optional(),
+  /** What customers may not change on their modems. */
+  FEATURES_OFF: listSetting(settingFeatureSchema),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { settingFeatureSchema } from '../settings/schemas';
 
 export const accountKindSchema = z.enum(['residential', 'business', 'company']);
 export type AccountKind = z.infer<typeof accountKindSchema>;
@@ -33,6 +34,8 @@ export const lineSchema = z.object({
   timeZone: z.string(),
   /** Whether an ACS manages the modem. Without one, only a phone at home can reach it. */
   managed: z.boolean(),
+  /** What the operator does not let customers change. Missing from what 0.1.0 stored. */
+  featuresOff: z.array(settingFeatureSchema).optional(),
 });
 export type Line = z.infer<typeof lineSchema>;
 

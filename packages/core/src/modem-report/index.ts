@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { lanDriverKindSchema } from '../account';
+import { route } from '../api';
 import { modemErrorCodeSchema } from '../modem';
 import { instantSchema } from '../time';
 
@@ -34,5 +35,17 @@ export const modemReportSchema = z.discriminatedUnion('driver', [
 ]);
 export type ModemReport = z.infer<typeof modemReportSchema>;
 
+export type DeviceReport = z.infer<typeof deviceReportSchema>;
+
 export const formatModemReport = (report: ModemReport): string =>
   `${JSON.stringify(report, null, 1)}\n`;
+
+export const modemReportRoutes = {
+  report: route({
+    method: 'GET',
+    path: '/lines/:id/modem-report',
+    summary: 'What the ACS knows of the modem, with every secret and identifier replaced',
+    limits: { perMinute: 6 },
+    response: deviceReportSchema,
+  }),
+};

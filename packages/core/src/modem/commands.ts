@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { SettingEdit } from '../settings/schemas';
 import type { RadioBand, SecurityChoice } from './parts';
 
 /** Only the fields given are changed. */
@@ -15,6 +16,10 @@ export interface WifiSettings {
 export type Command =
   | { type: 'wifi'; networkId: string; settings: WifiSettings }
   | { type: 'restart' }
+  /** Ends the Internet session and dials again. */
+  | { type: 'reconnect' }
+  /** Safe to send again: the driver starts from what the modem holds. */
+  | { type: 'setting'; edit: SettingEdit }
   /** `file` names an image on the ACS; a LAN modem installs the one that it has found itself. */
   | { type: 'firmware'; file?: string }
   /** `others` is only for a driver that has `readBlockList`. */

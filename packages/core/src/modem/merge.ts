@@ -5,7 +5,7 @@ import { ALL_PARTS, EMPTY_READING, partObservedMs, type PartName, type Reading }
 
 const observedMs = (reading: Reading, part: PartName): number => partObservedMs(reading, part) ?? 0;
 
-function fillGaps<T extends object>(first: T, second: T): T {
+export function fillGaps<T extends object>(first: T, second: T): T {
   const filled = { ...first };
   for (const key in second) filled[key] ??= second[key];
   return filled;

@@ -8,6 +8,7 @@ import {
   wifiBandSchema,
   type Network,
 } from '../modem';
+import { settingEditSchema } from '../settings';
 import { wifiChangeSchema, type WifiChange } from '../wifi';
 
 export const GUEST_HOURS = { min: 1, max: 24 } as const;
@@ -60,6 +61,14 @@ const block = z.object({
   /** What the activity list calls the device. */
   name: z.string().max(MAX_HOST_NAME_LENGTH).optional(),
 });
+const settings = z.object({
+  kind: z.literal('settings'),
+  /** Made in this order. Three are a device's fixed address and a port for each protocol. */
+  edits: z.array(settingEditSchema).min(1).max(3),
+  /** What the activity list calls the device, if one is concerned. */
+  name: z.string().max(MAX_HOST_NAME_LENGTH).optional(),
+});
+const reconnect = z.object({ kind: z.literal('reconnect') });
 
 export type BlockRequest = z.infer<typeof block>;
 
@@ -77,6 +86,8 @@ export const operationRequestSchema = z.discriminatedUnion('kind', [
   restore,
   optimise,
   restart,
+  reconnect,
+  settings,
   firmware,
   block.refine(({ blocked, pauseMinutes }) => blocked || !pauseMinutes, 'A pause needs a block'),
 ]);
@@ -93,6 +104,8 @@ export const requestSummarySchema = z.discriminatedUnion('kind', [
   restore.extend({ changes }),
   optimise,
   restart,
+  reconnect,
+  settings,
   firmware,
   block,
 ]);

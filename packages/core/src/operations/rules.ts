@@ -1,4 +1,5 @@
 import { RADIO_BANDS, type Capability } from '../modem';
+import type { SettingFeature } from '../settings';
 import { HOUR, MINUTE, SECOND } from '../time';
 import type { Operation } from './operation';
 import {
@@ -24,6 +25,8 @@ export const OPERATION_LIMIT_MS: Record<OperationKind, number> = {
   restore: 15 * MINUTE,
   optimise: 15 * MINUTE,
   block: 5 * MINUTE,
+  settings: 5 * MINUTE,
+  reconnect: 3 * MINUTE,
   restart: 5 * MINUTE,
   firmware: 30 * MINUTE,
 };
@@ -41,8 +44,15 @@ export const takesModemDown = ({ kind }: AnyRequest): boolean =>
 export const operationHoldMs = (request: AnyRequest): number =>
   takesModemDown(request) ? OPERATION_LIMIT_MS[request.kind] + MINUTE : 2 * MINUTE;
 
+/** What a request needs of `ModemSettings.features`, which are detected only when those are read. */
+export function featuresNeeded(request: AnyRequest): SettingFeature[] {
+  if (request.kind === 'reconnect') return ['reconnect'];
+  return request.kind === 'settings' ? request.edits.map(({ type }) => type) : [];
+}
+
 function subjectsOf(request: AnyRequest): readonly string[] {
   if (request.kind === 'block') return blockAddresses(request);
+  if (featuresNeeded(request).length > 0) return featuresNeeded(request);
   if (request.kind === 'optimise') return request.bands ?? RADIO_BANDS;
   return 'changes' in request ? request.changes.map(({ band }) => band) : [];
 }
@@ -89,6 +99,7 @@ export function modemBusyState(operations: readonly Operation[]): 'restarting' |
 /** What a driver must be able to do to carry out a request. */
 export function capabilitiesNeeded(request: AnyRequest): Capability[] {
   if (request.kind === 'optimise') return ['wifi-channel'];
+  if (request.kind === 'settings' || request.kind === 'reconnect') return [];
   if (!('changes' in request)) return [request.kind];
   const needs = request.changes.flatMap(({ band, channel, limitHours }): Capability[] => [
     band === 'guest' ? 'guest' : 'wifi',

@@ -22,6 +22,8 @@ type Verdict = boolean | null;
 export const awaitsEvidence = (operation: Operation): boolean =>
   !isConclusive(operation) &&
   operation.problem !== 'superseded' &&
+  // No reading holds the settings, so their screen shows how they stand.
+  operation.request.kind !== 'settings' &&
   (operation.state !== 'running' || takesModemDown(operation.request));
 
 export const sentOrStartedMs = ({ sentAt, startedAt }: Operation): number =>
@@ -69,6 +71,16 @@ function judgeReboot(operation: Operation, reading: Reading): OperationOutcome |
   const rolledBack = !!restarted && (uptimeS ?? 0) * SECOND > STABLE_UPTIME_MS;
   const read = { ...operation, result: { ...result, firmware: { before, after } } };
   return conclude(read, [updated], tooLate || rolledBack);
+}
+
+/** Whether the line is online on a session that began with the command; null if its age is unknown. */
+export function hasRedialled(reading: Reading, sentMs: number): boolean | null {
+  const { online, sessionUptimeS = null } = reading.line ?? {};
+  const atMs = partObservedMs(reading, 'line') ?? 0;
+  if (!online || atMs <= sentMs) return false;
+  if (sessionUptimeS === null) return null;
+  const afterMs = atMs - sessionUptimeS * SECOND - sentMs;
+  return afterMs > -2 * SECOND && afterMs <= OPERATION_LIMIT_MS.reconnect;
 }
 
 function judgeBlock(
@@ -160,6 +172,9 @@ export function outcomeShown(
     return null;
   if (serialsDiffer(result.serial, reading.modem?.serial)) return null;
   if (takesModemDown(request)) return judgeReboot(operation, reading);
+  if (request.kind === 'reconnect') {
+    return conclude(operation, [hasRedialled(reading, sentOrStartedMs(operation)) || null], false);
+  }
   if (request.kind === 'block') return judgeBlock(operation, request, reading);
   return judgeWifi(operation, evidence);
 }

@@ -20,6 +20,7 @@ import { isBlocked, readFilters } from './mac-filter';
 import { readNetworks, readPassphrases } from './networks';
 import { readUsb, readVoice } from './services';
 import { Session } from './session';
+import { changeSetting, readSettings, reconnect } from './settings';
 import { readModem, readTraffic } from './status';
 import { writeWifi } from './wifi-write';
 
@@ -85,6 +86,10 @@ function carryOut(session: Session, command: Command): Promise<void> {
       return writeWifi(session, command.networkId, command.settings);
     case 'block':
       return blockDevice(session, toMac(command.mac), command.blocked);
+    case 'setting':
+      return changeSetting(session, command.edit);
+    case 'reconnect':
+      return reconnect(session);
     case 'restart':
       return restart(session);
     case 'firmware':
@@ -118,6 +123,7 @@ export function createHilinkDriver(options: LanDriverOptions): LanDriver {
     capabilities: () => run(async () => (capabilities ??= await detectCapabilities(session))),
     read: (parts, { brief = false } = {}) => run(() => read(session, parts, brief)),
     pulse: () => run(() => readPulse(session)),
+    readSettings: () => run(() => readSettings(session)),
     readPassphrases: () => run(() => readPassphrases(session)),
     readBlocked: (mac) => run(async () => isBlocked(await readFilters(session), toMac(mac))),
     execute: (command) => run(() => execute(session, command)),

@@ -3,9 +3,11 @@
 import {
   ALL_PARTS,
   ModemError,
+  orNull,
   toInstant,
   type LanDriverKind,
   type ModemReport,
+  type ModemSettings,
   type Reading,
   type RecordedReply,
 } from '@modem/core';
@@ -27,10 +29,15 @@ function nameOf({ method, url, headers }: HttpRequest): string {
 const isOfLogin = ({ request, body = '' }: RecordedReply): boolean =>
   /^\w+ \/(api\/(user|webserver)\/|$)/.test(request) || /<(\w+:)?Challenge[\s>]/.test(body);
 
-async function readAll(kind: LanDriverKind, options: LanDriverOptions): Promise<Reading> {
+interface Findings {
+  reading: Reading;
+  settings: ModemSettings | null;
+}
+
+async function readAll(kind: LanDriverKind, options: LanDriverOptions): Promise<Findings> {
   const driver = lanDrivers[kind](options);
   try {
-    return await driver.read(ALL_PARTS);
+    return { reading: await driver.read(ALL_PARTS), settings: await orNull(driver.readSettings()) };
   } finally {
     await driver.close();
   }
@@ -39,7 +46,7 @@ async function readAll(kind: LanDriverKind, options: LanDriverOptions): Promise<
 export interface Recording {
   /** Made even of a modem that could not be read, of which it is most wanted. */
   report: ModemReport;
-  outcome: Reading | ModemError;
+  outcome: Findings | ModemError;
 }
 
 /** Reads every part through a driver of its own, so that nothing is answered from memory. */
@@ -74,7 +81,7 @@ export async function recordLan(
   return { report: { modemReport: 1, driver: kind, failure, replies }, outcome };
 }
 
-export function replayLan({ driver, failure, replies }: LanReport): Promise<Reading> {
+export function replayLan({ driver, failure, replies }: LanReport): Promise<Findings> {
   if (failure?.startsWith('login-')) {
     return Promise.reject(new ModemError(failure, `the modem was not read: ${failure}`));
   }

@@ -38,3 +38,6 @@ export const firstOf = <T>(...sources: Source<T>[]): Promise<T> => firstAnswer(s
 /** For places that differ by firmware, where a slow or broken reply must not lead to the wrong one. */
 export const firstOffered = <T>(...sources: Source<T>[]): Promise<T> =>
   firstAnswer(sources, (error) => hasCode(error, 'unsupported', 'forbidden', 'rejected'));
+
+/** A failure of one request that asking again would not mend. */
+export const isLasting = (error: ModemError): boolean => isIsolated(error) && error.code !== 'busy';

@@ -11,7 +11,7 @@ import { readModem } from './modem';
 import { readNetworks, readPassphrases } from './networks';
 import { readRepeaters } from './repeaters';
 import { readUsb, readVoice } from './services';
-import type { Call } from './soap';
+import { changeSetting, readSettings, reconnect } from './settings';
 import { readTraffic } from './traffic';
 import { planWifi } from './wifi-writes';
 
@@ -21,16 +21,20 @@ export function createTr064Driver(options: LanDriverOptions): LanDriver {
   const blocks = createBlocks(box, options.clock);
   const line = createLineReader(box);
 
-  function plan(command: Command): Promise<Call[]> {
+  function execute(command: Command): Promise<void> {
     switch (command.type) {
       case 'wifi':
-        return planWifi(box, command, options.randomBytes);
+        return carryOut(box, planWifi(box, command, options.randomBytes));
       case 'restart':
-        return planRestart(box);
+        return carryOut(box, planRestart(box));
       case 'firmware':
-        return planFirmware(box);
+        return carryOut(box, planFirmware(box));
       case 'block':
-        return blocks.plan(command.mac, command.blocked);
+        return carryOut(box, blocks.plan(command.mac, command.blocked));
+      case 'setting':
+        return changeSetting(box, command.edit);
+      case 'reconnect':
+        return reconnect(box);
     }
   }
 
@@ -53,9 +57,10 @@ export function createTr064Driver(options: LanDriverOptions): LanDriver {
       return readParts(parts, readers, options.clock);
     },
     pulse: line.pulse,
+    readSettings: () => readSettings(box),
     readPassphrases: () => readPassphrases(box),
     readBlocked: blocks.read,
-    execute: (command) => carryOut(box, plan(command)),
+    execute,
     firmwareFailure: () => firmwareFailure(box),
     // Each call carries its own proof, so there is no session to end.
     close: () => Promise.resolve(),

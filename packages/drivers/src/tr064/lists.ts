@@ -43,7 +43,11 @@ function parseItems(xml: string, what: string): Fields[] {
   return xmlList(xmlList(List)[0]?.Item).map(toFields);
 }
 
-async function readEntries(box: Box, service: Service, source: ListSource): Promise<Fields[]> {
+export async function readEntries(
+  box: Box,
+  service: Service,
+  source: Omit<ListSource, 'pathAction'>,
+): Promise<Fields[]> {
   const count = toNumber(Object.values(await box.read(service, source.countAction))[0]);
   if (count === null || count > MAX_ENTRIES) {
     throw new ModemError('malformed', `${source.what} gives no length of up to ${MAX_ENTRIES}`);

@@ -1,10 +1,9 @@
 import { normaliseMac, orNull, securityChoiceSchema } from '@modem/core';
 import type { ModemError, Network, Security, SecurityChoice } from '@modem/core';
-import { ifGiven, ifSupported } from '../shared/failures';
+import { ifGiven, ifSupported, isLasting } from '../shared/failures';
 import { toFlag, toText } from '../shared/values';
 import type { Box } from './box';
 import type { Service } from './description';
-import { isLasting } from './failures';
 import { lookUp, toBand, toPositive } from './figures';
 import { SETTLED_MS } from './memo';
 import type { Fields } from './soap';

@@ -47,6 +47,11 @@ export async function readSession(box: Box, likely: string): Promise<Session> {
   return told.state === 'unknown' && states.has('offline') ? { state: 'offline' } : told;
 }
 
+export const readIpv6 = async (box: Box): Promise<string | null> =>
+  toWanAddress(
+    (await askGateway(box, 'X_AVM_DE_GetExternalIPv6Address', MINUTE))?.ExternalIPv6Address,
+  );
+
 export interface Addresses {
   wanAddress: string | null;
   /** The box says that it has no IPv4 address, and gives an IPv6 one. */
@@ -60,7 +65,6 @@ export async function readAddresses(box: Box, info: Fields): Promise<Addresses> 
     info.ExternalIPAddress;
   const ipv4 = toWanAddress(stated);
   if (ipv4) return { wanAddress: ipv4, onlyIpv6: false };
-  const reply = await askGateway(box, 'X_AVM_DE_GetExternalIPv6Address', MINUTE);
-  const ipv6 = toWanAddress(reply?.ExternalIPv6Address);
+  const ipv6 = await readIpv6(box);
   return { wanAddress: ipv6, onlyIpv6: ipv6 !== null && stated !== undefined };
 }

@@ -21,12 +21,14 @@ import {
   type TransferResult,
 } from './commands/diagnostics';
 import { dropFailedDownloads, firmwareFailure, installFirmware } from './commands/firmware';
+import { changeSetting, reconnect } from './commands/settings';
 import { changeWifi, readPassphrases } from './commands/wifi';
 import type { ManagedModem } from './managed-modem';
 import { mapDevice } from './mapping';
 import { CAPABILITY_PATHS, readCapabilities } from './mapping/capabilities';
 import { readHomeNetwork } from './mapping/devices';
 import { pathsOf } from './mapping/paths';
+import { mapSettings, SETTING_PATHS } from './mapping/settings';
 import { findWlans } from './mapping/wlans';
 import { TaskFault } from './tasks';
 import { readAt, rows } from './tree';
@@ -84,6 +86,10 @@ async function execute(modem: ManagedModem, command: Command): Promise<void> {
       return setBlocked(modem, [command.mac, ...(command.others ?? [])], command.blocked);
     case 'firmware':
       return installFirmware(modem, command.file);
+    case 'setting':
+      return changeSetting(modem, command.edit);
+    case 'reconnect':
+      return reconnect(modem);
     case 'restart':
       await modem.run({ name: 'reboot', uniqueKey: 'restart' });
   }
@@ -103,6 +109,7 @@ export function createRemoteDriver(modem: ManagedModem): RemoteDriver {
       devicesRead = reading.devices ?? devicesRead;
       return reading;
     },
+    readSettings: async () => mapSettings(await modem.refresh(SETTING_PATHS)),
     readPassphrases: () => readPassphrases(modem),
     readBlocked: async (mac) => (await readBlockList(modem)).includes(mac),
     readBlockList: () => readBlockList(modem),

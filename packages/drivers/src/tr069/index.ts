@@ -5,6 +5,7 @@ export type { RemoteDriver } from './driver';
 export { MAX_DUMP_BYTES, parseDump } from './dump';
 export { mapDevice, type CachedModem } from './mapping';
 export { PASSPHRASE_PATHS } from './mapping/networks';
+export { mapSettings } from './mapping/settings';
 export { AcsError, isModemSilent } from './nbi';
 export type { Delivery, Order } from './order';
 export { PRESET_NAME, TAG } from './preset';

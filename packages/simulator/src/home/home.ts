@@ -5,6 +5,7 @@ import type { Fault } from './faults';
 import { viewLine } from './line';
 import { viewRepeaters } from './repeaters';
 import type { DeviceSpec, HomeSpec, ModemSpec, Timings } from './spec';
+import { Router } from './router';
 import { createState, newDevice, presentCredentials, schedule, type State } from './state';
 import { catchUp, changeAt } from './timeline';
 import { viewTraffic } from './traffic';
@@ -17,6 +18,7 @@ const LOGIN_TRIES = 3;
 export class Home {
   /** How often each thing was asked of the modem, through any face. */
   readonly counts = { restarts: 0, updates: 0, wifiWrites: 0, blocks: 0, logins: 0, refusals: 0 };
+  readonly router: Router = new Router(() => this.hasFault('ignores-changes'));
   readonly spec: HomeSpec;
   readonly #state: State;
   #failedLogins = 0;
@@ -155,6 +157,7 @@ export class Home {
 
   /** Ends the Internet session, which the modem then dials again. */
   redial(): void {
+    if (this.hasFault('ignores-changes')) return;
     this.#change((state) => (state.sessionUpAt = Infinity));
   }
 
@@ -183,6 +186,7 @@ export class Home {
   /** The new modem is online at once, with its factory Wi-Fi and no blocks. */
   replaceModem(modem: ModemSpec): void {
     this.#failedLogins = this.#lockedUntil = 0;
+    this.router.reset();
     this.#change((state) => installModem(state, modem));
   }
 

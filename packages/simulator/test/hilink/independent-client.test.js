@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createHttpTransport } from '@modem/drivers';
-import { Connection, Device, Monitoring, WLan } from 'huawei-lte-api';
+import { Connection, Device, Dhcp, Monitoring, Security, WLan } from 'huawei-lte-api';
 import { expect, onTestFinished, test } from 'vitest';
 import { createHilinkFace, createHome, createTestClock, fwaHome, serveFace } from '../../src';
 import { driverFor } from './support';
@@ -110,4 +110,34 @@ test.each(['fields', 'body'])('a passphrase encrypted by %s crosses a socket', a
   const { home, driver } = await serve({ secrets });
   await driver.execute({ type: 'wifi', networkId: '0', settings: { password: 'north;south9' } });
   expect(home.networks()[0].password).toBe('north;south9');
+});
+
+test('it sees the port, address and DNS server that our driver sets', async () => {
+  const { home, connect, driver } = await serve({});
+  const { mac, ip } = home.devices()[0];
+  const add = {
+    protocol: 'UDP',
+    externalPort: 3074,
+    externalEndPort: 3076,
+    internalPort: 88,
+    internalClient: ip,
+    enabled: true,
+    name: 'Console',
+  };
+  const edits = [
+    { type: 'port-forwarding', remove: null, add },
+    { type: 'fixed-address', mac, ip },
+    { type: 'dns', servers: ['192.0.2.53'] },
+  ];
+  for (const edit of edits) await driver.execute({ type: 'setting', edit });
+
+  const connection = await connect();
+  expect(JSON.stringify(await new Security(connection).virtualServers())).toContain(
+    '"VirtualServerLanEndPort":"90"',
+  );
+  expect(JSON.stringify(await new Dhcp(connection).staticAddrInfo())).toContain(`"HostIp":"${ip}"`);
+  expect(await new Dhcp(connection).settings()).toMatchObject({
+    DnsStatus: '0',
+    PrimaryDns: '192.0.2.53',
+  });
 });

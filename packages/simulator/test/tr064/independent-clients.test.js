@@ -44,6 +44,28 @@ describe.each(Object.entries(CLIENTS))('%s', (_name, connect) => {
   });
   afterEach(() => lan.close());
 
+  test('sees a port that the driver forwarded', async () => {
+    const internalClient = home.devices()[0].ip;
+    const add = {
+      protocol: 'UDP',
+      externalPort: 3074,
+      externalEndPort: null,
+      internalPort: 88,
+      internalClient,
+      enabled: true,
+      name: 'Console',
+    };
+    await driver.execute({ type: 'setting', edit: { type: 'port-forwarding', remove: null, add } });
+    expect(
+      await call('WANPPPConnection', 1, 'GetGenericPortMappingEntry', { NewPortMappingIndex: '0' }),
+    ).toMatchObject({
+      NewExternalPort: '3074',
+      NewProtocol: 'UDP',
+      NewInternalPort: '88',
+      NewInternalClient: internalClient,
+    });
+  });
+
   test('logs in and reads the modem, the line and the hosts', async () => {
     expect(await call('DeviceInfo', 1, 'GetInfo')).toMatchObject({
       NewModelName: 'FRITZ!Box 7530',

@@ -15,6 +15,8 @@ const ICONS: Record<OperationKind, IconName> = {
   wifi: 'wifi',
   restore: 'settings-backup-restore',
   optimise: 'auto-fix-high',
+  settings: 'tune',
+  reconnect: 'sync',
   restart: 'restart-alt',
   firmware: 'system-update-alt',
   block: 'block',

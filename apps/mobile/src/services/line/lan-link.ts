@@ -174,6 +174,7 @@ export function lanDriver(lineId: string): ModemDriver {
         if (connection?.lineId === lineId) storeLocalReading(lineId, reading);
         return reading;
       }),
+    readSettings: () => withDriver(lineId, (driver) => driver.readSettings()),
     readPassphrases: () => withDriver(lineId, (driver) => driver.readPassphrases()),
     firmwareFailure: () => withDriver(lineId, (driver) => driver.firmwareFailure()),
     readBlocked: (mac) => withDriver(lineId, (driver) => driver.readBlocked(mac)),

@@ -17,7 +17,8 @@ export const isManaged = ({ acs }: Services, { acsId }: Pick<LineRecord, 'acsId'
 
 /** The line as its owner sees it. */
 export function toLine(services: Services, record: LineRecord): Line {
-  return lineSchema.parse({ ...record, managed: isManaged(services, record) });
+  const featuresOff = services.settings.FEATURES_OFF;
+  return lineSchema.parse({ ...record, managed: isManaged(services, record), featuresOff });
 }
 
 /** The way to a line's modem through the ACS. Refuses a line that has none. */

@@ -1,4 +1,10 @@
-import { ApiError, type Operation, type OperationOrigin, type OperationRequest } from '@modem/core';
+import {
+  ApiError,
+  featuresNeeded,
+  type Operation,
+  type OperationOrigin,
+  type OperationRequest,
+} from '@modem/core';
 import { createJob } from '@modem/operations';
 import type { Services } from '../../platform';
 import { firmwareFile } from '../firmware/catalogue';
@@ -31,6 +37,9 @@ export async function enqueueOperation(work: LineWork, submission: Submission): 
   remoteDriver(services, line);
 
   const { request } = submission;
+  if (featuresNeeded(request).some((need) => services.settings.FEATURES_OFF.includes(need))) {
+    throw new ApiError('unsupported', 'the operator has switched this off');
+  }
   const file =
     request.kind === 'firmware' ? await firmwareFile(tx, line.id, request.version) : undefined;
   const job = createJob({ ...submission, file, route: 'remote' }, services.clock.now());

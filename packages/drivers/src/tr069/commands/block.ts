@@ -1,4 +1,4 @@
-import { ModemError, orNull } from '@modem/core';
+import { ModemError } from '@modem/core';
 import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
 import {
   allowingRows,
@@ -16,8 +16,9 @@ import { NETWORK_PATHS } from '../mapping/networks';
 import { findWlans } from '../mapping/wlans';
 import { recoded } from '../nbi';
 import type { Assignment } from '../tasks';
-import { child, rows, type Branch, type LeafValues } from '../tree';
+import { type Branch, type LeafValues } from '../tree';
 import { assignAll } from './assignments';
+import { addRows, deleteRows, isRefusal } from './rows';
 
 const LIST_PATHS = [...NETWORK_PATHS, ...BLOCK_PATHS];
 
@@ -26,9 +27,6 @@ function requireLists(root: Branch): BlockList[] {
   if (!lists.length) throw new ModemError('unsupported', 'this modem cannot block a device');
   return lists;
 }
-
-const isRefusal = (error: unknown): boolean =>
-  error instanceof ModemError && error.code !== 'no-answer' && error.code !== 'unreachable';
 
 const rowsFor = (list: BlockList, macs: string[]): Branch[] =>
   denyingRows(list).flatMap(({ row, address }) => (macs.includes(address) ? row : []));
@@ -40,41 +38,6 @@ function checkSafe(list: BlockList, macs: string[]): void {
   }
   if (!isDenying(list) && denyingRows(list).some(({ address }) => !macs.includes(address))) {
     throw new ModemError('list-dormant', "the modem's filter is off, and lists other devices");
-  }
-}
-
-/**
- * Adds as many of `count` rows as the list has room for. The ACS does not say which rows it added,
- * so they are those that were not there before.
- */
-async function addRows(
-  modem: ManagedModem,
-  { table }: BlockList,
-  count: number,
-): Promise<Branch[]> {
-  const before = new Set(rows(table, '*').map(({ path }) => path));
-  const add = {
-    name: 'addObject',
-    objectName: table.path,
-    uniqueKey: `add ${table.path}`,
-  } as const;
-  let asked = 0;
-  while (asked < count && (await orNull(modem.run(add), ({ code }) => code === 'list-full'))) {
-    asked += 1;
-  }
-  if (asked === 0) return [];
-  await modem.clock.sleep(READ_GAP_MS);
-  const after = rows(child(await modem.refresh([table.path]), table.path), '*');
-  const added = after.filter(({ path }) => !before.has(path));
-  if (added.length === asked) return added;
-  throw new ModemError('busy', "the modem's filter changed while a row was being added");
-}
-
-/** Last first, since some modems renumber the rows after one that goes. */
-async function deleteRows(modem: ManagedModem, doomed: Branch[]): Promise<void> {
-  const paths = doomed.map(({ path }) => path);
-  for (const path of paths.sort((a, b) => b.localeCompare(a, 'en', { numeric: true }))) {
-    await modem.run({ name: 'deleteObject', objectName: path, uniqueKey: `delete ${path}` });
   }
 }
 
@@ -99,7 +62,7 @@ const entryFor = ({ kind }: BlockList, mac: string): LeafValues => ({
 /** Gives the addresses that the list now denies, which are fewer if it is full. */
 async function deny(modem: ManagedModem, list: BlockList, macs: string[]): Promise<string[]> {
   const { missing, changes } = planDenial(list, macs);
-  const added = await addRows(modem, list, missing.length);
+  const added = await addRows(modem, list.table, missing.length);
   const leftOut = missing.slice(added.length);
   if (leftOut.length === macs.length) return [];
   try {

@@ -5,6 +5,9 @@ import { isDongle, WANS } from './link';
 import { counters, type CounterLeaves, type Counters } from './units';
 
 export interface Session {
+  /** The connection or the IP interface. */
+  branch: Branch;
+  ipv6Address: string | null;
   online: boolean | null;
   wanAddress: string | null;
   sessionUptimeS: number | null;
@@ -30,11 +33,11 @@ const NAME_LEAVES = ['Name', 'Alias'];
 const INTERNET = /internet|data|hsi/i;
 const OTHER_SERVICE = /tr-?0?69|cwmp|voip|voice|iptv|video|mgmt|manage|other/i;
 
-const CONNECTIONS = ['WANPPPConnection', 'WANIPConnection'].map(
+export const CONNECTIONS = ['WANPPPConnection', 'WANIPConnection'].map(
   (kind) => `WANConnectionDevice.*.${kind}.*`,
 );
-const IP_INTERFACES = `${TR181}.IP.Interface.*`;
-const PPP_INTERFACES = `${TR181}.PPP.Interface.*`;
+export const IP_INTERFACES = `${TR181}.IP.Interface.*`;
+export const PPP_INTERFACES = `${TR181}.PPP.Interface.*`;
 const TUNNELS = `${TR181}.DSLite.InterfaceSetting.*`;
 /** TR-098 has no IPv6 of its own. */
 const IPV6_LEAVES = [
@@ -93,6 +96,8 @@ function connectionSession(connection: Branch, over: Session['over']): Session {
   const ipv4 = wanAddress(connection, 'ExternalIPAddress');
   const ipv6 = wanAddress(connection, ...IPV6_LEAVES);
   return {
+    branch: connection,
+    ipv6Address: ipv6,
     online: isConnected(connection),
     wanAddress: ipv4 ?? ipv6,
     sessionUptimeS: positive(connection, 'Uptime', 'LastChange'),
@@ -146,6 +151,8 @@ function interfaceSession(root: Branch, ip: Branch): Session {
   // An interface that is waiting for a lease is already "Up".
   const works = connected ?? !(hasNoIpv4 && !ipv6);
   return {
+    branch: ip,
+    ipv6Address: ipv6,
     online: status === null ? connected : /^up$/i.test(status) && works,
     wanAddress: ipv4 ?? ipv6,
     sessionUptimeS:

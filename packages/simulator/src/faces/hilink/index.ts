@@ -6,6 +6,7 @@ import { loginEndpoints } from './login';
 import { bit, FAULT, parseRequest, Refusal, toXml } from './messages';
 import type { Fields, Reads, Writes } from './messages';
 import { withDefaults, type HilinkOptions } from './options';
+import { routerReads, routerWrites } from './router';
 import { issueToken, randomHex, Sessions, spendToken, type Session } from './sessions';
 import { serviceReads, statusReads, systemWrites } from './status';
 import { wifiReads, wifiWrites } from './wifi';
@@ -58,8 +59,14 @@ export function createHilinkFace(home: Home, choices: Partial<HilinkOptions> = {
     ...statusReads(home, options),
     ...hostReads(home, options),
     ...wifiReads(home, options),
+    ...routerReads(home),
   };
-  const writes = { ...systemWrites(home), ...hostWrites(home), ...wifiWrites(home, options) };
+  const writes = {
+    ...systemWrites(home),
+    ...routerWrites(home),
+    ...hostWrites(home),
+    ...wifiWrites(home, options),
+  };
 
   function answer(request: FaceRequest, path: string, session: Session): object | string {
     const token = request.headers[TOKEN_HEADER.toLowerCase()] ?? '';

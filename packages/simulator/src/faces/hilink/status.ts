@@ -1,5 +1,6 @@
 // The modem, its line, its services and its firmware.
 import type { Home } from '../../home/home';
+import { OPERATOR_DNS } from '../../home/router';
 import type { CellView, LineView, ModemView } from '../../home/views';
 import { bit, FAULT, Refusal, type Reads, type Writes } from './messages';
 import type { HilinkOptions } from './options';
@@ -71,6 +72,8 @@ export function statusReads(home: Home, { firmware }: HilinkOptions): Reads {
         CurrentNetworkTypeEx: 101,
         RoamingStatus: 0,
         ServiceStatus: line.state === 'up' ? 2 : 0,
+        PrimaryDns: line.online ? OPERATOR_DNS[0] : '',
+        SecondaryDns: line.online ? OPERATOR_DNS[1] : '',
         SimStatus: 1,
         WifiStatus: bit(home.radios().some(({ enabled }) => enabled)),
         maxsignal: 5,

@@ -71,6 +71,12 @@ export function refreshCache(
     }
   }
   copy(cache, live, [selection]);
+  // Listing a root names each object under it, of which nothing else is then known.
+  for (const root of childNames(live)) {
+    const known = cache[root];
+    if (!isNode(known)) continue;
+    for (const name of childNames(live[root] as ParameterNode)) known[name] ??= { _object: true };
+  }
 }
 
 /** As in MongoDB, `*` matches nothing here. */

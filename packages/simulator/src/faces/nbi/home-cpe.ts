@@ -4,6 +4,7 @@ import { AccessList } from './access-list';
 import { INVALID_ARGUMENTS, REQUEST_DENIED, RESOURCES_EXCEEDED, type Cpe } from './cpe';
 import { createDiagnostics } from './diagnostics';
 import { toTree, type Change, type Setter } from './parameters';
+import { routerTable } from './router-objects';
 import { tr098Parameters } from './tr098';
 import { tr181Parameters } from './tr181';
 
@@ -40,12 +41,18 @@ export function createHomeCpe(home: Home, dataModel?: 'TR-181' | 'TR-098'): Cpe 
       accessList.enforce();
       return undefined;
     },
-    addRow() {
+    addRow(path) {
+      const table = routerTable(path);
+      if (table) return home.router.add(table);
       if (accessList.size >= (home.spec.modem.maxBlocks ?? Infinity))
         return { code: RESOURCES_EXCEEDED };
       return accessList.add({ mac: '', policy: isTr098() ? 'Deny' : 'Allow', enabled: false });
     },
-    deleteRow: (row) => accessList.delete(Number(row.split('.').at(-1))),
+    deleteRow(row) {
+      const [table, instance] = [routerTable(row), Number(row.split('.').at(-1))];
+      if (table) home.router.change(() => home.router.tables[table].delete(instance));
+      else accessList.delete(instance);
+    },
     reboot: () => home.reboot(),
     install: (version) => (home.updateFirmware(version) ? undefined : { code: REQUEST_DENIED }),
     installFailed: () => home.modem().update === 'failed',

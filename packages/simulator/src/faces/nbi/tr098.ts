@@ -1,9 +1,11 @@
 // TR-098 has no standard leaves for light, signal, mesh or blocking, so vendors' stand in for them.
 import type { Home } from '../../home/home';
+import { OPERATOR_DNS } from '../../home/router';
 import type { NetworkView } from '../../home/views';
 import { deviceInfo, DSL_STATES, dslLevels, services, type Modem } from './common-objects';
 import { deviceTables } from './device-tables';
 import { counter, type Parameters } from './parameters';
+import { dhcpPool, portTable, resetLeaf } from './router-objects';
 import { networkLeaves, radioLeaves } from './wifi-leaves';
 
 const BEACON_TYPES = {
@@ -23,6 +25,9 @@ function wanDevice(home: Home): Parameters {
     ConnectionStatus: line.online ? 'Connected' : 'Connecting',
     ExternalIPAddress: line.wanAddress ?? '0.0.0.0',
     Uptime: line.sessionUptimeS,
+    Reset: resetLeaf(home),
+    DNSServers: OPERATOR_DNS.join(),
+    PortMapping: portTable(home, 'TR-098'),
   };
   return {
     WANCommonInterfaceConfig: {
@@ -96,7 +101,10 @@ export function tr098Parameters({ home, accessList, diagnostics }: Modem): Param
   }
 
   const lan = {
-    LANHostConfigManagement: { MACAddress: home.modem().mac },
+    LANHostConfigManagement: {
+      MACAddress: home.modem().mac,
+      ...dhcpPool(home, 'DHCPStaticAddress'),
+    },
     Hosts: { Host: () => devices.hosts('MACAddress') },
     LANWLANConfigurationNumberOfEntries: networks.length,
     WLANConfiguration: Object.fromEntries(networks.map((one) => [INSTANCES[one.band], wlan(one)])),

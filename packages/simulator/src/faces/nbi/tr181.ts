@@ -1,8 +1,10 @@
 import type { Home } from '../../home/home';
+import { OPERATOR_DNS } from '../../home/router';
 import type { CellView, NetworkView } from '../../home/views';
 import { deviceInfo, DSL_STATES, dslLevels, services, type Modem } from './common-objects';
 import { deviceTables, type DeviceTables } from './device-tables';
 import { counter, type Parameters } from './parameters';
+import { dhcpPool, portTable, resetLeaf } from './router-objects';
 import { networkLeaves, radioLeaves } from './wifi-leaves';
 
 const MODES = {
@@ -132,6 +134,8 @@ export function tr181Parameters(modem: Modem): Parameters {
   const session = {
     ConnectionStatus: line.online ? 'Connected' : 'Connecting',
     LastChange: line.sessionUptimeS,
+    Reset: resetLeaf(home),
+    IPCP: { DNSServers: OPERATOR_DNS.join() },
   };
   const Device = {
     DeviceInfo: deviceInfo(home),
@@ -149,6 +153,8 @@ export function tr181Parameters(modem: Modem): Parameters {
         IPPing: diagnostics.ping(),
       },
     },
+    NAT: { PortMapping: portTable(home, 'TR-181') },
+    DHCPv4: { Server: { Pool: [dhcpPool(home, 'StaticAddress')] } },
     WiFi: wifi(modem, devices),
     Hosts: {
       Host: () => devices.hosts('PhysAddress'),

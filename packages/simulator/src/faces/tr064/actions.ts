@@ -33,6 +33,7 @@ const FAULT_TEXTS: Record<number, string> = {
   600: 'Argument Value Invalid',
   713: 'SpecifiedArrayIndexInvalid',
   714: 'NoSuchEntryInArray',
+  718: 'ConflictInMappingEntry',
   801: 'StringArgumentTooShort',
   802: 'StringArgumentTooLong',
   803: 'StringArgumentInvalidCharacters',

@@ -5,6 +5,7 @@ import type { Family } from './descriptions';
 import { NOT_FOUND } from './doorman';
 import { createHosts, toStationList } from './hosts';
 import { toMeshList } from './mesh';
+import { dhcpService } from './router';
 import { createSoapServer, xmlReply } from './soap';
 import { systemServices, toDeviceLog } from './system';
 import { gatewayServices, wanServices } from './wan';
@@ -24,7 +25,7 @@ export function createTr064Face(home: Home): Face {
     controlRoot: '/upnp/control',
     services: {
       root: [...systemServices(home, pathOf), filterService],
-      lan: [...wlanServices(home, pathOf), hostsService],
+      lan: [...wlanServices(home, pathOf), hostsService, dhcpService(home)],
       ...wanServices(home),
     },
   };

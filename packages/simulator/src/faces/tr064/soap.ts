@@ -6,7 +6,7 @@ import { createDoorman, type Admission } from './doorman';
 import { parseEnvelope, toEnvelope, type Envelope } from './xml';
 
 const NO_LOGIN_NEEDED = ['GetSecurityPort', 'X_AVM-DE_GetUserList', 'X_AVM-DE_GetAnonymousLogin'];
-const CHANGES = /^(X_AVM-DE_)?(Set|Reboot|DoUpdate|Disallow)/;
+const CHANGES = /^(X_AVM-DE_)?(Set|Reboot|DoUpdate|Disallow|AddPort|DeletePort)/;
 
 export const xmlReply = (body: string, status: number = 200): FaceReply => ({
   status,

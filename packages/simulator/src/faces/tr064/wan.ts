@@ -1,8 +1,10 @@
 import { BYTES_PER_KBIT } from '@modem/core';
 import type { Home } from '../../home/home';
+import { OPERATOR_DNS } from '../../home/router';
 import type { LineView } from '../../home/views';
 import { action, fail, getter, type Action, type Outputs, type Service } from './actions';
 import type { Family } from './descriptions';
+import { portActions } from './router';
 
 const ACCESS_TYPES = { dsl: 'DSL', fibre: 'X_AVM-DE_Fiber', cellular: 'X_AVM-DE_LTE' };
 
@@ -107,10 +109,16 @@ function connectionActions(home: Home, inUse: boolean): Record<string, Action> {
       ? home.line()
       : { ...home.line(), state: 'down', online: false, sessionUptimeS: 0, wanAddress: null };
   return {
-    GetInfo: getter(line, { Enable: inUse, ...STATUS, ...ADDRESS }),
+    GetInfo: getter(line, {
+      Enable: inUse,
+      ...STATUS,
+      ...ADDRESS,
+      DNSServers: OPERATOR_DNS.join(', '),
+    }),
     GetStatusInfo: getter(line, STATUS),
     GetExternalIPAddress: getter(line, ADDRESS),
     ForceTermination: action([], () => inUse && home.redial()),
+    RequestConnection: action([], line),
   };
 }
 
@@ -134,13 +142,13 @@ export function wanServices(home: Home): Pick<Family['services'], 'wan' | 'conne
         name: 'WANPPPConnection',
         control: 'wanpppconn1',
         scpd: 'wanpppconn',
-        actions: connectionActions(home, usesPpp),
+        actions: { ...connectionActions(home, usesPpp), ...portActions(home) },
       },
       {
         name: 'WANIPConnection',
         control: 'wanipconnection1',
         scpd: 'wanipconn',
-        actions: connectionActions(home, !usesPpp),
+        actions: { ...connectionActions(home, !usesPpp), ...portActions(home) },
       },
     ],
   };

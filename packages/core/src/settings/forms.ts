@@ -1,0 +1,62 @@
+// What a customer types. Each message is a code that the app puts into words.
+import { z } from 'zod';
+import { hostAddressSchema, MAX_PORT, MAX_PORT_NAME_LENGTH, type PortMapping } from './schemas';
+
+const isPort = (port: number): boolean => port >= 1 && port <= MAX_PORT;
+const portsIn = (text: string): number[] => text.split(/\s*[-–]\s*/).map(Number);
+const isAddress = (text: string): boolean => hostAddressSchema.safeParse(text).success;
+
+export const portFormSchema = z
+  .object({
+    name: z
+      .string()
+      .trim()
+      .max(MAX_PORT_NAME_LENGTH, 'name')
+      .regex(/^[ -~]*$/, 'name'),
+    internalClient: z.string().refine(isAddress, 'device'),
+    protocol: z.enum(['TCP', 'UDP', 'both']),
+    /** One port, or a range such as `27015-27020`. */
+    outside: z
+      .string()
+      .trim()
+      .regex(/^\d+(\s*[-–]\s*\d+)?$/, 'port')
+      .refine(
+        (text) =>
+          portsIn(text).every((port, at, [first = 0]) => isPort(port) && (!at || port > first)),
+        'port',
+      ),
+    /** Blank: the same as outside. */
+    inside: z
+      .string()
+      .trim()
+      .refine((text) => !text || (/^\d+$/.test(text) && isPort(Number(text))), 'port'),
+    enabled: z.boolean(),
+  })
+  .transform(({ outside, inside, name, ...rest }): PortMapping => {
+    const [externalPort = 0, externalEndPort = null] = portsIn(outside);
+    return {
+      ...rest,
+      externalPort,
+      externalEndPort,
+      internalPort: Number(inside) || externalPort,
+      name: name || null,
+    };
+  })
+  .refine(
+    (rule) =>
+      isPort(rule.internalPort + (rule.externalEndPort ?? rule.externalPort) - rule.externalPort),
+    { path: ['inside'], message: 'port' },
+  );
+
+export const outsidePorts = ({ externalPort, externalEndPort }: PortMapping): string =>
+  externalEndPort ? `${externalPort}-${externalEndPort}` : `${externalPort}`;
+
+export const dnsFormSchema = z
+  .object({
+    first: z.string().trim().refine(isAddress, 'address'),
+    second: z
+      .string()
+      .trim()
+      .refine((text) => !text || isAddress(text), 'address'),
+  })
+  .transform(({ first, second }) => [...new Set([first, second || first])]);

@@ -1,0 +1,4 @@
+export * from './forms';
+export * from './routes';
+export * from './rules';
+export * from './schemas';

@@ -1,0 +1,107 @@
+// What is set on a modem beyond its Wi-Fi. It is read on demand, not in each report.
+import { z } from 'zod';
+import { macSchema } from '../modem/mac';
+
+/** What a customer can change, and an operator can switch off. */
+export const settingFeatureSchema = z.enum([
+  'port-forwarding',
+  'fixed-address',
+  'dns',
+  'reconnect',
+]);
+export type SettingFeature = z.infer<typeof settingFeatureSchema>;
+
+export const MAX_PORT = 65_535;
+export const MAX_PORT_NAME_LENGTH = 30;
+const MAX_DNS_SERVERS = 2;
+const port = z.int().min(1).max(MAX_PORT);
+
+export const portMappingSchema = z.object({
+  protocol: z.enum(['TCP', 'UDP', 'both']),
+  externalPort: port,
+  /** The last port of a range; null for a single one. */
+  externalEndPort: port.nullable(),
+  internalPort: port,
+  internalClient: z.string().max(256),
+  enabled: z.boolean(),
+  name: z.string().max(256).nullable(),
+});
+export type PortMapping = z.infer<typeof portMappingSchema>;
+
+const addresses = z.array(z.string()).nullable();
+
+/** Null: the modem does not report it. */
+export const modemSettingsSchema = z.object({
+  /** Those that devices are given. Empty, or the modem's own address, means the operator's. */
+  dnsServers: addresses,
+  /** Those that the modem itself asks. */
+  lineDnsServers: addresses,
+  /** The modem's address at home. */
+  lanAddress: z.string().nullable(),
+  ipv6Address: z.string().nullable(),
+  fixedAddresses: z.array(z.object({ mac: macSchema, ip: z.string() })).nullable(),
+  portMappings: z.array(portMappingSchema).nullable(),
+  /** Ranges of ports that this modem says it needs for itself. */
+  reservedPorts: z.array(z.tuple([z.number(), z.number()])),
+  takesPortRanges: z.boolean(),
+  /** What can be changed by the route that read this. */
+  features: z.array(settingFeatureSchema),
+});
+export type ModemSettings = z.infer<typeof modemSettingsSchema>;
+
+export const UNKNOWN_SETTINGS: ModemSettings = {
+  dnsServers: null,
+  lineDnsServers: null,
+  lanAddress: null,
+  ipv6Address: null,
+  fixedAddresses: null,
+  portMappings: null,
+  reservedPorts: [],
+  takesPortRanges: false,
+  features: [],
+};
+
+/** One that a host can have: not this network, loopback, self-assigned, multicast or reserved. */
+export const hostAddressSchema = z
+  .ipv4()
+  .refine((ip) => !/^(0|127|169\.254|22[4-9]|2[3-5]\d)\./.test(ip), 'Not the address of a host');
+
+/** Few modems have a rule for both protocols, so a new one is for one of them. */
+const newPortSchema = portMappingSchema
+  .extend({
+    protocol: z.enum(['TCP', 'UDP']),
+    internalClient: hostAddressSchema,
+    name: z
+      .string()
+      .regex(/^[ -~]*$/)
+      .max(MAX_PORT_NAME_LENGTH)
+      .nullable(),
+  })
+  .refine(({ externalPort, externalEndPort, internalPort }) => {
+    const more = (externalEndPort ?? externalPort) - externalPort;
+    return externalEndPort === null || (more > 0 && internalPort + more <= MAX_PORT);
+  }, 'The range is empty, or runs past the last port');
+
+export const dnsServersSchema = z.array(hostAddressSchema).max(MAX_DNS_SERVERS);
+
+export const settingEditSchema = z.discriminatedUnion('type', [
+  /** With both, the new rule takes the old one's place. */
+  z
+    .object({
+      type: z.literal('port-forwarding'),
+      remove: portMappingSchema.nullable(),
+      add: newPortSchema.nullable(),
+    })
+    .refine(({ remove, add }) => remove ?? add, 'There is nothing to change'),
+  /** A null address frees it again. */
+  z.object({ type: z.literal('fixed-address'), mac: macSchema, ip: hostAddressSchema.nullable() }),
+  z.object({
+    type: z.literal('dns'),
+    /** None means the operator's. */
+    servers: dnsServersSchema,
+    /** What Undo goes back to. */
+    was: dnsServersSchema.optional(),
+  }),
+]);
+export type SettingEdit = z.infer<typeof settingEditSchema>;
+export type PortEdit = Extract<SettingEdit, { type: 'port-forwarding' }>;
