@@ -8,7 +8,7 @@ import {
   wifiBandSchema,
   type Network,
 } from '../modem';
-import { settingEditSchema } from '../settings';
+import { hasSoundRange, settingEditSchema } from '../settings';
 import { wifiChangeSchema, type WifiChange } from '../wifi';
 
 export const GUEST_HOURS = { min: 1, max: 24 } as const;
@@ -87,7 +87,10 @@ export const operationRequestSchema = z.discriminatedUnion('kind', [
   optimise,
   restart,
   reconnect,
-  settings,
+  settings.refine(
+    ({ edits }) => edits.every((edit) => !('add' in edit && edit.add) || hasSoundRange(edit.add)),
+    'A range is empty, or runs past the last port',
+  ),
   firmware,
   block.refine(({ blocked, pauseMinutes }) => blocked || !pauseMinutes, 'A pause needs a block'),
 ]);

@@ -1,5 +1,6 @@
 // What a customer types. Each message is a code that the app puts into words.
 import { z } from 'zod';
+import { hasSoundRange } from './rules';
 import { hostAddressSchema, MAX_PORT, MAX_PORT_NAME_LENGTH, type PortMapping } from './schemas';
 
 const isPort = (port: number): boolean => port >= 1 && port <= MAX_PORT;
@@ -42,11 +43,7 @@ export const portFormSchema = z
       name: name || null,
     };
   })
-  .refine(
-    (rule) =>
-      isPort(rule.internalPort + (rule.externalEndPort ?? rule.externalPort) - rule.externalPort),
-    { path: ['inside'], message: 'port' },
-  );
+  .refine(hasSoundRange, { path: ['inside'], message: 'port' });
 
 export const outsidePorts = ({ externalPort, externalEndPort }: PortMapping): string =>
   externalEndPort ? `${externalPort}-${externalEndPort}` : `${externalPort}`;

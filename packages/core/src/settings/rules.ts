@@ -1,5 +1,11 @@
 import type { LineReading } from '../modem';
-import type { ModemSettings, PortEdit, PortMapping, SettingEdit } from './schemas';
+import {
+  MAX_PORT,
+  type ModemSettings,
+  type PortEdit,
+  type PortMapping,
+  type SettingEdit,
+} from './schemas';
 
 /** The ACS's calls to the modem, on the standard's port and on makers' usual ones, and voice. */
 const MANAGEMENT_PORTS: [number, number][] = [
@@ -120,4 +126,14 @@ export function inboundObstacle(
 export function addressScope(ipv4: string): 'private' | 'shared' | null {
   if (/^(10\.|192\.168\.|172\.(1[6-9]|2\d|3[01])\.)/.test(ipv4)) return 'private';
   return /^100\.(6[4-9]|[7-9]\d|1[01]\d|12[0-7])\./.test(ipv4) ? 'shared' : null;
+}
+
+/** Whether a range has more than one port, and ends at a port on the device too. */
+export function hasSoundRange({
+  externalPort,
+  externalEndPort,
+  internalPort,
+}: PortMapping): boolean {
+  const more = (externalEndPort ?? externalPort) - externalPort;
+  return externalEndPort === null || (more > 0 && internalPort + more <= MAX_PORT);
 }

@@ -67,20 +67,15 @@ export const hostAddressSchema = z
   .refine((ip) => !/^(0|127|169\.254|22[4-9]|2[3-5]\d)\./.test(ip), 'Not the address of a host');
 
 /** Few modems have a rule for both protocols, so a new one is for one of them. */
-const newPortSchema = portMappingSchema
-  .extend({
-    protocol: z.enum(['TCP', 'UDP']),
-    internalClient: hostAddressSchema,
-    name: z
-      .string()
-      .regex(/^[ -~]*$/)
-      .max(MAX_PORT_NAME_LENGTH)
-      .nullable(),
-  })
-  .refine(({ externalPort, externalEndPort, internalPort }) => {
-    const more = (externalEndPort ?? externalPort) - externalPort;
-    return externalEndPort === null || (more > 0 && internalPort + more <= MAX_PORT);
-  }, 'The range is empty, or runs past the last port');
+const newPortSchema = portMappingSchema.extend({
+  protocol: z.enum(['TCP', 'UDP']),
+  internalClient: hostAddressSchema,
+  name: z
+    .string()
+    .regex(/^[ -~]*$/)
+    .max(MAX_PORT_NAME_LENGTH)
+    .nullable(),
+});
 
 export const dnsServersSchema = z.array(hostAddressSchema).max(MAX_DNS_SERVERS);
 
