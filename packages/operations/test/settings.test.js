@@ -1,6 +1,6 @@
 import { MINUTE, portEdits, SECOND } from '@modem/core';
 import { describe, expect, test } from 'vitest';
-import { createRig, FAMILIES } from './rig.js';
+import { createRig, FAMILIES, wifi } from './rig.js';
 
 const settings = (...edits) => ({ kind: 'settings', edits });
 const port = (remove, add) => settings({ type: 'port-forwarding', remove, add });
@@ -101,6 +101,14 @@ describe.each(Object.keys(FAMILIES))('%s', (family) => {
     });
     expect(await dns()).toMatchObject(DONE);
     expect(rig.home.router.dnsServers).toEqual([]);
+  });
+
+  test('a network’s name is hidden and shown again, and no other’s', async () => {
+    const { rig } = await setUp();
+    for (const hidden of [true, false]) {
+      expect(await rig.run(wifi({ band: '5', hidden }))).toMatchObject(DONE);
+      expect([rig.network('5').hidden, rig.network('2.4').hidden]).toEqual([hidden, false]);
+    }
   });
 
   test('a reconnect is done once there is a new session, with no restart', async () => {

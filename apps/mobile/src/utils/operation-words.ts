@@ -49,10 +49,11 @@ export function describeRequest({ request }: Operation): string {
 }
 
 function describeChange(change: Change): string {
-  const { band, ssid, newPassword, security, enabled, channel, limitHours } = change;
+  const { band, ssid, newPassword, security, enabled, hidden, channel, limitHours } = change;
   const parts = [
     enabled !== undefined && t(enabled ? 'change.on' : 'change.off'),
     ssid !== undefined && t('change.ssid', { ssid }),
+    hidden !== undefined && t(hidden ? 'change.hidden' : 'change.visible'),
     newPassword && t('change.password'),
     security === 'mixed' ? 'WPA2 + WPA3' : security,
     channel === 'auto' ? t('change.auto') : channel && t('change.channel', { channel }),

@@ -8,6 +8,8 @@ export interface WifiSettings {
   password?: string;
   security?: SecurityChoice;
   enabled?: boolean;
+  /** Its name is not announced. */
+  hidden?: boolean;
   channel?: number | 'auto';
   limitHours?: number;
 }

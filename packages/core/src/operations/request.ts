@@ -125,7 +125,15 @@ export function summariseRequest(request: OperationRequest): RequestSummary {
   };
 }
 
-const WIFI_FIELDS = ['ssid', 'password', 'security', 'enabled', 'channel', 'limitHours'] as const;
+const WIFI_FIELDS = [
+  'ssid',
+  'password',
+  'security',
+  'enabled',
+  'hidden',
+  'channel',
+  'limitHours',
+] as const;
 export type WifiField = (typeof WIFI_FIELDS)[number];
 
 export function changedFields(change: WifiChange): WifiField[] {

@@ -15,6 +15,7 @@ export interface WifiDraft {
   password: string;
   security: SecurityChoice | null;
   channel: ChannelChoice | null;
+  hidden?: boolean;
 }
 
 export type KnownPasswords = Partial<Record<WifiBand, string>>;
@@ -45,6 +46,7 @@ export function draftOf(networks: readonly Network[], passwords: KnownPasswords)
     security: securityOptions(networks).find((choice) => choice === security) ?? null,
     channel:
       shared(networks.map((network) => (network.autoChannel ? 'auto' : network.channel))) ?? null,
+    hidden: shared(networks.map((network) => network.hidden)) ?? undefined,
   };
 }
 
@@ -70,6 +72,8 @@ export function planDraft(
     }
     if (password !== undefined) change.password = password;
     if (channel && networks.length === 1 && network.band !== 'guest') change.channel = channel;
+    if (network.hidden !== null && edited('hidden') === !network.hidden)
+      change.hidden = !network.hidden;
 
     const chosen = network.securityChoices.find((choice) => choice === edited('security'));
     // A password alone would leave an open network open.

@@ -18,7 +18,8 @@ function effectOf(change: WifiChange, network: Network): (typeof SEVERITY)[numbe
   if (change.enabled === false) return 'off';
   const renamed = change.ssid !== undefined && change.ssid !== network.ssid;
   const secured = change.security !== undefined && change.security !== network.security;
-  return renamed || secured || change.password !== undefined ? 'rejoin' : 'blip';
+  // A device that joined a visible network often does not look for it once it is hidden.
+  return renamed || secured || change.hidden || change.password !== undefined ? 'rejoin' : 'blip';
 }
 
 function mayUse(device: Station, { band }: WifiChange): boolean {

@@ -59,16 +59,17 @@ export function newSsidError(ssid: string, network: Network): WifiFieldError | u
 const channelChoiceSchema = z.union([z.literal('auto'), z.int().min(1).max(233)]);
 export type ChannelChoice = z.infer<typeof channelChoiceSchema>;
 
-/** What to change on one band's main network. Fields left out stay as they are. */
 /** The limits that a modem can put on its guest network by itself. 0 is none. */
 export const MODEM_GUEST_HOURS = [0, 4, 24] as const;
 
+/** What to change on one band's main network. Fields left out stay as they are. */
 export const wifiChangeSchema = z.object({
   band: wifiBandSchema,
   ssid: ssidSchema.optional(),
   password: wifiPasswordSchema.optional(),
   security: securityChoiceSchema.optional(),
   enabled: z.boolean().optional(),
+  hidden: z.boolean().optional(),
   channel: channelChoiceSchema.optional(),
   limitHours: z.literal(MODEM_GUEST_HOURS).optional(),
 });

@@ -64,7 +64,7 @@ async function plan(
   slot: Slot,
   settings: WifiSettings,
 ): Promise<{ sheets: Sheet[]; edits: Edits }> {
-  const { ssid, enabled, channel, limitHours } = settings;
+  const { ssid, enabled, hidden, channel, limitHours } = settings;
   const single = isSingleNetwork(layout);
   const edits: Edits = new Map();
   const edit = (block: XmlElement | undefined, values: XmlElement, what: string): void => {
@@ -85,6 +85,10 @@ async function plan(
     for (const other of [...steered, ...layout.slots.filter(isSteeringExtra)]) {
       edit(other.block, securityEdit(other, settings), 'the security');
     }
+  }
+  if (hidden !== undefined) {
+    const flag = ['WifiHide', 'WifiBroadcast'].find((name) => own && name in own);
+    edit(flag ? own : undefined, { [flag ?? '']: hidden ? '1' : '0' }, 'a hidden name');
   }
   if (limitHours !== undefined) {
     const timed = slot.guest && 'wifiguestofftime' in slot.block ? own : undefined;

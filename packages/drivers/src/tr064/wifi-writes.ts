@@ -45,7 +45,7 @@ export async function planWifi(
 ): Promise<Call[]> {
   const service = (await box.services(WLAN)).find((candidate) => networkId(candidate) === id);
   if (!service) throw new ModemError('unsupported', 'this modem has no such Wi-Fi network');
-  const { ssid, password, channel, enabled } = settings;
+  const { ssid, password, channel, enabled, hidden } = settings;
   const info = await box.read(service, 'GetInfo');
   const security = securityToSet(settings, toSecurity(info));
   const channels =
@@ -63,6 +63,11 @@ export async function planWifi(
   if (ssid !== undefined && ssid !== info.SSID) plan('SetSSID', { SSID: ssid });
   if (security && BEACON_TYPES[security] !== toText(info.BeaconType)) {
     plan('SetBeaconType', { BeaconType: BEACON_TYPES[security] });
+  }
+  if (hidden !== undefined) {
+    const { BeaconAdvertisementEnabled: shown } = await box.read(service, 'GetBeaconAdvertisement');
+    if (toFlag(shown) !== !hidden)
+      plan('SetBeaconAdvertisement', { BeaconAdvertisementEnabled: Number(!hidden) });
   }
   const isAuto = toFlag(channels?.X_AutoChannelEnabled);
   if (channel === 'auto') {

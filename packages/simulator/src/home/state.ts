@@ -91,6 +91,7 @@ export function installWifi(
       password: band === 'guest' ? wifi.guestPassword : wifi.password,
       security: band === '6' ? 'WPA3' : 'WPA2',
       enabled: band !== 'guest',
+      hidden: false,
       bssid: macAfter(modem.mac, index + 1),
     })),
   };

@@ -80,6 +80,7 @@ export interface NetworkView {
   security: Security;
   /** Its own switch, which can be on while its radio is off. */
   enabled: boolean;
+  hidden: boolean;
   onAir: boolean;
   bssid: string;
 }

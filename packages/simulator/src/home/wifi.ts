@@ -73,6 +73,7 @@ export function applyWifi(state: State, band: WifiBand, settings: WifiSettings):
   }
   network.security = settings.security ?? network.security;
   network.enabled = settings.enabled ?? network.enabled;
+  network.hidden = settings.hidden ?? network.hidden;
   if (settings.channel === 'auto') {
     const free = AUTO_CHANNELS[radio.band].find((one) => !isCrowded(state, radio.band, one));
     Object.assign(radio, { autoChannel: true, channel: free ?? radio.channel });

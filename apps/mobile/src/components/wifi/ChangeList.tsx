@@ -9,7 +9,7 @@ import { NewPassword } from './NewPassword';
 import { Panel } from './Panel';
 
 interface Difference {
-  field: 'state' | 'ssid' | 'security' | 'channel' | 'duration';
+  field: 'state' | 'ssid' | 'security' | 'hidden' | 'channel' | 'duration';
   to: string;
   from?: string;
 }
@@ -31,7 +31,7 @@ export function ChangeList({ wifi, changes }: Props): ReactElement {
   const words = useWifiWords();
 
   function describe(change: WifiChange): Difference[] {
-    const { band, enabled, ssid, security, channel, limitHours } = change;
+    const { band, enabled, ssid, security, hidden, channel, limitHours } = change;
     const now = mainNetwork(wifi.networks ?? [], band);
     const quoted = (name: string): string => `“${name}”`;
     const all: (Difference | false | undefined)[] = [
@@ -46,6 +46,7 @@ export function ChangeList({ wifi, changes }: Props): ReactElement {
         to: words.security(security),
         from: now?.security ? words.security(now.security) : undefined,
       },
+      hidden !== undefined && { field: 'hidden', to: t(hidden ? 'common:on' : 'common:off') },
       channel !== undefined && {
         field: 'channel',
         to: words.channel(channel),

@@ -19,6 +19,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Group } from '@/components/Group';
 import { PickerRow } from '@/components/PickerRow';
+import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
 import { useConnection } from '@/hooks/modem/useConnection';
 import type { Wifi } from '@/hooks/wifi/useWifi';
@@ -120,6 +121,15 @@ function Choices({ editing, draft }: { editing: WifiEditing; draft: WifiDraft })
         disabled={modes.length === 0}
         onChange={(security) => edit({ security })}
       />
+      {targets.every(({ hidden }) => hidden !== null) && (
+        <SwitchRow
+          icon="visibility-off"
+          title={t('field.hidden')}
+          subtitle={draft.hidden === undefined ? t('edit.differs') : t('edit.hiddenAbout')}
+          value={draft.hidden ?? false}
+          onChange={(hidden) => edit({ hidden })}
+        />
+      )}
       {radio && (
         <PickerRow<ChannelChoice>
           icon="tune"

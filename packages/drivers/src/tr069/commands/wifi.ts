@@ -1,7 +1,12 @@
 import { ModemError, type WifiSettings } from '@modem/core';
 import { securityToSet } from '../../shared/security';
 import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
-import { NETWORK_PATHS, PASSPHRASE_PATHS, readPossibleChannels } from '../mapping/networks';
+import {
+  ADVERTISED,
+  NETWORK_PATHS,
+  PASSPHRASE_PATHS,
+  readPossibleChannels,
+} from '../mapping/networks';
 import {
   disclosedPassphrase,
   passphraseLeaf,
@@ -63,6 +68,11 @@ function assignEnabled(wlan: Wlan, wlans: Wlan[], enabled: boolean): Assignment[
   ];
 }
 
+function assignHidden({ accessPoint }: Wlan, hidden: boolean): Assignment[] {
+  const leaf = ADVERTISED.find((name) => child(accessPoint, name)) ?? 'SSIDAdvertisementEnabled';
+  return assignAll(accessPoint, { [leaf]: !hidden });
+}
+
 function assignChannel(wlan: Wlan, channel: number | 'auto'): Assignment[] {
   if (channel === 'auto') return assignAll(wlan.radio, { AutoChannelEnable: true });
   if (readPossibleChannels(wlan)?.includes(channel) === false) {
@@ -92,7 +102,7 @@ export async function changeWifi(
   networkId: string,
   settings: WifiSettings,
 ): Promise<void> {
-  const { ssid, password, enabled, channel } = settings;
+  const { ssid, password, enabled, hidden, channel } = settings;
   const root = await modem.prepare([...NETWORK_PATHS, ...PASSPHRASE_PATHS]);
   const wlans = findWlans(root).filter(isOwn);
   const wlan = wlans.find((candidate) => candidate.ssid.path === networkId);
@@ -103,6 +113,7 @@ export async function changeWifi(
     ...secrets,
     ...assignSecurity(wlan, settings),
     ...(enabled === undefined ? [] : assignEnabled(wlan, wlans, enabled)),
+    ...(hidden === undefined ? [] : assignHidden(wlan, hidden)),
     ...(channel === undefined ? [] : assignChannel(wlan, channel)),
   ]);
   await modem.write([...assignments]);

@@ -18,7 +18,7 @@ import {
   type Wlan,
 } from './wlans';
 
-const ADVERTISED = ['SSIDAdvertisementEnabled', 'SSIDAdvertisementEnable'];
+export const ADVERTISED = ['SSIDAdvertisementEnabled', 'SSIDAdvertisementEnable'];
 
 export const NETWORK_PATHS = [
   ...WLAN_PATHS,

@@ -66,7 +66,7 @@ export function wifiReads(home: Home, options: HilinkOptions): Reads {
     'wlan/basic-settings': () => ({
       WifiSsid: first().ssid,
       WifiChannel: channelOf(home.radios()[0]!),
-      WifiHide: 0,
+      WifiHide: bit(first().hidden),
       WifiMode: 'b/g/n',
       WifiEnable: bit(first().enabled && radioOn(first())),
       WifiRestart: 0,
@@ -81,7 +81,7 @@ export function wifiReads(home: Home, options: HilinkOptions): Reads {
     WifiEnable: bit(network.enabled),
     WifiSsid: network.ssid,
     WifiMac: network.bssid.toUpperCase(),
-    WifiBroadcast: 0,
+    WifiBroadcast: bit(network.hidden),
     ...security(network),
     ...(isNew
       ? {
@@ -132,6 +132,8 @@ function settingsIn(block: Fields, network: NetworkView, radio?: RadioView): Wif
     if (!isValid) throw new Refusal(FAULT.badValue);
     Object.assign(settings, change);
   };
+  const hides = textOf(block.WifiHide ?? block.WifiBroadcast);
+  if (hides === `${bit(!network.hidden)}`) settings.hidden = !network.hidden;
   if (ssid !== undefined && ssid !== network.ssid) {
     accept(ssid !== '' && Buffer.byteLength(ssid) <= 32, { ssid });
   }

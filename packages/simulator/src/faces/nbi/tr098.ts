@@ -68,7 +68,10 @@ export function tr098Parameters({ home, accessList, diagnostics }: Modem): Param
     }));
 
   function wlan(network: NetworkView): Parameters {
-    const { ssid, enabled, passphrase, security } = networkLeaves(network, BEACON_TYPES);
+    const { ssid, enabled, advertised, passphrase, security } = networkLeaves(
+      network,
+      BEACON_TYPES,
+    );
     const radio = radios.find(({ band }) => band === network.radio);
     const { Enable: RadioEnabled, ...channels } = radio ? radioLeaves(home, radio) : {};
     const backhauls = home
@@ -85,7 +88,7 @@ export function tr098Parameters({ home, accessList, diagnostics }: Modem): Param
       Enable: enabled,
       SSID: ssid,
       BSSID: network.bssid,
-      SSIDAdvertisementEnabled: true,
+      SSIDAdvertisementEnabled: advertised,
       BeaconType: security,
       PreSharedKey: [{ KeyPassphrase: passphrase }],
       IsolationEnable: network.band === 'guest',

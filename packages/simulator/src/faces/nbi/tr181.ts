@@ -92,14 +92,14 @@ function wifi({ home, diagnostics }: Modem, devices: DeviceTables): Parameters {
   const [radios, networks] = [home.radios(), home.networks()];
   const SSID: Parameters[] = [];
   const AccessPoint = networks.map((network, index) => {
-    const { ssid, enabled, passphrase, security } = networkLeaves(network, MODES);
+    const { ssid, enabled, advertised, passphrase, security } = networkLeaves(network, MODES);
     const radio = radios.findIndex(({ band }) => band === network.radio) + 1;
     const LowerLayers = `Device.WiFi.Radio.${radio}.`;
     SSID.push({ SSID: ssid, BSSID: network.bssid, Enable: enabled, LowerLayers });
     return {
       Enable: enabled,
       SSIDReference: `Device.WiFi.SSID.${index + 1}.`,
-      SSIDAdvertisementEnabled: true,
+      SSIDAdvertisementEnabled: advertised,
       IsolationEnable: network.band === 'guest',
       Security: {
         ModeEnabled: security,

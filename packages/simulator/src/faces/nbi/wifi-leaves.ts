@@ -19,15 +19,16 @@ function wifiLeaf(
 }
 
 export function networkLeaves(
-  { band, ssid, enabled, security }: NetworkView,
+  { band, ssid, enabled, hidden, security }: NetworkView,
   modes: Partial<Record<Security, string>>,
-): Record<'ssid' | 'enabled' | 'passphrase' | 'security', Leaf> {
+): Record<'ssid' | 'enabled' | 'advertised' | 'passphrase' | 'security', Leaf> {
   return {
     ssid: wifiLeaf(band, ssid, (name) => {
       const bytes = Buffer.byteLength(`${name}`);
       return bytes >= 1 && bytes <= 32 && { ssid: `${name}` };
     }),
     enabled: wifiLeaf(band, enabled, (on) => ({ enabled: on === true })),
+    advertised: wifiLeaf(band, !hidden, (shown) => ({ hidden: !shown })),
     passphrase: wifiLeaf(
       band,
       '',

@@ -55,6 +55,9 @@ function writeActions(
     SetEnable: action(['Enable'], ({ Enable }) =>
       home.setWifi(band, { enabled: toSwitch(Enable) }),
     ),
+    SetBeaconAdvertisement: action(['BeaconAdvertisementEnabled'], (args) =>
+      home.setWifi(band, { hidden: !toSwitch(args.BeaconAdvertisementEnabled) }),
+    ),
     SetSSID: action(['SSID'], ({ SSID }) => home.setWifi(band, { ssid: checkText(SSID, 1, 32) })),
     SetSecurityKeys: action([...keys], ({ PreSharedKey, KeyPassphrase }) => {
       if (!/^[\da-f]{64}$/i.test(PreSharedKey)) fail(402);
@@ -119,7 +122,7 @@ function wlanService(
       PossibleChannels: ({ carrier }) => carrier.possibleChannels.join(),
       'X_AVM-DE_AutoChannelEnabled': ({ carrier }) => carrier.autoChannel,
     }),
-    GetBeaconAdvertisement: getter(wlan, { BeaconAdvertisementEnabled: true }),
+    GetBeaconAdvertisement: getter(wlan, { BeaconAdvertisementEnabled: ({ hidden }) => !hidden }),
     'X_AVM-DE_GetWLANExtInfo': getter(wlan, {
       'X_AVM-DE_APEnabled': (network) => network.enabled,
       'X_AVM-DE_APType': band === 'guest' ? 'guest' : 'normal',
