@@ -128,10 +128,16 @@ export const possible = (figure: FigureName) =>
 /** For leaves that modems leave at 0 when they have no reading. */
 export const positive = between(Number.MIN_VALUE, Infinity);
 
+const [EARLIEST_MS, LATEST_MS] = [Date.UTC(1971, 0), Date.UTC(9999, 0)];
+// The leaves that one session read all carry the same time.
+let lastParsed: { value: unknown; ms: number } = { value: null, ms: NaN };
+
 /** Milliseconds since 1970. Unset times appear as empty, year 1 or 1970. */
 export function toTime(value: unknown): number | null {
-  const ms = typeof value === 'string' ? Date.parse(value) : NaN;
-  return ms > Date.UTC(1971, 0) && ms < Date.UTC(9999, 0) ? ms : null;
+  if (typeof value !== 'string') return null;
+  if (value !== lastParsed.value) lastParsed = { value, ms: Date.parse(value) };
+  const { ms } = lastParsed;
+  return ms > EARLIEST_MS && ms < LATEST_MS ? ms : null;
 }
 export const time = reader(toTime);
 

@@ -49,9 +49,12 @@ const CHANNELS = {
 /** Nokia lists one group for each channel width, of which the first holds every channel. */
 export function readPossibleChannels({ radio, band }: Wlan): number[] | null {
   const list = text(radio, 'PossibleChannels')?.split(';')[0] ?? '';
-  const ranges = list.split(',').map((item) => item.split('-').map(Number));
+  const ranges = list.split(',').map((item) => {
+    const ends = item.split('-');
+    return { first: Number(ends[0]), last: Number(ends[1] ?? ends[0]) };
+  });
   const channels = CHANNELS[band].filter((channel) =>
-    ranges.some(([first = NaN, last = first]) => channel >= first && channel <= last),
+    ranges.some(({ first, last }) => channel >= first && channel <= last),
   );
   return channels.length ? channels : null;
 }
