@@ -4,7 +4,7 @@ import { givenNameSchema } from '../devices';
 import { macSchema } from '../modem';
 import type { Period } from '../periods';
 import { instantSchema, toInstant } from '../time';
-import { firstStretch, scheduledPeriods, weeklyPauseSchema } from './schedule';
+import { firstStretch, pauseDraftSchema, scheduledPeriods, weeklyPauseSchema } from './schedule';
 
 export const MAX_PEOPLE = 50;
 export const MAX_PERSON_DEVICES = 256;
@@ -14,12 +14,13 @@ export const personDraftSchema = z.object({
   name: givenNameSchema,
   /** Any one address stands for its whole device. A device belongs to one person. */
   macs: z.array(macSchema).max(MAX_PERSON_DEVICES),
-  schedules: z.array(weeklyPauseSchema).max(MAX_SCHEDULES),
+  schedules: z.array(pauseDraftSchema).max(MAX_SCHEDULES),
 });
 export type PersonDraft = z.infer<typeof personDraftSchema>;
 
 export const personSchema = personDraftSchema.extend({
   id: z.string(),
+  schedules: z.array(weeklyPauseSchema),
   pausedUntil: instantSchema.nullable(),
   /** The schedules do not apply before this. */
   excusedUntil: instantSchema.nullable(),

@@ -8,16 +8,19 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 export const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be HH:MM');
 
 /** A pause that comes back every week, on the clocks of the line's time zone. */
-export const weeklyPauseSchema = z
-  .object({
-    /** On which it starts, from 1 (Monday) to 7. */
-    days: z.array(z.int().min(1).max(7)).min(1).max(WEEKDAYS.length),
-    from: clockTimeSchema,
-    /** On the next day, if it is before `from`. */
-    to: clockTimeSchema,
-  })
-  .refine(({ from, to }) => from !== to, { path: ['to'], error: 'must differ from the start' });
+export const weeklyPauseSchema = z.object({
+  /** On which it starts, from 1 (Monday) to 7. */
+  days: z.array(z.int().min(1).max(7)).min(1).max(WEEKDAYS.length),
+  from: clockTimeSchema,
+  /** On the next day, if it is before `from`. */
+  to: clockTimeSchema,
+});
 export type WeeklyPause = z.infer<typeof weeklyPauseSchema>;
+
+export const pauseDraftSchema = weeklyPauseSchema.refine(({ from, to }) => from !== to, {
+  path: ['to'],
+  error: 'must differ from the start',
+});
 
 /** Enough to see every weekly pause begin and end once more. */
 const DAYS_AHEAD = 8;

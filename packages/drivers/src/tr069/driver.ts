@@ -10,7 +10,7 @@ import {
 } from '@modem/core';
 import type { ModemDriver } from '../driver';
 import { COLLECTED_PATHS } from './collected';
-import { readBlockList, setBlocked } from './commands/block';
+import { createBlocker, type Blocker } from './commands/block';
 import {
   ping,
   scanNeighbours,
@@ -78,12 +78,12 @@ async function findCapabilities(
   return readCapabilities(root, wlans, devicesRead ?? readHomeNetwork(root, wlans).devices);
 }
 
-async function execute(modem: ManagedModem, command: Command): Promise<void> {
+async function execute(modem: ManagedModem, blocker: Blocker, command: Command): Promise<void> {
   switch (command.type) {
     case 'wifi':
       return changeWifi(modem, command.networkId, command.settings);
     case 'block':
-      return setBlocked(modem, [command.mac, ...(command.others ?? [])], command.blocked);
+      return blocker.set([command.mac, ...(command.others ?? [])], command.blocked);
     case 'firmware':
       return installFirmware(modem, command.file);
     case 'setting':
@@ -96,6 +96,7 @@ async function execute(modem: ManagedModem, command: Command): Promise<void> {
 }
 
 export function createRemoteDriver(modem: ManagedModem): RemoteDriver {
+  const blocker = createBlocker(modem);
   let devicesRead: DeviceReading[] | null = null;
   return {
     async identify() {
@@ -111,9 +112,9 @@ export function createRemoteDriver(modem: ManagedModem): RemoteDriver {
     },
     readSettings: async () => mapSettings(await modem.refresh(SETTING_PATHS)),
     readPassphrases: () => readPassphrases(modem),
-    readBlocked: async (mac) => (await readBlockList(modem)).includes(mac),
-    readBlockList: () => readBlockList(modem),
-    execute: (command) => execute(modem, command),
+    readBlocked: async (mac) => (await blocker.read()).includes(mac),
+    readBlockList: blocker.read,
+    execute: (command) => execute(modem, blocker, command),
     scanNeighbours: () => scanNeighbours(modem),
     testDownload: (file) => testDownload(modem, file),
     testUpload: (url, bytes) => testUpload(modem, url, bytes),

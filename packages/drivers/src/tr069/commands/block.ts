@@ -1,4 +1,4 @@
-import { ModemError } from '@modem/core';
+import { ModemError, SECOND } from '@modem/core';
 import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
 import {
   allowingRows,
@@ -136,13 +136,32 @@ async function unblock(modem: ManagedModem, root: Branch, macs: string[]): Promi
   }
 }
 
-export async function setBlocked(modem: ManagedModem, macs: string[], on: boolean): Promise<void> {
-  const root = await modem.prepare(LIST_PATHS);
-  if (on) await checkWithinReach(modem, root, macs);
-  await (on ? block : unblock)(modem, root, macs).catch((error: unknown) => {
-    // This takes several tasks, and an earlier one may have been done.
-    throw recoded(error, 'unreachable', 'no-answer');
-  });
+/** A change that follows a read this closely goes by that read. */
+const JUST_READ_MS = 2 * SECOND;
+
+export interface Blocker {
+  read(): Promise<string[]>;
+  set(macs: string[], on: boolean): Promise<void>;
+}
+
+export function createBlocker(modem: ManagedModem): Blocker {
+  let last: { root: Branch; at: number } | null = null;
+  return {
+    async read() {
+      last = { root: await modem.refresh(LIST_PATHS), at: modem.clock.now() };
+      return [...(readBlocked(requireLists(last.root)) ?? [])];
+    },
+    async set(macs, on) {
+      const recent = last && modem.clock.now() - last.at < JUST_READ_MS ? last.root : null;
+      last = null;
+      const root = recent ?? (await modem.prepare(LIST_PATHS));
+      if (on) await checkWithinReach(modem, root, macs);
+      await (on ? block : unblock)(modem, root, macs).catch((error: unknown) => {
+        // This takes several tasks, and an earlier one may have been done.
+        throw recoded(error, 'unreachable', 'no-answer');
+      });
+    },
+  };
 }
 
 /** A block that one session can carry out whole, since the ACS fills in each row as it adds it. */
@@ -162,8 +181,4 @@ export async function queueBlock(modem: ManagedModem, macs: string[]): Promise<v
     }
     await modem.write(changes);
   }
-}
-
-export async function readBlockList(modem: ManagedModem): Promise<string[]> {
-  return [...(readBlocked(requireLists(await modem.refresh(LIST_PATHS))) ?? [])];
 }
