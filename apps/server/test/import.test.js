@@ -135,6 +135,22 @@ describe('importing lines', () => {
     expect(await importLines(file)).toEqual({ 'lines unchanged': 3 });
   });
 
+  test('a mobile number that looks like a fixed one with no zero needs its +', async () => {
+    const row = (line_number) => [lineRow({ username: 'both', line_number })];
+    await importLines(row('0331555123'));
+    await expect(importLines(row('331555123'))).rejects.toThrow('is line 0331555123');
+    expect(await importLines(row('+39331555123'))).toEqual({ 'lines added': 1 });
+  });
+
+  test("a changed plan reaches the line's verdict at once", async () => {
+    const phone = await server.signIn('office');
+    const [{ number }] = await phone.call(accountRoutes.lines);
+    const row = { username: 'office', kind: 'business', line_number: number };
+    await importLines([lineRow({ ...row, plan_down_kbps: '999000' })]);
+    const { facts } = await phone.call(lineRoutes.snapshot, { query: { wake: 'never' } });
+    expect(facts.planDownKbps).toBe(999000);
+  });
+
   test('an import whose caller has gone is rolled back', async () => {
     const row = lineRow({ username: 'swapped', line_number: '0302', modem_serial: 'AA03' });
     const caller = new AbortController();

@@ -1,12 +1,14 @@
 import { ApiError } from '@modem/core';
+import { eq } from 'drizzle-orm';
 import type { Db, Services } from '../../../platform';
 import { isAnyOf, upsertRows } from '../../../platform/database/bulk';
 import { refreshLineFacts } from '../../line-state';
+import { lineStates } from '../../line-state/schema';
 import { forgetModem } from '../../lines/replace-modem';
 import { lines } from '../../../platform/customers/schema';
 import { byUsername, hashPasswords, selectAccounts, storeAccounts } from './accounts';
 import { createAreaSpeller } from './areas';
-import { readLineSheet, type LineRow } from './line-rows';
+import { readLineSheet, type LineRow, type LineSheet } from './line-rows';
 import { planLine, type LineChange } from './plan-line';
 import { Problems } from './problems';
 import { reviewLines, type Review } from './review-lines';
@@ -56,6 +58,23 @@ async function storeLines(
 const idsOf = (changes: LineChange[], kind: LineChange['kind']): string[] =>
   changes.filter((change) => change.kind === kind).map(({ old }) => old!.id);
 
+/** A line that was never read has no stored facts to bring up to date. */
+async function refreshFacts(db: Db, sheet: LineSheet, { lineRows }: Review): Promise<void> {
+  const linesIn = picker(lineRows);
+  for (const batch of sheet.batches()) {
+    const numbers = linesIn(batch).map((row) => row.line_number);
+    const read = await db
+      .select({ id: lines.id })
+      .from(lines)
+      .innerJoin(lineStates, eq(lineStates.lineId, lines.id))
+      .where(isAnyOf(lines.number, numbers));
+    await refreshLineFacts(
+      db,
+      read.map(({ id }) => id),
+    );
+  }
+}
+
 /** Reads the file, reviews it with no lock taken, and then writes only the rows that differ. */
 export const importLines: Importer = async (services, bytes, run) => {
   const { db } = services;
@@ -67,7 +86,6 @@ export const importLines: Importer = async (services, bytes, run) => {
 
   const hashes = await hashPasswords(sheet, review.passwordRows, run);
   const [accountsIn, linesIn] = [picker(review.accountRows), picker(review.lineRows)];
-  const changed: string[] = [];
   await transact(db, run, async (tx) => {
     // Freed first, so that two lines can swap modems.
     await tx
@@ -82,7 +100,6 @@ export const importLines: Importer = async (services, bytes, run) => {
       const rows = linesIn(batch).map((row) => spell(row, new Problems()));
       const changes = await storeLines(services, tx, rows, review, run);
       withNewModem.push(...idsOf(changes, 'new-modem'));
-      changed.push(...idsOf(changes, 'changed'));
       if (rows.length) run.progress('lines', (done += rows.length), review.lineRows.length);
     }
     for (const [index, lineId] of withNewModem.entries()) {
@@ -91,6 +108,6 @@ export const importLines: Importer = async (services, bytes, run) => {
     }
   });
   // Afterwards, so that no line's readings wait for the whole import.
-  await refreshLineFacts(db, changed);
+  await refreshFacts(db, sheet, review);
   return outcome;
 };

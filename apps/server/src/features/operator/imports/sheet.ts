@@ -93,13 +93,11 @@ export async function readSheet<Shape extends Columns, R>(
   finish: (row: Row<Shape>, problems: Problems) => R,
 ): Promise<Sheet<R>> {
   const problems = new Problems();
-  const packed: string[] = [];
+  const packed: Uint8Array[] = [];
   const rows: R[] = [];
-  // As strings, since each of zlib's buffers keeps a far larger block alive.
+  // Copied, since each of zlib's buffers keeps a far larger block alive.
   const pack = (): void =>
-    void packed.push(
-      deflateRawSync(JSON.stringify(rows.splice(0)), { level: 1 }).toString('latin1'),
-    );
+    void packed.push(new Uint8Array(deflateRawSync(JSON.stringify(rows.splice(0)), { level: 1 })));
   let reader: RowReader<Row<Shape>> | undefined;
 
   for await (const records of readRecords(bytes, Object.keys(shape), problems)) {
@@ -117,7 +115,7 @@ export async function readSheet<Shape extends Columns, R>(
     ignoredColumns: reader!.ignoredColumns,
     *batches() {
       for (const batch of packed) {
-        yield JSON.parse(inflateRawSync(Buffer.from(batch, 'latin1')).toString());
+        yield JSON.parse(inflateRawSync(batch).toString());
       }
     },
   };

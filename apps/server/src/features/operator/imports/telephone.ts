@@ -32,6 +32,11 @@ export function spellingsOf(number: string, timeZone: string): [string, ...strin
   const parsed = parse(number, timeZone);
   if (!parsed) return [number, bare, `0${bare}`, `00${bare}`];
   const full = parsed.number.slice(1);
-  const national = parsed.nationalNumber.replace(/^0/, '');
-  return [`+${full}`, `00${full}`, full, `0${national}`, national];
+  const { nationalNumber } = parsed;
+  const unzeroed = nationalNumber.replace(/^0/, '');
+  // In Italy, a zero tells a fixed number from a mobile one. With a `+`, none can have been lost.
+  const national = number.startsWith('+')
+    ? [nationalNumber, parsed.formatNational().replace(/\D/g, '')]
+    : [`0${unzeroed}`, unzeroed];
+  return [`+${full}`, `00${full}`, full, ...national];
 }
