@@ -133,6 +133,8 @@ describe('importing lines', () => {
   test("a contact number's lost + and an area's lost capital give the clean result", async () => {
     const file = example('lines').replaceAll('+39', '39').replace(',Milano,', ',milano,');
     expect(await importLines(file)).toEqual({ 'lines unchanged': 3 });
+    const pasted = file.normalize('NFD').replace('Via dei', 'Via\u00a0dei');
+    expect(await importLines(pasted)).toEqual({ 'lines unchanged': 3 });
   });
 
   test('a mobile number that looks like a fixed one with no zero needs its +', async () => {

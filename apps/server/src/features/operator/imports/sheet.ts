@@ -69,7 +69,7 @@ function createRowReader<Shape extends Columns>(
         problems.add(row, column, damage);
         return null;
       }
-      const trimmed = cell.trim();
+      const trimmed = cell.trim().normalize().replaceAll('\u00a0', ' ');
       record[column] = trimmed && column.endsWith('password') ? cell : trimmed || null;
     }
     const { data, error } = schema.safeParse(record);
