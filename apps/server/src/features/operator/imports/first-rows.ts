@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 
-const SLOTS = 2 ** 23;
+const SLOTS = 2 ** 22;
 
 /**
  * Finds the first row that has a key, in two passes over a file. The first only counts hashes, so

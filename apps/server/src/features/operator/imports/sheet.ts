@@ -17,7 +17,8 @@ export interface Sheet<R> {
   batches(): Generator<R[]>;
 }
 
-const BATCH_ROWS = 500;
+/** Few enough that a batch is garbage before the collector would move it to the old heap. */
+const BATCH_ROWS = 200;
 
 /** A cell that holds one of `values`, in any case. */
 export const choiceCell = <const Value extends string>(
