@@ -2,7 +2,11 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['packages/*/test/**/*.test.{js,ts}', 'apps/server/test/**/*.test.{js,ts}'],
+    include: [
+      'packages/*/test/**/*.test.{js,ts}',
+      'apps/server/test/**/*.test.{js,ts}',
+      'truth/*.test.js',
+    ],
     globalSetup: ['apps/server/test/support/build.js'],
     setupFiles: ['test-support/seed-properties.js'],
     testTimeout: 60_000,

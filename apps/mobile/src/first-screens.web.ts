@@ -11,7 +11,9 @@ import '@/app/index';
 import '@/app/sign-in';
 import { ctx as screens } from 'expo-router/_ctx';
 import 'expo-router/entry';
-import { whenSettled } from '@/stores/launch.store';
+import { openLineStore } from '@/services/account/launch';
 
 // The others follow, so that they open at once, and also when the line is down.
-whenSettled(() => void Promise.allSettled(screens.keys().map(screens)));
+void Promise.resolve(openLineStore.getState()?.line.firstLook).then(() =>
+  Promise.allSettled(screens.keys().map(screens)),
+);

@@ -1,7 +1,6 @@
-import { contentRoutes, MINUTE, supportRoutes } from '@modem/core';
+import { BUILT_IN_GUIDES, contentRoutes, MINUTE, supportRoutes } from '@modem/core';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { BUILT_IN_GUIDES } from '../src/features/content/built-in-guides';
 import { createMatcher } from '../src/features/support/assistant/match';
 import { dumpTables, tablesHolding } from './support/records';
 import { startTestServer } from './support/server';

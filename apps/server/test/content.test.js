@@ -1,6 +1,10 @@
-import { contentRoutes as routes, guideSchema, SHOP_RESULT_LIMIT } from '@modem/core';
+import {
+  BUILT_IN_GUIDES,
+  contentRoutes as routes,
+  guideSchema,
+  SHOP_RESULT_LIMIT,
+} from '@modem/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { BUILT_IN_GUIDES } from '../src/features/content/built-in-guides';
 import { saveShops } from '../src/features/content/shops';
 import { refusal } from './support/refusal';
 import { startTestServer } from './support/server';

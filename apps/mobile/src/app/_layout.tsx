@@ -6,8 +6,6 @@ import { UiProviders } from '@/components/UiProviders';
 import { inBackground } from '@/services/backend/errors';
 import { launch } from '@/services/account/launch';
 import { queryClient } from '@/services/backend/query';
-import { useLaunchStore } from '@/stores/launch.store';
-import { useLineStore } from '@/stores/line.store';
 import { useSessionStore } from '@/stores/session.store';
 
 export { CrashScreen as ErrorBoundary } from '@/components/session/CrashScreen';
@@ -15,11 +13,11 @@ export { CrashScreen as ErrorBoundary } from '@/components/session/CrashScreen';
 inBackground(MaterialIcons.loadFont(), 'load the icons');
 
 export default function RootLayout(): ReactNode {
-  const booted = useLaunchStore((state) => state.booted);
+  const loaded = useSessionStore((state) => state.loaded);
   const signedIn = useSessionStore((state) => state.tokens !== null);
-  const hasLine = useLineStore((state) => state.line !== null);
+  const hasLine = useSessionStore((state) => state.line !== null);
   useEffect(() => void launch(), []);
-  if (!booted) return null;
+  if (!loaded) return null;
 
   return (
     <QueryClientProvider client={queryClient}>

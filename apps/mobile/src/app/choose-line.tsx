@@ -10,22 +10,21 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useLines } from '@/hooks/session/useLines';
-import { FRESH } from '@/services/backend/query';
 import { signOut } from '@/services/account/session';
-import { useLineStore } from '@/stores/line.store';
+import { chooseLine, useSessionStore } from '@/stores/session.store';
 
 const ICONS = { FTTH: 'bolt', FTTC: 'cable', ADSL: 'call', FWA: 'cell-tower' } as const;
 
 function choose(line: Line): void {
-  useLineStore.setState({ line });
+  chooseLine(line);
   // The tabs become reachable with the render that follows.
   setTimeout(() => router.dismissTo('/modem'));
 }
 
 export default function LinePickerScreen(): ReactNode {
   const { t } = useTranslation('shell');
-  const lines = useLines({ staleTime: FRESH.briefly });
-  const chosen = useLineStore((state) => state.line);
+  const lines = useLines();
+  const chosen = useSessionStore((state) => state.line);
 
   return (
     <Screen

@@ -1,6 +1,6 @@
 import { ApiError, ModemError, UnknownAnswerError } from '@modem/core';
 import { useTranslation } from 'react-i18next';
-import { NetworkError } from '@/services/backend/api';
+import { NetworkError } from '@/services/backend/failures';
 
 /** Turns any failure into words for the customer. */
 export function useErrorText(): (error: unknown) => string {

@@ -33,6 +33,9 @@ export async function loadPreferences(): Promise<void> {
   await usePreferences.persist.rehydrate();
 }
 
+export const prefer = (choice: Partial<Omit<Preferences, 'collapsed'>>): void =>
+  void usePreferences.setState(choice);
+
 export function setCollapsed(id: string, collapsed: boolean): void {
   usePreferences.setState((state) => ({ collapsed: { ...state.collapsed, [id]: collapsed } }));
 }

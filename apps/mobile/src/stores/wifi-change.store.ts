@@ -1,6 +1,6 @@
 import type { OperationRequest } from '@modem/core';
 import { create } from 'zustand';
-import { useOperationsStore } from './operations.store';
+import { useSessionStore } from './session.store';
 
 /** What an operation's record leaves out. It holds passphrases, so it lives in memory only. */
 export interface SentChange {
@@ -13,7 +13,12 @@ export interface SentChange {
 /** The last Wi-Fi change made on this phone, for whichever screen shows its progress. */
 export const useSentChange = create<{ sent: SentChange | null }>(() => ({ sent: null }));
 
-// The operations are emptied when the line closes, as at sign-out.
-useOperationsStore.subscribe(({ operations }) => {
-  if (operations.length === 0) useSentChange.setState({ sent: null });
-});
+/** It is forgotten when the session or the line changes. */
+export function noteSentChange(sent: SentChange): void {
+  useSentChange.setState({ sent });
+  const stop = useSessionStore.subscribe(({ tokens, line }, before) => {
+    if (tokens && line === before.line) return;
+    useSentChange.setState({ sent: null });
+    stop();
+  });
+}

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useColorScheme } from 'react-native';
 import { usePreferences } from '@/stores/preferences.store';
 import { type Colors, darkColors, lightColors } from './colors';
@@ -13,8 +14,19 @@ export interface Theme {
 const LIGHT: Theme = { colors: lightColors, dark: false };
 const DARK: Theme = { colors: darkColors, dark: true };
 
+const withoutGreen = ({ colors, dark }: Theme): Theme => ({
+  colors: { ...colors, good: colors.neutral },
+  dark,
+});
+const [PAST_LIGHT, PAST_DARK] = [withoutGreen(LIGHT), withoutGreen(DARK)];
+
+/** The time of the old claim around, inside which nothing is green. Null in the present. */
+export const PastContext = createContext<number | null>(null);
+
 export function useTheme(): Theme {
   const system = useColorScheme();
   const chosen = usePreferences((state) => state.theme);
-  return (chosen === 'system' ? system : chosen) === 'dark' ? DARK : LIGHT;
+  const dark = (chosen === 'system' ? system : chosen) === 'dark';
+  if (use(PastContext) !== null) return dark ? PAST_DARK : PAST_LIGHT;
+  return dark ? DARK : LIGHT;
 }

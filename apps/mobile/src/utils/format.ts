@@ -34,6 +34,8 @@ export interface Format {
   time(at: Moment): string;
   timeWithSeconds(at: Moment): string;
   dateTime(at: Moment): string;
+  /** The time, with its day unless that is today. */
+  recent(at: Moment): string;
   weekday(at: Moment): string;
   month(at: Moment): string;
   /** `5 minutes ago` or `in 2 hours`. */
@@ -115,6 +117,9 @@ function createFormat(language: AppLanguage): Format {
     dateTime: moment((at) => `${day(at)}, ${at.format('HH:mm')}`),
     weekday: moment((at) => at.format('ddd')),
     month: moment((at) => at.format('MMM')),
+    recent: moment((at) =>
+      at.isSame(Date.now(), 'day') ? at.format('HH:mm') : `${at.format('HH:mm')}, ${day(at)}`,
+    ),
     ago: moment((at) => (Math.abs(at.diff()) < NOW_MS ? words.now : at.fromNow())),
   };
 }

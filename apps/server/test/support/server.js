@@ -47,8 +47,13 @@ async function signIn({ url, services }, username) {
  * The real server with the demo's seed, on a clock that stands still. Sweeps run only in
  * `advance(ms)`. Start one a file, in `beforeAll`, and `close()` it in `afterAll`.
  */
-export async function startTestServer({ startMs = START_MS, env, database, ...options } = {}) {
-  const clock = createStillClock(startMs);
+export async function startTestServer({
+  startMs = START_MS,
+  clock = createStillClock(startMs),
+  database,
+  env,
+  ...options
+} = {}) {
   const demo = await startDemo({
     database: database ?? (await openTestDatabase()),
     clock,

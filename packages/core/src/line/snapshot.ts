@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { capabilitySchema, readingSchema, type Reading } from '../modem';
+import { instantSchema } from '../time';
 import { lineFactsSchema, type LineFacts } from './facts';
 import { judgeLine } from './judge';
 import { verdictSchema } from './verdict';
@@ -11,6 +12,8 @@ export const lineSnapshotSchema = snapshotSchema.extend({
   facts: lineFactsSchema,
   /** What the remote route can do. */
   capabilities: z.array(capabilitySchema),
+  /** The backend's clock, by which a phone tells a reading's age whatever its own clock says. */
+  servedAt: instantSchema.optional(),
 });
 export type LineSnapshot = z.infer<typeof lineSnapshotSchema>;
 

@@ -1,22 +1,20 @@
-import { readingTimeMs } from '@modem/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
 import { useConnection } from '@/hooks/modem/useConnection';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { StaleBanner } from './StaleBanner';
 
-/** For screens that show the modem's readings: says so when they are not live, and their date. */
-export function ConnectionBanner({ since }: { since?: number | string | null }): ReactNode {
+/** Says so when the backend alone is failing, which the customer must not take for their line. */
+export function OurFaultBanner(): ReactNode {
   const { t } = useTranslation('shell');
-  const offline = useConnection().mode === 'offline';
-  const { snapshot, error, refresh } = useSnapshot();
-  if (!offline && !(error && snapshot)) return null;
-  return (
-    <StaleBanner
-      title={offline ? t('offline.title') : undefined}
-      error={offline ? null : error}
-      since={since ?? (snapshot && readingTimeMs(snapshot))}
-      onRetry={() => void refresh()}
-    />
-  );
+  return useSnapshot().faultIsOurs && <Banner tone="warn" message={t('claim.ourFault')} />;
+}
+
+/** For a screen of actions: says why they are off. A status is drawn by `Claimed`. */
+export function ConnectionBanner(): ReactNode {
+  const { t } = useTranslation('shell');
+  const { refresh } = useSnapshot();
+  if (useConnection().mode !== 'offline') return <OurFaultBanner />;
+  return <StaleBanner title={t('offline.title')} since={null} onRetry={() => void refresh()} />;
 }

@@ -2,6 +2,7 @@ import { adviseDevice, commonCause, deviceRoutes, MINUTE, type DeviceEntry } fro
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
+import { Claimed } from '@/components/connection/Claimed';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import type { DevicesState } from '@/hooks/devices/useDevices';
@@ -10,6 +11,7 @@ import { useLabelDevice } from '@/hooks/devices/useLabelDevice';
 import { useThisPhone } from '@/hooks/devices/useThisPhone';
 import { useConnection } from '@/hooks/modem/useConnection';
 import { useLineQuery } from '@/hooks/useLineQuery';
+import { liveValue } from '@/services/line/claims';
 import { AccessCard } from './AccessCard';
 import { ConnectionFacts } from './ConnectionFacts';
 import { DeviceEvents } from './DeviceEvents';
@@ -35,6 +37,7 @@ export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement 
   const [renaming, setRenaming] = useState(false);
   const { mac, reading, record } = entry;
   const { snapshot, directory } = state;
+  const verdict = liveValue(state.claims.verdict);
   const activity = useLineQuery(deviceRoutes.activity, { params: { mac }, pollMs: MINUTE }).data;
 
   const isThisPhone = entry.macs.includes(useThisPhone()?.mac ?? '');
@@ -60,29 +63,31 @@ export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement 
       }
       onRefresh={state.refresh}
     >
-      <DevicesNotice state={state} />
-      <DeviceHero
-        entry={entry}
-        isThisPhone={isThisPhone}
-        advice={adviseDevice(entry, repeater, activity?.weakSpell ?? null)}
-        cause={snapshot && commonCause(snapshot.verdict, reading)}
-      />
-      {record?.today && <TrafficCard entry={entry} />}
-      {!record?.today && reading?.rxBytes === null && directory.isSuccess && (
-        <Banner tone="neutral" message={t('notice.noBytesHere')} />
-      )}
-      <AccessCard entry={entry} />
-      {hasSignal && <QualityCard entry={entry} />}
-      {wireless && entry.online && <SpeedCard entry={entry} />}
-      <DeviceIdentity
-        entry={entry}
-        entries={state.entries ?? []}
-        rooms={directory.data?.rooms ?? []}
-        editable={backendUp}
-        onRename={() => setRenaming(true)}
-      />
-      <ConnectionFacts entry={entry} repeater={repeater} />
-      {activity && <DeviceEvents events={activity.events} repeaters={repeaters} />}
+      <Claimed claim={state.claims.devices}>
+        <DevicesNotice state={state} />
+        <DeviceHero
+          entry={entry}
+          isThisPhone={isThisPhone}
+          advice={adviseDevice(entry, repeater, activity?.weakSpell ?? null)}
+          cause={verdict && commonCause(verdict, reading)}
+        />
+        {record?.today && <TrafficCard entry={entry} />}
+        {!record?.today && reading?.rxBytes === null && directory.isSuccess && (
+          <Banner tone="neutral" message={t('notice.noBytesHere')} />
+        )}
+        <AccessCard entry={entry} />
+        {hasSignal && <QualityCard entry={entry} />}
+        {wireless && entry.online && <SpeedCard entry={entry} />}
+        <DeviceIdentity
+          entry={entry}
+          entries={state.entries ?? []}
+          rooms={directory.data?.rooms ?? []}
+          editable={backendUp}
+          onRename={() => setRenaming(true)}
+        />
+        <ConnectionFacts entry={entry} repeater={repeater} />
+        {activity && <DeviceEvents events={activity.events} repeaters={repeaters} />}
+      </Claimed>
       {renaming && (
         <NameSheet
           title={t('edit.rename')}

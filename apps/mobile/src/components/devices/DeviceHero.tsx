@@ -7,6 +7,7 @@ import { ScoreRing } from '@/components/charts/ScoreRing';
 import { GRADE_TONES } from '@/components/GradeBadge';
 import { Text } from '@/components/Text';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
+import { usePast } from '@/hooks/modem/usePast';
 import { space } from '@/theme';
 import { AdviceRow } from './AdviceRow';
 import { CommonCauseRow } from './CommonCauseRow';
@@ -33,6 +34,7 @@ export function DeviceHero({ entry, isThisPhone, advice, cause }: DeviceHeroProp
   const words = useDeviceWords();
   const { quality } = entry;
   const { fontScale } = useWindowDimensions();
+  const time = usePast();
   const status = statusOf(entry);
   return (
     <Card>
@@ -48,17 +50,21 @@ export function DeviceHero({ entry, isThisPhone, advice, cause }: DeviceHeroProp
           <DeviceIcon type={entry.type} tone={entry.online ? 'accent' : 'neutral'} size={64} />
         )}
         <View style={[styles.words, { flexBasis: 150 * fontScale }]}>
-          <Text variant="lead">{t(`status.${status}`)}</Text>
-          <Text muted>{status === 'away' ? words.lastSeen(entry) : t(`meaning.${status}`)}</Text>
+          <Text variant="lead">
+            {time
+              ? t('statusThen', { time, status: t(`status.${status}`) })
+              : t(`status.${status}`)}
+          </Text>
+          {!time && (
+            <Text muted>{status === 'away' ? words.lastSeen(entry) : t(`meaning.${status}`)}</Text>
+          )}
           <View style={styles.badges}>
             <DeviceBadges entry={entry} isThisPhone={isThisPhone} />
           </View>
         </View>
       </View>
       {cause && <CommonCauseRow cause={cause} entry={entry} />}
-      {advice.map((each) => (
-        <AdviceRow key={each.code} advice={each} room={entry.room} />
-      ))}
+      {!time && advice.map((each) => <AdviceRow key={each.code} advice={each} room={entry.room} />)}
     </Card>
   );
 }

@@ -8,6 +8,7 @@ import { useListInsets } from '@/components/Screen';
 import { useDeviceList } from '@/hooks/devices/useDeviceList';
 import type { DevicesState } from '@/hooks/devices/useDevices';
 import { useThisPhone } from '@/hooks/devices/useThisPhone';
+import { liveValue } from '@/services/line/claims';
 import { space } from '@/theme';
 import { DeviceListControls } from './DeviceListControls';
 import { DeviceRow } from './DeviceRow';
@@ -34,7 +35,8 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
   const phoneMac = useThisPhone()?.mac ?? '';
   const [refreshing, setRefreshing] = useState(false);
   const metered = entries.some(({ record }) => record?.today);
-  const fullLine = state.snapshot && fullLineFinding(state.snapshot.verdict);
+  const verdict = liveValue(state.claims.verdict);
+  const fullLine = verdict && fullLineFinding(verdict);
   const unreported =
     !metered && entries.every(({ reading }) => !reading || reading.rxBytes === null);
 
@@ -75,11 +77,7 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
           {/* While searching, the results need the room above the keyboard. */}
           {!searching && (
             <>
-              <DevicesSummary
-                entries={entries}
-                fullLine={fullLine}
-                outdated={state.unheardSince !== null}
-              />
+              <DevicesSummary entries={entries} fullLine={fullLine} />
               {metered && <TopUsers entries={entries} lineIsFull={fullLine !== null} />}
               {unreported && state.directory.isSuccess && (
                 <Banner tone="neutral" message={t('notice.noBytes')} />

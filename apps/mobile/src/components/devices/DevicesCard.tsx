@@ -14,11 +14,12 @@ export function DevicesCard(): ReactElement | null {
   const { t } = useTranslation('devices');
   const format = useFormat();
   const words = useDeviceWords();
-  const { entries, unheardSince } = useDevices({ live: false });
+  const { entries, claims } = useDevices({ live: false });
   if (!entries) return null;
+  const oldAtMs = claims.devices.standing === 'old' ? claims.devices.atMs : null;
 
   const [heaviest] = topDeviceUsers(entries, 'today', 1);
-  const weakest = weakestDevice(entries);
+  const weakest = oldAtMs ? null : weakestDevice(entries);
   const newcomers = entries.filter(({ record }) => record?.isNew).length;
   const news = newcomers > 0 ? t('card.new', { count: newcomers }) : undefined;
   return (
@@ -26,7 +27,7 @@ export function DevicesCard(): ReactElement | null {
       <Row
         icon="devices"
         title={t('card.online', { count: entries.filter(DEVICE_FILTERS.online).length })}
-        subtitle={unheardSince ? t('card.asOf', { time: format.dateTime(unheardSince) }) : news}
+        subtitle={oldAtMs ? t('card.asOf', { time: format.dateTime(oldAtMs) }) : news}
         href="/modem/devices"
       />
       {heaviest && (

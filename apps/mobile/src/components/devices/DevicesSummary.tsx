@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Lead } from '@/components/Lead';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
+import { usePast } from '@/hooks/modem/usePast';
 
 interface DevicesSummaryProps {
   entries: DeviceEntry[];
   /** Who fills the line now matters more than who has used it most. */
   fullLine: Finding | null;
-  /** The list is of the past. */
-  outdated: boolean;
 }
 
-export function DevicesSummary({ entries, fullLine, outdated }: DevicesSummaryProps): ReactElement {
+export function DevicesSummary({ entries, fullLine }: DevicesSummaryProps): ReactElement {
   const { t } = useTranslation(['devices', 'line']);
+  const outdated = usePast() !== null;
   const { name } = useDeviceWords();
   const [heaviest] = topDeviceUsers(entries, 'today', 1);
   const weak = entries.filter(DEVICE_FILTERS.weak);
@@ -39,7 +39,7 @@ export function DevicesSummary({ entries, fullLine, outdated }: DevicesSummaryPr
       title={t(outdated ? 'summary.wereOnline' : 'summary.online', {
         count: entries.filter(DEVICE_FILTERS.online).length,
       })}
-      detail={sentences.join(' ')}
+      detail={outdated ? undefined : sentences.join(' ')}
     />
   );
 }

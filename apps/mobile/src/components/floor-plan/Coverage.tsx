@@ -31,7 +31,7 @@ interface CoverageProps {
 export function Coverage({ plan, onHold }: CoverageProps): ReactElement {
   const { t } = useTranslation('floor-plan');
   const format = useFormat();
-  const { snapshot } = useSnapshot({ devices: Infinity, repeaters: Infinity, networks: Infinity });
+  const { snapshot } = useSnapshot({ devices: 'rarely', repeaters: 'rarely', networks: 'rarely' });
   const sources = wifiSources(useAccessPoints(plan));
   const [chosen, choose] = useState<RadioBand>('5');
   const [testing, setTesting] = useState<Room>();

@@ -13,7 +13,7 @@ import { useThisPhone } from '@/hooks/devices/useThisPhone';
 import { useAccessPoints, wifiSources } from '@/hooks/floor-plan/useAccessPoints';
 import { usePlanChanges } from '@/hooks/floor-plan/useFloorPlan';
 import { useConnection } from '@/hooks/modem/useConnection';
-import { useLine } from '@/hooks/session/useLine';
+import { useOpenLine } from '@/hooks/session/useLine';
 import { useFormat } from '@/hooks/useFormat';
 import { measureWifiSignal, type SignalOutcome } from '@/hooks/floor-plan/room-test';
 
@@ -48,7 +48,7 @@ function Outcome({ outcome }: { outcome: SignalOutcome }): ReactElement {
 
 export function RoomTestSheet({ plan, room, onClose }: RoomTestSheetProps): ReactElement {
   const { t } = useTranslation(['floor-plan', 'common']);
-  const line = useLine();
+  const line = useOpenLine();
   const phone = useThisPhone();
   const { atHome, backendUp } = useConnection();
   const { saveReading, wordError } = usePlanChanges();

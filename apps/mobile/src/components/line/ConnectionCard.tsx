@@ -1,6 +1,7 @@
 import { isLinkLost, type LineReading, type ModemInfo } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { usePast } from '@/hooks/modem/usePast';
 import { useFormat } from '@/hooks/useFormat';
 import { Card } from '../Card';
 import { TONE_ICONS } from '../Icon';
@@ -10,15 +11,15 @@ import { Text } from '../Text';
 interface ConnectionCardProps {
   line: LineReading;
   modem: ModemInfo | null;
-  readAt: number | null;
 }
 
 const LINK_TONES = { up: 'good', training: 'warn', down: 'bad', unknown: 'neutral' } as const;
 const SESSION_TONES = { online: 'good', offline: 'bad', unknown: 'neutral' } as const;
 
-export function ConnectionCard({ line, modem, readAt }: ConnectionCardProps): ReactElement {
+export function ConnectionCard({ line, modem }: ConnectionCardProps): ReactElement {
   const { t } = useTranslation('line');
   const format = useFormat();
+  const past = usePast();
   const link = line.state ?? 'unknown';
   const session = line.online === null ? 'unknown' : line.online ? 'online' : 'offline';
   // The link's uptime may come from an older, remote reading, but no session outlives its link.
@@ -28,13 +29,8 @@ export function ConnectionCard({ line, modem, readAt }: ConnectionCardProps): Re
 
   return (
     <Card
-      title={t('connection.title')}
+      title={past ? t('connection.then', { time: past }) : t('connection.title')}
       icon="settings-ethernet"
-      accessory={
-        <Text variant="caption" muted>
-          {t('connection.readAt', { when: format.time(readAt) })}
-        </Text>
-      }
     >
       <StatGrid>
         <Stat

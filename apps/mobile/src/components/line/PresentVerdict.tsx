@@ -1,23 +1,22 @@
-import type { Verdict } from '@modem/core';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLiveChecks } from '@/hooks/line/useLiveChecks';
+import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useModemBusy } from '@/hooks/operations/useModemBusy';
 import { Banner } from '../Banner';
+import { SkeletonCard } from '../Skeleton';
 import { VerdictCard } from './VerdictCard';
 
-interface PresentVerdictProps {
-  snapshot: { verdict: Verdict };
-  detailed?: boolean;
-}
-
 /** The verdict, or what the modem is busy with: the last reading says nothing of that spell. */
-export function PresentVerdict({ snapshot, detailed = false }: PresentVerdictProps): ReactElement {
+export function PresentVerdict({ detailed = false }: { detailed?: boolean }): ReactNode {
   const { t } = useTranslation('line');
   const busy = useModemBusy();
-  const checks = useLiveChecks(snapshot.verdict, detailed);
-  if (!busy) return <VerdictCard snapshot={snapshot} detailed={detailed} checks={checks} />;
-  return (
-    <Banner tone="accent" title={t(`busy.${busy}.title`)} message={t(`busy.${busy}.detail`)} />
-  );
+  const { claims, snapshot, awaited } = useSnapshot({ verdict: true });
+  if (busy) {
+    return (
+      <Banner tone="accent" title={t(`busy.${busy}.title`)} message={t(`busy.${busy}.detail`)} />
+    );
+  }
+  const claim = claims.verdict;
+  if (claim.standing === 'unknown' && (claim.checking || !snapshot)) return <SkeletonCard />;
+  return <VerdictCard claim={claim} detailed={detailed} awaited={awaited} />;
 }

@@ -2,6 +2,7 @@ import { clamp, lineCapacityKbps, MINUTE, type LineFacts, type Snapshot } from '
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLineTraffic } from '@/hooks/line/useLineTraffic';
+import { usePast } from '@/hooks/modem/usePast';
 import { useFormat } from '@/hooks/useFormat';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
@@ -16,13 +17,12 @@ const LEAST_PERCENT = 0.1;
 interface TrafficCardProps {
   snapshot: Snapshot;
   facts: LineFacts;
-  /** False when the figures come from the cache. */
-  current: boolean;
 }
 
-export function TrafficCard({ snapshot, facts, current }: TrafficCardProps): ReactElement {
+export function TrafficCard({ snapshot, facts }: TrafficCardProps): ReactElement {
   const { t } = useTranslation(['line', 'common']);
   const format = useFormat();
+  const current = !usePast();
   const { now, live, trail } = useLineTraffic(snapshot, facts);
   if (!now) {
     return (

@@ -1,51 +1,65 @@
-import type { Verdict } from '@modem/core';
+import type { BlindSpot, Verdict } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useGivenNames } from '@/hooks/devices/useGivenNames';
-import type { LiveChecks } from '@/hooks/line/useLiveChecks';
 import { isInHome, isLineClear, useVerdictWords } from '@/hooks/line/useVerdictWords';
-import { space, useTheme } from '@/theme';
+import { useConnection } from '@/hooks/modem/useConnection';
+import { liveValue, type Claim } from '@/services/line/claims';
+import { PastContext, space, useTheme } from '@/theme';
 import { openInTab } from '@/utils/open-in-tab';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { Icon, TONE_ICONS } from '../Icon';
+import { OfflineHelp } from '../support/OfflineHelp';
 import { Text } from '../Text';
 import { GradedFigure } from './GradedFigure';
 import { VerdictChain } from './VerdictChain';
 
 interface VerdictCardProps {
-  snapshot: { verdict: Verdict };
+  claim: Claim<Verdict>;
   /** Also lists all the evidence, the lesser faults and the notes. */
   detailed?: boolean;
   /** False on a screen that offers steps of its own. */
   withStep?: boolean;
-  checks?: LiveChecks;
+  /** The checks that are still under way. */
+  awaited?: BlindSpot[];
 }
+
+const NOTHING_KNOWN: Pick<Verdict, 'nextStep' | 'findings'> = {
+  nextStep: 'join-wifi',
+  findings: [],
+};
 
 /** The answer to "is it my line or my Wi-Fi?", with its evidence and one thing to do. */
 export function VerdictCard({
-  snapshot: { verdict },
+  claim,
   detailed = false,
   withStep = true,
-  checks,
+  awaited = [],
 }: VerdictCardProps): ReactElement {
   const { t } = useTranslation('line');
   const { colors } = useTheme();
   const words = useVerdictWords(useGivenNames());
-  const { tone, title, detail } = words.headline(verdict, checks?.unchecked);
-  const mayChange = checks?.underWay && isLineClear(verdict) && verdict.culprit !== 'operator';
+  const { tone, title, detail } = words.headline(claim, awaited);
+  const verdict = liveValue(claim);
+  const mayChange = verdict
+    ? awaited.length > 0 && isLineClear(verdict) && verdict.culprit !== 'operator'
+    : claim.checking;
   // One line for both, so that the card keeps its height as the checks end.
-  const caption = mayChange ? t('verdict.checking') : words.since(verdict);
-  const step = withStep ? words.step(verdict) : null;
+  const caption = mayChange ? t('verdict.checking') : verdict && words.since(verdict);
+  const advised = verdict ?? (claim.standing === 'unknown' ? NOTHING_KNOWN : null);
+  const step = withStep && advised ? words.step(advised) : null;
+  const { backendUp } = useConnection();
+  const cutOff = !backendUp && verdict && !isInHome(verdict) && verdict.culprit !== 'none';
   const action = step?.action;
-  const evidence = detailed
-    ? verdict.evidence
-    : verdict.evidence.filter(({ grade }) => grade === 'poor').slice(0, 1);
+  const figures = verdict && verdict.culprit !== 'none' ? verdict.evidence : [];
+  const evidence = detailed ? figures : figures.filter(({ grade }) => grade === 'poor').slice(0, 1);
   // One weak device must not hide another that fills the line.
-  const others = verdict.findings
-    .slice(1)
-    .filter(({ severity }) => detailed || (severity === 'fault' && isInHome(verdict)));
+  const others =
+    verdict?.findings
+      .slice(1)
+      .filter(({ severity }) => detailed || (severity === 'fault' && isInHome(verdict))) ?? [];
 
   return (
     <Card testID="verdict">
@@ -66,11 +80,15 @@ export function VerdictCard({
         </View>
       </View>
 
-      <View style={styles.chain}>
-        <VerdictChain chain={verdict.chain} culprit={verdict.culprit} />
-      </View>
+      {claim.standing !== 'unknown' && (
+        <PastContext value={verdict ? null : claim.atMs}>
+          <View style={styles.chain}>
+            <VerdictChain chain={claim.value.chain} culprit={claim.value.culprit} />
+          </View>
+        </PastContext>
+      )}
 
-      {verdict.culprit !== 'none' && evidence.length > 0 && (
+      {evidence.length > 0 && (
         <View style={styles.evidence}>
           {evidence.map((figure) => (
             <GradedFigure key={figure.id} figure={figure} />
@@ -94,6 +112,7 @@ export function VerdictCard({
               onPress={() => openInTab(action.href)}
             />
           )}
+          {cutOff && <OfflineHelp />}
         </View>
       )}
 

@@ -5,8 +5,8 @@ import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { claimModem, probeAgain } from '@/services/line/lan-link';
-import { modeOf, useModeStore } from '@/stores/mode.store';
+import { useConnection } from '@/hooks/modem/useConnection';
+import { useOpenLine } from '@/hooks/session/useLine';
 import { TARGET } from '@/theme';
 import { ModemLoginForm } from './ModemLoginForm';
 
@@ -23,8 +23,9 @@ const target = { minHeight: TARGET, marginVertical: -10, justifyContent: 'center
 export function ModeBadge(): ReactNode {
   const { t } = useTranslation('shell');
   const [open, setOpen] = useState(false);
-  const mode = useModeStore(modeOf);
-  const { status } = useModeStore((state) => state.lan);
+  const link = useOpenLine().lan;
+  const { mode, lan } = useConnection();
+  const { status } = lan;
   const unrecognised = status === 'stranger' || status === 'unsure';
 
   return (
@@ -36,14 +37,14 @@ export function ModeBadge(): ReactNode {
         <Text>{t(`mode.${mode}.explanation`)}</Text>
         {unrecognised && <Text>{t(`lan.${status}`)}</Text>}
         {unrecognised && (
-          <Button variant="secondary" label={t('lan.claim')} onPress={() => void claimModem()} />
+          <Button variant="secondary" label={t('lan.claim')} onPress={() => void link.claim()} />
         )}
         {status === 'no-login' && <ModemLoginForm onDone={() => setOpen(false)} />}
         {status === 'away' && (
           <Button
             variant="secondary"
             label={t('lan.lookAgain')}
-            onPress={() => void probeAgain()}
+            onPress={() => void link.probe()}
           />
         )}
       </Sheet>

@@ -1,4 +1,4 @@
-import { isLineOffline, readingTimeMs, type LineFacts, type Snapshot } from '@modem/core';
+import { isLineOffline, type Verdict } from '@modem/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +8,10 @@ import { IconTile } from '@/components/IconTile';
 import { Stat, StatGrid } from '@/components/Stat';
 import { Text } from '@/components/Text';
 import { latestTraffic } from '@/hooks/line/useLineTraffic';
-import { useConnection } from '@/hooks/modem/useConnection';
+import { useSnapshot } from '@/hooks/modem/useSnapshot';
+import { useModemBusy } from '@/hooks/operations/useModemBusy';
 import { useFormat } from '@/hooks/useFormat';
+import { liveValue } from '@/services/line/claims';
 import { space } from '@/theme';
 import { ModeBadge } from './ModeBadge';
 
@@ -19,34 +21,28 @@ const STATES = {
   offline: { tone: 'bad', icon: 'power-off' },
   restarting: { tone: 'warn', icon: 'restart-alt' },
   updating: { tone: 'warn', icon: 'system-update-alt' },
-  unknown: { tone: 'neutral', icon: 'help-outline' },
 } as const;
 
-interface Props {
-  snapshot: Snapshot;
-  facts: LineFacts | null;
-  busy: 'restarting' | 'updating' | null;
-}
+/** What the verdict knows of a modem whose line cannot be read. */
+const UNREAD: Partial<Record<Verdict['code'], keyof typeof STATES>> = {
+  'modem-silent': 'offline',
+  'modem-cut-off': 'offline',
+  'no-internet': 'noInternet',
+  restarting: 'restarting',
+};
 
-export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
+export function ModemCard(): ReactNode {
   const { t } = useTranslation(['shell', 'common']);
   const format = useFormat();
-  const { mode } = useConnection();
-  const { modem, line, parts, verdict } = snapshot;
+  const busy = useModemBusy();
+  const { snapshot, present, facts, claims } = useSnapshot();
+  const modem = snapshot?.modem;
 
-  const silent =
-    verdict.code === 'modem-cut-off' || (mode === 'remote' && facts?.contact === 'silent');
-  const answering = !silent && (mode === 'local' || mode === 'remote');
-  const current = answering && verdict.code !== 'no-recent-reading';
-  const down = line && isLineOffline(line);
-  const reported = down ? 'noInternet' : line ? 'online' : 'unknown';
-  const unheard = verdict.code === 'restarting' ? 'restarting' : 'offline';
-  const state = busy ?? (current ? reported : silent ? unheard : 'unknown');
-  const live =
-    mode === 'local' && parts.traffic?.source === 'local' && parts.line?.source === 'local';
-  const readAt = readingTimeMs(snapshot);
-  const latest = latestTraffic(snapshot, facts?.load ?? null);
-  const rates = current ? latest.now : null;
+  const reported = present.line && (isLineOffline(present.line) ? 'noInternet' : 'online');
+  const verdict = liveValue(claims.verdict);
+  const state = busy ?? (verdict && UNREAD[verdict.code]) ?? reported;
+  const latest = latestTraffic(present, present.line && facts.load);
+  const rates = latest.now;
   const when = rates && !latest.live ? 'lately' : 'now';
 
   return (
@@ -63,13 +59,8 @@ export function ModemCard({ snapshot, facts, busy }: Props): ReactNode {
         </View>
       </View>
       <View style={styles.badges}>
-        {(state !== 'unknown' || current) && (
-          <Badge label={t(`home.state.${state}`)} {...STATES[state]} />
-        )}
+        {state && <Badge label={t(`home.state.${state}`)} {...STATES[state]} />}
         <ModeBadge />
-        <Text variant="caption" muted style={styles.age} testID={live ? 'live' : undefined}>
-          {live ? t('home.live') : readAt && t('home.readAt', { time: format.ago(readAt) })}
-        </Text>
       </View>
       {!busy && (
         <StatGrid>
@@ -93,5 +84,4 @@ const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: space.gap },
   names: { flex: 1 },
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  age: { marginLeft: 'auto' },
 });

@@ -5,18 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
+import { useOpenLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
-import { claimModem } from '@/services/line/lan-link';
 
 /** Asks for the password on the modem's label, and tries it once. */
 export function ModemLoginForm({ onDone }: { onDone(): void }): ReactNode {
   const { t } = useTranslation('shell');
   const errorText = useErrorText();
+  const link = useOpenLine().lan;
   const [username, setUsername] = useState('');
   const [password, setPassword] = useState('');
   const login = useMutation({
     mutationFn: async () => {
-      const lan = await claimModem({ username: username.trim() || null, password });
+      const lan = await link.claim({ username: username.trim() || null, password });
       if (lan.status === 'no-login') throw new ModemError(lan.cause, 'login', lan.retryAfterS);
       if (lan.status !== 'local') throw new ModemError('unreachable', 'login');
     },

@@ -2,7 +2,7 @@ import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { allowNotifications } from '@/services/backend/notifications';
-import { usePreferences } from '@/stores/preferences.store';
+import { prefer, usePreferences } from '@/stores/preferences.store';
 import { toast } from '@/stores/toast.store';
 import { PickerRow } from '../PickerRow';
 import { SwitchRow } from '../SwitchRow';
@@ -12,7 +12,7 @@ export function PreferenceRows(): ReactElement {
   const preferences = usePreferences();
 
   async function setNotifications(notifications: boolean): Promise<void> {
-    usePreferences.setState({ notifications });
+    prefer({ notifications });
     if (notifications && !(await allowNotifications())) {
       toast(t('settings.notificationsBlocked'), 'warn', {
         label: t('common:openSettings'),
@@ -32,7 +32,7 @@ export function PreferenceRows(): ReactElement {
           { value: 'it', label: 'Italiano' },
         ]}
         value={preferences.language}
-        onChange={(language) => usePreferences.setState({ language })}
+        onChange={(language) => prefer({ language })}
       />
       <PickerRow
         icon="contrast"
@@ -43,7 +43,7 @@ export function PreferenceRows(): ReactElement {
           { value: 'dark', label: t('settings.dark') },
         ]}
         value={preferences.theme}
-        onChange={(theme) => usePreferences.setState({ theme })}
+        onChange={(theme) => prefer({ theme })}
       />
       <SwitchRow
         icon="notifications"

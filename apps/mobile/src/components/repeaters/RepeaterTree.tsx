@@ -12,6 +12,7 @@ import { Row } from '@/components/Row';
 import { Lead } from '@/components/Lead';
 import { Text } from '@/components/Text';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
+import { usePast } from '@/hooks/modem/usePast';
 import { useRepeaterName } from '@/hooks/repeaters/useRepeaterName';
 import { useFormat } from '@/hooks/useFormat';
 import { radius, space, useTheme } from '@/theme';
@@ -81,6 +82,7 @@ function Branch({ branch, model }: { branch: MeshBranch; model?: string | null }
 export function RepeaterTree({ snapshot }: { snapshot: Snapshot }): ReactElement {
   const { t } = useTranslation(['repeaters', 'common']);
   const nameOf = useRepeaterName();
+  const time = usePast();
   const all = snapshot.repeaters ?? [];
   const offline = all.find(({ online }) => online === false);
   const weak = all.find((repeater) => gradeBackhaul(repeater) === 'poor');
@@ -89,7 +91,10 @@ export function RepeaterTree({ snapshot }: { snapshot: Snapshot }): ReactElement
   return (
     <>
       <Lead
-        title={t(`summary.${summary}.title`, { name: troubled && nameOf(troubled) })}
+        title={t(`summary.${summary}.${time ? 'past' : 'title'}`, {
+          name: troubled && nameOf(troubled),
+          time,
+        })}
         detail={t(`summary.${summary}.detail`)}
       />
       <Card>

@@ -10,7 +10,7 @@ import { Card } from '@/components/Card';
 import { FormField } from '@/components/FormField';
 import { Segmented } from '@/components/Segmented';
 import { useErrorText } from '@/hooks/useErrorText';
-import { refusedAs } from '@/services/backend/api';
+import { refusedAs } from '@/services/backend/failures';
 import { signIn } from '@/services/account/session';
 import { useSessionStore } from '@/stores/session.store';
 

@@ -1,6 +1,6 @@
 import type { AssistantAnswer } from '@modem/core';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/hooks/useLanguage';
 import { openInTab } from '@/utils/open-in-tab';
@@ -21,6 +21,7 @@ interface Props {
 export function AssistantReply({ question, answer }: Props): ReactElement {
   const { t } = useTranslation('support');
   const language = useLanguage();
+  const [askedMs] = useState(Date.now);
   const report = { variant: 'secondary', description: question } as const;
   const diagnose = (
     <Button
@@ -36,7 +37,7 @@ export function AssistantReply({ question, answer }: Props): ReactElement {
       return (
         <>
           <Text>{t('assistant.checked')}</Text>
-          <DiagnosisOutcome diagnosis={answer.diagnosis} verdict={answer.verdict} />
+          <DiagnosisOutcome diagnosis={answer.diagnosis} verdict={answer.verdict} atMs={askedMs} />
           {fix && <FixSteps fix={fix} />}
           {answer.verdict.code !== 'area-outage' && <ReportButton {...report} service={service} />}
         </>

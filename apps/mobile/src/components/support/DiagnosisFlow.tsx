@@ -10,6 +10,7 @@ import { ErrorState } from '../ErrorState';
 import { SkeletonCard } from '../Skeleton';
 import { Steps } from '../Steps';
 import { Text } from '../Text';
+import { CallOperator } from './CallOperator';
 import { DiagnosisOutcome } from './DiagnosisOutcome';
 import { FixSteps } from './FixSteps';
 import { ReportButton } from './ReportButton';
@@ -27,6 +28,7 @@ export function DiagnosisFlow({ service }: { service: LineService }): ReactEleme
       <>
         <ErrorState message={t('diagnose.unreachable')} onRetry={checkAgain} />
         <ReportButton variant="secondary" service={service} />
+        <CallOperator />
       </>
     );
   }
@@ -37,7 +39,11 @@ export function DiagnosisFlow({ service }: { service: LineService }): ReactEleme
     <>
       {result && <ConnectionBanner />}
       {result ? (
-        <DiagnosisOutcome diagnosis={result.diagnosis} verdict={result.snapshot.verdict} />
+        <DiagnosisOutcome
+          diagnosis={result.diagnosis}
+          verdict={result.snapshot.verdict}
+          atMs={result.atMs}
+        />
       ) : (
         <SkeletonCard />
       )}

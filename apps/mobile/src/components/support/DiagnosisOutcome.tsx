@@ -1,9 +1,11 @@
 import type { Diagnosis, Verdict } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/useFormat';
 import type { Tone } from '@/theme';
 import { Banner } from '../Banner';
 import { VerdictCard } from '../line/VerdictCard';
+import { Text } from '../Text';
 
 const TONES: Record<Exclude<Diagnosis['outcome'], 'line'>, Tone> = {
   'mail-unchecked': 'accent',
@@ -28,18 +30,30 @@ const TONES: Record<Exclude<Diagnosis['outcome'], 'line'>, Tone> = {
 interface Props {
   diagnosis: Diagnosis;
   verdict: Verdict;
+  /** When it was checked. */
+  atMs: number;
 }
 
-export function DiagnosisOutcome({ diagnosis: { outcome }, verdict }: Props): ReactElement {
+export function DiagnosisOutcome({ diagnosis: { outcome }, verdict, atMs }: Props): ReactElement {
   const { t } = useTranslation('support');
-  if (outcome === 'line') {
-    return <VerdictCard snapshot={{ verdict }} withStep={verdict.code === 'area-outage'} />;
-  }
+  const format = useFormat();
   return (
-    <Banner
-      tone={TONES[outcome]}
-      title={t(`outcome.${outcome}.title`)}
-      message={t(`outcome.${outcome}.detail`)}
-    />
+    <>
+      <Text variant="caption" muted>
+        {t('diagnose.checkedAt', { time: format.recent(atMs) })}
+      </Text>
+      {outcome === 'line' ? (
+        <VerdictCard
+          claim={{ standing: 'live', value: verdict, atMs, source: 'remote', checking: false }}
+          withStep={verdict.code === 'area-outage'}
+        />
+      ) : (
+        <Banner
+          tone={TONES[outcome]}
+          title={t(`outcome.${outcome}.title`)}
+          message={t(`outcome.${outcome}.detail`)}
+        />
+      )}
+    </>
   );
 }

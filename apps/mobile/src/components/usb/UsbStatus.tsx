@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { usePast } from '@/hooks/modem/usePast';
 
 const SERVICES = [
   ['fileSharing', 'folder-shared'],
@@ -19,11 +20,12 @@ function summaryOf({ storageAttached, fileSharing, ftpSharing, printerSharing }:
 
 export function UsbStatus({ usb }: { usb: Usb }): ReactElement {
   const { t } = useTranslation(['usb', 'common']);
+  const past = usePast();
   const word = (value: boolean | null, yes: string, no: string): string =>
     value === null ? t('common:notReported') : value ? yes : no;
   return (
     <>
-      <Text variant="lead">{t(`summary.${summaryOf(usb)}`)}</Text>
+      {!past && <Text variant="lead">{t(`summary.${summaryOf(usb)}`)}</Text>}
       <Group footer={t('footer')}>
         <Row
           icon="usb"

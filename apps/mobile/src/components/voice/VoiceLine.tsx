@@ -5,6 +5,7 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
+import { usePast } from '@/hooks/modem/usePast';
 import { shareText } from '@/services/platform/share';
 import { openInTab } from '@/utils/open-in-tab';
 
@@ -19,9 +20,10 @@ const PARAMETERS = ['number', 'userName', 'registrar'] as const;
 
 export function VoiceLine({ account }: { account: VoiceAccount }): ReactElement {
   const { t } = useTranslation(['voice', 'common']);
+  const time = usePast();
   const state = account.state ?? 'unknown';
   const shared = PARAMETERS.filter((name) => account[name])
-    .map((name) => `${t(`${name}`)}: ${account[name]}`)
+    .map((name) => `${t(name)}: ${account[name]}`)
     .join('\n');
   const help = {
     label: t('help'),
@@ -31,13 +33,13 @@ export function VoiceLine({ account }: { account: VoiceAccount }): ReactElement 
     <>
       <Banner
         tone={TONES[state]}
-        title={t(`state.${state}.title`)}
-        message={t(`state.${state}.detail`)}
+        title={time ? undefined : t(`state.${state}.title`)}
+        message={time ? t(`state.${state}.past`, { time }) : t(`state.${state}.detail`)}
         action={state === 'unregistered' ? help : undefined}
       />
       <Group title={t('parameters')} footer={t('footer')}>
         {PARAMETERS.map((name) => (
-          <Row key={name} title={t(`${name}`)} value={account[name] ?? t('common:notReported')} />
+          <Row key={name} title={t(name)} value={account[name] ?? t('common:notReported')} />
         ))}
         <Row title={t('password')} value={t('hidden')} />
       </Group>

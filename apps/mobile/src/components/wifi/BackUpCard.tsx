@@ -7,11 +7,11 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Lead } from '@/components/Lead';
 import { useConnection } from '@/hooks/modem/useConnection';
-import { useLine } from '@/hooks/session/useLine';
+import { useOpenLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
 import type { WifiChangeControl } from '@/hooks/wifi/useWifiChange';
 import { useWifiWords } from '@/hooks/wifi/useWifiWords';
-import { refusalReason } from '@/services/backend/api';
+import { refusalReason } from '@/services/backend/failures';
 import { backUpWifi } from '@/hooks/wifi/wifi-backup';
 import { toast } from '@/stores/toast.store';
 import { AskPasswordSheet } from './AskPasswordSheet';
@@ -20,12 +20,12 @@ export function BackUpCard({ change }: { change: WifiChangeControl }): ReactElem
   const { t } = useTranslation('wifi');
   const words = useWifiWords();
   const errorText = useErrorText();
-  const { id } = useLine();
+  const line = useOpenLine();
   const { backendUp } = useConnection();
   const { wifi } = change;
   const [asking, setAsking] = useState<Network | null>(null);
   const backUp = useMutation({
-    mutationFn: () => backUpWifi(id),
+    mutationFn: () => backUpWifi(line),
     onSuccess: () => toast(t('backups.saved'), 'good'),
   });
 

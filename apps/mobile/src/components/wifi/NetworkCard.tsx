@@ -28,7 +28,9 @@ export function NetworkCard({ change, network, guestHours, children }: Props): R
   const { colors } = useTheme();
   const { wifi } = change;
   const { band, ssid, enabled, security } = network;
-  const { allowed } = useOperationAbility({ kind: 'wifi', changes: [{ band, enabled: true }] });
+  const ability = useOperationAbility({ kind: 'wifi', changes: [{ band, enabled: true }] });
+  // What is on the card may be about to change under the customer's finger.
+  const allowed = ability.allowed && !wifi.claims.networks.checking;
 
   const name = words.band(band);
   const guest = band === 'guest';

@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import { SkeletonCard } from '@/components/Skeleton';
+import { useOperations } from '@/hooks/operations/useOperations';
 import type { Wifi } from '@/hooks/wifi/useWifi';
 import { useWifiWords } from '@/hooks/wifi/useWifiWords';
-import { useOperationsStore } from '@/stores/operations.store';
 import { AskPasswordSheet } from './AskPasswordSheet';
 import { PasswordFact } from './PasswordFact';
 import { WifiCode } from './WifiCode';
@@ -18,11 +18,9 @@ export function SharedNetwork({ wifi, network }: { wifi: Wifi; network: Network 
   const [asking, setAsking] = useState(false);
   const { band, ssid, enabled, security, hidden } = network;
   const password = wifi.passwords[band];
-  const changing = useOperationsStore(({ operations }) =>
-    operations.some(
-      ({ state, request }) =>
-        state === 'running' && 'changes' in request && request.changes.some((c) => c.band === band),
-    ),
+  const changing = useOperations().some(
+    ({ state, request }) =>
+      state === 'running' && 'changes' in request && request.changes.some((c) => c.band === band),
   );
 
   if (changing) {

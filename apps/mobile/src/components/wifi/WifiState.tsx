@@ -1,10 +1,9 @@
 import type { Network } from '@modem/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { Claimed } from '@/components/connection/Claimed';
 import { ErrorState } from '@/components/ErrorState';
 import { SkeletonCard } from '@/components/Skeleton';
-import { useConnection } from '@/hooks/modem/useConnection';
 import { useErrorText } from '@/hooks/useErrorText';
 import type { Wifi } from '@/hooks/wifi/useWifi';
 
@@ -17,20 +16,13 @@ interface Props {
 export function WifiState({ wifi, children }: Props): ReactNode {
   const { t } = useTranslation('wifi');
   const errorText = useErrorText();
-  const { mode, canAct } = useConnection();
-  const { networks, snapshot, loading, error, refresh } = wifi;
+  const { networks, snapshot, claims, error, refresh } = wifi;
   const status = snapshot?.parts.networks;
 
   if (networks?.length) {
-    return (
-      <>
-        <ConnectionBanner since={status?.observedAt} />
-        {children(networks)}
-      </>
-    );
+    return <Claimed claim={claims.networks}>{children(networks)}</Claimed>;
   }
-  const expected = mode === 'connecting' || (mode === 'local' && canAct);
-  if (loading || (!status && !error && expected)) {
+  if (claims.networks.checking) {
     return (
       <>
         <SkeletonCard rows={3} />

@@ -7,9 +7,11 @@ import { Shortcut, ShortcutGrid } from '@/components/Shortcut';
 import { Lead } from '@/components/Lead';
 import { Text } from '@/components/Text';
 import { useConnection } from '@/hooks/modem/useConnection';
+import { usePast } from '@/hooks/modem/usePast';
 import { useOperationAbility } from '@/hooks/operations/useOperationAbility';
 import type { WifiChangeControl } from '@/hooks/wifi/useWifiChange';
 import { useWifiWords } from '@/hooks/wifi/useWifiWords';
+import { liveValue } from '@/services/line/claims';
 
 interface Props {
   change: WifiChangeControl;
@@ -20,6 +22,7 @@ interface Props {
 export function WifiSummary({ change, networks }: Props): ReactElement {
   const { t } = useTranslation('wifi');
   const words = useWifiWords();
+  const time = usePast();
   const offline = useConnection().mode === 'offline';
   const edit = useOperationAbility({ kind: 'wifi', changes: [{ band: '2.4', enabled: true }] });
   const optimise = useOperationAbility({ kind: 'optimise' });
@@ -32,7 +35,7 @@ export function WifiSummary({ change, networks }: Props): ReactElement {
     ({ enabled, security }) =>
       enabled && security && securityStrength(security) < securityStrength('WPA2'),
   );
-  const crowded = change.wifi.snapshot?.verdict.nextStep === 'optimise-wifi';
+  const crowded = liveValue(change.wifi.claims.verdict)?.nextStep === 'optimise-wifi';
   const named = (list: Network[]) => ({ bands: words.bands(list.map(({ band }) => band)) });
   const detail =
     state === 'on' && crowded
@@ -43,7 +46,10 @@ export function WifiSummary({ change, networks }: Props): ReactElement {
 
   return (
     <Card>
-      <Lead title={t(`summary.${state}.title`)} detail={detail} />
+      <Lead
+        title={t(`summary.${state}.${time ? 'past' : 'title'}`, { time })}
+        detail={time ? undefined : detail}
+      />
       {unsafe.length > 0 && <Banner tone="warn" message={t('summary.unsafe', named(unsafe))} />}
       <ShortcutGrid>
         <Shortcut

@@ -1,31 +1,24 @@
-import { checkupStatus, runCheckup, type Line, type TestResultOf } from '@modem/core';
-import { modeOf, readsLocally, useModeStore } from '@/stores/mode.store';
-import { NetworkError } from '@/services/backend/api';
-import { currentSnapshot, refreshModem } from '@/services/line/readings';
-import { queryClient } from '@/services/backend/query';
-import { operationStatusQuery } from '@/services/line/server-operations';
+import { checkupStatus, runCheckup, type TestResultOf } from '@modem/core';
+import { readsLocally } from '@/services/line/mode';
+import type { OpenLine } from '@/services/line/open-line';
 import { saveTestResult } from '../line-tests/test-results';
 
-/** Reads the modem afresh, judges it and saves the result. Null if it does not show its line. */
-export async function checkUp(line: Line): Promise<TestResultOf<'checkup'> | null> {
+/** Checks the line afresh and saves the result. Null, and nothing saved, if it could not. */
+export async function checkUp(line: OpenLine): Promise<TestResultOf<'checkup'> | null> {
   const startedAtMs = Date.now();
-  const askCatalogue = line.managed && useModeStore.getState().backend === 'up';
-  const [catalogue] = await Promise.all([
-    askCatalogue
-      ? queryClient.fetchQuery({ ...operationStatusQuery(line.id), staleTime: 0 }).catch(() => null)
-      : null,
-    refreshModem(['modem', 'line', 'traffic', 'networks', 'devices', 'repeaters']),
+  const { id, managed } = line.record;
+  const [catalogue, snapshot] = await Promise.all([
+    managed ? line.operations.refreshStatus().catch(() => null) : null,
+    line.checks.examine(),
   ]);
-  const mode = useModeStore.getState();
-  if (modeOf(mode) === 'offline') throw new NetworkError('offline');
-  const snapshot = currentSnapshot();
-  if (!snapshot) return null;
+  if (!snapshot?.line) return null;
 
+  const local = readsLocally(line.routes.getState().mode);
   const { firmware, offeredFirmware } = snapshot.modem ?? {};
-  const offers = [catalogue?.firmware?.version, readsLocally(mode) && offeredFirmware];
+  const offers = [catalogue?.firmware?.version, local && offeredFirmware];
   const offered = offers.some((version) => version && version !== firmware);
-  const data = runCheckup(snapshot, catalogue || readsLocally(mode) ? offered : null);
+  const data = runCheckup(snapshot, catalogue || local ? offered : null);
   if (!data) return null;
   const finding = { kind: 'checkup', status: checkupStatus(data), data } as const;
-  return saveTestResult(line.id, finding, { ranOn: 'phone', startedAtMs });
+  return saveTestResult(id, finding, { ranOn: 'phone', startedAtMs });
 }

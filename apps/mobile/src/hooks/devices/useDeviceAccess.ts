@@ -1,15 +1,11 @@
 import { lanBlockObstacle, requestsOverlap, type DeviceEntry } from '@modem/core';
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { recallLan } from '@/services/line/lan-memory';
 import { canRemotely } from '@/services/line/routing';
 import { confirm } from '@/stores/confirm.store';
-import { useConnection } from '../modem/useConnection';
+import { useConnection, useRouteFacts } from '../modem/useConnection';
 import { useOperation } from '../operations/useOperation';
 import { useOperationAbility } from '../operations/useOperationAbility';
-import { useRouteFacts } from '../operations/useRouteFacts';
 import { useTimers } from '../operations/useTimers';
-import { useLine } from '../session/useLine';
 import { useFormat } from '../useFormat';
 import { useDeviceWords } from './useDeviceWords';
 import { useThisPhone } from './useThisPhone';
@@ -43,12 +39,9 @@ export function useDeviceAccess(entry: DeviceEntry): DeviceAccess {
   };
   const task = useOperation((op) => requestsOverlap(op.request, request));
   const { allowed, reason, route } = useOperationAbility(request);
-  const { id } = useLine();
-  const { data: driver = null } = useQuery({
-    queryKey: ['lan-driver', id],
-    queryFn: async () => (await recallLan(id)).access?.driver ?? null,
-  });
-  const remoteCan = canRemotely('block', useRouteFacts());
+  const facts = useRouteFacts();
+  const driver = facts.lanDriver;
+  const remoteCan = canRemotely('block', facts);
   const onlyLan = route === 'local' && !remoteCan;
   const obstacle = onlyLan && !entry.blocked && lanBlockObstacle(entry.reading, driver);
   const free = allowed && !task.running && !task.starting;

@@ -1,15 +1,8 @@
-import {
-  estimateDevicePath,
-  expectedSpeed,
-  judgeSpeed,
-  MINUTE,
-  partObservedMs,
-  testStatusOf,
-} from '@modem/core';
+import { estimateDevicePath, expectedSpeed, judgeSpeed, testStatusOf } from '@modem/core';
 import type {
   DeviceEntry,
   DeviceReading,
-  Snapshot,
+  Reading,
   SpeedData,
   SpeedMeasurement,
   TestResultOf,
@@ -17,16 +10,12 @@ import type {
 } from '@modem/core';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { currentSnapshot, refreshModem } from '@/services/line/readings';
 import { saveTestResult } from '@/hooks/line-tests/test-results';
 import { toast } from '@/stores/toast.store';
 import { useSnapshot } from '../modem/useSnapshot';
-import { useLine } from '../session/useLine';
+import { useOpenLine } from '../session/useLine';
 import { useErrorText } from '../useErrorText';
 import { useDeviceWords } from './useDeviceWords';
-
-/** An estimate from an older reading would be saved as if it were of now. */
-const MAX_READING_AGE_MS = MINUTE;
 
 interface WifiPath {
   reading: DeviceReading | undefined;
@@ -50,9 +39,9 @@ export function useWifiSpeedCheck(entry: DeviceEntry): WifiSpeedCheck {
   const { t } = useTranslation('devices');
   const errorText = useErrorText();
   const name = useDeviceWords().name(entry);
-  const line = useLine();
+  const { record: line, picture, checks } = useOpenLine();
 
-  function pathIn(snapshot: Snapshot | null): WifiPath {
+  function pathIn(snapshot: Reading | null): WifiPath {
     const reading = snapshot?.devices?.find(({ mac }) => mac === entry.reading?.mac);
     const expected = expectedSpeed(snapshot?.line ?? null, line);
     return {
@@ -80,18 +69,16 @@ export function useWifiSpeedCheck(entry: DeviceEntry): WifiSpeedCheck {
   }
 
   async function estimateAgain(): Promise<void> {
-    await refreshModem(['devices']);
-    const snapshot = currentSnapshot();
-    const ageMs = Date.now() - ((snapshot && partObservedMs(snapshot, 'devices')) ?? 0);
-    const path = pathIn(snapshot);
-    if (!path.estimate || ageMs > MAX_READING_AGE_MS) return toast(t('speed.noReading'), 'warn');
+    const { devices } = await checks.read(['devices']);
+    const path = pathIn({ ...picture.getState().present, devices });
+    if (!path.estimate) return toast(t('speed.noReading'), 'warn');
     const { kbps, limit } = path.estimate;
     await save(path, { downMbps: kbps / 1000, upMbps: null, pingMs: null, measured: false, limit });
     toast(t('speed.saved'), 'good');
   }
 
   function saveMeasurement(measurement: SpeedMeasurement): Promise<void> {
-    const path = pathIn(currentSnapshot());
+    const path = pathIn(picture.getState().present);
     const { data } = judgeSpeed(measurement, path.expected, {
       estimate: path.estimate,
       modemMbps: null,

@@ -8,7 +8,8 @@ import {
   type TestResultOf,
 } from '@modem/core';
 import { randomUUID } from 'expo-crypto';
-import { api, NetworkError, refusedAs } from '@/services/backend/api';
+import { api } from '@/services/backend/api';
+import { NetworkError, refusedAs } from '@/services/backend/failures';
 import { inBackground } from '@/services/backend/errors';
 import type { TestControl } from './phone-tests';
 import { refreshTestHistory } from './test-results';

@@ -1,6 +1,6 @@
 import { lineTestRoutes, toInstant, type TestFinding, type TestResult } from '@modem/core';
 import { randomUUID } from 'expo-crypto';
-import { enqueue } from '@/services/backend/outbox';
+import { outbox } from '@/services/backend/api';
 import { reloadRoute } from '@/services/backend/query';
 
 export const refreshTestHistory = (lineId: string): void =>
@@ -14,7 +14,7 @@ export async function saveTestResult<Finding extends TestFinding>(
 ): Promise<Finding & TestResult> {
   const stamp = { id: randomUUID(), lineId, ranOn, startedAt: toInstant(startedAtMs) };
   const result = { ...finding, ...stamp } as Finding & TestResult;
-  await enqueue(lineTestRoutes.save, { params: { id: lineId }, body: result });
+  await outbox.enqueue(lineTestRoutes.save, { params: { id: lineId }, body: result });
   refreshTestHistory(lineId);
   return result;
 }

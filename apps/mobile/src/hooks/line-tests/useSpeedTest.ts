@@ -10,11 +10,10 @@ import {
 } from '@modem/core';
 import { useEffect, useState } from 'react';
 import { testOnModem } from './modem-tests';
-import { currentSnapshot, readLocally } from '@/services/line/readings';
 import { saveTestResult } from './test-results';
 import { useThisPhone } from '../devices/useThisPhone';
 import { useSnapshot } from '../modem/useSnapshot';
-import { useLine } from '../session/useLine';
+import { useOpenLine } from '../session/useLine';
 import { usePhoneSpeedTest } from './usePhoneSpeedTest';
 import { useTestPlaces, type TestPlace, type TestPlaces } from './useTestPlaces';
 import { useTestRun, type TestRun } from './useTestRun';
@@ -35,7 +34,7 @@ export interface SpeedTest extends TestRun<SpeedProgress>, TestPlaces {
 
 /** The line's speed test, on the phone or on the modem. Its result goes to History. */
 export function useSpeedTest(): SpeedTest {
-  const line = useLine();
+  const { record: line, picture, refresh } = useOpenLine();
   const { snapshot } = useSnapshot();
   const phoneMac = useThisPhone()?.mac;
   const where = useTestPlaces('speed');
@@ -47,14 +46,14 @@ export function useSpeedTest(): SpeedTest {
   // The link rate that matters is the one where the customer now stands, with data flowing.
   const downloading = onPhone.progress?.phase === 'download';
   useEffect(() => {
-    if (downloading) void readLocally(line.id, ['line', 'devices']);
-  }, [downloading, line.id]);
+    if (downloading) void refresh(['line', 'devices']);
+  }, [downloading, refresh]);
 
   async function fromPhone(): Promise<SpeedResult | null> {
     const startedAtMs = Date.now();
     const measurement = await onPhone.start();
     if (!measurement) return null;
-    const now = currentSnapshot();
+    const now = picture.getState().snapshot;
     const expected = expectedSpeed(now?.line ?? null, line);
     const phone = now?.devices?.find(({ mac, isCaller }) => isCaller ?? mac === phoneMac);
 

@@ -1,7 +1,7 @@
 import { lineTestRoutes, routeUrl, type TestKind, type TestResult } from '@modem/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { waitingBodies } from '@/services/backend/outbox';
+import { outbox } from '@/services/backend/api';
 import { routeKey } from '@/services/backend/query';
 import { useLine } from '../session/useLine';
 import { useLineQuery } from '../useLineQuery';
@@ -22,7 +22,7 @@ export function useTestHistory({
   const url = routeUrl(lineTestRoutes.save, { id });
   const { data: waiting = [] } = useQuery({
     queryKey: [...routeKey(lineTestRoutes.history, id), 'unsent'],
-    queryFn: () => waitingBodies(url) as Promise<TestResult[]>,
+    queryFn: () => outbox.waitingBodies(url) as Promise<TestResult[]>,
     meta: { url },
   });
 

@@ -1,6 +1,5 @@
 import { lineTestRoutes, MINUTE, type TargetTestKind, type TestSetup } from '@modem/core';
 import { useTranslation } from 'react-i18next';
-import { useModeStore } from '@/stores/mode.store';
 import { useConnection } from '../modem/useConnection';
 import { useSnapshot } from '../modem/useSnapshot';
 import { useErrorText } from '../useErrorText';
@@ -20,9 +19,8 @@ export interface TestPlaces {
 export function useTestPlaces(kind: 'speed' | TargetTestKind): TestPlaces {
   const { t } = useTranslation('line-tests');
   const errorText = useErrorText();
-  const { mode, atHome, backendUp, routeFor } = useConnection();
-  const probing = useModeStore(({ lan }) => lan.status === 'probing');
-  const online = useSnapshot().snapshot?.line?.online;
+  const { mode, lan, atHome, backendUp, routeFor } = useConnection();
+  const online = useSnapshot().present.line?.online;
   const { data: setup, error } = useLineQuery(lineTestRoutes.setup, {
     persist: true,
     staleMs: 5 * MINUTE,
@@ -34,7 +32,7 @@ export function useTestPlaces(kind: 'speed' | TargetTestKind): TestPlaces {
   if (kind !== 'speed' && setup[kind === 'reach' ? 'services' : 'pages'].length === 0) {
     return blocked(t(`obstacle.no-targets.${kind}`));
   }
-  if (probing) return blocked(null);
+  if (lan.status === 'probing') return blocked(null);
   if (kind === 'speed' && online === false) return blocked(t('obstacle.line-down'));
 
   const modemCan = {

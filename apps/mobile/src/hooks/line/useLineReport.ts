@@ -7,14 +7,16 @@ import {
   type LineHistory,
   type LineRange,
   type Snapshot,
+  type Verdict,
 } from '@modem/core';
 import { useTranslation } from 'react-i18next';
+import type { Claim } from '@/services/line/claims';
 import { shareText } from '@/services/platform/share';
+import { useSnapshot } from '../modem/useSnapshot';
 import { useLine } from '../session/useLine';
 import { useFormat } from '../useFormat';
 import { useFigureWords } from './useFigureWords';
 import { useHistoryWords } from './useHistoryWords';
-import { useLineStatus } from './useLineStatus';
 import { useVerdictWords } from './useVerdictWords';
 
 const MAX_REPORTED_DROPS = 50;
@@ -31,7 +33,7 @@ export function useLineReport(): (history: LineHistory | undefined, range: LineR
   const figureWords = useFigureWords();
   const historyWords = useHistoryWords();
   const { number, technology, planDownKbps } = useLine();
-  const { snapshot, facts } = useLineStatus();
+  const { snapshot, facts, claims } = useSnapshot();
 
   const entry = (label: string, value: string | null | undefined): string[] =>
     value ? [`${label}: ${value}`] : [];
@@ -42,9 +44,11 @@ export function useLineReport(): (history: LineHistory | undefined, range: LineR
     return `${prefix}${label}: ${value}${grade}`;
   }
 
-  function status({ verdict }: Snapshot): string[] {
+  function status(claim: Claim<Verdict>): string[] {
+    if (claim.standing === 'unknown') return [];
+    const verdict = claim.value;
     const findings = verdict.findings.map((finding) => ({ ...finding, subject: null }));
-    const { title, detail } = verdictWords.headline({ ...verdict, findings });
+    const { title, detail } = verdictWords.headline({ ...claim, value: { ...verdict, findings } });
     const since = verdictWords.since(verdict);
     return [t('report.status'), `${title} ${detail}`, ...(since ? [since] : [])];
   }
@@ -89,7 +93,7 @@ export function useLineReport(): (history: LineHistory | undefined, range: LineR
         ...entry(t('report.made'), format.dateTime(Date.now())),
         t('report.timeZone', { zone: Intl.DateTimeFormat().resolvedOptions().timeZone }),
       ],
-      snapshot ? status(snapshot) : [],
+      status(claims.verdict),
       snapshot ? figures(snapshot) : [],
       history ? past(history, range) : [],
     ].filter((section) => section.length);

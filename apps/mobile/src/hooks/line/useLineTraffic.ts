@@ -1,4 +1,4 @@
-import { MINUTE, partObservedMs, toKbps, type LineFacts, type Snapshot } from '@modem/core';
+import { MINUTE, partObservedMs, toKbps, type LineFacts, type Reading } from '@modem/core';
 import { useState } from 'react';
 
 export interface TrafficPoint {
@@ -18,7 +18,7 @@ export interface LineTraffic {
 const TRAIL_MS = 5 * MINUTE;
 
 export function latestTraffic(
-  snapshot: Snapshot,
+  snapshot: Reading,
   load: LineFacts['load'],
 ): Omit<LineTraffic, 'trail'> {
   const live = typeof snapshot.traffic?.downBytesPerS === 'number';
@@ -31,7 +31,7 @@ export function latestTraffic(
   return { now, live };
 }
 
-export function useLineTraffic(snapshot: Snapshot, { load }: LineFacts): LineTraffic {
+export function useLineTraffic(snapshot: Reading, { load }: LineFacts): LineTraffic {
   const { now, live } = latestTraffic(snapshot, load);
   const [trail, setTrail] = useState<TrafficPoint[]>([]);
   if (now && now.at > (trail.at(-1)?.at ?? 0)) {

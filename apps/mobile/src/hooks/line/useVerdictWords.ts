@@ -9,8 +9,9 @@ import {
 } from '@modem/core';
 import type { Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { isAtHome, useModeStore } from '@/stores/mode.store';
+import type { Claim } from '@/services/line/claims';
 import type { Tone } from '@/theme';
+import { useConnection } from '../modem/useConnection';
 import { useAccount } from '../session/useAccount';
 import { useFormat } from '../useFormat';
 
@@ -20,8 +21,8 @@ interface Sentences {
 }
 
 export interface VerdictWords {
-  /** The answer in a sentence or two, and what it means. */
-  headline(verdict: Verdict, unchecked?: BlindSpot[]): Sentences & { tone: Tone };
+  /** The answer in a sentence or two, and what it means. `awaited` is left out of its caveat. */
+  headline(claim: Claim<Verdict>, awaited?: BlindSpot[]): Sentences & { tone: Tone };
   finding(finding: Finding): Sentences;
   since(verdict: Verdict): string | null;
   /** What to do, and the screen for it where there is one. */
@@ -83,9 +84,9 @@ export function useVerdictWords(nameOf?: (mac: string) => string | null): Verdic
   const { t } = useTranslation('line');
   const format = useFormat();
   const { kind } = useAccount();
-  const atHome = useModeStore(isAtHome);
+  const atHome = useConnection().atHome;
 
-  function finding({ code, subject }: Finding): Sentences {
+  function finding({ code, subject }: Pick<Finding, 'code' | 'subject'>): Sentences {
     const nameless = t(
       FINDINGS[code].link === 'repeater' ? 'verdict.aRepeater' : 'verdict.aDevice',
     );
@@ -97,9 +98,29 @@ export function useVerdictWords(nameOf?: (mac: string) => string | null): Verdic
     };
   }
 
+  /** An old verdict: what the line was, and in quotes what was found then. */
+  function recalled(verdict: Verdict, atMs: number): Sentences {
+    const [first] = verdict.findings;
+    const isFault = first?.severity === 'fault';
+    const clear = isLineClear(verdict) && (!isFault || isInHome(verdict));
+    const state = !clear ? 'problem' : isLineProven(verdict) ? 'lineFine' : 'lineWorks';
+    return {
+      title: t(`verdict.past.${state}`, { time: format.recent(atMs) }),
+      detail: isFault
+        ? t('verdict.past.found', { ...finding(first) })
+        : t('verdict.past.unknownNow'),
+    };
+  }
+
   return {
     finding,
-    headline(verdict, unchecked = verdict.unchecked) {
+    headline(claim, awaited = []) {
+      if (claim.standing === 'unknown') {
+        return { tone: 'neutral', ...finding({ code: 'no-recent-reading', subject: null }) };
+      }
+      const verdict = claim.value;
+      if (claim.standing === 'old') return { tone: 'neutral', ...recalled(verdict, claim.atMs) };
+      const unchecked = verdict.unchecked.filter((spot) => !awaited.includes(spot));
       const tone = toneOf(verdict);
       const [first] = verdict.findings;
       const ofLine = t(isLineProven(verdict) ? 'verdict.lineFine' : 'verdict.lineWorks');

@@ -1,11 +1,12 @@
 import type { Capability, Source } from '@modem/core';
-import { useQuery } from '@tanstack/react-query';
-import { chooseRoute, remoteSnapshotQuery } from '@/services/line/readings';
-import { isAtHome, modeOf, readsLocally, useModeStore, type Mode } from '@/stores/mode.store';
-import { useLine } from '../session/useLine';
+import { useStore } from 'zustand';
+import { isAtHome, modeOf, readsLocally, type LanState, type Mode } from '@/services/line/mode';
+import { chooseRoute, type RouteFacts } from '@/services/line/routing';
+import { useOpenLine } from '../session/useLine';
 
 export interface Connection {
   mode: Mode;
+  lan: LanState;
   /** The phone is on this modem's network, whichever route its commands take. */
   atHome: boolean;
   backendUp: boolean;
@@ -14,20 +15,18 @@ export interface Connection {
   routeFor(capability: Capability): Source | null;
 }
 
+export const useRouteFacts = (): RouteFacts => useStore(useOpenLine().routes);
+
 export function useConnection(): Connection {
-  const line = useLine();
-  const state = useModeStore();
-  const { data: remoteCapabilities } = useQuery({
-    ...remoteSnapshotQuery(line.id),
-    enabled: false,
-    select: (snapshot) => snapshot.capabilities,
-  });
-  const backendUp = state.backend === 'up';
+  const { managed } = useOpenLine().record;
+  const { mode, remoteCapabilities } = useRouteFacts();
+  const backendUp = mode.backend === 'up';
   return {
-    mode: modeOf(state),
-    atHome: isAtHome(state),
+    mode: modeOf(mode),
+    lan: mode.lan,
+    atHome: isAtHome(mode),
     backendUp,
-    canAct: readsLocally(state) || (backendUp && line.managed),
-    routeFor: (capability) => chooseRoute(capability, state, remoteCapabilities),
+    canAct: readsLocally(mode) || (backendUp && managed),
+    routeFor: (capability) => chooseRoute(capability, mode, remoteCapabilities),
   };
 }

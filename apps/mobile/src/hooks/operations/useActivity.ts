@@ -2,9 +2,9 @@ import { ACTIVITY_PAGE_SIZE, mergeOperations, operationRoutes, type Operation } 
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { api } from '@/services/backend/api';
 import { FRESH, routeKey } from '@/services/backend/query';
-import { useOperationsStore } from '@/stores/operations.store';
 import { useLine } from '../session/useLine';
 import { useVisible } from '../useVisible';
+import { useOperations } from './useOperations';
 
 export interface Activity {
   /** Newest first, with this phone's own that the backend has yet to hear of. */
@@ -19,7 +19,7 @@ export interface Activity {
 
 export function useActivity(): Activity {
   const { id } = useLine();
-  const known = useOperationsStore((state) => state.operations);
+  const known = useOperations();
   const query = useInfiniteQuery({
     queryKey: routeKey(operationRoutes.list, id),
     queryFn: ({ pageParam }) => api(operationRoutes.list, { params: { id }, query: pageParam }),

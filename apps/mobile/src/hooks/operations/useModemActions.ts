@@ -10,7 +10,7 @@ import { useSnapshot } from '../modem/useSnapshot';
 import { useOperation, type OperationControl } from './useOperation';
 import { useOperationAbility, type OperationAbility } from './useOperationAbility';
 import { useOperationStatus } from './useOperationStatus';
-import { useRouteFacts } from './useRouteFacts';
+import { useRouteFacts } from '../modem/useConnection';
 
 export interface ModemActionsState extends Pick<
   OperationControl,

@@ -1,6 +1,6 @@
 import { modemBusyState } from '@modem/core';
-import { useOperationsStore } from '@/stores/operations.store';
+import { useOperations } from './useOperations';
 
 export function useModemBusy(): 'restarting' | 'updating' | null {
-  return useOperationsStore(({ operations }) => modemBusyState(operations));
+  return modemBusyState(useOperations());
 }

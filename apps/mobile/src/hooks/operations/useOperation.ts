@@ -1,8 +1,8 @@
 import { MINUTE, type Operation, type OperationRequest } from '@modem/core';
 import { useRef, useState } from 'react';
+import { useStore } from 'zustand';
 import { reportUnexpected } from '@/services/backend/errors';
-import { dismissOperation, startOperation } from '@/services/line/operations';
-import { useOperationsStore } from '@/stores/operations.store';
+import { useOpenLine } from '../session/useLine';
 import { useOperationWords } from './useOperationWords';
 
 /** How long a bad outcome that nobody saw, as with the app closed, is still worth showing. */
@@ -31,7 +31,8 @@ function repeatOf({ request }: Operation): OperationRequest | undefined {
 /** Starts a change to the modem and follows it. `match` adopts those started elsewhere. */
 export function useOperation(match?: (operation: Operation) => boolean): OperationControl {
   const words = useOperationWords();
-  const { operations, dismissed } = useOperationsStore();
+  const line = useOpenLine().operations;
+  const { operations, dismissed } = useStore(line.store);
   const [openedAt] = useState(Date.now);
   const [own, setOwn] = useState<{ id: string; request: OperationRequest }>();
   const [watchedId, setWatchedId] = useState<string>();
@@ -55,7 +56,7 @@ export function useOperation(match?: (operation: Operation) => boolean): Operati
     setStarting(true);
     setError(null);
     try {
-      const started = await startOperation(request);
+      const started = await line.start(request);
       setOwn({ id: started.id, request });
       setWatchedId(started.id);
       return started;
@@ -81,7 +82,7 @@ export function useOperation(match?: (operation: Operation) => boolean): Operati
     retry: again ? () => void start(again) : undefined,
     dismiss() {
       setError(null);
-      if (operation && !running) dismissOperation(operation.id);
+      if (operation && !running) line.dismiss(operation.id);
     },
   };
 }

@@ -1,9 +1,9 @@
 import { operationConflict, type OperationRequest, type Source } from '@modem/core';
 import { useTranslation } from 'react-i18next';
 import { routeForRequest } from '@/services/line/routing';
-import { useOperationsStore } from '@/stores/operations.store';
 import { useLine } from '../session/useLine';
-import { useRouteFacts } from './useRouteFacts';
+import { useRouteFacts } from '../modem/useConnection';
+import { useOperations } from './useOperations';
 
 export interface OperationAbility {
   allowed: boolean;
@@ -17,7 +17,7 @@ export function useOperationAbility(request: OperationRequest): OperationAbility
   const { t } = useTranslation('operations');
   const { managed } = useLine();
   const facts = useRouteFacts();
-  const conflict = useOperationsStore(({ operations }) => operationConflict(request, operations));
+  const conflict = operationConflict(request, useOperations());
   const route = routeForRequest(request, facts);
   if (conflict) return { allowed: false, reason: t(`refusal.${conflict}`), route };
   if (route) return { allowed: true, reason: null, route };

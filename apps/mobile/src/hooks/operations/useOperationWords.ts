@@ -1,6 +1,6 @@
 import { OPERATION_CONFLICTS, type Operation } from '@modem/core';
 import { useTranslation } from 'react-i18next';
-import { refusalReason } from '@/services/backend/api';
+import { refusalReason } from '@/services/backend/failures';
 import {
   describeChanges,
   describeOutcome,

@@ -1,10 +1,9 @@
 import { passphraseOf, type KnownPassphrase, type Network } from '@modem/core';
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { passphrasesQuery, rememberTypedPassphrase } from '@/services/line/passphrases';
+import { useStore } from 'zustand';
 import { useConnection } from '../modem/useConnection';
 import { useSnapshot } from '../modem/useSnapshot';
-import { useLine } from '../session/useLine';
+import { useOpenLine } from '../session/useLine';
 import { useVisible } from '../useVisible';
 
 type Named = Pick<Network, 'band' | 'ssid'>;
@@ -21,21 +20,18 @@ export interface Passphrases {
 }
 
 export function usePassphrases(): Passphrases {
-  const { id } = useLine();
+  const { passphrases } = useOpenLine();
   const visible = useVisible();
   const serial = useSnapshot().snapshot?.modem?.serial ?? null;
   const live = useConnection().routeFor('read-passphrase') === 'local';
-  const { data, isPending, refetch } = useQuery({ ...passphrasesQuery(id), enabled: visible });
-
-  useEffect(() => {
-    if (live && visible) void refetch();
-  }, [live, visible, refetch]);
+  const copies = useStore(passphrases.store);
+  useEffect(() => (visible ? passphrases.watch() : undefined), [passphrases, visible]);
 
   return {
-    of: (network) => passphraseOf(network, serial, data ?? []),
+    of: (network) => passphraseOf(network, serial, copies ?? []),
     live,
-    loading: isPending,
-    remember: (network, password) => rememberTypedPassphrase(id, network, password),
-    refresh: refetch,
+    loading: copies === null,
+    remember: passphrases.remember,
+    refresh: passphrases.refresh,
   };
 }

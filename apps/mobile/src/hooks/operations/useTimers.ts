@@ -1,6 +1,6 @@
 import { canRemotely } from '@/services/line/routing';
 import { useOperationStatus } from './useOperationStatus';
-import { useRouteFacts } from './useRouteFacts';
+import { useRouteFacts } from '../modem/useConnection';
 
 export interface Timers {
   /** For `GUEST_TIMER` or a MAC address. A past time means that the backend is still trying. */

@@ -1,11 +1,14 @@
 import type { Line } from '@modem/core';
 import { createContext, use } from 'react';
+import type { OpenLine } from '@/services/line/open-line';
 
-export const LineContext = createContext<Line | null>(null);
+export const LineContext = createContext<OpenLine | null>(null);
 
 /** The line being managed. The tabs start afresh when it changes. */
-export function useLine(): Line {
+export function useOpenLine(): OpenLine {
   const line = use(LineContext);
-  if (!line) throw new Error('useLine is for screens inside the tabs');
+  if (!line) throw new Error('the open line is for screens inside the tabs');
   return line;
 }
+
+export const useLine = (): Line => useOpenLine().record;

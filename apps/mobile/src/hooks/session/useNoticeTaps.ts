@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import { knownLines } from '@/services/account/session';
+import { knownLines } from '@/services/backend/query';
 import { onNoticeTapped } from '@/services/platform/system-notices';
-import { currentLine, useLineStore } from '@/stores/line.store';
+import { chooseLine } from '@/stores/session.store';
 import { openInTab } from '@/utils/open-in-tab';
 
 function open(href: string, lineId?: string): void {
   const line = knownLines().find(({ id }) => id === lineId);
-  if (line && line.id !== currentLine()?.id) useLineStore.setState({ line });
+  if (line) chooseLine(line);
   // The tabs of another line must mount before they can be navigated.
   setTimeout(() => openInTab(href));
 }

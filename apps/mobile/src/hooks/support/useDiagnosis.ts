@@ -1,6 +1,7 @@
 import {
   diagnoseService,
   findTvBoxes,
+  readingTimeMs,
   supportRoutes,
   type Diagnosis,
   type LineService,
@@ -9,28 +10,25 @@ import {
 } from '@modem/core';
 import { useQuery } from '@tanstack/react-query';
 import { useId, useState } from 'react';
-import { checkLine, type CheckProgress } from './diagnosis';
-import { useModeStore } from '@/stores/mode.store';
-import { useLine } from '../session/useLine';
+import type { CheckProgress } from '@/services/line/checks';
+import { useOpenLine } from '../session/useLine';
 import { useLineQuery } from '../useLineQuery';
 
 export interface DiagnosisState {
   checking: boolean;
   checks: CheckProgress['checks'];
-  /** While checking, what has been found so far. Afterwards, null if nothing at all is known. */
-  result: { diagnosis: Diagnosis; snapshot: Snapshot; tvBoxes: TvBox[] } | null;
+  /** While checking, what has been found so far. Afterwards, null if the line could not be checked. */
+  result: { diagnosis: Diagnosis; snapshot: Snapshot; atMs: number; tvBoxes: TvBox[] } | null;
   checkAgain(): void;
 }
 
 /** Checks once and holds the result, so the steps stay put while the customer unplugs things. */
 export function useDiagnosis(service: LineService): DiagnosisState {
-  const line = useLine();
-  const probing = useModeStore(({ lan }) => lan.status === 'probing');
+  const { record: line, checks } = useOpenLine();
   const [progress, setProgress] = useState<CheckProgress>({ checks: [], snapshot: null });
   const check = useQuery({
     queryKey: ['diagnosis', useId()],
-    queryFn: () => checkLine(line, setProgress),
-    enabled: !probing,
+    queryFn: () => checks.examine(setProgress),
     staleTime: Infinity,
     gcTime: 0,
   });
@@ -51,6 +49,7 @@ export function useDiagnosis(service: LineService): DiagnosisState {
       snapshot && !models.isLoading
         ? {
             snapshot,
+            atMs: readingTimeMs(snapshot) ?? check.dataUpdatedAt,
             diagnosis: diagnoseService(service, { snapshot, line, tvModels }),
             tvBoxes: findTvBoxes(snapshot.devices ?? [], tvModels),
           }

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  readingTimeMs,
   reportFormSchema,
   selfFixSchema,
   supportedServices,
@@ -10,15 +9,16 @@ import {
   type PhoneEvidence,
   type ReportForm,
   type TicketRequest,
+  type Verdict,
 } from '@modem/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { inBackground } from '@/services/backend/errors';
-import { currentSnapshot } from '@/services/line/readings';
 import { allowNotifications } from '@/services/backend/notifications';
+import type { Claim } from '@/services/line/claims';
 import { useAccount } from '../session/useAccount';
-import { useLine } from '../session/useLine';
+import { useOpenLine } from '../session/useLine';
 import { useLineMutation } from '../useLineQuery';
 import { useReportDraft } from './useReportDraft';
 import { rememberTicket } from './useTickets';
@@ -39,24 +39,23 @@ export interface ReportFormState {
   discard(): void;
 }
 
-function evidenceOnPhone(tried: string | undefined): PhoneEvidence | null {
-  const snapshot = currentSnapshot();
-  const atMs = snapshot && readingTimeMs(snapshot);
-  if (!atMs) return null;
+function evidenceOnPhone(claim: Claim<Verdict>, tried: string | undefined): PhoneEvidence | null {
+  if (claim.standing === 'unknown') return null;
   const fix = selfFixSchema.safeParse(tried).data ?? null;
-  return { at: toInstant(atMs), verdict: snapshot.verdict, tried: fix };
+  return { at: toInstant(claim.atMs), verdict: claim.value, tried: fix };
 }
 
 /** Mount it once the draft has loaded. */
 export function useReportForm(): ReportFormState {
   const prefill = useLocalSearchParams<ReportPrefill>();
-  const services = supportedServices(useAccount().kind, useLine());
+  const line = useOpenLine();
+  const services = supportedServices(useAccount().kind, line.record);
   const { draft, keep } = useReportDraft();
   const fresh = (): TicketRequest => ({
     service: services.find((service) => service === prefill.service) ?? 'internet',
     description: prefill.description ?? '',
     slot: 'any',
-    fromPhone: evidenceOnPhone(prefill.tried),
+    fromPhone: evidenceOnPhone(line.picture.getState().claims.verdict, prefill.tried),
   });
   const [start, setStart] = useState(() => ({ restored: draft !== null, ...(draft ?? fresh()) }));
   const { restored, fromPhone, ...defaultValues } = start;

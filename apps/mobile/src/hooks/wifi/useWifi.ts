@@ -1,7 +1,6 @@
 import {
   managedNetworks,
   mayBeOnWifi,
-  MINUTE,
   type KnownPasswords,
   type Network,
   type WifiBand,
@@ -9,8 +8,6 @@ import {
 import { useState } from 'react';
 import { useSnapshot, type SnapshotState } from '../modem/useSnapshot';
 import { usePassphrases, type Passphrases } from '../operations/usePassphrases';
-
-const POLLING = { networks: MINUTE, devices: MINUTE, modem: Infinity };
 
 export interface Wifi extends SnapshotState {
   /** Each band's main network, then the guests'. Null until they are known. */
@@ -24,7 +21,7 @@ export interface Wifi extends SnapshotState {
 
 /** The Wi-Fi of the line, kept fresh while the screen is visible. Call it once for each screen. */
 export function useWifi(): Wifi {
-  const state = useSnapshot(POLLING);
+  const state = useSnapshot({ networks: 'current', devices: 'current', modem: 'rarely' });
   const passphrases = usePassphrases();
   const read = state.snapshot?.networks ?? null;
   // A change takes the modem away for a moment, which must not take a form away too.

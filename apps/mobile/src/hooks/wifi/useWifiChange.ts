@@ -7,7 +7,7 @@ import {
   type OperationRequest,
 } from '@modem/core';
 import { useState } from 'react';
-import { type SentChange, useSentChange } from '@/stores/wifi-change.store';
+import { noteSentChange, type SentChange, useSentChange } from '@/stores/wifi-change.store';
 import { useThisPhone } from '../devices/useThisPhone';
 import { useConnection } from '../modem/useConnection';
 import { useOperation, type OperationControl } from '../operations/useOperation';
@@ -44,7 +44,7 @@ export function useWifiChange(wifi: Wifi): WifiChangeControl {
     const phoneRejoins =
       atHome && effectOnPhone(felt, wifi.networks ?? [], phone)?.effect === 'rejoin';
     const operation = await control.start(request);
-    if (operation) useSentChange.setState({ sent: { id: operation.id, request, phoneRejoins } });
+    if (operation) noteSentChange({ id: operation.id, request, phoneRejoins });
     return operation;
   }
 

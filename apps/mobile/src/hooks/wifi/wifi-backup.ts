@@ -8,19 +8,18 @@ import {
 } from '@modem/core';
 import { randomUUID } from 'expo-crypto';
 import { api } from '@/services/backend/api';
-import { currentSnapshot, refreshModem } from '@/services/line/readings';
-import { passphrasesQuery } from '@/services/line/passphrases';
-import { queryClient, reloadRoute } from '@/services/backend/query';
+import { reloadRoute } from '@/services/backend/query';
+import type { OpenLine } from '@/services/line/open-line';
 
 /** Reads the Wi-Fi afresh and has the backend keep it. */
-export async function backUpWifi(lineId: string): Promise<void> {
-  await refreshModem(['modem', 'networks']);
-  const copies = await queryClient.fetchQuery({ ...passphrasesQuery(lineId), staleTime: 0 });
-  const snapshot = currentSnapshot();
-  if (!snapshot?.networks) throw new ModemError('unreachable', 'the Wi-Fi is not known');
+export async function backUpWifi(line: OpenLine): Promise<void> {
+  const lineId = line.record.id;
+  const reading = await line.checks.read(['modem', 'networks']);
+  if (!reading.networks) throw new ModemError('no-answer', 'the Wi-Fi could not be read');
+  const copies = await line.passphrases.refresh();
 
-  const { model = null, serial = null } = snapshot.modem ?? {};
-  const networks = managedNetworks(snapshot.networks);
+  const { model = null, serial = null } = reading.modem ?? {};
+  const networks = managedNetworks(reading.networks);
   // This phone's newest copies may still be in its outbox.
   const passwords: WifiState['passwords'] = {};
   for (const network of networks) {

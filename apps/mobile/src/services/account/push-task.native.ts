@@ -1,10 +1,9 @@
 // Imported by the entry file: the system may start the app for this task alone, with no screen.
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
-import { accessToken } from '../backend/api';
+import { accessToken, outbox } from '../backend/api';
 import { boot } from './boot';
 import { inBackground, reportUnexpected } from '../backend/errors';
-import { flushOutbox } from '../backend/outbox';
 import { catchUpOnPushes } from '../backend/push';
 
 const TASK = 'catch-up';
@@ -12,7 +11,7 @@ const TASK = 'catch-up';
 TaskManager.defineTask(TASK, async () => {
   try {
     await boot();
-    if (accessToken()) await Promise.all([catchUpOnPushes(), flushOutbox()]);
+    if (accessToken()) await Promise.all([catchUpOnPushes(), outbox.flush()]);
     return BackgroundTask.BackgroundTaskResult.Success;
   } catch (error) {
     reportUnexpected(error, 'background catch-up');

@@ -1,12 +1,5 @@
-import { ApiError, ModemError } from '@modem/core';
-import { NetworkError } from './http';
 import { reportError } from '../platform/crash';
-
-/** The failures that the app expects and has words for. Anything else is a fault of ours. */
-export type ExpectedError = ApiError | ModemError | NetworkError;
-
-export const isExpected = (error: unknown): error is ExpectedError =>
-  error instanceof ApiError || error instanceof ModemError || error instanceof NetworkError;
+import { isExpected } from './failures';
 
 export function reportUnexpected(error: unknown, context: string): void {
   if (!isExpected(error)) reportError(error, context);

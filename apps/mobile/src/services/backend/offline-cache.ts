@@ -1,9 +1,10 @@
 // Not encrypted: a query opts in with `meta: { persist: true }`, and never one that holds a secret.
 import { SECOND } from '@modem/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { dehydrate, hydrate, type Query } from '@tanstack/react-query';
+import { dehydrate, hashKey, hydrate, type Query } from '@tanstack/react-query';
 import { appVersion } from '@/config';
 import { useSessionStore } from '@/stores/session.store';
+import type { Stop } from '../observable';
 import { inBackground, reportUnexpected } from './errors';
 import { queryClient } from './query';
 import { ACCOUNT_PREFIX } from '../platform/storage';
@@ -54,4 +55,26 @@ export async function restoreOfflineCache(): Promise<void> {
     }
     changed.add(event.query);
   });
+}
+
+/** A value in the offline cache, for a service that does its own fetching. */
+export interface CacheEntry {
+  get(): unknown;
+  set(value: unknown): void;
+  /** Something else in the app has learnt that the value is out of date. */
+  onStale(listener: () => void): Stop;
+}
+
+export function cacheEntry(queryKey: unknown[]): CacheEntry {
+  queryClient.setQueryDefaults(queryKey, { meta: { persist: true }, gcTime: Infinity });
+  const hash = hashKey(queryKey);
+  return {
+    get: () => queryClient.getQueryData(queryKey),
+    set: (value) => void queryClient.setQueryData(queryKey, value),
+    onStale: (listener) =>
+      queryClient.getQueryCache().subscribe((event) => {
+        const stale = event.type === 'updated' && event.action.type === 'invalidate';
+        if (stale && event.query.queryHash === hash) listener();
+      }),
+  };
 }

@@ -7,7 +7,7 @@ import {
   type PushChannel,
   type PushMessage,
 } from '@modem/core';
-import { serialQueue } from '@modem/drivers';
+import pLimit from 'p-limit';
 import { focusManager } from '@tanstack/react-query';
 import { currentLanguage, i18n } from '@/i18n';
 import { accountStorage } from '../platform/storage';
@@ -17,7 +17,7 @@ import { onSocketPush, useSocketStore } from './socket';
 
 const FETCH_EVERY_MS = 10 * SECOND;
 
-const inTurn = serialQueue();
+const inTurn = pLimit(1);
 
 export function createPushChannel(): PushChannel {
   const listeners = new Set<(message: PushMessage) => void>();

@@ -1,6 +1,6 @@
-import { DAY, SECOND, type Route } from '@modem/core';
+import { accountRoutes, DAY, SECOND, type Line, type Route } from '@modem/core';
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
-import { refusedAs } from './api';
+import { refusedAs } from './failures';
 import { reportUnexpected } from './errors';
 
 /** How long data counts as fresh. */
@@ -27,6 +27,10 @@ export const queryClient = new QueryClient({
 export const routeKey = (route: Route, lineId?: string): unknown[] =>
   lineId && route.path.startsWith('/lines/:id') ? [route.path, lineId] : [route.path];
 
+/** The account's lines, as last heard from the backend. */
+export const knownLines = (): Line[] =>
+  queryClient.getQueryData(routeKey(accountRoutes.lines)) ?? [];
+
 /** Marks a route's answers as out of date, and reloads those that are on screen. */
 export const reloadRoute = (route: Route, lineId: string): Promise<void> =>
   queryClient.invalidateQueries({ queryKey: routeKey(route, lineId) });
@@ -34,3 +38,9 @@ export const reloadRoute = (route: Route, lineId: string): Promise<void> =>
 /** The same for all that is known of a line. */
 export const reloadLine = (lineId: string): Promise<void> =>
   queryClient.invalidateQueries({ predicate: ({ queryKey }) => queryKey[1] === lineId });
+
+/** The same for the answers that a change to a path can alter. */
+export const reloadPath = (path: string): Promise<void> =>
+  queryClient.invalidateQueries({
+    predicate: ({ meta }) => typeof meta?.url === 'string' && path.startsWith(meta.url),
+  });

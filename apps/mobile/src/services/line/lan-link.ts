@@ -1,184 +1,245 @@
-import { MINUTE, ModemError, SECOND, type ModemCredential } from '@modem/core';
-import type { ModemDriver } from '@modem/drivers';
-import { AppState } from 'react-native';
-import { useModeStore, type LanState } from '@/stores/mode.store';
-import { inBackground, reportUnexpected } from '../backend/errors';
-import { rememberLan, withTyped } from './lan-memory';
-import { probeLan, type LanLink, type ProbeResult, type Trust } from './lan-probe';
-import { storeLocalReading } from './local-reading';
-import { phoneAddress } from '../platform/network';
+// The connection to the line's modem at home: finding it, keeping it and noticing its loss.
+import { isLineOffline, MINUTE, ModemError, SECOND, type ModemCredential } from '@modem/core';
+import type { LanDriver } from '@modem/drivers';
+import { createStore } from 'zustand';
+import { onChange, type Readable } from '../observable';
+import { keepLanMemory, withTyped, type LanMemory } from './lan-memory';
+import { createProber, PROBE_TIMEOUT_MS, type Login, type Trust } from './lan-probe';
+import { isAtHome, type LanState } from './mode';
+import type { Readings } from './readings';
+import type { Scope } from './scope';
 
-/** How long after losing the modem we keep looking for it, as when it restarts. */
-const SEARCH_MS = 15 * MINUTE;
-const SEARCH_EVERY_MS = 10 * SECOND;
-/** The screen's own reads go first. */
-const LEARN_AFTER_MS = SECOND;
+/** For this long, a modem that is back on the network where it was lost counts as the same. */
+const SEEN_LATELY_MS = 15 * MINUTE;
+const SEARCH_EVERY_MS = 5 * SECOND;
+/** With no sign of being at home, and no other way to the modem. */
+const GLANCE_EVERY_MS = 30 * SECOND;
 
-/** The connection to one line's modem. */
-interface Connection {
-  lineId: string;
-  link?: LanLink;
-  probing?: Promise<void>;
-  /** The capabilities were read since the modem was last lost. */
-  learnt?: boolean;
-  search?: ReturnType<typeof setTimeout>;
-  lastSeen?: { atMs: number; phoneAddress: string | null };
+export interface LinkState {
+  lan: LanState;
+  /** When the modem last answered this phone. */
+  heardMs: number | null;
+  /** When it stopped answering on a network that the phone is still on. */
+  lostMs: number | null;
 }
 
-let connection: Connection | undefined;
-
-function show(owner: Connection, lan: LanState): void {
-  if (connection === owner) useModeStore.setState({ lan });
+export interface LanLink {
+  store: Readable<LinkState>;
+  memory: Readable<LanMemory | null>;
+  /** Each call reconnects if need be, checking whose modem answers, and keeps what it reads. */
+  driver: LanDriver;
+  /** Looks for the modem again. */
+  probe(): Promise<void>;
+  /** Resolves when no probe is under way. */
+  probed(): Promise<void>;
+  /** For a modem that cannot be read here: asks whether it still answers. */
+  knock(): Promise<void>;
+  /** Asks the driver what it can do, once for each login. */
+  learnCapabilities(): Promise<void>;
+  /** The customer says that the modem here is theirs, and may give the password on its label. */
+  claim(typed?: ModemCredential): Promise<LanState>;
+  /** The customer does not want to be asked for that password. */
+  decline(): Promise<void>;
 }
 
-const seenLately = ({ lastSeen }: Connection) =>
-  !!lastSeen && Date.now() - lastSeen.atMs < SEARCH_MS;
+export function connectLan(scope: Scope, readings: Readings): LanLink {
+  const { clock, network, backend, foreground, signal } = scope;
+  const memory = keepLanMemory(scope);
+  const prober = createProber(scope, memory, () =>
+    readings.store.getState().local?.parts.line ? [] : ['traffic', 'line'],
+  );
+  const store = createStore<LinkState>(() => ({
+    lan: { status: 'probing' },
+    heardMs: null,
+    lostMs: null,
+  }));
+  let login: Login | undefined;
+  let learntFrom: LanDriver | undefined;
+  let probing: Promise<void> | undefined;
+  let probedMs = clock.now();
+  /** The network of the last probe, and the one on which the modem last answered. */
+  let here: string | null | undefined;
+  let home: string | null | undefined;
 
-function keepSearching(owner: Connection): void {
-  clearTimeout(owner.search);
-  if (connection !== owner || !seenLately(owner)) return;
-  owner.search = setTimeout(() => {
-    if (AppState.currentState === 'active') void probe(owner, null);
-  }, SEARCH_EVERY_MS);
-}
+  const seenLately = (): boolean =>
+    clock.now() - (store.getState().heardMs ?? -Infinity) < SEEN_LATELY_MS;
 
-async function runProbe(owner: Connection, trust: Trust, resuming: boolean): Promise<void> {
-  // The phone may be on another network now, where the old link would log in to a stranger.
-  owner.link = undefined;
-  const address = await phoneAddress();
-  // While the line is down, the backend cannot vouch for a modem that was here a moment ago.
-  const unwitnessed = resuming || useModeStore.getState().backend === 'down';
-  const justSeen = unwitnessed && seenLately(owner) && owner.lastSeen?.phoneAddress === address;
-  const { state, link, reading } = await probeLan(
-    owner.lineId,
-    trust ?? (justSeen ? 'just-seen' : null),
-  ).catch((error: unknown): ProbeResult => {
-    reportUnexpected(error, 'probe the LAN');
-    return { state: { status: 'away' } };
+  /** While its line is down, the backend cannot vouch for a modem that was here a moment ago. */
+  function isUnwitnessed(): boolean {
+    const line = readings.store.getState().local?.line;
+    const lost = store.getState().lostMs !== null;
+    return lost || backend.state.getState() === 'down' || (!!line && isLineOffline(line));
+  }
+
+  async function runProbe(given: Trust, resuming: boolean): Promise<void> {
+    // The phone may be on another network now, where the old login would go to a stranger.
+    login = undefined;
+    here = await network.identify();
+    const justSeen = here === home && seenLately() && (resuming || isUnwitnessed());
+    const trust = given ?? (justSeen ? 'just-seen' : null);
+    const found = await scope.quietly(prober.probe(trust), 'probe the LAN');
+    if (signal.aborted) return prober.logOut();
+
+    const lan = found?.state ?? { status: 'away' };
+    const before = store.getState();
+    login = found?.login;
+    probedMs = clock.now();
+    if (found?.reading) readings.noteBrief(found.reading);
+    if (isAtHome({ lan })) {
+      home = here;
+      return store.setState({ lan, heardMs: probedMs, lostMs: null });
+    }
+    if (lan.status === 'stranger') home = undefined;
+    // Losing the modem's Wi-Fi is the first sign of its losing power.
+    if (isAtHome(before) && before.lostMs === null) readings.doubt();
+    const stayed = here === home && (isAtHome(before) || before.lostMs !== null);
+    const lost = lan.status === 'away' && (stayed || found?.onItsWifi);
+    store.setState({ lan, lostMs: lost ? (before.lostMs ?? probedMs) : null });
+  }
+
+  /** Probes run in turn, so that the last one asked for has the last word. */
+  function probe(trust: Trust = null, resuming = false): Promise<void> {
+    const turn = (probing ?? Promise.resolve())
+      .then(() => (signal.aborted ? undefined : runProbe(trust, resuming)))
+      .finally(() => {
+        if (probing === turn) probing = undefined;
+        search();
+      });
+    return (probing = turn);
+  }
+
+  async function probed(): Promise<void> {
+    while (probing) await probing;
+  }
+
+  const search = scope.repeat('search the LAN', async () => {
+    const { lan, lostMs } = store.getState();
+    const missing = lan.status === 'away' || lan.status === 'unsure';
+    if (!missing || probing || !foreground.getState()) return Infinity;
+    const near = lostMs !== null || seenLately();
+    if (!near && scope.line.managed && backend.state.getState() === 'up') return Infinity;
+    const restMs = probedMs + (near ? SEARCH_EVERY_MS : GLANCE_EVERY_MS) - clock.now();
+    if (restMs <= 0) await probe();
+    return restMs;
   });
-  if (connection !== owner) return link?.driver.close().catch(() => undefined);
 
-  owner.link = link;
-  if (state.status === 'local') owner.lastSeen = { atMs: Date.now(), phoneAddress: address };
-  if (state.status === 'stranger') owner.lastSeen = undefined;
-  if (state.status === 'away') keepSearching(owner);
-  if (!link) owner.learnt = false;
-  if (reading) storeLocalReading(owner.lineId, reading);
-  show(owner, state);
-  if (link && !owner.learnt) {
-    setTimeout(() => inBackground(learnCapabilities(owner, link), 'capabilities'), LEARN_AFTER_MS);
+  /** Whatever went wrong, nothing read before it still counts, and a probe finds out the rest. */
+  async function lose(error: ModemError): Promise<void> {
+    const { code } = error;
+    const silent = code === 'unreachable' || code === 'no-answer';
+    const loggedOut = code.startsWith('login-');
+    if (!silent && !loggedOut && code !== 'malformed') return;
+    const failed = login;
+    login = undefined;
+    readings.doubt();
+    if (silent) store.setState(({ lostMs }) => ({ lostMs: lostMs ?? clock.now() }));
+    if (loggedOut) await failed?.fail(error);
+    void probe();
   }
-}
 
-async function learnCapabilities(owner: Connection, link: LanLink): Promise<void> {
-  if (owner.link !== link) return;
-  const capabilities = await link.driver.capabilities();
-  if (owner.link !== link) return;
-  owner.learnt = true;
-  show(owner, { status: 'local', capabilities });
-  await rememberLan(owner.lineId, () => ({ capabilities }));
-}
-
-/** Probes run in turn, so that the last one asked for has the last word. */
-function probe(owner: Connection, trust: Trust, resuming = false): Promise<void> {
-  clearTimeout(owner.search);
-  const probing = (owner.probing ?? Promise.resolve())
-    .then(() => runProbe(owner, trust, resuming))
-    .finally(() => {
-      if (owner.probing === probing) owner.probing = undefined;
-    });
-  owner.probing = probing;
-  return probing;
-}
-
-/** Looks for the current line's modem again. */
-export const probeAgain = async (): Promise<void> => connection && probe(connection, null);
-
-/** The customer says that the modem here is theirs, and may give the password on its label. */
-export async function claimModem(typed?: ModemCredential): Promise<LanState> {
-  const owner = connection;
-  if (owner && typed) {
-    await rememberLan(owner.lineId, (memory) => withTyped(memory, typed));
+  async function withDriver<T>(call: (driver: LanDriver) => Promise<T>): Promise<T> {
+    // Screens read only while Local, so a call after the modem was lost is an operation's.
+    if (!login && !probing) void probe(null, store.getState().lan.status !== 'local');
+    await probed();
+    const used = login;
+    if (!used) throw new ModemError('unreachable', 'the modem is not on this network');
+    try {
+      const result = await call(used.driver);
+      store.setState({ heardMs: clock.now() });
+      return result;
+    } catch (error) {
+      if (error instanceof ModemError && login === used) await lose(error);
+      throw error;
+    }
   }
-  const unrecognised = ['unsure', 'stranger'].includes(useModeStore.getState().lan.status);
-  if (owner) await probe(owner, unrecognised || typed ? 'customer-said-so' : null);
-  return useModeStore.getState().lan;
-}
 
-/** Logs out, to leave the modem's one administrator's seat free while the app is not in use. */
-export function releaseModem(): void {
-  const owner = connection;
-  if (!owner?.link) return;
-  inBackground(owner.link.driver.close(), 'log out of the modem');
-  owner.link = undefined;
-}
-
-/** Starts looking for a line's modem. Returns the function that stops. */
-export function connectLan(lineId: string): () => void {
-  const owner: Connection = { lineId };
-  connection = owner;
-  show(owner, { status: 'probing' });
-  void probe(owner, null);
-  return () => {
-    clearTimeout(owner.search);
-    releaseModem();
-    show(owner, { status: 'probing' });
-    connection = undefined;
-  };
-}
-
-async function withDriver<T>(
-  lineId: string,
-  call: (driver: ModemDriver) => Promise<T>,
-): Promise<T> {
-  const owner = connection?.lineId === lineId ? connection : undefined;
-  // Screens read only while Local, so a call after the modem was lost is an operation's.
-  const resuming = useModeStore.getState().lan.status !== 'local';
-  if (owner && !owner.link && !owner.probing) void probe(owner, null, resuming);
-  while (owner?.probing) await owner.probing;
-  const link = owner?.link;
-  if (!owner || !link) throw new ModemError('unreachable', 'the modem is not on this network');
-
-  try {
-    const result = await call(link.driver);
-    if (owner.lastSeen) owner.lastSeen.atMs = Date.now();
-    return result;
-  } catch (error) {
-    if (error instanceof ModemError && owner.link === link) await dropLink(owner, link, error);
-    throw error;
+  function release(): void {
+    login = undefined;
+    void scope.quietly(prober.logOut(), 'log out of the modem');
   }
-}
 
-async function dropLink(owner: Connection, link: LanLink, error: ModemError): Promise<void> {
-  const { code, retryAfterS } = error;
-  if (code === 'unreachable' || code === 'no-answer') {
-    void probe(owner, null);
-  } else if (code.startsWith('login-')) {
-    owner.link = undefined;
-    if (code === 'login-refused') await link.noteRefusal();
-    show(owner, { status: 'no-login', cause: code, retryAfterS });
+  async function followNetwork(): Promise<void> {
+    const now = await network.identify();
+    if (now === here) return;
+    here = now;
+    if (now === null) backend.noteNoNetwork();
+    else void backend.ping();
+    await probe();
   }
-}
 
-/**
- * A line's modem on the LAN. Each call reconnects if need be, checking whose modem answers, and
- * fails as `unreachable` if it is not there.
- */
-export function lanDriver(lineId: string): ModemDriver {
+  /** The backend may know of another modem, or see the line come back with this phone behind it. */
+  function lookIfAway(): void {
+    if (store.getState().lan.status !== 'local') void probe();
+  }
+
+  scope.onClose(
+    release,
+    network.onEvent(() => void scope.quietly(followNetwork(), 'follow the network')),
+    foreground.subscribe((active) => (active ? void probe() : release())),
+    backend.state.subscribe((now, before) => {
+      if (now === 'up' && before === 'down') lookIfAway();
+      search();
+    }),
+    onChange(
+      readings.store,
+      ({ remote }) => remote?.facts.contact,
+      (_, before) => before === 'silent' && lookIfAway(),
+    ),
+    onChange(
+      readings.store,
+      ({ remote }) => remote?.modem?.serial,
+      (now, before) => now && before && void probe(),
+    ),
+  );
+  void probe();
+
   return {
-    identify: () => withDriver(lineId, (driver) => driver.identify()),
-    capabilities: () => withDriver(lineId, (driver) => driver.capabilities()),
-    read: (parts, options) =>
-      withDriver(lineId, async (driver) => {
-        const reading = await driver.read(parts, options);
-        if (connection?.lineId === lineId) storeLocalReading(lineId, reading);
+    store,
+    memory: memory.store,
+    driver: {
+      identify: () => withDriver((driver) => driver.identify()),
+      capabilities: () => withDriver((driver) => driver.capabilities()),
+      pulse: () => withDriver((driver) => driver.pulse()),
+      async read(parts) {
+        const reading = await withDriver((driver) => driver.read(parts));
+        readings.noteLocal(reading);
         return reading;
-      }),
-    readSettings: () => withDriver(lineId, (driver) => driver.readSettings()),
-    readPassphrases: () => withDriver(lineId, (driver) => driver.readPassphrases()),
-    firmwareFailure: () => withDriver(lineId, (driver) => driver.firmwareFailure()),
-    readBlocked: (mac) => withDriver(lineId, (driver) => driver.readBlocked(mac)),
-    execute: (command) => withDriver(lineId, (driver) => driver.execute(command)),
-    close: async () => undefined,
+      },
+      readSettings: () => withDriver((driver) => driver.readSettings()),
+      readPassphrases: () => withDriver((driver) => driver.readPassphrases()),
+      readBlocked: (macs) => withDriver((driver) => driver.readBlocked(macs)),
+      firmwareFailure: () => withDriver((driver) => driver.firmwareFailure()),
+      execute: (command) => withDriver((driver) => driver.execute(command)),
+      close: async () => undefined,
+    },
+    probe: () => probe(),
+    probed,
+    async knock() {
+      const url = (await memory.recall()).access?.url ?? '';
+      try {
+        await network.lanHttp({ method: 'GET', url, timeoutMs: PROBE_TIMEOUT_MS });
+        store.setState({ heardMs: clock.now() });
+      } catch (error) {
+        if (!(error instanceof ModemError)) throw error;
+        await lose(error);
+      }
+    },
+    async learnCapabilities() {
+      const driver = login?.driver;
+      if (!driver || driver === learntFrom) return;
+      const capabilities = await withDriver((current) => current.capabilities());
+      if (login?.driver !== driver) return;
+      learntFrom = driver;
+      store.setState({ lan: { status: 'local', capabilities } });
+      await memory.remember(() => ({ capabilities }));
+    },
+    async claim(typed) {
+      if (typed) await memory.remember((kept) => withTyped(kept, typed));
+      const { status } = store.getState().lan;
+      const unrecognised = status === 'unsure' || status === 'stranger';
+      await probe(unrecognised || typed ? 'customer-said-so' : null);
+      return store.getState().lan;
+    },
+    decline: () => memory.remember(() => ({ declined: true })),
   };
 }

@@ -1,6 +1,9 @@
 import { sameSerial, type Capability, type LanAccess, type ModemCredential } from '@modem/core';
-import { serialQueue } from '@modem/drivers';
-import { accountStorage } from '../platform/storage';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand';
+import type { Readable } from '../observable';
+import type { Scope } from './scope';
 
 /** What the phone keeps of a line's modem, so that a cold start works with no backend. */
 export interface LanMemory {
@@ -26,19 +29,37 @@ const BLANK: LanMemory = {
   declined: false,
 };
 
-export const recallLan = async (lineId: string): Promise<LanMemory> =>
-  (await accountStorage.get<LanMemory>(`lan.${lineId}`)) ?? BLANK;
+export interface LanMemoryKeeper {
+  /** Null until it is loaded. */
+  store: Readable<LanMemory | null>;
+  recall(): Promise<LanMemory>;
+  remember(change: (memory: LanMemory) => Partial<LanMemory>): Promise<void>;
+}
 
-const editing = serialQueue();
+export function keepLanMemory({ line, storage }: Scope): LanMemoryKeeper {
+  const name = `lan.${line.id}`;
+  const store = createStore<LanMemory | null>(() => null);
+  const inTurn = pLimit(1);
 
-export const rememberLan = (
-  lineId: string,
-  change: (memory: LanMemory) => Partial<LanMemory>,
-): Promise<void> =>
-  editing(async () => {
-    const memory = await recallLan(lineId);
-    await accountStorage.set(`lan.${lineId}`, { ...memory, ...change(memory) });
-  });
+  async function load(): Promise<LanMemory> {
+    const memory = store.getState() ?? (await storage.get<LanMemory>(name)) ?? BLANK;
+    store.setState(memory, true);
+    return memory;
+  }
+
+  return {
+    store,
+    recall: () => inTurn(load),
+    remember: (change) =>
+      inTurn(async () => {
+        const memory = await load();
+        const next = replaceEqualDeep(memory, { ...memory, ...change(memory) });
+        if (next === memory) return;
+        await storage.set(name, next);
+        store.setState(next);
+      }),
+  };
+}
 
 /** Takes in the backend's record. What was learnt of a modem does not carry over to the next. */
 export function withAccess(memory: LanMemory, { callerAtHome, ...access }: LanAccess): LanMemory {

@@ -1,174 +1,183 @@
+// Finds out whether this line's modem is on the phone's network, and logs in to it if so.
 import {
   accountRoutes,
   ModemError,
   recogniseModem,
   sameSerial,
-  systemClock,
+  SECOND,
   type LanAccess,
   type ModemIdentity,
   type PartName,
   type Reading,
 } from '@modem/core';
+import { lanDrivers, type LanDriver } from '@modem/drivers';
 import {
-  createHttpTransport,
-  lanDrivers,
-  type HttpTransport,
-  type ModemDriver,
-} from '@modem/drivers';
-import { getRandomBytes } from 'expo-crypto';
-import type { LanState } from '@/stores/mode.store';
-import { api } from '../backend/api';
-import { reportUnexpected } from '../backend/errors';
-import {
-  recallLan,
-  rememberLan,
   usableCredential,
   withAccess,
   withRefusal,
   type LanMemory,
+  type LanMemoryKeeper,
 } from './lan-memory';
-import { storedLocalReading } from './local-reading';
-import { LAN_HTTP, lanAvailability, overLan, phoneBssid } from '../platform/network';
+import type { LanState } from './mode';
+import type { Scope } from './scope';
 
-const PROBE_TIMEOUT_MS = 3000;
+export const PROBE_TIMEOUT_MS = 3 * SECOND;
 const NO_IDENTITY: ModemIdentity = { model: null, serial: null, mac: null };
 
 /** Why the credential may be sent although the modem cannot be recognised. */
 export type Trust = 'customer-said-so' | 'just-seen' | null;
 
-export interface LanLink {
-  driver: ModemDriver;
-  /** Records that the modem has refused this link's login, so that it is not tried again. */
-  noteRefusal(): Promise<void>;
+export interface Login {
+  driver: LanDriver;
+  /** Gives the login up. A refused one is recorded, so that it is not tried again. */
+  fail(error: ModemError): Promise<void>;
 }
 
 export interface ProbeResult {
   state: LanState;
-  link?: LanLink;
-  /** What was read to check the login. */
+  login?: Login;
+  /** What was read, briefly, to check the login. */
   reading?: Reading;
+  /** The phone is on this modem's own Wi-Fi, whether or not it answers. */
+  onItsWifi?: boolean;
+}
+
+export interface Prober {
+  probe(trust: Trust): Promise<ProbeResult>;
+  /** Leaves the modem's one administrator's seat free. */
+  logOut(): Promise<void>;
 }
 
 const AWAY: ProbeResult = { state: { status: 'away' } };
 const STRANGER: ProbeResult = { state: { status: 'stranger' } };
 
-async function inTime<T>(answer: Promise<T>): Promise<T | null> {
-  return Promise.race([answer, systemClock.sleep(PROBE_TIMEOUT_MS).then(() => null)]);
-}
+/** `firstParts` names what to read with the login, besides the modem's details. */
+export function createProber(
+  scope: Scope,
+  { recall, remember }: LanMemoryKeeper,
+  firstParts: () => PartName[],
+): Prober {
+  const { clock, network } = scope;
+  /** Outlives a probe: a second login would find the seat taken by the first. */
+  let seat: { key: string; driver: LanDriver } | undefined;
 
-/** Asks the address who it is, sending no credential. Null: nothing that we know answers. */
-async function knock(lineId: string, memory: LanMemory, bssid: string | null) {
-  const { url, driver: kind } = memory.access ?? {};
-  if (!url) return null;
-  const send = createHttpTransport(LAN_HTTP);
-  const http: HttpTransport = (request) => overLan(() => send(request));
-  const network = bssid ?? url;
-  const credential = usableCredential(memory, network);
-  const options = { url, credential, http, clock: systemClock, randomBytes: getRandomBytes };
-  const driver = kind ? lanDrivers[kind](options) : null;
-  const asked =
-    driver?.identify({ brief: true }) ?? http({ method: 'GET', url }).then(() => NO_IDENTITY);
-  const identity = await inTime(asked).catch((error: unknown) => {
-    reportUnexpected(error, 'probe the LAN');
-    return null;
-  });
-  const noteRefusal = async () => {
-    if (credential) await rememberLan(lineId, (kept) => withRefusal(kept, network, credential));
-  };
-  return identity && { identity, credential, network, link: driver && { driver, noteRefusal } };
-}
+  const inTime = <T>(answer: Promise<T>): Promise<T | null> =>
+    Promise.race([answer, clock.sleep(PROBE_TIMEOUT_MS).then(() => null)]);
 
-/** The backend's record, which is stored whenever it comes. Null while it is out of reach. */
-async function fetchAccess(lineId: string): Promise<LanAccess | null> {
-  const access = await api(accountRoutes.lanAccess, { params: { id: lineId } }).catch(() => null);
-  if (access) await rememberLan(lineId, (memory) => withAccess(memory, access));
-  return access;
-}
+  async function logOut(): Promise<void> {
+    const driver = seat?.driver;
+    seat = undefined;
+    await driver?.close();
+  }
 
-/** With nothing stored to show, Home's figures come with the login, and no render comes between. */
-const firstParts = (lineId: string): PartName[] =>
-  storedLocalReading(lineId)?.parts.line ? ['modem'] : ['modem', 'traffic', 'line'];
+  /** Asks the address who it is, with a driver that remembers nothing and sends no credential. */
+  async function knock(memory: LanMemory, bssid: string | null) {
+    const { url, driver: kind, serial } = memory.access ?? {};
+    if (!url) return null;
+    const http = network.lanHttp;
+    const place = bssid ?? url;
+    const credential = usableCredential(memory, place);
+    const options = { url, credential, http, clock, randomBytes: scope.random.bytes };
+    const driver = kind ? lanDrivers[kind](options) : null;
+    const asked =
+      driver?.identify({ brief: true }) ?? http({ method: 'GET', url }).then(() => NO_IDENTITY);
+    const identity = await scope.quietly(inTime(asked), 'probe the LAN');
+    const key = JSON.stringify([url, kind, serial, credential]);
+    return identity && { identity, credential, place, driver, key };
+  }
 
-/** Logs in by reading the modem's details, which also settles whose modem it is. */
-async function logIn(
-  lineId: string,
-  link: LanLink,
-  serial: string | null,
-  memory: LanMemory,
-): Promise<ProbeResult> {
-  try {
-    const reading = await link.driver.read(firstParts(lineId), { brief: true });
-    const found = reading.modem?.serial;
-    if (found && serial && !sameSerial(found, serial)) {
-      await link.driver.close();
-      return STRANGER;
+  /** The backend's record, which is stored whenever it comes. Null while it is out of reach. */
+  async function fetchAccess(): Promise<LanAccess | null> {
+    const { backend, params } = scope;
+    const access = await backend.api(accountRoutes.lanAccess, { params }).catch(() => null);
+    if (access) await remember((memory) => withAccess(memory, access));
+    return access;
+  }
+
+  /** Logs in by reading the modem's details, which also settles whose modem it is. */
+  async function logIn(
+    login: Login,
+    serial: string | null,
+    { capabilities }: LanMemory,
+  ): Promise<ProbeResult> {
+    try {
+      const reading = await login.driver.read(['modem', ...firstParts()], { brief: true });
+      const found = reading.modem?.serial;
+      if (found && serial && !sameSerial(found, serial)) {
+        await logOut();
+        return STRANGER;
+      }
+      if (reading.parts.modem?.absent === 'refused') {
+        return { state: { status: 'no-login', cause: 'apps-disabled' } };
+      }
+      return { state: { status: 'local', capabilities }, login, reading };
+    } catch (error) {
+      if (!(error instanceof ModemError)) throw error;
+      if (!error.code.startsWith('login-')) return AWAY;
+      await login.fail(error);
+      return { state: { status: 'no-login', cause: error.code, retryAfterS: error.retryAfterS } };
     }
-    if (reading.parts.modem?.absent === 'refused') {
-      return { state: { status: 'no-login', cause: 'apps-disabled' } };
+  }
+
+  async function probeWith(
+    memory: LanMemory,
+    access: Promise<LanAccess | null>,
+    trust: Trust,
+  ): Promise<ProbeResult> {
+    if (!memory.access) return AWAY;
+    const { serial, macs } = memory.access;
+    const known = { serial, macs: [...macs, ...memory.provenMacs] };
+    const bssid = await network.bssid();
+    const found = await knock(memory, bssid);
+    if (!found) return { ...AWAY, onItsWifi: bssid !== null && known.macs.includes(bssid) };
+    const { identity, credential, place, driver, key } = found;
+
+    let verdict = recogniseModem(known, { identity, bssid, callerAtHome: null });
+    if (verdict === 'unsure' && !trust) {
+      const callerAtHome = (await access)?.callerAtHome ?? null;
+      verdict = recogniseModem(known, { identity, bssid, callerAtHome });
     }
-    return { state: { status: 'local', capabilities: memory.capabilities }, link, reading };
-  } catch (error) {
-    if (!(error instanceof ModemError)) throw error;
-    if (!error.code.startsWith('login-')) return AWAY;
-    if (error.code === 'login-refused') await link.noteRefusal();
-    return { state: { status: 'no-login', cause: error.code, retryAfterS: error.retryAfterS } };
-  }
-}
+    if (verdict === 'stranger' && trust !== 'customer-said-so') return STRANGER;
+    if (verdict === 'unsure' && !trust) return { state: { status: 'unsure' } };
 
-async function probeWith(
-  lineId: string,
-  memory: LanMemory,
-  access: Promise<LanAccess | null>,
-  trust: Trust,
-): Promise<ProbeResult> {
-  const bssid = await phoneBssid();
-  const found = await knock(lineId, memory, bssid);
-  if (!found || !memory.access) return AWAY;
-  const { identity, credential, network, link } = found;
-
-  const { serial, macs } = memory.access;
-  const known = { serial, macs: [...macs, ...memory.provenMacs] };
-  let verdict = recogniseModem(known, { identity, bssid, callerAtHome: null });
-  if (verdict === 'unsure') {
-    const callerAtHome = (await access)?.callerAtHome ?? null;
-    verdict = recogniseModem(known, { identity, bssid, callerAtHome });
-  }
-  const trusted = trust === 'customer-said-so' || (trust === 'just-seen' && verdict === 'unsure');
-  if (verdict !== 'ours' && !trusted) {
-    if (verdict === 'stranger') return STRANGER;
-    return { state: { status: 'unsure' } };
+    if (!driver) return { state: { status: 'local', capabilities: null } };
+    if (!credential) {
+      const cause = memory.refused[place] ? 'login-refused' : 'login-required';
+      return { state: { status: 'no-login', cause } };
+    }
+    if (seat?.key !== key) {
+      await logOut();
+      seat = { key, driver };
+    }
+    const fail: Login['fail'] = async ({ code }) => {
+      seat = undefined;
+      if (code === 'login-refused') await remember((kept) => withRefusal(kept, place, credential));
+    };
+    // A modem that has named itself needs no second check, which could only trip on spelling.
+    const named = verdict === 'ours' && identity.serial;
+    const result = await logIn({ driver: seat.driver, fail }, named ? null : serial, memory);
+    const learnt = [identity.mac, bssid].flatMap((mac) =>
+      mac && !known.macs.includes(mac) ? mac : [],
+    );
+    if (result.login && learnt.length > 0) {
+      await remember(({ provenMacs }) => ({ provenMacs: [...provenMacs, ...learnt] }));
+    }
+    return result;
   }
 
-  if (!link) return { state: { status: 'local', capabilities: null } };
-  if (!credential) {
-    const cause = memory.refused[network] ? 'login-refused' : 'login-required';
-    return { state: { status: 'no-login', cause } };
+  async function probe(trust: Trust): Promise<ProbeResult> {
+    if (!(await network.hasLan())) return AWAY;
+
+    // The stored record lets the probe start at once, and work with no backend.
+    const stored = await recall();
+    const access = fetchAccess();
+    const first = await probeWith(stored, access, trust);
+    if (first.state.status === 'local') return first;
+
+    await (stored.access ? inTime(access) : access);
+    const fresh = await recall();
+    return fresh.access === stored.access ? first : probeWith(fresh, access, trust);
   }
-  // A modem that has named itself needs no second check, which could only trip on spelling.
-  const named = verdict === 'ours' && identity.serial;
-  const result = await logIn(lineId, link, named ? null : serial, memory);
-  const learnt = [identity.mac, bssid].filter((mac) => mac && !known.macs.includes(mac));
-  if (result.link && learnt.length > 0) {
-    const provenMacs = [...memory.provenMacs, ...(learnt as string[])];
-    await rememberLan(lineId, () => ({ provenMacs }));
-  }
-  return result;
-}
 
-/** Finds out whether this line's modem is on the phone's network, and logs in to it if so. */
-export async function probeLan(lineId: string, trust: Trust): Promise<ProbeResult> {
-  const availability = await lanAvailability();
-  if (availability === 'no-permission') return { state: { status: 'no-permission' } };
-  if (availability === 'no-lan') return AWAY;
-
-  // The stored record lets the probe start at once, and work with no backend.
-  const stored = await recallLan(lineId);
-  const access = fetchAccess(lineId);
-  const first = await probeWith(lineId, stored, access, trust);
-  if (first.state.status === 'local') return first;
-
-  await (stored.access ? inTime(access) : access);
-  const fresh = await recallLan(lineId);
-  const changed = JSON.stringify(fresh.access) !== JSON.stringify(stored.access);
-  return changed ? probeWith(lineId, fresh, access, trust) : first;
+  return { probe, logOut };
 }

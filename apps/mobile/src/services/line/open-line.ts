@@ -1,79 +1,119 @@
-// Everything that runs while a line is open, and the events that make it look around again.
-import { SECOND } from '@modem/core';
-import { focusManager, onlineManager } from '@tanstack/react-query';
-import { addNetworkStateListener } from 'expo-network';
-import { AppState } from 'react-native';
-import { startWhenSettled } from '@/stores/launch.store';
-import { onBackendUp, useModeStore } from '@/stores/mode.store';
-import { backendWitness, pingBackend } from '../backend/http';
-import { inBackground } from '../backend/errors';
-import { connectLan, probeAgain, releaseModem } from './lan-link';
-import { startReadingUploads } from './uploads';
-import { forgetAsked, readLocally, remoteSnapshotQuery } from './readings';
-import { startOperations } from './operations';
-import { flushOutbox } from '../backend/outbox';
-import { startPushes } from '../backend/push';
-import { queryClient } from '../backend/query';
-import { connectSocket } from '../backend/socket';
+// One object for the open line. Nothing else in the app reads the modem or changes it.
+import { ALL_PARTS, SECOND, type Line, type PartName } from '@modem/core';
+import { derive, type Readable, type Stop } from '../observable';
+import { createChecks, type Checks } from './checks';
+import type { LineDeps } from './deps';
+import { checkDns } from './dns-check';
+import { checkInternet } from './internet-check';
+import { connectLan, type LanLink } from './lan-link';
+import { pollLan } from './lan-polling';
+import { watchSignal, type SignalListener } from './live-signal';
+import { readsLocally } from './mode';
+import { createOperationLog } from './operation-log';
+import { createOperations, type Operations } from './operations';
+import { createPassphrases, type Passphrases } from './passphrases';
+import { drawPicture, type Picture } from './picture';
+import { createReadings } from './readings';
+import { pollRemote } from './remote-polling';
+import type { RouteFacts } from './routing';
+import { createScope } from './scope';
+import { uploadReadings } from './uploads';
+import { createWatches, type Needs } from './watches';
 
-const PING_EVERY_MS = 10 * SECOND;
+/** A claim ages even when nothing happens. */
+const JUDGE_EVERY_MS = SECOND;
 
-type Stop = () => void;
-
-function followTheApp(): Stop {
-  const subscription = AppState.addEventListener('change', (state) => {
-    // iOS is `inactive` under a permission prompt, after which a probe may go differently.
-    if (state === 'active') void probeAgain();
-    if (state === 'background') releaseModem();
-    if (state !== 'inactive') focusManager.setFocused(state === 'active');
-  });
-  return () => subscription.remove();
+export interface OpenLine {
+  record: Line;
+  /** Resolves once the first figures are in, or the LAN will give none. Lesser calls wait for it. */
+  firstLook: Promise<void>;
+  picture: Readable<Picture>;
+  routes: Readable<RouteFacts>;
+  /** Keeps parts fresh until it is stopped. */
+  watch(needs: Needs): Stop;
+  watchSignal(listener: SignalListener): Stop;
+  /** Reads again by both routes, by default whatever is watched. It waits for the one in use. */
+  refresh(parts?: readonly PartName[]): Promise<void>;
+  checks: Checks;
+  lan: Pick<LanLink, 'memory' | 'probe' | 'claim' | 'decline'>;
+  operations: Operations;
+  passphrases: Omit<Passphrases, 'keepFrom'>;
 }
 
-function followTheNetwork(): Stop {
-  const subscription = addNetworkStateListener(({ isConnected }) => {
-    if (isConnected === false) backendWitness()('down');
-    else void pingBackend();
-    void probeAgain();
-  });
-  return () => subscription.remove();
-}
+/** Opens a line until `signal` aborts. */
+export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
+  const scope = createScope(deps, signal);
+  const { line, clock, backend, foreground, outbox, quietly } = scope;
+  const watches = createWatches(scope);
+  const readings = createReadings(scope);
+  const log = createOperationLog(scope);
+  const link = connectLan(scope, readings);
+  const lan = pollLan(scope, link, readings, watches);
+  const { firstLook } = lan;
+  const dns = checkDns(scope, readings, watches, firstLook);
+  const internet = checkInternet(scope, link, readings, watches, firstLook);
 
-function followTheBackend(lineId: string): Stop {
-  const pings = setInterval(() => {
-    if (useModeStore.getState().backend === 'down' && focusManager.isFocused()) void pingBackend();
-  }, PING_EVERY_MS);
-  const unsubscribe = useModeStore.subscribe(({ backend, lan }, before) => {
-    if (backend === before.backend) return;
-    onlineManager.setOnline(backend !== 'down');
-    if (before.backend === 'unknown') return;
-    // The backend comes and goes with the line, so this is the moment to look at it.
-    void readLocally(lineId, ['line']);
-    if (backend === 'up' && lan.status !== 'local') void probeAgain();
-  });
-  return () => {
-    clearInterval(pings);
-    unsubscribe();
-  };
-}
+  const pictureSince = (sinceMs: number): Picture =>
+    drawPicture(
+      {
+        line,
+        readings: readings.store.getState(),
+        link: link.store.getState(),
+        backend: backend.state.getState(),
+        internet: internet.getState(),
+        awaitsDns: dns.awaited.getState(),
+        operations: log.all(),
+      },
+      { nowMs: clock.now(), sinceMs },
+    );
+  const picture = derive(
+    [readings.store, link.store, backend.state, internet, dns.awaited, log.store],
+    () => pictureSince(-Infinity),
+    signal,
+  );
+  const routes = derive(
+    [readings.store, link.store, link.memory, backend.state],
+    (): RouteFacts => ({
+      mode: { backend: backend.state.getState(), lan: link.store.getState().lan },
+      remoteCapabilities: readings.store.getState().remote?.capabilities,
+      foundFirmware: readings.store.getState().local?.modem?.offeredFirmware,
+      lanDriver: link.memory.getState()?.access?.driver ?? null,
+    }),
+    signal,
+  );
 
-function startBackgroundWork(): Stop[] {
-  const flush = () => inBackground(flushOutbox(), 'outbox');
+  const remote = pollRemote(scope, link, readings, watches, picture);
+  const passphrases = createPassphrases(scope, { link, log, routes, picture });
+  const parts = { log, link, readings, watches, passphrases, routes, picture, firstLook };
+  uploadReadings(scope, readings, lan);
+
+  const judgeAgain = scope.repeat('judge the line', () => {
+    picture.update();
+    return foreground.getState() ? JUDGE_EVERY_MS : Infinity;
+  });
+  const flush = (): void => void quietly(firstLook.then(outbox.flush), 'outbox');
   flush();
-  return [onBackendUp(flush), startPushes(), connectSocket()];
-}
+  scope.onClose(
+    foreground.subscribe(judgeAgain),
+    backend.state.subscribe((_, before) => before === 'down' && flush()),
+  );
 
-export function openLine(lineId: string): Stop {
-  forgetAsked();
-  void queryClient.prefetchQuery(remoteSnapshotQuery(lineId));
-  const stops = [
-    connectLan(lineId),
-    followTheApp(),
-    followTheNetwork(),
-    followTheBackend(lineId),
-    startOperations(lineId),
-    startReadingUploads(lineId),
-    startWhenSettled(startBackgroundWork),
-  ];
-  return () => stops.forEach((stop) => stop());
+  return {
+    record: line,
+    firstLook,
+    picture,
+    routes,
+    watch: watches.watch,
+    watchSignal: (listener) => watchSignal(scope, link, readings, watches, listener),
+    async refresh(asked = ALL_PARTS.filter((part) => watches.urgenciesOf(part).length > 0)) {
+      const woken = quietly(remote.wake(clock.now()), 'wake the modem');
+      if (readsLocally(link.store.getState())) return lan.read(asked);
+      void link.probe();
+      await woken;
+    },
+    checks: createChecks(scope, { link, lan, remote, dns, pictureSince }),
+    lan: link,
+    operations: createOperations(scope, parts),
+    passphrases,
+  };
 }

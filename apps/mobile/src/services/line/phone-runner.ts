@@ -5,12 +5,12 @@ import {
   operationRoutes,
   requestsOverlap,
   SECOND,
-  systemClock,
   type Operation,
+  type OperationRecord,
   type OperationRequest,
   type Reading,
 } from '@modem/core';
-import { serialQueue } from '@modem/drivers';
+import type { ModemDriver } from '@modem/drivers';
 import {
   advanceJob,
   createJob,
@@ -19,16 +19,9 @@ import {
   supersedeJob,
   type Job,
 } from '@modem/operations';
-import { currentLine } from '@/stores/line.store';
-import { useModeStore } from '@/stores/mode.store';
-import { noteOperations } from '@/stores/operations.store';
-import { api, NetworkError, refusedAs } from '../backend/api';
-import { reportError } from '../platform/crash';
-import { isExpected } from '../backend/errors';
-import { lanDriver } from './lan-link';
-import { enqueue } from '../backend/outbox';
-import { keepPassphrasesOf } from './passphrases';
-import { accountStorage } from '../platform/storage';
+import pLimit from 'p-limit';
+import { isExpected, NetworkError, refusedAs } from '../backend/failures';
+import type { Scope } from './scope';
 
 const LEASE_TIMEOUT_MS = 3 * SECOND;
 const AFTER_FAULT_MS = 10 * SECOND;
@@ -47,28 +40,26 @@ export interface PhoneRunner {
   /** Stops what is still settling and would undo this request. */
   makeWayFor(request: OperationRequest): Promise<void>;
   owns(id: string): boolean;
-  /** Leaves unfinished jobs stored, for the next runner of this line. */
-  stop(): void;
 }
 
 class Stopped extends Error {}
 
 /** What the backend sees of the modem, for when the change has put the phone on mobile data. */
-async function witness(lineId: string): Promise<Reading> {
+async function witness({ backend, params }: Scope): Promise<Reading> {
   try {
-    const input = { params: { id: lineId }, query: { wake: 'watch' } } as const;
-    return await api(lineRoutes.snapshot, input, { timeoutMs: LEASE_TIMEOUT_MS });
+    const input = { params, query: { wake: 'watch' } } as const;
+    return await backend.api(lineRoutes.snapshot, input, { timeoutMs: LEASE_TIMEOUT_MS });
   } catch (error) {
     throw isExpected(error) ? new ModemError('unreachable', 'the backend is away') : error;
   }
 }
 
 /** Whether the backend now holds off other phones. Throws if another change is in the way. */
-async function takeLease(operation: Operation): Promise<boolean> {
-  if (useModeStore.getState().backend === 'down') return false;
+async function takeLease({ backend }: Scope, operation: Operation): Promise<boolean> {
+  if (backend.state.getState() === 'down') return false;
   try {
     const input = { params: { id: operation.lineId }, body: operation };
-    await api(operationRoutes.lease, input, { timeoutMs: LEASE_TIMEOUT_MS });
+    await backend.api(operationRoutes.lease, input, { timeoutMs: LEASE_TIMEOUT_MS });
     return true;
   } catch (error) {
     if (refusedAs(error, 'conflict') || !isExpected(error)) throw error;
@@ -76,19 +67,31 @@ async function takeLease(operation: Operation): Promise<boolean> {
   }
 }
 
-export function createPhoneRunner(lineId: string): PhoneRunner {
+interface RunnerDeps {
+  driver: ModemDriver;
+  /** Hears of every stored change to an operation. */
+  noteOperations(operations: Operation[]): void;
+  keepPassphrasesOf(record: OperationRecord): Promise<void>;
+}
+
+/** When the line closes, unfinished jobs stay stored for its next runner. */
+export function createPhoneRunner(
+  scope: Scope,
+  { driver, noteOperations, keepPassphrasesOf }: RunnerDeps,
+): PhoneRunner {
+  const { clock, outbox, storage, signal, params } = scope;
+  const lineId = params.id;
   const key = `operations.${lineId}`;
-  const oneStepAtATime = serialQueue();
-  const oneSaveAtATime = serialQueue();
+  const oneStepAtATime = pLimit(1);
+  const oneSaveAtATime = pLimit(1);
   let stored: Stored = { jobs: [], ended: [] };
-  let stopped = false;
 
   const find = (id: string): Job | undefined => stored.jobs.find((job) => job.operation.id === id);
   const all = (): Operation[] => [...stored.jobs.map((job) => job.operation), ...stored.ended];
 
   /** Nothing may be written once the line is closed, as when sign-out has wiped the phone. */
   function unlessStopped(write: () => Promise<void>): Promise<void> {
-    return stopped || currentLine()?.id !== lineId ? Promise.reject(new Stopped()) : write();
+    return signal.aborted ? Promise.reject(new Stopped()) : write();
   }
 
   const save = (job: Job): Promise<void> =>
@@ -97,66 +100,66 @@ export function createPhoneRunner(lineId: string): PhoneRunner {
       if (stored.ended.some(({ id }) => id === operation.id)) throw new Stopped();
       // The job goes last: a crash in between repeats these, and neither minds.
       if (operation.revision > (find(operation.id)?.operation.revision ?? 0)) {
-        const report = { params: { id: lineId }, body: jobRecord(job) };
+        const report = { params, body: jobRecord(job) };
         await unlessStopped(() => keepPassphrasesOf(report.body));
         const replaces = `operation.${operation.id}`;
-        await unlessStopped(() => enqueue(operationRoutes.report, report, { replaces }));
+        await unlessStopped(() => outbox.enqueue(operationRoutes.report, report, { replaces }));
       }
       const others = stored.jobs.filter((other) => other.operation.id !== operation.id);
       const next =
         operation.state === 'running'
           ? { jobs: [...others, job], ended: stored.ended }
           : { jobs: others, ended: [operation, ...stored.ended].slice(0, ENDED_KEPT) };
-      await unlessStopped(() => accountStorage.set(key, next));
+      await unlessStopped(() => storage.set(key, next));
       stored = next;
-      if (!stopped) noteOperations([operation]);
+      if (!signal.aborted) noteOperations([operation]);
     });
 
   const deps = {
-    driver: lanDriver(lineId),
+    driver,
     store: { save },
-    clock: systemClock,
-    witness: () => witness(lineId),
+    clock,
+    witness: () => witness(scope),
   };
 
   async function step(id: string): Promise<void> {
     const job = find(id);
-    if (job && !stopped) await advanceJob(job, deps);
+    if (job && !signal.aborted) await advanceJob(job, deps);
   }
 
   async function drive(id: string): Promise<void> {
-    for (let job = find(id); job && !stopped; job = find(id)) {
-      await systemClock.sleep(Math.min(job.nextAt - Date.now(), AFTER_FAULT_MS));
+    for (let job = find(id); job && !signal.aborted; job = find(id)) {
+      await clock.sleep(Math.min(job.nextAt - clock.now(), AFTER_FAULT_MS));
       try {
         await oneStepAtATime(() => step(id));
       } catch (error) {
         if (error instanceof Stopped) return;
-        reportError(error, 'advance an operation');
-        await systemClock.sleep(AFTER_FAULT_MS);
+        scope.reportError(error, 'advance an operation');
+        await clock.sleep(AFTER_FAULT_MS);
       }
     }
   }
 
   async function resume(): Promise<void> {
-    stored = (await accountStorage.get<Stored>(key)) ?? stored;
-    if (stopped) return;
+    stored = (await storage.get<Stored>(key)) ?? stored;
+    if (signal.aborted) return;
     noteOperations(all());
     for (const { operation } of stored.jobs) void drive(operation.id);
   }
 
   async function makeWayFor(request: OperationRequest): Promise<void> {
     const replaced = stored.jobs.filter((job) => requestsOverlap(request, job.request));
-    for (const job of replaced) await save(supersedeJob(job, Date.now()));
+    for (const job of replaced) await save(supersedeJob(job, clock.now()));
   }
 
   async function run(id: string, request: OperationRequest): Promise<Operation> {
-    const job = createJob({ id, lineId, request, route: 'local', origin: 'customer' }, Date.now());
-    const leased = await takeLease(job.operation);
+    const job = createJob({ id, lineId, request, route: 'local', origin: 'customer' }, clock.now());
+    const leased = await takeLease(scope, job.operation);
     if (!leased && request.kind === 'firmware') {
       // Only the backend knows of other phones' updates. If just its reply was lost, free the lease.
-      const ended = endOperation(job.operation, 'failed', 'expired', Date.now());
+      const ended = endOperation(job.operation, 'failed', 'expired', clock.now());
       const body = { ...jobRecord(job), operation: { ...ended, revision: 1 } };
-      await enqueue(operationRoutes.report, { params: { id: lineId }, body });
+      await outbox.enqueue(operationRoutes.report, { params, body });
       throw new NetworkError('no lease for a firmware update');
     }
     await makeWayFor(request);
@@ -170,6 +173,5 @@ export function createPhoneRunner(lineId: string): PhoneRunner {
     run,
     makeWayFor,
     owns: (id) => all().some((operation) => operation.id === id),
-    stop: () => void (stopped = true),
   };
 }

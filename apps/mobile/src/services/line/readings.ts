@@ -1,135 +1,137 @@
-// The one place that chooses between the LAN and the backend.
+// What each route has said of the modem, and which of it has been put in doubt since.
 import {
-  factsOfPlan,
+  ALL_PARTS,
+  isLineOffline,
   lineRoutes,
-  mergeReadings,
-  MINUTE,
-  readingTimeMs,
+  lineSnapshotSchema,
+  readingSchema,
   serialsDiffer,
-  toSnapshot,
-  type Capability,
-  type Line,
+  updateReading,
   type LineSnapshot,
   type PartName,
   type Reading,
-  type Snapshot,
-  type Source,
 } from '@modem/core';
-import { queryOptions, replaceEqualDeep } from '@tanstack/react-query';
-import { currentLine } from '@/stores/line.store';
-import { isAtHome, modeOf, readsLocally, useModeStore, type ModeState } from '@/stores/mode.store';
-import { api } from '../backend/api';
-import { reportUnexpected } from '../backend/errors';
-import { lanDriver } from './lan-link';
-import { storedLocalReading } from './local-reading';
-import { FRESH, queryClient, routeKey } from '../backend/query';
+import { createStore } from 'zustand';
+import type { Readable } from '../observable';
+import { onlyParts } from './parts';
+import type { Scope } from './scope';
 
-export { onLocalReading } from './local-reading';
+export type Wake = 'watch' | 'now' | 'never';
+type Times = Partial<Record<PartName, number>>;
 
-/** Lines whose modem was woken since launch. */
-const woken = new Set<string>();
+export interface ReadingsState {
+  openedMs: number;
+  /** Everything that this phone has read on the LAN, each part with its own time. */
+  local: Reading | null;
+  remote: LineSnapshot | null;
+  /** Of the backend's last answer. Null while `remote` is the one stored before this launch. */
+  answer: {
+    askedMs: number;
+    atMs: number;
+    /** This phone's clock, less the backend's. */
+    skewMs: number;
+    /** When the backend was last asked to try the modem itself. */
+    wokenMs: number | null;
+  } | null;
+  /** Why the backend's last answer failed. */
+  error: Error | null;
+  /** The last sign of trouble for each part. What was observed before it is old. */
+  doubtedMs: Times;
+  /** When each route last began an attempt that is over, whatever came of it. */
+  triedMs: { local: Times; remote: number };
+}
 
-export const remoteSnapshotQuery = (lineId: string) =>
-  queryOptions({
-    queryKey: routeKey(lineRoutes.snapshot, lineId),
-    queryFn: async (): Promise<LineSnapshot> => {
-      // The first answer must be instant. Later ones replace data on screen, and can wait.
-      const mode = useModeStore.getState();
-      const patient = woken.has(lineId) && modeOf(mode) !== 'connecting' && !readsLocally(mode);
-      woken.add(lineId);
-      const query = { wake: patient ? 'now' : 'watch' } as const;
-      return api(lineRoutes.snapshot, { params: { id: lineId }, query });
+export interface Readings {
+  store: Readable<ReadingsState>;
+  noteLocal(reading: Reading): void;
+  /** Takes from a brief reading only the parts of which no fuller one is known. */
+  noteBrief(reading: Reading): void;
+  noteTriedLocally(parts: readonly PartName[], atMs: number): void;
+  noteTriedRemotely(atMs: number): void;
+  /** Asks the backend. A failure is kept in the state too. */
+  fetchRemote(wake: Wake): Promise<void>;
+  doubt(parts?: readonly PartName[]): void;
+}
+
+const stamped = (times: Times, parts: readonly PartName[], atMs: number): Times => ({
+  ...times,
+  ...Object.fromEntries(parts.map((part) => [part, atMs])),
+});
+
+export const remoteKey = (lineId: string): string[] => [lineRoutes.snapshot.path, lineId];
+
+export function createReadings(scope: Scope): Readings {
+  const { clock, backend, params, signal } = scope;
+  const keptLocal = scope.cache(['local-reading', params.id]);
+  const keptRemote = scope.cache(remoteKey(params.id));
+  const store = createStore<ReadingsState>(() => ({
+    openedMs: clock.now(),
+    local: readingSchema.safeParse(keptLocal.get()).data ?? null,
+    remote: lineSnapshotSchema.safeParse(keptRemote.get()).data ?? null,
+    answer: null,
+    error: null,
+    doubtedMs: {},
+    triedMs: { local: {}, remote: -Infinity },
+  }));
+
+  /** What was read from a modem since replaced says nothing of the present one. */
+  function localOf({ modem }: Reading): Reading | null {
+    const { local } = store.getState();
+    return serialsDiffer(local?.modem?.serial, modem?.serial) ? null : local;
+  }
+
+  function noteLocal(reading: Reading): void {
+    if (signal.aborted) return;
+    const before = localOf(reading);
+    const local = updateReading(before, reading);
+    const turned =
+      before?.line && reading.line && isLineOffline(before.line) !== isLineOffline(reading.line);
+    const others = turned ? ALL_PARTS.filter((part) => !reading.parts[part]) : [];
+    store.setState(({ doubtedMs }) => ({
+      local,
+      doubtedMs: others.length ? stamped(doubtedMs, others, clock.now()) : doubtedMs,
+    }));
+    keptLocal.set(local);
+  }
+
+  async function fetchRemote(wake: Wake): Promise<void> {
+    const askedMs = clock.now();
+    const isOvertaken = (): boolean => askedMs < (store.getState().answer?.askedMs ?? -Infinity);
+    try {
+      const remote = await backend.api(lineRoutes.snapshot, { params, query: { wake } });
+      if (signal.aborted) return;
+      const { answer, remote: known } = store.getState();
+      // A wake that ends after a later, quicker call still has the newer reading.
+      if (isOvertaken() && (remote.servedAt ?? '') <= (known?.servedAt ?? '')) return;
+      const atMs = clock.now();
+      const skewMs = remote.servedAt ? atMs - Date.parse(remote.servedAt) : 0;
+      const wokenMs = wake === 'now' ? askedMs : (answer?.wokenMs ?? null);
+      store.setState({ remote, answer: { askedMs, atMs, skewMs, wokenMs }, error: null });
+      keptRemote.set(remote);
+    } catch (error) {
+      if (!isOvertaken()) store.setState({ error: error as Error });
+      throw error;
+    }
+  }
+
+  return {
+    store,
+    noteLocal,
+    noteBrief(reading) {
+      const known = localOf(reading);
+      const unknown = ALL_PARTS.filter((part) => !known?.parts[part]);
+      if (unknown.some((part) => reading.parts[part])) noteLocal(onlyParts(reading, unknown));
     },
-    // An answer stored before this launch may be of a modem since replaced.
-    staleTime: () => (woken.has(lineId) ? FRESH.briefly : 0),
-    meta: { persist: true },
-    gcTime: Infinity,
-  });
-
-/** Longer than any screen's polling, so that a part does not alternate between the routes. */
-const LOCAL_HOLDS_MS = 4 * MINUTE;
-
-let last: { inputs: unknown[]; snapshot: Snapshot } | undefined;
-
-/** Merges both routes' readings and judges them. Parts that did not change keep their identity. */
-export function combine(
-  line: Line,
-  local: Reading | undefined,
-  remote: LineSnapshot | undefined,
-  mode: ModeState,
-): Snapshot | null {
-  if (!local && !remote) return null;
-  const live = ['local', 'remote'].includes(modeOf(mode));
-  const inputs = [line, local, remote, live, readsLocally(mode), isAtHome(mode)];
-  if (last?.inputs.every((input, index) => input === inputs[index])) return last.snapshot;
-
-  // What was read from a modem since replaced says nothing of the present one.
-  const outdated =
-    !readsLocally(mode) && serialsDiffer(local?.modem?.serial, remote?.modem?.serial);
-  const liveSinceMs = readsLocally(mode) ? Date.now() - LOCAL_HOLDS_MS : Infinity;
-  const reading = mergeReadings(outdated ? null : (local ?? null), remote ?? null, liveSinceMs);
-  // A cached reading is judged as of its own time, which the screen shows beside it.
-  const nowMs = (live ? null : readingTimeMs(reading)) ?? Date.now();
-  const facts = remote?.facts ?? factsOfPlan(line);
-  const fresh = toSnapshot(reading, facts, nowMs, isAtHome(mode));
-  last = { inputs, snapshot: replaceEqualDeep(last?.snapshot, fresh) };
-  return last.snapshot;
-}
-
-const cachedRemote = (lineId: string) =>
-  queryClient.getQueryData(remoteSnapshotQuery(lineId).queryKey);
-
-export function currentSnapshot(): Snapshot | null {
-  const line = currentLine();
-  if (!line) return null;
-  return combine(line, storedLocalReading(line.id), cachedRemote(line.id), useModeStore.getState());
-}
-
-export function chooseRoute(
-  capability: Capability,
-  { lan, backend }: ModeState,
-  remoteCapabilities: Capability[] | undefined,
-): Source | null {
-  if (lan.status === 'local' && lan.capabilities?.includes(capability)) return 'local';
-  return backend === 'up' && remoteCapabilities?.includes(capability) ? 'remote' : null;
-}
-
-/** The route that can do something right now: the LAN where it can, otherwise the backend. */
-export function routeFor(capability: Capability): Source | null {
-  const line = currentLine();
-  const remote = line ? cachedRemote(line.id) : undefined;
-  return chooseRoute(capability, useModeStore.getState(), remote?.capabilities);
-}
-
-const askedAtMs = new Map<string, number>();
-
-/** When a part was last asked of the LAN, whatever came of it. */
-export const lastAskedMs = (lineId: string, part: PartName): number =>
-  askedAtMs.get(`${lineId} ${part}`) ?? 0;
-
-export const forgetAsked = (): void => askedAtMs.clear();
-
-/** Reads parts on the LAN if it is there. A failure shows through the mode, so none is thrown. */
-export async function readLocally(lineId: string, parts: readonly PartName[]): Promise<void> {
-  if (parts.length === 0 || !readsLocally(useModeStore.getState())) return;
-  for (const part of parts) askedAtMs.set(`${lineId} ${part}`, Date.now());
-  await lanDriver(lineId)
-    .read(parts)
-    .catch((error: unknown) => reportUnexpected(error, 'read the modem'));
-}
-
-const EVERYDAY_PARTS: readonly PartName[] = ['modem', 'line', 'traffic', 'networks', 'devices'];
-
-/** Reads again by both routes, as after a change. It waits only for the route in use. */
-export async function refreshModem(parts = EVERYDAY_PARTS): Promise<void> {
-  const line = currentLine();
-  if (!line) return;
-  const remote = queryClient.prefetchQuery({ ...remoteSnapshotQuery(line.id), staleTime: 0 });
-  await (readsLocally(useModeStore.getState()) ? readLocally(line.id, parts) : remote);
-}
-
-/** Takes the backend's reading, whichever route is in use. `now` has it read the modem first. */
-export async function readRemotely(lineId: string, wake: 'now' | 'never'): Promise<void> {
-  const snapshot = await api(lineRoutes.snapshot, { params: { id: lineId }, query: { wake } });
-  queryClient.setQueryData(remoteSnapshotQuery(lineId).queryKey, snapshot);
+    noteTriedLocally: (parts, atMs) =>
+      store.setState(({ triedMs }) => ({
+        triedMs: { ...triedMs, local: stamped(triedMs.local, parts, atMs) },
+      })),
+    noteTriedRemotely: (atMs) =>
+      store.setState(({ triedMs }) => ({
+        triedMs: { ...triedMs, remote: Math.max(triedMs.remote, atMs) },
+      })),
+    fetchRemote,
+    doubt: (parts = ALL_PARTS) =>
+      store.setState(({ doubtedMs }) => ({ doubtedMs: stamped(doubtedMs, parts, clock.now()) })),
+  };
 }

@@ -1,20 +1,32 @@
+// The only choice between the LAN and the backend for a command.
 import {
   capabilitiesNeeded,
   timerChange,
   type Capability,
+  type LanDriverKind,
   type OperationRequest,
   type Source,
 } from '@modem/core';
-import type { ModeState } from '@/stores/mode.store';
-import { chooseRoute } from './readings';
+import type { ModeState } from './mode';
 
 export interface RouteFacts {
   mode: ModeState;
   remoteCapabilities: Capability[] | undefined;
   /** The version that the modem has found by itself, which is all that it installs on the LAN. */
   foundFirmware: string | null | undefined;
+  lanDriver: LanDriverKind | null;
   /** The LAN protocol cannot block the device that the request is about. */
   beyondLan?: boolean;
+}
+
+/** The route that can do something right now: the LAN where it can, otherwise the backend. */
+export function chooseRoute(
+  capability: Capability,
+  { lan, backend }: ModeState,
+  remoteCapabilities: Capability[] | undefined,
+): Source | null {
+  if (lan.status === 'local' && lan.capabilities?.includes(capability)) return 'local';
+  return backend === 'up' && remoteCapabilities?.includes(capability) ? 'remote' : null;
 }
 
 export function canRemotely(capability: Capability, facts: RouteFacts): boolean {

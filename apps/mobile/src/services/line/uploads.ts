@@ -1,58 +1,57 @@
-// A line with no ACS has only its phones to write its history.
-import {
-  historyRoutes,
-  lineRoutes,
-  MINUTE,
-  observeLine,
-  partObservedMs,
-  SECOND,
-  type PartName,
-  type Reading,
-} from '@modem/core';
-import { currentLine } from '@/stores/line.store';
-import { inBackground } from '../backend/errors';
-import { onLocalReading, storedLocalReading } from './local-reading';
-import { readLocally } from './readings';
-import { enqueue, latestFlush } from '../backend/outbox';
-import { reloadRoute } from '../backend/query';
+// What this phone saw goes into the history: drops on every line, and all of it on one with no ACS.
+import { EMPTY_READING, lineRoutes, MINUTE, observeLine, partObservedMs } from '@modem/core';
+import type { PartName, Reading } from '@modem/core';
+import pLimit from 'p-limit';
+import type { LanPolling } from './lan-polling';
+import { onlyParts } from './parts';
+import type { Readings } from './readings';
+import type { Scope } from './scope';
 
 /** About as often as a managed modem reports. A drop or a recovery is sent at once. */
 const UPLOAD_EVERY_MS = 4 * MINUTE;
-/** A screen reads its parts one after another: wait for the rest. */
-const GATHER_MS = 3 * SECOND;
 const HISTORY_PARTS: PartName[] = ['modem', 'line', 'traffic', 'devices'];
 
-/** Sends what screens read on the LAN to the backend, through the outbox. It never polls. */
-export function startReadingUploads(lineId: string): () => void {
-  const latest = (): Reading | undefined => storedLocalReading(lineId);
-  const stateOf = (reading: Reading | undefined) => reading && observeLine(reading)?.down;
-  let sent = { at: -Infinity, state: stateOf(undefined) };
-  let gathering: ReturnType<typeof setTimeout> | undefined;
-  let stopped = false;
+const isDown = (reading: Reading): boolean => Boolean(observeLine(reading)?.down);
 
-  async function upload(): Promise<void> {
-    const known = latest();
-    const isOld = (part: PartName): boolean =>
-      Date.now() - ((known && partObservedMs(known, part)) ?? 0) > MINUTE;
-    await readLocally(lineId, HISTORY_PARTS.filter(isOld));
-    const reading = latest();
-    sent = { at: Date.now(), state: stateOf(reading) };
-    gathering = undefined;
-    if (!reading || stopped) return;
-    await enqueue(lineRoutes.upload, { params: { id: lineId }, body: reading });
-    await latestFlush();
-    await reloadRoute(historyRoutes.history, lineId);
+/** Sends readings through the outbox as they come. It never polls. */
+export function uploadReadings(scope: Scope, readings: Readings, lan: LanPolling): void {
+  const { clock, line, outbox, params, quietly } = scope;
+  const inTurn = pLimit(1);
+  let previous: Reading | undefined;
+  let sentMs = -Infinity;
+
+  async function send(body: Reading): Promise<void> {
+    if (scope.signal.aborted) return;
+    await outbox.enqueue(lineRoutes.upload, { params, body });
+    void quietly(outbox.latestFlush().then(scope.reloadScreens), 'upload a reading');
   }
 
-  const stopListening = onLocalReading((id) => {
-    if (id !== lineId || currentLine()?.managed !== false || gathering) return;
-    if (Date.now() - sent.at < UPLOAD_EVERY_MS && stateOf(latest()) === sent.state) return;
-    gathering = setTimeout(() => inBackground(upload(), 'upload a reading'), GATHER_MS);
-  });
+  async function sendWhole(): Promise<void> {
+    await lan.firstLook;
+    const latest = (): Reading => readings.store.getState().local ?? EMPTY_READING;
+    const isOld = (part: PartName): boolean =>
+      clock.now() - (partObservedMs(latest(), part) ?? 0) > MINUTE;
+    await lan.read(HISTORY_PARTS.filter(isOld));
+    await send(latest());
+  }
 
-  return () => {
-    stopped = true;
-    clearTimeout(gathering);
-    stopListening();
-  };
+  function hear(reading: Reading): void {
+    const before = previous;
+    previous = reading;
+    if (isDown(reading) !== (before ? isDown(before) : false)) {
+      // The last reading before a change says how long the earlier state is known to have held.
+      for (const body of before ? [before, reading] : [reading]) {
+        void quietly(inTurn(send, onlyParts(body, ['modem', 'line'])), 'upload a drop');
+      }
+    }
+    if (line.managed || clock.now() - sentMs < UPLOAD_EVERY_MS) return;
+    sentMs = clock.now();
+    void quietly(inTurn(sendWhole), 'upload a reading');
+  }
+
+  scope.onClose(
+    readings.store.subscribe(({ local }, before) => {
+      if (local?.line && local.line !== before.local?.line) hear(local);
+    }),
+  );
 }

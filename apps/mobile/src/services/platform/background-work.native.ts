@@ -1,8 +1,8 @@
-import { serialQueue } from '@modem/drivers';
+import pLimit from 'p-limit';
 import BackgroundService from 'react-native-background-actions';
 import { i18n } from '@/i18n';
 
-const inTurn = serialQueue();
+const inTurn = pLimit(1);
 const untilStopped = (): Promise<void> => new Promise(() => undefined);
 
 // iOS ends an app that holds on past its half minute. The operation resumes with the app.

@@ -1,7 +1,7 @@
 import { normaliseMac, systemClock } from '@modem/core';
 import type { CreateAxiosDefaults } from 'axios';
 import * as Network from 'expo-network';
-import { PermissionsAndroid, Platform, type Permission } from 'react-native';
+import { Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
 import { createTurnGate } from '@/utils/turn-gate';
 
@@ -10,7 +10,6 @@ const android = Platform.OS === 'android';
 const BINDING_HOLD_MS = 750;
 const BINDING_WAIT_MS = 2000;
 const HIDDEN_BSSID = '02:00:00:00:00:00';
-const LOCAL_NETWORK = 'android.permission.ACCESS_LOCAL_NETWORK' as Permission;
 
 /** The drivers send their own cookies, which the system's cookie jar would double. */
 export const LAN_HTTP: CreateAxiosDefaults = { withCredentials: false };
@@ -41,18 +40,12 @@ export const overInternet = <T>(call: () => Promise<T>): Promise<T> =>
   android ? gate('backend', call) : call();
 
 /** Whether a LAN probe can be made: a phone on mobile data must not send one to its carrier. */
-export async function lanAvailability(): Promise<'ready' | 'no-lan' | 'no-permission'> {
+export async function hasLan(): Promise<boolean> {
   // iOS gives no sign of its permission, and may call a Wi-Fi with no Internet cellular.
-  if (!android) return 'ready';
+  if (!android) return true;
   const { type } = await Network.getNetworkStateAsync();
-  const wired = type === Network.NetworkStateType.ETHERNET;
-  if (!wired && !(await WifiManager.connectionStatus())) return 'no-lan';
-  const guarded = Number(Platform.Version) >= 37;
-  return guarded && !(await PermissionsAndroid.check(LOCAL_NETWORK)) ? 'no-permission' : 'ready';
+  return type === Network.NetworkStateType.ETHERNET || WifiManager.connectionStatus();
 }
-
-export const requestLanPermission = async (): Promise<boolean> =>
-  (await PermissionsAndroid.request(LOCAL_NETWORK)) === 'granted';
 
 /** Android tells it only with the location permission; the library has no call for it on iOS. */
 export async function phoneBssid(): Promise<string | null> {

@@ -12,8 +12,6 @@ export const LAN_HTTP: CreateAxiosDefaults = {
 
 export const overLan = <T>(call: () => Promise<T>): Promise<T> => call();
 export const overInternet = overLan;
-export const lanAvailability = async (): Promise<'ready' | 'no-lan'> =>
-  navigator.onLine ? 'ready' : 'no-lan';
-export const requestLanPermission = async (): Promise<boolean> => true;
+export const hasLan = async (): Promise<boolean> => navigator.onLine;
 export const phoneBssid = async (): Promise<string | null> => null;
 export const phoneAddress = async (): Promise<string | null> => null;

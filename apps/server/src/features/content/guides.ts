@@ -1,6 +1,5 @@
-import type { Guide } from '@modem/core';
+import { BUILT_IN_GUIDES, type Guide } from '@modem/core';
 import type { Db } from '../../platform';
-import { BUILT_IN_GUIDES } from './built-in-guides';
 import { publishedGuides } from './schema';
 
 /** The built-in guides, as the operator has replaced, withdrawn and added to them. */

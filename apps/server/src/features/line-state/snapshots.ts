@@ -2,6 +2,7 @@ import {
   lineSnapshotSchema,
   partObservedMs,
   SECOND,
+  toInstant,
   toSnapshot,
   usableCapabilities,
 } from '@modem/core';
@@ -35,5 +36,8 @@ export function createSnapshotReader(
     maxAgeMs: REJUDGE_AFTER_MS,
     bytesOf: ({ body }) => body.json.length,
   });
-  return (lineId) => cached(lineId, () => buildSnapshot(services, lineId));
+  return async (lineId) => {
+    const stored = await cached(lineId, () => buildSnapshot(services, lineId));
+    return { ...stored, body: stored.body.with({ servedAt: toInstant(services.clock.now()) }) };
+  };
 }

@@ -33,7 +33,13 @@ export class SerialisedJson {
   readonly json: Buffer;
 
   constructor(answer: unknown) {
-    this.json = Buffer.from(JSON.stringify(answer));
+    this.json = Buffer.isBuffer(answer) ? answer : Buffer.from(JSON.stringify(answer));
+  }
+
+  /** The same object with more fields, which change too often to be cached. */
+  with(fields: object): SerialisedJson {
+    const head = Buffer.from(`${JSON.stringify(fields).slice(0, -1)},`);
+    return new SerialisedJson(Buffer.concat([head, this.json.subarray(1)]));
   }
 }
 

@@ -14,7 +14,7 @@ import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { useConnection } from '@/hooks/modem/useConnection';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
-import { useLine } from '@/hooks/session/useLine';
+import { useOpenLine } from '@/hooks/session/useLine';
 import { useTestHistory } from '@/hooks/line-tests/useTestHistory';
 import { useErrorText } from '@/hooks/useErrorText';
 import { checkUp } from '@/hooks/checkup/checkup';
@@ -22,7 +22,7 @@ import { checkUp } from '@/hooks/checkup/checkup';
 export default function CheckupScreen(): ReactElement {
   const { t } = useTranslation('checkup');
   const errorText = useErrorText();
-  const line = useLine();
+  const line = useOpenLine();
   const { canAct } = useConnection();
   const { loading } = useSnapshot({});
   const history = useTestHistory({ kind: 'checkup' });

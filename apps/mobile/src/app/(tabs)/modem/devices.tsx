@@ -1,31 +1,37 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Claimed } from '@/components/connection/Claimed';
 import { DeviceList } from '@/components/devices/DeviceList';
 import { DevicesNotice } from '@/components/devices/DevicesNotice';
 import { DevicesUnavailable } from '@/components/devices/DevicesUnavailable';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { useDevices } from '@/hooks/devices/useDevices';
+import { space } from '@/theme';
+
+const ABOVE_LIST = { paddingHorizontal: space.md, paddingBottom: space.sm };
 
 export default function DevicesScreen(): ReactElement {
   const { t } = useTranslation('devices');
   const state = useDevices({ live: true });
-  const { entries } = state;
+  const { entries, claims } = state;
 
   if (entries?.length) {
     return (
       <Screen title={t('title')} scroll={false}>
-        <DeviceList state={state} entries={entries} />
+        <Claimed claim={claims.devices} ageStyle={ABOVE_LIST}>
+          <DeviceList state={state} entries={entries} />
+        </Claimed>
       </Screen>
     );
   }
   return (
     <Screen title={t('title')} onRefresh={state.refresh}>
       {entries ? (
-        <>
+        <Claimed claim={claims.devices}>
           <DevicesNotice state={state} />
           <EmptyState icon="devices" title={t('empty.title')} message={t('empty.message')} />
-        </>
+        </Claimed>
       ) : (
         <DevicesUnavailable state={state} />
       )}

@@ -1,9 +1,8 @@
-import { MINUTE, SECOND } from '@modem/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AfterFirstFrame } from '@/components/AfterFirstFrame';
-import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { Claimed } from '@/components/connection/Claimed';
+import { OurFaultBanner } from '@/components/connection/ConnectionBanner';
 import { DemoControls } from '@/components/demo/Demo';
 import { DevicesCard } from '@/components/devices/DevicesCard';
 import { ErrorState } from '@/components/ErrorState';
@@ -17,28 +16,16 @@ import { Screen } from '@/components/Screen';
 import { SkeletonCard } from '@/components/Skeleton';
 import { RestoreOffer } from '@/components/wifi/RestoreOffer';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
-import { useModemBusy } from '@/hooks/operations/useModemBusy';
 import { useAccount } from '@/hooks/session/useAccount';
 import { useLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
-import { useSettled } from '@/stores/launch.store';
 
 export default function ModemHome(): ReactNode {
   const { t } = useTranslation('shell');
   const errorText = useErrorText();
   const line = useLine();
-  const settled = useSettled();
-  const busy = useModemBusy();
   const severalLines = useAccount().lineIds.length > 1;
-  const { snapshot, facts, loading, error, refresh } = useSnapshot({
-    // With the time that an answer takes, the rate on screen is under 5 s old.
-    traffic: 4.6 * SECOND,
-    line: MINUTE,
-    devices: 3 * MINUTE,
-    networks: Infinity,
-    repeaters: Infinity,
-    modem: Infinity,
-  });
+  const { snapshot, claims, loading, error, refresh } = useSnapshot({ traffic: 'streaming' });
 
   return (
     <Screen
@@ -48,9 +35,7 @@ export default function ModemHome(): ReactNode {
       onRefresh={refresh}
       actions={
         <>
-          <AfterFirstFrame>
-            <DemoControls />
-          </AfterFirstFrame>
+          <DemoControls />
           {severalLines && (
             <IconButton
               icon="swap-horiz"
@@ -61,15 +46,15 @@ export default function ModemHome(): ReactNode {
         </>
       }
     >
-      {snapshot && <ConnectionBanner />}
-      <AfterFirstFrame>
-        <LanPrompt />
-        <RestoreOffer />
-      </AfterFirstFrame>
+      <LanPrompt />
+      <RestoreOffer />
       {snapshot ? (
         <>
-          <ModemCard snapshot={snapshot} facts={facts} busy={busy} />
-          <PresentVerdict snapshot={snapshot} />
+          <Claimed claim={claims.line}>
+            <ModemCard />
+          </Claimed>
+          <PresentVerdict />
+          {claims.line.standing === 'live' && <OurFaultBanner />}
         </>
       ) : loading ? (
         <>
@@ -80,16 +65,11 @@ export default function ModemHome(): ReactNode {
         <ErrorState message={errorText(error)} onRetry={refresh} />
       )}
       {!loading && (
-        <AfterFirstFrame>
+        <>
           <Shortcuts />
-        </AfterFirstFrame>
-      )}
-      {/* On a phone these start below the screen's edge. */}
-      {!loading && settled && (
-        <AfterFirstFrame>
-          {snapshot && <DevicesCard />}
+          <DevicesCard />
           <ModemActions />
-        </AfterFirstFrame>
+        </>
       )}
     </Screen>
   );

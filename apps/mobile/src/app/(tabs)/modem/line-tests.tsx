@@ -1,4 +1,4 @@
-import { lineTestRoutes, MINUTE } from '@modem/core';
+import { lineTestRoutes } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
@@ -15,12 +15,10 @@ import { useSpeedTest } from '@/hooks/line-tests/useSpeedTest';
 import { useTargetTest } from '@/hooks/line-tests/useTargetTest';
 import { reloadRoute } from '@/services/backend/query';
 
-const POLLING = { line: MINUTE / 2, devices: Infinity, repeaters: Infinity };
-
 export default function TestsScreen(): ReactElement {
   const { t } = useTranslation('line-tests');
   const { id, technology } = useLine();
-  const { refresh } = useSnapshot(POLLING);
+  const { refresh } = useSnapshot({ verdict: true });
   const speed = useSpeedTest();
   const reach = useTargetTest('reach');
   const browse = useTargetTest('browse');

@@ -1,7 +1,6 @@
-import { MINUTE, SECOND } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConnectionBanner } from '@/components/connection/ConnectionBanner';
+import { OurFaultBanner } from '@/components/connection/ConnectionBanner';
 import { ErrorState } from '@/components/ErrorState';
 import { LastDayCard } from '@/components/line/LastDayCard';
 import { LineFigures } from '@/components/line/LineFigures';
@@ -11,34 +10,28 @@ import { TestButtons } from '@/components/line/TestButtons';
 import { LanPrompt } from '@/components/modem/LanPrompt';
 import { Screen } from '@/components/Screen';
 import { SkeletonCard } from '@/components/Skeleton';
-import { useLineStatus } from '@/hooks/line/useLineStatus';
+import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
-
-const POLLING = {
-  traffic: 3 * SECOND,
-  line: 15 * SECOND,
-  modem: MINUTE,
-  networks: Infinity,
-  devices: MINUTE,
-  repeaters: 2 * MINUTE,
-};
 
 export default function LineScreen(): ReactElement {
   const { t } = useTranslation('line');
   const { technology } = useLine();
-  const { snapshot, facts, loading, error, refresh } = useLineStatus(POLLING);
+  const { snapshot, loading, error, refresh } = useSnapshot({
+    traffic: 'streaming',
+    modem: 'current',
+  });
   const errorText = useErrorText();
 
   return (
     <Screen title={t('title')} subtitle={t(`technology.${technology}`)} onRefresh={refresh}>
-      {snapshot && <ConnectionBanner />}
+      <OurFaultBanner />
       <LanPrompt />
       {snapshot ? (
         <>
-          <PresentVerdict snapshot={snapshot} detailed />
+          <PresentVerdict detailed />
           <TestButtons />
-          <LineFigures snapshot={snapshot} facts={facts} />
+          <LineFigures />
           <LastDayCard />
           <ShareReport range="24h" />
         </>

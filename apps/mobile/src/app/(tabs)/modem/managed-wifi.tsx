@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/connection/QueryState';
 import { EmptyState } from '@/components/EmptyState';
 import { ManagedWifiStatus } from '@/components/managed-wifi/ManagedWifiStatus';
-import { VerdictCard } from '@/components/line/VerdictCard';
+import { PresentVerdict } from '@/components/line/PresentVerdict';
 import { Screen } from '@/components/Screen';
-import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useLine } from '@/hooks/session/useLine';
 import { useLineQuery } from '@/hooks/useLineQuery';
 
 export default function ManagedWifiScreen(): ReactElement {
   const { t } = useTranslation('managed-wifi');
   const { managed } = useLine();
-  const { snapshot } = useSnapshot({ line: MINUTE, networks: Infinity, devices: MINUTE });
   const query = useLineQuery(managedWifiRoutes.managedWifi, {
     persist: true,
     pollMs: MINUTE,
@@ -27,7 +25,7 @@ export default function ManagedWifiScreen(): ReactElement {
       ) : (
         <EmptyState icon="auto-fix-off" title={t('unavailable')} message={t('unavailableWhy')} />
       )}
-      {snapshot && !query.isLoading && <VerdictCard snapshot={snapshot} />}
+      {!query.isLoading && <PresentVerdict />}
     </Screen>
   );
 }

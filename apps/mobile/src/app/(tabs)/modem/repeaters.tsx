@@ -1,4 +1,3 @@
-import { SECOND } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PartState } from '@/components/connection/PartState';
@@ -8,7 +7,7 @@ import { useSnapshot } from '@/hooks/modem/useSnapshot';
 
 export default function RepeatersScreen(): ReactElement {
   const { t } = useTranslation('repeaters');
-  const state = useSnapshot({ repeaters: 15 * SECOND, devices: Infinity, modem: Infinity });
+  const state = useSnapshot({ repeaters: 'current', devices: 'current', modem: 'rarely' });
   return (
     <Screen title={t('title')} onRefresh={state.refresh}>
       <PartState state={state} part="repeaters">

@@ -1,4 +1,3 @@
-import { SECOND } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
@@ -7,13 +6,13 @@ import { UsbStatus } from '@/components/usb/UsbStatus';
 import { LanPrompt } from '@/components/modem/LanPrompt';
 import { Screen } from '@/components/Screen';
 import { SkeletonCard } from '@/components/Skeleton';
+import { useConnection } from '@/hooks/modem/useConnection';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
-import { useModeStore } from '@/stores/mode.store';
 
 export default function UsbScreen(): ReactElement {
   const { t } = useTranslation(['usb', 'common']);
-  const lan = useModeStore((mode) => mode.lan.status);
-  const state = useSnapshot({ usb: 30 * SECOND });
+  const lan = useConnection().lan.status;
+  const state = useSnapshot({ usb: 'current' });
   return (
     <Screen title={t('title')} onRefresh={state.refresh}>
       <LanPrompt />

@@ -1,4 +1,3 @@
-import { SECOND } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
@@ -11,7 +10,7 @@ import { useLine } from '@/hooks/session/useLine';
 export default function VoiceScreen(): ReactElement {
   const { t } = useTranslation('voice');
   const { hasVoip } = useLine();
-  const state = useSnapshot({ voice: 30 * SECOND });
+  const state = useSnapshot({ voice: 'current' });
   const none = (
     <EmptyState
       icon="phone-disabled"

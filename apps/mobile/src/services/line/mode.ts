@@ -1,9 +1,9 @@
 import type { Capability, ModemErrorCode } from '@modem/core';
-import { create } from 'zustand';
+import type { BackendState } from '../backend/client';
 
 /** What the last probe found at the line's LAN address. */
 export type LanState =
-  | { status: 'probing' | 'away' | 'no-permission' }
+  | { status: 'probing' | 'away' }
   /** Another modem answers there. */
   | { status: 'stranger' }
   /** A modem answers, but only a login could tell whose it is. */
@@ -14,14 +14,9 @@ export type LanState =
   | { status: 'local'; capabilities: Capability[] | null };
 
 export interface ModeState {
-  backend: 'unknown' | 'up' | 'down';
+  backend: BackendState;
   lan: LanState;
 }
-
-export const useModeStore = create<ModeState>(() => ({
-  backend: 'unknown',
-  lan: { status: 'probing' },
-}));
 
 export type Mode = 'connecting' | 'local' | 'remote' | 'offline';
 
@@ -32,15 +27,9 @@ export function modeOf({ backend, lan }: ModeState): Mode {
 }
 
 /** Whether reads go to the modem directly. Being at home alone does not mean that they do. */
-export const readsLocally = ({ lan }: ModeState): boolean =>
+export const readsLocally = ({ lan }: Pick<ModeState, 'lan'>): boolean =>
   lan.status === 'local' && lan.capabilities !== null;
 
 /** The line's modem answers on this network, whether or not it can be read. */
-export const isAtHome = ({ lan }: ModeState): boolean =>
+export const isAtHome = ({ lan }: Pick<ModeState, 'lan'>): boolean =>
   lan.status === 'local' || lan.status === 'no-login';
-
-/** Calls back each time the backend starts to answer. */
-export const onBackendUp = (callback: () => void): (() => void) =>
-  useModeStore.subscribe((now, before) => {
-    if (now.backend === 'up' && before.backend !== 'up') callback();
-  });

@@ -1,6 +1,6 @@
-import type { Guide } from '@modem/core';
+import type { Guide } from './schemas';
 
-/** True of any operator's line, so every installation starts with them. */
+/** True of any operator's line, so every installation starts with them, and the app has them offline. */
 export const BUILT_IN_GUIDES: Guide[] = [
   {
     id: 'modem-placement',

@@ -1,0 +1,3 @@
+import { testSequences } from './support/play';
+
+testSequences(2, 250);

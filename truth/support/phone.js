@@ -1,0 +1,140 @@
+// A phone that runs the app's real line object, drivers and backend client, in a simulated world.
+import { randomBytes, randomUUID } from 'node:crypto';
+import { ModemError, SECOND } from '@modem/core';
+import { createStore } from 'zustand';
+import { createBackendClient } from '../../apps/mobile/src/services/backend/client';
+import { NetworkError } from '../../apps/mobile/src/services/backend/failures';
+import { createOutbox } from '../../apps/mobile/src/services/backend/outbox';
+import { openLine } from '../../apps/mobile/src/services/line/open-line';
+
+const LAN_LATENCY_MS = 50;
+const LAN_TIMEOUT_MS = 8 * SECOND;
+const BACKEND_LATENCY_MS = 100;
+const SLOW_MS = 3.5 * SECOND;
+
+const copy = (value) => (value === undefined ? value : JSON.parse(JSON.stringify(value)));
+
+/**
+ * `clings`: the phone stays on the Wi-Fi of a dead modem, as behind an access point, and its calls
+ * time out. `assisted`: it reaches the backend over mobile data when the Wi-Fi cannot.
+ * `aheadMs`: its clock is wrong by so much.
+ */
+export function createPhone(world, line, { clings = false, assisted = false, aheadMs = 0 } = {}) {
+  const { clock, server, customer } = world;
+  const { home } = line;
+  const sealed = new Map();
+  const cached = new Map();
+  const listeners = new Set();
+  const foreground = createStore(() => true);
+  let life;
+
+  const phone = {
+    /** `home`, `mobile` or `none`. */
+    place: 'home',
+    /** `normal`, `slow`, `unreachable` or `failing`. */
+    backend: 'normal',
+    /** The open line. */
+    line: null,
+    /** Everything that it has sent, as `{ atMs, what }`. */
+    requests: [],
+    /** Faults that the app reported, and the ends of operations that it announced. */
+    errors: [],
+    announced: [],
+    aheadMs,
+    sealed,
+    network: () =>
+      phone.place === 'home' && !clings && !home.lanReachable() ? 'mobile' : phone.place,
+    open,
+    close: () => life?.abort(),
+    setForeground: (active) => foreground.setState(active),
+    /** The system tells of the network. Android does so for every change of signal too. */
+    signal: () => listeners.forEach((listener) => listener()),
+  };
+
+  const log = (what) => phone.requests.push({ atMs: clock.now(), what });
+  const isOnWifi = () => phone.network() === 'home';
+  function reachesInternet(byName) {
+    if (!isOnWifi()) return phone.network() === 'mobile';
+    const { online, dnsWorks } = home.line();
+    return home.lanReachable() && online && (dnsWorks || !byName);
+  }
+
+  async function lanHttp(request) {
+    log(`${request.url} ${request.headers?.SOAPAction ?? ''}`);
+    await clock.sleep(LAN_LATENCY_MS);
+    if (!isOnWifi()) throw new ModemError('unreachable', 'not on the Wi-Fi');
+    if (home.lanReachable()) return line.lan.http(request);
+    await clock.sleep(request.timeoutMs ?? LAN_TIMEOUT_MS);
+    throw new ModemError('no-answer', 'timed out');
+  }
+
+  async function fetch(url) {
+    log(url);
+    await clock.sleep(BACKEND_LATENCY_MS);
+    if (!reachesInternet(url.includes('localhost'))) throw new TypeError('fetch failed');
+    return { status: 200 };
+  }
+
+  async function send({ method, path, query, body, timeoutMs }) {
+    log(path);
+    const delayMs = phone.backend === 'slow' ? SLOW_MS : BACKEND_LATENCY_MS;
+    await clock.sleep(Math.min(delayMs, timeoutMs));
+    const reaches = reachesInternet(true) || (assisted && isOnWifi());
+    if (!reaches || phone.backend === 'unreachable') throw new NetworkError('failed');
+    if (phone.backend === 'failing') {
+      return { status: 500, data: { code: 'internal', message: 'failing' } };
+    }
+    const headers = { authorization: `Bearer ${customer.token()}` };
+    const asked = server.app.inject({ method, url: path, query: copy(query), body, headers });
+    const reply = await clock.during(Promise.resolve(asked));
+    if (delayMs > timeoutMs) throw new NetworkError('timed out');
+    return { status: reply.statusCode, data: reply.body && reply.json() };
+  }
+
+  /** Starts the app, ending it first if it runs. What it stored stays. */
+  function open() {
+    phone.close();
+    const { signal } = (life = new AbortController());
+    const reportError = (error, context) => phone.errors.push({ context, error });
+    const storage = {
+      get: async (name) => copy(sealed.get(name)) ?? null,
+      set: async (name, value) => void (signal.aborted || sealed.set(name, copy(value))),
+    };
+    const tokens = { token: 'always valid', refreshToken: '' };
+    const backend = createBackendClient(send, { tokens: () => tokens });
+    const { api } = backend;
+    const deps = {
+      line: line.record,
+      clock: { now: () => clock.now() + aheadMs, sleep: clock.sleep },
+      network: {
+        lanHttp,
+        fetch,
+        hasLan: async () => isOnWifi(),
+        bssid: async () => null,
+        identify: async () => (phone.network() === 'none' ? null : phone.network()),
+        onEvent(listener) {
+          listeners.add(listener);
+          return () => listeners.delete(listener);
+        },
+      },
+      foreground,
+      backend,
+      outbox: createOutbox({ api, storage, uuid: randomUUID, onDelivered() {}, reportError }),
+      socket: { state: createStore(() => ({ connected: false })), watch: () => () => {} },
+      storage,
+      cache: (key) => ({
+        get: () => copy(cached.get(JSON.stringify(key))),
+        set: (value) => cached.set(JSON.stringify(key), value),
+        onStale: () => () => {},
+      }),
+      random: { bytes: randomBytes, uuid: randomUUID },
+      reloadScreens: async () => {},
+      keepAwake: async () => {},
+      announce: async (operation) => void phone.announced.push(operation),
+      reportError,
+    };
+    return (phone.line = openLine(deps, signal));
+  }
+
+  return phone;
+}

@@ -1,0 +1,76 @@
+// The real server on a fake clock, with as many simulated homes as are asked for.
+import { accountRoutes, demoRoutes, SECOND } from '@modem/core';
+import { adslHome, connectLan, createHome, fttcHome, ftthHome, fwaHome } from '@modem/simulator';
+import { eq } from 'drizzle-orm';
+import { provisionModem } from '../../apps/server/src/demo/frame/homes';
+import { collectDueLines } from '../../apps/server/src/features/readings/collector';
+import { toModemColumns } from '../../apps/server/src/features/lines/replace-modem';
+import { lines } from '../../apps/server/src/platform/customers/schema';
+import { withSoundWifi } from '../../apps/server/test/history/support';
+import { openTestDatabase } from '../../apps/server/test/support/database';
+import { START_MS, startTestServer } from '../../apps/server/test/support/server';
+import { createWorldClock } from './clock';
+
+/** By LAN driver: TR-064 with a repeater, TR-064, HiLink, and none. */
+export const HOMES = { fibre: ftthHome, VDSL: fttcHome, FWA: fwaHome, ADSL: adslHome };
+
+/** An area whose lines have test targets. */
+const DEMO_AREA = 'Milano';
+
+export async function startWorld() {
+  const database = await openTestDatabase();
+  const clock = createWorldClock(START_MS, database.pool);
+  const server = await clock.run(startTestServer({ database, clock }));
+  const customer = await clock.run(server.signIn('home'));
+  const { db, services, acs } = server;
+  // The demo's own lines would only slow each sweep.
+  await db.update(lines).set({ acsId: null });
+  let added = 0;
+
+  async function addLine({ kind, managed = true, targets = true }) {
+    const id = `truth-${++added}`;
+    const spec = withSoundWifi(HOMES[kind](100 + added));
+    const home = createHome(spec, clock);
+    const demoLine = { id, accountId: 'home', home, lan: connectLan(home) };
+    const modem = provisionModem(acs, demoLine);
+    await db.insert(lines).values({
+      ...toModemColumns(services, { ...modem, acsId: managed ? modem.acsId : null }),
+      id,
+      accountId: 'home',
+      number: id,
+      addressLabel: id,
+      area: targets ? DEMO_AREA : id,
+      technology: spec.technology,
+      hasTv: false,
+      hasVoip: spec.voice !== null,
+      planDownKbps: spec.downKbps,
+      planUpKbps: spec.upKbps,
+      timeZone: 'Europe/Rome',
+      modemSince: new Date(clock.now() - SECOND),
+    });
+    server.lines.push(demoLine);
+    await collectDueLines(services);
+    const records = await customer.call(accountRoutes.lines);
+    return {
+      ...demoLine,
+      record: records.find((line) => line.id === id),
+      /** Sets one of the demo's switches. */
+      flip: (switchId, value) =>
+        clock.run(server.call(demoRoutes.flip, { params: { id, switchId }, body: { value } })),
+      async remove() {
+        server.lines.splice(server.lines.indexOf(demoLine), 1);
+        acs.remove(modem.acsId);
+        await clock.run(db.delete(lines).where(eq(lines.id, id)).execute());
+      },
+    };
+  }
+
+  return {
+    server,
+    clock,
+    customer,
+    /** `kind` is a key of `HOMES`. Without `targets`, the operator lists none for the line. */
+    addLine: (options) => clock.run(addLine(options)),
+    close: () => clock.run(server.close()),
+  };
+}
