@@ -57,8 +57,8 @@ export const STEPS = {
   signal: { weight: 1, take: ({ phone }) => phone.signal() },
   replace: {
     weight: 1,
-    argument: fc.constantFrom('replace', 'replace-fritz'),
-    take: ({ line }, value) => (line.record.managed ? line.flip('modem', value) : undefined),
+    argument: fc.constantFrom('tplink-xx230v', 'fritz-7530'),
+    take: ({ world, line }, make) => world.clock.run(line.replace(make)),
   },
   guest: {
     weight: 1,

@@ -1,10 +1,10 @@
 // The real server on a fake clock, with as many simulated homes as are asked for.
-import { accountRoutes, demoRoutes, SECOND } from '@modem/core';
-import { adslHome, connectLan, createHome, fttcHome, ftthHome, fwaHome } from '@modem/simulator';
+import { accountRoutes, SECOND } from '@modem/core';
+import { adslHome, connectLan, createHome, fttcHome, ftthHome, fwaHome, modemOf } from '@modem/simulator';
 import { eq } from 'drizzle-orm';
 import { provisionModem } from '../../apps/server/src/demo/frame/homes';
 import { collectDueLines } from '../../apps/server/src/features/readings/collector';
-import { toModemColumns } from '../../apps/server/src/features/lines/replace-modem';
+import { replaceModem, toModemColumns } from '../../apps/server/src/features/lines/replace-modem';
 import { lines } from '../../apps/server/src/platform/customers/schema';
 import { withSoundWifi } from '../../apps/server/test/history/support';
 import { openTestDatabase } from '../../apps/server/test/support/database';
@@ -32,9 +32,10 @@ export async function startWorld() {
     const spec = withSoundWifi(HOMES[kind](100 + added));
     const home = createHome(spec, clock);
     const demoLine = { id, accountId: 'home', home, lan: connectLan(home) };
-    const modem = provisionModem(acs, demoLine);
+    let modem = provisionModem(acs, demoLine);
+    const recorded = () => ({ ...modem, acsId: managed ? modem.acsId : null });
     await db.insert(lines).values({
-      ...toModemColumns(services, { ...modem, acsId: managed ? modem.acsId : null }),
+      ...toModemColumns(services, recorded()),
       id,
       accountId: 'home',
       number: id,
@@ -54,9 +55,13 @@ export async function startWorld() {
     return {
       ...demoLine,
       record: records.find((line) => line.id === id),
-      /** Sets one of the demo's switches. */
-      flip: (switchId, value) =>
-        clock.run(server.call(demoRoutes.flip, { params: { id, switchId }, body: { value } })),
+      /** The operator sends a modem of another make. */
+      async replace(make) {
+        acs.remove(modem.acsId);
+        home.replaceModem(modemOf(make, 100 + ++added));
+        modem = provisionModem(acs, demoLine);
+        await replaceModem(services, id, recorded());
+      },
       async remove() {
         server.lines.splice(server.lines.indexOf(demoLine), 1);
         acs.remove(modem.acsId);

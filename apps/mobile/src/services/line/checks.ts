@@ -1,5 +1,5 @@
 // For whatever says "checked" or stores a result: only readings taken after it began count.
-import { ALL_PARTS, isLineOffline, SECOND } from '@modem/core';
+import { ALL_PARTS, isLineOffline } from '@modem/core';
 import type { PartName, Reading, Snapshot } from '@modem/core';
 import { liveValue } from './claims';
 import type { DnsCheck } from './dns-check';
@@ -10,7 +10,6 @@ import type { Picture } from './picture';
 import type { RemotePolling } from './remote-polling';
 import type { Scope } from './scope';
 
-const DNS_CHECK_MS = 8 * SECOND;
 const EXAMINED = ALL_PARTS.filter((part) => part !== 'usb');
 
 type CheckName = 'modem' | 'network' | 'dns';
@@ -97,7 +96,7 @@ export function createChecks(
         backend.state.getState() !== 'down' &&
         run(
           'dns',
-          dns.run(DNS_CHECK_MS).then(() => found()?.verdict.unchecked.includes('dns') !== true),
+          dns.run().then(() => found()?.verdict.unchecked.includes('dns') !== true),
         ),
     ];
     report();

@@ -12,8 +12,8 @@ const EVERY_MS = 50 * SECOND;
 export interface DnsCheck {
   /** True until a first check has ended, however it did. */
   awaited: Readable<boolean>;
-  /** Checks now, and takes the answer into the backend's facts. */
-  run(timeoutMs?: number): Promise<void>;
+  /** Has a new look-up made, and takes the answer into the backend's facts. */
+  run(): Promise<void>;
 }
 
 export function checkDns(
@@ -26,11 +26,11 @@ export function checkDns(
   const awaited = createStore<boolean>(() => line.managed);
   let askedMs = -Infinity;
 
-  async function run(timeoutMs?: number): Promise<void> {
+  async function ask(wake: 'watch' | 'now'): Promise<void> {
     askedMs = clock.now();
     try {
-      const { works } = await backend.api(lineRoutes.checkDns, { params }, { timeoutMs });
-      if (works !== null) await readings.fetchRemote('never');
+      const { dns } = await backend.api(lineRoutes.checkDns, { params, query: { wake } });
+      if (dns) readings.noteDns(dns);
     } finally {
       awaited.setState(false);
     }
@@ -44,12 +44,12 @@ export function checkDns(
   const nudge = scope.repeat('check DNS', async () => {
     await firstLook;
     if (!line.managed || !watches.verdict() || !isPossible()) return Infinity;
-    if (clock.now() >= askedMs + EVERY_MS) await scope.quietly(run(), 'check DNS');
+    if (clock.now() >= askedMs + EVERY_MS) await scope.quietly(ask('watch'), 'check DNS');
     return askedMs + EVERY_MS - clock.now();
   });
   scope.onClose(
     watches.store.subscribe(nudge),
     onChange(readings.store, ({ answer }) => answer, nudge),
   );
-  return { awaited, run };
+  return { awaited, run: () => ask('now') };
 }

@@ -26,7 +26,7 @@ import {
   type Verdict,
 } from '@modem/core';
 import type { BackendState } from '../backend/client';
-import { isHeard, LIVE_FOR_MS, liveUntilMs, remoteObservedMs, type Claim } from './claims';
+import { isHeard, LIVE_FOR_MS, liveUntilMs, remoteObservedMs, WAKE_GAP_MS, type Claim } from './claims';
 import type { Internet } from './internet-check';
 import type { LinkState } from './lan-link';
 import { isAtHome, readsLocally } from './mode';
@@ -116,7 +116,7 @@ function presentFacts(evidence: Evidence, hasLine: boolean, { nowMs, sinceMs }: 
       ...remote.facts,
       contact: contact === 'silent' && !silent ? 'answering' : contact,
       restartAskedAt: silent || hasLine ? restartAskedAt : null,
-      dns: ifWithin(dns, DNS_HOLDS_MS),
+      dns: ifWithin(dns, Math.min(DNS_HOLDS_MS, nowMs - sinceMs + WAKE_GAP_MS)),
       load: ifWithin(load, LIVE_FOR_MS.remote),
     };
   }

@@ -7,6 +7,7 @@ import {
   readingSchema,
   serialsDiffer,
   updateReading,
+  type LineFacts,
   type LineSnapshot,
   type PartName,
   type Reading,
@@ -16,7 +17,7 @@ import type { Readable } from '../observable';
 import { onlyParts } from './parts';
 import type { Scope } from './scope';
 
-export type Wake = 'watch' | 'now' | 'never';
+export type Wake = 'watch' | 'now';
 type Times = Partial<Record<PartName, number>>;
 
 export interface ReadingsState {
@@ -48,6 +49,7 @@ export interface Readings {
   noteBrief(reading: Reading): void;
   noteTriedLocally(parts: readonly PartName[], atMs: number): void;
   noteTriedRemotely(atMs: number): void;
+  noteDns(dns: LineFacts['dns']): void;
   /** Asks the backend. A failure is kept in the state too. */
   fetchRemote(wake: Wake): Promise<void>;
   doubt(parts?: readonly PartName[]): void;
@@ -57,6 +59,12 @@ const stamped = (times: Times, parts: readonly PartName[], atMs: number): Times 
   ...times,
   ...Object.fromEntries(parts.map((part) => [part, atMs])),
 });
+
+/** A look-up and a reading that were asked for together can arrive in either order. */
+const withNewerDns = (remote: LineSnapshot, dns?: LineFacts['dns']): LineSnapshot =>
+  dns && dns.at > (remote.facts.dns?.at ?? '')
+    ? { ...remote, facts: { ...remote.facts, dns } }
+    : remote;
 
 export const remoteKey = (lineId: string): string[] => [lineRoutes.snapshot.path, lineId];
 
@@ -106,7 +114,7 @@ export function createReadings(scope: Scope): Readings {
       const atMs = clock.now();
       const skewMs = remote.servedAt ? atMs - Date.parse(remote.servedAt) : 0;
       const wokenMs = wake === 'now' ? askedMs : (answer?.wokenMs ?? null);
-      store.setState({ remote, answer: { askedMs, atMs, skewMs, wokenMs }, error: null });
+      store.setState({ remote: withNewerDns(remote, known?.facts.dns), answer: { askedMs, atMs, skewMs, wokenMs }, error: null });
       keptRemote.set(remote);
     } catch (error) {
       if (!isOvertaken()) store.setState({ error: error as Error });
@@ -130,6 +138,7 @@ export function createReadings(scope: Scope): Readings {
       store.setState(({ triedMs }) => ({
         triedMs: { ...triedMs, remote: Math.max(triedMs.remote, atMs) },
       })),
+    noteDns: (dns) => store.setState(({ remote }) => ({ remote: remote && withNewerDns(remote, dns) })),
     fetchRemote,
     doubt: (parts = ALL_PARTS) =>
       store.setState(({ doubtedMs }) => ({ doubtedMs: stamped(doubtedMs, parts, clock.now()) })),
