@@ -1,6 +1,14 @@
 // The real server on a fake clock, with as many simulated homes as are asked for.
 import { accountRoutes, SECOND } from '@modem/core';
-import { adslHome, connectLan, createHome, fttcHome, ftthHome, fwaHome, modemOf } from '@modem/simulator';
+import {
+  adslHome,
+  connectLan,
+  createHome,
+  fttcHome,
+  ftthHome,
+  fwaHome,
+  modemOf,
+} from '@modem/simulator';
 import { eq } from 'drizzle-orm';
 import { provisionModem } from '../../apps/server/src/demo/frame/homes';
 import { collectDueLines } from '../../apps/server/src/features/readings/collector';

@@ -24,6 +24,7 @@ export function derive<State>(
 ): Readable<State> & { update(): void } {
   const store = createStore(compute);
   const update = (): void => store.setState(replaceEqualDeep(store.getState(), compute()), true);
-  for (const source of sources) signal.addEventListener('abort', source.subscribe(update));
+  const stops = sources.map((source) => source.subscribe(update));
+  signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
   return { ...store, update };
 }

@@ -26,7 +26,14 @@ import {
   type Verdict,
 } from '@modem/core';
 import type { BackendState } from '../backend/client';
-import { isHeard, LIVE_FOR_MS, liveUntilMs, remoteObservedMs, WAKE_GAP_MS, type Claim } from './claims';
+import {
+  isHeard,
+  LIVE_FOR_MS,
+  liveUntilMs,
+  remoteObservedMs,
+  WAKE_GAP_MS,
+  type Claim,
+} from './claims';
 import type { Internet } from './internet-check';
 import type { LinkState } from './lan-link';
 import { isAtHome, readsLocally } from './mode';

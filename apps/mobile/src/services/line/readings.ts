@@ -114,7 +114,11 @@ export function createReadings(scope: Scope): Readings {
       const atMs = clock.now();
       const skewMs = remote.servedAt ? atMs - Date.parse(remote.servedAt) : 0;
       const wokenMs = wake === 'now' ? askedMs : (answer?.wokenMs ?? null);
-      store.setState({ remote: withNewerDns(remote, known?.facts.dns), answer: { askedMs, atMs, skewMs, wokenMs }, error: null });
+      store.setState({
+        remote: withNewerDns(remote, known?.facts.dns),
+        answer: { askedMs, atMs, skewMs, wokenMs },
+        error: null,
+      });
       keptRemote.set(remote);
     } catch (error) {
       if (!isOvertaken()) store.setState({ error: error as Error });
@@ -138,7 +142,8 @@ export function createReadings(scope: Scope): Readings {
       store.setState(({ triedMs }) => ({
         triedMs: { ...triedMs, remote: Math.max(triedMs.remote, atMs) },
       })),
-    noteDns: (dns) => store.setState(({ remote }) => ({ remote: remote && withNewerDns(remote, dns) })),
+    noteDns: (dns) =>
+      store.setState(({ remote }) => ({ remote: remote && withNewerDns(remote, dns) })),
     fetchRemote,
     doubt: (parts = ALL_PARTS) =>
       store.setState(({ doubtedMs }) => ({ doubtedMs: stamped(doubtedMs, parts, clock.now()) })),

@@ -21,8 +21,10 @@ export interface Scope extends LineDeps {
 }
 
 export function createScope(deps: LineDeps, signal: AbortSignal): Scope {
+  const atClose: Stop[] = [];
+  signal.addEventListener('abort', () => atClose.forEach((stop) => stop()));
   const onClose = (...stops: Stop[]): void =>
-    stops.forEach((stop) => (signal.aborted ? stop() : signal.addEventListener('abort', stop)));
+    stops.forEach((stop) => (signal.aborted ? stop() : atClose.push(stop)));
 
   const quietly: Scope['quietly'] = (work, context) =>
     work.catch((error: unknown) => {
