@@ -87,6 +87,7 @@ test('a failed update says so, and Retry installs it', async ({ page, signIn }) 
 
   await line.flip('update', 'succeeds');
   await actions(page).getByRole('button', { name: 'Retry' }).click();
+  await confirmWith(page, 'Install');
   await expect(actions(page).getByRole('img', { name: 'Done' })).toHaveCount(2);
   await line.flip('clock', 130);
   await expect(actions(page)).toContainText('Firmware updated');

@@ -1,6 +1,15 @@
 import { exactButton } from './support/button.js';
 import { expect, shown, test } from './support/fixtures.js';
-import { card, confirmChange, field, networksOf, sheet, SLOW, typeChange } from './support/wifi.js';
+import {
+  card,
+  confirmChange,
+  field,
+  networksOf,
+  scanScreen,
+  sheet,
+  SLOW,
+  typeChange,
+} from './support/wifi.js';
 
 const PASSWORD = `<p&"q'> 007;x`;
 const edit = (page, band) => card(page, band).getByRole('button', { name: 'Edit' }).click();
@@ -123,6 +132,28 @@ test('a switch that the modem ignores stays as it was read back, and Retry works
   await line.flip('changes', 'applied');
   await confirmChange(page, 'Retry', 'Wi-Fi saved');
   await expect(card(page, '6').getByRole('switch')).not.toBeChecked();
+});
+
+test('a password that nothing proves is not called saved, and the customer settles it', async ({
+  page,
+  signIn,
+}) => {
+  const switches = { phone: 'away', passphrase: 'ignored' };
+  const line = await signIn('home', { switches, path: '/modem/wifi-edit?band=5' });
+  await expect(field(page, 'Password')).not.toHaveValue('');
+  const old = await field(page, 'Password').inputValue();
+  await typeChange(page, { password: 'harbour-lights-2044' });
+  await exactButton(sheet(page), 'Save changes').click();
+  await expect.poll(() => lastOperation(line)).toMatchObject({ stage: 'waiting' });
+  await line.flip('clock', 120);
+  await expect(sheet(page).getByText('Does the new password work?')).toBeVisible(SLOW);
+
+  await page.goto('/modem/qr?band=5');
+  await expect(shown(page, 'This password is not confirmed')).toBeVisible();
+  expect(await scanScreen(page)).toContain('harbour-lights-2044');
+  await exactButton(page, 'Only the old one works').click();
+  await expect.poll(() => scanScreen(page)).toContain(old);
+  await expect.poll(() => lastOperation(line), SLOW).toMatchObject({ state: 'failed' });
 });
 
 test('leaving the form with a typed name asks first', async ({ page, signIn }) => {

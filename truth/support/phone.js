@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 import { createBackendClient } from '../../apps/mobile/src/services/backend/client';
 import { NetworkError } from '../../apps/mobile/src/services/backend/failures';
 import { createOutbox } from '../../apps/mobile/src/services/backend/outbox';
-import { openLine } from '../../apps/mobile/src/services/line/open-line';
+import { keepLines } from '../../apps/mobile/src/services/line/keep-lines';
 
 const LAN_LATENCY_MS = 50;
 const LAN_TIMEOUT_MS = 8 * SECOND;
@@ -27,11 +27,12 @@ export function createPhone(world, line, { clings = false, assisted = false, ahe
   const listeners = new Set();
   const foreground = createStore(() => true);
   let life;
+  let lines;
 
   const phone = {
     /** `home`, `mobile` or `none`. */
     place: 'home',
-    /** `normal`, `slow`, `unreachable` or `failing`. */
+    /** `normal`, `slow`, `unreachable`, `failing`, or `mute`, which acts and loses its reply. */
     backend: 'normal',
     /** The open line. */
     line: null,
@@ -45,7 +46,20 @@ export function createPhone(world, line, { clings = false, assisted = false, ahe
     network: () =>
       phone.place === 'home' && !clings && !home.lanReachable() ? 'mobile' : phone.place,
     open,
-    close: () => life?.abort(),
+    close() {
+      life?.abort();
+      lines?.closeAll();
+    },
+    /** Leaves the line for another, or comes back to it. */
+    choose(chosen) {
+      lines.choose(chosen ? line.record : null);
+      phone.line = lines.store.getState()?.line ?? phone.line;
+    },
+    signOut() {
+      phone.close();
+      sealed.clear();
+      cached.clear();
+    },
     setForeground: (active) => foreground.setState(active),
     /** The system tells of the network. Android does so for every change of signal too. */
     signal: () => listeners.forEach((listener) => listener()),
@@ -87,7 +101,7 @@ export function createPhone(world, line, { clings = false, assisted = false, ahe
     const headers = { authorization: `Bearer ${customer.token()}` };
     const asked = server.app.inject({ method, url: path, query: copy(query), body, headers });
     const reply = await clock.during(Promise.resolve(asked));
-    if (delayMs > timeoutMs) throw new NetworkError('timed out');
+    if (delayMs > timeoutMs || phone.backend === 'mute') throw new NetworkError('timed out');
     return { status: reply.statusCode, data: reply.body && reply.json() };
   }
 
@@ -117,7 +131,6 @@ export function createPhone(world, line, { clings = false, assisted = false, ahe
           return () => listeners.delete(listener);
         },
       },
-      foreground,
       backend,
       outbox: createOutbox({ api, storage, uuid: randomUUID, onDelivered() {}, reportError }),
       socket: { state: createStore(() => ({ connected: false })), watch: () => () => {} },
@@ -133,7 +146,9 @@ export function createPhone(world, line, { clings = false, assisted = false, ahe
       announce: async (operation) => void phone.announced.push(operation),
       reportError,
     };
-    return (phone.line = openLine(deps, signal));
+    lines = keepLines((_, shown) => ({ ...deps, foreground: shown }), foreground);
+    phone.choose(true);
+    return phone.line;
   }
 
   return phone;

@@ -70,7 +70,7 @@ export interface RunnerDeps {
   /** The owner's copies of the passphrases, which a read on the LAN or the customer can add to. */
   passphrases?(): Promise<WifiPassphrase[]>;
   /** Whether the phone is on no network at all. */
-  offline?(): boolean;
+  offline?(): Promise<boolean>;
   /** Whether the driver's last read failed in the ACS, before the modem was asked. */
   acsDown?(): boolean;
 }

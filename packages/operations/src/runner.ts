@@ -51,6 +51,8 @@ async function begin(step: Step, procedure: Procedure): Promise<void> {
 async function follow(step: Step, procedure: Procedure): Promise<void> {
   try {
     await procedure.follow(step);
+    const { problem, result } = step.operation;
+    if (problem === 'silent') result.phoneOffline = await step.deps.offline?.();
   } catch (error) {
     if (step.overdueMs < 0) throw error;
     step.end('unknown', 'unverifiable');

@@ -97,7 +97,6 @@ export class Step {
     this.job.misses += 1;
     if (this.job.misses < 2) return this.wait(stage, SECOND);
     if (this.deps.acsDown?.()) return this.end('unknown', 'acs-down');
-    this.operation.result.phoneOffline = this.deps.offline?.();
     this.end(this.overdueMs > UNWATCHED_MS ? 'unknown' : verdict, 'silent');
   }
 

@@ -66,16 +66,19 @@ export function passphrasesDespite(
     return ('changes' in request ? request.changes : []).flatMap(({ band, ssid, newPassword }) => {
       const proof = result.bands.find((each) => each.band === band)?.password;
       const old = copies.findLast((copy) => copy.band === band);
-      if (!newPassword || !old || (isConclusive(operation) && !proof)) return [];
+      if (!newPassword || (isConclusive(operation) && !proof)) return [];
       // The copies that an operation leaves are dated by the read just before it was sent.
-      if (Date.parse(old.at) > sentMs - (sentAt ? SECOND : 0)) return [];
+      if (old && Date.parse(old.at) > sentMs - (sentAt ? SECOND : 0)) return [];
       const changes = asked && 'changes' in asked ? asked.changes : [];
-      const password = changes.find((change) => change.band === band)?.password;
-      const sure = password && proof && proof !== 'unconfirmed';
+      const sent = changes.find((change) => change.band === band)?.password;
+      const password = sent ?? old?.password;
+      if (!password) return [];
+      const sure = sent && proof && proof !== 'unconfirmed';
       return {
-        ...old,
-        ssid: ssid ?? old.ssid,
-        password: password ?? old.password,
+        band,
+        ssid: ssid ?? old?.ssid ?? '',
+        serial: result.serial ?? old?.serial ?? null,
+        password,
         at: toInstant(sentMs + 1),
         source: sure ? ('written' as const) : ('unconfirmed' as const),
       };

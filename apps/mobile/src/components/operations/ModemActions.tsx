@@ -29,7 +29,8 @@ export function ModemActions(): ReactElement {
       {operation && (
         <OperationProgress
           operation={operation}
-          onRetry={() => void actions.retry()}
+          onRetry={actions.retry}
+          canRetry={actions.canRetry}
           onDismiss={actions.dismiss}
         />
       )}
@@ -56,12 +57,12 @@ export function ModemActions(): ReactElement {
               onPress={() => void actions.update()}
             />
           </ButtonRow>
-          {!!reason && (
-            <Text variant="caption" muted>
-              {reason}
-            </Text>
-          )}
         </>
+      )}
+      {!!reason && !running && (
+        <Text variant="caption" muted>
+          {reason}
+        </Text>
       )}
       <Row
         icon="history"

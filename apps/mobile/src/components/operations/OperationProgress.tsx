@@ -14,11 +14,17 @@ import { OperationSteps } from './OperationSteps';
 interface Props {
   operation: Operation;
   onRetry?: () => void;
+  canRetry?: boolean;
   onDismiss?: () => void;
 }
 
 /** An operation's stages while it runs, then its outcome. It has no frame: put it in a card. */
-export function OperationProgress({ operation, onRetry, onDismiss }: Props): ReactElement {
+export function OperationProgress({
+  operation,
+  onRetry,
+  canRetry = true,
+  onDismiss,
+}: Props): ReactElement {
   const { t } = useTranslation(['common', 'operations']);
   const outcome = useOperationWords().outcome(operation);
   const { backendUp } = useConnection();
@@ -50,7 +56,7 @@ export function OperationProgress({ operation, onRetry, onDismiss }: Props): Rea
       {retry && (
         <ButtonRow>
           {close && <Button {...close} variant="secondary" />}
-          <Button label={t('retry')} icon="refresh" onPress={retry} />
+          <Button label={t('retry')} icon="refresh" disabled={!canRetry} onPress={retry} />
         </ButtonRow>
       )}
     </View>

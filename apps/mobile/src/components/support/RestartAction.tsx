@@ -7,10 +7,16 @@ import { OperationProgress } from '../operations/OperationProgress';
 
 export function RestartAction(): ReactElement {
   const { t } = useTranslation('support');
-  const { operation, starting, error, canRestart, restart, retry, dismiss } = useModemActions();
+  const { operation, starting, error, canRestart, restart, retry, canRetry, dismiss } =
+    useModemActions();
   if (operation) {
     return (
-      <OperationProgress operation={operation} onRetry={() => void retry()} onDismiss={dismiss} />
+      <OperationProgress
+        operation={operation}
+        onRetry={retry}
+        canRetry={canRetry}
+        onDismiss={dismiss}
+      />
     );
   }
   const obstacle = error ?? canRestart.reason;

@@ -2,6 +2,7 @@ import { type Network } from '@modem/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { SkeletonCard } from '@/components/Skeleton';
 import { useOperations } from '@/hooks/operations/useOperations';
@@ -9,6 +10,7 @@ import type { Wifi } from '@/hooks/wifi/useWifi';
 import { useWifiWords } from '@/hooks/wifi/useWifiWords';
 import { AskPasswordSheet } from './AskPasswordSheet';
 import { PasswordFact } from './PasswordFact';
+import { PasswordVerdict } from './PasswordVerdict';
 import { WifiCode } from './WifiCode';
 
 /** A network's code, or why there is none: a code that would fail to join is never drawn. */
@@ -48,6 +50,17 @@ export function SharedNetwork({ wifi, network }: { wifi: Wifi; network: Network 
       <WifiCode network={{ ssid, password: password ?? '', security, hidden }}>
         <PasswordFact wifi={wifi} network={network} />
       </WifiCode>
+    );
+  }
+  const { likely } = wifi.passphrases.of(network);
+  if (likely) {
+    return (
+      <>
+        <Banner tone="warn" title={t('qr.doubtful.title')} message={t('qr.doubtful.message')} />
+        <WifiCode network={{ ssid, password: likely.password, security, hidden }}>
+          <PasswordVerdict wifi={wifi} network={network} />
+        </WifiCode>
+      </>
     );
   }
   if (wifi.passphrases.loading) return <SkeletonCard rows={6} />;

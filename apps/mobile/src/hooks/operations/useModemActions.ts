@@ -22,7 +22,9 @@ export interface ModemActionsState extends Pick<
   canUpdate: OperationAbility;
   restart(): Promise<void>;
   update(): Promise<void>;
-  retry(): Promise<void>;
+  /** Asks and checks as the first time did. */
+  retry(): void;
+  canRetry: boolean;
 }
 
 const askToNotify = (): void => inBackground(allowNotifications(), 'allow notifications');
@@ -74,19 +76,20 @@ export function useModemActions(): ModemActionsState {
     if (agreed && (await start({ kind: 'firmware', version }))) askToNotify();
   }
 
-  async function retry(): Promise<void> {
-    if (control.operation?.request.kind !== 'firmware' || (await hasBattery())) control.retry?.();
-  }
+  const canRestart = useOperationAbility({ kind: 'restart' });
+  const canUpdate = useOperationAbility({ kind: 'firmware', version: offer?.version ?? '' });
+  const wasUpdate = control.operation?.request.kind === 'firmware';
 
   const percent = FIRMWARE_MIN_BATTERY * 100;
   return {
     ...control,
     error: batteryLow ? t('actions.battery', { percent }) : control.error,
     offer,
-    canRestart: useOperationAbility({ kind: 'restart' }),
-    canUpdate: useOperationAbility({ kind: 'firmware', version: offer?.version ?? '' }),
+    canRestart,
+    canUpdate,
     restart,
     update,
-    retry,
+    retry: () => void (wasUpdate ? update() : restart()),
+    canRetry: wasUpdate ? !!offer && canUpdate.allowed : canRestart.allowed,
   };
 }

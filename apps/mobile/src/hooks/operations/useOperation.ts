@@ -17,7 +17,7 @@ export interface OperationControl {
   error: string | null;
   /** Gives null if it was refused. */
   start(request: OperationRequest): Promise<Operation | null>;
-  /** Asks again for the same. Absent where that needs a password which this screen never had. */
+  /** Asks again for the same. Absent where that needs a password which this phone never had. */
   retry: (() => void) | undefined;
   dismiss(): void;
 }
@@ -32,15 +32,15 @@ function repeatOf({ request }: Operation): OperationRequest | undefined {
 export function useOperation(match?: (operation: Operation) => boolean): OperationControl {
   const words = useOperationWords();
   const line = useOpenLine().operations;
-  const { operations, dismissed } = useStore(line.store);
+  const { operations, requests, dismissed } = useStore(line.store);
   const [openedAt] = useState(Date.now);
-  const [own, setOwn] = useState<{ id: string; request: OperationRequest }>();
+  const [ownId, setOwnId] = useState<string>();
   const [watchedId, setWatchedId] = useState<string>();
   const [starting, setStarting] = useState(false);
   const [error, setError] = useState<string | null>(null);
   const pending = useRef<Promise<Operation | null> | null>(null);
 
-  const candidates = operations.filter((each) => each.id === own?.id || match?.(each));
+  const candidates = operations.filter((each) => each.id === ownId || match?.(each));
   const active = candidates.find(({ state }) => state === 'running');
   if (active && watchedId !== active.id) setWatchedId(active.id);
   const [newest] = candidates;
@@ -57,7 +57,7 @@ export function useOperation(match?: (operation: Operation) => boolean): Operati
     setError(null);
     try {
       const started = await line.start(request);
-      setOwn({ id: started.id, request });
+      setOwnId(started.id);
       setWatchedId(started.id);
       return started;
     } catch (cause) {
@@ -71,7 +71,8 @@ export function useOperation(match?: (operation: Operation) => boolean): Operati
   }
 
   const start = (request: OperationRequest) => (pending.current ??= attempt(request));
-  const again = operation && (operation.id === own?.id ? own.request : repeatOf(operation));
+  const asked = requests.find(({ id }) => id === operation?.id)?.request;
+  const again = operation && (asked ?? repeatOf(operation));
 
   return {
     operation,

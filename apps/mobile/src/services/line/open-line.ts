@@ -1,5 +1,5 @@
 // One object for the open line. Nothing else in the app reads the modem or changes it.
-import { ALL_PARTS, SECOND, type Line, type PartName } from '@modem/core';
+import { ALL_PARTS, isLineOffline, SECOND, type Line, type PartName } from '@modem/core';
 import { derive, type Readable, type Stop } from '../observable';
 import { createChecks, type Checks } from './checks';
 import type { LineDeps } from './deps';
@@ -71,13 +71,18 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
     () => pictureSince(-Infinity),
     signal,
   );
+  function isLineDown(): boolean {
+    const { present } = picture.getState();
+    return present.parts.line?.source === 'local' && !!present.line && isLineOffline(present.line);
+  }
   const routes = derive(
-    [readings.store, link.store, link.memory, backend.state],
+    [readings.store, link.store, link.memory, backend.state, picture],
     (): RouteFacts => ({
       mode: { backend: backend.state.getState(), lan: link.store.getState().lan },
       remoteCapabilities: readings.store.getState().remote?.capabilities,
       foundFirmware: readings.store.getState().local?.modem?.offeredFirmware,
       lanDriver: link.memory.getState()?.access?.driver ?? null,
+      lineDown: isLineDown(),
     }),
     signal,
   );

@@ -1,6 +1,8 @@
 // Starts changes to the modem by the best route, and does what follows from their ends.
 import {
   ApiError,
+  blockAddresses,
+  HOUR,
   lanBlockObstacle,
   ModemError,
   operationConflict,
@@ -10,7 +12,8 @@ import {
   type OperationRequest,
 } from '@modem/core';
 import pLimit from 'p-limit';
-import type { Readable } from '../observable';
+import { createStore } from 'zustand';
+import { derive, type Readable } from '../observable';
 import { NetworkError, refusedAs } from '../backend/failures';
 import type { LanLink } from './lan-link';
 import type { OperationLog } from './operation-log';
@@ -21,12 +24,15 @@ import type { Readings } from './readings';
 import { routeForRequest, type RouteFacts } from './routing';
 import type { Scope } from './scope';
 import { followServer, type ServerOperations } from './server-operations';
+import { settleOperations } from './settle-operations';
 import type { Watches } from './watches';
 
 export interface Operations
   extends Pick<OperationLog, 'store' | 'dismiss'>, Pick<ServerOperations, 'status'> {
   /** Resolves once the change is stored and will be carried out. */
   start(request: OperationRequest): Promise<Operation>;
+  /** This phone is starting a change, carrying one out or telling of its end. */
+  working: Readable<boolean>;
   refreshStatus: ServerOperations['refresh'];
 }
 
@@ -44,15 +50,20 @@ interface Parts {
 export function createOperations(scope: Scope, parts: Parts): Operations {
   const { log, link, readings, passphrases, routes, picture } = parts;
   const { outbox, quietly } = scope;
-  const runner = createPhoneRunner(scope, {
-    driver: link.driver,
-    noteOperations: log.note,
-    keepPassphrasesOf: passphrases.keepFrom,
-  });
+  const runner = createPhoneRunner(scope, { driver: link.driver, log, passphrases });
+  const isUnderWay = (id: string): boolean => runner.underWay.getState().includes(id);
+  settleOperations(scope, { ...parts, isUnderWay });
   const server = followServer(scope, { ...parts, isPhones: runner.owns });
   const submitted = new Set<string>();
   const oneStartAtATime = pLimit(1);
   let awakeFor: OperationRequest['kind'] | null = null;
+
+  const chores = createStore(() => 0);
+  async function asChore<T>(work: () => Promise<T>): Promise<T> {
+    chores.setState((count) => count + 1);
+    return work().finally(() => chores.setState((count) => count - 1));
+  }
+  const isWorking = (): boolean => chores.getState() + runner.underWay.getState().length > 0;
 
   /** For what this phone runs itself, and restarts and updates that it asked for. */
   function stayAwakeIfNeeded(): void {
@@ -70,7 +81,8 @@ export function createOperations(scope: Scope, parts: Parts): Operations {
     if (!runner.owns(id)) return;
 
     // The backend announces its own operations by push.
-    if (sentAt && takesModemDown(request)) await scope.announce(operation);
+    const isNews = scope.clock.now() - Date.parse(sentAt ?? '') < HOUR;
+    if (isNews && takesModemDown(request)) await scope.announce(operation);
     // Backups and the activity list change once the report is in.
     await outbox.flush();
     await scope.reloadScreens();
@@ -78,12 +90,16 @@ export function createOperations(scope: Scope, parts: Parts): Operations {
 
   function isBeyondLan(request: OperationRequest): boolean {
     if (request.kind !== 'block') return false;
-    const device = picture.getState().snapshot?.devices?.find(({ mac }) => mac === request.mac);
-    return lanBlockObstacle(device ?? null, routes.getState().lanDriver) !== null;
+    const macs = blockAddresses(request);
+    const listed = picture.getState().snapshot?.devices ?? [];
+    return macs.some((mac) => {
+      const device = listed.find((each) => each.mac === mac) ?? null;
+      return lanBlockObstacle(device, routes.getState().lanDriver) !== null;
+    });
   }
 
   async function begin(request: OperationRequest): Promise<Operation> {
-    await runner.ready;
+    await Promise.all([log.ready, runner.ready]);
     // Just after the first login they are not known, which must not send the change the long way.
     await quietly(link.learnCapabilities(), 'learn what the modem can do');
     const facts = routes.getState();
@@ -116,7 +132,13 @@ export function createOperations(scope: Scope, parts: Parts): Operations {
 
   void quietly(runner.ready, 'resume operations');
   scope.onClose(
-    log.onEnded((operation) => void quietly(afterEnd(operation), 'end an operation')),
+    log.onEnded(
+      (operation) =>
+        void quietly(
+          asChore(() => afterEnd(operation)),
+          'end an operation',
+        ),
+    ),
     log.store.subscribe(stayAwakeIfNeeded),
     stayAwakeIfNeeded,
   );
@@ -125,6 +147,7 @@ export function createOperations(scope: Scope, parts: Parts): Operations {
     dismiss: log.dismiss,
     status: server.status,
     refreshStatus: server.refresh,
-    start: (request) => oneStartAtATime(() => start(request)),
+    start: (request) => asChore(() => oneStartAtATime(() => start(request))),
+    working: derive([chores, runner.underWay], isWorking, scope.signal),
   };
 }

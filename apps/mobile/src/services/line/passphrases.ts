@@ -2,7 +2,9 @@
 import {
   changesWifi,
   mergePassphrases,
+  OPERATION_POLL_MS,
   passphrasesAfter,
+  passphrasesDespite,
   passphrasesRead,
   passwordsByBand,
   toInstant,
@@ -13,7 +15,7 @@ import {
 } from '@modem/core';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand';
-import { onChange, type Readable, type Stop } from '../observable';
+import { derive, onChange, type Readable, type Stop } from '../observable';
 import type { LanLink } from './lan-link';
 import type { OperationLog } from './operation-log';
 import type { Picture } from './picture';
@@ -48,7 +50,18 @@ export function createPassphrases(
 ): Passphrases {
   const { clock, backend, outbox, storage, signal, params, quietly } = scope;
   const name = `passphrases.${params.id}`;
-  const store = createStore<WifiPassphrase[] | null>(() => null);
+  const kept = createStore<WifiPassphrase[] | null>(() => null);
+  const allowingForChanges = (copies: WifiPassphrase[]): WifiPassphrase[] =>
+    passphrasesDespite(copies, log.all(), log.requestOf);
+  const store = derive(
+    [kept, log.store],
+    () => {
+      const copies = kept.getState();
+      return copies && allowingForChanges(copies);
+    },
+    signal,
+  );
+  let backendHeard = false;
   const inTurn = pLimit(1);
   let watchers = 0;
 
@@ -56,12 +69,13 @@ export function createPassphrases(
 
   const edit = (change: (copies: WifiPassphrase[]) => WifiPassphrase[]) =>
     inTurn(async () => {
+      await log.ready;
       const copies = change((await storage.get<WifiPassphrase[]>(name)) ?? []);
       // A read can come back after sign-out has wiped the phone.
       if (signal.aborted) return copies;
       await storage.set(name, copies);
-      store.setState(copies, true);
-      return copies;
+      kept.setState(copies, true);
+      return allowingForChanges(copies);
     });
 
   /** Keeps what was learnt just now, which outranks every copy whatever this phone's clock says. */
@@ -69,7 +83,8 @@ export function createPassphrases(
     if (fresh.length === 0) return;
     let passphrases: WifiPassphrase[] = [];
     await edit((copies) => {
-      const at = toInstant(Math.max(clock.now(), ...copies.map((copy) => Date.parse(copy.at) + 1)));
+      const newest = allowingForChanges(copies).map((copy) => Date.parse(copy.at) + 1);
+      const at = toInstant(Math.max(clock.now(), ...newest));
       passphrases = fresh.map((copy) => ({ ...copy, at }));
       return mergePassphrases(copies, passphrases);
     });
@@ -93,21 +108,22 @@ export function createPassphrases(
     return read;
   }
 
-  /** Drops unconfirmed copies that came from the backend's operations; it sends those still open. */
+  /** Drops the doubts that the backend knows best. It sends those that are still open. */
   function withoutOthersDoubts(copies: WifiPassphrase[]): WifiPassphrase[] {
-    const own = log.all().filter(({ route, state }) => route === 'local' && state !== 'done');
-    const raisedHere = (ms: number): boolean =>
-      own.some(
-        ({ startedAt, finishedAt }) =>
-          ms > Date.parse(startedAt) && (!finishedAt || ms <= Date.parse(finishedAt) + 1),
-      );
+    const results = log
+      .all()
+      .flatMap(({ route, result }) => (route === 'local' ? result.bands : []));
     return copies.filter(
-      ({ source, at }) => source !== 'unconfirmed' || raisedHere(Date.parse(at)),
+      ({ source, band }) =>
+        source !== 'unconfirmed' ||
+        results.some((each) => each.band === band && each.password === 'unconfirmed'),
     );
   }
 
   async function readFromBackend(): Promise<void> {
+    backendHeard = false;
     const theirs = await backend.api(wifiRoutes.passphrases, { params });
+    backendHeard = true;
     await edit((ours) => mergePassphrases(withoutOthersDoubts(ours), theirs));
   }
 
@@ -127,8 +143,12 @@ export function createPassphrases(
   }
 
   const nudge = scope.repeat('read passphrases', async () => {
-    if (watchers > 0) await refresh();
-    return Infinity;
+    if (watchers === 0) return Infinity;
+    if (!kept.getState()) await edit((copies) => copies);
+    await refresh();
+    // A backend that is down says when it is back. One that refuses does not.
+    const refused = !backendHeard && backend.state.getState() === 'up';
+    return refused && scope.foreground.getState() ? OPERATION_POLL_MS : Infinity;
   });
   scope.onClose(
     onChange(routes, isReadable, nudge),

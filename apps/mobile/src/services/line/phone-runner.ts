@@ -5,8 +5,8 @@ import {
   operationRoutes,
   requestsOverlap,
   SECOND,
+  takesModemDown,
   type Operation,
-  type OperationRecord,
   type OperationRequest,
   type Reading,
 } from '@modem/core';
@@ -20,10 +20,15 @@ import {
   type Job,
 } from '@modem/operations';
 import pLimit from 'p-limit';
+import { createStore } from 'zustand';
 import { isExpected, NetworkError, refusedAs } from '../backend/failures';
+import type { Readable } from '../observable';
+import type { OperationLog } from './operation-log';
+import type { Passphrases } from './passphrases';
 import type { Scope } from './scope';
 
-const LEASE_TIMEOUT_MS = 3 * SECOND;
+/** How long a slow backend may hold up work at home, unless the modem's firmware is at stake. */
+const QUICK = { timeoutMs: 3 * SECOND };
 const AFTER_FAULT_MS = 10 * SECOND;
 const ENDED_KEPT = 10;
 
@@ -40,6 +45,8 @@ export interface PhoneRunner {
   /** Stops what is still settling and would undo this request. */
   makeWayFor(request: OperationRequest): Promise<void>;
   owns(id: string): boolean;
+  /** The ids of its unfinished jobs. */
+  underWay: Readable<string[]>;
 }
 
 class Stopped extends Error {}
@@ -48,7 +55,7 @@ class Stopped extends Error {}
 async function witness({ backend, params }: Scope): Promise<Reading> {
   try {
     const input = { params, query: { wake: 'watch' } } as const;
-    return await backend.api(lineRoutes.snapshot, input, { timeoutMs: LEASE_TIMEOUT_MS });
+    return await backend.api(lineRoutes.snapshot, input, QUICK);
   } catch (error) {
     throw isExpected(error) ? new ModemError('unreachable', 'the backend is away') : error;
   }
@@ -59,7 +66,7 @@ async function takeLease({ backend }: Scope, operation: Operation): Promise<bool
   if (backend.state.getState() === 'down') return false;
   try {
     const input = { params: { id: operation.lineId }, body: operation };
-    await backend.api(operationRoutes.lease, input, { timeoutMs: LEASE_TIMEOUT_MS });
+    await backend.api(operationRoutes.lease, input, takesModemDown(operation.request) ? {} : QUICK);
     return true;
   } catch (error) {
     if (refusedAs(error, 'conflict') || !isExpected(error)) throw error;
@@ -69,15 +76,14 @@ async function takeLease({ backend }: Scope, operation: Operation): Promise<bool
 
 interface RunnerDeps {
   driver: ModemDriver;
-  /** Hears of every stored change to an operation. */
-  noteOperations(operations: Operation[]): void;
-  keepPassphrasesOf(record: OperationRecord): Promise<void>;
+  log: OperationLog;
+  passphrases: Passphrases;
 }
 
 /** When the line closes, unfinished jobs stay stored for its next runner. */
 export function createPhoneRunner(
   scope: Scope,
-  { driver, noteOperations, keepPassphrasesOf }: RunnerDeps,
+  { driver, log, passphrases }: RunnerDeps,
 ): PhoneRunner {
   const { clock, outbox, storage, signal, params } = scope;
   const lineId = params.id;
@@ -88,6 +94,16 @@ export function createPhoneRunner(
 
   const find = (id: string): Job | undefined => stored.jobs.find((job) => job.operation.id === id);
   const all = (): Operation[] => [...stored.jobs.map((job) => job.operation), ...stored.ended];
+
+  const underWay = createStore<string[]>(() => []);
+  function publish(operations: Operation[]): void {
+    if (signal.aborted) return;
+    log.note(operations);
+    underWay.setState(
+      stored.jobs.map((job) => job.operation.id),
+      true,
+    );
+  }
 
   /** Nothing may be written once the line is closed, as when sign-out has wiped the phone. */
   function unlessStopped(write: () => Promise<void>): Promise<void> {
@@ -101,7 +117,7 @@ export function createPhoneRunner(
       // The job goes last: a crash in between repeats these, and neither minds.
       if (operation.revision > (find(operation.id)?.operation.revision ?? 0)) {
         const report = { params, body: jobRecord(job) };
-        await unlessStopped(() => keepPassphrasesOf(report.body));
+        await unlessStopped(() => passphrases.keepFrom(report.body));
         const replaces = `operation.${operation.id}`;
         await unlessStopped(() => outbox.enqueue(operationRoutes.report, report, { replaces }));
       }
@@ -112,7 +128,7 @@ export function createPhoneRunner(
           : { jobs: others, ended: [operation, ...stored.ended].slice(0, ENDED_KEPT) };
       await unlessStopped(() => storage.set(key, next));
       stored = next;
-      if (!signal.aborted) noteOperations([operation]);
+      publish([operation]);
     });
 
   const deps = {
@@ -120,6 +136,8 @@ export function createPhoneRunner(
     store: { save },
     clock,
     witness: () => witness(scope),
+    passphrases: async () => passphrases.store.getState() ?? [],
+    offline: async () => (await scope.network.identify()) === null,
   };
 
   async function step(id: string): Promise<void> {
@@ -142,8 +160,7 @@ export function createPhoneRunner(
 
   async function resume(): Promise<void> {
     stored = (await storage.get<Stored>(key)) ?? stored;
-    if (signal.aborted) return;
-    noteOperations(all());
+    publish(all());
     for (const { operation } of stored.jobs) void drive(operation.id);
   }
 
@@ -164,6 +181,7 @@ export function createPhoneRunner(
     }
     await makeWayFor(request);
     await save(job);
+    await log.noteAsked(job.operation, request);
     void drive(id);
     return job.operation;
   }
@@ -171,6 +189,7 @@ export function createPhoneRunner(
   return {
     ready: resume(),
     run,
+    underWay,
     makeWayFor,
     owns: (id) => all().some((operation) => operation.id === id),
   };

@@ -15,6 +15,8 @@ export interface RouteFacts {
   /** The version that the modem has found by itself, which is all that it installs on the LAN. */
   foundFirmware: string | null | undefined;
   lanDriver: LanDriverKind | null;
+  /** The modem says at home that its line is down, so the backend has no way to it. */
+  lineDown: boolean;
   /** The LAN protocol cannot block the device that the request is about. */
   beyondLan?: boolean;
 }
@@ -31,7 +33,7 @@ export function chooseRoute(
 
 export function canRemotely(capability: Capability, facts: RouteFacts): boolean {
   const away: ModeState = { ...facts.mode, lan: { status: 'away' } };
-  return chooseRoute(capability, away, facts.remoteCapabilities) === 'remote';
+  return !facts.lineDown && chooseRoute(capability, away, facts.remoteCapabilities) === 'remote';
 }
 
 /** The one route that can carry out all of a request now, if there is one. */

@@ -1,25 +1,29 @@
 // Operations that the backend carries out or records. The app only submits and watches them.
 import {
+  isConclusive,
   MINUTE,
   OPERATION_POLL_MS,
   operationHoldMs,
   operationRoutes,
   operationTopic,
   SECOND,
+  sentOrStartedMs,
   type Operation,
   type OperationRequest,
   type OperationStatus,
 } from '@modem/core';
-import { endOperation } from '@modem/operations';
+import { createJob, endOperation } from '@modem/operations';
 import { createStore } from 'zustand';
 import type { Readable } from '../observable';
 import { NetworkError, refusedAs } from '../backend/failures';
-import type { OperationLog } from './operation-log';
+import { IN_DOUBT, type OperationLog } from './operation-log';
 import type { Scope } from './scope';
 import type { Watches } from './watches';
 
 const SUBMIT_TRIES = 2;
-const SAME_TAP_MS = 5 * MINUTE;
+/** The revision of a submission that the backend has not answered, which any word of its own replaces. */
+const UNANSWERED = -1;
+const LONGEST_REST_MS = 5 * MINUTE;
 /** With no socket, a Wi-Fi change is over too soon for the usual poll. */
 const EARLY_POLLS_MS = [2, 5].map((seconds) => seconds * SECOND);
 /** A screen that opens later than this after the last answer asks again. */
@@ -49,23 +53,40 @@ export function followServer(
   const { clock, backend, socket, params } = scope;
   const kept = scope.cache([operationRoutes.status.path, params.id]);
   const status = createStore(() => (kept.get() as ServerStatus | undefined) ?? null);
-  let heardMs = clock.now();
+  let heardMs = -Infinity;
   let askedMs = -Infinity;
-  /** A submission whose reply was lost. Asking for the same again must not make a second one. */
-  let unanswered: { id: string; asked: string; atMs: number } | undefined;
+  let submitting: string | undefined;
 
   function hear(operations: Operation[]): void {
     heardMs = clock.now();
-    log.note(operations.filter(({ id }) => !isPhones(id)));
+    log.note(operations.filter((each) => !isPhones(each.id) || isConclusive(each)));
+  }
+
+  /** For one that the backend no longer lists, or that may never have reached it. */
+  async function askAbout(operation: Operation): Promise<void> {
+    const { id: operationId, revision } = operation;
+    try {
+      hear([await backend.api(operationRoutes.get, { params: { ...params, operationId } })]);
+    } catch (error) {
+      if (!refusedAs(error, 'not-found')) throw error;
+      if (revision !== UNANSWERED) return log.forget(operationId);
+      log.note([endOperation(operation, 'failed', 'expired', clock.now())]);
+    }
   }
 
   async function refresh(): Promise<ServerStatus> {
     askedMs = clock.now();
+    await log.ready;
+    const awaited = [...new Set([...log.running(), ...log.inDoubt()])].filter(
+      ({ id }) => id !== submitting && !isPhones(id),
+    );
     const { operations, ...rest } = await backend.api(operationRoutes.status, { params });
     if (scope.signal.aborted) return rest;
     hear(operations);
     status.setState(rest, true);
     kept.set(rest);
+    const unlisted = awaited.filter(({ id }) => !operations.some((listed) => listed.id === id));
+    await Promise.all(unlisted.map(askAbout));
     return rest;
   }
 
@@ -75,17 +96,18 @@ export function followServer(
   function giveUpOnUnheard(): void {
     const now = clock.now();
     const unheard = runningElsewhere().filter(
-      ({ request }) => now - heardMs > operationHoldMs(request),
+      (each) => now - Math.max(heardMs, sentOrStartedMs(each)) > operationHoldMs(each.request),
     );
     if (unheard.length === 0) return;
     log.note(unheard.map((each) => endOperation(each, 'unknown', 'backend-silent', now)));
   }
 
-  /** Only a running operation, or a timer on screen that is at its end, is polled for. */
+  /** Only an unsettled operation, or a timer on screen that is at its end, is polled for. */
   function dueMs(): number {
     if (askedMs === -Infinity) return 0;
     const timers = watches.any() ? (status.getState()?.timers ?? []) : [];
     const ends = timers.map(({ endsAt }) => Date.parse(endsAt));
+    if (watches.any() && log.inDoubt().length > 0) ends.push(askedMs + IN_DOUBT.everyMs);
     const nextMs = runningElsewhere().length > 0 ? 0 : Math.min(...ends);
     return Math.max(askedMs + OPERATION_POLL_MS, nextMs);
   }
@@ -96,7 +118,7 @@ export function followServer(
       await scope.quietly(refresh(), 'follow operations');
       giveUpOnUnheard();
     }
-    return Math.min(dueMs() - clock.now(), SAME_TAP_MS);
+    return Math.min(dueMs() - clock.now(), LONGEST_REST_MS);
   });
 
   function askAgain(): void {
@@ -104,26 +126,41 @@ export function followServer(
     nudge();
   }
 
-  async function submit(body: OperationRequest): Promise<Operation> {
-    const asked = JSON.stringify(body);
-    if (unanswered?.asked !== asked || clock.now() - unanswered.atMs > SAME_TAP_MS) {
-      unanswered = { id: scope.random.uuid(), asked, atMs: clock.now() };
-    }
-    const input = { params: { ...params, operationId: unanswered.id }, body };
-    for (let tries = 1; ; tries++) {
+  /** Gives null if no answer came, in which case the request may still have arrived. */
+  async function send(operationId: string, body: OperationRequest): Promise<Operation | null> {
+    for (let tries = 0; tries < SUBMIT_TRIES; tries++) {
       try {
-        const operation = await backend.api(operationRoutes.submit, input);
-        unanswered = undefined;
-        hear([operation]);
-        for (const ms of EARLY_POLLS_MS) {
-          void clock.sleep(ms).then(() => socket.state.getState().connected || askAgain());
-        }
-        return operation;
+        return await backend.api(operationRoutes.submit, {
+          params: { ...params, operationId },
+          body,
+        });
       } catch (error) {
+        if (error instanceof NetworkError) continue;
+        if (tries > 0) break;
+        log.forget(operationId);
         if (refusedAs(error, 'conflict')) askAgain();
-        if (!(error instanceof NetworkError) || tries === SUBMIT_TRIES) throw error;
+        throw error;
       }
     }
+    return null;
+  }
+
+  /** It is stored first, so that neither a lost reply nor a killed app leaves it unknown here. */
+  async function submit(request: OperationRequest): Promise<Operation> {
+    const id = (submitting = scope.random.uuid());
+    const job = createJob(
+      { id, lineId: params.id, request, route: 'remote', origin: 'customer' },
+      clock.now(),
+    );
+    const asked = { ...job.operation, revision: UNANSWERED };
+    await log.noteAsked(asked, request);
+    const operation = await send(id, request).finally(() => (submitting = undefined));
+    if (!operation) return asked;
+    hear([operation]);
+    for (const ms of EARLY_POLLS_MS) {
+      void clock.sleep(ms).then(() => socket.state.getState().connected || askAgain());
+    }
+    return operation;
   }
 
   const isStale = (): boolean => clock.now() - askedMs > STATUS_FRESH_MS;

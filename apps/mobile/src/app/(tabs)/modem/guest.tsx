@@ -10,6 +10,7 @@ import { GuestDuration, GuestStatus, ModemGuestLimit } from '@/components/wifi/G
 import { GuidedChange } from '@/components/wifi/GuidedChange';
 import { NetworkCard } from '@/components/wifi/NetworkCard';
 import { WifiState } from '@/components/wifi/WifiState';
+import { useRouteFacts } from '@/hooks/modem/useConnection';
 import { useOperationAbility } from '@/hooks/operations/useOperationAbility';
 import { useTimers } from '@/hooks/operations/useTimers';
 import { useWifi } from '@/hooks/wifi/useWifi';
@@ -25,6 +26,7 @@ export default function GuestScreen(): ReactElement {
   const wifi = useWifi();
   const change = useWifiChange(wifi);
   const timed = useTimers().canTime('guest');
+  const { lineDown } = useRouteFacts();
   const { reason } = useOperationAbility(SWITCH_ON);
   const [hours, setHours] = useState(0);
   const network = mainNetwork(wifi.networks ?? [], 'guest');
@@ -59,7 +61,7 @@ export default function GuestScreen(): ReactElement {
               </NetworkCard>
               {!change.running && (reason || (!timed && network.limitHours === undefined)) && (
                 <Text variant="caption" muted center>
-                  {reason ?? t('guest.noTimer')}
+                  {reason ?? t(lineDown ? 'guest.lineDown' : 'guest.noTimer')}
                 </Text>
               )}
             </>

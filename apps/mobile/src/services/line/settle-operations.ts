@@ -1,0 +1,88 @@
+// Settles unconfirmed operations, whoever sent them, by what this phone reads on the LAN.
+import {
+  awaitsEvidence,
+  OPERATION_POLL_MS,
+  operationRoutes,
+  outcomeShown,
+  takesModemDown,
+  toInstant,
+  withOutcome,
+  type Operation,
+  type PartName,
+} from '@modem/core';
+import { onChange } from '../observable';
+import type { LanLink } from './lan-link';
+import { readsLocally } from './mode';
+import { IN_DOUBT, type OperationLog } from './operation-log';
+import type { Passphrases } from './passphrases';
+import type { Readings } from './readings';
+import type { Scope } from './scope';
+
+interface Parts {
+  log: OperationLog;
+  link: LanLink;
+  readings: Readings;
+  passphrases: Passphrases;
+  /** This phone's runner is at work on it. */
+  isUnderWay(id: string): boolean;
+}
+
+function partsThatShow({ request }: Operation): PartName[] {
+  if (takesModemDown(request)) return ['modem'];
+  return request.kind === 'block' ? ['devices'] : ['networks', 'devices'];
+}
+
+export function settleOperations(scope: Scope, parts: Parts): void {
+  const { log, link, readings, passphrases, isUnderWay } = parts;
+  const { clock, outbox, params, foreground, quietly } = scope;
+  const open = (): Operation[] =>
+    log.all().filter((operation) => awaitsEvidence(operation) && !isUnderWay(operation.id));
+
+  /** The backend dates its operations by its own clock, and this phone its readings by another. */
+  function byOurClock(operation: Operation): Operation {
+    const skewMs =
+      operation.route === 'remote' ? (readings.store.getState().answer?.skewMs ?? 0) : 0;
+    const shift = (at: string): string => toInstant(Date.parse(at) + skewMs);
+    const { sentAt, finishedAt } = operation;
+    return {
+      ...operation,
+      sentAt: sentAt && shift(sentAt),
+      finishedAt: finishedAt && shift(finishedAt),
+    };
+  }
+
+  function judge(): void {
+    const reading = readings.store.getState().local;
+    if (!reading) return;
+    const copies = passphrases.store.getState() ?? [];
+    for (const operation of open()) {
+      const evidence = { reading, copies, request: log.requestOf(operation.id) };
+      const outcome = outcomeShown(byOurClock(operation), log.all(), evidence);
+      if (!outcome) continue;
+      const input = { params: { ...params, operationId: operation.id }, body: outcome };
+      void quietly(outbox.enqueue(operationRoutes.settle, input), 'report an outcome');
+      log.note([withOutcome(operation, outcome, clock.now())]);
+    }
+  }
+
+  const seek = scope.repeat('look for outcomes', async () => {
+    const operations = log.inDoubt().filter(({ id }) => !isUnderWay(id));
+    if (operations.length === 0 || !foreground.getState() || !readsLocally(link.store.getState())) {
+      return Infinity;
+    }
+    await link.driver.read([...new Set(operations.flatMap(partsThatShow))]);
+    if (operations.some(({ id }) => log.requestOf(id))) await passphrases.refresh();
+    return operations.some(({ state }) => state === 'running')
+      ? OPERATION_POLL_MS
+      : IN_DOUBT.everyMs;
+  });
+
+  scope.onClose(
+    onChange(readings.store, ({ local }) => local, judge),
+    // Judging changes the log, from which the copies are worked out.
+    passphrases.store.subscribe(() => void Promise.resolve().then(judge)),
+    log.store.subscribe(seek),
+    foreground.subscribe(seek),
+    onChange(link.store, readsLocally, seek),
+  );
+}

@@ -1,0 +1,171 @@
+// One change to a modem, watched by two phones and the server while things go wrong around it.
+import { isConclusive, MINUTE, operationRoutes, passphraseOf, SECOND } from '@modem/core';
+import { createPhone } from './phone';
+import { openScene } from './scene';
+
+const PASSWORD = 'north;south9';
+const TICK_S = 5;
+/** An update that fails after its phone has gone is known to have failed only at its limit. */
+const SETTLED_WITHIN_MS = 50 * MINUTE;
+
+const five = (home) => home.networks().find(({ band }) => band === '5');
+const wifi = (change, fault) => ({
+  request: () => ({ kind: 'wifi', changes: [{ band: '5', ...change }] }),
+  happened: (home) => Object.entries(change).every(([field, to]) => five(home)[field] === to),
+  fault,
+});
+
+/** `fault` is how the modem can let the change down. */
+export const CHANGES = {
+  restart: { request: () => ({ kind: 'restart' }), happened: (home) => home.counts.restarts > 0 },
+  firmware: {
+    request: (home) => ({ kind: 'firmware', version: home.spec.modem.offeredFirmware ?? 'none' }),
+    happened: (home) => home.modem().firmware !== home.spec.modem.firmware,
+    fault: 'firmware-fails',
+  },
+  name: wifi({ ssid: 'Villa' }, 'ignores-changes'),
+  password: wifi({ password: PASSWORD }, 'ignores-passphrase'),
+  both: wifi({ ssid: 'Villa', password: PASSWORD }, 'ignores-passphrase'),
+};
+
+/** What can befall either phone. */
+export const UPSETS = {
+  reload: (phone) => phone.open(),
+  signOutAndIn(phone) {
+    phone.signOut();
+    phone.open();
+  },
+  switchLine: (phone) => phone.choose(false),
+  switchBack: (phone) => phone.choose(true),
+  ...Object.fromEntries(
+    ['home', 'mobile', 'none'].map((place) => [place, (phone) => void (phone.place = place)]),
+  ),
+  ...Object.fromEntries(
+    ['normal', 'slow', 'unreachable', 'failing'].map((mode) => [
+      mode,
+      (phone) => void (phone.backend = mode),
+    ]),
+  ),
+};
+
+/** Two phones on one line, each with the Wi-Fi screen open whenever the line is. */
+export async function openHousehold(world, options) {
+  const scene = await openScene(world, options);
+  const { home, line } = scene;
+  const phones = [scene.phone, createPhone(world, line, options)];
+  phones[1].open();
+  const watched = new WeakSet();
+  const networks = new Map();
+
+  function look() {
+    for (const phone of phones) {
+      if (networks.get(phone) !== phone.network()) phone.signal();
+      networks.set(phone, phone.network());
+      if (watched.has(phone.line)) continue;
+      watched.add(phone.line);
+      phone.line.watch({ networks: 'current', modem: 'rarely' });
+      phone.line.passphrases.watch();
+    }
+  }
+
+  return {
+    home,
+    phones,
+    look,
+    start: (phone, request) => scene.until(phone.line.operations.start(request)),
+    knownTo: (phone, id) =>
+      phone.line.operations.store.getState().operations.find((each) => each.id === id),
+    stored: (operationId) =>
+      world.clock
+        .run(world.customer.call(operationRoutes.get, { params: { id: line.id, operationId } }))
+        .catch(() => undefined),
+    password: (phone) =>
+      passphraseOf(five(home), null, phone.line.passphrases.store.getState() ?? []),
+    /** Lets time pass, with the server's sweeps, until `enough` gives true. */
+    async wait(ms, enough) {
+      const endMs = world.clock.now() + ms;
+      do {
+        look();
+        await scene.wait(Math.min(TICK_S, ms / SECOND), look);
+        await scene.sweep();
+      } while (!(await enough?.()) && world.clock.now() < endMs);
+    },
+    async close() {
+      phones[1].close();
+      // The server's own operation, if one is left, must end before its line goes.
+      await world.clock.run(world.server.services.jobs.settled());
+      await scene.close();
+    },
+  };
+}
+
+/** Gives what was untrue, or null if the change could not be started. */
+async function follow(household, { change: name, faulty, place, backend, upsets }) {
+  const { home, phones, wait, knownTo, stored, password } = household;
+  const [owner, other] = phones;
+  const change = CHANGES[name];
+  await owner.line.passphrases.remember(five(home), five(home).password);
+  owner.place = place;
+  await wait(20 * SECOND);
+  if (faulty && change.fault) home.setFault(change.fault);
+  owner.backend = backend;
+  const started = await household.start(owner, change.request(home)).catch(() => null);
+  if (!started) return null;
+  const { id } = started;
+  const wrong = new Set();
+
+  async function judge() {
+    const copies = [...phones.map((phone) => knownTo(phone, id)), await stored(id)];
+    const done = copies.some((copy) => copy?.state === 'done');
+    if (done && !change.happened(home)) wrong.add('it is called done');
+    for (const phone of phones.filter((each) => knownTo(each, id))) {
+      const { current } = password(phone);
+      if (current && current.password !== five(home).password)
+        wrong.add('a wrong password is sure');
+    }
+    return copies;
+  }
+
+  for (const [who, upset, seconds] of upsets) {
+    UPSETS[upset](phones[who]);
+    await wait(seconds * SECOND, async () => void (await judge()));
+    if (home.modem().update !== 'running') continue;
+    await household.start(other, { kind: 'restart' }).catch(() => null);
+    await wait(TICK_S * SECOND);
+    if (home.counts.restarts > 0 && !change.happened(home))
+      wrong.add('a restart ruined the update');
+  }
+
+  for (const phone of phones) {
+    Object.assign(phone, { place: 'home', backend: 'normal' });
+    phone.open();
+  }
+  let copies;
+  await wait(SETTLED_WITHIN_MS, async () => {
+    copies = (await judge()).filter(Boolean);
+    // Where neither the modem nor its devices tell, the customer is asked which password works.
+    if (copies.some(({ problem }) => problem === 'unverifiable') && !password(owner).current) {
+      await owner.line.passphrases.remember(five(home), five(home).password);
+    }
+    return copies.every(isConclusive);
+  });
+  await wait(MINUTE / 2);
+
+  const truth = change.happened(home) ? 'done' : 'failed';
+  for (const { state, problem } of (await judge()).filter(Boolean)) {
+    if (state !== truth) wrong.add(`it ends ${state} (${problem}), not ${truth}`);
+  }
+  for (const phone of phones) {
+    const { current } = password(phone);
+    if (current && current.password !== five(home).password) wrong.add('a wrong password stays');
+    phone.errors.forEach(({ context, error }) => wrong.add(`${context}: ${error.stack}`));
+  }
+  const { restarts, updates } = home.counts;
+  if ((name === 'restart' ? restarts : updates) > 1) wrong.add('it was sent twice');
+  return [...wrong];
+}
+
+export async function playChange(world, story) {
+  const household = await openHousehold(world, story);
+  return follow(household, story).finally(household.close);
+}
