@@ -8,6 +8,8 @@ const UNTRANSPILED = [
   '@noble',
   '@scure',
   'micro-rsa-dsa-dh',
+  'p-limit',
+  'yocto-queue',
 ];
 
 const project = (platform) => {

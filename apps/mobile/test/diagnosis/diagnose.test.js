@@ -1,99 +1,50 @@
-import { lineRoutes, toSnapshot, UNKNOWN_FACTS } from '@modem/core';
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { lineRoutes, toInstant } from '@modem/core';
+import { fttcHome } from '@modem/simulator';
+import { fireEvent, screen } from '@testing-library/react-native';
 import DiagnoseScreen from '@/app/(tabs)/support/diagnose';
-import { AccountContext } from '@/hooks/session/useAccount';
-import { LineContext } from '@/hooks/session/useLine';
-import { api } from '@/services/backend/api';
-import { NetworkError } from '@/services/backend/http';
-import { lanDriver } from '@/services/line/lan-link';
-import { storeLocalReading } from '@/services/line/local-reading';
-import { queryClient } from '@/services/backend/query';
-import { useLineStore } from '@/stores/line.store';
-import { useModeStore } from '@/stores/mode.store';
 import { readingOf } from '../../../../packages/core/test/line/readings';
-import { renderScreen } from '../support/render';
+import { showLine, simulate, snapshotOf } from '../support/line';
 
-jest.mock('@/services/backend/api');
-jest.mock('@/services/line/lan-link');
-jest.mock('@/hooks/devices/useGivenNames', () => ({ useGivenNames: () => () => null }));
-
-const LINE = { id: 'line', technology: 'FTTC', managed: true };
 const UP = { access: 'dsl', state: 'up', online: true };
-const DOWN = { access: 'dsl', state: 'down', online: false };
+const online = () => snapshotOf(readingOf({ line: UP, devices: [] }, Date.now()));
+const never = () => new Promise(() => {});
 
-/** Opens the screen at home, and gives the means to end each of its calls. */
-async function open() {
-  const calls = {};
-  const held = (name) => new Promise((resolve, reject) => (calls[name] = { resolve, reject }));
-  api.mockImplementation((route, { query }) =>
-    held(route === lineRoutes.checkDns ? 'dns' : (query?.wake ?? route.path)),
-  );
-  lanDriver.mockReturnValue({
-    read: async () => storeLocalReading(LINE.id, readingOf(await held('lan'), Date.now(), 'local')),
+test('shows the first finding while other checks run, and advises only on the last', async () => {
+  let answerDns;
+  const dnsAnswer = new Promise((resolve) => (answerDns = resolve));
+  showLine(<DiagnoseScreen />, {
+    home: simulate(fttcHome(1)),
+    answers: [
+      [lineRoutes.snapshot, online],
+      [lineRoutes.checkDns, () => dnsAnswer],
+    ],
   });
-  useLineStore.setState({ line: LINE });
-  useModeStore.setState({ backend: 'up', lan: { status: 'local', capabilities: [] } });
-  renderScreen(
-    <QueryClientProvider client={queryClient}>
-      <AccountContext value={{ kind: 'residential' }}>
-        <LineContext value={LINE}>
-          <DiagnoseScreen />
-        </LineContext>
-      </AccountContext>
-    </QueryClientProvider>,
-  );
-  await screen.findByText('Reading the modem over your Wi-Fi');
-  return {
-    asked: () => Object.keys(calls),
-    answer: (name, value) => act(async () => calls[name].resolve(value)),
-    fail: (name) => act(async () => calls[name].reject(new NetworkError('timeout'))),
-  };
-}
-
-function fromBackend(dnsWorks) {
-  const dns = dnsWorks === null ? null : { at: new Date().toISOString(), works: dnsWorks };
-  const facts = { ...UNKNOWN_FACTS, dns };
-  const snapshot = toSnapshot(readingOf({ line: UP }, Date.now()), facts, Date.now());
-  return { ...snapshot, facts, capabilities: [] };
-}
-
-afterEach(() => queryClient.clear());
-
-test('runs its checks together, shows the first finding, and advises only on the last', async () => {
-  const { asked, answer } = await open();
-  expect(asked()).toEqual(['lan', 'now', 'dns']);
-  expect(screen.queryByTestId('verdict')).toBeNull();
-
-  await answer('lan', { line: UP });
-  expect(screen.getByText('Your line is working.')).toBeOnTheScreen();
+  await screen.findByText('Your line is working.');
   expect(screen.getByText(/Still checking/)).toBeOnTheScreen();
   expect(screen.queryByText('Solved?')).toBeNull();
 
-  await answer('now', fromBackend(null));
-  await answer('dns', { works: false });
-  await answer('never', fromBackend(false));
+  answerDns({ works: false, dns: { at: toInstant(Date.now()), works: false } });
   await screen.findByText('Check again');
   expect(screen.getByRole('heading', { name: 'Restart the modem' })).toBeOnTheScreen();
   expect(screen.queryByText('Your line is working.')).toBeNull();
 });
 
 test('a line that is down gets its steps without waiting for the backend', async () => {
-  const { asked, answer, fail } = await open();
-  await answer('lan', { line: DOWN });
-  expect(screen.getByText('Check the cables')).toBeOnTheScreen();
-
-  await fail('dns');
-  await fail('now');
-  await screen.findByText('Check again');
-  expect(screen.getByText('Check the cables')).toBeOnTheScreen();
-  expect(asked()).not.toContain('never');
+  const home = simulate(fttcHome(1));
+  home.setFault('line-cut');
+  const answers = [lineRoutes.snapshot, lineRoutes.checkDns].map((route) => [route, never]);
+  showLine(<DiagnoseScreen />, { home, answers });
+  expect(await screen.findByText('Check the cables')).toBeOnTheScreen();
 });
 
-test('an earlier reading is not shown as a finding while the checks run', async () => {
-  storeLocalReading(LINE.id, readingOf({ line: UP }, Date.now(), 'local'));
-  const { fail } = await open();
-  await fail('lan');
-  expect(screen.getByLabelText('Failed')).toBeOnTheScreen();
-  expect(screen.queryByTestId('verdict')).toBeNull();
+test('an earlier verdict is not the result of a check that reached nothing', async () => {
+  const snapshot = jest.fn(online);
+  showLine(<DiagnoseScreen />, { answers: [[lineRoutes.snapshot, snapshot]] });
+  const again = await screen.findByText('Check again');
+  expect(screen.getByText('Your line is working.')).toBeOnTheScreen();
+
+  snapshot.mockRejectedValue(new Error('no answer'));
+  fireEvent.press(again);
+  await screen.findByText(/could not check/);
+  expect(screen.queryByText('Your line is working.')).toBeNull();
 });

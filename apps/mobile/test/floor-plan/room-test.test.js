@@ -1,27 +1,16 @@
-import { UNKNOWN_DEVICE } from '@modem/core';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { floorPlanRoutes, lineRoutes, MINUTE } from '@modem/core';
+import { adslHome } from '@modem/simulator';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { getForegroundPermissionsAsync } from 'expo-location';
+import { getIpAddressAsync } from 'expo-network';
 import { Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
 import { RoomTestSheet } from '@/components/floor-plan/RoomTestSheet';
-import { api } from '@/services/backend/api';
-import { lanDriver } from '@/services/line/lan-link';
-import { useModeStore } from '@/stores/mode.store';
-import { renderScreen } from '../support/render';
+import { queryClient } from '@/services/backend/query';
+import { deviceOf, readingOf } from '../../../../packages/core/test/line/readings';
+import { showLine, simulate, snapshotOf } from '../support/line';
 
-const mockSave = jest.fn();
-const mockLine = { id: 'line', managed: true };
-const mockPhone = { ...UNKNOWN_DEVICE, mac: '02:00:00:00:00:01', active: true, band: '5' };
-jest.mock('@/services/backend/api');
-jest.mock('@/services/line/lan-link');
-jest.mock('@/hooks/session/useLine', () => ({ useLine: () => mockLine }));
-jest.mock('@/hooks/devices/useThisPhone', () => ({ useThisPhone: () => mockPhone }));
-jest.mock('@/hooks/modem/useSnapshot', () => ({ useSnapshot: () => ({}) }));
-jest.mock('@/hooks/floor-plan/useFloorPlan', () => ({
-  usePlanChanges: () => ({ saveReading: mockSave, wordError: String }),
-}));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   openSettings: jest.fn(),
@@ -31,24 +20,35 @@ const room = { id: 'kitchen', name: 'Kitchen', x: 0, y: 0, w: 4, h: 4 };
 const plan = { rooms: [room], pins: [{ kind: 'modem', id: '', x: 2, y: 2 }], samples: [] };
 const only = (system) => (Platform.OS === system ? describe : () => {});
 
-async function measure({ lanRssi = null, lan = 'local' } = {}) {
-  useModeStore.setState({ backend: 'up', lan: { status: lan, capabilities: [] } });
-  lanDriver.mockReturnValue({
-    read: async () => ({ devices: [{ ...mockPhone, rssiDbm: lanRssi }] }),
-  });
-  const kept = { gcTime: Infinity };
-  const client = new QueryClient({ defaultOptions: { queries: kept, mutations: kept } });
-  renderScreen(
-    <QueryClientProvider client={client}>
-      <RoomTestSheet plan={plan} room={room} onClose={() => {}} />
-    </QueryClientProvider>,
-  );
-  fireEvent.press(await screen.findByRole('button', { name: 'Measure' }));
+const saved = jest.fn(() => plan);
+const PHONE_IP = '192.168.1.20';
+
+/** The backend's reading of this phone, taken `ageMs` ago. */
+const seenAt = (rssiDbm, ageMs = 0) =>
+  snapshotOf(readingOf({ devices: [deviceOf(1, { ip: PHONE_IP, rssiDbm })] }, Date.now() - ageMs));
+
+function show({ home, snapshot = () => seenAt(null) }) {
+  getIpAddressAsync.mockResolvedValue(PHONE_IP);
+  const answers = [
+    [lineRoutes.snapshot, snapshot],
+    [floorPlanRoutes.saveReading, ({ body }) => saved(body)],
+  ];
+  showLine(<RoomTestSheet plan={plan} room={room} onClose={() => {}} />, { home, answers });
+}
+
+/** At home, on a modem that only the backend can read. */
+async function measure(snapshot, beforeTap) {
+  show({ home: simulate(adslHome(1)), snapshot });
+  const button = () => screen.getByRole('button', { name: 'Measure' });
+  await waitFor(() => expect(button()).toBeEnabled());
+  await waitFor(() => expect(queryClient.getQueryData(['phone-address'])).toBe(PHONE_IP));
+  beforeTap?.();
+  fireEvent.press(button());
 }
 
 test('away from home nothing is measured', async () => {
-  await measure({ lan: 'away', lanRssi: -50 });
-  expect(screen.getByText(/Connect this phone to your home Wi-Fi/)).toBeTruthy();
+  show({});
+  expect(await screen.findByText(/Connect this phone to your home Wi-Fi/)).toBeTruthy();
   expect(screen.getByRole('button', { name: 'Measure' })).toBeDisabled();
 });
 
@@ -62,7 +62,7 @@ only('android')('on Android', () => {
     await measure();
     await screen.findByText(`${grade} · −${-rssiDbm} dBm`);
     const reading = { rssiDbm, source: 'phone', band: '5', correctionDb: -15 };
-    expect(mockSave).toHaveBeenCalledWith(room, reading);
+    expect(saved).toHaveBeenCalledWith(reading);
   });
 
   test('a refused location permission is explained, links to settings and stores nothing', async () => {
@@ -72,43 +72,37 @@ only('android')('on Android', () => {
     fireEvent.press(screen.getByRole('button', { name: 'Open settings' }));
     expect(openSettings).toHaveBeenCalled();
     expect(WifiManager.getCurrentSignalStrength).not.toHaveBeenCalled();
-    expect(mockSave).not.toHaveBeenCalled();
+    expect(saved).not.toHaveBeenCalled();
   });
 
   test('the -127 of a phone that has just lost its Wi-Fi is no reading', async () => {
     WifiManager.getCurrentSignalStrength.mockResolvedValueOnce(-127);
     await measure();
     await screen.findByText(/Connect this phone to your home Wi-Fi/);
-    expect(mockSave).not.toHaveBeenCalled();
+    expect(saved).not.toHaveBeenCalled();
   });
 });
 
 only('ios')('on iOS, which has no RSSI call', () => {
-  const snapshot = (observedAt, rssiDbm) => ({
-    devices: [{ ...mockPhone, rssiDbm }],
-    parts: { devices: { observedAt } },
-  });
-
   test("the modem's reading of this phone is used, and labelled", async () => {
-    await measure({ lanRssi: -68 });
+    await measure(() => seenAt(-68));
     await screen.findByText(/This is the modem's reading of this phone/);
-    expect(mockSave.mock.calls[0][1]).toMatchObject({ rssiDbm: -68, source: 'modem' });
+    expect(saved.mock.calls[0][0]).toMatchObject({ rssiDbm: -68, source: 'modem' });
     expect(WifiManager.getCurrentSignalStrength).not.toHaveBeenCalled();
     expect(getForegroundPermissionsAsync).not.toHaveBeenCalled();
   });
 
   test("the backend's reading counts only if it was made after the tap", async () => {
-    const answers = [snapshot('then', -40), snapshot('then', -40), snapshot('now', -80)];
-    api.mockImplementation(async () => answers.shift());
-    await measure();
+    const snapshot = jest.fn(() => seenAt(-40));
+    await measure(snapshot, () =>
+      snapshot.mockReturnValueOnce(seenAt(-40, MINUTE)).mockImplementation(() => seenAt(-80)),
+    );
     expect(await screen.findByText('Weak · −80 dBm')).toBeTruthy();
   });
 
   test('where the modem has none either, it says so', async () => {
-    const answers = [snapshot('then', null), snapshot('now', null)];
-    api.mockImplementation(async () => answers.shift());
     await measure();
     await screen.findByText(/Neither this phone nor the modem/);
-    expect(mockSave).not.toHaveBeenCalled();
+    expect(saved).not.toHaveBeenCalled();
   });
 });

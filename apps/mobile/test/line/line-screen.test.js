@@ -1,32 +1,20 @@
 import {
   DAY,
+  historyRoutes,
   lineRoutes,
   MINUTE,
   NEW_LINE_TRACK,
   summariseLine,
+  toInstant,
   windowOf,
-  toSnapshot,
-  UNKNOWN_FACTS,
 } from '@modem/core';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { adslHome } from '@modem/simulator';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 import LineScreen from '@/app/(tabs)/modem/line';
-import { useSnapshot } from '@/hooks/modem/useSnapshot';
-import { LineContext } from '@/hooks/session/useLine';
-import { useLineQuery } from '@/hooks/useLineQuery';
-import { useModeStore } from '@/stores/mode.store';
-import { deviceOf, NOW, readingOf } from '../../../../packages/core/test/line/readings';
-import { renderScreen } from '../support/render';
+import { deviceOf, readingOf } from '../../../../packages/core/test/line/readings';
+import { showLine, simulate, snapshotOf } from '../support/line';
 
-jest.mock('@/components/modem/LanPrompt', () => ({ LanPrompt: () => null }));
-jest.mock('@/hooks/modem/useSnapshot');
-jest.mock('@/hooks/useLineQuery');
-jest.mock('@/hooks/devices/useGivenNames', () => ({ useGivenNames: () => () => null }));
-jest.mock('@/hooks/session/useAccount', () => ({ useAccount: () => ({ kind: 'residential' }) }));
-jest.mock('@/hooks/modem/useConnection', () => ({ useConnection: () => ({ mode: 'local' }) }));
-
-const PLAN = { technology: 'FTTC', planDownKbps: 100_000, planUpKbps: 20_000 };
 const DSL = {
   access: 'dsl',
   state: 'up',
@@ -36,26 +24,20 @@ const DSL = {
   wanAddress: '203.0.113.9',
 };
 
-beforeEach(() => useModeStore.setState(useModeStore.getInitialState()));
+function lookUp(works) {
+  if (works === 'awaited') return new Promise(() => {});
+  return { works, dns: works === null ? null : { at: toInstant(Date.now()), works } };
+}
 
-function show(parts, drops = [], dnsWorks = null, { track, ...known } = {}) {
-  const facts = { ...UNKNOWN_FACTS, ...PLAN, drops, ...known };
-  useSnapshot.mockReturnValue({ snapshot: toSnapshot(readingOf(parts), facts, NOW), facts });
+function show(parts, drops = [], dnsWorks = null, { track, home, ...known } = {}) {
   const stored = { track: { ...NEW_LINE_TRACK, ...track }, interruptions: [], stats: [] };
-  const history = summariseLine(stored, windowOf('24h', NOW), NOW);
-  const dns = dnsWorks === 'awaited' ? undefined : { works: dnsWorks };
-  useLineQuery.mockImplementation((route) => ({
-    data: route === lineRoutes.checkDns ? dns : history,
-  }));
-  renderScreen(
-    <LineContext value={{ id: 'line', number: '0655504321', managed: true, ...PLAN }}>
-      <QueryClientProvider
-        client={new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })}
-      >
-        <LineScreen />
-      </QueryClientProvider>
-    </LineContext>,
-  );
+  const read = () => readingOf({ modem: parts.line && {}, ...parts }, Date.now());
+  const answers = [
+    [lineRoutes.snapshot, () => snapshotOf(read(), { drops, ...known })],
+    [lineRoutes.checkDns, () => lookUp(dnsWorks)],
+    [historyRoutes.history, summariseLine(stored, windowOf('24h', Date.now()), Date.now())],
+  ];
+  showLine(<LineScreen />, { home, answers });
 }
 
 test('clears the line, names the weak device and explains a figure on tap', async () => {
@@ -72,7 +54,7 @@ test('says what it could not check, and then calls the line only working', async
   show({ line: DSL, devices: [deviceOf(1, { rssiDbm: null })] }, null);
   await screen.findByText('Your line is working.');
   const unchecked = /Not checked: your devices’ Wi-Fi signal; recent drops; whether websites/;
-  expect(screen.getByText(unchecked)).toBeTruthy();
+  expect(await screen.findByText(unchecked)).toBeTruthy();
 });
 
 test.each([
@@ -85,7 +67,12 @@ test.each([
 });
 
 test("dates the operator's fault while other checks are under way", async () => {
-  const outage = { startedAt: new Date(NOW - MINUTE).toISOString(), expectedFix: null };
+  const outage = {
+    id: 'outage',
+    area: 'Roma',
+    startedAt: new Date(Date.now() - MINUTE).toISOString(),
+    expectedFix: null,
+  };
   show({ line: DSL }, [], 'awaited', { outage });
   await screen.findByText('There is an outage in your area.');
   expect(screen.getByText(/^Since /)).toBeTruthy();
@@ -95,7 +82,7 @@ test.each([
   [1, /^No drops in the last 24 hours\.$/],
   [20, /^No drops in the time that we could observe\. The history has no readings after \d/],
 ])('claims no more than it saw of a day whose last reading is %i min old', async (age, words) => {
-  const track = { firstAt: NOW - 2 * DAY, last: { at: NOW - age * MINUTE } };
+  const track = { firstAt: Date.now() - 2 * DAY, last: { at: Date.now() - age * MINUTE } };
   show({ line: DSL }, [], null, { track });
   expect(await screen.findByText(words)).toBeTruthy();
 });
@@ -106,11 +93,10 @@ test('does not round a trickle of traffic to 0% of the line', async () => {
 });
 
 test.each([
-  [{ status: 'away' }, 1],
-  [{ status: 'local', capabilities: null }, 0],
-])('advises joining the Wi-Fi only to a phone that is not on it: %j', async (lan, advised) => {
-  useModeStore.setState({ lan });
-  show({});
+  ['away', undefined, 1],
+  ['at home', simulate(adslHome(1)), 0],
+])('advises joining the Wi-Fi only to a phone that is not on it: %s', async (_, home, advised) => {
+  show({}, [], null, { home, contact: 'unmanaged' });
   await screen.findByText('We have no recent reading of your modem.');
   expect(screen.queryAllByText(/Join the modem’s Wi-Fi/)).toHaveLength(advised);
 });

@@ -11,6 +11,7 @@ export function answerWith(answer) {
   const calls = [];
   axios.defaults.adapter = async (config) => {
     const call = {
+      method: config.method.toUpperCase(),
       path: config.url.replace(apiUrl(''), ''),
       token: config.headers.Authorization?.replace('Bearer ', ''),
       body: config.data && JSON.parse(config.data),

@@ -40,7 +40,7 @@ export function useSignalTest(): SignalTest {
   useAwakeScreen(useVisible());
 
   const levels = feed === 'none' ? [] : survey.levels;
-  const outcome = presentSignal(levels) ?? spots[0];
+  const outcome = presentSignal(levels);
   return {
     survey,
     feed,
