@@ -111,6 +111,18 @@ describe.each(Object.keys(FAMILIES))('%s', (family) => {
     }
   });
 
+  test('mobile data is switched only from the home of a mobile modem', async () => {
+    const { rig } = await setUp();
+    const data = (enabled) => rig.run(settings({ type: 'mobile-data', enabled }));
+    if (family !== 'hilink') return expect((await data(false)).problem).toBe('unsupported');
+    expect(await data(false)).toMatchObject(DONE);
+    const { line } = await rig.newDriver(rig.link.http).read(['line']);
+    expect(line).toMatchObject({ state: 'up', online: false, setup: 'data-off' });
+    expect(await data(true)).toMatchObject(DONE);
+    await rig.clock.advance(MINUTE);
+    expect(rig.home.line().online).toBe(true);
+  });
+
   test('a reconnect is done once there is a new session, with no restart', async () => {
     const { rig } = await setUp();
     expect(await rig.run({ kind: 'reconnect' })).toMatchObject(DONE);

@@ -15,7 +15,7 @@ import { capture, captureNames, noCaptures } from '../../../test-support/capture
 import * as simulator from '../src';
 
 const IDENTIFYING =
-  /^(serial|mac|macs|bssid|ssid|name|ip|id|parentId|repeaterId|wanAddress|registrar|userName|number|\w*[dD]nsServers|lanAddress|ipv6Address|internalClient)$/;
+  /^(serial|mac|macs|bssid|ssid|name|ip|id|parentId|repeaterId|wanAddress|registrar|userName|number|\w*[dD]nsServers|lanAddress|ipv6Address|internalClient|cellId)$/;
 
 /** A snapshot with each identifier numbered as it appears, so that only their pattern is compared. */
 function patternOf({ reading, settings }) {

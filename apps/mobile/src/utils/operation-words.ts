@@ -75,6 +75,7 @@ function describeEdit(edit: SettingEdit, device: string | undefined): string[] {
       t(edit.servers.length ? 'edit.dns' : 'edit.autoDns', { servers: edit.servers.join(', ') }),
     ];
   }
+  if (edit.type === 'mobile-data') return [t(edit.enabled ? 'edit.dataOn' : 'edit.dataOff')];
   if (edit.type === 'fixed-address') {
     return [t(edit.ip ? 'edit.fixed' : 'edit.freed', { ip: edit.ip, name: device ?? edit.mac })];
   }

@@ -218,6 +218,8 @@ export function describeSettings(settings: ModemSettings | null): string[] {
       ['DNS for devices', dnsServers && (dnsServers.join(', ') || 'automatic')],
       ['DNS of the line', lineDnsServers?.join(', ') || null],
       ['IPv6 address', ipv6Address],
+      ['Mobile data', either(settings.mobileData, 'on', 'off')],
+      ['Cell', settings.cellId],
       ['Can be changed', features.map(words).join(', ') || 'nothing'],
     ]),
     ...['', 'Fixed addresses'],

@@ -46,13 +46,14 @@ function showsPort(rules: PortMapping[], { remove, add }: PortEdit): boolean {
 
 /** Whether a modem is as an edit asks; null when it does not report that setting. */
 export function settingsShow(settings: ModemSettings, edit: SettingEdit): boolean | null {
-  const { portMappings, fixedAddresses } = settings;
+  const { portMappings, fixedAddresses, mobileData } = settings;
   if (edit.type === 'port-forwarding') return portMappings && showsPort(portMappings, edit);
   if (edit.type === 'fixed-address') {
     return (
       fixedAddresses && (fixedAddresses.find(({ mac }) => mac === edit.mac)?.ip ?? null) === edit.ip
     );
   }
+  if (edit.type === 'mobile-data') return mobileData === null ? null : mobileData === edit.enabled;
   const servers = chosenDns(settings);
   return (
     servers && servers.join() === edit.servers.filter((one) => one !== settings.lanAddress).join()

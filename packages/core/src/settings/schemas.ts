@@ -8,6 +8,7 @@ export const settingFeatureSchema = z.enum([
   'fixed-address',
   'dns',
   'reconnect',
+  'mobile-data',
 ]);
 export type SettingFeature = z.infer<typeof settingFeatureSchema>;
 
@@ -41,6 +42,9 @@ export const modemSettingsSchema = z.object({
   ipv6Address: z.string().nullable(),
   fixedAddresses: z.array(z.object({ mac: macSchema, ip: z.string() })).nullable(),
   portMappings: z.array(portMappingSchema).nullable(),
+  /** The switch for mobile data, on a modem that has one. */
+  mobileData: z.boolean().nullable(),
+  cellId: z.string().nullable(),
   /** Ranges of ports that this modem says it needs for itself. */
   reservedPorts: z.array(z.tuple([z.number(), z.number()])),
   takesPortRanges: z.boolean(),
@@ -56,6 +60,8 @@ export const UNKNOWN_SETTINGS: ModemSettings = {
   ipv6Address: null,
   fixedAddresses: null,
   portMappings: null,
+  mobileData: null,
+  cellId: null,
   reservedPorts: [],
   takesPortRanges: false,
   features: [],
@@ -90,6 +96,8 @@ export const settingEditSchema = z.discriminatedUnion('type', [
     .refine(({ remove, add }) => remove ?? add, 'There is nothing to change'),
   /** A null address frees it again. */
   z.object({ type: z.literal('fixed-address'), mac: macSchema, ip: hostAddressSchema.nullable() }),
+  /** It can cut the line, so only LAN drivers offer it. */
+  z.object({ type: z.literal('mobile-data'), enabled: z.boolean() }),
   z.object({
     type: z.literal('dns'),
     /** None means the operator's. */

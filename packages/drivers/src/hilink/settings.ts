@@ -15,6 +15,7 @@ const [PORTS, ADDRESSES, DHCP] = [
   'dhcp/static-addr-info',
   'dhcp/settings',
 ] as const;
+const DATA = 'dialup/mobile-dataswitch';
 const PROTOCOLS = { TCP: '6', UDP: '17' };
 
 const ruleOf = (server: XmlElement): PortMapping | null =>
@@ -48,6 +49,8 @@ export async function readSettings(session: Session): Promise<ModemSettings> {
   const addresses = await orNull(session.get(ADDRESSES), isLasting);
   const dhcp = await orNull(session.get(DHCP), isLasting);
   const status = await ifGiven(session.get('monitoring/status'));
+  const mobileData = toFlag((await orNull(session.get(DATA), isLasting))?.dataswitch);
+  const signal = await ifGiven(session.get('device/signal'));
   const isAutomatic = toFlag(dhcp?.DnsStatus);
   return {
     dnsServers: isAutomatic ? [] : toAddresses(dhcp?.PrimaryDns, dhcp?.SecondaryDns),
@@ -57,13 +60,16 @@ export async function readSettings(session: Session): Promise<ModemSettings> {
     fixedAddresses: addresses && listIn(addresses.Hosts, 'Host').flatMap(toFixedAddress),
     portMappings:
       ports && listIn(ports.Servers, 'Server').flatMap((server) => ruleOf(server) ?? []),
+    mobileData,
+    cellId: toText(signal?.cell_id),
     reservedPorts: toSpans(ports?.virtualserverexcludeports),
     takesPortRanges: true,
     features: featuresOf({
       'port-forwarding': ports,
       'fixed-address': addresses,
       dns: isAutomatic !== null,
-      reconnect: status,
+      reconnect: status && mobileData !== false,
+      'mobile-data': mobileData !== null,
     }),
   };
 }
@@ -135,10 +141,16 @@ async function changeDns(session: Session, [first, second]: string[]): Promise<v
 }
 
 export function changeSetting(session: Session, edit: SettingEdit): Promise<void> {
-  if (edit.type === 'port-forwarding') return changePort(session, edit);
-  return edit.type === 'dns'
-    ? changeDns(session, edit.servers)
-    : changeAddress(session, edit.mac, edit.ip);
+  switch (edit.type) {
+    case 'port-forwarding':
+      return changePort(session, edit);
+    case 'fixed-address':
+      return changeAddress(session, edit.mac, edit.ip);
+    case 'dns':
+      return changeDns(session, edit.servers);
+    case 'mobile-data':
+      return session.change(DATA, plainPayload({ dataswitch: Number(edit.enabled) }));
+  }
 }
 
 /** Dials even if hanging up went unanswered, since a modem that was hung up stays offline. */

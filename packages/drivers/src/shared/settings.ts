@@ -34,5 +34,5 @@ export function toPortMapping(raw: Record<keyof PortMapping, unknown>): PortMapp
   return rule.data ?? null;
 }
 
-export const featuresOf = (found: Record<SettingFeature, unknown>): SettingFeature[] =>
+export const featuresOf = (found: Partial<Record<SettingFeature, unknown>>): SettingFeature[] =>
   (Object.keys(found) as SettingFeature[]).filter((feature) => found[feature]);

@@ -64,8 +64,6 @@ export async function readSettings(box: Box): Promise<ModemSettings> {
     portMappings: rules?.map(({ rule }) => rule) ?? null,
     features: featuresOf({
       'port-forwarding': rules && (await offers('AddPortMapping', 'DeletePortMapping')),
-      'fixed-address': false,
-      dns: false,
       reconnect: await offers('ForceTermination'),
     }),
   };

@@ -38,6 +38,7 @@ export function installModem(state: State, modem: ModemSpec): void {
   Object.assign(state, installWifi(modem, wifi, state.settledAt));
   state.modem = { ...modem };
   state.update = 'none';
+  state.mobileData = true;
   state.blocked.clear();
   tellDevices(state);
   boot(state);

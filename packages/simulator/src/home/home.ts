@@ -155,6 +155,14 @@ export class Home {
     this.#change((state) => (blocked ? state.blocked.add(mac) : state.blocked.delete(mac)));
   }
 
+  mobileData(): boolean {
+    return this.#state.mobileData;
+  }
+
+  setMobileData(on: boolean): void {
+    if (!this.hasFault('ignores-changes')) this.#change((state) => (state.mobileData = on));
+  }
+
   /** Ends the Internet session, which the modem then dials again. */
   redial(): void {
     if (this.hasFault('ignores-changes')) return;

@@ -113,7 +113,7 @@ export function reconcileLine(state: State): void {
   } else if (state.linkUpAt === Infinity) {
     state.linkUpAt = now + timings.trainMs;
   }
-  if (now < state.linkUpAt || faults.has('no-session')) {
+  if (now < state.linkUpAt || faults.has('no-session') || !state.mobileData) {
     state.sessionUpAt = Infinity;
   } else if (state.sessionUpAt === Infinity) {
     state.sessionUpAt = now + timings.sessionMs;

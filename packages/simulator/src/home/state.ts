@@ -59,6 +59,7 @@ export interface State {
   crcErrors: number;
   placementDb: number;
   antenna: 'internal' | 'external';
+  mobileData: boolean;
   totalAtBoot: Bytes;
   totalAtSession: Bytes;
   radios: RadioState[];
@@ -140,6 +141,7 @@ export function createState(spec: HomeSpec, startedAt: number): State {
     crcErrors: 0,
     placementDb: 0,
     antenna: 'internal',
+    mobileData: true,
     totalAtBoot: { rx: 0, tx: 0 },
     totalAtSession: { rx: 0, tx: 0 },
     radios,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Claimed } from '@/components/connection/Claimed';
 import { IconButton } from '@/components/IconButton';
+import { FixedAddress } from '@/components/modem-settings/FixedAddress';
 import { Screen } from '@/components/Screen';
 import type { DevicesState } from '@/hooks/devices/useDevices';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
@@ -85,6 +86,9 @@ export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement 
           editable={backendUp}
           onRename={() => setRenaming(true)}
         />
+        {reading && !reading.guest && (
+          <FixedAddress mac={reading.mac} ip={reading.ip} name={words.name(entry)} />
+        )}
         <ConnectionFacts entry={entry} repeater={repeater} />
         {activity && <DeviceEvents events={activity.events} repeaters={repeaters} />}
       </Claimed>

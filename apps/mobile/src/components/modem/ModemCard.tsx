@@ -1,12 +1,15 @@
 import { isLineOffline, type Verdict } from '@modem/core';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Stat, StatGrid } from '@/components/Stat';
 import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
 import { latestTraffic } from '@/hooks/line/useLineTraffic';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useModemBusy } from '@/hooks/operations/useModemBusy';
@@ -47,7 +50,7 @@ export function ModemCard(): ReactNode {
 
   return (
     <Card>
-      <View style={styles.identity}>
+      <Touchable role="link" style={styles.identity} onPress={() => router.push('/modem/details')}>
         <IconTile icon="router" size={48} />
         <View style={styles.names}>
           <Text variant="heading" role="heading" aria-level={2}>
@@ -57,7 +60,8 @@ export function ModemCard(): ReactNode {
             {t('home.firmware', { version: modem?.firmware ?? t('common:unknown') })}
           </Text>
         </View>
-      </View>
+        <Icon name="chevron-right" />
+      </Touchable>
       <View style={styles.badges}>
         {state && <Badge label={t(`home.state.${state}`)} {...STATES[state]} />}
         <ModeBadge />

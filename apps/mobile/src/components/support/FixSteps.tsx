@@ -1,9 +1,11 @@
 import type { SelfFix } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { openInTab } from '@/utils/open-in-tab';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { ReconnectAction } from '../modem-settings/ReconnectAction';
 import { NumberedList } from '../NumberedList';
 import { RestartAction } from './RestartAction';
 
@@ -25,9 +27,11 @@ const ACTIONS: Partial<Record<SelfFix, ModemScreen | 'restart'>> = {
 export function FixSteps({ fix }: { fix: SelfFix }): ReactElement {
   const { t } = useTranslation('support');
   const action = ACTIONS[fix];
+  const sessionLost = useSnapshot().snapshot?.verdict.code === 'no-session';
   return (
     <Card icon="build" title={t(`fix.${fix}.title`)}>
       <NumberedList items={t(`fix.${fix}.steps`, { returnObjects: true })} />
+      {fix === 'restart' && sessionLost && <ReconnectAction />}
       {action === 'restart' && <RestartAction />}
       {action && action !== 'restart' && (
         <Button

@@ -30,3 +30,11 @@ export function useConnection(): Connection {
     routeFor: (capability) => chooseRoute(capability, mode, remoteCapabilities),
   };
 }
+
+/** The address of the modem's own web page, while the phone is at home. */
+export function useModemPage(): string | null {
+  const access = useStore(useOpenLine().lan.memory)?.access;
+  const { atHome } = useConnection();
+  // TR-064 has a port of its own.
+  return (atHome && access?.url?.replace(/:49000\/?$/, '')) || null;
+}

@@ -9,6 +9,7 @@ import devices from './devices.json';
 import floorPlan from './floor-plan.json';
 import repeaters from './repeaters.json';
 import managedWifi from './managed-wifi.json';
+import modemSettings from './modem-settings.json';
 import usb from './usb.json';
 import voice from './voice.json';
 import checkup from './checkup.json';
@@ -27,6 +28,7 @@ export default {
   'floor-plan': floorPlan,
   repeaters,
   'managed-wifi': managedWifi,
+  'modem-settings': modemSettings,
   usb,
   voice,
   checkup,

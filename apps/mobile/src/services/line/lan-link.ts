@@ -1,5 +1,12 @@
 // The connection to the line's modem at home: finding it, keeping it and noticing its loss.
-import { isLineOffline, MINUTE, ModemError, SECOND, type ModemCredential } from '@modem/core';
+import {
+  isLineOffline,
+  MINUTE,
+  ModemError,
+  SECOND,
+  type ModemCredential,
+  type ModemReport,
+} from '@modem/core';
 import type { LanDriver } from '@modem/drivers';
 import { createStore } from 'zustand';
 import { onChange, type Readable } from '../observable';
@@ -14,6 +21,8 @@ const SEEN_LATELY_MS = 15 * MINUTE;
 const SEARCH_EVERY_MS = 5 * SECOND;
 /** With no sign of being at home, and no other way to the modem. */
 const GLANCE_EVERY_MS = 30 * SECOND;
+
+const ignore = (): void => undefined;
 
 export interface LinkState {
   lan: LanState;
@@ -36,6 +45,8 @@ export interface LanLink {
   knock(): Promise<void>;
   /** Asks the driver what it can do, once for each login. */
   learnCapabilities(): Promise<void>;
+  /** Makes a modem report. Other calls wait, since some modems have one administrator's seat. */
+  record(): Promise<ModemReport>;
   /** The customer says that the modem here is theirs, and may give the password on its label. */
   claim(typed?: ModemCredential): Promise<LanState>;
   /** The customer does not want to be asked for that password. */
@@ -232,6 +243,14 @@ export function connectLan(scope: Scope, readings: Readings): LanLink {
       learntFrom = driver;
       store.setState({ lan: { status: 'local', capabilities } });
       await memory.remember(() => ({ capabilities }));
+    },
+    async record() {
+      await probed();
+      if (!login) throw new ModemError('unreachable', 'the modem is not on this network');
+      const report = prober.record();
+      probing = report.then(ignore, ignore);
+      void probe(null, true);
+      return report;
     },
     async claim(typed) {
       if (typed) await memory.remember((kept) => withTyped(kept, typed));

@@ -7,10 +7,11 @@ import {
   SECOND,
   type LanAccess,
   type ModemIdentity,
+  type ModemReport,
   type PartName,
   type Reading,
 } from '@modem/core';
-import { lanDrivers, type LanDriver } from '@modem/drivers';
+import { lanDrivers, recordLan, type LanDriver, type Recording } from '@modem/drivers';
 import {
   usableCredential,
   withAccess,
@@ -46,6 +47,8 @@ export interface Prober {
   probe(trust: Trust): Promise<ProbeResult>;
   /** Leaves the modem's one administrator's seat free. */
   logOut(): Promise<void>;
+  /** Gives up the login, and records the modem's replies under one of its own. */
+  record(): Promise<ModemReport>;
 }
 
 const AWAY: ProbeResult = { state: { status: 'away' } };
@@ -59,7 +62,7 @@ export function createProber(
 ): Prober {
   const { clock, network } = scope;
   /** Outlives a probe: a second login would find the seat taken by the first. */
-  let seat: { key: string; driver: LanDriver } | undefined;
+  let seat: { key: string; driver: LanDriver; record(): Promise<Recording> } | undefined;
 
   const inTime = <T>(answer: Promise<T>): Promise<T | null> =>
     Promise.race([answer, clock.sleep(PROBE_TIMEOUT_MS).then(() => null)]);
@@ -83,7 +86,8 @@ export function createProber(
       driver?.identify({ brief: true }) ?? http({ method: 'GET', url }).then(() => NO_IDENTITY);
     const identity = await scope.quietly(inTime(asked), 'probe the LAN');
     const key = JSON.stringify([url, kind, serial, credential]);
-    return identity && { identity, credential, place, driver, key };
+    const record = kind && (() => recordLan(kind, options));
+    return identity && { identity, credential, place, driver, key, record };
   }
 
   /** The backend's record, which is stored whenever it comes. Null while it is out of reach. */
@@ -130,7 +134,7 @@ export function createProber(
     const bssid = await network.bssid();
     const found = await knock(memory, bssid);
     if (!found) return { ...AWAY, onItsWifi: bssid !== null && known.macs.includes(bssid) };
-    const { identity, credential, place, driver, key } = found;
+    const { identity, credential, place, driver, key, record } = found;
 
     let verdict = recogniseModem(known, { identity, bssid, callerAtHome: null });
     if (verdict === 'unsure' && !trust) {
@@ -140,14 +144,14 @@ export function createProber(
     if (verdict === 'stranger' && trust !== 'customer-said-so') return STRANGER;
     if (verdict === 'unsure' && !trust) return { state: { status: 'unsure' } };
 
-    if (!driver) return { state: { status: 'local', capabilities: null } };
+    if (!driver || !record) return { state: { status: 'local', capabilities: null } };
     if (!credential) {
       const cause = memory.refused[place] ? 'login-refused' : 'login-required';
       return { state: { status: 'no-login', cause } };
     }
     if (seat?.key !== key) {
       await logOut();
-      seat = { key, driver };
+      seat = { key, driver, record };
     }
     const fail: Login['fail'] = async ({ code }) => {
       seat = undefined;
@@ -179,5 +183,12 @@ export function createProber(
     return fresh.access === stored.access ? first : probeWith(fresh, access, trust);
   }
 
-  return { probe, logOut };
+  async function record(): Promise<ModemReport> {
+    const taken = seat;
+    if (!taken) throw new ModemError('unreachable', 'the modem is not on this network');
+    await logOut();
+    return (await taken.record()).report;
+  }
+
+  return { probe, logOut, record };
 }

@@ -17,6 +17,7 @@ import { createReadings } from './readings';
 import { pollRemote } from './remote-polling';
 import type { RouteFacts } from './routing';
 import { createScope } from './scope';
+import { createSettings, type Settings } from './settings';
 import { uploadReadings } from './uploads';
 import { createWatches, type Needs } from './watches';
 
@@ -37,6 +38,7 @@ export interface OpenLine {
   checks: Checks;
   lan: Pick<LanLink, 'memory' | 'probe' | 'claim' | 'decline'>;
   operations: Operations;
+  settings: Settings;
   passphrases: Omit<Passphrases, 'keepFrom'>;
 }
 
@@ -75,12 +77,14 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
     const { present } = picture.getState();
     return present.parts.line?.source === 'local' && !!present.line && isLineOffline(present.line);
   }
+  const settings = createSettings(scope, link, log);
   const routes = derive(
-    [readings.store, link.store, link.memory, backend.state, picture],
+    [readings.store, link.store, link.memory, backend.state, picture, settings.store],
     (): RouteFacts => ({
       mode: { backend: backend.state.getState(), lan: link.store.getState().lan },
       remoteCapabilities: readings.store.getState().remote?.capabilities,
       foundFirmware: readings.store.getState().local?.modem?.offeredFirmware,
+      settings: settings.store.getState(),
       lanDriver: link.memory.getState()?.access?.driver ?? null,
       lineDown: isLineDown(),
     }),
@@ -119,6 +123,7 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
     checks: createChecks(scope, { link, lan, remote, dns, pictureSince }),
     lan: link,
     operations: createOperations(scope, parts),
+    settings,
     passphrases,
   };
 }

@@ -1,13 +1,16 @@
 // The only choice between the LAN and the backend for a command.
 import {
   capabilitiesNeeded,
+  featuresNeeded,
   timerChange,
   type Capability,
   type LanDriverKind,
+  type ModemSettings,
   type OperationRequest,
+  type SettingFeature,
   type Source,
 } from '@modem/core';
-import type { ModeState } from './mode';
+import { readsLocally, type ModeState } from './mode';
 
 export interface RouteFacts {
   mode: ModeState;
@@ -17,6 +20,8 @@ export interface RouteFacts {
   lanDriver: LanDriverKind | null;
   /** The modem says at home that its line is down, so the backend has no way to it. */
   lineDown: boolean;
+  /** As each route last gave them, with what it can change. */
+  settings?: Record<Source, ModemSettings | null>;
   /** The LAN protocol cannot block the device that the request is about. */
   beyondLan?: boolean;
 }
@@ -36,8 +41,19 @@ export function canRemotely(capability: Capability, facts: RouteFacts): boolean 
   return !facts.lineDown && chooseRoute(capability, away, facts.remoteCapabilities) === 'remote';
 }
 
+function routeForFeatures(
+  features: SettingFeature[],
+  { mode, settings, lineDown }: RouteFacts,
+): Source | null {
+  const has = (route: Source) => features.every((one) => settings?.[route]?.features.includes(one));
+  if (readsLocally(mode) && has('local')) return 'local';
+  return mode.backend === 'up' && !lineDown && has('remote') ? 'remote' : null;
+}
+
 /** The one route that can carry out all of a request now, if there is one. */
 export function routeForRequest(request: OperationRequest, facts: RouteFacts): Source | null {
+  const features = featuresNeeded(request);
+  if (features.length > 0) return routeForFeatures(features, facts);
   const needs = capabilitiesNeeded(request);
   const remote = needs.every((need) => canRemotely(need, facts)) ? 'remote' : null;
   // Only the backend is sure to be there when a timer runs out.

@@ -1,4 +1,5 @@
 export const FILE_TYPES = {
+  json: { mimeType: 'application/json', UTI: 'public.json' },
   png: { mimeType: 'image/png', UTI: 'public.png' },
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
 };

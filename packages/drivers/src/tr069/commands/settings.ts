@@ -70,10 +70,11 @@ function changeAddress(
   );
 }
 
-function apply(modem: ManagedModem, places: Places, edit: SettingEdit): Promise<void> {
+async function apply(modem: ManagedModem, places: Places, edit: SettingEdit): Promise<void> {
   if (edit.type === 'port-forwarding') return changePort(modem, places, edit);
   if (edit.type === 'fixed-address')
     return changeAddress(modem, places.addresses, edit.mac, edit.ip);
+  if (edit.type !== 'dns') throw new ModemError('unsupported', 'that is never changed remotely');
   return modem.write(assignAll(places.pool, { DNSServers: edit.servers.join() }));
 }
 

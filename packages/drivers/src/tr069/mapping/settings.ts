@@ -1,5 +1,5 @@
 // Port forwarding, fixed addresses and DNS, of the Internet connection and the home's own pool alone.
-import type { ModemSettings, PortMapping } from '@modem/core';
+import { UNKNOWN_SETTINGS, type ModemSettings, type PortMapping } from '@modem/core';
 import { featuresOf, toAddresses, toPortMapping } from '../../shared/settings';
 import {
   address,
@@ -123,6 +123,7 @@ export function mapSettings(root: Branch): ModemSettings {
   );
   const callBackPort = Number(/:(\d+)(\/|$)/.exec(text(root, ...CALL_BACK) ?? '')?.[1]);
   return {
+    ...UNKNOWN_SETTINGS,
     dnsServers: listAt(pool, 'DNSServers'),
     lineDnsServers:
       listAt(connection, 'DNSServers') ??

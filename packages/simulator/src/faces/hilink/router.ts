@@ -108,6 +108,7 @@ export function routerWrites(home: Home): Writes {
       const servers = new Set([request.PrimaryDns, request.SecondaryDns].map(String));
       router.change(() => (router.dnsServers = request.DnsStatus === '1' ? [] : [...servers]));
     },
+    'dialup/mobile-dataswitch': ({ dataswitch }) => home.setMobileData(dataswitch === '1'),
     'dialup/dial': ({ Action }) => void (Action === '0' && home.redial()),
   };
 }

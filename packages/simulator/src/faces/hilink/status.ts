@@ -62,7 +62,7 @@ export function statusReads(home: Home, { firmware }: HilinkOptions): Reads {
     'monitoring/status'() {
       const line = home.line();
       return {
-        ConnectionStatus: connectionStatus(line),
+        ConnectionStatus: home.mobileData() ? connectionStatus(line) : 902,
         SignalStrength: '',
         SignalIcon: bars(line.cell?.lte),
         ...(isNew
@@ -85,6 +85,7 @@ export function statusReads(home: Home, { firmware }: HilinkOptions): Reads {
       const carriers = [lte && `20MHz@1700(${lte.band})`, nr && `100MHz@647424(${nr.band})`];
       return {
         pci: lte ? 301 : '',
+        cell_id: lte ? 25_601_301 : '',
         ...figures('', lte),
         rssi: lte ? `${lte.rsrpDbm + 28}dBm` : '',
         mode: 7,
@@ -117,7 +118,7 @@ export function statusReads(home: Home, { firmware }: HilinkOptions): Reads {
     }),
     'net/current-plmn': () => ({ State: 0, FullName: 'Test', ShortName: 'Test', Numeric: '00101' }),
     'net/net-mode': () => ({ NetworkMode: '00', NetworkBand: '3FFFFFFF', LTEBand: '800C5' }),
-    'dialup/mobile-dataswitch': () => ({ dataswitch: 1 }),
+    'dialup/mobile-dataswitch': () => ({ dataswitch: bit(home.mobileData()) }),
     'online-update/status': () => ({ CurrentComponentStatus: updateStage(home.modem()) }),
     'online-update/url-list'() {
       const Version = home.modem().offeredFirmware;
