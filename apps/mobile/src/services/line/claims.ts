@@ -23,9 +23,10 @@ const HEARD_FOR_MS = 15 * SECOND;
 /** The least time that the backend leaves between two wakes of a modem. */
 export const WAKE_GAP_MS = 3 * SECOND;
 
-/** When the backend's part was observed, by this phone's clock. */
+/** When the ACS observed a part, by this phone's clock. What a phone sent in is not its word. */
 export function remoteObservedMs({ remote, answer }: ReadingsState, part: PartName): number | null {
-  const observedMs = remote && partObservedMs(remote, part);
+  if (!remote || remote.facts.contact === 'unmanaged') return null;
+  const observedMs = partObservedMs(remote, part);
   return observedMs === null ? null : observedMs + (answer?.skewMs ?? 0);
 }
 

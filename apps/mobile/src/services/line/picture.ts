@@ -133,10 +133,6 @@ function presentFacts(evidence: Evidence, hasLine: boolean, { nowMs, sinceMs }: 
   return { ...facts, contact: 'silent', lastContactAt: heardMs ? toInstant(heardMs) : null };
 }
 
-/** Neither the backend nor any target answers. With no target, the modem's own word goes first. */
-const hasNoInternet = ({ backend, internet }: Evidence, present: Reading): boolean =>
-  backend === 'down' && (internet === 'silent' || (internet === 'no-targets' && !present.line));
-
 /** What the phone has found stands for the line, unless the modem has a cause to give. */
 function withNoInternet(reading: Reading, nowMs: number): Reading {
   if (reading.line && isLineOffline(reading.line)) return reading;
@@ -204,7 +200,8 @@ export function drawPicture(evidence: Evidence, moment: Moment): Picture {
   // By the slower of the two clocks, nothing that is live looks stale to the rules.
   const judgedMs = nowMs - Math.max(0, answer?.skewMs ?? 0);
   const isOn = isAtHome(link) && isHeard(link, nowMs);
-  const seen = isOn && hasNoInternet(evidence, present) ? withNoInternet(present, nowMs) : present;
+  const nothingAnswers = backend === 'down' && evidence.internet === 'silent';
+  const seen = isOn && nothingAnswers ? withNoInternet(present, nowMs) : present;
   const now = judgeLine(seen, facts, judgedMs, isOn);
   const lacksLine = !present.line && (known.line !== null || isChecking('line'));
   const blind = now.code === 'no-recent-reading' || (now.code === 'line-unreadable' && lacksLine);
