@@ -120,7 +120,10 @@ export function missingClaims(scene) {
   const { mode } = phone.line.routes.getState();
   const answers = phone.backend === 'normal' || phone.backend === 'slow';
   const byBackend = line.record.managed && answers && mode.backend === 'up';
-  const byLan = phone.network() === 'home' && home.lanReachable() && home.modem().lan === 'tr064';
+  // Only the backend can tell a replacement from a friend's modem.
+  const known = mode.lan.status !== 'stranger' || (answers && mode.backend === 'up');
+  const byLan =
+    known && phone.network() === 'home' && home.lanReachable() && home.modem().lan === 'tr064';
   const isLive = scene.picture().claims.verdict.standing === 'live';
   return steady && (byBackend || byLan) && !isLive ? ['the verdict is not live'] : [];
 }

@@ -12,7 +12,7 @@ const EVERY_MS = 10 * SECOND;
 const TARGETS_TRIED = 3;
 
 /** What the operator's test targets do. Null: they were not tried. */
-export type Internet = 'answers' | 'no-names' | 'silent' | 'no-targets' | null;
+export type Internet = 'answers' | 'no-names' | 'silent' | null;
 
 export function checkInternet(
   scope: Scope,
@@ -35,7 +35,7 @@ export function checkInternet(
 
   async function tryTargets(count: number): Promise<Internet> {
     const targets = testSetupSchema.safeParse(kept.get()).data?.services.slice(0, count) ?? [];
-    if (targets.length === 0) return 'no-targets';
+    if (targets.length === 0) return null;
     const options = { fetch: network.fetch, clock, signal };
     const results = await Promise.all(targets.map((one) => testTargets('reach', [one], options)));
     const outcomes = results.map(({ data }) => data.items[0]?.outcome);

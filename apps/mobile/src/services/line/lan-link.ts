@@ -143,7 +143,8 @@ export function connectLan(scope: Scope, readings: Readings): LanLink {
     const failed = login;
     login = undefined;
     readings.doubt();
-    if (silent) store.setState(({ lostMs }) => ({ lostMs: lostMs ?? clock.now() }));
+    // Only a time-out is worth a verdict before the probe's, which would wait as long again.
+    if (code === 'no-answer') store.setState(({ lostMs }) => ({ lostMs: lostMs ?? clock.now() }));
     if (loggedOut) await failed?.fail(error);
     void probe();
   }
@@ -213,7 +214,14 @@ export function connectLan(scope: Scope, readings: Readings): LanLink {
       pulse: () => withDriver((driver) => driver.pulse()),
       async read(parts) {
         const reading = await withDriver((driver) => driver.read(parts));
+        const before = readings.store.getState().local;
         readings.noteLocal(reading);
+        const after = readings.store.getState().local;
+        // A modem of another make answers at the same address, with nothing that we can read.
+        if (parts.some((part) => before?.[part] && !after?.[part])) {
+          readings.doubt();
+          void probe();
+        }
         return reading;
       },
       readSettings: () => withDriver((driver) => driver.readSettings()),
