@@ -90,12 +90,15 @@ describe('a modem that cannot be woken', () => {
     };
   }
 
-  test('shows its last report, and is silent only after 12 minutes', async () => {
+  test('shows a fault with its next report, and is silent only after 12 minutes', async () => {
     const line = await behindNat();
     expect(await line.look()).toMatchObject({
       facts: { wakeable: false, contact: 'answering' },
       verdict: { culprit: 'none' },
     });
+    line.modem.setFault('wifi-off');
+    server.clock.advance(5 * MINUTE);
+    expect((await line.look()).verdict.code).toBe('wifi-off');
     line.modem.setFault('powered-off');
     expect((await line.look()).facts.contact).toBe('answering');
     server.clock.advance(12 * MINUTE);

@@ -99,14 +99,16 @@ describe('a modem behind the ACS', () => {
     await expect(printed(`${base}/nobody`)).rejects.toThrow(/no device with the id nobody/);
   });
 
-  it('is shown from the cache, and not as healthy, when it is silent', async () => {
+  it('is shown from the cache when it cannot be woken, and as silent 12 minutes on', async () => {
     const { home, id, base } = await start();
     const notice = vi.spyOn(console, 'error').mockImplementation(() => undefined);
     home.setFault('powered-off');
-    expect(await snapshotOf(`${base}/${id}`)).toMatchObject({
-      modem: { model: home.modem().model },
-      verdict: { culprit: 'unknown', code: 'modem-silent' },
-    });
+    const last = await snapshotOf(`${base}/${id}`);
+    expect([last.modem.model, last.line.online]).toEqual([home.modem().model, true]);
+    expect(last.verdict.code).not.toBe('modem-silent');
+    const realNow = systemClock.now;
+    vi.spyOn(systemClock, 'now').mockImplementation(() => realNow() + 13 * 60_000);
+    expect((await snapshotOf(`${base}/${id}`)).verdict.code).toBe('modem-silent');
     expect(notice.mock.lastCall[0]).toMatch(/does not answer/);
   });
 

@@ -8,6 +8,7 @@ import {
   ModemError,
   modemReportSchema,
   orNull,
+  SILENT_AFTER_MS,
   systemClock,
   UNKNOWN_FACTS,
   type LanDriverKind,
@@ -111,8 +112,10 @@ async function readRemote(url: string, typedId: string, keep?: KeepReport): Prom
     return { reading: await driver.read(ALL_PARTS), settings: await orNull(driver.readSettings()) };
   } catch (error) {
     if (!(error instanceof ModemError)) throw error;
-    const silent = isModemSilent(error);
     const { reading, lastInformAt: lastContactAt } = cached;
+    // One that still reports may only be behind carrier NAT.
+    const quietMs = systemClock.now() - (Date.parse(lastContactAt ?? '') || 0);
+    const silent = isModemSilent(error) && quietMs > SILENT_AFTER_MS;
     return {
       reading,
       settings: null,

@@ -139,7 +139,7 @@ program
   .command('acs')
   .description('set up GenieACS')
   .command('install-preset')
-  .description('have modems refresh what collection needs at their periodic contact')
+  .description('have our lines’ modems refresh what collection needs each time that they report')
   .addOption(
     new Option('--url <url>', "GenieACS's northbound interface")
       .env('ACS_URL')

@@ -13,7 +13,7 @@ export const TAG = 'modem-manager';
 
 /** Of two presets that set one value, the heavier wins. */
 const WEIGHT = 1000;
-/** In a table of more rows than this, it pays to let GenieACS list all the new ones in one call. */
+/** Each new row costs a call. Past this many, GenieACS is led to list them all in one. */
 const FEW_ROWS = 16;
 
 type Frequency = 'report' | 'daily' | 'never';
@@ -61,15 +61,15 @@ const known = leavesByTable
     if (leaves.length) declare(pattern + '.0' + DEPTHS, { path: 1 });
     return [declare(pattern, { path: 1 }), leaves];
   })
-  .flatMap(([found, leaves]) => Array.from(found, ({ path }) => ({ path, leaves })));
+  .flatMap(([found, leaves]) => Array.from(found, ({ path }) => ({ path, leaves })))
+  .map((table) => ({ ...table, rows: declare(table.path + '.*', { path: 1 }) }))
+  .map((table) => ({ ...table, had: table.rows.size || 0, hadFirst: table.rows.path }));
 const beside = (path, name) => path.replace(/[^.]+$/, name);
 
 // A network that is off, and had no station, has none now.
-const empty = known
-  .map(({ path }) => [path, declare(path + '.*', { path: 1 })])
-  .filter(([path, rows]) => !rows.size && path.endsWith('.AssociatedDevice'));
-const off = empty
-  .map(([path]) => [path, declare(beside(path, 'Enable'), { value: now })])
+const off = known
+  .filter(({ path, had }) => !had && path.endsWith('.AssociatedDevice'))
+  .map(({ path }) => [path, declare(beside(path, 'Enable'), { value: now })])
   .filter(([, { value }]) => value && value[0] === false)
   .map(([path]) => path);
 
@@ -77,17 +77,18 @@ const tables = known
   .filter(({ path }) => !off.includes(path))
   .map((table) => ({ ...table, rows: declare(table.path + '.*', { path: now }) }))
   .filter(({ rows, leaves }) => rows.size && leaves.length)
-  .map((table) => ({ ...table, rows: Array.from(table.rows, ({ path }) => path) }));
-for (const { path, rows } of tables) {
+  .map((table) => ({ ...table, size: table.rows.size, first: table.rows.path }));
+for (const { path, rows, size, first, had, hadFirst } of tables) {
   declare(path + '.*' + DEPTHS, { path: 1 });
-  if (rows.length <= ${FEW_ROWS}) continue;
+  // The table has grown, or may have been numbered afresh.
+  if (size - (first === hadFirst ? had : 0) <= ${FEW_ROWS}) continue;
   declare(beside(path, '*'), { path: now });
-  for (const row of rows) declare(row + '.*', { path: 1 });
+  for (const row of Array.from(rows, (one) => one.path)) declare(row + '.*', { path: 1 });
 }
 
 const daily = Math.max(Date.now(${DAY}), boot.value ? boot.value[0] : 0);
 const times = { report: now, daily, never: 0 };
-const firstRows = tables.map(({ rows }) => declare(rows[0] + '.*', { path: 1 }));
+const firstRows = tables.map(({ first }) => declare(first + '.*', { path: 1 }));
 // Asking for a path that a modem lacks makes it list all its parameters, so stems come first.
 const stems = Object.keys(leavesByStem)
   .map((stem) => [stem, declare(stem, { path: daily })])

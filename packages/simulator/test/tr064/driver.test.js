@@ -214,3 +214,13 @@ describe('changing', () => {
     },
   );
 });
+
+test('the networks that are said to share a password are those that an older box changes', async () => {
+  const { home, driver, read } = setUp(ftthHome());
+  home.setFault('one-password');
+  const sharing = (await read('networks')).filter(({ shared }) => shared?.includes('password'));
+  await driver.execute(wifi(2, { password: 'one for all bands' }));
+  const changed = home.networks().filter(({ password }) => password === 'one for all bands');
+  expect(sharing.map(({ band }) => band)).toEqual(changed.map(({ band }) => band));
+  expect(changed).toHaveLength(3);
+});

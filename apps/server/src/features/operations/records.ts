@@ -16,6 +16,7 @@ import { and, desc, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { noteRestartAsked } from '../history';
 import { withLineLocked } from '../lines/lock';
+import { findLine } from '../lines/records';
 import { absorbOperation } from '../wifi/absorb';
 import { operations, type OperationRow } from './schema';
 import { settleTimer } from './timers';
@@ -153,6 +154,12 @@ export async function supersede(work: LineWork, { sealedJob }: OperationRow): Pr
     sealedJob: null,
     claim: null,
   });
+  if (!job.queued) return;
+  // Or its commands would still reach the modem with the next report.
+  const { acs, jobs } = work.services;
+  const acsId = (await findLine(work.tx, job.operation.lineId))?.acsId;
+  const order = acsId ? acs?.order(acsId, job.operation.id) : undefined;
+  work.announcements.push(() => jobs.spawn('withdraw-order', async () => order?.withdraw()));
 }
 
 /** Refuses a new operation that must wait, and otherwise stops those that it replaces. */
