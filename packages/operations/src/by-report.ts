@@ -66,7 +66,7 @@ async function awaitDelivery(job: Job, queued: Queued, deps: RunnerDeps, order: 
     step.end('failed', refusal);
   } else if (delivery) {
     step.wait(request.kind === 'restart' ? 'waiting' : 'settling', 0);
-  } else if (waitedMs >= REPORT_WAIT_MS && (await orNull(order.withdraw()))) {
+  } else if (waitedMs >= REPORT_WAIT_MS && (await orNull(order.withdraw(queued.at)))) {
     drop(step, 'expired');
   } else if (waitedMs >= ACS_PATIENCE_MS) {
     step.end('unknown', 'unverifiable');
@@ -119,7 +119,7 @@ export async function advanceByReport(given: Job, deps: RunnerDeps, order: Order
 
 /** Leaves the job as it is if the modem is taking its commands, or has done so. */
 export async function cancelQueued(job: Job, deps: RunnerDeps, order: Order): Promise<Job> {
-  if (!job.queued || !(await orNull(order.withdraw()))) return job;
+  if (!job.queued || !(await orNull(order.withdraw(job.queued.at)))) return job;
   const step = new Step(job, deps);
   drop(step, 'cancelled');
   await step.save();

@@ -46,7 +46,7 @@ export const operationProblemSchema = z.enum([
   /** It waited too long to be sent, so it never was. */
   'expired',
   'cancelled',
-  /** The modem cannot be woken, and an update is never left to wait for its report. */
+  /** The modem cannot be woken, and this kind of change is never left to wait for its report. */
   'cannot-wake',
   /** A later change took its place before it was confirmed. */
   'superseded',

@@ -1,6 +1,6 @@
 // A modem behind carrier NAT cannot be woken. It is read from its last report, and what is asked of
 // it waits in the ACS for its next one.
-import { ModemError, MINUTE, REPORT_WAIT_MS, SECOND, type ModemErrorCode } from '@modem/core';
+import { MINUTE, REPORT_WAIT_MS, SECOND, type Clock, type ModemErrorCode } from '@modem/core';
 import type { ModemDriver } from '../driver';
 import { queueBlock } from './commands/block';
 import { createRemoteDriver } from './driver';
@@ -24,14 +24,17 @@ export interface Order {
   lastReportMs(): Promise<number | null>;
   /** Null until a session that began after `sinceMs` has taken every command. */
   delivery(sinceMs: number): Promise<Delivery | null>;
-  /** False if that came too late: the modem is taking the commands, or has done so. */
-  withdraw(): Promise<boolean>;
+  /** False if that came too late: the modem is taking the commands, or has reported since `sinceMs`. */
+  withdraw(sinceMs?: number): Promise<boolean>;
 }
 
 /** Longer than the wait, so that a task is withdrawn by us and never vanishes unseen. */
 const EXPIRY_MS = REPORT_WAIT_MS + MINUTE;
 
 class ReportingModem extends ManagedModem {
+  /** Commands pause only so that the ACS reads the modem again, and are best queued together. */
+  override readonly clock: Clock = { now: () => this.nbi.clock.now(), sleep: async () => {} };
+
   constructor(
     nbi: Nbi,
     id: string,
@@ -62,10 +65,7 @@ function reportingDriver(modem: ReportingModem): ModemDriver {
     scanNeighbours: undefined,
     // The cache can hold one that was only written.
     readPassphrases: async () => ({}),
-    async execute(command) {
-      if (command.type === 'firmware') {
-        throw new ModemError('unsupported', 'an update is never left to wait for a report');
-      }
+    execute(command) {
       return command.type === 'block' && command.blocked
         ? queueBlock(modem, [command.mac, ...(command.others ?? [])])
         : driver.execute(command);
@@ -106,7 +106,8 @@ export function createOrder(nbi: Nbi, device: string, name: string): Order {
       return { atMs, refusal: faults[0]?.code ?? null };
     },
 
-    async withdraw() {
+    async withdraw(sinceMs = Infinity) {
+      if (((await lastSessionAt(nbi, device)) ?? 0) > sinceMs) return false;
       const left = await waitingTasks();
       return left.length > 0 && withdrawAll(left);
     },

@@ -78,12 +78,14 @@ const tables = known
   .map((table) => ({ ...table, rows: declare(table.path + '.*', { path: now }) }))
   .filter(({ rows, leaves }) => rows.size && leaves.length)
   .map((table) => ({ ...table, size: table.rows.size, first: table.rows.path }));
-for (const { path, rows, size, first, had, hadFirst } of tables) {
-  declare(path + '.*' + DEPTHS, { path: 1 });
-  // The table has grown, or may have been numbered afresh.
-  if (size - (first === hadFirst ? had : 0) <= ${FEW_ROWS}) continue;
+// Those that have grown, or may have been numbered afresh.
+const crowded = tables
+  .filter(({ size, first, had, hadFirst }) => size - (first === hadFirst ? had : 0) > ${FEW_ROWS})
+  .map(({ path, rows }) => [path, Array.from(rows, (row) => row.path)]);
+for (const { path } of tables) declare(path + '.*' + DEPTHS, { path: 1 });
+for (const [path, rows] of crowded) {
   declare(beside(path, '*'), { path: now });
-  for (const row of Array.from(rows, (one) => one.path)) declare(row + '.*', { path: 1 });
+  for (const row of rows) declare(row + '.*', { path: 1 });
 }
 
 const daily = Math.max(Date.now(${DAY}), boot.value ? boot.value[0] : 0);
