@@ -2,7 +2,7 @@
 import type { DevicePeriod } from '../devices';
 import { LINE_RETENTION_MS, type LineStats, type LineWindow } from '../history';
 import { SILENT_AFTER_MS } from '../line';
-import { BYTES_PER_KBIT, sumOf } from '../numbers';
+import { BYTES_PER_KBIT, clamp, sumOf } from '../numbers';
 import { DAY, HOUR, MINUTE, SECOND } from '../time';
 import { DOWN_CODES, overlaps, stretchOf } from './episodes';
 import type { Episode, Moment } from './schemas';
@@ -17,7 +17,7 @@ const DETAILS = [
 export function windowAround(atMs: number, nowMs: number): LineWindow {
   const { span, reachMs, gapMs } =
     DETAILS.find((detail) => nowMs - atMs < LINE_RETENTION_MS[detail.span]) ?? DETAILS[2];
-  const to = Math.min(atMs + reachMs, nowMs);
+  const to = clamp(atMs + reachMs, nowMs - LINE_RETENTION_MS.day, nowMs);
   return { from: to - 2 * reachMs, to, span, gapMs };
 }
 

@@ -28,8 +28,8 @@ export const timelineRoutes = {
   moment: route({
     method: 'GET',
     path: '/lines/:id/moment',
-    summary: 'The line and its busiest devices around a time',
-    query: z.object({ at: timeSchema }),
+    summary: 'The line and its busiest devices around a time; by default now',
+    query: z.object({ at: timeSchema.optional() }),
     response: momentSchema,
   }),
   patterns: route({

@@ -25,7 +25,7 @@ export const timelineFeature: Feature = (api, services) => {
     return readEpisodes(services, line, { from, to });
   });
   api.handle(timelineRoutes.moment, ({ line, query }) =>
-    readMoment(services, line, Date.parse(query.at)),
+    readMoment(services, line, query.at ? Date.parse(query.at) : clock.now()),
   );
   api.handle(timelineRoutes.patterns, ({ line }) => readPatterns(services, line));
   api.handle(timelineRoutes.lineStates, ({ caller }) => readLineStates(services, caller.accountId));
