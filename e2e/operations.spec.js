@@ -1,17 +1,17 @@
 import { expect, modeBadge, shown, test } from './support/fixtures.js';
-import { actions, confirmWith, restart } from './support/operations.js';
+import { actions, confirmWith, maintenance, restart } from './support/operations.js';
 
 const MODES = [
   { mode: 'Local', phone: 'home', from: 'From a phone at home' },
   { mode: 'Remote', phone: 'away', from: 'Through our network' },
 ];
 
-const updateButton = (page) => actions(page).getByRole('button', { name: 'Update firmware' });
+const updateButton = (page) => maintenance(page).getByRole('button', { name: 'Update firmware' });
 
 async function update(page) {
   await updateButton(page).click();
   await confirmWith(page, 'Install');
-  await expect(actions(page).getByRole('img', { name: 'Done' })).toHaveCount(2);
+  await expect(maintenance(page).getByRole('img', { name: 'Done' })).toHaveCount(2);
 }
 
 for (const { mode, phone, from } of MODES) {
@@ -26,7 +26,7 @@ for (const { mode, phone, from } of MODES) {
     await expect(actions(page)).toContainText('Restart complete');
     await expect(shown(page, 'Your modem is back')).toBeVisible();
 
-    await actions(page).getByRole('button', { name: 'Activity' }).click();
+    await maintenance(page).getByRole('button', { name: 'Activity' }).click();
     await expect(page.getByTestId('activity-entry')).toHaveText([
       new RegExp(`Restart.*Done.*${from}`),
     ]);
@@ -39,14 +39,14 @@ for (const { mode, phone, from } of MODES) {
   }) => {
     const line = await signIn('home', { switches: { phone } });
     await expect(modeBadge(page)).toContainText(mode);
-    await expect(actions(page)).toContainText('Version 285.08.25 is ready to install');
+    await expect(maintenance(page)).toContainText('Version 285.08.25 is ready to install');
     await update(page);
     await expect(shown(page, 'Updating', { exact: true })).toBeVisible();
     const other = line.call('PUT', '/operations/from-another-phone', { kind: 'restart' });
     await expect(other).rejects.toThrow('update-running');
 
     await line.flip('clock', 130);
-    await expect(actions(page)).toContainText('Your modem runs version 285.08.25');
+    await expect(maintenance(page)).toContainText('Your modem runs version 285.08.25');
     await expect(shown(page, 'Firmware 285.08.25')).toBeVisible();
     await expect(updateButton(page)).toBeDisabled();
     const route = mode.toLowerCase();
@@ -74,7 +74,7 @@ test('cancelling the question sends nothing', async ({ page, signIn }) => {
   const line = await signIn('home');
   await actions(page).getByRole('button', { name: 'Restart' }).click();
   await confirmWith(page, 'Cancel');
-  await actions(page).getByRole('button', { name: 'Activity' }).click();
+  await maintenance(page).getByRole('button', { name: 'Activity' }).click();
   await expect(shown(page, 'Nothing has been changed yet')).toBeVisible();
   expect(await line.call('GET', '/operations')).toEqual([]);
 });
@@ -83,14 +83,14 @@ test('a failed update says so, and Retry installs it', async ({ page, signIn }) 
   const line = await signIn('home', { switches: { phone: 'away', update: 'fails' } });
   await update(page);
   await line.flip('clock', 130);
-  await expect(actions(page).getByRole('alert')).toContainText('still runs its old version');
+  await expect(maintenance(page).getByRole('alert')).toContainText('still runs its old version');
 
   await line.flip('update', 'succeeds');
-  await actions(page).getByRole('button', { name: 'Retry' }).click();
+  await maintenance(page).getByRole('button', { name: 'Retry' }).click();
   await confirmWith(page, 'Install');
-  await expect(actions(page).getByRole('img', { name: 'Done' })).toHaveCount(2);
+  await expect(maintenance(page).getByRole('img', { name: 'Done' })).toHaveCount(2);
   await line.flip('clock', 130);
-  await expect(actions(page)).toContainText('Firmware updated');
+  await expect(maintenance(page)).toContainText('Firmware updated');
 });
 
 test('an update needs 20% battery', async ({ page, signIn }) => {
@@ -100,7 +100,7 @@ test('an update needs 20% battery', async ({ page, signIn }) => {
   });
   await signIn('home');
   await updateButton(page).click();
-  await expect(actions(page)).toContainText('Charge this phone to at least 20%');
+  await expect(maintenance(page)).toContainText('Charge this phone to at least 20%');
 
   await page.evaluate(() => (window.battery.level = 0.2));
   await updateButton(page).click();

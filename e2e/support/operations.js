@@ -2,6 +2,8 @@ import { expect, shown } from './fixtures.js';
 
 export const actions = (page) => page.getByTestId('modem-actions').filter({ visible: true });
 
+export const maintenance = (page) => page.getByTestId('maintenance').filter({ visible: true });
+
 export const confirmWith = (page, name) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 

@@ -5,9 +5,10 @@ import { useModemBusy } from '@/hooks/operations/useModemBusy';
 import { Banner } from '../Banner';
 import { SkeletonCard } from '../Skeleton';
 import { VerdictCard } from './VerdictCard';
+import { VerdictSummary } from './VerdictSummary';
 
 /** The verdict, or what the modem is busy with: the last reading says nothing of that spell. */
-export function PresentVerdict({ detailed = false }: { detailed?: boolean }): ReactNode {
+export function PresentVerdict({ brief = false }: { brief?: boolean }): ReactNode {
   const { t } = useTranslation('line');
   const busy = useModemBusy();
   const { claims, snapshot, awaited } = useSnapshot({ verdict: true });
@@ -18,5 +19,6 @@ export function PresentVerdict({ detailed = false }: { detailed?: boolean }): Re
   }
   const claim = claims.verdict;
   if (claim.standing === 'unknown' && (claim.checking || !snapshot)) return <SkeletonCard />;
-  return <VerdictCard claim={claim} detailed={detailed} awaited={awaited} />;
+  const Verdict = brief ? VerdictSummary : VerdictCard;
+  return <Verdict claim={claim} awaited={awaited} />;
 }

@@ -1,4 +1,4 @@
-import { clamp, lineCapacityKbps, MINUTE, type LineFacts, type Snapshot } from '@modem/core';
+import { MINUTE, type LineFacts, type Snapshot } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLineTraffic } from '@/hooks/line/useLineTraffic';
@@ -9,10 +9,7 @@ import { Card } from '../Card';
 import { TimeChart } from '../charts/TimeChart';
 import { Stat, StatGrid } from '../Stat';
 import { Text } from '../Text';
-import { ShareBar } from './ShareBar';
-
-/** A smaller share would be rounded to 0%, beside a rate that is not zero. */
-const LEAST_PERCENT = 0.1;
+import { LineShare } from './LineShare';
 
 interface TrafficCardProps {
   snapshot: Snapshot;
@@ -20,7 +17,7 @@ interface TrafficCardProps {
 }
 
 export function TrafficCard({ snapshot, facts }: TrafficCardProps): ReactElement {
-  const { t } = useTranslation(['line', 'common']);
+  const { t } = useTranslation('line');
   const format = useFormat();
   const current = !usePast();
   const { now, live, trail } = useLineTraffic(snapshot, facts);
@@ -32,8 +29,6 @@ export function TrafficCard({ snapshot, facts }: TrafficCardProps): ReactElement
     );
   }
 
-  const capacity = snapshot.line && lineCapacityKbps(snapshot.line, facts, 'down');
-  const percent = capacity && now.downKbps !== null ? (100 * now.downKbps) / capacity : null;
   const badge = !current ? format.time(now.at) : t(live ? 'traffic.live' : 'traffic.mean');
   return (
     <Card
@@ -42,17 +37,10 @@ export function TrafficCard({ snapshot, facts }: TrafficCardProps): ReactElement
       accessory={<Badge label={badge} tone={live && current ? 'accent' : 'neutral'} />}
     >
       <StatGrid>
-        <Stat label={t('common:download')} icon="south" value={format.rate(now.downKbps)} />
-        <Stat label={t('common:upload')} icon="north" value={format.rate(now.upKbps)} />
+        <Stat label={t('traffic.down')} icon="south" value={format.rate(now.downKbps)} />
+        <Stat label={t('traffic.up')} icon="north" value={format.rate(now.upKbps)} />
       </StatGrid>
-      {percent !== null && (
-        <ShareBar
-          percent={percent}
-          caption={t(percent < LEAST_PERCENT ? 'traffic.shareUnder' : 'traffic.share', {
-            share: format.percent(clamp(percent, LEAST_PERCENT, 100), 1),
-          })}
-        />
-      )}
+      {current && <LineShare downKbps={now.downKbps} />}
       {live && current && (
         <TimeChart
           label={t('traffic.chart')}
@@ -62,11 +50,11 @@ export function TrafficCard({ snapshot, facts }: TrafficCardProps): ReactElement
           formatValue={format.rate}
           series={[
             {
-              label: t('common:download'),
+              label: t('traffic.down'),
               points: trail.map(({ at, downKbps }) => ({ at, value: downKbps })),
             },
             {
-              label: t('common:upload'),
+              label: t('traffic.up'),
               points: trail.map(({ at, upKbps }) => ({ at, value: upKbps })),
             },
           ]}

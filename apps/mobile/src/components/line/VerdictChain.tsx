@@ -1,8 +1,9 @@
 import { clamp, type ChainLink, type LinkState, type Verdict } from '@modem/core';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { CONTENT_WIDTH, space, useTheme, type Tone } from '@/theme';
+import type { Claim } from '@/services/line/claims';
+import { CONTENT_WIDTH, PastContext, space, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
 
@@ -17,7 +18,7 @@ const LINK_ICONS: Record<ChainLink, IconName> = {
 
 const STATE_LOOKS: Record<LinkState, { tone: Tone; mark: IconName }> = {
   ok: { tone: 'good', mark: 'check-circle' },
-  note: { tone: 'warn', mark: 'info' },
+  note: { tone: 'accent', mark: 'info' },
   fault: { tone: 'bad', mark: 'error' },
   unknown: { tone: 'neutral', mark: 'help' },
 };
@@ -37,8 +38,7 @@ function Wire({ own, other }: { own: Link; other: Link | undefined }): ReactElem
   return <View style={[styles.wire, { backgroundColor }]} />;
 }
 
-/** From the customer's devices to the operator, with the link at fault filled in. */
-export function VerdictChain({ chain, culprit }: Pick<Verdict, 'chain' | 'culprit'>): ReactElement {
+function Links({ chain, culprit }: Pick<Verdict, 'chain' | 'culprit'>): ReactElement {
   const { t } = useTranslation('line');
   const { colors } = useTheme();
   // The names grow only while the chain stays on one line: the sentence above says the same.
@@ -90,11 +90,22 @@ export function VerdictChain({ chain, culprit }: Pick<Verdict, 'chain' | 'culpri
   );
 }
 
+/** From the customer's devices to the operator, with the link at fault filled in. */
+export function VerdictChain({ claim }: { claim: Claim<Verdict> }): ReactNode {
+  if (claim.standing === 'unknown') return null;
+  return (
+    <PastContext value={claim.standing === 'old' ? claim.atMs : null}>
+      <Links chain={claim.value.chain} culprit={claim.value.culprit} />
+    </PastContext>
+  );
+}
+
 const styles = StyleSheet.create({
   chain: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: space.gap,
+    paddingTop: space.xs,
     marginHorizontal: -space.gap,
   },
   link: { flexGrow: 1, gap: 6 },

@@ -7,15 +7,13 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
-import { Stat, StatGrid } from '@/components/Stat';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { latestTraffic } from '@/hooks/line/useLineTraffic';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useModemBusy } from '@/hooks/operations/useModemBusy';
-import { useFormat } from '@/hooks/useFormat';
 import { liveValue } from '@/services/line/claims';
 import { space } from '@/theme';
+import { InUse } from './InUse';
 import { ModeBadge } from './ModeBadge';
 
 const STATES = {
@@ -36,17 +34,13 @@ const UNREAD: Partial<Record<Verdict['code'], keyof typeof STATES>> = {
 
 export function ModemCard(): ReactNode {
   const { t } = useTranslation(['shell', 'common']);
-  const format = useFormat();
   const busy = useModemBusy();
-  const { snapshot, present, facts, claims } = useSnapshot();
+  const { snapshot, present, claims } = useSnapshot();
   const modem = snapshot?.modem;
 
   const reported = present.line && (isLineOffline(present.line) ? 'noInternet' : 'online');
   const verdict = liveValue(claims.verdict);
   const state = busy ?? (verdict && UNREAD[verdict.code]) ?? reported;
-  const latest = latestTraffic(present, present.line && facts.load);
-  const rates = latest.now;
-  const when = rates && !latest.live ? 'lately' : 'now';
 
   return (
     <Card>
@@ -66,20 +60,7 @@ export function ModemCard(): ReactNode {
         {state && <Badge label={t(`home.state.${state}`)} {...STATES[state]} />}
         <ModeBadge />
       </View>
-      {!busy && (
-        <StatGrid>
-          <Stat
-            icon="arrow-downward"
-            label={t(`home.down.${when}`)}
-            value={format.rate(rates?.downKbps)}
-          />
-          <Stat
-            icon="arrow-upward"
-            label={t(`home.up.${when}`)}
-            value={format.rate(rates?.upKbps)}
-          />
-        </StatGrid>
-      )}
+      {(state ?? 'online') === 'online' && <InUse />}
     </Card>
   );
 }

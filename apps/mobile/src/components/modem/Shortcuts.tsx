@@ -4,10 +4,8 @@ import { Card } from '@/components/Card';
 import { Shortcut, ShortcutGrid } from '@/components/Shortcut';
 
 const SHORTCUTS = [
-  ['line', 'timeline'],
+  ['timeline', 'manage-search'],
   ['line-tests', 'speed'],
-  ['wifi', 'wifi'],
-  ['devices', 'devices'],
   ['guest', 'group-add'],
   ['repeaters', 'hub'],
   ['coverage', 'radar'],

@@ -9,9 +9,10 @@ import { ErrorState } from '@/components/ErrorState';
 import { IconButton } from '@/components/IconButton';
 import { PresentVerdict } from '@/components/line/PresentVerdict';
 import { LanPrompt } from '@/components/modem/LanPrompt';
+import { MainActions } from '@/components/modem/MainActions';
 import { ModemCard } from '@/components/modem/ModemCard';
 import { Shortcuts } from '@/components/modem/Shortcuts';
-import { ModemActions } from '@/components/operations/ModemActions';
+import { Maintenance } from '@/components/operations/Maintenance';
 import { Screen } from '@/components/Screen';
 import { SkeletonCard } from '@/components/Skeleton';
 import { RestoreOffer } from '@/components/wifi/RestoreOffer';
@@ -46,29 +47,29 @@ export default function ModemHome(): ReactNode {
         </>
       }
     >
-      <LanPrompt />
-      <RestoreOffer />
       {snapshot ? (
-        <>
-          <Claimed claim={claims.line}>
-            <ModemCard />
-          </Claimed>
-          <PresentVerdict />
-          {claims.line.standing === 'live' && <OurFaultBanner />}
-        </>
+        <PresentVerdict />
       ) : loading ? (
-        <>
-          <SkeletonCard />
-          <SkeletonCard />
-        </>
+        <SkeletonCard />
       ) : (
         <ErrorState message={errorText(error)} onRetry={refresh} />
       )}
-      {!loading && (
+      {!loading && <MainActions />}
+      <LanPrompt />
+      <RestoreOffer />
+      {claims.line.standing === 'live' && <OurFaultBanner />}
+      {snapshot && (
+        <Claimed claim={claims.line}>
+          <ModemCard />
+        </Claimed>
+      )}
+      {loading ? (
+        <SkeletonCard />
+      ) : (
         <>
           <Shortcuts />
           <DevicesCard />
-          <ModemActions />
+          <Maintenance />
         </>
       )}
     </Screen>

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { OurFaultBanner } from '@/components/connection/ConnectionBanner';
 import { ErrorState } from '@/components/ErrorState';
 import { LastDayCard } from '@/components/line/LastDayCard';
+import { LastSpeedTest } from '@/components/line/LastSpeedTest';
 import { LineFigures } from '@/components/line/LineFigures';
 import { PresentVerdict } from '@/components/line/PresentVerdict';
 import { ShareReport } from '@/components/line/ShareReport';
-import { TestButtons } from '@/components/line/TestButtons';
 import { LanPrompt } from '@/components/modem/LanPrompt';
 import { Screen } from '@/components/Screen';
 import { SkeletonCard } from '@/components/Skeleton';
+import { Patterns } from '@/components/timeline/Patterns';
+import { RecentEpisodes } from '@/components/timeline/RecentEpisodes';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
@@ -29,11 +31,13 @@ export default function LineScreen(): ReactElement {
       <LanPrompt />
       {snapshot ? (
         <>
-          <PresentVerdict detailed />
-          <TestButtons />
-          <LineFigures />
+          <PresentVerdict brief />
           <LastDayCard />
-          <ShareReport range="24h" />
+          <Patterns />
+          <RecentEpisodes />
+          <LastSpeedTest />
+          <LineFigures />
+          <ShareReport range="24h" pdfRange="30d" />
         </>
       ) : loading ? (
         <>
