@@ -76,7 +76,7 @@ test('a password changed at the modem is tried once', async () => {
 });
 
 test('says when another administrator is in, and gets in after their logout', async () => {
-  const { driver, link, home } = setUp({ oneAdministrator: true });
+  const { driver, link, home } = setUp();
   const second = driverFor(link, home);
   await driver.read(['modem']);
   await expect(second.read(['modem'])).rejects.toMatchObject({ code: 'login-taken' });
@@ -85,7 +85,7 @@ test('says when another administrator is in, and gets in after their logout', as
 });
 
 test('after an idle logout, takes a new cookie and token and sends the change once', async () => {
-  const { driver, home, clock, link, paths } = setUp({ oneAdministrator: true });
+  const { driver, home, clock, link, paths } = setUp();
   await driver.read(['traffic']);
   await clock.advance(600_000);
   link.requests.length = 0;
@@ -103,7 +103,7 @@ test('after an idle logout, takes a new cookie and token and sends the change on
 });
 
 test('works where the cookie is hidden from it and kept by the platform', async () => {
-  const { link, home, clock } = setUp({ oneAdministrator: true });
+  const { link, home, clock } = setUp();
   let jar = '';
   const http = async ({ headers, ...request }) => {
     const reply = await link.http({ ...request, headers: { ...headers, Cookie: jar } });

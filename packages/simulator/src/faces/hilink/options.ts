@@ -17,6 +17,7 @@ export interface HilinkOptions {
   sessions: 'cookie' | 'shared';
   /** Adds a 5 GHz network with a key of its own, which changes only if it is written too. */
   bandSteering: boolean;
+  /** A second login is refused until the first has logged out or idled. */
   oneAdministrator: boolean;
   idleLogoutMs: number;
 }
@@ -29,7 +30,7 @@ const NEW_BOX: HilinkOptions = {
   padding: 'oaep',
   sessions: 'cookie',
   bandSteering: false,
-  oneAdministrator: false,
+  oneAdministrator: true,
   idleLogoutMs: 5 * MINUTE,
 };
 
