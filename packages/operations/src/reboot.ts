@@ -8,6 +8,7 @@ import {
   SECOND,
   STABLE_UPTIME_MS,
   type Command,
+  type ModemError,
   type Reading,
 } from '@modem/core';
 import type { Uptime } from './job';
@@ -62,7 +63,8 @@ export const restartProcedure: Procedure = {
   },
 
   async follow(step) {
-    const direct = await orNull(readUptime(step));
+    const asked = readUptime(step);
+    const direct = await orNull(asked);
     const reading = direct ?? (await step.witnessed('modem'));
     const uptime = reading && uptimeIn(reading, step.now);
     const reset = uptime && hasReset(step, uptime, 'modemS');
@@ -72,7 +74,14 @@ export const restartProcedure: Procedure = {
         ? step.end('unknown', 'unverifiable')
         : step.succeed();
     }
-    if (!direct || !uptime) return step.missed('away', OPERATION_POLL_MS, 'failed');
+    if (!direct || !uptime) {
+      // A modem that turns our login away is not silent. A killed app leaves its own seat taken.
+      const turnedAway = await asked.then(
+        () => false,
+        ({ code }: ModemError) => code.startsWith('login-'),
+      );
+      return step.missed('away', OPERATION_POLL_MS, turnedAway ? 'unknown' : 'failed');
+    }
 
     // Older firmware has no uptime: going silent and dialling anew together stand in for it.
     const { wentAway, sends } = step.job;
