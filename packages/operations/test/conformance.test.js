@@ -89,7 +89,9 @@ describe.each(Object.keys(FAMILIES))('%s', (family) => {
     const backup = {
       networks: ['2.4', '5', '6'].map((band) => ({ band, ...saved, channel: null })),
     };
-    const { networks } = await rig.clock.run(rig.newDriver(rig.link.http).read(['networks']));
+    const driver = rig.newDriver(rig.link.http);
+    const { networks } = await rig.clock.run(driver.read(['networks']));
+    await driver.close();
     const { changes, skipped } = planRestore(backup, { networks, capabilities: [], passwords: {} });
 
     expect(skipped).toEqual(['6']);

@@ -89,6 +89,7 @@ export async function createRig(family, { spec = {}, hilink } = {}) {
         await clock.sleep(Math.max(0, rig.stored.nextAt - clock.now()));
         await advanceJob(rig.stored, deps);
       }
+      await driver.close();
       return rig.stored.operation;
     },
 
@@ -97,6 +98,7 @@ export async function createRig(family, { spec = {}, hilink } = {}) {
       await clock.advance(SECOND);
       const driver = connection.newDriver(connection.link.http);
       const reading = await clock.run(driver.read(['modem', 'networks', 'devices']));
+      await clock.run(driver.close());
       return outcomeShown(operation, others, { reading, copies: rig.copies, request });
     },
 

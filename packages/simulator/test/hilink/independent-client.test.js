@@ -41,6 +41,7 @@ test('it sees what our driver changes', async () => {
   await driver.execute({ type: 'wifi', networkId: '0', settings });
   await driver.execute({ type: 'block', mac, blocked: true });
 
+  await driver.close();
   const wlan = new WLan(await connect());
   expect((await wlan.multiBasicSettings()).Ssids.Ssid[0]).toMatchObject({
     WifiSsid: settings.ssid,
