@@ -6,13 +6,24 @@ export const NEW_VALUE = 'from-a-later-release';
 
 const TEXTS = ['2027-01-06T10:00:00.000Z', 'AA:BB:CC:DD:EE:FF', 'https://example.test/', 'text'];
 
-function leaf(schema) {
+const fits = (schema, value) => schema.safeParse(value).success;
+
+/** Values that fit a schema with no parts. */
+function leaves(schema) {
   const { type, pattern, minimum, maximum } = z.toJSONSchema(schema, { unrepresentable: 'any' });
   const plain = type === 'string' ? TEXTS : [1, minimum, maximum, true, null];
-  const fitting = (values) => values.find((value) => schema.safeParse(value).success);
-  const found = fitting(plain);
-  if (found !== undefined || !pattern) return found;
+  const fitting = (values) => values.filter((value) => fits(schema, value));
+  if (fitting(plain).length > 0 || !pattern) return fitting(plain);
   return fitting(fc.sample(fc.stringMatching(new RegExp(pattern)), { seed: 1, numRuns: 20 }));
+}
+
+/** A rule between its fields, such as that two times differ, is met by changing one of them. */
+function sampleObject(schema) {
+  const first = mapValues(schema.shape, sample);
+  if (fits(schema, first)) return first;
+  return Object.entries(schema.shape)
+    .flatMap(([key, of]) => leaves(of).map((value) => ({ ...first, [key]: value })))
+    .find((each) => fits(schema, each));
 }
 
 const keysOf = (keyType) => keyType.options ?? [sample(keyType)];
@@ -34,10 +45,10 @@ function makeSample(schema) {
   if (def.type === 'enum') return schema.options[0];
   if (def.type === 'literal') return def.values[0];
   if (def.type === 'union') return sample(def.options[0]);
-  if (def.type === 'object') return mapValues(def.shape, sample);
+  if (def.type === 'object') return sampleObject(schema);
   if (def.type === 'array') return [sample(def.element)];
   if (def.type === 'tuple') return def.items.map(sample);
-  if (def.type !== 'record') return leaf(schema);
+  if (def.type !== 'record') return leaves(schema)[0];
   return Object.fromEntries(keysOf(def.keyType).map((key) => [key, sample(def.valueType)]));
 }
 
