@@ -62,3 +62,56 @@ test('sheets and questions follow one another in one Modal, in any orientation',
   await phone.tap('Bedroom TV', 'Merge with another entry', 'PlayStation 5', 'Merge');
   await allClosed();
 });
+
+test('signing out leaves no notification behind, and an expiry no question', async ({
+  phone,
+  demo,
+}) => {
+  const line = await demo.line('family', 'FTTC');
+  await signIn(phone, 'family', { line: /FTTC/ });
+  await phone.tap('Restart');
+  await phone.see('Cancel');
+  await line.flip('session', 'expire');
+  await phone.skip(60_000);
+  await phone.see('Sign in');
+  await phone.until('the question to go', () => !phone.shows('Cancel'));
+
+  await signIn(phone, 'family');
+  for (const state of ['open', 'in_progress']) await line.flip('ticket', state);
+  await phone.skip(10_000);
+  await phone.until('the notification', () => phone.device.tray.size);
+  await phone.tap('More', 'Settings', 'Sign out', 'Sign out');
+  await phone.see('Sign in');
+  await phone.until('an empty tray', () => phone.device.tray.size === 0);
+});
+
+test("network events that change nothing cost no login, on a box with one administrator's seat", async ({
+  phone,
+}) => {
+  const logins = () => phone.requests.filter(({ url }) => /user\/(\w+_)?login$/.test(url)).length;
+  await signIn(phone, 'family', { line: /FWA/ });
+  const atFirst = logins();
+  expect(atFirst).toBeGreaterThan(0);
+  for (let events = 0; events < 5; events++) {
+    await phone.useNetwork('WIFI');
+    await phone.settle();
+  }
+  expect([logins(), phone.shows('Local')]).toEqual([atFirst, true]);
+
+  // The change takes the Wi-Fi away and back, while Android goes on telling of the signal.
+  await phone.openLink('/modem/wifi');
+  await phone.tap('Edit, 5 GHz');
+  await phone.type('Password', 'a-new-long-password');
+  await phone.tap('Save', 'Save changes');
+  await phone.until('the change to be confirmed', async () => {
+    await phone.useNetwork('WIFI');
+    await phone.settle();
+    return phone.shows('Wi-Fi saved');
+  });
+  expect(logins()).toBeLessThanOrEqual(2 * atFirst);
+
+  await phone.tap('Done');
+  await phone.openLink('/modem');
+  await phone.useNetwork('CELLULAR');
+  await phone.see('Remote');
+});

@@ -4,6 +4,7 @@ import { FiberProvider } from 'its-fine';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { I18nextProvider, useTranslation } from 'react-i18next';
 import { Appearance, Platform } from 'react-native';
+import { useCleanExit } from '@/hooks/session/useCleanExit';
 import { i18n } from '@/i18n';
 import { usePreferences } from '@/stores/preferences.store';
 import { useTheme } from '@/theme';
@@ -28,6 +29,7 @@ function usePlatformAppearance(dark: boolean): void {
 export function UiProviders({ children }: { children: ReactNode }): ReactElement {
   const { colors, dark } = useTheme();
   usePlatformAppearance(dark);
+  useCleanExit();
   const navigationTheme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.ground[0] } };

@@ -22,3 +22,5 @@ export function toast(message: string, tone: Tone = 'good', action?: Action): vo
 export function dismissToast(shown: Toast): void {
   useToasts.setState(({ queue }) => ({ queue: queue.filter((each) => each !== shown) }));
 }
+
+export const clearToasts = (): void => useToasts.setState({ queue: [] });

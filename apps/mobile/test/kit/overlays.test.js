@@ -11,6 +11,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { shareText } from '@/services/platform/share';
 import { confirm } from '@/stores/confirm.store';
 import { usePreferences } from '@/stores/preferences.store';
+import { useSessionStore } from '@/stores/session.store';
 import { dismissToast, toast, useToasts } from '@/stores/toast.store';
 import { renderScreen } from '../support/render';
 
@@ -33,6 +34,19 @@ test('toasts take turns and are not repeated', () => {
     act(() => dismissToast(useToasts.getState().queue[0]));
   }
   expect(screen.queryByText(/Saved|Sent/)).toBeNull();
+});
+
+test('the end of a session declines the open question and drops the toasts', async () => {
+  useSessionStore.setState({ tokens: { token: 'token' } });
+  renderScreen(<Screen />);
+  let answer;
+  act(() => {
+    toast('Via Roma 1: the outage is over');
+    answer = confirm({ title: 'Restart?', confirmLabel: 'Restart' });
+  });
+  act(() => useSessionStore.setState({ tokens: null }));
+  expect(await answer).toBe(false);
+  expect(screen.queryByText(/Via Roma|Restart/)).toBeNull();
 });
 
 test('a sheet with unsaved text closes only after a question', async () => {

@@ -69,6 +69,7 @@ jest.mock('expo-notifications', () => ({
   getPermissionsAsync: mockResolving(mockGranted),
   requestPermissionsAsync: mockResolving(mockGranted),
   scheduleNotificationAsync: mockResolving('notification'),
+  dismissAllNotificationsAsync: mockResolving(),
   getLastNotificationResponse: jest.fn(() => null),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: mockSubscribing(),

@@ -43,6 +43,8 @@ export async function showNotice(
   });
 }
 
+export const clearNotices = (): Promise<void> => Notifications.dismissAllNotificationsAsync();
+
 /** Calls back for each tap on a notification, including the one that launched the app. */
 export function onNoticeTapped(open: (href: string, lineId?: string) => void): () => void {
   const follow = (response: Notifications.NotificationResponse | null) => {

@@ -14,6 +14,9 @@ export async function showNotice({ title, body, screen }: Notice, lineId?: strin
   toast(`${title}. ${body}`, 'accent', open);
 }
 
+/** Notices are toasts here, which go with the session. */
+export const clearNotices = async (): Promise<void> => undefined;
+
 export function onNoticeTapped(open: (href: string, lineId?: string) => void): () => void {
   openScreen = open;
   return () => (openScreen = undefined);
