@@ -2,5 +2,4 @@ export type * from './driver';
 export * from './lan-drivers';
 export * from './report';
 export * from './shared/http';
-export * from './shared/serial-queue';
 export * from './shared/xml';

@@ -6,10 +6,10 @@ import {
   type PartName,
   type Reading,
 } from '@modem/core';
+import pLimit from 'p-limit';
 import type { LanDriver, LanDriverOptions } from '../driver';
 import { hasCode, ifGiven } from '../shared/failures';
 import { readParts } from '../shared/read-parts';
-import { serialQueue } from '../shared/serial-queue';
 import { toText } from '../shared/values';
 import { blockDevice, readDevices, toMac } from './devices';
 import { ENDPOINTS, MAX_AGE_MS } from './endpoints';
@@ -110,7 +110,7 @@ async function execute(session: Session, command: Command): Promise<void> {
 
 export function createHilinkDriver(options: LanDriverOptions): LanDriver {
   const session = new Session(options);
-  const queue = serialQueue();
+  const queue = pLimit(1);
   const run = <T>(task: () => Promise<T>): Promise<T> =>
     queue(() => {
       session.beginTask();

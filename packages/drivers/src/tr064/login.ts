@@ -2,7 +2,7 @@
 import { ModemError, type ModemCredential } from '@modem/core';
 import { md5 } from '@noble/hashes/legacy.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { serialQueue } from '../shared/serial-queue';
+import pLimit from 'p-limit';
 import { toText } from '../shared/values';
 import { parseXml, xmlList } from '../shared/xml';
 import { FAULT, type Call, type Challenge, type SoapReply } from './soap';
@@ -43,7 +43,7 @@ export interface Login {
 }
 
 export function createLogin({ credential, post, readUserList, onForgotten }: LoginOptions): Login {
-  const inTurn = serialQueue();
+  const inTurn = pLimit(1);
   let user = credential?.username || null;
   let challenge: Challenge | null = null;
   let refusal: ModemError | null = null;

@@ -1,6 +1,6 @@
-import { serialQueue } from '@modem/drivers';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { base64 } from '@scure/base';
+import pLimit from 'p-limit';
 import { useSessionStore } from '@/stores/session.store';
 import { loadCipher } from './cipher';
 import { ACCOUNT_PREFIX, type Cipher } from './storage-format';
@@ -8,7 +8,7 @@ import { ACCOUNT_PREFIX, type Cipher } from './storage-format';
 export { ACCOUNT_PREFIX };
 
 /** Sealing takes its time, and calls must take effect in the order that they were made. */
-const inTurn = serialQueue();
+const inTurn = pLimit(1);
 let loaded: Cipher | undefined;
 
 const withCipher = <T>(work: (cipher: Cipher) => Promise<T>): Promise<T> =>

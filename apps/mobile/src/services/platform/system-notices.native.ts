@@ -1,12 +1,12 @@
-import { serialQueue } from '@modem/drivers';
 import * as Notifications from 'expo-notifications';
+import pLimit from 'p-limit';
 import { i18n } from '@/i18n';
 import { AppState, Platform } from 'react-native';
 import type { Notice } from './notice';
 import { obtainPermission } from './permission';
 
 const CHANNEL = 'updates';
-const inTurn = serialQueue();
+const inTurn = pLimit(1);
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
