@@ -1,4 +1,4 @@
-import { accountRoutes, type Line, type SignIn } from '@modem/core';
+import { accountRoutes, SECOND, systemClock, type Line, type SignIn } from '@modem/core';
 import {
   forgetSession,
   loadSession,
@@ -6,7 +6,7 @@ import {
   useSessionStore,
   type SessionState,
 } from '@/stores/session.store';
-import { api, backend } from '../backend/api';
+import { api, backend, outbox } from '../backend/api';
 import { inBackground } from '../backend/errors';
 import { restoreOfflineCache } from '../backend/offline-cache';
 import { queryClient } from '../backend/query';
@@ -54,8 +54,11 @@ export async function signIn(credentials: SignIn): Promise<void> {
   setSession(session);
 }
 
-/** Wipes the account's data from the phone, whether or not the backend can be told. */
+const LAST_SEND_MS = 3 * SECOND;
+
+/** Tries to send what is waiting, then wipes the account's data from the phone in any case. */
 export async function signOut(): Promise<void> {
+  await Promise.race([Promise.allSettled([outbox.flush()]), systemClock.sleep(LAST_SEND_MS)]);
   const refreshToken = useSessionStore.getState().tokens?.refreshToken;
   if (refreshToken) inBackground(api(accountRoutes.logout, { body: { refreshToken } }), 'sign out');
   await forgetAccount();

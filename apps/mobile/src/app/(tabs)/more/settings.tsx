@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Group } from '@/components/Group';
 import { PreferenceRows } from '@/components/more/PreferenceRows';
@@ -14,6 +14,7 @@ export default function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['more', 'timeline']);
   const account = useAccount();
   const line = useLine();
+  const [leaving, setLeaving] = useState(false);
   const lineLabel = `${line.addressLabel} · ${line.number}`;
 
   async function leave(): Promise<void> {
@@ -23,6 +24,7 @@ export default function SettingsScreen(): ReactElement {
       confirmLabel: t('settings.signOut'),
       destructive: true,
     });
+    setLeaving(confirmed);
     if (confirmed) await signOut();
   }
 
@@ -60,7 +62,13 @@ export default function SettingsScreen(): ReactElement {
         <Row icon="info" title={t('settings.version')} value={appVersion} />
       </Group>
       <Group>
-        <Row icon="logout" tone="bad" title={t('settings.signOut')} onPress={leave} />
+        <Row
+          icon="logout"
+          tone="bad"
+          title={t(leaving ? 'settings.signingOut' : 'settings.signOut')}
+          disabled={leaving}
+          onPress={leave}
+        />
       </Group>
     </Screen>
   );
