@@ -1,5 +1,5 @@
-import type { JoinOutcome } from './wifi-join-outcome';
+import type * as Phone from './wifi-join.native';
 
 export const canJoinWifi: boolean = false;
 
-export const joinWifi = async (): Promise<JoinOutcome> => 'unsupported';
+export const joinWifi: typeof Phone.joinWifi = async () => 'unsupported';
