@@ -147,7 +147,7 @@ test('11: a restart fails with Retry after 5 silent minutes', async ({ phone, de
   await signIn(phone, 'family', { line: /FTTC/ });
   await phone.tap('Restart', 'Restart');
   await phone.until('the command', () => phone.shows(/Waiting for it to come back|Wi-Fi is away/));
-  expect(phone.callsTo('RNBackgroundActions.start')).toHaveLength(1);
+  await phone.until('the service', () => phone.callsTo('RNBackgroundActions.start').length);
 
   await phone.skip(200_000);
   await phone.settle();

@@ -131,6 +131,7 @@ test('it sees the port, address and DNS server that our driver sets', async () =
     { type: 'dns', servers: ['192.0.2.53'] },
   ];
   for (const edit of edits) await driver.execute({ type: 'setting', edit });
+  await driver.close();
 
   const connection = await connect();
   expect(JSON.stringify(await new Security(connection).virtualServers())).toContain(
