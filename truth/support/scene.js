@@ -91,5 +91,10 @@ export async function openScene(world, options) {
   };
   scene.note();
   scene.reload();
+  // With no ACS, only the customer can say that a nameless modem is theirs.
+  if (!line.record.managed) {
+    await scene.wait(1);
+    if (phone.line.routes.getState().mode.lan.status === 'unsure') void phone.line.lan.claim();
+  }
   return scene;
 }

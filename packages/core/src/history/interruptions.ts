@@ -73,9 +73,10 @@ function beganAgain(before: Observation, after: Observation, what: Aged): number
   const age = freshAge(before, after, what);
   if (!age) return null;
   const earlier = before[what];
+  // A line read in its first second works, and has no uptime yet.
   const moved = earlier
     ? age.startedAt > earlier.startedAt + JITTER_MS && age.startedAt > before.at - JITTER_MS
-    : age.startedAt > before.at;
+    : age.startedAt > before.at + (before.down ? 0 : JITTER_MS);
   return moved ? clamp(age.startedAt, before.at, after.at) : null;
 }
 

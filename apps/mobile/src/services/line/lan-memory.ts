@@ -14,6 +14,8 @@ export interface LanMemory {
   refused: Record<string, ModemCredential[]>;
   /** Addresses that a login has shown to be this modem's: its own, and access points before it. */
   provenMacs: string[];
+  /** For a modem with no driver: the network on which it was last known to be this line's. */
+  homeNetwork?: string | null;
   /** What the driver could do when last asked, which takes many calls to learn. */
   capabilities: Capability[];
   /** The customer has answered "not now" to the question about the modem's password. */

@@ -135,16 +135,23 @@ export function createProber(
     const found = await knock(memory, bssid);
     if (!found) return { ...AWAY, onItsWifi: bssid !== null && known.macs.includes(bssid) };
     const { identity, credential, place, driver, key, record } = found;
+    const here = await network.identify();
 
     let verdict = recogniseModem(known, { identity, bssid, callerAtHome: null });
     if (verdict === 'unsure' && !trust) {
-      const callerAtHome = (await access)?.callerAtHome ?? null;
+      const heard = await access;
+      // With no credential at stake, a familiar network will do where the backend cannot tell.
+      const familiar = !driver && memory.homeNetwork === here && !(heard && scope.line.managed);
+      const callerAtHome = familiar || (heard?.callerAtHome ?? null);
       verdict = recogniseModem(known, { identity, bssid, callerAtHome });
     }
     if (verdict === 'stranger' && trust !== 'customer-said-so') return STRANGER;
     if (verdict === 'unsure' && !trust) return { state: { status: 'unsure' } };
 
-    if (!driver || !record) return { state: { status: 'local', capabilities: null } };
+    if (!driver || !record) {
+      await remember(() => ({ homeNetwork: here }));
+      return { state: { status: 'local', capabilities: null } };
+    }
     if (!credential) {
       const cause = memory.refused[place] ? 'login-refused' : 'login-required';
       return { state: { status: 'no-login', cause } };
