@@ -27,13 +27,14 @@ export function VerdictStep({ claim }: VerdictStepProps): ReactNode {
   const verdict = liveValue(claim);
   const advised = verdict ?? (claim.standing === 'unknown' ? NOTHING_KNOWN : null);
   const step = advised && words.step(advised);
-  if (!step) return null;
+  const mayBeDown = verdict ? !isInHome(verdict) && verdict.culprit !== 'none' : !claim.checking;
+  const cutOff = !backendUp && mayBeDown;
+  if (!step && !cutOff) return null;
 
-  const { advice, action } = step;
-  const cutOff = !backendUp && verdict && !isInHome(verdict) && verdict.culprit !== 'none';
+  const action = step?.action;
   return (
     <View style={[styles.step, { borderColor: colors.divider }]}>
-      <Text>{advice}</Text>
+      {step && <Text>{step.advice}</Text>}
       {action && (
         <ButtonRow>
           <Button
