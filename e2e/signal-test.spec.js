@@ -20,6 +20,12 @@ test('named spots are compared, and saved to History', async ({ page, signIn }) 
   await measure(page, 'Kitchen window');
   await expect(shown(page, '“Kitchen window” is the best spot')).toBeVisible();
 
+  // With no signal, an earlier spot's pass is not the result.
+  await line.flip('line', 'cut');
+  await expect(button(page, 'Save to History')).toBeDisabled();
+  await line.flip('line', 'up');
+  await line.flip('clock', 60);
+
   await button(page, 'Save to History').click();
   const spots = [{ name: 'Kitchen window' }, { name: 'Cellar' }];
   await expect

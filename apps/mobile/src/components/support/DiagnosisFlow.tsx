@@ -2,6 +2,7 @@ import { isLineOffline, type LineService } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection } from '@/hooks/modem/useConnection';
+import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useDiagnosis, type DiagnosisState } from '@/hooks/support/useDiagnosis';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -21,12 +22,13 @@ import { TvBoxes } from './TvBoxes';
 export function DiagnosisFlow({ service }: { service: LineService }): ReactElement {
   const { t } = useTranslation('support');
   const { checking, checks, result, checkAgain } = useDiagnosis(service);
+  const { faultIsOurs } = useSnapshot();
   const offline = useConnection().mode === 'offline';
 
   if (!checking && !result) {
     return (
       <>
-        <ErrorState message={t('diagnose.unreachable')} onRetry={checkAgain} />
+        <ErrorState message={t(faultIsOurs ? 'diagnose.ourFault' : 'diagnose.unreachable')} onRetry={checkAgain} />
         <ReportButton variant="secondary" service={service} />
         <CallOperator />
       </>
