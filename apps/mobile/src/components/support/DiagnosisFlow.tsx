@@ -28,7 +28,10 @@ export function DiagnosisFlow({ service }: { service: LineService }): ReactEleme
   if (!checking && !result) {
     return (
       <>
-        <ErrorState message={t(faultIsOurs ? 'diagnose.ourFault' : 'diagnose.unreachable')} onRetry={checkAgain} />
+        <ErrorState
+          message={t(faultIsOurs ? 'diagnose.ourFault' : 'diagnose.unreachable')}
+          onRetry={checkAgain}
+        />
         <ReportButton variant="secondary" service={service} />
         <CallOperator />
       </>
