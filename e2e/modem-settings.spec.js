@@ -5,7 +5,11 @@ import { field } from './support/wifi.js';
 
 const SAVED = { timeout: 40_000 };
 
-test('a port is forwarded at home, and a report is shared', async ({ page, signIn }) => {
+test('at home a report is shared, a port forwarded and the mode changed', async ({
+  page,
+  signIn,
+}) => {
+  test.slow();
   const line = await signIn('family', { technology: 'FWA' });
   await expect(modeBadge(page)).toContainText('Local');
   await page.getByRole('link', { name: /Firmware/ }).click();
@@ -34,6 +38,14 @@ test('a port is forwarded at home, and a report is shared', async ({ page, signI
   await exactButton(page, 'Save').click();
   await expect(shown(page, 'Setting saved')).toBeVisible(SAVED);
   await expect(shown(page, 'TCP 27015-27020')).toBeVisible();
+
+  await page.goto('/modem');
+  await page.getByRole('link', { name: /Mobile signal/ }).click();
+  await button(page, /^Network mode/).click();
+  await page.getByRole('radio', { name: '4G only' }).click();
+  await page.getByRole('switch', { name: /Compare the speed/ }).click();
+  await exactButton(page, 'Try it').click();
+  await expect(shown(page, 'Automatic → 4G only')).toBeVisible(SAVED);
 });
 
 test('DNS servers are changed from away, and the change is undone', async ({ page, signIn }) => {

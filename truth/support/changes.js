@@ -100,10 +100,13 @@ export async function openHousehold(world, options) {
 }
 
 /** Gives what was untrue, or null if the change could not be started. */
-async function follow(household, { change: name, faulty, place, backend, upsets }) {
+async function follow(
+  household,
+  { change: name, among = CHANGES, faulty, place, backend, upsets },
+) {
   const { home, phones, wait, knownTo, stored, password } = household;
   const [owner, other] = phones;
-  const change = CHANGES[name];
+  const change = among[name];
   await owner.line.passphrases.remember(five(home), five(home).password);
   owner.place = place;
   await wait(20 * SECOND);

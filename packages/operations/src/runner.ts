@@ -1,6 +1,7 @@
 import { MINUTE, ModemError, type ModemErrorCode, type OperationRequest } from '@modem/core';
 import { blockProcedure } from './block';
 import type { Job, RunnerDeps } from './job';
+import { radioProcedure } from './radio';
 import { firmwareProcedure, restartProcedure } from './reboot';
 import { reconnectProcedure } from './reconnect';
 import { settingsProcedure } from './settings';
@@ -20,6 +21,8 @@ function procedureFor(request: OperationRequest): Procedure {
       return firmwareProcedure(request);
     case 'reconnect':
       return reconnectProcedure;
+    case 'radio':
+      return radioProcedure(request);
     case 'settings':
       return settingsProcedure(request);
     case 'block':

@@ -1,10 +1,10 @@
 import {
   modemErrorCodeSchema,
-  outsidePorts,
+  portLabel,
   REPORT_WAIT_MS,
   type ChannelResult,
   type Operation,
-  type PortMapping,
+  type RadioEdit,
   type RequestSummary,
   type SettingEdit,
   type WifiBand,
@@ -32,8 +32,10 @@ const sentences = (...all: (string | false | undefined)[]): string => all.filter
 
 export const subjectOf = ({
   kind,
-}: RequestSummary): 'restart' | 'firmware' | 'reconnect' | 'settings' =>
-  kind === 'restart' || kind === 'firmware' || kind === 'reconnect' ? kind : 'settings';
+}: RequestSummary): 'restart' | 'firmware' | 'reconnect' | 'radio' | 'settings' =>
+  kind === 'restart' || kind === 'firmware' || kind === 'reconnect' || kind === 'radio'
+    ? kind
+    : 'settings';
 
 const verbOf = (
   request: Extract<RequestSummary, { kind: 'block' }>,
@@ -80,21 +82,31 @@ function describeEdit(edit: SettingEdit, device: string | undefined): string[] {
     return [t(edit.ip ? 'edit.fixed' : 'edit.freed', { ip: edit.ip, name: device ?? edit.mac })];
   }
   const { add, remove } = edit;
-  const ports = (rule: PortMapping): string =>
-    `${rule.protocol.replace('both', 'TCP + UDP')} ${outsidePorts(rule)}`;
   const gone =
-    remove && (!add || ports(add) !== ports(remove))
-      ? [t('edit.removed', { ports: ports(remove) })]
+    remove && (!add || portLabel(add) !== portLabel(remove))
+      ? [t('edit.removed', { ports: portLabel(remove) })]
       : [];
   if (!add) return gone;
   return [
     ...gone,
     t(add.enabled ? 'edit.added' : 'edit.paused', {
-      ports: ports(add),
+      ports: portLabel(add),
       to: device ?? add.internalClient,
     }),
   ];
 }
+
+/** A mobile modem's setting, as a choice among others: "4G only". */
+export function describeRadioValue(edit: RadioEdit): string {
+  if (edit.type === 'antenna') return t(`radio.antennas.${edit.value}`);
+  if (edit.type === 'band-lock')
+    return edit.value.map((band) => `B${band}`).join(', ') || t('radio.allBands');
+  if (edit.value.length === 1) return t('radio.only', { generation: edit.value[0] });
+  return edit.value.join(' / ') || t('radio.anyNetwork');
+}
+
+const describeRadio = (edit: RadioEdit, was?: RadioEdit): string =>
+  `${t(`radio.${edit.type}`)}: ${[was ?? [], edit].flat().map(describeRadioValue).join(' → ')}`;
 
 export function describeChanges({ request, result, state }: Operation): string[] {
   switch (request.kind) {
@@ -121,6 +133,8 @@ export function describeChanges({ request, result, state }: Operation): string[]
       return request.pauseMinutes ? [t('change.minutes', { count: request.pauseMinutes })] : [];
     case 'settings':
       return request.edits.flatMap((edit) => describeEdit(edit, request.name));
+    case 'radio':
+      return [describeRadio(request.edit, result.radio?.was)];
     case 'restart':
     case 'reconnect':
       return [];
@@ -158,6 +172,8 @@ function describeProblem({ request, problem, route, retryAfterS, result }: Opera
     case 'unreachable':
       return t(`problem.unreachable.${route}`);
     case 'partly-applied':
+    case 'undone':
+    case 'undo-failed':
     case 'band-missing':
     case 'radio-off':
     case 'expired':
@@ -216,7 +232,7 @@ export function describeOutcome(operation: Operation): Outcome {
     return { tone: 'accent', title: t('byReport.cancelled'), message: t('problem.cancelled') };
   }
   if (state === 'running' && stage === 'settling') {
-    const advice = request.kind === 'block' ? 'block' : route;
+    const advice = request.kind === 'block' || request.kind === 'radio' ? request.kind : route;
     const message = sentences(describeBands(operation), t(`settling.${advice}`));
     return { tone: 'warn', title: t('settling.title'), message };
   }

@@ -220,6 +220,12 @@ export function describeSettings(settings: ModemSettings | null): string[] {
       ['IPv6 address', ipv6Address],
       ['Mobile data', either(settings.mobileData, 'on', 'off')],
       ['Cell', settings.cellId],
+      [
+        'Network mode',
+        settings.networkMode && (settings.networkMode.value.join(', ') || 'automatic'),
+      ],
+      ['4G band lock', settings.bandLock && (settings.bandLock.value.join(', ') || 'none')],
+      ['Antenna choice', settings.antenna],
       ['Can be changed', features.map(words).join(', ') || 'nothing'],
     ]),
     ...['', 'Fixed addresses'],

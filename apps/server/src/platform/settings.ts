@@ -1,4 +1,4 @@
-import { settingFeatureSchema } from '@modem/core';
+import { operatorSwitchSchema } from '@modem/core';
 import { z } from 'zod';
 
 export type Env = Record<string, string | undefined>;
@@ -50,7 +50,7 @@ export const platformSettings = {
   REPORT_WEBHOOK_URL: httpUrlSetting.optional(),
   REPORT_WEBHOOK_TOKEN: z.string().optional(),
   /** What customers may not change on their modems. */
-  FEATURES_OFF: listSetting(settingFeatureSchema),
+  FEATURES_OFF: listSetting(operatorSwitchSchema),
   RATE_LIMIT_FACTOR: z.coerce.number().positive().default(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 };

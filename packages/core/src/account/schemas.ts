@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { settingFeatureSchema } from '../settings/schemas';
+import { operatorSwitchSchema } from '../settings/schemas';
 
 export const accountKindSchema = z.enum(['residential', 'business', 'company']);
 export type AccountKind = z.infer<typeof accountKindSchema>;
@@ -35,7 +35,7 @@ export const lineSchema = z.object({
   /** Whether an ACS manages the modem. Without one, only a phone at home can reach it. */
   managed: z.boolean(),
   /** What the operator does not let customers change. Missing from what 0.1.0 stored. */
-  featuresOff: z.array(settingFeatureSchema).optional(),
+  featuresOff: z.array(operatorSwitchSchema).optional(),
 });
 export type Line = z.infer<typeof lineSchema>;
 

@@ -1,3 +1,4 @@
+export * from './data-use';
 export * from './facts';
 export * from './interruptions';
 export * from './metrics';

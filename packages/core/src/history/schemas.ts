@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { route } from '../api';
 import { dropCauseSchema } from '../line';
 import { instantSchema } from '../time';
+import { dataPlanSchema, dataUseSchema } from './data-use';
 import { lineMetricSchema } from './metrics';
 
 export const lineRangeSchema = z.enum(['24h', '7d', '30d']);
@@ -51,5 +52,17 @@ export const historyRoutes = {
     summary: "The line's availability, drops and figures over time",
     query: z.object({ range: lineRangeSchema.default('24h') }),
     response: lineHistorySchema,
+  }),
+  dataUse: route({
+    method: 'GET',
+    path: '/lines/:id/data-use',
+    summary: 'What the line has carried in this billing month and the last, with a forecast',
+    response: dataUseSchema,
+  }),
+  setDataPlan: route({
+    method: 'PUT',
+    path: '/lines/:id/data-plan',
+    summary: 'Set the billing day, and the allowance that alerts at 80% and 100%',
+    body: dataPlanSchema,
   }),
 };

@@ -1,5 +1,5 @@
 // The little that history remembers of a line from one reading to the next.
-import { counterStep, type CounterSample } from '../devices';
+import { counterStep, type CounterStep } from '../devices';
 import {
   MIN_LOAD_SPELL_MS,
   STALE_AFTER_MS,
@@ -10,6 +10,7 @@ import {
 import { partObservedMs, type Reading } from '../modem';
 import { BYTES_PER_KBIT } from '../numbers';
 import { DAY, MINUTE, SECOND, toInstant } from '../time';
+import { addDataSpell, type DataDay, type DataSpell } from './data-use';
 import {
   inferInterruptions,
   observeLine,
@@ -41,6 +42,8 @@ export interface LineTrack {
   load: LineLoad | null;
   sampledAt: number | null;
   running: LineStats[];
+  /** The day of the counters' last reading, and when that was. */
+  data?: { day: DataDay; at: number };
 }
 
 export const NEW_LINE_TRACK: LineTrack = {
@@ -64,6 +67,8 @@ export interface TrackStep {
   stats: LineStats[];
   /** New or changed ones, by their start. */
   interruptions: Interruption[];
+  /** Days that have ended. */
+  dataDays?: DataDay[];
 }
 
 /** A watched modem is read every few seconds; its charts need no more than this. */
@@ -73,6 +78,9 @@ const MIN_CRC_SPELL_MS = 4 * MINUTE;
 const MAX_RECENT_DROPS = 100;
 /** Where neither a plan nor a link rate bounds the traffic: 10 Gbit/s. */
 const FASTEST_LINE_KBPS = 10_000_000;
+
+/** A line can outrun its plan, but not by this much: such a jump is the counter's own. */
+const IMPOSSIBLE_SPEED_SHARE = 4;
 
 function followErrors(
   { crcTotals }: LineTrack,
@@ -92,39 +100,64 @@ function followErrors(
   };
 }
 
-function followTraffic(track: LineTrack, reading: Reading, lineKbps: number | null): LineTrack {
+function followTraffic(
+  track: LineTrack,
+  reading: Reading,
+  lineKbps: number | null,
+): { track: LineTrack; spell: DataSpell | null } {
   const { traffic } = reading;
   const at = partObservedMs(reading, 'traffic');
   const { counters: before } = track;
-  if (!traffic || at === null || at - (before?.at ?? -Infinity) < MIN_LOAD_SPELL_MS) return track;
+  if (!traffic || at === null || at - (before?.at ?? -Infinity) < MIN_LOAD_SPELL_MS)
+    return { track, spell: null };
 
   const limits = {
     bits: traffic.counterBits ?? 32,
     maxBytesPerS: BYTES_PER_KBIT * (lineKbps ?? FASTEST_LINE_KBPS),
   };
   const bootedAt = observeLine(reading)?.modem?.startedAt ?? -Infinity;
-  const mean = (earlier: number | null | undefined, counter: number | null): number | null => {
-    if (!before || typeof earlier !== 'number' || counter === null) return null;
-    // A mean over hours says nothing of now, and a reboot has cleared the counters.
-    if (at - before.at > STALE_AFTER_MS || bootedAt > before.at) return null;
-    const sample = (ms: number, value: number): CounterSample => ({
-      timeS: ms / SECOND,
-      counter: value,
-      uptimeS: null,
-    });
-    const step = counterStep(sample(before.at, earlier), sample(at, counter), limits);
-    return step.kind === 'exact' ? (step.bytes * SECOND) / (at - before.at) : null;
-  };
+  const spellS = before ? (at - before.at) / SECOND : 0;
+  // Some modems' totals outlive a reboot, so only a fall shows that one cleared them.
+  const continuity = before && bootedAt > before.at ? 'broken' : 'unbroken';
+  const stepOf = (
+    earlier: number | null | undefined,
+    counter: number | null,
+  ): CounterStep | null =>
+    typeof earlier !== 'number' || counter === null
+      ? null
+      : counterStep(
+          { timeS: 0, counter: earlier, uptimeS: null },
+          { timeS: spellS, counter, uptimeS: null },
+          limits,
+          continuity,
+        );
+  const [down, up] = [stepOf(before?.rx, traffic.rxBytes), stepOf(before?.tx, traffic.txBytes)];
+  // A mean over hours says nothing of now.
+  const mean = (step: CounterStep | null): number | null =>
+    step?.kind === 'exact' && spellS * SECOND <= STALE_AFTER_MS ? step.bytes / spellS : null;
+  const isPossible = ({ bytes }: CounterStep): boolean =>
+    bytes <= IMPOSSIBLE_SPEED_SHARE * limits.maxBytesPerS * spellS;
   return {
-    ...track,
-    counters: { at, rx: traffic.rxBytes, tx: traffic.txBytes },
-    load: {
-      at: toInstant(at),
-      ...(before && { spellS: Math.round((at - before.at) / SECOND) }),
-      downBytesPerS: mean(before?.rx, traffic.rxBytes) ?? traffic.downBytesPerS,
-      upBytesPerS: mean(before?.tx, traffic.txBytes) ?? traffic.upBytesPerS,
-      busiest: [],
+    track: {
+      ...track,
+      counters: { at, rx: traffic.rxBytes, tx: traffic.txBytes },
+      load: {
+        at: toInstant(at),
+        ...(before && { spellS: Math.round(spellS) }),
+        downBytesPerS: mean(down) ?? traffic.downBytesPerS,
+        upBytesPerS: mean(up) ?? traffic.upBytesPerS,
+        busiest: [],
+      },
     },
+    spell: before &&
+      down &&
+      up && {
+        start: before.at,
+        end: at,
+        downBytes: isPossible(down) ? down.bytes : 0,
+        upBytes: isPossible(up) ? up.bytes : 0,
+        short: [down, up].some((step) => step.kind !== 'exact' || !isPossible(step)),
+      },
   };
 }
 
@@ -164,16 +197,18 @@ export function advanceTrack(
     pings = [],
   }: { timeZone: string; lineKbps: number | null; pings?: NotedPings[] },
 ): TrackStep {
-  const track = followTraffic(previous, reading, lineKbps);
+  const { track: loaded, spell } = followTraffic(previous, reading, lineKbps);
+  const dataDays = spell ? addDataSpell(previous.data?.day, spell, timeZone) : [];
+  const track = spell ? { ...loaded, data: { day: dataDays.pop()!, at: spell.end } } : loaded;
   const after = observeLine(reading);
   if (!reading.line || !after || after.at <= (track.last?.at ?? -Infinity)) {
-    return { track, stats: [], interruptions: [] };
+    return { track, stats: [], interruptions: [], dataDays };
   }
 
   const { track: observed, interruptions } = followConnection(track, after);
   const next = { ...observed, ...followErrors(track, after.at, reading.line.crcErrors) };
   if (after.at - (track.sampledAt ?? -Infinity) < MIN_SAMPLE_GAP_MS) {
-    return { track: next, stats: [], interruptions };
+    return { track: next, stats: [], interruptions, dataDays };
   }
 
   const loadIsNew = track.load && Date.parse(track.load.at) > (track.sampledAt ?? -Infinity);
@@ -189,6 +224,7 @@ export function advanceTrack(
     track: { ...next, sampledAt: after.at, running },
     stats: [sample, ...ended],
     interruptions,
+    dataDays,
   };
 }
 

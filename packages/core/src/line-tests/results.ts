@@ -60,7 +60,7 @@ const targetsDataSchema = z.object({
   items: z.array(targetResultSchema).min(1).max(MAX_TEST_TARGETS),
 });
 
-const signalLevelSchema = z.object({
+export const signalLevelSchema = z.object({
   rsrp: level,
   sinr: level.nullable(),
   band: z.string().max(64).nullable(),

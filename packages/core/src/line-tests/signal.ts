@@ -25,6 +25,12 @@ export const signalLevelOf = (line: LineReading | null): SignalLevel | null =>
 export const gradeSignalLevel = ({ rsrp, sinr }: SignalLevel): Grade =>
   worstGrade(gradeRsrp(rsrp), gradeSinr(sinr));
 
+/** Of four. They follow the grade, and a fair signal gets its third from its strength. */
+export function signalBars(level: SignalLevel): number {
+  const grade = gradeSignalLevel(level);
+  return grade === 'good' ? 4 : grade === 'poor' ? 1 : level.rsrp > -98 ? 3 : 2;
+}
+
 /** One lucky reading does not move it. */
 export function steadySignal(levels: readonly SignalLevel[]): SignalLevel | null {
   const last = levels.at(-1);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { SettingEdit } from '../settings/schemas';
+import type { ModemEdit } from '../settings/schemas';
 import type { RadioBand, SecurityChoice } from './parts';
 
 /** Only the fields given are changed. */
@@ -21,7 +21,7 @@ export type Command =
   /** Ends the Internet session and dials again. */
   | { type: 'reconnect' }
   /** Safe to send again: the driver starts from what the modem holds. */
-  | { type: 'setting'; edit: SettingEdit }
+  | { type: 'setting'; edit: ModemEdit }
   /** `file` names an image on the ACS; a LAN modem installs the one that it has found itself. */
   | { type: 'firmware'; file?: string }
   /** `others` is only for a driver that has `readBlockList`. */

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { signalLevelSchema } from '../line-tests';
 import {
   macSchema,
   modemErrorCodeSchema,
@@ -6,6 +7,7 @@ import {
   sourceSchema,
   wifiBandSchema,
 } from '../modem';
+import { radioEditSchema } from '../settings';
 import { instantSchema } from '../time';
 import { wifiStateSchema } from '../wifi';
 import { operationRequestSchema, requestSummarySchema } from './request';
@@ -28,6 +30,8 @@ const operationStageSchema = z.enum([
   'away',
   /** A Wi-Fi change or block that is still unconfirmed after 60 s. It holds nothing else off. */
   'settling',
+  /** The line did not come back, so the old setting is being put back. */
+  'undoing',
 ]);
 export type OperationStage = z.infer<typeof operationStageSchema>;
 
@@ -38,6 +42,9 @@ export const operationProblemSchema = z.enum([
   /** The modem answers, and shows that the change was not made. */
   'not-applied',
   'partly-applied',
+  /** The line did not come back, and the modem has its old setting again. */
+  'undone',
+  'undo-failed',
   /** The modem answers, but does not report what would prove the change. */
   'unverifiable',
   'band-missing',
@@ -101,6 +108,15 @@ const operationResultSchema = z.object({
   bands: z.array(bandResultSchema).max(4),
   channels: z.array(channelResultSchema).max(3),
   firmware: z.object({ before: z.string().nullable(), after: z.string().nullable() }).nullable(),
+  /** What a mobile modem was set to, stored before anything is sent, and its signal. */
+  radio: z
+    .object({
+      was: radioEditSchema,
+      wasOnline: z.boolean(),
+      before: signalLevelSchema.nullable(),
+      after: signalLevelSchema.nullable(),
+    })
+    .optional(),
   /** The modem that it was sent to. Another one's readings say nothing of it. */
   serial: z.string().max(128).nullable().optional(),
   /** The phone had no network when it gave up waiting for the modem. */

@@ -8,6 +8,7 @@ import {
   type Reading,
   type WifiBand,
 } from '../modem';
+import type { ModemSettings } from '../settings';
 import { MINUTE, SECOND } from '../time';
 import { checksForRadar, mainNetwork, type WifiChange, type WifiPassphrase } from '../wifi';
 import {
@@ -27,6 +28,8 @@ export interface Evidence {
   copies: readonly WifiPassphrase[];
   /** The request with its passphrases, where whoever judges has it. */
   request?: OperationRequest;
+  /** No reading holds the settings. `askedMs` is when the modem was asked for these. */
+  settings?: { value: ModemSettings; askedMs: number };
 }
 
 /** A repeater can keep the old password for a while, so its devices prove nothing. */

@@ -8,7 +8,7 @@ import {
   wifiBandSchema,
   type Network,
 } from '../modem';
-import { hasSoundRange, settingEditSchema } from '../settings';
+import { hasSoundRange, MAX_SETTING_EDITS, radioEditSchema, settingEditSchema } from '../settings';
 import { wifiChangeSchema, type WifiChange } from '../wifi';
 
 export const GUEST_HOURS = { min: 1, max: 24 } as const;
@@ -63,11 +63,12 @@ const block = z.object({
 });
 const settings = z.object({
   kind: z.literal('settings'),
-  /** Made in this order. Three are a device's fixed address and a port for each protocol. */
-  edits: z.array(settingEditSchema).min(1).max(3),
+  /** Made in this order. */
+  edits: z.array(settingEditSchema).min(1).max(MAX_SETTING_EDITS),
   /** What the activity list calls the device, if one is concerned. */
   name: z.string().max(MAX_HOST_NAME_LENGTH).optional(),
 });
+const radio = z.object({ kind: z.literal('radio'), edit: radioEditSchema });
 const reconnect = z.object({ kind: z.literal('reconnect') });
 
 export type BlockRequest = z.infer<typeof block>;
@@ -86,6 +87,7 @@ export const operationRequestSchema = z.discriminatedUnion('kind', [
   restore,
   optimise,
   restart,
+  radio,
   reconnect,
   settings.refine(
     ({ edits }) => edits.every((edit) => !('add' in edit && edit.add) || hasSoundRange(edit.add)),
@@ -107,6 +109,7 @@ export const requestSummarySchema = z.discriminatedUnion('kind', [
   restore.extend({ changes }),
   optimise,
   restart,
+  radio,
   reconnect,
   settings,
   firmware,

@@ -1,5 +1,5 @@
 import { RADIO_BANDS, type Capability } from '../modem';
-import type { SettingFeature } from '../settings';
+import type { OperatorSwitch, SettingFeature } from '../settings';
 import { HOUR, MINUTE, SECOND } from '../time';
 import type { Operation } from './operation';
 import {
@@ -27,6 +27,7 @@ export const OPERATION_LIMIT_MS: Record<OperationKind, number> = {
   block: 5 * MINUTE,
   settings: 5 * MINUTE,
   reconnect: 3 * MINUTE,
+  radio: 90 * SECOND,
   restart: 5 * MINUTE,
   firmware: 30 * MINUTE,
 };
@@ -47,11 +48,21 @@ export const operationHoldMs = (request: AnyRequest): number =>
 /** What a request needs of `ModemSettings.features`, which are detected only when those are read. */
 export function featuresNeeded(request: AnyRequest): SettingFeature[] {
   if (request.kind === 'reconnect') return ['reconnect'];
+  if (request.kind === 'radio') return [request.edit.type];
   return request.kind === 'settings' ? request.edits.map(({ type }) => type) : [];
+}
+
+/** Whether the operator has switched off something that a request needs. */
+export function isSwitchedOff(request: AnyRequest, off: readonly OperatorSwitch[] = []): boolean {
+  const hides = 'changes' in request && request.changes.some(({ hidden }) => hidden !== undefined);
+  const needs: OperatorSwitch[] = hides ? ['hidden-name'] : featuresNeeded(request);
+  return needs.some((need) => off.includes(need));
 }
 
 function subjectsOf(request: AnyRequest): readonly string[] {
   if (request.kind === 'block') return blockAddresses(request);
+  // It is judged by whether the line comes back, so nothing else may take the line down meanwhile.
+  if (request.kind === 'radio') return ['mobile-data', 'reconnect'];
   if (featuresNeeded(request).length > 0) return featuresNeeded(request);
   if (request.kind === 'optimise') return request.bands ?? RADIO_BANDS;
   return 'changes' in request ? request.changes.map(({ band }) => band) : [];
@@ -99,7 +110,8 @@ export function modemBusyState(operations: readonly Operation[]): 'restarting' |
 /** What a driver must be able to do to carry out a request. */
 export function capabilitiesNeeded(request: AnyRequest): Capability[] {
   if (request.kind === 'optimise') return ['wifi-channel'];
-  if (request.kind === 'settings' || request.kind === 'reconnect') return [];
+  if (request.kind === 'settings' || request.kind === 'reconnect' || request.kind === 'radio')
+    return [];
   if (!('changes' in request)) return [request.kind];
   const needs = request.changes.flatMap(({ band, channel, limitHours }): Capability[] => [
     band === 'guest' ? 'guest' : 'wifi',

@@ -1,5 +1,6 @@
 // Only its owner sends an operation's commands, but anyone who reads the modem may settle it.
 import { partObservedMs, serialsDiffer, type Reading, type WifiBand } from '../modem';
+import { radioShows, settingsShow } from '../settings';
 import { HOUR, MINUTE, SECOND, toInstant } from '../time';
 import { mainNetwork } from '../wifi';
 import type { BandResult, Operation, OperationOutcome } from './operation';
@@ -22,8 +23,6 @@ type Verdict = boolean | null;
 export const awaitsEvidence = (operation: Operation): boolean =>
   !isConclusive(operation) &&
   operation.problem !== 'superseded' &&
-  // No reading holds the settings, so their screen shows how they stand.
-  operation.request.kind !== 'settings' &&
   (operation.state !== 'running' || takesModemDown(operation.request));
 
 export const sentOrStartedMs = ({ sentAt, startedAt }: Operation): number =>
@@ -83,6 +82,14 @@ export function hasRedialled(reading: Reading, sentMs: number): boolean | null {
   return afterMs > -2 * SECOND && afterMs <= OPERATION_LIMIT_MS.reconnect;
 }
 
+/** Only a session from before the command shows that it failed. A much later one shows nothing. */
+function judgeReconnect(operation: Operation, reading: Reading): OperationOutcome | null {
+  const [atMs, sentMs] = [partObservedMs(reading, 'line') ?? 0, sentOrStartedMs(operation)];
+  const isOld = atMs - (reading.line?.sessionUptimeS ?? 0) * SECOND < sentMs - SLACK_MS;
+  const verdict = hasRedialled(reading, sentMs) || (isOld ? false : null);
+  return conclude(operation, [verdict], atMs >= lastChanceMs(operation));
+}
+
 function judgeBlock(
   operation: Operation,
   request: BlockRequest,
@@ -95,6 +102,26 @@ function judgeBlock(
     return blocked === null ? null : blocked === request.blocked;
   });
   return conclude(operation, verdicts, atMs >= lastChanceMs(operation));
+}
+
+function judgeSettings(
+  operation: Operation,
+  { reading, settings }: Evidence,
+): OperationOutcome | null {
+  const { request } = operation;
+  if (!settings || settings.askedMs <= sentOrStartedMs(operation)) return null;
+  const verdicts: Verdict[] =
+    request.kind === 'settings'
+      ? request.edits.map((edit) => settingsShow(settings.value, edit))
+      : [];
+  if (request.kind === 'radio') {
+    // While the line is away, its owner may yet come back and undo it.
+    const isLate = (partObservedMs(reading, 'line') ?? 0) > sentOrStartedMs(operation) + SLACK_MS;
+    verdicts.push(
+      radioShows(settings.value, request.edit) && ((isLate && reading.line?.online) || null),
+    );
+  }
+  return conclude(operation, verdicts, settings.askedMs >= lastChanceMs(operation));
 }
 
 function judgeWifi(operation: Operation, evidence: Evidence): OperationOutcome | null {
@@ -172,9 +199,9 @@ export function outcomeShown(
     return null;
   if (serialsDiffer(result.serial, reading.modem?.serial)) return null;
   if (takesModemDown(request)) return judgeReboot(operation, reading);
-  if (request.kind === 'reconnect') {
-    return conclude(operation, [hasRedialled(reading, sentOrStartedMs(operation)) || null], false);
-  }
+  if (request.kind === 'reconnect') return judgeReconnect(operation, reading);
+  if (request.kind === 'settings' || request.kind === 'radio')
+    return judgeSettings(operation, evidence);
   if (request.kind === 'block') return judgeBlock(operation, request, reading);
   return judgeWifi(operation, evidence);
 }

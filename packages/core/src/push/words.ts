@@ -60,6 +60,23 @@ const FIRMWARE = {
   },
 } satisfies Record<string, Words>;
 
+const ALLOWANCE = {
+  near: {
+    en: ['80% of your data is used', 'See whether the rest will last the month.'],
+    it: ['Hai usato l’80% dei tuoi dati', 'Guarda se il resto basta per questo mese.'],
+  },
+  spent: {
+    en: [
+      'Your data allowance is used up',
+      'By the modem’s count, which can differ from your bill.',
+    ],
+    it: [
+      'Hai esaurito i dati inclusi',
+      'Secondo il modem: il conteggio in bolletta può essere diverso.',
+    ],
+  },
+} satisfies Record<string, Words>;
+
 /** Each kind of push, with its words and the screen that a tap opens. */
 const PUSHES = {
   ticket({ ticketId, state = '' }) {
@@ -83,6 +100,10 @@ const PUSHES = {
   line: wordLineAlert,
   device: wordStranger,
   rule: wordRuleFailure,
+  allowance: ({ percent }) => ({
+    ...ALLOWANCE[percent === '100' ? 'spent' : 'near'],
+    screen: '/modem/mobile',
+  }),
   checkup: () => ({
     en: ['Time for a check-up', 'See how your line and Wi-Fi are doing.'],
     it: ['È ora del check-up', 'Guarda come stanno la linea e il Wi-Fi.'],

@@ -45,8 +45,13 @@ export const portFormSchema = z
   })
   .refine(hasSoundRange, { path: ['inside'], message: 'port' });
 
-export const outsidePorts = ({ externalPort, externalEndPort }: PortMapping): string =>
+type Outside = Pick<PortMapping, 'protocol' | 'externalPort' | 'externalEndPort'>;
+
+export const outsidePorts = ({ externalPort, externalEndPort }: Outside): string =>
   externalEndPort ? `${externalPort}-${externalEndPort}` : `${externalPort}`;
+
+export const portLabel = (rule: Outside): string =>
+  `${rule.protocol.replace('both', 'TCP + UDP')} ${outsidePorts(rule)}`;
 
 export const dnsFormSchema = z
   .object({

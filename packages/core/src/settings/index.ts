@@ -1,4 +1,6 @@
+export * from './backup';
 export * from './forms';
+export * from './radio';
 export * from './routes';
 export * from './rules';
 export * from './schemas';

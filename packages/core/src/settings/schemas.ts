@@ -2,15 +2,26 @@
 import { z } from 'zod';
 import { macSchema } from '../modem/mac';
 
-/** What a customer can change, and an operator can switch off. */
+/** What a customer can change, where the modem's settings show that it can be. */
 export const settingFeatureSchema = z.enum([
   'port-forwarding',
   'fixed-address',
   'dns',
   'reconnect',
   'mobile-data',
+  'network-mode',
+  'antenna',
+  'band-lock',
 ]);
 export type SettingFeature = z.infer<typeof settingFeatureSchema>;
+
+/** What an operator can switch off. */
+export const operatorSwitchSchema = z.enum([
+  ...settingFeatureSchema.options,
+  'hidden-name',
+  'data-allowance',
+]);
+export type OperatorSwitch = z.infer<typeof operatorSwitchSchema>;
 
 export const MAX_PORT = 65_535;
 export const MAX_PORT_NAME_LENGTH = 30;
@@ -29,6 +40,17 @@ export const portMappingSchema = z.object({
 });
 export type PortMapping = z.infer<typeof portMappingSchema>;
 
+/** The generations that a mobile modem may use, best liked first. None leaves it to the modem. */
+const networkModeSchema = z.array(z.enum(['2G', '3G', '4G', '5G'])).max(4);
+export type NetworkMode = z.infer<typeof networkModeSchema>;
+
+/** `mixed`: one external, and one of the modem's own. */
+const antennaSchema = z.enum(['auto', 'internal', 'external', 'mixed']);
+export type AntennaChoice = z.infer<typeof antennaSchema>;
+
+export const MAX_LTE_BAND = 128;
+const lteBandsSchema = z.array(z.int().min(1).max(MAX_LTE_BAND)).max(MAX_LTE_BAND);
+
 const addresses = z.array(z.string()).nullable();
 
 /** Null: the modem does not report it. */
@@ -45,6 +67,12 @@ export const modemSettingsSchema = z.object({
   /** The switch for mobile data, on a modem that has one. */
   mobileData: z.boolean().nullable(),
   cellId: z.string().nullable(),
+  networkMode: z
+    .object({ value: networkModeSchema, choices: z.array(networkModeSchema) })
+    .nullable(),
+  antenna: antennaSchema.nullable(),
+  /** The 4G bands that it is held to, of those that it has. None means no lock. */
+  bandLock: z.object({ value: lteBandsSchema, choices: lteBandsSchema }).nullable(),
   /** Ranges of ports that this modem says it needs for itself. */
   reservedPorts: z.array(z.tuple([z.number(), z.number()])),
   takesPortRanges: z.boolean(),
@@ -62,6 +90,9 @@ export const UNKNOWN_SETTINGS: ModemSettings = {
   portMappings: null,
   mobileData: null,
   cellId: null,
+  networkMode: null,
+  antenna: null,
+  bandLock: null,
   reservedPorts: [],
   takesPortRanges: false,
   features: [],
@@ -106,5 +137,15 @@ export const settingEditSchema = z.discriminatedUnion('type', [
     was: dnsServersSchema.optional(),
   }),
 ]);
+
+/** These can leave a mobile modem with no network, so their operation knows how to undo them. */
+export const radioEditSchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('network-mode'), value: networkModeSchema }),
+  z.object({ type: z.literal('antenna'), value: antennaSchema }),
+  z.object({ type: z.literal('band-lock'), value: lteBandsSchema }),
+]);
+export type RadioEdit = z.infer<typeof radioEditSchema>;
+
 export type SettingEdit = z.infer<typeof settingEditSchema>;
+export type ModemEdit = SettingEdit | RadioEdit;
 export type PortEdit = Extract<SettingEdit, { type: 'port-forwarding' }>;

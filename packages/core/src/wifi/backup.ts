@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { securitySchema, serialsDiffer, wifiBandSchema } from '../modem';
+import { holdsSettings, savedSettingsSchema, type SavedSettings } from '../settings';
 import { DAY, instantSchema } from '../time';
 import {
   passphraseOf,
@@ -19,12 +20,14 @@ const backupNetworkSchema = z.object({
 });
 export type BackupNetwork = z.infer<typeof backupNetworkSchema>;
 
-/** What is stored. A later format must still open this one. */
+/** What is stored. Format 1 has no `settings`. A later format must still open both. */
 export const backupContentSchema = z.object({
-  format: z.literal(1),
+  format: z.literal([1, 2]),
   model: z.string().nullable(),
   serial: z.string().nullable(),
   networks: z.array(backupNetworkSchema),
+  /** Absent if this modem's had not been read. */
+  settings: savedSettingsSchema.optional(),
 });
 export type BackupContent = z.infer<typeof backupContentSchema>;
 
@@ -71,7 +74,7 @@ export function toBackupContent(state: WifiState, copies: WifiPassphrase[]): Bac
     const choice = band === 'guest' ? null : autoChannel ? 'auto' : fixed;
     return [{ band, ssid, password, security, enabled, channel: choice }];
   });
-  return { format: 1, model: state.model, serial: state.serial, networks };
+  return { format: 2, model: state.model, serial: state.serial, networks };
 }
 
 export function summariseBackup(backup: WifiBackup, previous?: WifiBackup): WifiBackupSummary {
@@ -115,4 +118,17 @@ export function backupToOffer(
         chosen.slice(at).some((old) => serialsDiffer(old.serial, serial) && hasNamesOf(own, old)),
     );
   return settled ? null : chosen[at]!;
+}
+
+/** What the modem before this one had, until this one has settings of its own. */
+export function settingsToOffer(
+  backups: readonly WifiBackupSummary[],
+  serial: string | null,
+): SavedSettings | null {
+  const newest = backups.find(({ settings, serial: of }) =>
+    serialsDiffer(of, serial) ? settings : holdsSettings(settings),
+  );
+  return newest && serialsDiffer(newest.serial, serial) && holdsSettings(newest.settings)
+    ? newest.settings
+    : null;
 }

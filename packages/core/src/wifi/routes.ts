@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { route } from '../api';
+import { modemSettingsSchema } from '../settings';
+import { instantSchema } from '../time';
 import { wifiBackupSchema, wifiBackupSummarySchema } from './backup';
 import { wifiPassphraseSchema, wifiStateSchema } from './passphrases';
 
@@ -15,6 +17,17 @@ export const wifiRoutes = {
     path: '/lines/:id/wifi/passphrases',
     summary: 'Record passphrases that a phone read or the customer typed; the newest copy wins',
     body: z.object({ passphrases: z.array(wifiPassphraseSchema).max(8) }),
+  }),
+  saveSettings: route({
+    method: 'PUT',
+    path: '/lines/:id/settings/copy',
+    summary: 'Record the ports, fixed addresses and DNS servers that a phone read, for backups',
+    body: z.object({
+      at: instantSchema,
+      serial: z.string().max(128).nullable(),
+      settings: modemSettingsSchema,
+    }),
+    limits: { bodyBytes: 64 * 1024 },
   }),
   backups: route({
     method: 'GET',
@@ -32,9 +45,9 @@ export const wifiRoutes = {
     method: 'PUT',
     path: '/lines/:id/wifi/backups/:backupId',
     summary: 'Back up the given state, with passphrases filled in from the copies',
-    body: wifiStateSchema,
+    body: wifiStateSchema.extend({ settings: modemSettingsSchema.optional() }),
     response: wifiBackupSummarySchema,
-    limits: { bodyBytes: 32 * 1024, perMinute: 30 },
+    limits: { bodyBytes: 96 * 1024, perMinute: 30 },
   }),
   deleteBackup: route({
     method: 'DELETE',

@@ -3,6 +3,8 @@ import { MINUTE } from '@modem/core';
 /** The endpoints that are read, each with the elements of which a true reply has at least one. */
 export const ENDPOINTS = {
   'cradle/status-info': ['connectstatus'],
+  'device/antenna_set_type': ['antennasettype'],
+  'device/antenna_settings': ['antenna_type'],
   'device/antenna_type': ['antenna1type', 'antennatype'],
   'device/basic_information': ['devicename', 'productfamily'],
   'device/information': ['DeviceName', 'SoftwareVersion'],
@@ -14,6 +16,8 @@ export const ENDPOINTS = {
   'lan/HostInfo': ['Hosts'],
   'monitoring/status': ['ConnectionStatus'],
   'monitoring/traffic-statistics': ['CurrentDownload', 'TotalDownload', 'CurrentDownloadRate'],
+  'net/net-mode': ['NetworkMode'],
+  'net/net-mode-list': ['AccessList', 'LTEBandList'],
   'online-update/status': ['CurrentComponentStatus'],
   'online-update/url-list': ['ComponentList'],
   'pin/status': ['SimState'],

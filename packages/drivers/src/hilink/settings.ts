@@ -1,11 +1,12 @@
 // Port forwarding, fixed addresses and DNS. A write replaces a whole list or block, so each starts
 // from the modem's own, and what we do not know goes back as it came.
 import { isSamePort, normaliseMac, orNull } from '@modem/core';
-import type { ModemSettings, PortEdit, PortMapping, SettingEdit } from '@modem/core';
+import type { ModemSettings, PortEdit, PortMapping, ModemEdit } from '@modem/core';
 import { ifGiven, isLasting } from '../shared/failures';
 import { featuresOf, toAddresses, toPortMapping } from '../shared/settings';
 import { toAddress, toFlag, toText, toWanAddress } from '../shared/values';
 import type { XmlElement } from '../shared/xml';
+import { changeRadio, readRadioSettings } from './radio';
 import { listIn } from './reply';
 import type { Session } from './session';
 import { plainPayload } from './wire';
@@ -51,6 +52,7 @@ export async function readSettings(session: Session): Promise<ModemSettings> {
   const status = await ifGiven(session.get('monitoring/status'));
   const mobileData = toFlag((await orNull(session.get(DATA), isLasting))?.dataswitch);
   const signal = await ifGiven(session.get('device/signal'));
+  const radio = await readRadioSettings(session);
   const isAutomatic = toFlag(dhcp?.DnsStatus);
   return {
     dnsServers: isAutomatic ? [] : toAddresses(dhcp?.PrimaryDns, dhcp?.SecondaryDns),
@@ -62,6 +64,7 @@ export async function readSettings(session: Session): Promise<ModemSettings> {
       ports && listIn(ports.Servers, 'Server').flatMap((server) => ruleOf(server) ?? []),
     mobileData,
     cellId: toText(signal?.cell_id),
+    ...radio,
     reservedPorts: toSpans(ports?.virtualserverexcludeports),
     takesPortRanges: true,
     features: featuresOf({
@@ -70,6 +73,9 @@ export async function readSettings(session: Session): Promise<ModemSettings> {
       dns: isAutomatic !== null,
       reconnect: status && mobileData !== false,
       'mobile-data': mobileData !== null,
+      'network-mode': (radio.networkMode?.choices.length ?? 0) > 1,
+      antenna: radio.antenna,
+      'band-lock': radio.bandLock,
     }),
   };
 }
@@ -140,7 +146,7 @@ async function changeDns(session: Session, [first, second]: string[]): Promise<v
   await session.change(DHCP, plainPayload({ ...block, ...servers }));
 }
 
-export function changeSetting(session: Session, edit: SettingEdit): Promise<void> {
+export function changeSetting(session: Session, edit: ModemEdit): Promise<void> {
   switch (edit.type) {
     case 'port-forwarding':
       return changePort(session, edit);
@@ -150,6 +156,8 @@ export function changeSetting(session: Session, edit: SettingEdit): Promise<void
       return changeDns(session, edit.servers);
     case 'mobile-data':
       return session.change(DATA, plainPayload({ dataswitch: Number(edit.enabled) }));
+    default:
+      return changeRadio(session, edit);
   }
 }
 

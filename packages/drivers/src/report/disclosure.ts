@@ -29,6 +29,7 @@ const DESCRIBES_MODEM = anyOf(
   /device\/(basic_)?information\.response\.devicename$|DeviceInfo\.Description$/,
   /(WAN(IP|PPP)Connection|(IP|PPP|Ethernet)\.Interface)\.\d+\.(Name|Alias)$|node_interfaces\.name$/,
   /(protocol|excludeports|DefaultConnectionService)$|scpd\.actionList\./,
+  /AccessList\.Access$|BandList\.(LTE)?Band\.(Name|Value)$/,
   /X_AVM-DE_WANAccess$|AllowedChars\w+$/,
 );
 /** Only counters, rates and times run to more digits than a telephone number's six. */

@@ -1,6 +1,6 @@
 // Port forwarding and redialling. TR-064 has no fixed addresses, and its DNS servers are read-only.
 import { isSamePort, ModemError, orNull, portsClash, UNKNOWN_SETTINGS } from '@modem/core';
-import type { ModemSettings, PortMapping, SettingEdit } from '@modem/core';
+import type { ModemSettings, PortMapping, ModemEdit } from '@modem/core';
 import { hasCode, ifGiven, isLasting } from '../shared/failures';
 import { featuresOf, toAddresses, toPortMapping } from '../shared/settings';
 import type { Box } from './box';
@@ -75,7 +75,7 @@ const keyOf = (rule: PortMapping, RemoteHost: string) => ({
   Protocol: rule.protocol,
 });
 
-export async function changeSetting(box: Box, edit: SettingEdit): Promise<void> {
+export async function changeSetting(box: Box, edit: ModemEdit): Promise<void> {
   if (edit.type !== 'port-forwarding') {
     throw new ModemError('unsupported', 'this modem does not let that be changed');
   }

@@ -1,4 +1,5 @@
 // Each of these runs inside `changeAt`, so `state.settledAt` is the present.
+import { UNTUNED } from './cellular';
 import type { Fault } from './faults';
 import { dropLink, FLAP_PERIOD_MS } from './line';
 import type { ModemSpec } from './spec';
@@ -39,6 +40,7 @@ export function installModem(state: State, modem: ModemSpec): void {
   state.modem = { ...modem };
   state.update = 'none';
   state.mobileData = true;
+  state.tuning = UNTUNED;
   state.blocked.clear();
   tellDevices(state);
   boot(state);

@@ -1,8 +1,9 @@
 import { SECOND, type Clock, type RadioBand, type WifiBand, type WifiSettings } from '@modem/core';
+import type { Tuning } from './cellular';
 import { boot, installModem, startUpdate, switchFault } from './changes';
 import { reconcileDevices, viewDevice } from './devices';
 import type { Fault } from './faults';
-import { viewLine } from './line';
+import { dropLink, viewLine } from './line';
 import { viewRepeaters } from './repeaters';
 import type { DeviceSpec, HomeSpec, ModemSpec, Timings } from './spec';
 import { Router } from './router';
@@ -161,6 +162,19 @@ export class Home {
 
   setMobileData(on: boolean): void {
     if (!this.hasFault('ignores-changes')) this.#change((state) => (state.mobileData = on));
+  }
+
+  tuning(): Tuning {
+    return this.#state.tuning;
+  }
+
+  /** The modem leaves the mobile network, and looks for it again. */
+  tune(change: Partial<Tuning>): void {
+    if (this.hasFault('ignores-changes')) return;
+    this.#change((state) => {
+      state.tuning = { ...state.tuning, ...change };
+      dropLink(state);
+    });
   }
 
   /** Ends the Internet session, which the modem then dials again. */

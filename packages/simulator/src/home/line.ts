@@ -1,4 +1,5 @@
 import { clamp, HOUR, MINUTE, SECOND } from '@modem/core';
+import { antennaInUse, carrierOf } from './cellular';
 import { drift, noise } from './noise';
 import type { State } from './state';
 import type { CellView, LineView } from './views';
@@ -12,8 +13,9 @@ const secondsSince = (at: number, now: number): number =>
   now >= at ? Math.floor((now - at) / SECOND) : 0;
 
 /** The share of its usual rates that the line carries. */
-export const rateShare = ({ faults, spec }: State): number =>
-  faults.has('weak-line') && spec.technology !== 'FTTH' ? 0.4 : 1;
+export const rateShare = (state: State): number =>
+  (state.faults.has('weak-line') && state.spec.technology !== 'FTTH' ? 0.4 : 1) *
+  (carrierOf(state)?.rateShare ?? 0);
 
 export function crcErrorsAt(state: State, now: number): number {
   if (state.settledAt < state.linkUpAt) return state.crcErrors;
@@ -48,11 +50,12 @@ function viewFibre({ spec, faults }: State, now: number): LineView['fibre'] {
 }
 
 function viewCell(state: State, now: number): LineView['cell'] {
-  const { spec, faults, antenna } = state;
-  if (faults.has('line-cut')) return { lte: null, nr: null, antenna };
+  const { spec, faults } = state;
+  const [carrier, antenna] = [carrierOf(state), antennaInUse(state)];
+  if (!carrier || faults.has('line-cut')) return { lte: null, nr: null, antenna };
   const gain =
     state.placementDb +
-    (antenna === 'external' ? 7 : 0) -
+    carrier.gainDb -
     (faults.has('weak-line') ? 28 : 0) +
     1.5 * drift(spec.seed, now, 2 * HOUR) +
     drift(spec.seed + 1, now, 3 * SECOND);
@@ -63,7 +66,11 @@ function viewCell(state: State, now: number): LineView['cell'] {
     rsrqDb: Math.round(clamp(-8 + quality / 2, -19, -5)),
     sinrDb: Math.round(sinrDb + quality),
   });
-  return { lte: cell('B3', -84, 14), nr: gain > -22 ? cell('N78', -86, 16) : null, antenna };
+  return {
+    lte: cell(`B${carrier.band}`, -84, 14),
+    nr: carrier.has5g && gain > -22 ? cell('N78', -86, 16) : null,
+    antenna,
+  };
 }
 
 export function viewLine(state: State, now: number): LineView {
@@ -108,7 +115,12 @@ export function dropLink(state: State): void {
 /** Takes the link and the session down if something prevents them, or starts bringing them up. */
 export function reconcileLine(state: State): void {
   const { faults, timings, settledAt: now } = state;
-  if (now < state.runningAt || faults.has('line-cut') || faults.has('line-training')) {
+  if (
+    now < state.runningAt ||
+    faults.has('line-cut') ||
+    faults.has('line-training') ||
+    !carrierOf(state)
+  ) {
     dropLink(state);
   } else if (state.linkUpAt === Infinity) {
     state.linkUpAt = now + timings.trainMs;

@@ -1,4 +1,5 @@
 import { DAY, type RadioBand, type WifiBand } from '@modem/core';
+import { UNTUNED, type Tuning } from './cellular';
 import type { Fault } from './faults';
 import { macAfter, noise } from './noise';
 import { DEFAULT_TIMINGS } from './spec';
@@ -60,6 +61,7 @@ export interface State {
   placementDb: number;
   antenna: 'internal' | 'external';
   mobileData: boolean;
+  tuning: Tuning;
   totalAtBoot: Bytes;
   totalAtSession: Bytes;
   radios: RadioState[];
@@ -142,6 +144,7 @@ export function createState(spec: HomeSpec, startedAt: number): State {
     placementDb: 0,
     antenna: 'internal',
     mobileData: true,
+    tuning: UNTUNED,
     totalAtBoot: { rx: 0, tx: 0 },
     totalAtSession: { rx: 0, tx: 0 },
     radios,

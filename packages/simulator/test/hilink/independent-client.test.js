@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createHttpTransport } from '@modem/drivers';
-import { Connection, Device, Dhcp, Monitoring, Security, WLan } from 'huawei-lte-api';
+import { Connection, Device, Dhcp, DialUp, Monitoring, Net, Security, WLan } from 'huawei-lte-api';
 import { expect, onTestFinished, test } from 'vitest';
 import { createHilinkFace, createHome, createTestClock, fwaHome, serveFace } from '../../src';
 import { driverFor } from './support';
@@ -113,7 +113,7 @@ test.each(['fields', 'body'])('a passphrase encrypted by %s crosses a socket', a
   expect(home.networks()[0].password).toBe('north;south9');
 });
 
-test('it sees the port, address and DNS server that our driver sets', async () => {
+test('it sees every setting that our driver writes', async () => {
   const { home, connect, driver } = await serve({});
   const { mac, ip } = home.devices()[0];
   const add = {
@@ -129,6 +129,10 @@ test('it sees the port, address and DNS server that our driver sets', async () =
     { type: 'port-forwarding', remove: null, add },
     { type: 'fixed-address', mac, ip },
     { type: 'dns', servers: ['192.0.2.53'] },
+    { type: 'network-mode', value: ['4G'] },
+    { type: 'band-lock', value: [3, 38] },
+    { type: 'antenna', value: 'internal' },
+    { type: 'mobile-data', enabled: false },
   ];
   for (const edit of edits) await driver.execute({ type: 'setting', edit });
   await driver.close();
@@ -138,6 +142,12 @@ test('it sees the port, address and DNS server that our driver sets', async () =
     '"VirtualServerLanEndPort":"90"',
   );
   expect(JSON.stringify(await new Dhcp(connection).staticAddrInfo())).toContain(`"HostIp":"${ip}"`);
+  expect(await new Net(connection).netMode()).toMatchObject({
+    NetworkMode: '03',
+    LTEBand: '2000000004',
+  });
+  expect(await new Device(connection).antennaSetType()).toMatchObject({ antennasettype: '2' });
+  expect(await new DialUp(connection).mobileDataswitch()).toMatchObject({ dataswitch: '0' });
   expect(await new Dhcp(connection).settings()).toMatchObject({
     DnsStatus: '0',
     PrimaryDns: '192.0.2.53',

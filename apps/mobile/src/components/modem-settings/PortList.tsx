@@ -1,4 +1,4 @@
-import { outsidePorts, type ModemSettings, type PortMapping } from '@modem/core';
+import { portLabel, type ModemSettings, type PortMapping } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddressedDevices } from '@/hooks/modem-settings/useAddressedDevices';
@@ -39,7 +39,7 @@ export function PortList({
             const name =
               devices.find(({ value }) => value === rule.internalClient)?.label ??
               rule.internalClient;
-            const ports = `${rule.protocol === 'both' ? 'TCP + UDP' : rule.protocol} ${outsidePorts(rule)}`;
+            const ports = portLabel(rule);
             const target = t('ports.leadsTo', { name, port: rule.internalPort });
             return (
               <Row

@@ -7,6 +7,7 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
+import { CellBars } from '@/components/modem-settings/CellBars';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
@@ -59,6 +60,7 @@ export function ModemCard(): ReactNode {
       <View style={styles.badges}>
         {state && <Badge label={t(`home.state.${state}`)} {...STATES[state]} />}
         <ModeBadge />
+        <CellBars />
       </View>
       {(state ?? 'online') === 'online' && <InUse />}
     </Card>

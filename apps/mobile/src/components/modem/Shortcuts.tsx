@@ -12,6 +12,7 @@ const SHORTCUTS = [
   ['floor-plan', 'grid-view'],
   ['checkup', 'health-and-safety'],
   ['managed-wifi', 'auto-fix-high'],
+  ['ports', 'alt-route'],
   ['usb', 'usb'],
   ['voice', 'call'],
 ] as const;

@@ -17,6 +17,7 @@ const ICONS: Record<OperationKind, IconName> = {
   optimise: 'auto-fix-high',
   settings: 'tune',
   reconnect: 'sync',
+  radio: 'cell-tower',
   restart: 'restart-alt',
   firmware: 'system-update-alt',
   block: 'block',

@@ -4,7 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Steps, type Step } from '@/components/Steps';
 import { subjectOf } from '@/utils/operation-words';
 
-const POSITION = { preparing: 0, queued: 1, sending: 1, waiting: 2, settling: 2, away: 3 } as const;
+const POSITION = {
+  preparing: 0,
+  queued: 1,
+  sending: 1,
+  waiting: 2,
+  settling: 2,
+  away: 3,
+  undoing: 3,
+} as const;
 
 /** The stages of a running operation. */
 export function OperationSteps({ operation }: { operation: Operation }): ReactElement {
@@ -13,6 +21,7 @@ export function OperationSteps({ operation }: { operation: Operation }): ReactEl
   const subject = subjectOf(request);
   const labels = [t('steps.check'), t(`steps.${subject}.send`), t(`steps.${subject}.wait`)];
   if (subject === 'firmware') labels.push(t('steps.firmware.away'));
+  if (stage === 'undoing') labels.push(t('steps.radio.undo'));
 
   const active = Math.min(POSITION[stage], labels.length - 1);
   const detail = stage === 'away' ? t(`steps.away.${route}`) : undefined;

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Group, useRowFrame } from '@/components/Group';
 import { IconButton } from '@/components/IconButton';
 import { IconTile } from '@/components/IconTile';
+import { useSavedSummary } from '@/components/modem-settings/SavedSettings';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useConnection } from '@/hooks/modem/useConnection';
@@ -60,6 +61,7 @@ function BackupRow({
   const own = backup.networks.filter(({ band }) => band !== 'guest');
   const names = [...new Set(own.map(({ ssid }) => ssid))].join(', ');
   const words = useWifiWords();
+  const settings = useSavedSummary(backup.settings);
   const differences = backup.networks
     .filter(({ changed }) => changed?.length)
     .map(({ band, changed, enabled, channel }) => {
@@ -95,7 +97,7 @@ function BackupRow({
             {t(`backups.reason.${backup.reason}`)}
           </Text>
           <Text variant="caption" muted>
-            {[names, backup.model].filter(Boolean).join(' · ')}
+            {[names, settings, backup.model].filter(Boolean).join(' · ')}
           </Text>
         </View>
       </Touchable>

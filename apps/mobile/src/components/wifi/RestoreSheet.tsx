@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { QueryState } from '@/components/connection/QueryState';
+import { SavedSettingsRow } from '@/components/modem-settings/SavedSettings';
 import { SkeletonCard } from '@/components/Skeleton';
 import { SwitchRow } from '@/components/SwitchRow';
 import { Text } from '@/components/Text';
@@ -121,6 +122,7 @@ export function RestoreSheet({ change, backupId, onClose }: Props): ReactElement
           </WifiState>
         )}
       </QueryState>
+      <SavedSettingsRow title={t('restore.also')} saved={query.data?.settings ?? null} />
     </ChangeSheet>
   );
 }

@@ -22,6 +22,7 @@ import { PickerRow } from '@/components/PickerRow';
 import { SwitchRow } from '@/components/SwitchRow';
 import { TextField } from '@/components/TextField';
 import { useConnection } from '@/hooks/modem/useConnection';
+import { useLine } from '@/hooks/session/useLine';
 import type { Wifi } from '@/hooks/wifi/useWifi';
 import type { WifiEditing } from '@/hooks/wifi/useWifiEdits';
 import { useWifiWords } from '@/hooks/wifi/useWifiWords';
@@ -91,6 +92,7 @@ export function WifiForm({ wifi, editing }: Props): ReactElement {
 function Choices({ editing, draft }: { editing: WifiEditing; draft: WifiDraft }): ReactElement {
   const { targets, edit } = editing;
   const { t } = useTranslation('wifi');
+  const canHide = !useLine().featuresOff?.includes('hidden-name');
   const words = useWifiWords();
   const setsChannels = useConnection().routeFor('wifi-channel') !== null;
   const [first] = targets;
@@ -121,7 +123,7 @@ function Choices({ editing, draft }: { editing: WifiEditing; draft: WifiDraft })
         disabled={modes.length === 0}
         onChange={(security) => edit({ security })}
       />
-      {targets.every(({ hidden }) => hidden !== null) && (
+      {canHide && targets.every(({ hidden }) => hidden !== null) && (
         <SwitchRow
           icon="visibility-off"
           title={t('field.hidden')}

@@ -42,7 +42,7 @@ const STEP_SCREENS = {
   'check-filters': ['help', '/support/diagnose'],
   'check-sim': ['help', '/support/diagnose'],
   'unlock-sim': ['help', '/support/diagnose'],
-  'turn-on-data': ['details', '/modem/details'],
+  'turn-on-data': ['mobile', '/modem/mobile'],
   'check-router': ['help', '/support/diagnose'],
   'avoid-ipv4': null,
   'restart-modem': ['help', '/support/diagnose'],

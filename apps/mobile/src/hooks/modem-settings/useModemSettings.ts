@@ -10,7 +10,7 @@ export interface ModemSettingsState {
   settings: ModemSettings | null;
   atMs: number | null;
   reading: boolean;
-  refresh(): Promise<void>;
+  refresh(): Promise<unknown>;
 }
 
 /** Reads the modem's settings when this screen comes into view. */

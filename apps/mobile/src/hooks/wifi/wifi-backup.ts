@@ -11,10 +11,13 @@ import { api } from '@/services/backend/api';
 import { reloadRoute } from '@/services/backend/query';
 import type { OpenLine } from '@/services/line/open-line';
 
-/** Reads the Wi-Fi afresh and has the backend keep it. */
+/** Reads the Wi-Fi and the other settings afresh, and has the backend keep them. */
 export async function backUpWifi(line: OpenLine): Promise<void> {
   const lineId = line.record.id;
-  const reading = await line.checks.read(['modem', 'networks']);
+  const [reading, settings] = await Promise.all([
+    line.checks.read(['modem', 'networks']),
+    line.settings.refresh(),
+  ]);
   if (!reading.networks) throw new ModemError('no-answer', 'the Wi-Fi could not be read');
   const copies = await line.passphrases.refresh();
 
@@ -27,7 +30,14 @@ export async function backUpWifi(line: OpenLine): Promise<void> {
   }
   await api(wifiRoutes.createBackup, {
     params: { id: lineId, backupId: randomUUID() },
-    body: { at: toInstant(Date.now()), model, serial, networks, passwords },
+    body: {
+      at: toInstant(Date.now()),
+      model,
+      serial,
+      networks,
+      passwords,
+      settings: settings ?? undefined,
+    },
   });
   await reloadRoute(wifiRoutes.backups, lineId);
 }

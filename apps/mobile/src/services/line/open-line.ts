@@ -77,7 +77,7 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
     const { present } = picture.getState();
     return present.parts.line?.source === 'local' && !!present.line && isLineOffline(present.line);
   }
-  const settings = createSettings(scope, link, log);
+  const settings = createSettings(scope, { link, log, picture });
   const routes = derive(
     [readings.store, link.store, link.memory, backend.state, picture, settings.store],
     (): RouteFacts => ({
@@ -93,7 +93,7 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
 
   const remote = pollRemote(scope, link, readings, watches, picture);
   const passphrases = createPassphrases(scope, { link, log, routes, picture });
-  const parts = { log, link, readings, watches, passphrases, routes, picture, firstLook };
+  const parts = { log, link, readings, watches, passphrases, routes, picture, settings, firstLook };
   uploadReadings(scope, readings, lan);
 
   const judgeAgain = scope.repeat('judge the line', () => {

@@ -2,6 +2,7 @@
 import {
   ApiError,
   blockAddresses,
+  featuresNeeded,
   HOUR,
   lanBlockObstacle,
   ModemError,
@@ -24,6 +25,7 @@ import type { Readings } from './readings';
 import { routeForRequest, type RouteFacts } from './routing';
 import type { Scope } from './scope';
 import { followServer, type ServerOperations } from './server-operations';
+import type { Settings } from './settings';
 import { settleOperations } from './settle-operations';
 import type { Watches } from './watches';
 
@@ -44,6 +46,7 @@ interface Parts {
   passphrases: Passphrases;
   routes: Readable<RouteFacts>;
   picture: Readable<Picture>;
+  settings: Settings;
   firstLook: Promise<void>;
 }
 
@@ -102,6 +105,8 @@ export function createOperations(scope: Scope, parts: Parts): Operations {
     await Promise.all([log.ready, runner.ready]);
     // Just after the first login they are not known, which must not send the change the long way.
     await quietly(link.learnCapabilities(), 'learn what the modem can do');
+    if (featuresNeeded(request).length > 0 && !routeForRequest(request, routes.getState()))
+      await parts.settings.refresh();
     const facts = routes.getState();
     const route = routeForRequest(request, { ...facts, beyondLan: isBeyondLan(request) });
     // A running restart also takes the routes away, and is the better reason to give.

@@ -1,6 +1,8 @@
 // Settles unconfirmed operations, whoever sent them, by what this phone reads on the LAN.
 import {
   awaitsEvidence,
+  EMPTY_READING,
+  featuresNeeded,
   OPERATION_POLL_MS,
   operationRoutes,
   outcomeShown,
@@ -17,23 +19,26 @@ import { IN_DOUBT, type OperationLog } from './operation-log';
 import type { Passphrases } from './passphrases';
 import type { Readings } from './readings';
 import type { Scope } from './scope';
+import { mergeSettings, type Settings } from './settings';
 
 interface Parts {
   log: OperationLog;
   link: LanLink;
   readings: Readings;
   passphrases: Passphrases;
+  settings: Settings;
   /** This phone's runner is at work on it. */
   isUnderWay(id: string): boolean;
 }
 
 function partsThatShow({ request }: Operation): PartName[] {
   if (takesModemDown(request)) return ['modem'];
+  if (featuresNeeded(request).length > 0) return ['line'];
   return request.kind === 'block' ? ['devices'] : ['networks', 'devices'];
 }
 
 export function settleOperations(scope: Scope, parts: Parts): void {
-  const { log, link, readings, passphrases, isUnderWay } = parts;
+  const { log, link, readings, passphrases, settings, isUnderWay } = parts;
   const { clock, outbox, params, foreground, quietly } = scope;
   const open = (): Operation[] =>
     log.all().filter((operation) => awaitsEvidence(operation) && !isUnderWay(operation.id));
@@ -52,11 +57,19 @@ export function settleOperations(scope: Scope, parts: Parts): void {
   }
 
   function judge(): void {
-    const reading = readings.store.getState().local;
-    if (!reading) return;
+    const reading = readings.store.getState().local ?? EMPTY_READING;
+    const [value, { askedMs }] = [
+      mergeSettings(settings.store.getState()),
+      settings.store.getState(),
+    ];
     const copies = passphrases.store.getState() ?? [];
     for (const operation of open()) {
-      const evidence = { reading, copies, request: log.requestOf(operation.id) };
+      const evidence = {
+        reading,
+        copies,
+        request: log.requestOf(operation.id),
+        ...(value && { settings: { value, askedMs } }),
+      };
       const outcome = outcomeShown(byOurClock(operation), log.all(), evidence);
       if (!outcome) continue;
       const input = { params: { ...params, operationId: operation.id }, body: outcome };
@@ -72,6 +85,8 @@ export function settleOperations(scope: Scope, parts: Parts): void {
     }
     await link.driver.read([...new Set(operations.flatMap(partsThatShow))]);
     if (operations.some(({ id }) => log.requestOf(id))) await passphrases.refresh();
+    if (operations.some(({ request: { kind } }) => kind === 'settings' || kind === 'radio'))
+      await settings.refresh();
     return operations.some(({ state }) => state === 'running')
       ? OPERATION_POLL_MS
       : IN_DOUBT.everyMs;
@@ -79,6 +94,7 @@ export function settleOperations(scope: Scope, parts: Parts): void {
 
   scope.onClose(
     onChange(readings.store, ({ local }) => local, judge),
+    onChange(settings.store, ({ askedMs }) => askedMs, judge),
     // Judging changes the log, from which the copies are worked out.
     passphrases.store.subscribe(() => void Promise.resolve().then(judge)),
     log.store.subscribe(seek),

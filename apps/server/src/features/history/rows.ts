@@ -2,9 +2,9 @@ import type { TrackStep } from '@modem/core';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import { arrayOf } from '../../platform/database/bulk';
-import { lineInterruptions, lineStats } from './schema';
+import { lineDataDays, lineInterruptions, lineStats } from './schema';
 
-export type LineRows = { lineId: string } & Pick<TrackStep, 'stats' | 'interruptions'>;
+export type LineRows = { lineId: string } & Omit<TrackStep, 'track'>;
 
 /** Stores what many lines' readings added to their history, in one statement for each table. */
 export async function storeLineRows(tx: Db, added: LineRows[]): Promise<void> {
@@ -17,6 +17,23 @@ export async function storeLineRows(tx: Db, added: LineRows[]): Promise<void> {
         ${arrayOf(stats, 'text', (row) => row.span)},
         ${arrayOf(stats, 'bigint', (row) => row.start)},
         ${arrayOf(stats, 'json', (row) => JSON.stringify(row.totals))}
+      ) on conflict do nothing`);
+  }
+
+  const days = added.flatMap(({ lineId, dataDays = [] }) =>
+    dataDays.map((row) => ({ lineId, ...row })),
+  );
+  if (days.length) {
+    await tx.execute(sql`
+      insert into ${lineDataDays} (line_id, start, down_bytes, up_bytes, counted_ms, short, shared)
+      select * from unnest(
+        ${arrayOf(days, 'text', (row) => row.lineId)},
+        ${arrayOf(days, 'bigint', (row) => row.start)},
+        ${arrayOf(days, 'bigint', (row) => row.downBytes)},
+        ${arrayOf(days, 'bigint', (row) => row.upBytes)},
+        ${arrayOf(days, 'bigint', (row) => row.countedMs)},
+        ${arrayOf(days, 'boolean', (row) => row.short)},
+        ${arrayOf(days, 'boolean', (row) => row.shared)}
       ) on conflict do nothing`);
   }
 

@@ -1,5 +1,14 @@
 import type { Interruption, LineSpan, MetricTotals } from '@modem/core';
-import { bigint, boolean, index, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
 import { lineReference } from '../../platform/customers/schema';
 
 /** Milliseconds since 1970. */
@@ -34,3 +43,29 @@ export const lineInterruptions = pgTable(
     index().on(table.end),
   ],
 );
+
+const bytes = () => bigint({ mode: 'number' });
+
+/** The days that have ended. The running one is in the line's track. */
+export const lineDataDays = pgTable(
+  'line_data_days',
+  {
+    lineId: lineReference(),
+    start: epochMs().notNull(),
+    downBytes: bytes().notNull(),
+    upBytes: bytes().notNull(),
+    countedMs: integer().notNull(),
+    short: boolean().notNull(),
+    shared: boolean().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.lineId, table.start] }), index().on(table.start)],
+);
+
+export const dataPlans = pgTable('data_plans', {
+  lineId: lineReference().primaryKey(),
+  allowanceBytes: bytes(),
+  startDay: integer().notNull(),
+  /** The last alert: the start of its billing month, and the share that it told of. */
+  toldFor: epochMs(),
+  toldPercent: integer().notNull().default(0),
+});

@@ -1,6 +1,6 @@
 import {
   ApiError,
-  featuresNeeded,
+  isSwitchedOff,
   type Operation,
   type OperationOrigin,
   type OperationRequest,
@@ -37,7 +37,7 @@ export async function enqueueOperation(work: LineWork, submission: Submission): 
   remoteDriver(services, line);
 
   const { request } = submission;
-  if (featuresNeeded(request).some((need) => services.settings.FEATURES_OFF.includes(need))) {
+  if (isSwitchedOff(request, services.settings.FEATURES_OFF)) {
     throw new ApiError('unsupported', 'the operator has switched this off');
   }
   const file =

@@ -57,6 +57,7 @@ export async function absorbOperation(
     await backUp('before-restore', before, memory);
   }
   const updated = {
+    ...memory,
     passphrases: passphrasesAfter(memory.passphrases, record),
     chosenChannels: chosenAfter(memory.chosenChannels, record),
     guestTimed: guestTimedAfter(memory.guestTimed, record),

@@ -4,6 +4,7 @@ import {
   backupContentSchema,
   MAX_MANUAL_BACKUPS,
   SECOND,
+  serialsDiffer,
   toBackupContent,
   type BackupContent,
   type BackupReason,
@@ -21,12 +22,15 @@ const SAME_TAP_MS = 10 * SECOND;
 /** A guest network that is on for a time is saved as off: a restore would bring no timer back. */
 export function backupContent(
   state: WifiState,
-  { passphrases, guestTimed }: WifiMemory,
+  { passphrases, guestTimed, settings }: WifiMemory,
 ): BackupContent {
   const networks = state.networks.map((network) =>
     guestTimed && network.band === 'guest' ? { ...network, enabled: false } : network,
   );
-  return toBackupContent({ ...state, networks }, passphrases);
+  const content = toBackupContent({ ...state, networks }, passphrases);
+  return settings && !serialsDiffer(settings.serial, state.serial)
+    ? { ...content, settings: settings.saved }
+    : content;
 }
 
 /** Newest first. */

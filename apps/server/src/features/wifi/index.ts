@@ -3,15 +3,18 @@ import {
   mergePassphrases,
   operationIdSchema,
   summariseBackup,
+  toSavedSettings,
   wifiRoutes,
 } from '@modem/core';
 import { eq } from 'drizzle-orm';
 import { checked, type Feature } from '../../platform';
+import { readLineState } from '../line-state';
 import { withLineLocked } from '../lines/lock';
 import { backupContent, backupsOf, deleteBackups, storeBackup } from './backups';
 import { passphrasesOn, readMemory, writeMemory } from './memory';
 import { backUpOutgoingModem } from './outgoing-modem';
 import { wifiMemory } from './schema';
+import { keepSettings } from './settings-copy';
 
 export { passphrasesOn, userChosenChannelBands } from './memory';
 
@@ -26,6 +29,10 @@ export const wifiFeature: Feature = (api, services) => {
       const passphrases = mergePassphrases(memory.passphrases, body.passphrases);
       await writeMemory(services, tx, line.id, { ...memory, passphrases });
     }),
+  );
+
+  api.handle(wifiRoutes.saveSettings, ({ line, body }) =>
+    withLineLocked(db, line.id, (tx) => keepSettings(services, tx, line.id, body)),
   );
 
   api.handle(wifiRoutes.backups, async ({ line }) =>
@@ -48,7 +55,13 @@ export const wifiFeature: Feature = (api, services) => {
       'a backup id is 8 to 48 letters, digits or dashes',
     );
     return withLineLocked(db, line.id, async (tx) => {
-      const content = backupContent(body, await readMemory(services, tx, line.id));
+      // It holds only settings that were read for it.
+      const memory = { ...(await readMemory(services, tx, line.id)), settings: null };
+      const content = backupContent(body, memory);
+      if (body.settings) {
+        const { devices } = (await readLineState(tx, line.id)).reading;
+        content.settings = toSavedSettings(body.settings, devices ?? []);
+      }
       if (content.networks.length === 0)
         throw new ApiError('invalid', 'there is no network to back up');
       const backup = { id, lineId: line.id, reason: 'manual', content, atMs: clock.now() } as const;

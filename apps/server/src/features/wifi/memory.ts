@@ -1,12 +1,13 @@
 import { MINUTE, toInstant, type RadioBand, type WifiPassphrase } from '@modem/core';
 import { eq } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
-import { wifiMemory } from './schema';
+import { wifiMemory, type SettingsCopy } from './schema';
 
 export interface WifiMemory {
   passphrases: WifiPassphrase[];
   chosenChannels: RadioBand[];
   guestTimed: boolean;
+  settings: SettingsCopy | null;
 }
 
 async function findMemory(db: Db, lineId: string) {
@@ -20,9 +21,14 @@ export async function readMemory(
   lineId: string,
 ): Promise<WifiMemory> {
   const row = await findMemory(db, lineId);
-  if (!row) return { passphrases: [], chosenChannels: [], guestTimed: false };
+  if (!row) return { passphrases: [], chosenChannels: [], guestTimed: false, settings: null };
   const passphrases: WifiPassphrase[] = JSON.parse(secrets.open(row.sealedPassphrases));
-  return { passphrases, chosenChannels: row.chosenChannels, guestTimed: row.guestTimed };
+  return {
+    passphrases,
+    chosenChannels: row.chosenChannels,
+    guestTimed: row.guestTimed,
+    settings: row.settings,
+  };
 }
 
 export const passphrasesOn = async (

@@ -1,6 +1,20 @@
-import type { BackupReason, RadioBand } from '@modem/core';
-import { bigserial, boolean, pgTable, primaryKey, text, timestamp } from 'drizzle-orm/pg-core';
+import type { BackupReason, RadioBand, SavedSettings } from '@modem/core';
+import {
+  bigserial,
+  boolean,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  timestamp,
+} from 'drizzle-orm/pg-core';
 import { lineReference } from '../../platform/customers/schema';
+
+export interface SettingsCopy {
+  atMs: number;
+  serial: string | null;
+  saved: SavedSettings;
+}
 
 /** What the modem cannot tell us of its own Wi-Fi. */
 export const wifiMemory = pgTable('wifi_memory', {
@@ -10,6 +24,8 @@ export const wifiMemory = pgTable('wifi_memory', {
   chosenChannels: text().array().$type<RadioBand[]>().notNull(),
   /** The guest network was last switched on for a limited time. */
   guestTimed: boolean().notNull().default(false),
+  /** No report holds the ports, addresses and DNS servers, so backups take them from here. */
+  settings: json().$type<SettingsCopy>(),
 });
 
 export const wifiBackups = pgTable(

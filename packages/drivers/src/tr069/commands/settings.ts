@@ -1,4 +1,4 @@
-import { isSamePort, ModemError, type PortEdit, type SettingEdit } from '@modem/core';
+import { isSamePort, ModemError, type PortEdit, type ModemEdit } from '@modem/core';
 import { READ_GAP_MS, type ManagedModem } from '../managed-modem';
 import { findPlaces, SETTING_PATHS, type Places } from '../mapping/settings';
 import { recoded } from '../nbi';
@@ -70,7 +70,7 @@ function changeAddress(
   );
 }
 
-async function apply(modem: ManagedModem, places: Places, edit: SettingEdit): Promise<void> {
+async function apply(modem: ManagedModem, places: Places, edit: ModemEdit): Promise<void> {
   if (edit.type === 'port-forwarding') return changePort(modem, places, edit);
   if (edit.type === 'fixed-address')
     return changeAddress(modem, places.addresses, edit.mac, edit.ip);
@@ -78,7 +78,7 @@ async function apply(modem: ManagedModem, places: Places, edit: SettingEdit): Pr
   return modem.write(assignAll(places.pool, { DNSServers: edit.servers.join() }));
 }
 
-export async function changeSetting(modem: ManagedModem, edit: SettingEdit): Promise<void> {
+export async function changeSetting(modem: ManagedModem, edit: ModemEdit): Promise<void> {
   const places = findPlaces(await modem.prepare(SETTING_PATHS));
   await apply(modem, places, edit).catch((error: unknown) => {
     // This can take several tasks, and an earlier one may have been done.

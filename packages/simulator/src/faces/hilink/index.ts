@@ -6,6 +6,7 @@ import { loginEndpoints } from './login';
 import { bit, FAULT, parseRequest, Refusal, toXml } from './messages';
 import type { Fields, Reads, Writes } from './messages';
 import { withDefaults, type HilinkOptions } from './options';
+import { radioReads, radioWrites } from './radio';
 import { routerReads, routerWrites } from './router';
 import { issueToken, randomHex, Sessions, spendToken, type Session } from './sessions';
 import { serviceReads, statusReads, systemWrites } from './status';
@@ -60,10 +61,12 @@ export function createHilinkFace(home: Home, choices: Partial<HilinkOptions> = {
     ...hostReads(home, options),
     ...wifiReads(home, options),
     ...routerReads(home),
+    ...radioReads(home, options),
   };
   const writes = {
     ...systemWrites(home),
     ...routerWrites(home),
+    ...radioWrites(home, options),
     ...hostWrites(home),
     ...wifiWrites(home, options),
   };

@@ -117,7 +117,6 @@ export function statusReads(home: Home, { firmware }: HilinkOptions): Reads {
       MonthDuration: home.modem().uptimeS,
     }),
     'net/current-plmn': () => ({ State: 0, FullName: 'Test', ShortName: 'Test', Numeric: '00101' }),
-    'net/net-mode': () => ({ NetworkMode: '00', NetworkBand: '3FFFFFFF', LTEBand: '800C5' }),
     'dialup/mobile-dataswitch': () => ({ dataswitch: bit(home.mobileData()) }),
     'online-update/status': () => ({ CurrentComponentStatus: updateStage(home.modem()) }),
     'online-update/url-list'() {

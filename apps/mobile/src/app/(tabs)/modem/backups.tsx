@@ -3,6 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components/connection/QueryState';
+import { PreviousModemSettings } from '@/components/modem-settings/SavedSettings';
 import { Screen } from '@/components/Screen';
 import { BackUpCard } from '@/components/wifi/BackUpCard';
 import { BackupList } from '@/components/wifi/BackupList';
@@ -29,6 +30,7 @@ export default function BackupsScreen(): ReactElement {
       ) : (
         <GuidedChange change={change} />
       )}
+      <PreviousModemSettings />
       <BackUpCard change={change} />
       <QueryState query={backups}>
         {(list) => <BackupList backups={list} onOpen={setOpenId} />}

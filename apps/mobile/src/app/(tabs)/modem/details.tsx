@@ -4,12 +4,12 @@ import { Group } from '@/components/Group';
 import { IconButton } from '@/components/IconButton';
 import { DnsCard } from '@/components/modem-settings/DnsCard';
 import { InboundNotice } from '@/components/modem-settings/InboundNotice';
-import { MobileData } from '@/components/modem-settings/MobileData';
 import { ModemFacts } from '@/components/modem-settings/ModemFacts';
 import { ReconnectAction } from '@/components/modem-settings/ReconnectAction';
 import { SettingsGate } from '@/components/modem-settings/SettingsGate';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { useIsMobileLine } from '@/hooks/modem-settings/useIsMobileLine';
 import { useModemReport } from '@/hooks/modem-settings/useModemReport';
 import { useModemSettings } from '@/hooks/modem-settings/useModemSettings';
 import { useConnection, useModemPage } from '@/hooks/modem/useConnection';
@@ -23,6 +23,7 @@ export default function ModemDetailsScreen(): ReactElement {
   const { canAct } = useConnection();
   const state = useModemSettings();
   const report = useModemReport();
+  const isMobile = useIsMobileLine();
   const page = useModemPage();
 
   return (
@@ -39,6 +40,16 @@ export default function ModemDetailsScreen(): ReactElement {
     >
       <ModemFacts settings={state.settings} masked={masked} />
       <InboundNotice />
+      {isMobile && (
+        <Group>
+          <Row
+            icon="cell-tower"
+            title={t('mobile.title')}
+            subtitle={t('mobile.purpose')}
+            href="/modem/mobile"
+          />
+        </Group>
+      )}
       <SettingsGate state={state}>
         {(settings) => (
           <>
@@ -52,7 +63,6 @@ export default function ModemDetailsScreen(): ReactElement {
                 />
               </Group>
             )}
-            <MobileData settings={settings} />
             <DnsCard settings={settings} />
           </>
         )}

@@ -8,6 +8,7 @@ import { LineFigures } from '@/components/line/LineFigures';
 import { PresentVerdict } from '@/components/line/PresentVerdict';
 import { ShareReport } from '@/components/line/ShareReport';
 import { LanPrompt } from '@/components/modem/LanPrompt';
+import { DataUseCard } from '@/components/modem-settings/DataUseCard';
 import { Screen } from '@/components/Screen';
 import { SkeletonCard } from '@/components/Skeleton';
 import { Patterns } from '@/components/timeline/Patterns';
@@ -36,6 +37,7 @@ export default function LineScreen(): ReactElement {
           <Patterns />
           <RecentEpisodes />
           <LastSpeedTest />
+          <DataUseCard />
           <LineFigures />
           <ShareReport range="24h" pdfRange="30d" />
         </>

@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { ChangeState } from '@/components/modem-settings/ChangeState';
 import { InboundNotice } from '@/components/modem-settings/InboundNotice';
 import { PortList } from '@/components/modem-settings/PortList';
+import { PreviousModemSettings } from '@/components/modem-settings/SavedSettings';
 import { SettingsGate } from '@/components/modem-settings/SettingsGate';
 import { Screen } from '@/components/Screen';
 import { useModemSettings, useSettingChange } from '@/hooks/modem-settings/useModemSettings';
@@ -22,6 +23,7 @@ export default function PortsScreen(): ReactElement {
           <ChangeState task={task} />
         </Card>
       )}
+      <PreviousModemSettings />
       <SettingsGate state={state}>
         {(settings) => <PortList settings={settings} task={task} />}
       </SettingsGate>
