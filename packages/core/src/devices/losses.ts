@@ -1,7 +1,8 @@
 // How much a device can have used that its counters do not show, as when they restart.
+import { REPORT_INTERVAL_MS } from '../line/facts';
 import type { Traffic } from '../modem';
 import { sumOf } from '../numbers';
-import { DAY, SECOND } from '../time';
+import { DAY, HOUR, SECOND } from '../time';
 import { counterStep } from './counters';
 import type { MeteredBytes, MeterInterval } from './meter';
 import type { DeviceTrack } from './track';
@@ -43,6 +44,22 @@ export function notePeak(track: DeviceTrack, bytes: MeteredBytes, at: number): v
   track.peakBytesPerS = Math.max(track.peakBytesPerS ?? 0, rate);
 }
 
+const TWO_REPORTS_MS = 2 * REPORT_INTERVAL_MS;
+/** A modem that is silent for longer may have been carrying traffic, with only its reports stuck. */
+const LONGEST_POWER_CUT_MS = 12 * HOUR;
+
+/**
+ * How long the modem ran uncounted. One whose silence ends just as it starts up was off, from
+ * about when its reports stopped.
+ */
+function blindMs({ since, at, rebootedAt }: MeterInterval): number {
+  const silentMs = Math.max(0, (rebootedAt ?? at) - since);
+  const justStarted = rebootedAt !== null && at - rebootedAt <= TWO_REPORTS_MS;
+  return justStarted && silentMs <= LONGEST_POWER_CUT_MS
+    ? Math.min(silentMs, TWO_REPORTS_MS)
+    : silentMs;
+}
+
 /**
  * The most that a sample missed: no more than the line has unclaimed, nor than the device moves at
  * the fastest that it has gone. That pace is known after a day, and never where a wrap can hide it.
@@ -51,10 +68,10 @@ export function lossBound(
   { peakBytesPerS, firstSeen }: DeviceTrack,
   { exact, mayHaveWrapped }: MeteredBytes,
   unclaimed: number,
-  { since, at, rebootedAt }: MeterInterval,
+  interval: MeterInterval,
 ): number {
   if (exact) return 0;
-  if (peakBytesPerS === undefined || mayHaveWrapped || at - firstSeen < DAY) return unclaimed;
-  const blindS = Math.max(0, (rebootedAt ?? at) - since) / SECOND;
-  return Math.min(unclaimed, Math.ceil(peakBytesPerS * blindS));
+  const isYoung = interval.at - firstSeen < DAY;
+  if (peakBytesPerS === undefined || mayHaveWrapped || isYoung) return unclaimed;
+  return Math.min(unclaimed, Math.ceil((peakBytesPerS * blindMs(interval)) / SECOND));
 }

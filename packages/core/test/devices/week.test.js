@@ -173,12 +173,15 @@ it('records comings, goings and roaming, and blames no device for a reboot', () 
   expect(events.filter(({ kind }) => kind === 'dropped')).toEqual([]);
 });
 
-it('marks few monthly figures, though the modem restarts and devices come and go', () => {
+it('marks few monthly figures, through a restart, a power cut and devices that come and go', () => {
   const [start, end] = [Date.UTC(2026, 0, 31, 23), Date.UTC(2026, 1, 21, 12)];
-  const incidents = [4.6, 13.8].map((day) => ({
+  const incidents = [
+    [4.6, MINUTE],
+    [13.8, 3 * HOUR],
+  ].map(([day, forMs]) => ({
     fault: 'powered-off',
     at: start + day * DAY,
-    forMs: MINUTE,
+    forMs,
   }));
   const spec = { ...specOf(64, true, 1_000_000), incidents, startedAt: start - 3 * DAY };
   const clock = createTestClock(spec.startedAt);
