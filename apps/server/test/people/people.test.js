@@ -117,14 +117,8 @@ test('a pause that an earlier version timed still ends on time', async () => {
 });
 
 test('a modem that cannot be woken follows its rules as it reports', async () => {
-  home.modem.setFault('cannot-be-woken');
   await home.collect();
-  const { db } = home.server;
-  const setWakeable = (can) =>
-    db.execute(
-      sql`update line_states set facts = facts::jsonb || ${JSON.stringify({ wakeable: can })}`,
-    );
-  await setWakeable(false);
+  await home.setWakeable(false);
   const startedAt = home.clock.now();
   await home.call(routes.setDevices, { body: { macs: [a, b], pause: { minutes: 60 } } });
   await home.tick();
@@ -133,8 +127,7 @@ test('a modem that cannot be woken follows its rules as it reports', async () =>
   expect(home.clock.now() - startedAt).toBeLessThan(16 * MINUTE);
   await home.tick(HOUR);
   expect(home.blocked()).toEqual([]);
-  home.modem.setFault('cannot-be-woken', false);
-  await setWakeable(true);
+  await home.setWakeable(true);
 });
 
 test('a stranger is announced once, and is new until it is known', async () => {

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { accessStatus, peopleRoutes, pushRoutes, SECOND } from '@modem/core';
+import { sql } from 'drizzle-orm';
 import { devicesFeature } from '../../src/features/devices';
 import { findLine } from '../../src/features/lines/records';
 import { operationsFeature } from '../../src/features/operations';
@@ -72,6 +73,12 @@ export async function startHousehold(username, lineId, startMs = START_MS) {
     status: async (...macs) => accessStatus(await line.call(peopleRoutes.household), macs),
     pushes: async (kind) =>
       (await line.call(pushRoutes.pending, token)).filter((push) => push.kind === kind),
+    async setWakeable(wakeable) {
+      line.modem.setFault('cannot-be-woken', !wakeable);
+      await server.db.execute(
+        sql`update line_states set facts = facts::jsonb || ${JSON.stringify({ wakeable })}`,
+      );
+    },
     /** Takes the modem's latest report, as the collector does. */
     async collect() {
       const { acsId } = await findLine(server.db, lineId);
