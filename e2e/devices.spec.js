@@ -31,7 +31,9 @@ test.describe('with a month of history', () => {
     const leader = devices.toSorted((a, b) => used(b) - used(a))[0].hostName.replaceAll('-', ' ');
     await expect(exactButton(page, /Used the most today/)).toContainText(leader);
     await exactButton(page, /\d+ devices connected/).click();
-    await page.getByRole('group', { name: 'Top users' }).getByText('PlayStation 5').click();
+    await expect(row(page, /./).first()).toContainText(leader);
+    await expect(shown(page, leader)).toHaveCount(1);
+    await row(page, 'PlayStation 5').click();
     await expect(title(page)).toHaveText('PlayStation 5');
 
     await expect(page.getByRole('img', { name: /^Traffic in the last hour/ })).toBeVisible();
@@ -47,10 +49,21 @@ test.describe('with a month of history', () => {
   }) => {
     await signIn('office', { path: '/modem/devices' });
     await page.getByRole('radio', { name: 'This month' }).click();
-    await expect(page.getByRole('group', { name: 'Top users' })).toContainText(
-      /Office NAS\s*at least \d/,
-    );
+    await expect(row(page, /./).first()).toContainText(/Office NAS\s*at least \d/);
   });
+});
+
+test('on a full line, the list leads with who fills it and ranks by now', async ({
+  page,
+  signIn,
+}) => {
+  await signIn('family', {
+    technology: 'FTTC',
+    switches: { 'home-fault': 'saturating-device' },
+    path: '/modem/devices',
+  });
+  await expect(shown(page, /is filling the line\./)).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByRole('radio', { name: 'Now' })).toBeChecked();
 });
 
 test('a name and a room are kept, and a failed save loses nothing', async ({ page, signIn }) => {
@@ -122,8 +135,7 @@ test('a pause is ended by the backend', async ({ page, signIn, demo }) => {
   };
   await openDevice(page, 'PlayStation 5');
   await exactButton(page, 'Pause').click();
-  await page.getByRole('radio', { name: /^15.min/ }).click();
-  await answer(page, 'Pause');
+  await exactButton(page, /^Pause for 15.min/).click();
   await expect(shown(page, /^Paused until \d\d:\d\d/)).toBeVisible({ timeout: 20_000 });
   await expect.poll(blocked).toEqual(['PlayStation-5']);
 

@@ -29,7 +29,8 @@ test('rooms and pins are moved and resized by gesture', async ({ page, signIn })
   await expect(roomCard(page, 'Kitchen')).toContainText('5 × 5 m');
 
   await button(page, 'Add a device to Study').click();
-  await page.getByRole('radio', { name: 'Bedroom TV' }).click();
+  await page.getByRole('dialog').getByLabel('Search devices').fill('bedroom');
+  await button(page.getByRole('dialog'), 'Bedroom TV').click();
   await expect(roomCard(page, 'Study')).toContainText('Bedroom TV');
   await dragOnPlan(page, [6.5, 3.5], [3, 5]);
   await expect(roomCard(page, 'Kitchen')).toContainText('Bedroom TV');

@@ -69,6 +69,7 @@ const OPENERS = {
   '/modem/wifi-edit': ['Protezione'],
   '/modem/devices': ['Ordina per'],
   '/modem/device/[mac]': ['Rinomina', 'Pausa', 'Blocca', 'Unisci'],
+  '/modem/person/[id]': ['Scegli i dispositivi', 'Aggiungi un orario'],
   '/modem/floor-plan': ['Aggiungi una stanza'],
   '/more/settings': ['Tema', 'Esci'],
 };

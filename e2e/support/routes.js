@@ -18,6 +18,13 @@ export async function pathOf(route, line) {
       const { devices } = await line.call('GET', '/snapshot');
       return devices.find(({ rssiDbm }) => rssiDbm !== null).mac;
     },
+    '/modem/person/[id]': async () => {
+      const id = crypto.randomUUID();
+      const macs = [await values['/modem/device/[mac]']()];
+      const schedules = [{ days: [1, 2, 3, 4, 7], from: '23:00', to: '06:00' }];
+      await line.call('PUT', `/people/${id}`, { name: 'Maria Vittoria', macs, schedules });
+      return id;
+    },
     '/support/report/[id]': async () => (await line.call('GET', '/tickets'))[0].id,
     '/more/guide/[id]': () => 'modem-placement',
   };

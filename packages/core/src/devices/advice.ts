@@ -8,6 +8,7 @@ export type DeviceAdvice =
   | { code: 'weak-spell'; spell: WeakSpell }
   | { code: 'drops'; count: number }
   | { code: 'interference'; retryPercent: number }
+  | { code: 'middling' | 'slow-link' }
   | { code: 'weak' | 'weak-on-repeater' | 'weak-backhaul' | 'move-to-5' | 'try-2.4' | 'use-cable' };
 
 const MIN_WEAK_DAYS = 3;
@@ -60,6 +61,7 @@ export function adviseDevice(
     if (reading.band === '5' || reading.band === '6') advice.push({ code: 'try-2.4' });
     if (type === 'tv' || type === 'console') advice.push({ code: 'use-cable' });
   }
+  if (signal === 'fair') advice.push({ code: 'middling' });
   if (signal === 'good' && reading.band === '2.4' && ('5' in seenOn || '6' in seenOn)) {
     advice.push({ code: 'move-to-5' });
   }
@@ -67,6 +69,7 @@ export function adviseDevice(
   const [retries, drops] = [faulty('retries'), faulty('drops')];
   if (retries && signal !== 'poor')
     advice.push({ code: 'interference', retryPercent: retries.value });
+  if (faulty('rate') && advice.length === 0) advice.push({ code: 'slow-link' });
   if (drops) advice.push({ code: 'drops', count: drops.value });
   return advice;
 }

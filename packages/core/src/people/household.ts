@@ -45,7 +45,7 @@ export type Member = Household['people'][number];
 
 /** How a rule stands on the modem. `partly`: some of the addresses are blocked. */
 export type AccessStatus =
-  | { state: 'held' | 'applying'; hold: Hold }
+  | { state: 'held' | 'applying'; hold: Hold; macs: string[] }
   | { state: 'not-applied'; hold: Hold; problem: AccessProblem; partly: boolean }
   | { state: 'lifting' }
   | { state: 'not-lifted'; problem: AccessProblem };
@@ -59,7 +59,8 @@ export function accessStatus({ addresses }: Household, macs: string[]): AccessSt
     const problem = held.find((address) => address.problem)?.problem;
     const inForce = held.filter((address) => address.blocked && !address.problem).length;
     if (problem) return { state: 'not-applied', hold, problem, partly: inForce > 0 };
-    return { state: inForce === held.length ? 'held' : 'applying', hold };
+    const state = inForce === held.length ? 'held' : 'applying';
+    return { state, hold, macs: held.map(({ mac }) => mac) };
   }
   const left = own.filter(({ blocked }) => blocked !== false);
   const problem = left.find((address) => address.problem)?.problem;

@@ -45,6 +45,12 @@ function firstReached(wall: number, timeZone: string): number {
   return ms;
 }
 
+/** The weekday, from 1 (Monday), and the `HH:MM` that the zone's clocks show at a moment. */
+export function clockAt(ms: number, timeZone: string): { day: number; time: string } {
+  const wall = new Date(wallAt(ms, timeZone));
+  return { day: wall.getUTCDay() || 7, time: wall.toISOString().slice(11, 16) };
+}
+
 /** The next moment after `now` at which the zone's clocks reach `HH:MM`. */
 export function nextClockTime(time: string, now: number, timeZone: string): number {
   const wall = wallMidnight(now, timeZone) + sinceMidnight(time);

@@ -132,6 +132,13 @@ describe('advice', () => {
     expect(codes(near, { bestLinkKbps: { 2.4: 72_000 } })).toEqual([]);
   });
 
+  it('has something to say to every device that is not graded good', () => {
+    expect(codes({ rssiDbm: -68 })).toEqual(['middling']);
+    const busy = { rate: { downBytesPerS: 1e6, upBytesPerS: 0 }, bestLinkKbps: { 5: 866_000 } };
+    expect(codes({ band: '5', rssiDbm: -55, linkDownKbps: 60_000 }, busy)).toEqual(['slow-link']);
+    expect(codes({ signalPercent: 45 })).toEqual(['middling']);
+  });
+
   it('tells a weak signal from interference and from a weak repeater', () => {
     expect(codes({ name: 'TV', band: '5', rssiDbm: -80, retryPercent: 30 })).toEqual([
       'weak',

@@ -7,6 +7,8 @@ import { HintRow } from './HintRow';
 /** The screen on which each piece of advice can be followed. */
 const NEXT_SCREEN: Partial<Record<DeviceAdvice['code'], Href>> = {
   weak: '/modem/coverage',
+  middling: '/modem/coverage',
+  'slow-link': '/modem/wifi',
   'weak-spell': '/modem/coverage',
   'weak-on-repeater': '/modem/coverage',
   'weak-backhaul': '/modem/repeaters',

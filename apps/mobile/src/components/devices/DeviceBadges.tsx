@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
 
-interface DeviceBadgesProps {
+export interface DeviceBadgesProps {
   entry: DeviceEntry;
   isThisPhone: boolean;
 }
@@ -15,8 +15,6 @@ export function DeviceBadges({ entry, isThisPhone }: DeviceBadgesProps): ReactEl
       {isThisPhone && <Badge label={t('badge.thisPhone')} tone="accent" />}
       {entry.record?.isNew && <Badge label={t('badge.new')} tone="good" />}
       {entry.reading?.guest && <Badge label={t('badge.guest')} />}
-      {entry.blocked && <Badge label={t('badge.blocked')} tone="bad" icon="block" />}
-      {entry.partlyBlocked && <Badge label={t('badge.partlyBlocked')} tone="warn" icon="block" />}
     </>
   );
 }

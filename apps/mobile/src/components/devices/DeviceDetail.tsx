@@ -6,11 +6,13 @@ import { Claimed } from '@/components/connection/Claimed';
 import { IconButton } from '@/components/IconButton';
 import { FixedAddress } from '@/components/modem-settings/FixedAddress';
 import { Screen } from '@/components/Screen';
+import { useDeviceAccess } from '@/hooks/devices/useDeviceAccess';
 import type { DevicesState } from '@/hooks/devices/useDevices';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
 import { useLabelDevice } from '@/hooks/devices/useLabelDevice';
 import { useThisPhone } from '@/hooks/devices/useThisPhone';
 import { useConnection } from '@/hooks/modem/useConnection';
+import { useHousehold } from '@/hooks/people/useHousehold';
 import { useLineQuery } from '@/hooks/useLineQuery';
 import { liveValue } from '@/services/line/claims';
 import { AccessCard } from './AccessCard';
@@ -22,6 +24,7 @@ import { DevicesNotice } from './DevicesNotice';
 import { EstimatedSpeedCard } from './EstimatedSpeedCard';
 import { MeasuredSpeedCard } from './MeasuredSpeedCard';
 import { NameSheet } from './NameSheet';
+import { NewcomerCard } from './NewcomerCard';
 import { QualityCard } from './QualityCard';
 import { TrafficCard } from './TrafficCard';
 
@@ -35,6 +38,9 @@ export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement 
   const words = useDeviceWords();
   const { backendUp } = useConnection();
   const label = useLabelDevice();
+  const home = useHousehold();
+  const entries = state.entries ?? [];
+  const control = { entry, entries, home, access: useDeviceAccess([entry], home) };
   const [renaming, setRenaming] = useState(false);
   const { mac, reading, record } = entry;
   const { snapshot, directory } = state;
@@ -62,26 +68,27 @@ export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement 
           onPress={() => setRenaming(true)}
         />
       }
-      onRefresh={state.refresh}
+      onRefresh={() => Promise.all([state.refresh(), home.refresh()])}
     >
       <Claimed claim={state.claims.devices}>
         <DevicesNotice state={state} />
+        {record?.isNew && <NewcomerCard {...control} />}
         <DeviceHero
           entry={entry}
           isThisPhone={isThisPhone}
           advice={adviseDevice(entry, repeater, activity?.weakSpell ?? null)}
           cause={verdict && commonCause(verdict, reading)}
         />
+        <AccessCard {...control} />
         {record?.today && <TrafficCard entry={entry} />}
         {!record?.today && reading?.rxBytes === null && directory.isSuccess && (
           <Banner tone="neutral" message={t('notice.noBytesHere')} />
         )}
-        <AccessCard entry={entry} />
         {hasSignal && <QualityCard entry={entry} />}
         {wireless && entry.online && <SpeedCard entry={entry} />}
         <DeviceIdentity
           entry={entry}
-          entries={state.entries ?? []}
+          entries={entries}
           rooms={directory.data?.rooms ?? []}
           editable={backendUp}
           onRename={() => setRenaming(true)}

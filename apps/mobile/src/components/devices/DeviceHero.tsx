@@ -39,7 +39,7 @@ export function DeviceHero({ entry, isThisPhone, advice, cause }: DeviceHeroProp
   return (
     <Card>
       <View style={styles.hero}>
-        {quality ? (
+        {quality && !entry.blocked ? (
           <ScoreRing
             label={t('quality.title')}
             score={quality.score}
@@ -47,7 +47,11 @@ export function DeviceHero({ entry, isThisPhone, advice, cause }: DeviceHeroProp
             size={80}
           />
         ) : (
-          <DeviceIcon type={entry.type} tone={entry.online ? 'accent' : 'neutral'} size={64} />
+          <DeviceIcon
+            type={entry.type}
+            tone={entry.online && !entry.blocked ? 'accent' : 'neutral'}
+            size={64}
+          />
         )}
         <View style={[styles.words, { flexBasis: 150 * fontScale }]}>
           <Text variant="lead">

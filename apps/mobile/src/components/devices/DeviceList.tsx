@@ -1,58 +1,74 @@
-import { fullLineFinding, MINUTE, type DeviceEntry } from '@modem/core';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { deviceTraffic, type DeviceEntry } from '@modem/core';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Banner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
 import { useListInsets } from '@/components/Screen';
-import { useDeviceList } from '@/hooks/devices/useDeviceList';
-import type { DevicesState } from '@/hooks/devices/useDevices';
+import type { DeviceListState } from '@/hooks/devices/useDeviceList';
+import type { Selection } from '@/hooks/devices/useSelection';
 import { useThisPhone } from '@/hooks/devices/useThisPhone';
-import { liveValue } from '@/services/line/claims';
+import { useAccessWords } from '@/hooks/people/useAccessWords';
+import type { HouseholdState } from '@/hooks/people/useHousehold';
 import { space } from '@/theme';
-import { DeviceListControls } from './DeviceListControls';
 import { DeviceRow } from './DeviceRow';
-import { DevicesNotice } from './DevicesNotice';
-import { DevicesSummary } from './DevicesSummary';
-import { TopUsers } from './TopUsers';
 
-const CURRENT_MS = 5 * MINUTE;
-/** The header takes most of the first screen. */
-const FIRST_ROWS = 3;
-const DRAWN_SCREENS = 4;
+/** What fits under the header on the first screen. */
+const FIRST_ROWS = 5;
+const DRAWN_SCREENS = 3;
 
 interface DeviceListProps {
-  state: DevicesState;
-  entries: DeviceEntry[];
+  list: DeviceListState;
+  home: HouseholdState;
+  selection: Selection;
+  onRefresh(): Promise<void>;
+  /** Above the rows, and scrolling with them. */
+  children: ReactNode;
 }
 
-export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
+export function DeviceList({
+  list,
+  home,
+  selection,
+  onRefresh,
+  children,
+}: DeviceListProps): ReactElement {
   const { t } = useTranslation('devices');
-  const [openedAt] = useState(Date.now);
-  const list = useDeviceList(entries, state.directory.dataUpdatedAt > openedAt - CURRENT_MS);
+  const words = useAccessWords(home);
   const scroller = useRef<FlatList<DeviceEntry>>(null);
   const searching = list.query !== '';
   const phoneMac = useThisPhone()?.mac ?? '';
   const [refreshing, setRefreshing] = useState(false);
-  const metered = entries.some(({ record }) => record?.today);
-  const verdict = liveValue(state.claims.verdict);
-  const fullLine = verdict && fullLineFinding(verdict);
-  const unreported =
-    !metered && entries.every(({ reading }) => !reading || reading.rxBytes === null);
+  const used = (entry: DeviceEntry): number => deviceTraffic(entry, list.window) ?? 0;
+  const most = Math.max(1, ...list.rows.map(used));
 
   useEffect(() => {
     if (searching) scroller.current?.scrollToOffset({ offset: 0, animated: false });
   }, [searching]);
 
-  async function refresh(): Promise<void> {
+  function refresh(): void {
     setRefreshing(true);
-    await state.refresh();
-    list.resort();
-    setRefreshing(false);
+    void onRefresh().finally(() => setRefreshing(false));
   }
   function showAll(): void {
     list.setQuery('');
     list.setFilter('all');
+  }
+  function drawRow({ item }: { item: DeviceEntry }): ReactElement {
+    const status = home.statusOf(item);
+    const standing = status && words.standing(status);
+    return (
+      <DeviceRow
+        entry={item}
+        isThisPhone={item.macs.includes(phoneMac)}
+        owner={home.ownerOf(item)?.name}
+        rule={standing?.brief}
+        ruleTone={standing?.tone}
+        window={list.window}
+        share={Math.round((100 * used(item)) / most)}
+        selected={selection.macs?.includes(item.mac)}
+        onToggle={selection.toggle}
+      />
+    );
   }
 
   return (
@@ -60,9 +76,7 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
       ref={scroller}
       data={list.rows}
       keyExtractor={({ mac }) => mac}
-      renderItem={({ item }) => (
-        <DeviceRow entry={item} isThisPhone={item.macs.includes(phoneMac)} />
-      )}
+      renderItem={drawRow}
       initialNumToRender={FIRST_ROWS}
       windowSize={DRAWN_SCREENS}
       contentContainerStyle={useListInsets()}
@@ -70,27 +84,12 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets
       refreshing={refreshing}
-      onRefresh={() => void refresh()}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <DevicesNotice state={state} />
-          {/* While searching, the results need the room above the keyboard. */}
-          {!searching && (
-            <>
-              <DevicesSummary entries={entries} fullLine={fullLine} />
-              {metered && <TopUsers entries={entries} lineIsFull={fullLine !== null} />}
-              {unreported && state.directory.isSuccess && (
-                <Banner tone="neutral" message={t('notice.noBytes')} />
-              )}
-            </>
-          )}
-          <DeviceListControls entries={entries} list={list} />
-        </View>
-      }
+      onRefresh={refresh}
+      ListHeaderComponent={<View style={styles.header}>{children}</View>}
       ListEmptyComponent={
         <EmptyState
           icon="search-off"
-          title={t(list.query ? 'noMatch.search' : `noMatch.${list.filter}`)}
+          title={t(searching ? 'noMatch.search' : `noMatch.${list.filter}`)}
           action={{ label: t('noMatch.showAll'), onPress: showAll }}
         />
       }
@@ -98,4 +97,4 @@ export function DeviceList({ state, entries }: DeviceListProps): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: space.md, paddingBottom: space.sm } });
+const styles = StyleSheet.create({ header: { gap: space.gap, paddingBottom: space.xs } });

@@ -20,16 +20,23 @@ export function DevicesCard(): ReactElement | null {
 
   const [heaviest] = topDeviceUsers(entries, 'today', 1);
   const weakest = oldAtMs ? null : weakestDevice(entries);
-  const newcomers = entries.filter(({ record }) => record?.isNew).length;
-  const news = newcomers > 0 ? t('card.new', { count: newcomers }) : undefined;
+  const newcomers = entries.filter(DEVICE_FILTERS.new);
   return (
     <Group title={t('card.title')}>
       <Row
         icon="devices"
         title={t('card.online', { count: entries.filter(DEVICE_FILTERS.online).length })}
-        subtitle={oldAtMs ? t('card.asOf', { time: format.dateTime(oldAtMs) }) : news}
+        subtitle={oldAtMs ? t('card.asOf', { time: format.dateTime(oldAtMs) }) : undefined}
         href="/modem/devices"
       />
+      {newcomers[0] && (
+        <Row
+          icon="new-releases"
+          title={t('card.new', { count: newcomers.length })}
+          subtitle={t('card.knowIt', { count: newcomers.length, name: words.name(newcomers[0]) })}
+          href="/modem/devices?filter=new"
+        />
+      )}
       {heaviest && (
         <Row
           icon="trending-up"

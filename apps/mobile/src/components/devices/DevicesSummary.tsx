@@ -1,4 +1,4 @@
-import { DEVICE_FILTERS, topDeviceUsers, type DeviceEntry, type Finding } from '@modem/core';
+import { DEVICE_FILTERS, type DeviceEntry, type Finding } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Lead } from '@/components/Lead';
@@ -7,7 +7,6 @@ import { usePast } from '@/hooks/modem/usePast';
 
 interface DevicesSummaryProps {
   entries: DeviceEntry[];
-  /** Who fills the line now matters more than who has used it most. */
   fullLine: Finding | null;
 }
 
@@ -15,7 +14,6 @@ export function DevicesSummary({ entries, fullLine }: DevicesSummaryProps): Reac
   const { t } = useTranslation(['devices', 'line']);
   const outdated = usePast() !== null;
   const { name } = useDeviceWords();
-  const [heaviest] = topDeviceUsers(entries, 'today', 1);
   const weak = entries.filter(DEVICE_FILTERS.weak);
   const judged = entries.some(({ quality }) => quality);
   const unmeasured = entries.filter(
@@ -26,11 +24,10 @@ export function DevicesSummary({ entries, fullLine }: DevicesSummaryProps): Reac
     : t('summary.noneWeak');
   const hog = entries.find(({ macs }) => macs.includes(fullLine?.subject?.id ?? ''));
   const sentences = [
-    fullLine
-      ? t(`line:finding.${fullLine.code}.title`, {
-          name: hog ? name(hog) : t('line:verdict.aDevice'),
-        })
-      : heaviest && t('summary.heaviest', { name: name(heaviest) }),
+    fullLine &&
+      t(`line:finding.${fullLine.code}.title`, {
+        name: hog ? name(hog) : t('line:verdict.aDevice'),
+      }),
     weak[0] ? t('summary.weak', { count: weak.length, name: name(weak[0]) }) : judged && noneWeak,
   ].filter(Boolean);
 

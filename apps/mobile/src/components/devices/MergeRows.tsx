@@ -1,22 +1,14 @@
-import { deviceRoutes, searchDevices, sortDevices, type DeviceEntry } from '@modem/core';
+import { sortDevices, type DeviceEntry } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
-import { useErrorText } from '@/hooks/useErrorText';
-import { useLineMutation } from '@/hooks/useLineQuery';
+import { useMergeDevices } from '@/hooks/devices/useMergeDevices';
 import { confirm } from '@/stores/confirm.store';
-import { toast } from '@/stores/toast.store';
-import { DeviceSearch } from './DeviceSearch';
-
-const MAX_CANDIDATES = 20;
-const REFRESHES = {
-  refreshes: [deviceRoutes.directory, deviceRoutes.history, deviceRoutes.activity],
-};
+import { DeviceFinder } from './DeviceFinder';
 
 interface MergeProps {
   entry: DeviceEntry;
@@ -30,33 +22,23 @@ function Candidates({
 }: MergeProps & { onPick(other: DeviceEntry): void }): ReactElement {
   const { t } = useTranslation('devices');
   const words = useDeviceWords();
-  const [query, setQuery] = useState('');
   // The same device under another address has the same host name, and is not connected twice.
   const likeness = (other: DeviceEntry): number =>
     2 * Number(!!other.record?.hostName && other.record.hostName === entry.record?.hostName) +
     Number(other.online !== entry.online);
-  const others = searchDevices(
-    entries.filter((other) => other !== entry),
-    query,
-    words,
-  );
-  const found = sortDevices(others, 'name', words.name).sort((a, b) => likeness(b) - likeness(a));
+  const others = sortDevices(entries, 'name', words.name).filter((other) => other !== entry);
   return (
     <>
       <Text muted>{t('merge.help')}</Text>
-      <DeviceSearch query={query} onChange={setQuery} />
-      <View>
-        {found.slice(0, MAX_CANDIDATES).map((other) => (
+      <DeviceFinder entries={others.sort((a, b) => likeness(b) - likeness(a))}>
+        {(other) => (
           <Row
-            key={other.mac}
             title={words.name(other)}
             subtitle={`${other.mac.toUpperCase()} · ${other.online ? t('online') : words.lastSeen(other)}`}
             onPress={() => onPick(other)}
           />
-        ))}
-      </View>
-      {found.length === 0 && <Text muted>{t('noMatch.search')}</Text>}
-      {found.length > MAX_CANDIDATES && <Text muted>{t('merge.more')}</Text>}
+        )}
+      </DeviceFinder>
     </>
   );
 }
@@ -68,16 +50,8 @@ export function MergeRows({
 }: MergeProps & { disabled: boolean }): ReactElement {
   const { t } = useTranslation('devices');
   const words = useDeviceWords();
-  const errorText = useErrorText();
-  const merge = useLineMutation(deviceRoutes.merge, REFRESHES);
-  const unmerge = useLineMutation(deviceRoutes.unmerge, REFRESHES);
+  const { busy, merge, separate } = useMergeDevices();
   const [choosing, setChoosing] = useState(false);
-  const { mac } = entry;
-  const report = (work: Promise<void>, done: string): void =>
-    void work.then(
-      () => toast(done, 'good'),
-      (error) => toast(errorText(error), 'bad'),
-    );
 
   async function pick(other: DeviceEntry): Promise<void> {
     const agreed = await confirm({
@@ -87,7 +61,7 @@ export function MergeRows({
     });
     if (!agreed) return;
     setChoosing(false);
-    report(merge.mutateAsync({ params: { mac }, body: { mac: other.mac } }), t('merge.done'));
+    merge(entry.mac, other.mac);
   }
 
   return (
@@ -96,7 +70,7 @@ export function MergeRows({
         icon="merge"
         title={t('merge.title')}
         subtitle={t('merge.subtitle')}
-        disabled={disabled || merge.isPending}
+        disabled={disabled || busy}
         onPress={() => setChoosing(true)}
       />
       {entry.record?.aliases.map((alias) => (
@@ -110,10 +84,8 @@ export function MergeRows({
               variant="secondary"
               label={t('merge.undo')}
               accessibilityLabel={`${t('merge.undo')} ${alias.toUpperCase()}`}
-              disabled={disabled || unmerge.isPending}
-              onPress={() =>
-                report(unmerge.mutateAsync({ params: { mac, alias } }), t('merge.undone'))
-              }
+              disabled={disabled || busy}
+              onPress={() => separate(entry.mac, alias)}
             />
           }
         />

@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DeviceFinder } from '@/components/devices/DeviceFinder';
 import { DeviceIcon } from '@/components/devices/DeviceIcon';
 import { openDevice } from '@/components/devices/open-device';
-import { PickerSheet } from '@/components/PickerSheet';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
@@ -28,6 +30,11 @@ export function RoomCard({ room, entries, onEdit }: RoomCardProps): ReactElement
   const inside = entries.filter((entry) => entry.room?.id === room.id);
   const others = entries.filter((entry) => entry.room?.id !== room.id);
   const { name } = room;
+
+  function add({ mac }: DeviceEntry): void {
+    setAdding(false);
+    assignDevice(mac, room.id).catch(showError);
+  }
 
   return (
     <Card
@@ -65,20 +72,17 @@ export function RoomCard({ room, entries, onEdit }: RoomCardProps): ReactElement
           onPress={() => onEdit(room)}
         />
       </ButtonRow>
-      {adding && (
-        <PickerSheet
-          visible
-          title={t('plan.addDeviceTo', { name })}
-          options={others.map((entry) => ({
-            value: entry.mac,
-            label: words.name(entry),
-            detail: entry.room?.name,
-          }))}
-          value={null}
-          onChange={(mac) => void assignDevice(mac, room.id).catch(showError)}
-          onClose={() => setAdding(false)}
-        />
-      )}
+      <Sheet
+        visible={adding}
+        title={t('plan.addDeviceTo', { name })}
+        onClose={() => setAdding(false)}
+      >
+        <DeviceFinder entries={others}>
+          {(entry) => (
+            <Row title={words.name(entry)} subtitle={entry.room?.name} onPress={() => add(entry)} />
+          )}
+        </DeviceFinder>
+      </Sheet>
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { Shortcut, ShortcutGrid } from '@/components/Shortcut';
 const SHORTCUTS = [
   ['timeline', 'manage-search'],
   ['line-tests', 'speed'],
+  ['people', 'groups'],
   ['guest', 'group-add'],
   ['repeaters', 'hub'],
   ['coverage', 'radar'],

@@ -1,5 +1,5 @@
 import {
-  deviceTraffic,
+  jointTraffic,
   toKbps,
   type DeviceEntry,
   type DeviceReading,
@@ -18,6 +18,7 @@ export interface DeviceWords extends DeviceWording {
   lastSeen(entry: DeviceEntry): string;
   bytes(bytes: number, atLeast: boolean): string;
   traffic(entry: DeviceEntry, window: UsageWindow): string | null;
+  jointTraffic(entries: DeviceEntry[], window: UsageWindow): string | null;
 }
 
 export function useDeviceWords(): DeviceWords {
@@ -26,6 +27,12 @@ export function useDeviceWords(): DeviceWords {
   return useMemo((): DeviceWords => {
     const hedged = (amount: string, atLeast = false): string =>
       atLeast ? t('atLeast', { amount }) : amount;
+    function together(entries: DeviceEntry[], window: UsageWindow): string | null {
+      const used = jointTraffic(entries, window);
+      if (!used) return null;
+      const { amount, atLeast } = used;
+      return hedged(window === 'now' ? format.rate(toKbps(amount)) : format.bytes(amount), atLeast);
+    }
     return {
       name({ name, type, record, mac }) {
         if (name) return name;
@@ -41,13 +48,8 @@ export function useDeviceWords(): DeviceWords {
       lastSeen: ({ record }) =>
         record?.lastSeenAt ? t('lastSeen', { ago: format.ago(record.lastSeenAt) }) : t('offline'),
       bytes: (bytes, atLeast) => hedged(format.bytes(bytes), atLeast),
-      traffic(entry, window) {
-        const amount = deviceTraffic(entry, window);
-        if (amount === null) return null;
-        return window === 'now'
-          ? hedged(format.rate(toKbps(amount)), entry.record?.rate?.atLeast)
-          : hedged(format.bytes(amount), entry.record?.[window]?.atLeast);
-      },
+      traffic: (entry, window) => together([entry], window),
+      jointTraffic: together,
     };
   }, [t, format]);
 }

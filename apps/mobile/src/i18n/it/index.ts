@@ -6,6 +6,7 @@ import timeline from './timeline.json';
 import wifi from './wifi.json';
 import operations from './operations.json';
 import devices from './devices.json';
+import people from './people.json';
 import floorPlan from './floor-plan.json';
 import repeaters from './repeaters.json';
 import managedWifi from './managed-wifi.json';
@@ -25,6 +26,7 @@ export default {
   wifi,
   operations,
   devices,
+  people,
   'floor-plan': floorPlan,
   repeaters,
   'managed-wifi': managedWifi,

@@ -4,6 +4,7 @@ import { derive, type Readable, type Stop } from '../observable';
 import { createChecks, type Checks } from './checks';
 import type { LineDeps } from './deps';
 import { checkDns } from './dns-check';
+import { followHousehold, type HouseholdLink } from './household';
 import { checkInternet } from './internet-check';
 import { connectLan, type LanLink } from './lan-link';
 import { pollLan } from './lan-polling';
@@ -39,6 +40,7 @@ export interface OpenLine {
   lan: Pick<LanLink, 'memory' | 'probe' | 'claim' | 'decline'>;
   operations: Operations;
   settings: Settings;
+  household: HouseholdLink;
   passphrases: Omit<Passphrases, 'keepFrom'>;
 }
 
@@ -122,6 +124,7 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
     },
     checks: createChecks(scope, { link, lan, remote, dns, pictureSince }),
     lan: link,
+    household: followHousehold(scope, log),
     operations: createOperations(scope, parts),
     settings,
     passphrases,

@@ -1,30 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Claimed } from '@/components/connection/Claimed';
-import { DeviceList } from '@/components/devices/DeviceList';
+import { DeviceBrowser } from '@/components/devices/DeviceBrowser';
 import { DevicesNotice } from '@/components/devices/DevicesNotice';
 import { DevicesUnavailable } from '@/components/devices/DevicesUnavailable';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { useDevices } from '@/hooks/devices/useDevices';
-import { space } from '@/theme';
-
-const ABOVE_LIST = { paddingHorizontal: space.md, paddingBottom: space.sm };
 
 export default function DevicesScreen(): ReactElement {
   const { t } = useTranslation('devices');
   const state = useDevices({ live: true });
   const { entries, claims } = state;
 
-  if (entries?.length) {
-    return (
-      <Screen title={t('title')} scroll={false}>
-        <Claimed claim={claims.devices} ageStyle={ABOVE_LIST}>
-          <DeviceList state={state} entries={entries} />
-        </Claimed>
-      </Screen>
-    );
-  }
+  if (entries?.length) return <DeviceBrowser state={state} entries={entries} />;
   return (
     <Screen title={t('title')} onRefresh={state.refresh}>
       {entries ? (
