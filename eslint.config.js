@@ -1,38 +1,9 @@
-import { builtinModules } from 'node:module';
 import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
 import prettier from 'eslint-config-prettier';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
-
-const nodeBuiltIns = {
-  group: ['node:*', ...builtinModules.map((name) => `/${name}`)],
-  message: 'This code runs on the phone, which has no Node built-ins.',
-};
-const outsideWorkspace = {
-  regex: '^(\\.\\./)+(apps|packages|core|drivers|operations|simulator|server|mobile)/src',
-  message: 'Import another workspace by its package name.',
-};
-
-/** Lets the source under `folder` import only the listed workspaces. */
-function layer(folder, allowed, { phone = false, ignores = [] } = {}) {
-  const others = {
-    regex: `^@modem/(?!(${allowed.join('|')})(/|$))`,
-    message: `${folder} may import only: ${allowed.join(', ') || 'no other workspace'}.`,
-  };
-  return {
-    files: [`${folder}/**/*.{ts,tsx}`],
-    ignores,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { patterns: [others, outsideWorkspace, ...(phone ? [nodeBuiltIns] : [])] },
-      ],
-      ...(phone && { 'no-restricted-globals': ['error', 'Buffer', 'crypto'] }),
-    },
-  };
-}
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', 'apps/mobile/{android,ios}', 'test-results']),
@@ -64,11 +35,10 @@ export default defineConfig(
         .map((rule) => [`import/${rule}`, 'off']),
     ),
   },
-  layer('packages/core/src', [], { phone: true }),
-  layer('packages/drivers/src', ['core'], { phone: true }),
-  layer('packages/operations/src', ['core', 'drivers'], { phone: true }),
-  layer('packages/simulator/src', ['core', 'drivers', 'operations']),
-  layer('apps/server/src', ['core', 'drivers', 'operations'], { ignores: ['**/demo/**'] }),
-  layer('apps/mobile/src', ['core', 'drivers', 'operations'], { phone: true }),
+  {
+    files: ['{apps/mobile,packages/{core,drivers,operations}}/src/**/*.{ts,tsx}'],
+    // A phone has neither. What may be imported is in .dependency-cruiser.mjs.
+    rules: { 'no-restricted-globals': ['error', 'Buffer', 'crypto'] },
+  },
   prettier,
 );

@@ -12,6 +12,7 @@ function built(command, args) {
 const CHECKS = {
   format: () => attempt('prettier', ['--check', '.', '--log-level', 'warn']),
   lint: () => attempt('npm', ['run', '-s', 'lint']),
+  boundaries: () => attempt('npm', ['run', '-s', 'boundaries']),
   types: () => attempt('npm', ['run', '-s', 'typecheck']),
   unit: () => built('vitest', ['run']),
   native: () => attempt('jest', ['--maxWorkers=2'], { cwd: join(root, 'apps/mobile') }),

@@ -3,6 +3,8 @@ import { z } from 'zod';
 export const languageSchema = z.enum(['en', 'it']);
 export type Language = z.infer<typeof languageSchema>;
 
+export const MAX_HOST_NAME_LENGTH = 253;
+
 /** Lower case with no accents, so that "forli" finds "Forlì". */
 export const foldForSearch = (text: string): string =>
   text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();

@@ -1,5 +1,6 @@
 export * from './clocks';
 export * from './faces/hilink';
+export * from './faces/lan';
 export * from './faces/nbi';
 export * from './faces/tr064';
 export * from './home/faults';
@@ -8,7 +9,6 @@ export type * from './home/spec';
 export type * from './home/views';
 export * from './lan/connect-face';
 export type { Drop, Face, FaceReply, FaceRequest, Link, LinkOptions } from './lan/face';
-export * from './lan/lan';
 export * from './lan/serve-face';
 export * from './lan/shaped-link';
 export * from './presets/homes';

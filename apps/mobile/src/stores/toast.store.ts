@@ -1,17 +1,16 @@
 import { create } from 'zustand';
-import type { Action } from '@/components/Button';
 import type { Tone } from '@/theme';
 
 export interface Toast {
   message: string;
   tone: Tone;
-  action?: Action;
+  action?: { label: string; onPress: () => void };
 }
 
 export const useToasts = create<{ queue: Toast[] }>(() => ({ queue: [] }));
 
 /** Queues a short message. One that is already waiting is not repeated. */
-export function toast(message: string, tone: Tone = 'good', action?: Action): void {
+export function toast(message: string, tone: Tone = 'good', action?: Toast['action']): void {
   useToasts.setState(({ queue }) => ({
     queue: queue.some((each) => each.message === message)
       ? queue

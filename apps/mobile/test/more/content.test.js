@@ -7,7 +7,7 @@ import { layOutMap, MAP_MARGIN, townsOf } from '@/components/more/map/camera';
 import { ShopMap } from '@/components/more/map/ShopMap';
 import { renderScreen } from '../support/render';
 
-jest.mock('@/components/more/map/tiles', () => ({ TILES: { '5_17_11': 1 } }));
+jest.mock('@/services/platform/bundled-tiles', () => ({ TILES: { '5_17_11': 1 } }));
 jest.mock('expo-asset', () => ({
   Asset: {
     fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///app/tile.png' }) }),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { operatorSwitchSchema } from '../settings/schemas';
+import { operatorSwitchSchema } from '../modem/settings';
 
 export const accountKindSchema = z.enum(['residential', 'business', 'company']);
 export type AccountKind = z.infer<typeof accountKindSchema>;

@@ -1,9 +1,8 @@
+import { MAX_HOST_NAME_LENGTH } from '../text';
 import type { DeviceType } from './schemas';
 
 /** Phones and laptops invent an address for each network, which names no maker and can change. */
 export const isPrivateMac = (mac: string): boolean => (parseInt(mac.slice(0, 2), 16) & 2) !== 0;
-
-export const MAX_HOST_NAME_LENGTH = 253;
 
 /** A device picks its own name, and a database refuses text with a NUL or half a character. */
 export const storableName = (text: string | null | undefined): string | null =>

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { ModemEdit } from '../settings/schemas';
+import type { ModemEdit } from './settings';
 import type { RadioBand, SecurityChoice } from './parts';
 
 /** Only the fields given are changed. */

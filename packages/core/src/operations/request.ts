@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { MAX_HOST_NAME_LENGTH } from '../devices/identity';
 import {
   macSchema,
   RADIO_BANDS,
@@ -9,6 +8,7 @@ import {
   type Network,
 } from '../modem';
 import { hasSoundRange, MAX_SETTING_EDITS, radioEditSchema, settingEditSchema } from '../settings';
+import { MAX_HOST_NAME_LENGTH } from '../text';
 import { wifiChangeSchema, type WifiChange } from '../wifi';
 
 export const GUEST_HOURS = { min: 1, max: 24 } as const;

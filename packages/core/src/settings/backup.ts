@@ -19,7 +19,7 @@ import {
   portMappingSchema,
   type ModemSettings,
   type SettingEdit,
-} from './schemas';
+} from '../modem/settings';
 
 /** The most that one operation takes. A longer restore is made in several. */
 export const MAX_SETTING_EDITS = 32;

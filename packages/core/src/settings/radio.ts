@@ -1,4 +1,4 @@
-import type { ModemSettings, RadioEdit } from './schemas';
+import type { ModemSettings, RadioEdit } from '../modem/settings';
 
 /** The edit that would bring a modem back to how it is now; null if it does not say. */
 export function radioNow(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { route } from '../api';
-import { modemSettingsSchema } from './schemas';
+import { modemSettingsSchema } from '../modem/settings';
 
 export const settingRoutes = {
   settings: route({

@@ -5,7 +5,7 @@ import {
   type PortEdit,
   type PortMapping,
   type SettingEdit,
-} from './schemas';
+} from '../modem/settings';
 
 /** The ACS's calls to the modem, on the standard's port and on makers' usual ones, and voice. */
 const MANAGEMENT_PORTS: [number, number][] = [

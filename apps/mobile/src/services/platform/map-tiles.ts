@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
-import { TILES } from '@/components/more/map/tiles';
+import { TILES } from './bundled-tiles';
 
 /** Copies the bundled tiles to one folder, as MapKit needs, and gives their URL template. */
 export async function unpackTiles(): Promise<string> {

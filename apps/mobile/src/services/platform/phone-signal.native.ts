@@ -1,11 +1,12 @@
-import { bandOfFrequency, roomReadingSchema } from '@modem/core';
+import { bandOfFrequency, roomReadingSchema, type RoomReading } from '@modem/core';
 import { Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
 import { allowLocation } from './location-permission';
-import type { SignalOutcome } from '@/hooks/floor-plan/room-test';
+
+type PhoneSignal = Omit<RoomReading, 'correctionDb'> | 'no-permission' | 'not-at-home';
 
 /** What this phone receives. Null on iOS, which tells no app. The network's name is never read. */
-export async function readPhoneSignal(): Promise<SignalOutcome | null> {
+export async function readPhoneSignal(): Promise<PhoneSignal | null> {
   if (Platform.OS !== 'android') return null;
   if (!(await allowLocation())) return 'no-permission';
   const rssiDbm = await WifiManager.getCurrentSignalStrength();

@@ -1,7 +1,7 @@
 import { partObservedMs, STALE_AFTER_MS, type LanAccess } from '@modem/core';
 import type { Services } from '../../platform';
 import type { LineRecord } from '../../platform/customers/schema';
-import { readLineState } from '.';
+import { readLineState } from './states';
 
 export async function readLanAccess(
   { db, secrets, clock }: Services,

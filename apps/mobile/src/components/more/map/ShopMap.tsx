@@ -7,7 +7,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { TARGET } from '@/theme';
 import { layOutMap, MAP_HEIGHT, type ShopMapProps } from './camera';
-import { TILES } from './tiles';
+import { TILES } from '@/services/platform/bundled-tiles';
 
 const PIN = 26;
 const NAME_WIDTH = 120;

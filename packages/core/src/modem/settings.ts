@@ -1,6 +1,6 @@
 // What is set on a modem beyond its Wi-Fi. It is read on demand, not in each report.
 import { z } from 'zod';
-import { macSchema } from '../modem/mac';
+import { macSchema } from './mac';
 
 /** What a customer can change, where the modem's settings show that it can be. */
 export const settingFeatureSchema = z.enum([

@@ -1,12 +1,12 @@
-import { createHilinkFace } from '../faces/hilink';
-import { createTr064Face } from '../faces/tr064';
-import { createWebFace } from '../faces/web';
+import { createHilinkFace } from './hilink';
+import { createTr064Face } from './tr064';
+import { createWebFace } from './web';
 import { createHome, type Home } from '../home/home';
 import type { ModemSpec } from '../home/spec';
 import { fttcHome, fwaHome } from '../presets/homes';
-import { connectFace, type FaceConnection } from './connect-face';
-import type { Face, LinkOptions } from './face';
-import { serveFace, type FaceServer, type ServeOptions } from './serve-face';
+import { connectFace, type FaceConnection } from '../lan/connect-face';
+import type { Face, LinkOptions } from '../lan/face';
+import { serveFace, type FaceServer, type ServeOptions } from '../lan/serve-face';
 
 const FACES: Record<ModemSpec['lan'], (home: Home) => Face> = {
   tr064: createTr064Face,
