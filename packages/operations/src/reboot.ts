@@ -7,6 +7,7 @@ import {
   partObservedMs,
   SECOND,
   STABLE_UPTIME_MS,
+  uptimeRestarted,
   type Command,
   type ModemError,
   type Reading,
@@ -15,8 +16,8 @@ import type { Uptime } from './job';
 import { requirePart, type Procedure, type Step } from './step';
 
 const KEY = 'modem';
-/** Readings take time to arrive, so a start time worked out from them wobbles by seconds. */
-const SLACK_MS = 10 * SECOND;
+/** Less than usual, since one clock stamps both readings and a restart may follow another. */
+const JITTER_S = 10;
 
 function uptimeIn(reading: Reading, nowMs: number): Uptime {
   return {
@@ -31,10 +32,8 @@ function hasReset(step: Step, now: Uptime, counter: 'modemS' | 'sessionS'): bool
   const before = step.job.uptime;
   const [was, is] = [before?.[counter] ?? null, now[counter]];
   if (!before || was === null || is === null) return null;
-  if (is < was) return true;
-  // It has since run for longer than it had before, as after two restarts in a row.
-  const startedLater = now.at - is * SECOND > before.at - was * SECOND + SLACK_MS;
-  return startedLater && is * SECOND <= step.now - step.sentMs + SLACK_MS;
+  const withinS = (step.now - step.sentMs) / SECOND + JITTER_S;
+  return uptimeRestarted(was, is, (now.at - before.at) / SECOND, { withinS, jitterS: JITTER_S });
 }
 
 async function sendOnce(step: Step, before: Reading, command: Command): Promise<void> {

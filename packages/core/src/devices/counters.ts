@@ -1,4 +1,5 @@
 // Modems' byte counters wrap, stick, turn negative and restart. These rules make traffic of them.
+import { uptimeRestarted } from '../modem';
 
 export interface CounterLimits {
   bits: 32 | 64;
@@ -31,17 +32,6 @@ export interface CounterStep {
 
 const WRAP = 2 ** 32;
 const STUCK_VALUES = [WRAP - 1, WRAP / 2 - 1];
-const UPTIME_JITTER_S = 30;
-
-/** Whether something that counts its own age began again between two readings. */
-export function ageRestarted(
-  before: number | null,
-  after: number | null,
-  elapsedS: number,
-): boolean {
-  if (before === null || after === null) return false;
-  return after < before || after - before < elapsedS - UPTIME_JITTER_S;
-}
 
 const unsigned = (counter: number, bits: number): number =>
   bits === 32 && counter < 0 ? counter + WRAP : counter;
@@ -66,7 +56,9 @@ export function counterStep(
     kind: wrapCouldHide ? 'uncertain' : kind,
   });
 
-  if (ageRestarted(previous.uptimeS, next.uptimeS, elapsedS)) return step(after, 'restarted');
+  if (uptimeRestarted(previous.uptimeS, next.uptimeS, elapsedS, { withinS: Infinity })) {
+    return step(after, 'restarted');
+  }
   if (after >= before) {
     // After a reconnection the counter may have run on, or restarted and passed its old value.
     return step(after - before, continuity === 'broken' ? 'uncertain' : 'exact');

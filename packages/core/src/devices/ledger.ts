@@ -1,10 +1,10 @@
 // A line's running account of its devices. Each sample moves it on, and yields what is final.
-import { isDeviceOnline, type DeviceReading } from '../modem';
+import { isDeviceOnline, uptimeRestarted, type DeviceReading } from '../modem';
 import { BYTES_PER_KBIT } from '../numbers';
 import { periodAround, type PeriodSpan } from '../periods';
 import { DAY, SECOND, toInstant } from '../time';
 import { lossBound, notePeak, unclaimedBytes, type LineCounters } from './losses';
-import { beganAgain, meterDevice, readCounters } from './meter';
+import { meterDevice, readCounters } from './meter';
 import type { MeteredBytes, MeterInterval } from './meter';
 import type { DeviceEvent, DeviceRate, DeviceSpan } from './schemas';
 import { addTally, type DevicePeriod, type DeviceTally } from './tally';
@@ -60,7 +60,7 @@ function intervalOf(ledger: DeviceLedger, sample: DeviceSample): MeterInterval {
   const { at, modemUptimeS: uptimeS } = sample;
   const elapsedS = (at - ledger.at) / SECOND;
   const rebooted =
-    uptimeS !== null && uptimeS <= elapsedS && beganAgain(ledger.uptimeS, uptimeS, elapsedS);
+    uptimeS !== null && uptimeS <= elapsedS && uptimeRestarted(ledger.uptimeS, uptimeS, elapsedS);
   // After a clock is set back, the uptime shows that more time passed than the stamps say.
   const stretch = Math.max(1, ((uptimeS ?? 0) - (ledger.uptimeS ?? Infinity)) / elapsedS);
   return {

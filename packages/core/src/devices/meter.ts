@@ -2,7 +2,7 @@
 // restart when it reconnects or roams, and vanish while it is away.
 import type { DeviceReading } from '../modem';
 import { SECOND } from '../time';
-import { ageRestarted, counterStep, type Continuity } from './counters';
+import { counterStep, type Continuity } from './counters';
 
 /** The last counters that were read for a device. */
 export interface MeterBase {
@@ -28,15 +28,6 @@ export interface MeteredBytes {
   exact: boolean;
   /** The line is fast enough to take the counters right round between two samples. */
   mayHaveWrapped?: boolean;
-}
-
-/**
- * Whether an age, such as an uptime, began again. One that exceeds the elapsed time did not,
- * however little it grew: then a clock was set forward, or the age is an old reading.
- */
-export function beganAgain(before: number | null, after: number | null, elapsedS: number): boolean {
-  if (before === null || after === null) return false;
-  return after < before || (after <= elapsedS && ageRestarted(before, after, elapsedS));
 }
 
 /** A device's counters, unless they are missing or are the zeros that some modems give instead. */

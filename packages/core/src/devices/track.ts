@@ -1,8 +1,8 @@
-import { isDeviceOnline, type DeviceReading, type RadioBand } from '../modem';
+import { isDeviceOnline, uptimeRestarted, type DeviceReading, type RadioBand } from '../modem';
 import { DAY, MINUTE, SECOND } from '../time';
 import type { Continuity } from './counters';
 import { storableName } from './identity';
-import { beganAgain, type MeterBase, type MeterInterval } from './meter';
+import type { MeterBase, MeterInterval } from './meter';
 import type { DeviceEvent, DeviceRate } from './schemas';
 
 /** What is carried from one sample of a device to the next. */
@@ -56,7 +56,7 @@ export function connectionChange(
   if (comparable && (reading.band !== track.band || reading.repeaterId !== track.repeaterId)) {
     return 'roamed';
   }
-  if (!beganAgain(track.connectedS, reading.connectedS, (at - since) / SECOND)) return null;
+  if (!uptimeRestarted(track.connectedS, reading.connectedS, (at - since) / SECOND)) return null;
   return dropped ? 'dropped' : 'joined';
 }
 

@@ -1,6 +1,6 @@
 // Works out what happened between two readings of a line, mostly from its uptimes.
 import { isLinkLost, SILENT_AFTER_MS, type DropCause } from '../line';
-import { partObservedMs, type Reading } from '../modem';
+import { partObservedMs, startMoved, UPTIME_JITTER_S, type Reading } from '../modem';
 import { clamp } from '../numbers';
 import { MINUTE, SECOND } from '../time';
 
@@ -37,7 +37,7 @@ export interface Silence {
 }
 
 /** Readings are stamped to the second, and a modem takes a while to answer. */
-const JITTER_MS = 30 * SECOND;
+const JITTER_MS = UPTIME_JITTER_S * SECOND;
 /** A modem reboots within this long of being asked to, a firmware download included. */
 export const RESTART_WITHIN_MS = 15 * MINUTE;
 
@@ -68,6 +68,8 @@ function freshAge(before: Observation, after: Observation, what: Aged): Age | nu
   return after[what]?.uptimeS === before[what]?.uptimeS ? null : after[what];
 }
 
+const readS = ({ startedAt, uptimeS }: Age): number => startedAt / SECOND + uptimeS;
+
 /** When something began again after the earlier observation, if it did. */
 function beganAgain(before: Observation, after: Observation, what: Aged): number | null {
   const age = freshAge(before, after, what);
@@ -75,7 +77,8 @@ function beganAgain(before: Observation, after: Observation, what: Aged): number
   const earlier = before[what];
   // A line read in its first second works, and has no uptime yet.
   const moved = earlier
-    ? age.startedAt > earlier.startedAt + JITTER_MS && age.startedAt > before.at - JITTER_MS
+    ? startMoved(earlier.uptimeS, age.uptimeS, readS(age) - readS(earlier)) &&
+      age.startedAt > before.at - JITTER_MS
     : age.startedAt > before.at + (before.down ? 0 : JITTER_MS);
   return moved ? clamp(age.startedAt, before.at, after.at) : null;
 }

@@ -7,3 +7,4 @@ export * from './presence';
 export * from './ranges';
 export * from './reading';
 export * from './serial';
+export * from './uptime';

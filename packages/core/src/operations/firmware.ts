@@ -30,3 +30,17 @@ export function firmwareFits(
     image.fromVersions.includes(firmware)
   );
 }
+
+/**
+ * The update that a modem can take: the one `listed` in the operator's catalogue, or else the version
+ * that it has `found` by itself. Undefined stands for no word, from either of them and in the answer.
+ */
+export function firmwareOnOffer(
+  installed: string | null | undefined,
+  listed: FirmwareOffer | null | undefined,
+  found: string | null | undefined,
+): FirmwareOffer | null | undefined {
+  if (listed && listed.version !== installed) return listed;
+  if (found && found !== installed) return { version: found, notes: null };
+  return listed === undefined && found === undefined ? undefined : null;
+}

@@ -1,4 +1,4 @@
-import { checkupStatus, runCheckup, type TestResultOf } from '@modem/core';
+import { checkupStatus, firmwareOnOffer, runCheckup, type TestResultOf } from '@modem/core';
 import { readsLocally } from '@/services/line/mode';
 import type { OpenLine } from '@/services/line/open-line';
 import { saveTestResult } from '../line-tests/test-results';
@@ -15,9 +15,9 @@ export async function checkUp(line: OpenLine): Promise<TestResultOf<'checkup'> |
 
   const local = readsLocally(line.routes.getState().mode);
   const { firmware, offeredFirmware } = snapshot.modem ?? {};
-  const offers = [catalogue?.firmware?.version, local && offeredFirmware];
-  const offered = offers.some((version) => version && version !== firmware);
-  const data = runCheckup(snapshot, catalogue || local ? offered : null);
+  const found = local ? (offeredFirmware ?? null) : undefined;
+  const offer = firmwareOnOffer(firmware, catalogue?.firmware, found);
+  const data = runCheckup(snapshot, offer === undefined ? null : offer !== null);
   if (!data) return null;
   const finding = { kind: 'checkup', status: checkupStatus(data), data } as const;
   return saveTestResult(id, finding, { ranOn: 'phone', startedAtMs });

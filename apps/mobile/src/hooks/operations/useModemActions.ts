@@ -1,4 +1,9 @@
-import { FIRMWARE_MIN_BATTERY, takesModemDown, type FirmwareOffer } from '@modem/core';
+import {
+  FIRMWARE_MIN_BATTERY,
+  firmwareOnOffer,
+  takesModemDown,
+  type FirmwareOffer,
+} from '@modem/core';
 import { getBatteryLevelAsync } from 'expo-battery';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,16 +34,13 @@ export interface ModemActionsState extends Pick<
 
 const askToNotify = (): void => inBackground(allowNotifications(), 'allow notifications');
 
-/** The operator's catalogue comes first; at home, what the modem has found by itself also counts. */
 function useFirmwareOffer(): FirmwareOffer | null | undefined {
   const installed = useSnapshot().snapshot?.modem?.firmware;
   const listed = useOperationStatus()?.firmware;
   const facts = useRouteFacts();
-  if (listed && listed.version !== installed) return listed;
   const version = facts.foundFirmware;
   const atHand = version && routeForRequest({ kind: 'firmware', version }, facts) === 'local';
-  if (atHand && version !== installed) return { version, notes: null };
-  return listed === undefined ? undefined : null;
+  return firmwareOnOffer(installed, listed, atHand ? version : undefined);
 }
 
 export function useModemActions(): ModemActionsState {
