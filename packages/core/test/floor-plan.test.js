@@ -1,5 +1,6 @@
 import {
   bandOfFrequency,
+  coverageByRoom,
   coverageHeatmap,
   coverageModel,
   freeRect,
@@ -81,6 +82,16 @@ describe('the simulation', () => {
     expect(shift('5', nine[2], modem, repeater)).toBe(-9);
     expect(shift('5', nine[1], modem)).toBe(0);
     expect(shift('2.4', nine[2], modem)).toBe(0);
+  });
+
+  test('a room that was measured weak is weak, however well the model says that it is reached', () => {
+    const samples = [{ roomId: nine[0].id, rssiDbm: -85, band: '5', correctionDb: -15 }];
+    for (const band of ['2.4', '5']) {
+      const model = coverageModel(nine, band, samples);
+      const [room] = coverageByRoom({ rooms: nine, samples }, model, [rectCentre(nine[0])]);
+      expect(room.simulated).toBeGreaterThan(-60);
+      expect(room.grade).toBe('poor');
+    }
   });
 
   test('a correction is bounded, and needs a band and a source', () => {

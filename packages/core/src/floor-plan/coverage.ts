@@ -2,8 +2,8 @@
 import { gradeWifiRssi, type Grade } from '../line/grades';
 import type { RadioBand } from '../modem';
 import { clamp } from '../numbers';
-import { MAX_CORRECTION_DB, PLAN_METRES } from './plan';
-import type { CoverageSample, DrawnRoom, PlanPoint } from './plan';
+import { isDrawnRoom, MAX_CORRECTION_DB, PLAN_METRES } from './plan';
+import type { CoverageSample, DrawnRoom, FloorPlan, PlanPoint } from './plan';
 
 /** The distance coefficient N of open space. A home's 28 would charge the walls a second time. */
 const OPEN_SPACE = 20;
@@ -109,6 +109,26 @@ export function typicalRoomRssi(
     y: y + Math.floor(index / w) + 0.5,
   })).flatMap((point) => model.rssiAt(point, sources) ?? []);
   return levels.sort((a, b) => a - b)[(levels.length - 1) >> 1] ?? null;
+}
+
+interface RoomCoverage {
+  room: FloorPlan['rooms'][number];
+  sample: CoverageSample | undefined;
+  simulated: number | null;
+  grade: Grade;
+}
+
+/** Each room's signal. A measurement beats the model, whose correction is bounded and for one band. */
+export function coverageByRoom(
+  { rooms, samples }: Pick<FloorPlan, 'rooms' | 'samples'>,
+  model: CoverageModel,
+  sources: PlanPoint[],
+): RoomCoverage[] {
+  return rooms.map((room) => {
+    const sample = samples.find(({ roomId }) => roomId === room.id);
+    const simulated = isDrawnRoom(room) ? typicalRoomRssi(model, room, sources) : null;
+    return { room, sample, simulated, grade: gradeWifiRssi(sample?.rssiDbm ?? simulated) };
+  });
 }
 
 /** Kept with a reading, so that the map still answers to sources that are moved afterwards. */

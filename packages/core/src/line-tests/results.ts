@@ -35,7 +35,8 @@ const speedMeasurementSchema = transferSchema.extend({
 export type SpeedMeasurement = z.infer<typeof speedMeasurementSchema>;
 
 /** The slowest stretch between a device and the Internet. */
-const speedLimitSchema = z.enum(['line', 'wifi', 'repeater', 'unknown']);
+/** `busy`: other traffic was filling the line. */
+const speedLimitSchema = z.enum(['line', 'wifi', 'repeater', 'busy', 'unknown']);
 
 const speedDataSchema = speedMeasurementSchema.extend({
   /** What the line could carry at the time, and what says so. */

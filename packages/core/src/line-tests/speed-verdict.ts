@@ -93,6 +93,9 @@ export function estimateDevicePath(
   return estimateWifiSpeed(device, repeater, expected && expected.downMbps * 1000);
 }
 
+const isHeldAtHome = (limit: SpeedData['limit']): limit is 'wifi' | 'repeater' | 'busy' =>
+  limit === 'wifi' || limit === 'repeater' || limit === 'busy';
+
 function limitOf(
   downMbps: number,
   expected: SpeedData['expected'],
@@ -106,19 +109,26 @@ function limitOf(
   return limit === 'wifi' ? wireless : limit;
 }
 
-/** `path` is null for a test on the modem, where only the line can be the limit. */
+/** A measurement, and whether other traffic filled the line just before it. */
+export type SpeedTrial = SpeedMeasurement & { lineWasFull?: boolean };
+
+/** `path` is null for a test on the modem, where no Wi-Fi can be the limit. */
 export function judgeSpeed(
-  measurement: SpeedMeasurement,
+  { lineWasFull, ...measurement }: SpeedTrial,
   expected: SpeedData['expected'],
   path: PhonePath | null,
 ): TestFinding<'speed'> {
-  const limit = path ? limitOf(measurement.downMbps, expected, path) : 'line';
-  const data = { ...measurement, expected, limit };
-  const { down, up } = speedShares(data);
+  const { down, up } = speedShares({ ...measurement, expected });
+  const ownLimit = path ? limitOf(measurement.downMbps, expected, path) : 'line';
+  const limit = lineWasFull && down.grade !== 'good' ? 'busy' : ownLimit;
   const status = testStatusOf(worstGrade(down.grade, up.grade));
-  const heldByWifi = limit === 'wifi' || limit === 'repeater';
-  // Such a test never filled the line, so it cannot fail it.
-  return { kind: 'speed', status: heldByWifi && status === 'fail' ? 'warn' : status, data };
+  // Such a test never had the whole line, so it cannot fail it.
+  const excused = isHeldAtHome(limit) && status === 'fail';
+  return {
+    kind: 'speed',
+    status: excused ? 'warn' : status,
+    data: { ...measurement, expected, limit },
+  };
 }
 
 export type SpeedConclusion =
@@ -126,6 +136,7 @@ export type SpeedConclusion =
   | 'no-reference'
   | 'wifi'
   | 'repeater'
+  | 'busy'
   | 'slow-line'
   | 'slow-upload'
   | 'slow-somewhere';
@@ -133,7 +144,7 @@ export type SpeedConclusion =
 /** The one thing to tell the customer about a result. */
 export function concludeSpeed(data: SpeedData): SpeedConclusion {
   const { down, up } = speedShares(data);
-  if (data.limit === 'wifi' || data.limit === 'repeater') return data.limit;
+  if (isHeldAtHome(data.limit)) return data.limit;
   if (down.grade === 'unknown') return 'no-reference';
   if (down.grade !== 'good') return data.limit === 'line' ? 'slow-line' : 'slow-somewhere';
   return up.grade === 'fair' || up.grade === 'poor' ? 'slow-upload' : 'as-expected';

@@ -64,6 +64,17 @@ describe('a speed result', () => {
     expect([concludeSpeed(finding.data), finding.status]).toEqual([conclusion, status]);
   });
 
+  test.each([
+    [20, over('wifi', 24_000), 'busy', 'warn'],
+    [20, { ...blind, modemMbps: 94 }, 'busy', 'warn'],
+    [20, null, 'busy', 'warn'],
+    [93, blind, 'as-expected', 'ok'],
+  ])('%s of 100 on a line that was full, over %j, is %s', (downMbps, path, conclusion, status) => {
+    const expected = { basis: 'plan', downMbps: 100, upMbps: 20 };
+    const finding = judgeSpeed({ downMbps, upMbps: 19, lineWasFull: true }, expected, path);
+    expect([concludeSpeed(finding.data), finding.status]).toEqual([conclusion, status]);
+  });
+
   test('delay under load averages both ways, and is unknown without either', () => {
     const pings = { pingMs: 20, downPingMs: 18, upPingMs: 160 };
     expect(delayUnderLoad(pings)).toEqual({ addedMs: 70, letter: 'C', grade: 'fair' });

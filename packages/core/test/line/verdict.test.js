@@ -11,6 +11,7 @@ import {
   toInstant,
   UNKNOWN_FACTS,
   UNKNOWN_TRAFFIC,
+  updateReading,
   verdictSchema,
 } from '@modem/core';
 import fc from 'fast-check';
@@ -287,4 +288,13 @@ test.each([
 ])('a minute after a restart, a modem up for %s s with no line is %s', (uptimeS, code) => {
   const parts = { modem: { uptimeS }, line: { state: 'down', online: false } };
   expect(judge(parts, { restartAskedAt: ago(MINUTE) }).code).toBe(code);
+});
+
+test('a link that has just come back has time to log in before the operator is blamed', () => {
+  const lost = readingOf({ line: { state: 'training', online: false } }, NOW, 'local');
+  const codeAfter = (ms) => {
+    const linked = readingOf({ line: { ...DSL, online: false } }, NOW + ms, 'local');
+    return judgeLine(updateReading(lost, linked), null, NOW + ms).code;
+  };
+  expect([codeAfter(5000), codeAfter(5 * MINUTE)]).toEqual(['connecting', 'no-session']);
 });

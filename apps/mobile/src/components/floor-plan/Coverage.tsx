@@ -1,10 +1,4 @@
-import {
-  coverageModel,
-  gradeWifiRssi,
-  isDrawnRoom,
-  RADIO_BANDS,
-  typicalRoomRssi,
-} from '@modem/core';
+import { coverageByRoom, coverageModel, isDrawnRoom, RADIO_BANDS } from '@modem/core';
 import type { FloorPlan, RadioBand, Room } from '@modem/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -54,12 +48,8 @@ export function Coverage({ plan, onHold }: CoverageProps): ReactElement {
     );
   }
 
-  const rows = plan.rooms.map((room) => {
-    const sample = plan.samples.find(({ roomId }) => roomId === room.id);
-    const simulated = isDrawnRoom(room) ? typicalRoomRssi(model, room, sources) : null;
-    return { room, sample, simulated };
-  });
-  const count = rows.filter(({ simulated }) => gradeWifiRssi(simulated) === 'poor').length;
+  const rows = coverageByRoom(plan, model, sources);
+  const count = rows.filter(({ grade }) => grade === 'poor').length;
   const dbm = (value: number): string => format.unit(value, 'dBm', 0);
 
   return (
@@ -85,8 +75,7 @@ export function Coverage({ plan, onHold }: CoverageProps): ReactElement {
       )}
       <AccessPointRows plan={plan} />
       <Group title={t('coverage.rooms')} footer={t('coverage.roomsFooter')}>
-        {rows.map(({ room, sample, simulated }) => {
-          const grade = gradeWifiRssi(sample?.rssiDbm ?? simulated);
+        {rows.map(({ room, sample, simulated, grade }) => {
           const lines = [
             sample &&
               t(`coverage.measured.${sample.source}`, {

@@ -2,7 +2,9 @@
 import {
   checkTarget,
   expectedSpeed,
+  fullLineFinding,
   hostOf,
+  judgeLine,
   judgeSpeed,
   judgeTargets,
   lineTestRoutes,
@@ -50,8 +52,9 @@ export async function testSpeedOnModem(run: ModemRun): Promise<TestFinding> {
   const { services, line, driver, setup, enter } = run;
   const { kind, url: phoneUrl, modemUrl: url = phoneUrl } = setup.speedServer!;
   const folder = kind === 'backend' ? url + issueSpeedPath(services, line.id) : url;
-  const { reading, capabilities } = await readLineState(services.db, line.id);
+  const { reading, facts, capabilities } = await readLineState(services.db, line.id);
   const expected = expectedSpeed(reading.line, line);
+  const lineWasFull = !!fullLineFinding(judgeLine(reading, facts, services.clock.now()));
 
   await enter('ping');
   const ping = capabilities.includes('ping-test') ? await driver.ping(hostOf(url)) : null;
@@ -73,7 +76,7 @@ export async function testSpeedOnModem(run: ModemRun): Promise<TestFinding> {
   }
 
   return judgeSpeed(
-    { downMbps, upMbps, pingMs: ping?.avgMs ?? null, ...UNMEASURED },
+    { downMbps, upMbps, pingMs: ping?.avgMs ?? null, ...UNMEASURED, lineWasFull },
     expected,
     null,
   );
