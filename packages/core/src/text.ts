@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
-export const languageSchema = z.enum(['en', 'it']);
-export type Language = z.infer<typeof languageSchema>;
+/** The one list of languages, each under its own name. Tables of words are typed by it. */
+export const LANGUAGE_NAMES = { en: 'English', it: 'Italiano' };
+export type Language = keyof typeof LANGUAGE_NAMES;
+export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
+export const languageSchema = z.enum(LANGUAGES);
+
+export const byLanguage = <Value>(make: (language: Language) => Value): Record<Language, Value> =>
+  Object.fromEntries(LANGUAGES.map((each) => [each, make(each)])) as Record<Language, Value>;
 
 export const MAX_HOST_NAME_LENGTH = 253;
 

@@ -1,6 +1,6 @@
+import type { Language } from '@modem/core';
 import { useTranslation } from 'react-i18next';
-import type { AppLanguage } from '@/i18n/resources';
 
-export function useLanguage(): AppLanguage {
-  return useTranslation().i18n.language as AppLanguage;
+export function useLanguage(): Language {
+  return useTranslation().i18n.language as Language;
 }

@@ -1,8 +1,8 @@
+import type { Language } from '@modem/core';
 import en from './en';
 import it from './it';
 
-export const resources = { en, it };
-export type AppLanguage = keyof typeof resources;
+export const resources = { en, it } satisfies Record<Language, unknown>;
 
 declare module 'i18next' {
   interface CustomTypeOptions {

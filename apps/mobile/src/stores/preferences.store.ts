@@ -1,11 +1,11 @@
+import type { Language } from '@modem/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
-import type { AppLanguage } from '@/i18n/resources';
 
 export interface Preferences {
   theme: 'system' | 'light' | 'dark';
-  language: 'system' | AppLanguage;
+  language: 'system' | Language;
   notifications: boolean;
   /** By each card's `collapseId`. */
   collapsed: Record<string, boolean>;

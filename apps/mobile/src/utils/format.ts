@@ -1,8 +1,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import 'dayjs/locale/it';
 import relativeTime from 'dayjs/plugin/relativeTime';
-import type { RadioBand } from '@modem/core';
-import type { AppLanguage } from '@/i18n/resources';
+import { byLanguage, type Language, type RadioBand } from '@modem/core';
 
 dayjs.extend(relativeTime);
 
@@ -53,7 +52,7 @@ const NOW_MS = 45_000;
 
 const known = (value: Amount): value is number => Number.isFinite(value);
 
-function createFormat(language: AppLanguage): Format {
+function createFormat(language: Language): Format {
   const words = WORDS[language];
   const byDecimals: Intl.NumberFormat[] = [];
 
@@ -124,7 +123,4 @@ function createFormat(language: AppLanguage): Format {
   };
 }
 
-export const formats: Record<AppLanguage, Format> = {
-  en: createFormat('en'),
-  it: createFormat('it'),
-};
+export const formats: Record<Language, Format> = byLanguage(createFormat);

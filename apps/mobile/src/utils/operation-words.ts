@@ -8,9 +8,9 @@ import {
   type RequestSummary,
   type SettingEdit,
   type WifiBand,
+  type Language,
 } from '@modem/core';
 import { i18n } from '@/i18n';
-import type { AppLanguage } from '@/i18n/resources';
 import type { Tone } from '@/theme';
 import { formats } from './format';
 
@@ -25,7 +25,7 @@ type Change = Extract<RequestSummary, { kind: 'wifi' }>['changes'][number];
 const t = i18n.getFixedT(null, 'operations');
 
 const bandName = (band: WifiBand): string =>
-  band === 'guest' ? t('guest') : formats[i18n.language as AppLanguage].band(band);
+  band === 'guest' ? t('guest') : formats[i18n.language as Language].band(band);
 const bandNames = (bands: { band: WifiBand }[]): string =>
   bands.map(({ band }) => bandName(band)).join(', ');
 const sentences = (...all: (string | false | undefined)[]): string => all.filter(Boolean).join(' ');
@@ -211,7 +211,7 @@ export const lacksOnlyPasswordProof = ({ problem, result }: Operation): boolean 
 
 /** The whole wait for a modem that takes and confirms changes only when it reports. */
 function describeWait({ request, stage, startedAt }: Operation, dueAt: string): Outcome {
-  const { time } = formats[i18n.language as AppLanguage];
+  const { time } = formats[i18n.language as Language];
   const times = { due: time(dueAt), limit: time(Date.parse(startedAt) + REPORT_WAIT_MS) };
   if (stage !== 'queued') {
     return { tone: 'accent', title: t('byReport.sent'), message: t('byReport.confirming', times) };

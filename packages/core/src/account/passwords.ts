@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { languageSchema } from '../text';
 import { phoneIdSchema, usernameSchema } from './schemas';
 
 export const MIN_ACCOUNT_PASSWORD = 8;
@@ -15,7 +16,7 @@ export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
 export const codeRequestSchema = z.object({
   username: usernameSchema,
-  language: z.enum(['en', 'it']).default('en'),
+  language: languageSchema.default('en'),
 });
 export type CodeRequest = z.infer<typeof codeRequestSchema>;
 

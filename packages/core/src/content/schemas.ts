@@ -1,9 +1,18 @@
 import { z } from 'zod';
-import { lineOfText } from '../text';
+import { byLanguage, lineOfText, type Language } from '../text';
 
-const inBothLanguages = <Schema extends z.ZodType>(
-  schema: Schema,
-): z.ZodObject<{ en: Schema; it: Schema }> => z.object({ en: schema, it: schema });
+type Translated<Text> = z.ZodType<
+  Record<Language, Text>,
+  { en: Text } & Partial<Record<Language, Text>>
+>;
+
+/** Content needs only English, which stands in for each language that it lacks. */
+function translated<Text>(text: z.ZodType<Text, Text>): Translated<Text> {
+  const given = z.object(byLanguage((language) => (language === 'en' ? text : text.optional())));
+  const whole: z.ZodType = z.object(byLanguage(() => text));
+  const filled = given.transform((texts): unknown => byLanguage((each) => texts[each] ?? texts.en));
+  return filled.pipe(whole) as Translated<Text>;
+}
 
 const httpsUrl = z.url({ protocol: /^https$/ }).pipe(lineOfText(2000));
 
@@ -15,9 +24,9 @@ export const guideTopicSchema = z.enum(['internet', 'wifi', 'phone', 'mail', 'tv
 
 export const guideDraftSchema = z.object({
   topic: guideTopicSchema,
-  title: inBothLanguages(lineOfText(120)),
-  summary: inBothLanguages(lineOfText(300)),
-  steps: inBothLanguages(z.array(lineOfText(600)).min(1).max(20)),
+  title: translated(lineOfText(120)),
+  summary: translated(lineOfText(300)),
+  steps: translated(z.array(lineOfText(600)).min(1).max(20)),
   /** An address, or the name of the video that comes with the app. */
   video: z
     .union([z.literal('modem-placement'), httpsUrl])
@@ -29,8 +38,8 @@ export type Guide = z.infer<typeof guideSchema>;
 
 export const serviceLinkDraftSchema = z.object({
   kind: z.enum(['account', 'bills', 'mobile', 'tv', 'mail', 'other']),
-  title: inBothLanguages(lineOfText(80)),
-  description: inBothLanguages(lineOfText(200)),
+  title: translated(lineOfText(80)),
+  description: translated(lineOfText(200)),
   url: httpsUrl,
   /** Lower comes first. */
   position: z.int().min(0).max(1000).default(0),

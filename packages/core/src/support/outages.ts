@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { areaOutageSchema } from '../line';
+import { languageSchema } from '../text';
 import { instantSchema } from '../time';
 
 export const outageStatusSchema = z.object({
@@ -13,7 +14,7 @@ export type OutageStatus = z.infer<typeof outageStatusSchema>;
 
 export const smsChoiceSchema = z.object({
   wanted: z.boolean(),
-  language: z.enum(['en', 'it']).default('en'),
+  language: languageSchema.default('en'),
 });
 export type SmsChoice = z.infer<typeof smsChoiceSchema>;
 

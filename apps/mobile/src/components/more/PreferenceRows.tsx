@@ -1,3 +1,4 @@
+import { LANGUAGE_NAMES, LANGUAGES } from '@modem/core';
 import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,8 +29,7 @@ export function PreferenceRows(): ReactElement {
         title={t('settings.language')}
         options={[
           { value: 'system', label: t('settings.system') },
-          { value: 'en', label: 'English' },
-          { value: 'it', label: 'Italiano' },
+          ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
         ]}
         value={preferences.language}
         onChange={(language) => prefer({ language })}
