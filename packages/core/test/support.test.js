@@ -24,14 +24,18 @@ const device = (changes) => ({
 
 function diagnose(
   service,
-  { code = 'healthy', also = [], hasVoip = true, tvModels = MODELS, ...parts } = {},
+  { code = 'healthy', also = [], notes = [], hasVoip = true, tvModels = MODELS, ...parts } = {},
 ) {
   const { link = 'none', step = null } = FINDINGS[code] ?? {};
-  const findings = [code, ...also].map((each) => ({ code: each }));
+  const faults = [code, ...also].filter((each) => each !== 'healthy');
+  const findings = [
+    ...faults.map((each) => ({ code: each, severity: 'fault' })),
+    ...notes.map((each) => ({ code: each, severity: 'note' })),
+  ];
   const verdict = { code, culprit: link, nextStep: step, findings };
   const snapshot = { ...EMPTY_READING, ...parts, verdict };
-  const { outcome, fix } = diagnoseService(service, { snapshot, line: { hasVoip }, tvModels });
-  return [outcome, fix];
+  const found = diagnoseService(service, { snapshot, line: { hasVoip }, tvModels });
+  return [found, found.also].flatMap((each) => (each ? [each.outcome, each.fix] : []));
 }
 
 describe('diagnoseService', () => {
@@ -62,7 +66,26 @@ describe('diagnoseService', () => {
     ['phone', voice('disabled'), 'voice-disabled', null],
     ['phone', {}, 'voice-unknown', 'handset'],
     ['phone', { hasVoip: false, code: 'modem-silent' }, 'phone-analogue', 'phone-socket'],
-    ['tv', boxes({ rssiDbm: -55 }, { active: false }), 'tv-fine', 'tv-restart'],
+    ['internet', {}, 'line', 'one-device'],
+    ['internet', { code: 'weak-wifi', notes: ['low-margin'] }, 'line', 'wifi-signal'],
+    ['internet', { code: 'weak-wifi', also: ['device-saturating'] }, 'line', 'heavy-use'],
+    ['internet', { code: 'weak-wifi', notes: ['line-drops'] }, 'line', 'drops'],
+    ['internet', { code: 'low-margin', also: ['line-full'] }, 'line', 'filters'],
+    ['internet', { notes: ['session-drops'] }, 'line', 'drops'],
+    ['internet', { notes: ['modem-reboots'] }, 'line', 'power'],
+    ['internet', { notes: ['low-margin'] }, 'line', 'filters'],
+    ['internet', { notes: ['long-line'] }, 'line', 'one-device'],
+    ['tv', { ...boxes(wired), notes: ['line-drops'] }, 'line', 'drops'],
+    ['tv', boxes({ rssiDbm: -55 }, { active: false }), 'tv-one-offline', 'tv-connect'],
+    [
+      'tv',
+      boxes({ rssiDbm: -80 }, { active: false }),
+      'tv-one-offline',
+      'tv-connect',
+      'tv-weak',
+      'tv-signal',
+    ],
+    ['tv', { ...boxes({ rssiDbm: -80 }), code: 'line-full' }, 'tv-line-full', 'heavy-use'],
     ['tv', boxes({ rssiDbm: -80 }), 'tv-weak', 'tv-signal'],
     ['tv', boxes(wired, smartTv), 'tv-set-weak', 'wifi-signal'],
     ['tv', boxes(wired, { ...smartTv, name: 'iPad' }), 'tv-fine', 'tv-restart'],

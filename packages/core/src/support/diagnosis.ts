@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { AccountKind, Line } from '../account';
 import { gradeDeviceSignal, guessDeviceType } from '../devices';
-import type { FindingCode, NextStep, Snapshot, Verdict } from '../line';
+import { FINDINGS, fullLineFinding } from '../line';
+import type { Finding, FindingCode, NextStep, Snapshot, Verdict } from '../line';
 import { isDeviceOnline, mayBeOnWifi, type DeviceReading } from '../modem';
 import { findTvBoxes, type TvModel } from './tv';
 
@@ -23,6 +24,7 @@ export const selfFixSchema = z.enum([
   'cables',
   'fibre',
   'filters',
+  'drops',
   'antenna',
   'sim',
   'sim-pin',
@@ -46,8 +48,7 @@ export const selfFixSchema = z.enum([
 ]);
 export type SelfFix = z.infer<typeof selfFixSchema>;
 
-export const diagnosisSchema = z.object({
-  service: lineServiceSchema,
+const resultSchema = z.object({
   /** `line`: the line's verdict is the answer. */
   outcome: z.enum([
     'line',
@@ -65,6 +66,7 @@ export const diagnosisSchema = z.object({
     'tv-crowded',
     'tv-unmeasured',
     'tv-offline',
+    'tv-one-offline',
     'tv-blocked',
     'tv-missing',
     'tv-unknown',
@@ -72,8 +74,15 @@ export const diagnosisSchema = z.object({
   /** Null: there is nothing for the customer to try. */
   fix: selfFixSchema.nullable(),
 });
+type Result = z.infer<typeof resultSchema>;
+
+export const diagnosisSchema = resultSchema.extend({
+  service: lineServiceSchema,
+  /** What troubles the TV boxes that are connected, while another is not. */
+  also: resultSchema.optional(),
+});
 export type Diagnosis = z.infer<typeof diagnosisSchema>;
-type Result = Omit<Diagnosis, 'service'>;
+type Results = Omit<Diagnosis, 'service'>;
 
 const FIX_BY_STEP: Record<NextStep, SelfFix | null> = {
   wait: 'wait',
@@ -123,10 +132,33 @@ const STOPS_EVERYTHING: Verdict['code'][] = [
   'no-internet',
 ] satisfies FindingCode[];
 
-function ofLine({ code, nextStep }: Verdict): Result {
-  if (code === 'device-blocked') return { outcome: 'line', fix: 'unblock' };
-  return { outcome: 'line', fix: nextStep ? FIX_BY_STEP[nextStep] : 'one-device' };
+const isDrops = ({ code }: Finding): boolean =>
+  code === 'line-drops' || code === 'session-drops' || code === 'modem-reboots';
+
+/**
+ * The finding that the steps answer. A weak device is often a standing one, so a line that is full
+ * or has been dropping, which everyone at home feels, goes before it.
+ */
+export function findingToFix(verdict: Verdict): Finding | undefined {
+  const { code, findings } = verdict;
+  if (code !== 'healthy' && code !== 'weak-wifi') return findings[0];
+  return fullLineFinding(verdict) ?? findings.find(isDrops) ?? findings[0];
 }
+
+function fixFor(finding: Finding | undefined): SelfFix | null {
+  if (!finding) return 'one-device';
+  if (finding.code === 'device-blocked') return 'unblock';
+  const { link, step } = FINDINGS[finding.code];
+  if (finding.severity !== 'note') return FIX_BY_STEP[step];
+  // A note calls for neither a technician nor a restart, and one on the setup for nothing.
+  if (step === 'report-fault' && isDrops(finding)) return 'drops';
+  return (link !== 'unknown' && step !== 'run-tests' && FIX_BY_STEP[step]) || 'one-device';
+}
+
+const ofLine = (verdict: Verdict): Result => ({
+  outcome: 'line',
+  fix: fixFor(findingToFix(verdict)),
+});
 
 /** Calls and video also suffer on a poor line, which mail gets through. */
 const isLinePoor = ({ culprit }: Verdict): boolean =>
@@ -155,10 +187,8 @@ function whyTvStalls({ devices, verdict }: Snapshot, boxes: DeviceReading[]): Re
   const sets = (devices ?? []).filter(({ name }) => guessDeviceType(name, null) === 'tv');
   const wireless = [...boxes, ...sets].filter(mayBeOnWifi);
 
+  if (fullLineFinding(verdict)) return { outcome: 'tv-line-full', fix: 'heavy-use' };
   if (boxes.some(isWeak)) return { outcome: 'tv-weak', fix: 'tv-signal' };
-  if (found('device-saturating', 'line-full', 'line-busy')) {
-    return { outcome: 'tv-line-full', fix: 'heavy-use' };
-  }
   if (found('weak-backhaul') && wireless.some(({ repeaterId }) => repeaterId)) {
     return { outcome: 'tv-repeater', fix: 'repeater' };
   }
@@ -171,7 +201,7 @@ function whyTvStalls({ devices, verdict }: Snapshot, boxes: DeviceReading[]): Re
     : null;
 }
 
-function ofTv(snapshot: Snapshot, models: TvModel[]): Result {
+function ofTv(snapshot: Snapshot, models: TvModel[]): Results {
   const { devices, verdict } = snapshot;
   if (isLinePoor(verdict)) return ofLine(verdict);
   if (!devices || models.length === 0) {
@@ -180,12 +210,17 @@ function ofTv(snapshot: Snapshot, models: TvModel[]): Result {
   const boxes = findTvBoxes(devices, models).map(({ device }) => device);
   if (boxes.length === 0) return { outcome: 'tv-missing', fix: 'tv-connect' };
   if (boxes.some(({ blocked }) => blocked)) return { outcome: 'tv-blocked', fix: 'unblock' };
-  // Modems go on listing a box that was replaced, so one that is off counts only if all are.
   if (!boxes.some(isDeviceOnline)) {
     const cutOff = verdict.code === 'wifi-off' && boxes.some(({ link }) => link !== 'cable');
     return cutOff ? ofLine(verdict) : { outcome: 'tv-offline', fix: 'tv-connect' };
   }
-  return whyTvStalls(snapshot, boxes) ?? { outcome: 'tv-fine', fix: 'tv-restart' };
+  const stalls = whyTvStalls(snapshot, boxes);
+  // Modems go on listing a box that was replaced, so one that is off must not hide the rest.
+  if (!boxes.every(isDeviceOnline)) {
+    return { outcome: 'tv-one-offline', fix: 'tv-connect', ...(stalls && { also: stalls }) };
+  }
+  if (!stalls && verdict.findings.some(isDrops)) return ofLine(verdict);
+  return stalls ?? { outcome: 'tv-fine', fix: 'tv-restart' };
 }
 
 interface Evidence {
@@ -194,7 +229,7 @@ interface Evidence {
   tvModels: TvModel[];
 }
 
-function resultOf(service: LineService, { snapshot, line, tvModels }: Evidence): Result {
+function resultOf(service: LineService, { snapshot, line, tvModels }: Evidence): Results {
   const { verdict } = snapshot;
   // A telephone on the copper pair works without the modem.
   if (service === 'phone' && !line.hasVoip && verdict.code !== 'area-outage') {

@@ -73,7 +73,7 @@ export function DiagnosisFlow({ service }: { service: LineService }): ReactEleme
 }
 
 function NextSteps({
-  diagnosis: { service, fix },
+  diagnosis: { service, fix, also },
   snapshot,
   tvBoxes,
 }: NonNullable<DiagnosisState['result']>): ReactElement {
@@ -82,6 +82,7 @@ function NextSteps({
     <>
       {tvBoxes.length > 0 && <TvBoxes boxes={tvBoxes} />}
       {fix && <FixSteps fix={fix} />}
+      {also?.fix && <FixSteps fix={also.fix} />}
       {fix && <SolvedQuestion service={service} tried={fix} />}
       {!fix && snapshot.verdict.code !== 'area-outage' && (
         <Card title={t('diagnose.needsTechnician')}>

@@ -1,6 +1,7 @@
-import type { Diagnosis, Verdict } from '@modem/core';
+import { findingToFix, type Diagnosis, type Verdict } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useVerdictWords } from '@/hooks/line/useVerdictWords';
 import { useFormat } from '@/hooks/useFormat';
 import type { Tone } from '@/theme';
 import { Banner } from '../Banner';
@@ -22,6 +23,7 @@ const TONES: Record<Exclude<Diagnosis['outcome'], 'line'>, Tone> = {
   'tv-crowded': 'warn',
   'tv-unmeasured': 'accent',
   'tv-offline': 'bad',
+  'tv-one-offline': 'bad',
   'tv-blocked': 'bad',
   'tv-missing': 'warn',
   'tv-unknown': 'accent',
@@ -34,7 +36,24 @@ interface Props {
   atMs: number;
 }
 
-export function DiagnosisOutcome({ diagnosis: { outcome }, verdict, atMs }: Props): ReactElement {
+function LineOutcome({ verdict, atMs }: Omit<Props, 'diagnosis'>): ReactElement {
+  const words = useVerdictWords();
+  const finding = findingToFix(verdict);
+  // The card words every fault, but a note only where it comes first.
+  const note =
+    finding?.severity === 'note' && finding !== verdict.findings[0] && words.finding(finding);
+  return (
+    <>
+      <VerdictCard
+        claim={{ standing: 'live', value: verdict, atMs, source: 'remote', checking: false }}
+        withStep={verdict.code === 'area-outage'}
+      />
+      {note && <Banner tone="warn" title={note.title} message={note.detail} />}
+    </>
+  );
+}
+
+export function DiagnosisOutcome({ diagnosis, verdict, atMs }: Props): ReactElement {
   const { t } = useTranslation('support');
   const format = useFormat();
   return (
@@ -42,17 +61,17 @@ export function DiagnosisOutcome({ diagnosis: { outcome }, verdict, atMs }: Prop
       <Text variant="caption" muted>
         {t('diagnose.checkedAt', { time: format.recent(atMs) })}
       </Text>
-      {outcome === 'line' ? (
-        <VerdictCard
-          claim={{ standing: 'live', value: verdict, atMs, source: 'remote', checking: false }}
-          withStep={verdict.code === 'area-outage'}
-        />
-      ) : (
-        <Banner
-          tone={TONES[outcome]}
-          title={t(`outcome.${outcome}.title`)}
-          message={t(`outcome.${outcome}.detail`)}
-        />
+      {[diagnosis, ...(diagnosis.also ? [diagnosis.also] : [])].map(({ outcome }) =>
+        outcome === 'line' ? (
+          <LineOutcome key={outcome} verdict={verdict} atMs={atMs} />
+        ) : (
+          <Banner
+            key={outcome}
+            tone={TONES[outcome]}
+            title={t(`outcome.${outcome}.title`)}
+            message={t(`outcome.${outcome}.detail`)}
+          />
+        ),
       )}
     </>
   );

@@ -9,11 +9,12 @@ import { ReconnectAction } from '../modem-settings/ReconnectAction';
 import { NumberedList } from '../NumberedList';
 import { RestartAction } from './RestartAction';
 
-type ModemScreen = 'signal' | 'repeaters' | 'wifi' | 'devices' | 'voice';
+type ModemScreen = 'signal' | 'repeaters' | 'wifi' | 'devices' | 'voice' | 'timeline';
 
 const ACTIONS: Partial<Record<SelfFix, ModemScreen | 'restart'>> = {
   restart: 'restart',
   voice: 'restart',
+  drops: 'timeline',
   antenna: 'signal',
   repeater: 'repeaters',
   'wifi-on': 'wifi',
