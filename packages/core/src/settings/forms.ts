@@ -1,7 +1,12 @@
 // What a customer types. Each message is a code that the app puts into words.
 import { z } from 'zod';
 import { hasSoundRange } from './rules';
-import { hostAddressSchema, MAX_PORT, MAX_PORT_NAME_LENGTH, type PortMapping } from '../modem/settings';
+import {
+  hostAddressSchema,
+  MAX_PORT,
+  MAX_PORT_NAME_LENGTH,
+  type PortMapping,
+} from '../modem/settings';
 
 const isPort = (port: number): boolean => port >= 1 && port <= MAX_PORT;
 const portsIn = (text: string): number[] => text.split(/\s*[-–]\s*/).map(Number);

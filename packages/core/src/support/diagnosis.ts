@@ -98,7 +98,7 @@ const FIX_BY_STEP: Record<NextStep, SelfFix | null> = {
   'unlock-sim': 'sim-pin',
   'turn-on-data': 'mobile-data',
   'check-router': 'other-router',
-  'avoid-ipv4': null,
+  'avoid-ipv4': 'one-device',
   'restart-modem': 'restart',
   'report-fault': null,
   'check-repeater': 'repeater',

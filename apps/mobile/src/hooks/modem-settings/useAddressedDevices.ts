@@ -1,9 +1,8 @@
-import type { Option } from '@/components/choice';
 import { useDevices } from '../devices/useDevices';
 import { useDeviceWords } from '../devices/useDeviceWords';
 
 /** `value` is the device's address. */
-export type AddressedDevice = Option<string> & { mac: string };
+export type AddressedDevice = Record<'value' | 'label' | 'detail' | 'mac', string>;
 
 /** The devices that a port can lead to, by name. A connected one comes before a past holder. */
 export function useAddressedDevices(): AddressedDevice[] {
