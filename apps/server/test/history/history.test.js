@@ -128,7 +128,9 @@ describe('a restart that the customer asked for', () => {
 test('a modem that missed a wake stays silent until it is heard again', async () => {
   const { id } = await collectedLine(ftthHome());
   const [cached] = await server.services.acs.readCached([id]);
-  await recordReadings(server.services, [{ lineId: id, acsId: id, reading: cached.reading }]);
+  await recordReadings(server.services, [
+    { lineId: id, acsId: id, reading: cached.reading, woken: true },
+  ]);
   server.clock.advance(MINUTE);
   await recordFailedWake(server.services, { id, acsId: id });
   await recordReadings(server.services, [{ lineId: id, ...cached }]);

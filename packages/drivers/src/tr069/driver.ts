@@ -42,6 +42,8 @@ export interface RemoteDriver extends ModemDriver {
   ping(host: string, count?: number): Promise<PingResult>;
   /** Call it once a failed update has been noted, or the ACS orders it again by itself. */
   dropFailedDownloads(): Promise<void>;
+  /** Whether the modem has taken a call. A read can succeed without one, by meeting a report. */
+  tookCall(): boolean;
 }
 
 const DEFAULT_PINGS = 4;
@@ -121,6 +123,7 @@ export function createRemoteDriver(modem: ManagedModem): RemoteDriver {
     ping: (host, count = DEFAULT_PINGS) => ping(modem, host, count),
     firmwareFailure: () => firmwareFailure(modem),
     dropFailedDownloads: () => dropFailedDownloads(modem),
+    tookCall: () => modem.tookCall,
     close: async () => undefined,
   };
 }

@@ -42,6 +42,7 @@ function possiblePaths(paths: readonly string[], outline: Branch): string[] {
 /** One modem behind the ACS, as a tree of parameters. */
 export class ManagedModem {
   readonly clock: Clock;
+  tookCall = false;
 
   constructor(
     readonly nbi: Nbi,
@@ -129,7 +130,7 @@ export class ManagedModem {
   }
 
   run(task: Task): Promise<QueuedTask> {
-    return runTask(this.nbi, this.id, task);
+    return runTask(this.nbi, this.id, task, () => (this.tookCall = true));
   }
 
   /** Refresh first: the ACS sends nothing for a leaf that is unknown, or equal in its cache. */

@@ -125,12 +125,15 @@ async function awaitTask(
   deviceId: string,
   taskId: string,
   giveUpAt: number,
+  onCallTaken: () => void,
 ): Promise<boolean> {
   const { clock } = nbi;
   const startedAt = clock.now();
   let withdrawAt = startedAt;
   const call = async (): Promise<void> => {
-    if (await wake(nbi, deviceId)) withdrawAt = clock.now() + CALL_BACK_MS;
+    if (!(await wake(nbi, deviceId))) return;
+    withdrawAt = clock.now() + CALL_BACK_MS;
+    onCallTaken();
   };
   await call();
   if (withdrawAt === startedAt) await clock.sleep(SECOND_CALL_MS);
@@ -181,7 +184,12 @@ async function awaitTask(
  * are separate calls, so that no request stays open for minutes and the task's id is known at once.
  * The outcome is then looked up, since GenieACS tells it only in a reason phrase.
  */
-export async function runTask(nbi: Nbi, deviceId: string, task: Task): Promise<QueuedTask> {
+export async function runTask(
+  nbi: Nbi,
+  deviceId: string,
+  task: Task,
+  onCallTaken: () => void,
+): Promise<QueuedTask> {
   const giveUpAt = nbi.clock.now() + GIVE_UP_MS;
   while (nbi.clock.now() < giveUpAt) {
     const queued = await queueTask(nbi, deviceId, task).catch(async (error: unknown) => {
@@ -190,7 +198,7 @@ export async function runTask(nbi: Nbi, deviceId: string, task: Task): Promise<Q
       throw new AcsError('no-answer', error.message);
     });
     try {
-      if (await awaitTask(nbi, deviceId, queued.id, giveUpAt)) return queued;
+      if (await awaitTask(nbi, deviceId, queued.id, giveUpAt, onCallTaken)) return queued;
     } catch (error) {
       if (!(error instanceof AcsError)) throw error;
       await withdraw(nbi, queued.id).catch(leaveToExpire);

@@ -7,6 +7,7 @@ import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useFormat } from '@/hooks/useFormat';
 import { liveValue, type Claim } from '@/services/line/claims';
 import { PastContext, space } from '@/theme';
+import { LastReport } from './LastReport';
 import { StaleBanner } from './StaleBanner';
 
 type Dated = Extract<Claim<unknown>, { atMs: number }>;
@@ -14,12 +15,13 @@ type Dated = Extract<Claim<unknown>, { atMs: number }>;
 function WhyOld({ atMs }: Dated): ReactNode {
   const { t } = useTranslation('shell');
   const offline = useConnection().mode === 'offline';
-  const { claims, error, refresh } = useSnapshot();
+  const { claims, facts, error, refresh } = useSnapshot();
   const code = liveValue(claims.verdict)?.code;
   const banner = { since: atMs, onRetry: () => void refresh() };
   if (code === 'modem-silent') return <StaleBanner {...banner} cause={t('claim.silent')} />;
   if (offline) return <StaleBanner {...banner} title={t('offline.title')} />;
   if (error) return <StaleBanner {...banner} error={error} />;
+  if (facts.wakeable === false) return <LastReport atMs={atMs} />;
   return <StaleBanner {...banner} cause={t('claim.noNewer')} />;
 }
 

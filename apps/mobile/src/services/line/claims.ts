@@ -30,6 +30,9 @@ export function remoteObservedMs({ remote, answer }: ReadingsState, part: PartNa
   return observedMs === null ? null : observedMs + (answer?.skewMs ?? 0);
 }
 
+/** Such a modem cannot be woken, so asking the backend brings nothing newer than its last report. */
+export const onlyReports = ({ remote }: ReadingsState): boolean => remote?.facts.wakeable === false;
+
 export const isHeard = ({ heardMs, lostMs }: LinkState, nowMs: number): boolean =>
   lostMs === null && nowMs - (heardMs ?? -Infinity) <= HEARD_FOR_MS;
 

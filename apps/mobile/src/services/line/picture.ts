@@ -30,6 +30,7 @@ import {
   isHeard,
   LIVE_FOR_MS,
   liveUntilMs,
+  onlyReports,
   remoteObservedMs,
   WAKE_GAP_MS,
   type Claim,
@@ -178,7 +179,8 @@ export function drawPicture(evidence: Evidence, moment: Moment): Picture {
     if (link.lan.status === 'probing') return true;
     const oldSinceMs = Math.min(nowMs, Math.max(untilMs('local', part), untilMs('remote', part)));
     const byLan = readsLocally(link) && (triedMs.local[part] ?? -Infinity) < oldSinceMs;
-    return byLan || (line.managed && backend !== 'down' && triedMs.remote < oldSinceMs);
+    const untried = triedMs.remote < (onlyReports(readings) ? readings.openedMs : oldSinceMs);
+    return byLan || (line.managed && backend !== 'down' && untried);
   }
 
   const sourceOf = (part: PartName): Source => reading.parts[part]?.source ?? 'remote';

@@ -1,7 +1,7 @@
 // Every request for the backend's reading, and so every wake of the modem that this phone causes.
 import { ALL_PARTS, CLOSER_LOOK_MS, MINUTE, SECOND } from '@modem/core';
 import { onChange, type Readable } from '../observable';
-import { remoteObservedMs, WAKE_GAP_MS } from './claims';
+import { onlyReports, remoteObservedMs, WAKE_GAP_MS } from './claims';
 import type { LanLink } from './lan-link';
 import { readsLocally } from './mode';
 import type { Picture } from './picture';
@@ -21,7 +21,8 @@ export interface RemotePolling {
   wake(sinceMs: number): Promise<void>;
 }
 
-const canBeWoken = ({ remote }: ReadingsState): boolean => remote?.facts.contact === 'answering';
+const canBeWoken = (state: ReadingsState): boolean =>
+  state.remote?.facts.contact === 'answering' && !onlyReports(state);
 
 const wholeReadingMs = (state: ReadingsState): number =>
   remoteObservedMs(state, 'devices') ?? remoteObservedMs(state, 'modem') ?? -Infinity;

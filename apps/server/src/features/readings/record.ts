@@ -31,6 +31,8 @@ export interface ReadingEntry {
   capabilities?: Capability[];
   /** For a reading out of the ACS's cache: when the modem last reported. Otherwise it just has. */
   lastInformAt?: string | null;
+  /** Whether the modem took the call, where one was made. If not, the read met a report. */
+  woken?: boolean;
 }
 
 type Recorder = Pick<Services, 'db' | 'clock'>;
@@ -58,20 +60,21 @@ function redialledSince(reading: Reading, ms: number): boolean {
 }
 
 function noteContact(state: HeldState, entry: ReadingEntry, nowMs: number): void {
-  const { acsId, lastInformAt, reading } = entry;
+  const { woken, lastInformAt, reading } = entry;
   const { facts } = state;
   const heardAt = Date.parse(facts.lastContactAt ?? '') || 0;
   const at = lastInformAt === undefined ? nowMs : Date.parse(lastInformAt ?? '');
-  if (acsId && lastInformAt === undefined) facts.wakeable = true;
+  const isReport = lastInformAt !== undefined || woken === false;
   if (lastInformAt === undefined || at > heardAt) {
     facts.lastContactAt = toInstant(at);
     if (facts.contact === 'silent' && at >= (state.track.silence?.to ?? 0) - SECOND) {
       facts.contact = 'answering';
       // If it was online all along, it has stopped taking calls.
-      if (lastInformAt !== undefined && !redialledSince(reading, heardAt)) facts.wakeable = null;
+      if (isReport && !redialledSince(reading, heardAt)) facts.wakeable = null;
     }
     state.changed = true;
   }
+  if (woken !== undefined) facts.wakeable ||= woken;
 }
 
 /** Lays the entry's new parts over the stored reading, and says which they were. */

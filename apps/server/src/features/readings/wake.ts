@@ -43,7 +43,9 @@ async function readAndRecord(services: Services, line: LineRecord): Promise<void
   try {
     const reading = await driver.read(ALL_PARTS);
     const capabilities = await driver.capabilities();
-    await recordReadings(services, [{ lineId: line.id, acsId: line.acsId, reading, capabilities }]);
+    await recordReadings(services, [
+      { lineId: line.id, acsId: line.acsId, reading, capabilities, woken: driver.tookCall() },
+    ]);
   } catch (error) {
     if (!isModemSilent(error)) throw error;
     // Its last report can be newer than the collector's copy.
