@@ -53,7 +53,7 @@ const FAULTS = {
 
 const writesOf = ({ home: { counts } }) =>
   counts.wifiWrites + counts.blocks + counts.restarts + counts.updates;
-const queuesWrite = ({ body }) => /"(setParameterValues|addObject|reboot|download)"/.test(body);
+const queuesWrite = ({ body }) => /"(setParameterValues|instances|reboot|download)"/.test(body);
 
 function expectNoLostPassword(rig) {
   for (const { band, password } of rig.home.networks()) {

@@ -143,7 +143,7 @@ describe.each(Object.keys(FAMILIES))('%s', (family) => {
       const { rig, game } = await setUp();
       let writes = 0;
       const isWrite = ({ body, path, method }) =>
-        /AddPortMapping|addObject|setParameterValues/.test(body) ||
+        /AddPortMapping|instances|setParameterValues/.test(body) ||
         (method === 'POST' && path.endsWith('virtual-servers'));
       rig.link.drop = (request) => isWrite(request) && ++writes === lost && 'reply';
       expect(await rig.run(port(null, game))).toMatchObject(DONE);

@@ -14,21 +14,19 @@ export async function addRows(
   table: Branch,
   count: number,
 ): Promise<Branch[]> {
+  if (count === 0) return [];
   const before = new Set(rows(table, '*').map(({ path }) => path));
-  const add = {
-    name: 'addObject',
-    objectName: table.path,
+  // Unlike `addObject`, this adds them all in one session.
+  const adding = modem.run({
+    name: 'provisions',
+    provisions: [['instances', `${table.path}.*`, `+${count}`]],
     uniqueKey: `add ${table.path}`,
-  } as const;
-  let asked = 0;
-  while (asked < count && (await orNull(modem.run(add), ({ code }) => code === 'list-full'))) {
-    asked += 1;
-  }
-  if (asked === 0) return [];
+  });
+  const hadRoom = await orNull(adding, ({ code }) => code === 'list-full');
   await modem.clock.sleep(READ_GAP_MS);
   const after = rows(child(await modem.refresh([table.path]), table.path), '*');
   const added = after.filter(({ path }) => !before.has(path));
-  if (added.length === asked) return added;
+  if (hadRoom ? added.length === count : added.length < count) return added;
   throw new ModemError('busy', "the modem's list changed while a row was being added");
 }
 

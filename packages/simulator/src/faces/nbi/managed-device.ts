@@ -152,10 +152,17 @@ export class ManagedDevice {
       return fault;
     }
     if (name === 'reboot') return undefined;
+    const [kind, pattern, count] = task.provisions?.[0] ?? [];
+    if (kind === 'instances') return this.#addRows(`${pattern}`.slice(0, -2), Number(count));
     if (name === 'addObject') return this.#addRow(objectName, task.parameterValues ?? []);
     if (name === 'deleteObject') this.cpe.deleteRow(objectName);
     else refreshCache(this.cache, this.cpe.tree(), select(parameterNames), this.clock.now());
     return undefined;
+  }
+
+  /** Those that were added before a fault stay. */
+  #addRows(table: string, count: number): CwmpFault | undefined {
+    return count ? (this.cpe.addRow(table) ?? this.#addRows(table, count - 1)) : undefined;
   }
 
   #addRow(table: string, values: Assignment[]): CwmpFault | undefined {
