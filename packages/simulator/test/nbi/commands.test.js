@@ -108,7 +108,9 @@ describe.each(['TR-181', 'TR-098'])('commands over %s', (dataModel) => {
       code: 'list-full',
     });
     expect(await driver.readBlockList()).toEqual([mac, others[0], others[1]]);
-    expect(link.requests.filter(({ body }) => /instances|setParameterValues/.test(body))).toHaveLength(2);
+    expect(
+      link.requests.filter(({ body }) => /instances|setParameterValues/.test(body)),
+    ).toHaveLength(2);
     await driver.execute({ ...command, blocked: false });
     expect(home.blockedMacs()).toEqual([]);
   });

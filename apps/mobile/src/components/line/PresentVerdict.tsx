@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useModemBusy } from '@/hooks/operations/useModemBusy';
 import { Banner } from '../Banner';
+import { LastReport } from '../connection/LastReport';
 import { SkeletonCard } from '../Skeleton';
 import { VerdictCard } from './VerdictCard';
 import { VerdictSummary } from './VerdictSummary';
@@ -11,7 +12,7 @@ import { VerdictSummary } from './VerdictSummary';
 export function PresentVerdict({ brief = false }: { brief?: boolean }): ReactNode {
   const { t } = useTranslation('line');
   const busy = useModemBusy();
-  const { claims, snapshot, awaited } = useSnapshot({ verdict: true });
+  const { claims, snapshot, awaited, facts, error } = useSnapshot({ verdict: true });
   if (busy) {
     return (
       <Banner tone="accent" title={t(`busy.${busy}.title`)} message={t(`busy.${busy}.detail`)} />
@@ -20,5 +21,11 @@ export function PresentVerdict({ brief = false }: { brief?: boolean }): ReactNod
   const claim = claims.verdict;
   if (claim.standing === 'unknown' && (claim.checking || !snapshot)) return <SkeletonCard />;
   const Verdict = brief ? VerdictSummary : VerdictCard;
-  return <Verdict claim={claim} awaited={awaited} />;
+  const byReport = claim.standing === 'old' && facts.wakeable === false && !error;
+  return (
+    <>
+      <Verdict claim={claim} awaited={awaited} />
+      {byReport && <LastReport atMs={claim.atMs} />}
+    </>
+  );
 }

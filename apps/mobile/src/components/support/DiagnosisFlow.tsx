@@ -1,6 +1,7 @@
 import { isLineOffline, type LineService } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCannotCall } from '@/hooks/modem/useCannotCall';
 import { useConnection } from '@/hooks/modem/useConnection';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useDiagnosis, type DiagnosisState } from '@/hooks/support/useDiagnosis';
@@ -24,12 +25,13 @@ export function DiagnosisFlow({ service }: { service: LineService }): ReactEleme
   const { checking, checks, result, checkAgain } = useDiagnosis(service);
   const { faultIsOurs } = useSnapshot();
   const offline = useConnection().mode === 'offline';
+  const cannotCall = useCannotCall();
 
   if (!checking && !result) {
     return (
       <>
         <ErrorState
-          message={t(faultIsOurs ? 'diagnose.ourFault' : 'diagnose.unreachable')}
+          message={faultIsOurs ? t('diagnose.ourFault') : (cannotCall ?? t('diagnose.unreachable'))}
           onRetry={checkAgain}
         />
         <ReportButton variant="secondary" service={service} />

@@ -12,6 +12,7 @@ import { CheckupChecks, CheckupScore } from '@/components/checkup/CheckupReport'
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
+import { useCannotCall } from '@/hooks/modem/useCannotCall';
 import { useConnection } from '@/hooks/modem/useConnection';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useOpenLine } from '@/hooks/session/useLine';
@@ -22,6 +23,7 @@ import { checkUp } from '@/hooks/checkup/checkup';
 export default function CheckupScreen(): ReactElement {
   const { t } = useTranslation('checkup');
   const errorText = useErrorText();
+  const cannotCall = useCannotCall();
   const line = useOpenLine();
   const { canAct } = useConnection();
   const { loading } = useSnapshot({});
@@ -48,7 +50,7 @@ export default function CheckupScreen(): ReactElement {
           onPress={run.mutate}
         />
         {run.error && <Banner tone="bad" message={errorText(run.error)} />}
-        {run.data === null && <Banner tone="warn" message={t('unseen')} />}
+        {run.data === null && <Banner tone="warn" message={cannotCall ?? t('unseen')} />}
       </Card>
       {latest && <CheckupChecks checks={latest.data.checks} />}
       {!history.query.isLoading && <CheckupReminder />}
