@@ -1,7 +1,7 @@
 // Every screen at its hardest: the narrowest phone, in the longer language, light and dark.
 import { button } from './support/button.js';
 import { expect, test } from './support/fixtures.js';
-import { pathOf, ROUTES } from './support/routes.js';
+import { pathOf, ROUTES, SIGNED_OUT_ROUTES } from './support/routes.js';
 import { inspect } from './support/screens.js';
 
 test.use({ viewport: { width: 320, height: 640 }, reducedMotion: 'reduce' });
@@ -42,7 +42,7 @@ test.describe('with 30 days of history', () => {
 test('the other screens', async ({ page, signIn }) => {
   const switches = { ticket: 'open', outage: 'on' };
   const line = await signIn('home', { switches });
-  const routes = ROUTES.filter((route) => !underModem(route) && route !== '/sign-in');
+  const routes = ROUTES.filter((route) => !underModem(route) && !SIGNED_OUT_ROUTES.includes(route));
   await tour(page, line, routes);
 });
 
@@ -59,6 +59,8 @@ test.describe('on an Italian phone', () => {
     await button(page, 'Accedi').first().click();
     await expect(page.getByText('Inserisci la password.')).toBeVisible();
     await inspect(page, '/sign-in');
+    await visit(page, '/sign-in/recover');
+    await inspect(page, '/sign-in/recover');
   });
 });
 

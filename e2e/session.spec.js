@@ -13,6 +13,9 @@ test('wrong credentials show an inline error, and no backend a retry banner', as
   await submit.click();
   await expect(shown(page, 'Enter your username.')).toBeVisible();
 
+  await page.getByLabel('Username').fill('x'.repeat(140));
+  await expect(shown(page, 'That is too long.')).toBeVisible();
+
   await page.getByLabel('Username').fill('home');
   await page.getByLabel('Password', { exact: true }).fill('wrong');
   await submit.click();

@@ -1,8 +1,6 @@
 import { expect } from 'vitest';
-import { pathOf, ROUTES } from '../e2e/support/routes.js';
+import { pathOf, ROUTES, SIGNED_OUT_ROUTES } from '../e2e/support/routes.js';
 import { signIn, test } from './support/fixtures.js';
-
-const SIGNED_OUT = '/sign-in';
 
 test('every screen opens', async ({ phone, demo }) => {
   const line = await demo.line('home');
@@ -11,7 +9,7 @@ test('every screen opens', async ({ phone, demo }) => {
   await signIn(phone, 'home');
 
   // Backwards, so that the first link leads away from Home.
-  for (const route of ROUTES.filter((each) => each !== SIGNED_OUT).reverse()) {
+  for (const route of ROUTES.filter((each) => !SIGNED_OUT_ROUTES.includes(each)).reverse()) {
     const before = screenOnTop();
     await phone.openLink(await pathOf(route, line));
     await phone.until(`${route} to open`, () => screenOnTop() !== before);

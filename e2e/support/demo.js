@@ -4,10 +4,10 @@ import { once } from 'node:events';
 const KINDS = { office: 'business', company: 'company' };
 
 /** Starts the built demo on a free port. */
-export async function startDemo(args = [], root = '.', clockOffsetMs = 0) {
+export async function startDemo(args = [], root = '.', clockOffsetMs = 0, env = {}) {
   const child = spawn(process.execPath, ['scripts/modemctl.mjs', 'demo', '--port', '0', ...args], {
     cwd: root,
-    env: { ...process.env, DEMO_CLOCK_OFFSET_MS: String(clockOffsetMs) },
+    env: { ...process.env, ...env, DEMO_CLOCK_OFFSET_MS: String(clockOffsetMs) },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   const exited = once(child, 'exit');
@@ -57,5 +57,5 @@ export async function startDemo(args = [], root = '.', clockOffsetMs = 0) {
     await exited;
   }
 
-  return { url, call, line, stop };
+  return { url, call, line, stop, printed: () => output };
 }

@@ -11,13 +11,14 @@ const isElsewhere = ({ protocol, hostname }) =>
 export const test = base.extend({
   /** `test.use({ demoArgs: [] })` gives a demo with its 30 days of history. */
   demoArgs: [['--no-history'], { option: true }],
+  demoEnv: [{}, { option: true }],
 
   /** The demo and the page both run this far from the machine's clock. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
   clockOffsetMs: async ({}, use) => use(offsetToStart()),
 
-  demo: async ({ demoArgs, clockOffsetMs }, use) => {
-    const demo = await startDemo(demoArgs, '.', clockOffsetMs);
+  demo: async ({ demoArgs, demoEnv, clockOffsetMs }, use) => {
+    const demo = await startDemo(demoArgs, '.', clockOffsetMs, demoEnv);
     await use(demo);
     await demo.stop();
   },

@@ -11,6 +11,8 @@ export const ROUTES = filesIn('app')
   .filter(Boolean)
   .sort();
 
+export const SIGNED_OUT_ROUTES = ['/sign-in', '/sign-in/recover'];
+
 /** A new route with a parameter needs its value here. */
 export async function pathOf(route, line) {
   const values = {

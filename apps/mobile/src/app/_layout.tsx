@@ -31,7 +31,8 @@ export default function RootLayout(): ReactNode {
             <Stack.Screen name="choose-line" />
           </Stack.Protected>
           <Stack.Protected guard={!signedIn}>
-            <Stack.Screen name="sign-in" />
+            <Stack.Screen name="sign-in/index" />
+            <Stack.Screen name="sign-in/recover" />
           </Stack.Protected>
         </Stack>
       </UiProviders>

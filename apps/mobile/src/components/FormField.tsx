@@ -5,8 +5,8 @@ import { TextField, type TextFieldProps } from './TextField';
 interface FormFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
-  /** Turns the schema's message, often a code from core, into words. */
-  wordError?: (message: string) => string;
+  /** Turns the schema's message, often a code from core, or its type into words. */
+  wordError?: (message: string, type: string) => string;
 }
 
 /** A `TextField` bound to react-hook-form. */
@@ -26,7 +26,7 @@ export function FormField<Values extends FieldValues, Output>({
       value={value ?? ''}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={error && wordError(error.message ?? '')}
+      error={error && wordError(error.message ?? '', error.type)}
       {...props}
     />
   );

@@ -1,25 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signInSchema, type SignIn } from '@modem/core';
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { FormField } from '@/components/FormField';
 import { Segmented } from '@/components/Segmented';
 import { useErrorText } from '@/hooks/useErrorText';
 import { refusedAs } from '@/services/backend/failures';
 import { signIn } from '@/services/account/session';
 import { useSessionStore } from '@/stores/session.store';
+import { AccountField, refused } from './AccountField';
 
 export function SignInForm(): ReactNode {
   const { t } = useTranslation(['shell', 'common']);
   const errorText = useErrorText();
   const expired = useSessionStore((state) => state.account);
   const kind = expired && expired.kind !== 'residential' ? 'business' : 'residential';
-  const { control, handleSubmit, setError, setFocus } = useForm<SignIn>({
+  const { control, handleSubmit, setError, setFocus, getValues } = useForm<SignIn>({
     resolver: zodResolver(signInSchema),
     defaultValues: { kind, username: '', password: '' },
   });
@@ -27,9 +28,11 @@ export function SignInForm(): ReactNode {
   const { mutate, error, isPending } = useMutation({
     mutationFn: signIn,
     gcTime: 0,
-    onError: (failure) => isWrong(failure) && setError('password', { message: 'wrong' }),
+    onError: (failure) => isWrong(failure) && setError('password', refused(t('signIn.wrong'))),
   });
   const submit = handleSubmit((credentials) => mutate(credentials));
+  const recover = (): void =>
+    router.navigate({ pathname: '/sign-in/recover', params: { username: getValues('username') } });
 
   return (
     <Card>
@@ -56,29 +59,21 @@ export function SignInForm(): ReactNode {
           />
         )}
       />
-      <FormField
+      <AccountField
         control={control}
         name="username"
-        label={t('signIn.username')}
-        wordError={() => t('signIn.usernameMissing')}
-        autoComplete="username"
-        autoCapitalize="none"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
+        kind="username"
         onSubmitEditing={() => setFocus('password')}
       />
-      <FormField
-        secret
+      <AccountField
         control={control}
         name="password"
-        label={t('signIn.password')}
-        wordError={(code) => t(code === 'wrong' ? 'signIn.wrong' : 'signIn.passwordMissing')}
-        autoComplete="current-password"
+        kind="password"
         returnKeyType="go"
         onSubmitEditing={() => submit()}
       />
       <Button label={t('signIn.submit')} busy={isPending} onPress={submit} />
+      <Button compact variant="ghost" label={t('signIn.help')} onPress={recover} />
     </Card>
   );
 }

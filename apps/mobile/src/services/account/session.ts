@@ -10,6 +10,7 @@ import { api, backend, outbox } from '../backend/api';
 import { inBackground } from '../backend/errors';
 import { restoreOfflineCache } from '../backend/offline-cache';
 import { queryClient } from '../backend/query';
+import { phoneId } from '../platform/phone-id';
 import { accountStorage } from '../platform/storage';
 import { linesQuery, settleLine } from './lines';
 
@@ -46,7 +47,8 @@ async function forgetAccount(): Promise<void> {
 }
 
 export async function signIn(credentials: SignIn): Promise<void> {
-  const session = await api(accountRoutes.login, { body: credentials });
+  const body = { ...credentials, phoneId: await phoneId() };
+  const session = await api(accountRoutes.login, { body });
   const lines = await backend.call(accountRoutes.lines, {}, { token: session.token });
   if (useSessionStore.getState().account?.id !== session.account.id) await forgetAccount();
   queryClient.setQueryData(linesQuery.queryKey, lines);

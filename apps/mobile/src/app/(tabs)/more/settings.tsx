@@ -11,7 +11,7 @@ import { signOut } from '@/services/account/session';
 import { confirm } from '@/stores/confirm.store';
 
 export default function SettingsScreen(): ReactElement {
-  const { t } = useTranslation(['more', 'timeline']);
+  const { t } = useTranslation(['more', 'timeline', 'shell']);
   const account = useAccount();
   const line = useLine();
   const [leaving, setLeaving] = useState(false);
@@ -46,6 +46,7 @@ export default function SettingsScreen(): ReactElement {
         ) : (
           <Row icon="router" title={t('settings.line')} subtitle={lineLabel} />
         )}
+        <Row icon="lock" title={t('shell:password.title')} href="/more/password" />
       </Group>
       <Group title={t('groups.app')}>
         <PreferenceRows />
