@@ -39,6 +39,19 @@ test('passes over other codes, then hands the scanned network to the system', as
   );
 });
 
+test('a protected network whose code has no password asks for it', async () => {
+  renderScreen(<ScanScreen />);
+  await screen.findByTestId('camera');
+  scan('WIFI:T:WPA;S:Casa;;');
+  expect(screen.getByText('Protected by a password')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Join this network' })).toBeNull();
+
+  fireEvent.changeText(screen.getByLabelText('Password'), 'long enough');
+  fireEvent.press(screen.getByRole('button', { name: 'Join this network' }));
+  await screen.findByText(android ? /Android now knows/ : /has joined/);
+  expect(systemJoin.mock.calls.flat(2)).toMatchObject([{ password: 'long enough' }]);
+});
+
 test('a camera that is blocked leads to the settings', async () => {
   Camera.getCameraPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: false });
   renderScreen(<ScanScreen />);

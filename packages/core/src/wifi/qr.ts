@@ -9,6 +9,7 @@ export interface WifiQrNetwork {
 
 export interface WifiQrCode {
   ssid: string;
+  /** Empty for a protected network too, when the code leaves it out. */
   password: string;
   type: 'WPA' | 'SAE' | 'WEP' | 'nopass';
   hidden: boolean;
@@ -35,9 +36,10 @@ export function encodeWifiQr({ ssid, password, security, hidden }: WifiQrNetwork
 }
 
 function codeType(declared: string, password: string): WifiQrCode['type'] {
-  if (!password || declared === 'NOPASS') return 'nopass';
+  if (declared === 'NOPASS') return 'nopass';
   if (declared === 'SAE' || declared === 'WPA3') return 'SAE';
-  return declared === 'WEP' ? 'WEP' : 'WPA';
+  if (declared === 'WEP') return 'WEP';
+  return password || !['', 'NONE', 'OPEN'].includes(declared) ? 'WPA' : 'nopass';
 }
 
 /** Null when the text is not a Wi-Fi code. */

@@ -20,6 +20,17 @@ test("a FRITZ!Box's extra escapes are undone", () => {
   );
 });
 
+test.each([
+  ['T:WPA;', 'WPA'],
+  ['T:WPA2;P:;', 'WPA'],
+  ['T:SAE;', 'SAE'],
+  ['T:WEP;', 'WEP'],
+  ['T:;', 'nopass'],
+  ['T:None;', 'nopass'],
+])('with no password, %s reads as %s', (fields, type) => {
+  expect(decodeWifiQr(`WIFI:S:Casa;${fields};`)).toMatchObject({ type, password: '' });
+});
+
 test('a protected network with no password has no code', () => {
   expect(() => encodeWifiQr({ ssid: 'Casa', password: '', security: 'WPA2' })).toThrow(RangeError);
 });

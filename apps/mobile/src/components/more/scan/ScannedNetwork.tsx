@@ -1,5 +1,5 @@
 import type { WifiQrCode } from '@modem/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -13,7 +13,8 @@ const SECURITY = { WPA: 'WPA2', SAE: 'WPA3', nopass: 'open' } as const;
 
 export function ScannedNetwork({ code }: { code: WifiQrCode }): ReactElement {
   const { t } = useTranslation('more');
-  const { ssid, password, type, hidden } = code;
+  const { ssid, type, hidden } = code;
+  const [password, setPassword] = useState(code.password);
   return (
     <>
       <Card>
@@ -22,7 +23,16 @@ export function ScannedNetwork({ code }: { code: WifiQrCode }): ReactElement {
           title={ssid}
           subtitle={t(type === 'nopass' ? 'scan.open' : 'scan.protected')}
         />
-        {type !== 'nopass' && (
+        {!code.password && (type === 'WPA' || type === 'SAE') && (
+          <TextField
+            secret
+            label={t('scan.password')}
+            hint={t('scan.noPassword')}
+            value={password}
+            onChangeText={setPassword}
+          />
+        )}
+        {!!code.password && (
           <>
             <TextField secret readOnly label={t('scan.password')} value={password} />
             <Button
@@ -37,7 +47,12 @@ export function ScannedNetwork({ code }: { code: WifiQrCode }): ReactElement {
       {type === 'WEP' ? (
         <Banner tone="warn" message={t('scan.wep')} />
       ) : (
-        <JoinWifiButton network={{ ssid, password, hidden, security: SECURITY[type] }} />
+        (type === 'nopass' || !!password) && (
+          <JoinWifiButton
+            key={password}
+            network={{ ssid, password, hidden, security: SECURITY[type] }}
+          />
+        )
       )}
     </>
   );
