@@ -1,7 +1,8 @@
 import { foldForSearch, type Shop, SHOP_RESULT_LIMIT } from '@modem/core';
-import { and, desc, like } from 'drizzle-orm';
+import { and, desc, like, or, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import { upsertRows } from '../../platform/database/bulk';
+import { localName, withoutCountry } from './places';
 import { shops } from './schema';
 
 /** Lower-case letters and digits with no accents, so none of them is a LIKE wildcard. */
@@ -18,15 +19,25 @@ export async function saveShops(db: Db, list: Shop[]): Promise<void> {
   await upsertRows(db, shops, rows);
 }
 
+const hasWordStarting = (word: string): SQL => like(shops.searchText, `% ${word}%`);
+
+const findByWords = (db: Db, words: string[]): Promise<Shop[]> =>
+  db
+    .select()
+    .from(shops)
+    .where(and(...words.map((word) => or(hasWordStarting(word), hasWordStarting(localName(word))))))
+    .orderBy(desc(like(shops.searchText, `${spaced(words.map(localName))}%`)), shops.searchText)
+    .limit(SHOP_RESULT_LIMIT);
+
 /** Each word of the query must start a word of the shop. A town's name finds that town alone. */
 export async function searchShops(db: Db, query: string): Promise<Shop[]> {
   const words = plainWords(query);
-  const found = await db
-    .select()
-    .from(shops)
-    .where(and(...words.map((word) => like(shops.searchText, `% ${word}%`))))
-    .orderBy(desc(like(shops.searchText, `${spaced(words)}%`)), shops.searchText)
-    .limit(SHOP_RESULT_LIMIT);
-  const inTown = found.filter(({ city }) => spaced(plainWords(city)) === spaced(words));
-  return inTown.length > 0 ? inTown : found;
+  const place = withoutCountry(words);
+  const found = await findByWords(db, place);
+  const town = spaced(place.map(localName));
+  const inTown = found.filter(({ city }) => spaced(plainWords(city).map(localName)) === town);
+  if (inTown.length > 0) return inTown;
+  // The country's name may be a street's, as in Corso Italia.
+  const inStreet = place.length < words.length ? await findByWords(db, words) : [];
+  return inStreet.length > 0 ? inStreet : found;
 }
