@@ -164,7 +164,8 @@ export function judgeLine(
   if (first?.severity === 'fault') {
     const { link: culprit, step: nextStep } = FINDINGS[first.code];
     const { code, evidence, since } = first;
-    const expectedFix = facts.outage?.expectedFix ?? null;
+    const promised = facts.outage?.expectedFix;
+    const expectedFix = promised && Date.parse(promised) > nowMs ? promised : null;
     return { culprit, code, chain, findings, unchecked, evidence, since, expectedFix, nextStep };
   }
   return {

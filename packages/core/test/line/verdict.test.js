@@ -99,6 +99,13 @@ describe('the fault and its culprit', () => {
   });
 });
 
+test("an outage's expected fix is given only until its time", () => {
+  const promised = (expectedFix) =>
+    judge({ line: { state: 'down' } }, { outage: { ...OUTAGE, expectedFix } }).expectedFix;
+  expect(promised(ago(-MINUTE))).toBe(ago(-MINUTE));
+  expect(promised(ago(MINUTE))).toBeNull();
+});
+
 test('two faults are both marked, and the upstream one is explained', () => {
   const verdict = judge(
     { line: { ...DSL, snrDownDb: 2 }, devices: [deviceOf(1, { rssiDbm: -84 })] },

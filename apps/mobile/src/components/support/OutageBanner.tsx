@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { useHasPassed } from '@/hooks/useHasPassed';
 import { Banner } from '../Banner';
 
 interface Props {
@@ -15,9 +16,10 @@ export function OutageBanner({ outage, linked }: Props): ReactElement {
   const { t } = useTranslation('support');
   const format = useFormat();
   const { area, startedAt, expectedFix } = outage;
+  const overdue = useHasPassed(expectedFix);
   const since = t('outages.since', { when: format.dateTime(startedAt) });
   const until = expectedFix
-    ? t('outages.expected', { when: format.dateTime(expectedFix) })
+    ? t(overdue ? 'outages.overdue' : 'outages.expected', { when: format.dateTime(expectedFix) })
     : t('outages.noEstimate');
   const open = { label: t('outages.follow'), onPress: () => router.push('/support/outages') };
   return (
