@@ -56,10 +56,18 @@ test('a screen that was left does not come back with its tab', () => {
   expect(screen.getByText('First of support')).toBeOnTheScreen();
 });
 
-test("a link to a tab's first screen does not stack it on itself", () => {
-  startIn('support');
-  act(() => openInTab('/modem'));
-  expect(screen.getAllByText('First of modem', { includeHiddenElements: true })).toHaveLength(1);
+test.each([
+  ['support', []],
+  ['modem', []],
+  ['modem', ['/modem/inner', '/modem/device/one']],
+  ['modem', ['/modem/inner', '/support/inner']],
+])("from %s and %j, a link to a tab's first screen stacks no second one", (first, opened) => {
+  startIn(first);
+  for (const href of [...opened, '/modem']) act(() => openInTab(href));
+  const everywhere = { includeHiddenElements: true };
+  expect(screen.getByText('First of modem')).toBeOnTheScreen();
+  expect(screen.getAllByText('First of modem', everywhere)).toHaveLength(1);
+  expect(screen.queryByText('Inside modem', everywhere)).toBeNull();
 });
 
 test("Back from one device's screen leads to the device that linked to it", () => {

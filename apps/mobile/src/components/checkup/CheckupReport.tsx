@@ -1,5 +1,5 @@
 import { FINDINGS, type CheckupAdvice, type CheckupCheck, type TestResultOf } from '@modem/core';
-import { router, type Href } from 'expo-router';
+import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -59,9 +59,7 @@ function Check({
               compact
               variant="secondary"
               label={action.label}
-              onPress={() =>
-                action.href === '/modem' ? router.dismissTo(action.href) : openInTab(action.href)
-              }
+              onPress={() => openInTab(action.href)}
             />
           )}
         </View>
