@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { button } from './support/button.js';
 import { expect, returnToApp, shown, test } from './support/fixtures.js';
 
@@ -95,4 +96,27 @@ test('a result taken while the backend is away shows in History and is sent late
   await expect(shown(page, /Waiting to be sent/)).toBeHidden(WHOLE_TEST);
   await expect(button(page, /Browsing ·/)).toHaveCount(1);
   expect(await line.call('GET', '/tests')).toMatchObject([{ kind: 'browse', ranOn: 'phone' }]);
+});
+
+test('History has a result that ended just before a reload, and opens the one tapped', async ({
+  page,
+  signIn,
+}) => {
+  const line = await signIn('home', { path: '/modem/checkup' });
+  await button(page, 'Run check-up').click();
+  await expect.poll(() => line.call('GET', '/tests')).toHaveLength(1);
+  const rows = button(page, /Check-up · .* · From a phone$/);
+  await page.goto(path, { waitUntil: 'networkidle' });
+  await expect(rows).toHaveCount(1);
+
+  // The backend has it, and the list that the phone stored a moment ago does not.
+  const [latest] = await line.call('GET', '/tests');
+  const startedAt = new Date(Date.parse(latest.startedAt) - 60_000).toISOString();
+  const data = { ...latest.data, score: 12 };
+  await line.call('POST', '/tests', { ...latest, id: randomUUID(), startedAt, data });
+  await page.reload();
+  await expect(rows).toHaveCount(2);
+
+  await rows.last().click();
+  await expect(page.getByRole('dialog').getByRole('img', { name: /^Score: 12 / })).toBeVisible();
 });

@@ -1,7 +1,9 @@
 import type { TestResult } from '@modem/core';
-import type { ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks/useFormat';
+import { CheckupChecks, CheckupScore } from '../checkup/CheckupReport';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
 import { SignalAdvice } from './signal/SignalAdvice';
@@ -36,8 +38,20 @@ function Details({ result }: { result: TestResult }): ReactNode {
         </>
       );
     case 'checkup':
-      return null;
+      return (
+        <>
+          <CheckupScore result={result} />
+          <CheckupChecks checks={result.data.checks} />
+        </>
+      );
   }
+}
+
+/** Which result is open. It closes on leaving, or it would cover the screen that it led to. */
+export function useOpenedResult(): [TestResult | null, (result: TestResult | null) => void] {
+  const [opened, open] = useState<TestResult | null>(null);
+  useFocusEffect(useCallback(() => () => open(null), []));
+  return [opened, open];
 }
 
 export function ResultSheet({

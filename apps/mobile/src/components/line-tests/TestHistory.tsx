@@ -1,5 +1,4 @@
 import { KEPT_TESTS_PER_KIND, testKindSchema, type TestKind, type TestResult } from '@modem/core';
-import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLine } from '@/hooks/session/useLine';
@@ -14,7 +13,7 @@ import { Icon, TONE_ICONS } from '../Icon';
 import { Row } from '../Row';
 import { Text } from '../Text';
 import { STATUS_TONES, TEST_ICONS } from './looks';
-import { ResultSheet } from './ResultSheet';
+import { ResultSheet, useOpenedResult } from './ResultSheet';
 
 const FIRST_ROWS = 8;
 
@@ -50,7 +49,7 @@ export const TestHistory = memo(function TestHistory(): ReactElement {
   const { technology } = useLine();
   const [filter, setFilter] = useState<TestKind | 'all'>('all');
   const [rows, setRows] = useState(FIRST_ROWS);
-  const [opened, open] = useState<TestResult | null>(null);
+  const [opened, open] = useOpenedResult();
   const { results, unsent, query } = useTestHistory({
     kind: filter === 'all' ? undefined : filter,
     limit: KEPT_TESTS_PER_KIND,
@@ -81,9 +80,7 @@ export const TestHistory = memo(function TestHistory(): ReactElement {
               key={result.id}
               result={result}
               unsent={unsent.has(result.id)}
-              onPress={() =>
-                result.kind === 'checkup' ? router.push('/modem/checkup') : open(result)
-              }
+              onPress={() => open(result)}
             />
           ))}
         </Group>

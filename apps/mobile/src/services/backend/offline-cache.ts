@@ -23,7 +23,8 @@ async function writeChanged(): Promise<void> {
   });
   changed.clear();
   if (!useSessionStore.getState().account || queries.length === 0) return;
-  const good = { status: 'success', error: null, fetchFailureReason: null };
+  // The app may close between a change and its write, so what is restored is never fresh.
+  const good = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
   await AsyncStorage.multiSet(
     queries.map(({ queryHash, queryKey, meta, state }) => [
       CURRENT + queryHash,
