@@ -57,6 +57,45 @@ test('a draft outlives going offline and a restart, and is sent with its evidenc
   await expect(descriptionField(page)).toHaveValue('');
 });
 
+test('a TV report leaves a Mail draft alone, takes another number, and outlives a lost reply', async ({
+  page,
+  signIn,
+}) => {
+  const line = await signIn('home', { path: '/support/diagnose' });
+  await choose(page, 'Mail');
+  await button(page, 'No, report it').click();
+  await descriptionField(page).fill('No mail');
+  await expect(page).toHaveURL(/draft=/);
+
+  await page.goto('/support/tv');
+  await button(page, 'No, report it').click();
+  await expect(descriptionField(page)).toHaveValue('');
+  await descriptionField(page).fill('No picture');
+  const number = page.getByLabel('Number to call');
+  await expect(number).toHaveValue('+393335550101');
+  await number.fill('34755');
+  await button(page, 'Send report').click();
+  await expect(shown(page, 'Enter a whole phone number.')).toBeVisible();
+
+  await number.fill('347 555 0199');
+  const loseReply = (route) => route.fetch().then(() => route.abort());
+  await page.route('**/tickets', loseReply, { times: 1 });
+  const lost = page.waitForEvent('requestfailed', (request) => /tickets$/.test(request.url()));
+  await button(page, 'Send report').click();
+  expect((await lost).postDataJSON().fromPhone.tried).not.toBe('mail');
+  await page.reload();
+  await button(page, 'Send report').dblclick();
+  await expect(page.getByTestId('ticket')).toContainText('Number to call: +393475550199');
+  await expect(shown(page, 'You already have a report')).toHaveCount(0);
+  expect(await line.call('GET', '/tickets')).toMatchObject([
+    { service: 'tv', description: 'No picture', events: [{ state: 'open' }] },
+  ]);
+
+  await page.goto('/support');
+  await button(page, 'Continue').click();
+  await expect(descriptionField(page)).toHaveValue('No mail');
+});
+
 test('a TV box is diagnosed, and a newer model is known once it is published', async ({
   page,
   signIn,

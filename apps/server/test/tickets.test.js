@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   lineRoutes,
   MINUTE,
@@ -53,6 +54,30 @@ test('a report sent again adds nothing, and a full timeline says so', async () =
   expect((await report(home)).ticket.events).toHaveLength(1);
   for (let note = 0; note < 20; note++) await report(home, { description: `Note ${note}` });
   expect(await report(home, { description: 'One more' })).toMatchObject({ outcome: 'full' });
+});
+
+test('a report that is sent twice is not its own duplicate, and another with its words is', async () => {
+  const outcomes = async (...sent) => (await Promise.all(sent)).map(({ outcome }) => outcome);
+  const first = { requestId: randomUUID() };
+  expect(await outcomes(report(home, first), report(home, first))).toEqual(['created', 'created']);
+  expect(await outcomes(report(family), report(family))).toEqual(['created', 'created']);
+  expect(await outcomes(report(home, { requestId: randomUUID() }))).toEqual(['added']);
+  expect(await report(home, { ...first, description: 'Edited' })).toMatchObject({
+    outcome: 'created',
+    ticket: { events: [{ state: 'open' }, { text: 'Edited' }] },
+  });
+});
+
+test("a second report's time slot and number reach the technician", async () => {
+  await report(home);
+  const contact = { slot: 'evening', contactNumber: '+393475550199' };
+  await report(home, { description: 'Still', slot: 'evening', contactNumber: '347 555 0199' });
+  expect(await forTechnicians()).toMatchObject([{ ...contact, events: [{}, contact] }]);
+
+  await report(home, { description: 'Still', slot: 'any', contactNumber: ' ' });
+  expect(await forTechnicians()).toMatchObject([
+    { ...contact, slot: 'any', events: [{}, {}, { text: null, slot: 'any' }] },
+  ]);
 });
 
 test('another service or line has a ticket of its own, and so has a fault that returns', async () => {
@@ -120,6 +145,8 @@ test.each([
   { description: 'a\0b' },
   { slot: 'midnight' },
   { service: 'gas' },
+  { contactNumber: 'my mobile' },
+  { contactNumber: '34755' },
 ])('a bad report is refused: %#', async (changes) => {
   await expect(report(home, changes)).rejects.toMatchObject({ code: 'invalid' });
 });

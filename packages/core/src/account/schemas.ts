@@ -9,6 +9,8 @@ const accountSchema = z.object({
   kind: accountKindSchema,
   displayName: z.string(),
   lineIds: z.array(z.string()),
+  /** Missing from what 0.1.0 stored. */
+  contactNumber: z.string().nullish(),
 });
 export type Account = z.infer<typeof accountSchema>;
 

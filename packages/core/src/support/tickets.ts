@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { phoneNumberSchema } from '../account';
 import { lineFactsSchema, verdictSchema } from '../line';
 import { readingSchema } from '../modem';
 import { instantSchema } from '../time';
@@ -33,6 +34,8 @@ export const reportFormSchema = z.object({
   description: ticketTextSchema,
   /** When the customer can take a call. */
   slot: z.enum(CONTACT_SLOTS),
+  /** The number to call. With none, an open report keeps its own, or else it is the account's. */
+  contactNumber: phoneNumberSchema.or(z.string().trim().length(0)).optional(),
 });
 export type ReportForm = z.infer<typeof reportFormSchema>;
 
@@ -46,6 +49,8 @@ const phoneEvidenceSchema = z.object({
 export type PhoneEvidence = z.infer<typeof phoneEvidenceSchema>;
 
 export const ticketRequestSchema = reportFormSchema.extend({
+  /** The caller's own, the same each time that it sends this report. */
+  requestId: z.uuid().optional(),
   fromPhone: phoneEvidenceSchema.nullable().default(null),
 });
 export type TicketRequest = z.infer<typeof ticketRequestSchema>;
@@ -55,6 +60,9 @@ const ticketEventSchema = z.object({
   /** The state that the ticket entered. Null: the customer reported the fault again. */
   state: ticketStateSchema.nullable(),
   text: z.string().nullable(),
+  /** These two are there when the customer changed them. */
+  slot: reportFormSchema.shape.slot.optional(),
+  contactNumber: z.string().optional(),
 });
 
 export const ticketSchema = reportFormSchema.extend({
@@ -62,6 +70,8 @@ export const ticketSchema = reportFormSchema.extend({
   /** What a customer quotes on the telephone. Later tickets have higher ones. */
   number: z.int(),
   lineId: z.string(),
+  /** Null: the account's. */
+  contactNumber: z.string().nullish(),
   state: ticketStateSchema,
   /** Oldest first. */
   events: z.array(ticketEventSchema),
@@ -90,8 +100,8 @@ export type TechnicianTicket = z.infer<typeof technicianTicketSchema>;
 export const ticketReceiptSchema = z.object({
   ticket: ticketSchema,
   /**
-   * With a ticket already open for the service, the description is `added` to its timeline, unless
-   * that is `full`.
+   * With a ticket already open for the service, the description, slot and number are `added` to it,
+   * unless its timeline is `full`. The report that opened it is `created` however often it is sent.
    */
   outcome: z.enum(['created', 'added', 'full']),
 });

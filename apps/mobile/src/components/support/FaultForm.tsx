@@ -66,6 +66,14 @@ export function FaultForm(): ReactElement {
           wordError={(code) => t(`report.errors.${code as TextError}`, { max: TICKET_TEXT_LENGTH })}
         />
         {choose('slot')}
+        <FormField
+          control={control}
+          name="contactNumber"
+          label={t('report.number')}
+          inputMode="tel"
+          autoComplete="tel"
+          wordError={() => t('report.errors.number')}
+        />
       </Card>
       {!backendUp && <Banner tone="warn" message={t('report.offline')} />}
       {backendUp && error && <Banner tone="bad" message={errorText(error)} />}

@@ -7,13 +7,21 @@ import { Card } from '../Card';
 import { Steps, type Step } from '../Steps';
 import { Text } from '../Text';
 
+const inLines = (...texts: (string | null | undefined)[]): string =>
+  texts.filter(Boolean).join('\n');
+
 export function TicketDetail({ ticket }: { ticket: Ticket }): ReactElement {
   const { t } = useTranslation('support');
   const format = useFormat();
-  const { service, state, description, slot, events } = ticket;
+  const { service, state, description, events } = ticket;
+  const contact = ({ slot, contactNumber }: Partial<Pick<Ticket, 'slot' | 'contactNumber'>>) =>
+    inLines(
+      slot && t('ticket.slot', { slot: t(`slot.${slot}`) }),
+      contactNumber && t('ticket.number', { number: contactNumber }),
+    );
   const past = events.map((event): Step => ({
     label: event.state ? t(`state.${event.state}.name`) : t('ticket.youAdded'),
-    detail: [format.dateTime(event.at), event.text].filter(Boolean).join('\n'),
+    detail: inLines(format.dateTime(event.at), event.text, contact(event)),
     state: 'done',
   }));
   const toCome = TICKET_STATES.slice(TICKET_STATES.indexOf(state) + 1).map((next): Step => ({
@@ -33,7 +41,7 @@ export function TicketDetail({ ticket }: { ticket: Ticket }): ReactElement {
         <Text variant="lead">{t(`state.${state}.sentence`)}</Text>
         <Text>{description}</Text>
         <Text variant="caption" muted>
-          {t('ticket.slot', { slot: t(`slot.${slot}`) })}
+          {contact(ticket)}
         </Text>
       </Card>
       <Card testID="timeline" title={t('ticket.timeline')}>

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  DAY,
   reportFormSchema,
   selfFixSchema,
   supportedServices,
@@ -11,19 +12,26 @@ import {
   type TicketRequest,
   type Verdict,
 } from '@modem/core';
+import { randomUUID } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useForm, type Control } from 'react-hook-form';
 import { inBackground } from '@/services/backend/errors';
+import { refusalReason } from '@/services/backend/failures';
 import { allowNotifications } from '@/services/backend/notifications';
 import type { Claim } from '@/services/line/claims';
 import { useAccount } from '../session/useAccount';
 import { useOpenLine } from '../session/useLine';
 import { useLineMutation } from '../useLineQuery';
-import { useReportDraft } from './useReportDraft';
+import { draftName, useReportDrafts } from './useReportDrafts';
 import { rememberTicket } from './useTickets';
 
-export type ReportPrefill = { service?: string; tried?: string; description?: string };
+export type ReportPrefill = {
+  service?: string;
+  tried?: string;
+  description?: string;
+  draft?: string;
+};
 
 export const startReport = (params: ReportPrefill = {}): void =>
   router.push({ pathname: '/support/new-report', params });
@@ -45,42 +53,75 @@ function evidenceOnPhone(claim: Claim<Verdict>, tried: string | undefined): Phon
   return { at: toInstant(claim.atMs), verdict: claim.value, tried: fix };
 }
 
-/** Mount it once the draft has loaded. */
+const isRecent = (evidence: PhoneEvidence | null): boolean =>
+  evidence !== null && Date.now() - Date.parse(evidence.at) < DAY;
+
+const isBadNumber = (error: unknown): boolean => !!refusalReason(error, ['bad-number']);
+
+/** A report that begins with a service or with words takes no draft about something else. */
+function draftFor(drafts: TicketRequest[], prefill: ReportPrefill): TicketRequest | undefined {
+  if (prefill.draft) return drafts.find((draft) => draftName(draft) === prefill.draft);
+  if (prefill.description) return undefined;
+  return drafts.find(({ service }) => service === (prefill.service ?? service));
+}
+
+/** Mount it once the drafts have loaded. */
 export function useReportForm(): ReportFormState {
   const prefill = useLocalSearchParams<ReportPrefill>();
   const line = useOpenLine();
-  const services = supportedServices(useAccount().kind, line.record);
-  const { draft, keep } = useReportDraft();
+  const account = useAccount();
+  const services = supportedServices(account.kind, line.record);
+  const { drafts, keep } = useReportDrafts();
+  const evidenceNow = (tried?: string): PhoneEvidence | null =>
+    evidenceOnPhone(line.picture.getState().claims.verdict, tried);
   const fresh = (): TicketRequest => ({
+    requestId: randomUUID(),
     service: services.find((service) => service === prefill.service) ?? 'internet',
     description: prefill.description ?? '',
     slot: 'any',
-    fromPhone: evidenceOnPhone(line.picture.getState().claims.verdict, prefill.tried),
+    contactNumber: account.contactNumber ?? '',
+    fromPhone: evidenceNow(prefill.tried),
   });
-  const [start, setStart] = useState(() => ({ restored: draft !== null, ...(draft ?? fresh()) }));
-  const { restored, fromPhone, ...defaultValues } = start;
-  const { control, handleSubmit, subscribe, reset } = useForm<ReportForm>({
+  const [{ restored, start }, begin] = useState(() => {
+    const [draft, blank] = [draftFor(drafts, prefill), fresh()];
+    if (!draft) return { restored: false, start: blank };
+    // A diagnosis that has just ended knows better than the draft's.
+    const fromPhone = (prefill.service && blank.fromPhone) || draft.fromPhone;
+    return { restored: true, start: { contactNumber: blank.contactNumber, ...draft, fromPhone } };
+  });
+  const { requestId, fromPhone, ...defaultValues } = start;
+  const { control, handleSubmit, subscribe, reset, setError } = useForm<ReportForm>({
     resolver: zodResolver(reportFormSchema),
     defaultValues,
   });
 
-  const save = useEffectEvent((values: ReportForm) =>
-    keep(values.description.trim() ? { ...values, fromPhone } : null),
-  );
+  function toRequest(form: ReportForm): TicketRequest {
+    const holds = form.service === start.service && isRecent(fromPhone);
+    return { ...form, requestId, fromPhone: holds ? fromPhone : evidenceNow() };
+  }
+
+  function save(form: ReportForm): TicketRequest {
+    const request = toRequest(form);
+    keep(requestId, form.description.trim() ? request : null);
+    // So that a reload finds it.
+    if (prefill.draft !== draftName(request)) router.setParams({ draft: draftName(request) });
+    return request;
+  }
+  const onEdit = useEffectEvent(save);
   useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => save(values) }),
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => void onEdit(values) }),
     [subscribe],
   );
 
   const { mutateAsync, isPending, error } = useLineMutation(supportRoutes.openTicket);
   async function send(form: ReportForm): Promise<void> {
-    const body = { ...form, fromPhone };
-    keep(body);
-    // The mutation holds the error, for the form to show.
-    const receipt = await mutateAsync({ body }).catch(() => null);
+    // The mutation holds any other error, for the form to show.
+    const receipt = await mutateAsync({ body: save(form) }).catch((failure: unknown) => {
+      if (isBadNumber(failure)) setError('contactNumber', { type: 'refused' });
+    });
     if (!receipt) return;
     const { ticket, outcome } = receipt;
-    if (outcome !== 'full') keep(null);
+    if (outcome !== 'full') keep(requestId, null);
     rememberTicket(ticket);
     inBackground(allowNotifications(), 'allow notifications');
     router.replace({ pathname: '/support/report/[id]', params: { id: ticket.id, outcome } });
@@ -91,13 +132,13 @@ export function useReportForm(): ReportFormState {
     services,
     restored,
     sending: isPending,
-    error,
+    error: isBadNumber(error) ? null : error,
     send: () => void handleSubmit(send)(),
     discard() {
-      const { fromPhone: evidence, ...values } = fresh();
-      setStart({ ...values, fromPhone: evidence, restored: false });
-      reset(values);
-      keep(null);
+      const blank = fresh();
+      begin({ restored: false, start: blank });
+      reset(blank);
+      keep(requestId, null);
     },
   };
 }

@@ -25,7 +25,7 @@ function readRefreshToken(
 
 async function grant(
   services: Services,
-  { id, kind, displayName }: AccountRecord,
+  { id, kind, displayName, contactNumber }: AccountRecord,
   sessionId: string,
   generation: number,
 ): Promise<Session> {
@@ -33,7 +33,7 @@ async function grant(
   return {
     token: services.guard.issueToken({ accountId: id, kind, sessionId }),
     refreshToken: refreshToken(services, sessionId, generation),
-    account: { id, kind, displayName, lineIds },
+    account: { id, kind, displayName, lineIds, contactNumber },
   };
 }
 

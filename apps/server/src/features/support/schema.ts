@@ -30,6 +30,10 @@ export const tickets = pgTable(
     service: text().$type<Ticket['service']>().notNull(),
     description: text().notNull(),
     slot: text().$type<Ticket['slot']>().notNull(),
+    /** Null: the account's. */
+    contactNumber: text(),
+    /** Of the report that opened it. */
+    requestId: uuid(),
     state: text().$type<Ticket['state']>().notNull(),
     events: json().$type<Ticket['events']>().notNull(),
     evidence: json().$type<TicketEvidence>().notNull(),

@@ -6,6 +6,7 @@ import {
   ticketSchema,
   ticketTopic,
   toInstant,
+  type ReportForm,
   type RouteQuery,
   type supportRoutes,
   type TechnicianTicket,
@@ -14,9 +15,10 @@ import {
   type TicketRequest,
   type TicketState,
 } from '@modem/core';
-import { and, desc, eq, getTableColumns, gt } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, sql } from 'drizzle-orm';
 import type { Db, Services } from '../../platform';
 import { accounts, lines, type LineRecord } from '../../platform/customers/schema';
+import { inInternationalForm } from '../../platform/telephone';
 import { readTimelineForReport } from '../timeline';
 import { stageEvent } from '../webhook';
 import { examineLine } from './examine';
@@ -24,7 +26,12 @@ import { TICKET_IS_OPEN, tickets } from './schema';
 
 const MAX_CUSTOMER_NOTES = 20;
 
-const { evidence: _, ...CUSTOMERS_COLUMNS } = getTableColumns(tickets);
+const {
+  evidence: _evidence,
+  requestId: _requestId,
+  ...CUSTOMERS_COLUMNS
+} = getTableColumns(tickets);
+const NUMBER_TO_CALL = sql<string>`coalesce(${tickets.contactNumber}, ${accounts.contactNumber})`;
 
 export const listTickets = (db: Db, lineId: string): Promise<Ticket[]> =>
   db
@@ -40,10 +47,11 @@ export const listTicketsForTechnicians = (
 ): Promise<TechnicianTicket[]> =>
   db
     .select({
-      ...getTableColumns(tickets),
+      ...CUSTOMERS_COLUMNS,
+      evidence: tickets.evidence,
       lineNumber: lines.number,
       addressLabel: lines.addressLabel,
-      contactNumber: accounts.contactNumber,
+      contactNumber: NUMBER_TO_CALL,
     })
     .from(tickets)
     .innerJoin(lines, eq(lines.id, tickets.lineId))
@@ -71,20 +79,48 @@ async function stageChange(services: Services, tx: Db, changed: Ticket): Promise
   };
 }
 
-async function addNote(tx: Db, ticket: Ticket, text: string, at: string): Promise<TicketReceipt> {
+/** Adds what is new in a further report to the open ticket, as one event. */
+async function addReport(
+  tx: Db,
+  ticket: Ticket,
+  form: ReportForm,
+  at: string,
+): Promise<TicketReceipt> {
+  const { description, slot, contactNumber } = form;
   const notes = ticket.events.filter(({ state }) => state === null).map((event) => event.text);
-  if (text === ticket.description || notes.includes(text)) return { ticket, outcome: 'added' };
+  const text = [ticket.description, ...notes].includes(description) ? null : description;
+  const contact = {
+    ...(slot !== ticket.slot && { slot }),
+    ...(contactNumber && contactNumber !== ticket.contactNumber && { contactNumber }),
+  };
+  if (!text && Object.keys(contact).length === 0) return { ticket, outcome: 'added' };
   if (notes.length >= MAX_CUSTOMER_NOTES) return { ticket, outcome: 'full' };
-  const events = [...ticket.events, { at, state: null, text }];
-  await tx.update(tickets).set({ events }).where(eq(tickets.id, ticket.id));
-  return { ticket: { ...ticket, events }, outcome: 'added' };
+  const change = { ...contact, events: [...ticket.events, { at, state: null, text, ...contact }] };
+  await tx.update(tickets).set(change).where(eq(tickets.id, ticket.id));
+  return { ticket: { ...ticket, ...change }, outcome: 'added' };
+}
+
+/** A caller that gives its reports no id is known by its words. */
+const wasOpenedBy = (ticket: typeof tickets.$inferSelect, request: TicketRequest): boolean =>
+  request.requestId
+    ? request.requestId.toLowerCase() === ticket.requestId
+    : !ticket.requestId && request.description === ticket.description;
+
+function numberToCall(typed: string, { timeZone }: LineRecord): string {
+  const number = inInternationalForm(typed, timeZone);
+  if (number) return number;
+  throw new ApiError('invalid', 'contactNumber is not a telephone number', {
+    reason: 'bad-number',
+  });
 }
 
 export async function openTicket(
   services: Services,
   line: LineRecord,
-  { fromPhone, ...form }: TicketRequest,
+  request: TicketRequest,
 ): Promise<TicketReceipt> {
+  const { fromPhone, contactNumber: typed, ...rest } = request;
+  const form = { ...rest, contactNumber: typed ? numberToCall(typed, line) : undefined };
   const id = randomUUID();
   const at = toInstant(services.clock.now());
   const evidence = {
@@ -108,10 +144,11 @@ export async function openTicket(
     const receipt: TicketReceipt =
       ticket!.id === id
         ? { ticket: ticket!, outcome: 'created' }
-        : await addNote(tx, ticket!, form.description, at);
+        : await addReport(tx, ticket!, form, at);
     const isChanged = receipt.outcome === 'created' || receipt.ticket !== ticket;
+    const isResent = receipt.outcome === 'added' && wasOpenedBy(ticket!, request);
     return {
-      receipt,
+      receipt: isResent ? { ...receipt, outcome: 'created' as const } : receipt,
       announce: isChanged ? await stageChange(services, tx, receipt.ticket) : null,
     };
   });

@@ -14,7 +14,7 @@ import type { Bytes } from './csv';
 import { FirstRows } from './first-rows';
 import type { Problems } from './problems';
 import { choiceCell, readSheet, type Row, type Sheet } from './sheet';
-import { inInternationalForm, spellingsOf } from './telephone';
+import { inInternationalForm, spellingsOf } from '../../../platform/telephone';
 
 const flag = z.stringbool({
   truthy: ['yes', 'y', 'true', '1', 'sì', 'si', 'vero'],

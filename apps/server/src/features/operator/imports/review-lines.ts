@@ -9,7 +9,7 @@ import type { LineRow, LineSheet } from './line-rows';
 import { planLine, type LineChange } from './plan-line';
 import { Problems } from './problems';
 import type { Counts, ImportRun } from './run';
-import { hasLostZero } from './telephone';
+import { hasLostZero } from '../../../platform/telephone';
 
 /** What an import would do. The lists hold row numbers, in the file's order. */
 export interface Review {

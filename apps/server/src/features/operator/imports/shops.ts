@@ -9,7 +9,7 @@ import { FORMAT_AS_TEXT, isMangled } from './damage';
 import { Problems } from './problems';
 import { transact, type Importer } from './run';
 import { readSheet, type Row, type Sheet } from './sheet';
-import { hasLostZero } from './telephone';
+import { hasLostZero } from '../../../platform/telephone';
 
 /** No coordinate reaches a thousand, so a comma in one can only be a decimal mark. */
 const degrees = (limit: number): z.ZodType<number> => {
