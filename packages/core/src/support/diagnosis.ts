@@ -99,6 +99,7 @@ const FIX_BY_STEP: Record<NextStep, SelfFix | null> = {
   'turn-on-data': 'mobile-data',
   'check-router': 'other-router',
   'avoid-ipv4': 'one-device',
+  reconnect: 'restart',
   'restart-modem': 'restart',
   'report-fault': null,
   'check-repeater': 'repeater',

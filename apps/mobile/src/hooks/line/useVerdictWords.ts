@@ -45,6 +45,7 @@ const STEP_SCREENS = {
   'turn-on-data': ['mobile', '/modem/mobile'],
   'check-router': ['help', '/support/diagnose'],
   'avoid-ipv4': null,
+  reconnect: ['help', '/support/diagnose'],
   'restart-modem': ['help', '/support/diagnose'],
   'report-fault': ['report', '/support/diagnose'],
   'aim-antenna': ['signal', '/modem/signal'],
