@@ -109,6 +109,15 @@ test.each([
     5,
     'about',
   ],
+  [
+    'half a month that ends in a gap',
+    [
+      [360, 500],
+      [1080, 510],
+    ],
+    5,
+    'at-least',
+  ],
 ])('%s', (_, readings, gigabytes, certainty) => {
   const { used } = april(readings);
   expect(used.downBytes / GIGABYTE).toBeCloseTo(gigabytes);

@@ -136,9 +136,10 @@ export function dataMonth(
     total('countedMs'),
   ];
   const untilMs = Math.min(readMs, end);
-  const isShort = days.some(({ short }) => short) || untilMs - start - countedMs > HOUR;
+  const missingMs = untilMs - start - countedMs;
+  const isShort = days.some(({ short }) => short) || missingMs > HOUR;
   const isShared = all.some((day) => day.shared && (day.start === start || day.start === end));
-  const certainty = isShared ? 'about' : isShort ? 'at-least' : 'exact';
+  const certainty = isShared && missingMs < DAY ? 'about' : isShort ? 'at-least' : 'exact';
   const forecast = ((downBytes + upBytes) * (end - start)) / countedMs;
   return {
     ...period,

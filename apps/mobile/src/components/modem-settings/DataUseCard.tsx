@@ -1,11 +1,4 @@
-import {
-  allowanceReached,
-  DAY,
-  historyRoutes,
-  usedBytes,
-  type DataMonth,
-  type DataUse,
-} from '@modem/core';
+import { allowanceReached, DAY, historyRoutes, usedBytes, type DataUse } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -30,8 +23,7 @@ function Figures({ plan, month, previous }: DataUse): ReactElement {
   const { used, forecastBytes } = month;
   if (!used) return <Text muted>{t('use.none', { from: day(month.from) })}</Text>;
 
-  const total = (of: DataMonth): string =>
-    t(`use.${of.used!.certainty}`, { amount: format.bytes(usedBytes(of)) });
+  const total = t(`use.${used.certainty}`, { amount: format.bytes(usedBytes(month)) });
   const allowance = plan.allowanceBytes;
   const percent = allowance && Math.floor((100 * usedBytes(month)!) / allowance);
   const reached = allowanceReached(month, plan);
@@ -40,9 +32,7 @@ function Figures({ plan, month, previous }: DataUse): ReactElement {
   return (
     <>
       <Text variant="lead">
-        {allowance
-          ? t('use.of', { used: total(month), allowance: format.bytes(allowance) })
-          : total(month)}
+        {allowance ? t('use.of', { used: total, allowance: format.bytes(allowance) }) : total}
       </Text>
       {percent !== null && (
         <View
@@ -64,7 +54,13 @@ function Figures({ plan, month, previous }: DataUse): ReactElement {
         <Text>{t('use.forecast', { amount: format.bytes(forecastBytes), to: day(month.to) })}</Text>
       )}
       {willExceed && reached < 100 && <Text tone="warn">{t('use.willExceed')}</Text>}
-      {previous.used && <Text>{t('use.previous', { amount: total(previous) })}</Text>}
+      {previous.used && (
+        <Text>
+          {t(`use.previous.${previous.used.certainty}`, {
+            amount: format.bytes(usedBytes(previous)),
+          })}
+        </Text>
+      )}
       <Text variant="caption" muted>
         {t('use.period', {
           from: day(month.from),

@@ -19,20 +19,23 @@ export function MobileControls(): ReactElement {
   const change = useRadioChange();
   const { status } = useRouteFacts().mode.lan;
   const { task, speed } = change;
+  const progress = !!(task.operation || task.error || speed.running || speed.error) && (
+    <Card>
+      {/* Trying again can cut the line, so it goes through the warning. */}
+      <ChangeState task={{ ...task, retry: undefined }} />
+      {speed.running && <Steps steps={[{ label: t('radio.measuring'), state: 'active' }]} />}
+      {speed.error && <Banner tone="warn" message={speed.error} />}
+    </Card>
+  );
+  const isHome = status === 'local' || status === 'probing';
   return (
     <>
-      {!!(task.operation || task.error || speed.running || speed.error) && (
-        <Card>
-          <ChangeState task={task} />
-          {speed.running && <Steps steps={[{ label: t('radio.measuring'), state: 'active' }]} />}
-          {speed.error && <Banner tone="warn" message={speed.error} />}
-        </Card>
-      )}
-      {status === 'local' || status === 'probing' ? (
+      {!(isHome && state.settings) && progress}
+      {isHome ? (
         <SettingsGate state={state}>
           {(settings) => (
             <>
-              <RadioSettings {...{ settings, change }} />
+              <RadioSettings {...{ settings, change, progress }} readMs={state.atMs ?? 0} />
               <MobileData settings={settings} />
             </>
           )}

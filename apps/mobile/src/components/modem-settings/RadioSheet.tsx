@@ -65,6 +65,16 @@ export function RadioSheet({ first, settings, change, onClose }: Props): ReactEl
             : t('radio.willUndo', { seconds: OPERATION_LIMIT_MS.radio / SECOND })
         }
       />
+      {canMeasure && (
+        <Group>
+          <SwitchRow
+            title={t('radio.measure')}
+            subtitle={t('radio.measureCost')}
+            value={measures}
+            onChange={setMeasures}
+          />
+        </Group>
+      )}
       <Text muted>{t(`radio.about.${edit.type}`)}</Text>
       {edit.type === 'band-lock' ? (
         <BandChoice
@@ -79,16 +89,6 @@ export function RadioSheet({ first, settings, change, onClose }: Props): ReactEl
           value={choices.findIndex(({ value }) => String(value) === String(edit.value))}
           onChange={(at) => setEdit(choices[at]!)}
         />
-      )}
-      {canMeasure && (
-        <Group>
-          <SwitchRow
-            title={t('radio.measure')}
-            subtitle={t('radio.measureCost')}
-            value={measures}
-            onChange={setMeasures}
-          />
-        </Group>
       )}
     </Sheet>
   );
