@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { checkupDataSchema } from '../checkup';
 import type { Grade } from '../line';
-import { macSchema } from '../modem';
+import { decibelsSchema, macSchema, signalLevelSchema } from '../modem';
 import { instantSchema } from '../time';
 
 export const MAX_TEST_TARGETS = 12;
@@ -11,7 +11,6 @@ export const MAX_TEST_NAME_LENGTH = 40;
 
 const amount = z.number().min(0).max(1e12);
 const measured = amount.nullable();
-const level = z.number().min(-200).max(100);
 
 export const testNameSchema = z.string().trim().min(1).max(MAX_TEST_NAME_LENGTH);
 
@@ -61,13 +60,6 @@ const targetsDataSchema = z.object({
   items: z.array(targetResultSchema).min(1).max(MAX_TEST_TARGETS),
 });
 
-export const signalLevelSchema = z.object({
-  rsrp: level,
-  sinr: level.nullable(),
-  band: z.string().max(64).nullable(),
-});
-export type SignalLevel = z.infer<typeof signalLevelSchema>;
-
 const signalSpotSchema = signalLevelSchema.extend({ name: testNameSchema });
 export type SignalSpot = z.infer<typeof signalSpotSchema>;
 
@@ -83,7 +75,7 @@ const wifiDataSchema = transferSchema.extend({
   /** False: worked out from the modem's link rate. */
   measured: z.boolean(),
   linkMbps: measured,
-  rssiDbm: level.nullable(),
+  rssiDbm: decibelsSchema.nullable(),
   limit: speedLimitSchema,
 });
 

@@ -1,7 +1,7 @@
 // One sitting of the signal test: what has been heard, the best so far, and the spots measured.
-import type { LineReading } from '../modem';
+import type { LineReading, SignalLevel } from '../modem';
 import { foldForSearch } from '../text';
-import { MAX_SIGNAL_SPOTS, type SignalLevel, type SignalSpot } from './results';
+import { MAX_SIGNAL_SPOTS, type SignalSpot } from './results';
 import { bestSignal, rankSpots, signalLevelOf, STEADY_READINGS, steadySignal } from './signal';
 
 const KEPT_READINGS = 80;

@@ -1,13 +1,7 @@
 // Placing an FWA modem or aiming its antenna, from readings that wander by a decibel or two.
 import { gradeRsrp, gradeSinr, worstGrade, type Grade } from '../line';
-import type { LineReading } from '../modem';
-import {
-  testStatusOf,
-  type SignalLevel,
-  type SignalSpot,
-  type TestFinding,
-  type TestResultOf,
-} from './results';
+import type { LineReading, SignalLevel } from '../modem';
+import { testStatusOf, type SignalSpot, type TestFinding, type TestResultOf } from './results';
 import { medianOf } from './statistics';
 
 export type SignalSetup = TestResultOf<'signal'>['data']['setup'];

@@ -8,3 +8,4 @@ export * from './ranges';
 export * from './reading';
 export * from './serial';
 export * from './uptime';
+export * from './signal-level';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { signalLevelSchema } from '../line-tests';
 import {
   macSchema,
   modemErrorCodeSchema,
   radioBandSchema,
+  signalLevelSchema,
   sourceSchema,
   wifiBandSchema,
 } from '../modem';
