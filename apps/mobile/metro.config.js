@@ -13,6 +13,9 @@ const unused = (platform) => [
   // For expo-router's native tabs and toolbars. The app draws its own.
   'expo-symbols',
   '@expo/ui',
+  // For a logo in a QR code, which the app's codes do not have.
+  'css-tree',
+  'css-select',
   // gesture-handler looks for it, but only the phone's keyboard library needs it.
   ...(platform === 'web' ? ['react-native-reanimated'] : []),
   ...(hasFirebase ? [] : ['@react-native-firebase']),
