@@ -1,6 +1,7 @@
 export * from './errors';
 export * from './librespeed';
 export * from './meter';
+export * from './radio-speeds';
 export * from './results';
 export * from './routes';
 export * from './schedule';

@@ -2,7 +2,6 @@ export * from './firmware';
 export * from './operation';
 export * from './passphrases';
 export * from './password-evidence';
-export * from './radio-speeds';
 export * from './request';
 export * from './routes';
 export * from './rules';

@@ -1,6 +1,6 @@
-import type { TestResult } from '../line-tests';
+import type { Operation } from '../operations';
 import { MINUTE } from '../time';
-import type { Operation } from './operation';
+import type { TestResult } from './results';
 
 /** A mobile line's speed moves with the hour, so a test further off compares with nothing. */
 export const COMPARABLE_SPEED_MS = 30 * MINUTE;
