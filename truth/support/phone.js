@@ -43,6 +43,8 @@ export function createPhone(world, line, { clings = false, assisted = false, ahe
     announced: [],
     aheadMs,
     sealed,
+    /** It carries only echoes, and only once a test connects it. */
+    socket: createStore(() => ({ connected: false })),
     network: () =>
       phone.place === 'home' && !clings && !home.lanReachable() ? 'mobile' : phone.place,
     open,
@@ -89,6 +91,13 @@ export function createPhone(world, line, { clings = false, assisted = false, ahe
     return { status: 200 };
   }
 
+  async function echo(timeoutMs) {
+    log('echo');
+    const reaches = reachesInternet(false);
+    await clock.sleep(reaches ? home.line().delayMs : timeoutMs);
+    return reaches;
+  }
+
   async function send({ method, path, query, body, timeoutMs }) {
     log(path);
     const delayMs = phone.backend === 'slow' ? SLOW_MS : BACKEND_LATENCY_MS;
@@ -133,7 +142,7 @@ export function createPhone(world, line, { clings = false, assisted = false, ahe
       },
       backend,
       outbox: createOutbox({ api, storage, uuid: randomUUID, onDelivered() {}, reportError }),
-      socket: { state: createStore(() => ({ connected: false })), watch: () => () => {} },
+      socket: { state: phone.socket, watch: () => () => {}, echo },
       storage,
       cache: (key) => ({
         get: () => copy(cached.get(JSON.stringify(key))),

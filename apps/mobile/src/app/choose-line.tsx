@@ -9,7 +9,9 @@ import { Group } from '@/components/Group';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { LineStateBadge } from '@/components/timeline/LineStateBadge';
 import { useLines } from '@/hooks/session/useLines';
+import { useLineStates } from '@/hooks/timeline/useLineStates';
 import { signOut } from '@/services/account/session';
 import { chooseLine, useSessionStore } from '@/stores/session.store';
 
@@ -25,6 +27,12 @@ export default function LinePickerScreen(): ReactNode {
   const { t } = useTranslation('shell');
   const lines = useLines();
   const chosen = useSessionStore((state) => state.line);
+  const states = useLineStates();
+
+  function badgeOf({ id }: Line): ReactNode {
+    const state = states.find(({ lineId }) => lineId === id);
+    return state && <LineStateBadge state={state} />;
+  }
 
   return (
     <Screen
@@ -45,6 +53,7 @@ export default function LinePickerScreen(): ReactNode {
                   icon={ICONS[line.technology]}
                   title={line.addressLabel}
                   subtitle={`${line.number} · ${line.technology}`}
+                  value={badgeOf(line)}
                   trailing={
                     line.id === chosen?.id ? <Icon name="check" tone="accent" /> : undefined
                   }

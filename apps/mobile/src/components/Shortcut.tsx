@@ -34,7 +34,7 @@ export function Shortcut({
   const { width, fontScale } = useWindowDimensions();
   const inCard = Math.min(width, CONTENT_WIDTH) - 4 * space.md;
   const fitting = COLUMNS.find((count) => count * LABEL_WIDTH * fontScale <= inCard) ?? 2;
-  const columns = across && fontScale <= 1 ? across : fitting;
+  const columns = !across ? fitting : fontScale <= 1 || across <= fitting ? across : 2;
   return (
     <Touchable
       disabled={disabled}

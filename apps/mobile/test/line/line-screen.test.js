@@ -43,11 +43,30 @@ function show(parts, drops = [], dnsWorks = null, { track, home, ...known } = {}
 test('clears the line, names the weak device and explains a figure on tap', async () => {
   show({ line: DSL, devices: [deviceOf(1, { name: 'Bedroom-TV', rssiDbm: -82 })] });
   await screen.findByText('Your line is fine. Bedroom TV has a weak Wi-Fi signal.');
-  expect(screen.getByLabelText('Wi-Fi: problem')).toBeTruthy();
+  fireEvent.press(screen.getByText('Show details'));
+  await screen.findByText(/−82.dBm/);
   expect(screen.getByText(/96% of your plan’s 100.Mbit\/s/)).toBeTruthy();
 
   fireEvent.press(screen.getByText('Download margin'));
   expect(screen.getByText(/how far the signal stands above the noise/)).toBeTruthy();
+});
+
+test('puts drops, the timeline and the last test before the figures, and grades delay', async () => {
+  const round = { by: 'modem', at: toInstant(Date.now()), sent: 10, lost: 0, ms: 14 };
+  show({ line: DSL, devices: [deviceOf(1)] }, [], true, {
+    pings: [{ ...round, underLoad: false }],
+  });
+  await screen.findByText('Your line is fine.');
+  const headings = screen.getAllByRole('heading').map(({ props }) => props.children);
+  expect(headings.slice(2, 6)).toEqual([
+    'Last 24 hours',
+    'Today and yesterday',
+    'Last speed test',
+    'Connection',
+  ]);
+  expect(screen.getByRole('button', { name: /Delay from the modem/ })).toHaveTextContent(
+    /14.ms.*Good/,
+  );
 });
 
 test('says what it could not check, and then calls the line only working', async () => {

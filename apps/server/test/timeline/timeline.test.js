@@ -196,3 +196,40 @@ test('a line with no ACS has what its phone saw, for as long as it looked', asyn
   server.clock.advance(HOUR);
   expect(await timelineOf(line)).toMatchObject([{ code: 'low-margin', to, atLeast: true }]);
 });
+
+const verdictOf = async (line) =>
+  (await call(lineRoutes.snapshot, line, { query: { wake: 'never' } })).verdict;
+
+test.each(['saturating-device', 'weak-device'])(
+  'the verdict and the timeline give %s one start, also after a pause',
+  async (fault) => {
+    const line = await addLine(server, fttcHome(++seed));
+    for (const on of [false, true, true, false, true]) {
+      line.home.setFault(fault, on);
+      await pass(server, 5);
+    }
+    const { since } = await verdictOf(line);
+    expect(await timelineOf(line)).toMatchObject([{ from: since, to: null }]);
+  },
+);
+
+test('an accepted warning is a note and no episode, and hides no other device', async () => {
+  const line = await addLine(server, fttcHome(++seed));
+  const choose = (body) => call(lineRoutes.acceptWarning, line, { body });
+  line.home.setFault('weak-device');
+  await pass(server, 10);
+  const [{ code, subject }] = (await verdictOf(line)).findings;
+  await choose({ code, subject, accepted: true });
+  await pass(server, 5);
+  expect(await verdictOf(line)).toMatchObject({ culprit: 'none', findings: [{ accepted: true }] });
+  expect(await timelineOf(line)).toMatchObject([{ code, to: expect.any(String) }]);
+
+  await choose({ code, subject, accepted: false });
+  await choose({ code, subject: { id: '02:00:00:00:00:01', name: null }, accepted: true });
+  expect(await verdictOf(line)).toMatchObject({ culprit: 'wifi' });
+
+  for (const bad of [{ code: 'low-margin' }, { subject: { id: 'a', name: 'nul\0' } }]) {
+    const refused = choose({ code, subject, accepted: true, ...bad });
+    await expect(refused).rejects.toMatchObject({ code: 'invalid' });
+  }
+});

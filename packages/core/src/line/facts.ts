@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { technologySchema } from '../account';
 import { macSchema, type Capability } from '../modem';
 import { DAY, instantSchema, MINUTE, SECOND } from '../time';
+import { warningSchema } from './accepted';
 import { notedPingsSchema } from './pings';
 import { findingCodeSchema } from './verdict';
 
@@ -70,8 +71,11 @@ export const lineFactsSchema = z.object({
   dns: z.object({ at: instantSchema, works: z.boolean() }).nullable(),
   /** The last few rounds of the modem's, and of the phones' at home, oldest first. */
   pings: z.array(notedPingsSchema).optional(),
-  /** When each present finding was first seen. */
+  /** When each present finding began. For one with an episode, this is the episode's start. */
   since: z.partialRecord(findingCodeSchema, instantSchema),
+  /** The device or repeater that each of those dates is about. */
+  sinceFor: z.partialRecord(findingCodeSchema, z.string()).optional(),
+  accepted: z.array(warningSchema).optional(),
 });
 export type LineFacts = z.infer<typeof lineFactsSchema>;
 

@@ -1,3 +1,4 @@
+export * from './accepted';
 export * from './causes';
 export * from './facts';
 export * from './figures';

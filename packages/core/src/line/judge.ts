@@ -1,5 +1,6 @@
 import { ALL_PARTS, partObservedMs, type PartName, type Reading } from '../modem';
 import { MINUTE, SECOND, toInstant } from '../time';
+import { isAccepted } from './accepted';
 import { blindSpots } from './blind-spots';
 import { STALE_AFTER_MS, UNKNOWN_FACTS, type LineFacts } from './facts';
 import { isLinkLost, linkHealthFigures } from './figures';
@@ -127,8 +128,16 @@ function stateOf(link: ChainLink, findings: Finding[], situation: Situation): Li
   return worst?.severity ?? (isSeen(link, situation) ? 'ok' : 'unknown');
 }
 
-const rank = ({ code, severity }: Finding): number =>
-  FINDING_CODES.indexOf(code) + (severity === 'note' ? FINDING_CODES.length : 0);
+/** Gives a finding its date, and the customer's word on it. */
+function withFacts(finding: Finding, { since, sinceFor, accepted }: LineFacts): Finding {
+  const { code, subject } = finding;
+  const isOfAnother = (sinceFor?.[code] ?? subject?.id) !== subject?.id;
+  const dated = { ...finding, since: finding.since ?? (isOfAnother ? null : since[code]) ?? null };
+  return isAccepted(finding, accepted) ? { ...dated, severity: 'note', accepted: true } : dated;
+}
+
+const rank = ({ code, severity, accepted }: Finding): number =>
+  FINDING_CODES.indexOf(code) + (accepted ? 2 : severity === 'note' ? 1 : 0) * FINDING_CODES.length;
 
 function connectedSince({ line, nowMs }: Situation, reading: Reading): string | null {
   const uptimeS = line?.sessionUptimeS ?? line?.linkUptimeS ?? null;
@@ -153,7 +162,7 @@ export function judgeLine(
     ...areaDown(situation, readingTimeMs(reading)),
     ...find(situation, reading),
   ]
-    .map((finding) => ({ ...finding, since: finding.since ?? facts.since[finding.code] ?? null }))
+    .map((finding) => withFacts(finding, facts))
     .sort((a, b) => rank(a) - rank(b));
   const chain = CHAIN_LINKS.filter((link) => link !== 'repeater' || reading.repeaters?.length).map(
     (link) => ({ link, state: stateOf(link, findings, situation) }),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { route } from '../api';
 import { readingSchema } from '../modem';
+import { warningSchema } from './accepted';
 import { lineFactsSchema } from './facts';
 import { lineSnapshotSchema } from './snapshot';
 
@@ -31,6 +32,12 @@ export const lineRoutes = {
     /** Both are null when DNS could not be checked. */
     response: z.object({ works: z.boolean().nullable(), dns: lineFactsSchema.shape.dns }),
     limits: { perMinute: 12 },
+  }),
+  acceptWarning: route({
+    method: 'POST',
+    path: '/lines/:id/accepted-warnings',
+    summary: 'Accept a standing warning about the home, which makes it a note, or take that back',
+    body: warningSchema.extend({ accepted: z.boolean() }),
   }),
   upload: route({
     method: 'POST',

@@ -107,6 +107,8 @@ export const findingSchema = z.object({
   /** The device (by MAC) or repeater that is worst affected, and how many others are too. */
   subject: z.object({ id: z.string(), name: z.string().nullable(), others: z.number() }).nullable(),
   since: instantSchema.nullable(),
+  /** The customer has chosen to live with it, which makes it a note. */
+  accepted: z.boolean().optional(),
 });
 export type Finding = z.infer<typeof findingSchema>;
 

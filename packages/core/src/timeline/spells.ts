@@ -1,6 +1,12 @@
 // Turns the verdict's findings, reading after reading, into spells with a beginning and an end.
-import { SILENT_AFTER_MS, type Finding, type FindingCode, type LineFigure } from '../line';
-import { HOUR, MINUTE, SECOND } from '../time';
+import {
+  SILENT_AFTER_MS,
+  type Finding,
+  type FindingCode,
+  type LineFacts,
+  type LineFigure,
+} from '../line';
+import { HOUR, MINUTE, SECOND, toInstant } from '../time';
 
 /** A finding that lasted. Times are in ms. */
 export interface Spell {
@@ -116,4 +122,24 @@ export function advanceSpells(recent: Spell[], { at, previousAt, findings }: Jud
     });
   }
   return changed;
+}
+
+type Dates = Required<Pick<LineFacts, 'since' | 'sinceFor'>>;
+
+/**
+ * Dates each finding by its open spell, so that the verdict and the timeline give one time. Of
+ * spells with the same code and start, the last in `spells` counts.
+ */
+export function datesOf(
+  { findings, since }: Pick<Judged, 'findings'> & Pick<Dates, 'since'>,
+  spells: Spell[],
+): Dates {
+  const latest = [...new Map(spells.map((one) => [`${one.start} ${one.code}`, one])).values()];
+  const dates: Dates = { since: { ...since }, sinceFor: {} };
+  for (const finding of findings) {
+    const spell = latest.find((one) => one.end === null && isOf(one, finding));
+    if (spell) dates.since[finding.code] = toInstant(spell.start);
+    if (finding.subject) dates.sinceFor[finding.code] = finding.subject.id;
+  }
+  return dates;
 }

@@ -305,3 +305,18 @@ test('a link that has just come back has time to log in before the operator is b
   };
   expect([codeAfter(5000), codeAfter(5 * MINUTE)]).toEqual(['connecting', 'no-session']);
 });
+
+test('a weaker device that was accepted neither hides a new one nor lends it its date', () => {
+  const devices = [deviceOf(1, { rssiDbm: -88 }), deviceOf(2, { rssiDbm: -80 })];
+  const facts = {
+    ...UNKNOWN_FACTS,
+    accepted: [{ code: 'weak-wifi', subject: { id: macOf(1), name: null } }],
+    since: { 'weak-wifi': ago(HOUR) },
+    sinceFor: { 'weak-wifi': macOf(1) },
+  };
+  expect(judgeLine(readingOf({ line: DSL, devices }), facts, NOW)).toMatchObject({
+    culprit: 'wifi',
+    since: null,
+    findings: [{ subject: { id: macOf(2), others: 0 } }],
+  });
+});

@@ -12,11 +12,13 @@ import { AvailabilityStrip } from './AvailabilityStrip';
 /** A glance at the history. Its own screen tells why it is missing, if it is. */
 export function LastDayCard(): ReactElement {
   const { t } = useTranslation('line');
-  const { data: history, isLoading } = useLineHistory('24h');
+  const { data: history, isLoading, isLoadingError } = useLineHistory('24h');
   const words = useHistoryWords();
   return (
     <Card title={t('history.lastDay')} icon="history">
       {isLoading && <Skeleton height={110} />}
+      {isLoadingError && <Text muted>{t('history.unloaded')}</Text>}
+      {history?.availabilityPercent === null && <Text muted>{t('history.emptyTitle')}</Text>}
       {history && history.availabilityPercent !== null && (
         <>
           <Text>{words.headline(history, '24h')}</Text>

@@ -11,7 +11,7 @@ import { TestButtons } from './TestButtons';
 export function LastSpeedTest(): ReactElement {
   const { t } = useTranslation(['timeline', 'line-tests']);
   const format = useFormat();
-  const { results } = useTestHistory({ kind: 'speed', limit: 1 });
+  const { results, query } = useTestHistory({ kind: 'speed', limit: 1 });
   const last = results?.[0];
   return (
     <Card title={t('lastTest.title')} icon="speed">
@@ -25,6 +25,7 @@ export function LastSpeedTest(): ReactElement {
         </>
       )}
       {results?.length === 0 && <Text muted>{t('lastTest.none')}</Text>}
+      {!results && query.isError && <Text muted>{t('lastTest.unloaded')}</Text>}
       <TestButtons />
     </Card>
   );

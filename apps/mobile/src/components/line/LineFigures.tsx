@@ -4,6 +4,7 @@ import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { Claimed } from '../connection/Claimed';
 import { EmptyState } from '../EmptyState';
 import { ConnectionCard } from './ConnectionCard';
+import { DelayCard } from './DelayCard';
 import { QualityCards } from './QualityCards';
 import { SpeedCard } from './SpeedCard';
 import { TrafficCard } from './TrafficCard';
@@ -26,6 +27,9 @@ export function LineFigures(): ReactElement {
     <Claimed claim={claims.line}>
       <ConnectionCard line={line} modem={present.modem} />
       <SpeedCard line={line} facts={facts} />
+      {line.online !== false && claims.line.standing !== 'unknown' && (
+        <DelayCard facts={facts} atMs={claims.line.atMs} />
+      )}
       <QualityCards line={line} facts={facts} />
       {line.online !== false && <TrafficCard snapshot={snapshot} facts={facts} />}
     </Claimed>

@@ -23,7 +23,7 @@ export function OtherFindings({ findings, explained = false }: OtherFindingsProp
         <Icon name={isFault ? 'warning' : 'info'} size={20} tone={isFault ? 'warn' : 'accent'} />
         <View style={styles.words}>
           <Text variant="label">{title}</Text>
-          {explained && (
+          {(explained || finding.accepted) && (
             <Text variant="caption" muted>
               {detail}
             </Text>

@@ -1,6 +1,8 @@
-import type { Verdict } from '@modem/core';
+import { warningOf, type Verdict } from '@modem/core';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAcceptWarning } from '@/hooks/line/useAcceptWarning';
 import { isInHome, useVerdictWords } from '@/hooks/line/useVerdictWords';
 import { useConnection } from '@/hooks/modem/useConnection';
 import { liveValue, type Claim } from '@/services/line/claims';
@@ -19,8 +21,10 @@ interface VerdictStepProps {
   claim: Claim<Verdict>;
 }
 
-/** The one thing to do about a verdict. */
+/** The one thing to do about a verdict, or the choice to live with it. */
 export function VerdictStep({ claim }: VerdictStepProps): ReactNode {
+  const { t } = useTranslation('line');
+  const { accept } = useAcceptWarning();
   const { colors } = useTheme();
   const words = useVerdictWords();
   const { backendUp } = useConnection();
@@ -32,6 +36,7 @@ export function VerdictStep({ claim }: VerdictStepProps): ReactNode {
   if (!step && !cutOff) return null;
 
   const action = step?.action;
+  const warning = backendUp && warningOf(verdict?.findings[0]);
   return (
     <View style={[styles.step, { borderColor: colors.divider }]}>
       {step && <Text>{step.advice}</Text>}
@@ -43,6 +48,15 @@ export function VerdictStep({ claim }: VerdictStepProps): ReactNode {
             compact
             onPress={() => openInTab(action.href)}
           />
+          {warning && (
+            <Button
+              label={t('accepted.accept')}
+              variant="ghost"
+              compact
+              busy={accept.isPending}
+              onPress={() => accept.mutate(warning)}
+            />
+          )}
         </ButtonRow>
       )}
       {cutOff && <OfflineHelp />}

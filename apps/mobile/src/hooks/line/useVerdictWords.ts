@@ -20,10 +20,12 @@ interface Sentences {
   detail: string;
 }
 
+type Worded = Pick<Finding, 'code' | 'subject' | 'accepted'>;
+
 export interface VerdictWords {
   /** The answer in a sentence or two, and what it means. `awaited` is left out of its caveat. */
   headline(claim: Claim<Verdict>, awaited?: BlindSpot[]): Sentences & { tone: Tone };
-  finding(finding: Finding): Sentences;
+  finding(finding: Worded): Sentences;
   since(verdict: Verdict): string | null;
   /** What to do, and the screen for it where there is one. */
   step(
@@ -59,10 +61,10 @@ const STEP_SCREENS = {
   'run-tests': ['tests', '/modem/line-tests'],
 } as const satisfies Record<NextStep, readonly [label: string, path: string] | null>;
 
-const UNSEEN: Verdict['code'][] = ['no-recent-reading', 'line-unreadable', 'access-point'];
+export const UNSEEN: Verdict['code'][] = ['no-recent-reading', 'line-unreadable', 'access-point'];
 const UNHEARD: Verdict['code'][] = ['modem-silent', 'modem-cut-off', 'no-recent-reading'];
 
-export const isInHome = ({ culprit }: Verdict): boolean =>
+export const isInHome = ({ culprit }: Pick<Verdict, 'culprit'>): boolean =>
   culprit === 'device' || culprit === 'wifi' || culprit === 'repeater';
 
 export const isLineClear = ({ chain }: Verdict): boolean =>
@@ -87,7 +89,7 @@ export function useVerdictWords(nameOf?: (mac: string) => string | null): Verdic
   const { kind } = useAccount();
   const atHome = useConnection().atHome;
 
-  function finding({ code, subject }: Pick<Finding, 'code' | 'subject'>): Sentences {
+  function finding({ code, subject, accepted }: Worded): Sentences {
     const nameless = t(
       FINDINGS[code].link === 'repeater' ? 'verdict.aRepeater' : 'verdict.aDevice',
     );
@@ -95,7 +97,7 @@ export function useVerdictWords(nameOf?: (mac: string) => string | null): Verdic
     const others = subject?.others ? ` ${t('verdict.others', { count: subject.others })}` : '';
     return {
       title: t(`finding.${code}.title`, { name }),
-      detail: t(`finding.${code}.detail`) + others,
+      detail: accepted ? t('accepted.detail') : t(`finding.${code}.detail`) + others,
     };
   }
 

@@ -9,7 +9,7 @@ import { backend, outbox } from '../backend/api';
 import { notify } from '../backend/notifications';
 import { cacheEntry } from '../backend/offline-cache';
 import { reloadLine } from '../backend/query';
-import { useSocketStore, watchTopic } from '../backend/socket';
+import { echo, useSocketStore, watchTopic } from '../backend/socket';
 import type { LineDeps, PhoneNetwork } from '../line/deps';
 import { lanTransport } from '../line/lan-transport';
 import { keepAwake } from '../platform/background-work';
@@ -43,7 +43,7 @@ export const phoneDeps = (line: Line, foreground: Readable<boolean>): LineDeps =
   foreground,
   backend,
   outbox,
-  socket: { state: useSocketStore, watch: watchTopic },
+  socket: { state: useSocketStore, watch: watchTopic, echo },
   storage: accountStorage,
   cache: cacheEntry,
   random: { bytes: getRandomBytes, uuid: randomUUID },

@@ -1,4 +1,5 @@
 import {
+  ECHO_EVENT,
   PUSH_EVENT,
   readKnown,
   SECOND,
@@ -93,6 +94,12 @@ export function watchTopic<Payload>(
     if (!wanted && socket?.connected) socket.emit('unwatch', { lineId, topic: name });
   };
 }
+
+export const echo = (timeoutMs: number): Promise<boolean> =>
+  new Promise((resolve) => {
+    if (!socket?.connected) return resolve(false);
+    socket.timeout(timeoutMs).emit(ECHO_EVENT, (error: Error | null) => resolve(!error));
+  });
 
 export function onSocketPush(listener: (message: unknown) => void): () => void {
   pushListeners.add(listener);

@@ -29,6 +29,8 @@ export interface LineDeps {
   socket: {
     state: Readable<{ connected: boolean }>;
     watch<Payload>(lineId: string, topic: Topic<Payload>, onData: (data: Payload) => void): Stop;
+    /** Whether the backend answered an empty message in time. */
+    echo(timeoutMs: number): Promise<boolean>;
   };
   storage: SealedStorage;
   cache(key: unknown[]): CacheEntry;

@@ -1,5 +1,13 @@
 // One object for the open line. Nothing else in the app reads the modem or changes it.
-import { ALL_PARTS, isLineOffline, SECOND, type Line, type PartName } from '@modem/core';
+import {
+  ALL_PARTS,
+  isLineOffline,
+  lineRoutes,
+  SECOND,
+  type Line,
+  type PartName,
+  type Warning,
+} from '@modem/core';
 import { derive, type Readable, type Stop } from '../observable';
 import { createChecks, type Checks } from './checks';
 import type { LineDeps } from './deps';
@@ -14,6 +22,7 @@ import { createOperationLog } from './operation-log';
 import { createOperations, type Operations } from './operations';
 import { createPassphrases, type Passphrases } from './passphrases';
 import { drawPicture, type Picture } from './picture';
+import { pingFromHome } from './pings';
 import { createReadings } from './readings';
 import { pollRemote } from './remote-polling';
 import type { RouteFacts } from './routing';
@@ -36,6 +45,8 @@ export interface OpenLine {
   watchSignal(listener: SignalListener): Stop;
   /** Reads again by both routes, by default whatever is watched. It waits for the one in use. */
   refresh(parts?: readonly PartName[]): Promise<void>;
+  /** Resolves once the verdict has taken the choice in. */
+  setWarningAccepted(warning: Warning, accepted: boolean): Promise<void>;
   checks: Checks;
   lan: Pick<LanLink, 'memory' | 'probe' | 'claim' | 'decline'>;
   operations: Operations;
@@ -96,7 +107,8 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
   const remote = pollRemote(scope, link, readings, watches, picture);
   const passphrases = createPassphrases(scope, { link, log, routes, picture });
   const parts = { log, link, readings, watches, passphrases, routes, picture, settings, firstLook };
-  uploadReadings(scope, readings, lan);
+  uploadReadings(scope, readings, lan, picture);
+  pingFromHome(scope, link, watches, picture);
 
   const judgeAgain = scope.repeat('judge the line', () => {
     picture.update();
@@ -121,6 +133,11 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
       if (readsLocally(link.store.getState())) return lan.read(asked);
       void link.probe();
       await woken;
+    },
+    async setWarningAccepted(warning, accepted) {
+      const body = { ...warning, accepted };
+      await backend.api(lineRoutes.acceptWarning, { params: scope.params, body });
+      await readings.fetchRemote('watch');
     },
     checks: createChecks(scope, { link, lan, remote, dns, pictureSince }),
     lan: link,

@@ -110,7 +110,7 @@ function isSilentAtHome({ readings, link, operations }: Evidence, nowMs: number)
 function presentFacts(evidence: Evidence, hasLine: boolean, { nowMs, sinceMs }: Moment): LineFacts {
   const { remote, answer, error, doubtedMs } = evidence.readings;
   const drops = remote?.facts.drops?.length ? remote.facts.drops : null;
-  let facts: LineFacts = { ...factsOfPlan(evidence.line), drops };
+  let facts: LineFacts = { ...factsOfPlan(evidence.line), drops, accepted: remote?.facts.accepted };
 
   const heard = answer && !error && answer.atMs >= Math.max(sinceMs, nowMs - FACTS_HOLD_MS);
   if (remote && heard) {

@@ -1,24 +1,48 @@
 // What this phone saw goes into the history: drops on every line, and all of it on one with no ACS.
-import { EMPTY_READING, lineRoutes, MINUTE, observeLine, partObservedMs } from '@modem/core';
+import {
+  EMPTY_READING,
+  lineRoutes,
+  MINUTE,
+  observeLine,
+  partObservedMs,
+  SECOND,
+} from '@modem/core';
 import type { PartName, Reading } from '@modem/core';
 import pLimit from 'p-limit';
+import type { Readable } from '../observable';
 import type { LanPolling } from './lan-polling';
 import { onlyParts } from './parts';
+import type { Picture } from './picture';
 import type { Readings } from './readings';
 import type { Scope } from './scope';
 
 /** About as often as a managed modem reports. A drop or a recovery is sent at once. */
 const UPLOAD_EVERY_MS = 4 * MINUTE;
+/** A fault is an episode once two readings show it, and most visits to the app are short. */
+const NEWS_EVERY_MS = 40 * SECOND;
 const HISTORY_PARTS: PartName[] = ['modem', 'line', 'traffic', 'devices'];
 
 const isDown = (reading: Reading): boolean => Boolean(observeLine(reading)?.down);
 
+const faultsIn = ({ snapshot }: Picture): string =>
+  (snapshot?.verdict.findings ?? [])
+    .filter(({ severity }) => severity === 'fault')
+    .map(({ code, subject }) => `${code} ${subject?.id}`)
+    .join();
+
 /** Sends readings through the outbox as they come. It never polls. */
-export function uploadReadings(scope: Scope, readings: Readings, lan: LanPolling): void {
+export function uploadReadings(
+  scope: Scope,
+  readings: Readings,
+  lan: LanPolling,
+  picture: Readable<Picture>,
+): void {
   const { clock, line, outbox, params, quietly } = scope;
   const inTurn = pLimit(1);
   let previous: Reading | undefined;
   let sentMs = -Infinity;
+  /** The faults in the last two whole readings that were sent. */
+  let told = ['', ''];
 
   async function send(body: Reading): Promise<void> {
     if (scope.signal.aborted) return;
@@ -32,10 +56,11 @@ export function uploadReadings(scope: Scope, readings: Readings, lan: LanPolling
     const isOld = (part: PartName): boolean =>
       clock.now() - (partObservedMs(latest(), part) ?? 0) > MINUTE;
     await lan.read(HISTORY_PARTS.filter(isOld));
+    told = [...told.slice(1), faultsIn(picture.getState())];
     await send(latest());
   }
 
-  function hear(reading: Reading): void {
+  function sendDrops(reading: Reading): void {
     const before = previous;
     previous = reading;
     if (isDown(reading) !== (before ? isDown(before) : false)) {
@@ -44,14 +69,21 @@ export function uploadReadings(scope: Scope, readings: Readings, lan: LanPolling
         void quietly(inTurn(send, onlyParts(body, ['modem', 'line'])), 'upload a drop');
       }
     }
-    if (line.managed || clock.now() - sentMs < UPLOAD_EVERY_MS) return;
+  }
+
+  function sendIfDue(): void {
+    const faults = faultsIn(picture.getState());
+    const isNews = told.some((earlier) => earlier !== faults);
+    if (clock.now() - sentMs < (isNews ? NEWS_EVERY_MS : UPLOAD_EVERY_MS)) return;
     sentMs = clock.now();
     void quietly(inTurn(sendWhole), 'upload a reading');
   }
 
   scope.onClose(
     readings.store.subscribe(({ local }, before) => {
-      if (local?.line && local.line !== before.local?.line) hear(local);
+      if (!local?.line || local === before.local) return;
+      if (local.line !== before.local?.line) sendDrops(local);
+      if (!line.managed && previous) sendIfDue();
     }),
   );
 }

@@ -1,6 +1,7 @@
 import {
   advanceTrack,
   ALL_PARTS,
+  datesOf,
   judgeReading,
   latestObservedMs,
   MINUTE,
@@ -143,7 +144,8 @@ export async function recordReadings(
       const entry = entries.get(state.line.id)!;
       if (entry.acsId !== undefined && entry.acsId !== state.line.acsId) continue;
       noteContact(state, entry, nowMs);
-      const previousAt = latestObservedMs(state.reading);
+      // A replaced modem's reading is gone, but its open spells lasted until it was last read.
+      const previousAt = latestObservedMs(state.reading) ?? state.track.last?.at ?? null;
       const fresh = takeNewParts(state, entry, nowMs);
       if (fresh.length) {
         const { id: lineId, timeZone } = state.line;
@@ -165,11 +167,14 @@ export async function recordReadings(
     await recordTheirDevices(tx, withDevices);
     await storeLineRows(tx, rows);
     const judged = renewed.map(({ state: { line, reading, facts, track }, previousAt }) => {
-      const { findings, since } = judgeReading(reading, facts, track);
-      facts.since = since;
-      return { lineId: line.id, at: latestObservedMs(reading)!, previousAt, findings };
+      const at = latestObservedMs(reading)!;
+      return { lineId: line.id, at, previousAt, facts, ...judgeReading(reading, facts, track) };
     });
-    await recordSpells(tx, judged);
+    const spells = await recordSpells(tx, judged);
+    for (const one of judged) {
+      const own = spells.filter(({ lineId }) => lineId === one.lineId);
+      Object.assign(one.facts, datesOf(one, own));
+    }
   });
 }
 

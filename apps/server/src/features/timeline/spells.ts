@@ -39,10 +39,16 @@ export async function storeSpells(db: Db, spells: LineSpell[]): Promise<void> {
     do update set "end" = excluded."end", confirmed = excluded.confirmed`);
 }
 
-/** Call it while holding the lines' states, which is what makes each reading count once. */
-export async function recordSpells(tx: Db, batch: (Judged & { lineId: string })[]): Promise<void> {
+/**
+ * Gives the lines' recent spells, and then those that changed. Call it while holding the lines'
+ * states, which is what makes each reading count once.
+ */
+export async function recordSpells(
+  tx: Db,
+  batch: (Judged & { lineId: string })[],
+): Promise<LineSpell[]> {
   const fresh = batch.filter(({ at, previousAt }) => at > (previousAt ?? -Infinity));
-  if (!fresh.length) return;
+  if (!fresh.length) return [];
   const recent = await readSpells(
     tx,
     fresh.map(({ lineId }) => lineId),
@@ -64,4 +70,5 @@ export async function recordSpells(tx: Db, batch: (Judged & { lineId: string })[
         data: { code },
       })),
   );
+  return [...recent, ...changed];
 }

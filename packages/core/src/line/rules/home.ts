@@ -1,5 +1,6 @@
 // The customer's side of the modem: repeaters, Wi-Fi and devices.
 import { mayBeOnWifi, RADIO_BANDS, type DeviceReading } from '../../modem';
+import { isAccepted, type Warning } from '../accepted';
 import { figureOf, hasGrade, type LineFigure } from '../figures';
 import { gradeSignalPercent, gradeWifiRetries, gradeWifiRssi } from '../grades';
 import type { Finding } from '../verdict';
@@ -24,6 +25,16 @@ const about = ({ id, name }: Omit<Measured, 'figures'>, count = 1): Pick<Finding
   subject: { id, name, others: count - 1 },
 });
 
+/** One that the customer has accepted must not hide another, so it is named only if all are. */
+function toName<Item extends { id: string }>(
+  code: Warning['code'],
+  items: Item[],
+  { facts }: Situation,
+): Item[] {
+  const news = items.filter((subject) => !isAccepted({ code, subject }, facts.accepted));
+  return news.length ? news : items;
+}
+
 /** A departed device keeps its last figures, and a blocked one is meant to have no service. */
 const onWifi = (devices: DeviceReading[] | null): DeviceReading[] =>
   (devices ?? []).filter((device) => mayBeOnWifi(device) && !device.blocked);
@@ -38,10 +49,14 @@ export function repeaterLinks(situation: Situation): Finding[] {
   const all = (situation.repeaters ?? []).filter(
     ({ backhaul }) => backhaul === 'cable' || !isWifiOff(situation),
   );
-  const offline = all.filter(({ online }) => online === false);
+  const offline = toName(
+    'repeater-offline',
+    all.filter(({ online }) => online === false),
+    situation,
+  );
   // One that hangs off a dead repeater is cut off by it, so name the one nearest the modem.
   const dead = offline.find(({ parentId }) => !offline.some(({ id }) => id === parentId));
-  const weak = poorOf(
+  const poor = poorOf(
     all
       .filter(({ online, backhaul }) => online !== false && backhaul !== 'cable')
       .map(({ id, name, backhaulRssiDbm, backhaulPercent }) => ({
@@ -52,7 +67,8 @@ export function repeaterLinks(situation: Situation): Finding[] {
             ? figureOf('backhaulPercent', backhaulPercent, gradeSignalPercent)
             : figureOf('backhaulRssi', backhaulRssiDbm, gradeWifiRssi),
       })),
-  ).sort(weakestFirst);
+  );
+  const weak = toName('weak-backhaul', poor, situation).sort(weakestFirst);
   return [
     ...(dead ? fault('repeater-offline', [], about(dead, offline.length)) : []),
     ...(weak[0] ? fault('weak-backhaul', weak[0].figures, about(weak[0], weak.length)) : []),
@@ -69,8 +85,8 @@ export function isWifiMeasured({ networks, devices }: Situation): boolean {
   return users.some(({ rssiDbm, signalPercent }) => (rssiDbm ?? signalPercent) !== null);
 }
 
-export function wifiSignal({ devices }: Situation): Finding[] {
-  const measured = onWifi(devices)
+export function wifiSignal(situation: Situation): Finding[] {
+  const measured = onWifi(situation.devices)
     .map(({ mac, name, isCaller, rssiDbm, signalPercent }) => ({
       id: mac,
       name,
@@ -81,7 +97,7 @@ export function wifiSignal({ devices }: Situation): Finding[] {
           : figureOf('wifiRssi', rssiDbm, gradeWifiRssi),
     }))
     .filter(({ figures }) => figures.length);
-  const weak = poorOf(measured).sort(weakestFirst);
+  const weak = toName('weak-wifi', poorOf(measured), situation).sort(weakestFirst);
   const worst = weak.find(({ isCaller }) => isCaller) ?? weak[0];
   if (!worst) return [];
   const matters = worst.isCaller || weak.length * WEAK_ONE_IN >= measured.length;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OurFaultBanner } from '@/components/connection/ConnectionBanner';
 import { ErrorState } from '@/components/ErrorState';
+import { AcceptedWarnings } from '@/components/line/AcceptedWarnings';
 import { LastDayCard } from '@/components/line/LastDayCard';
 import { LastSpeedTest } from '@/components/line/LastSpeedTest';
 import { LineFigures } from '@/components/line/LineFigures';
@@ -38,6 +39,7 @@ export default function LineScreen(): ReactElement {
           <RecentEpisodes />
           <LastSpeedTest />
           <DataUseCard />
+          <AcceptedWarnings />
           <LineFigures />
           <ShareReport range="24h" pdfRange="30d" />
         </>
