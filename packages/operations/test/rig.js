@@ -93,12 +93,16 @@ export async function createRig(family, { spec = {}, hilink } = {}) {
       return rig.stored.operation;
     },
 
+    /** Reads through a driver of its own, which then logs out. */
+    async look(read) {
+      const driver = connection.newDriver(connection.link.http);
+      return clock.run(read(driver).finally(() => driver.close()));
+    },
+
     /** How someone who reads the modem now would settle an operation. */
     async outcomeShown(operation = rig.stored.operation, { others = [], request } = {}) {
       await clock.advance(SECOND);
-      const driver = connection.newDriver(connection.link.http);
-      const reading = await clock.run(driver.read(['modem', 'networks', 'devices']));
-      await clock.run(driver.close());
+      const reading = await rig.look((driver) => driver.read(['modem', 'networks', 'devices']));
       return outcomeShown(operation, others, { reading, copies: rig.copies, request });
     },
 

@@ -31,7 +31,7 @@ describe.each(Object.keys(FAMILIES))('%s', (family) => {
     };
     const read = async () => {
       await rig.clock.advance(2 * SECOND);
-      return rig.clock.run(rig.newDriver(rig.link.http).readSettings());
+      return rig.look((driver) => driver.readSettings());
     };
     return { rig, first, second, other, game, read };
   }
@@ -116,7 +116,7 @@ describe.each(Object.keys(FAMILIES))('%s', (family) => {
     const data = (enabled) => rig.run(settings({ type: 'mobile-data', enabled }));
     if (family !== 'hilink') return expect((await data(false)).problem).toBe('unsupported');
     expect(await data(false)).toMatchObject(DONE);
-    const { line } = await rig.newDriver(rig.link.http).read(['line']);
+    const { line } = await rig.look((driver) => driver.read(['line']));
     expect(line).toMatchObject({ state: 'up', online: false, setup: 'data-off' });
     expect(await data(true)).toMatchObject(DONE);
     await rig.clock.advance(MINUTE);
