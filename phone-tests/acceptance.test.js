@@ -146,8 +146,9 @@ test('11: a restart fails with Retry after 5 silent minutes', async ({ phone, de
   await (await demo.line('family', 'FTTC')).flip('restart', 'silent');
   await signIn(phone, 'family', { line: /FTTC/ });
   await phone.tap('Restart', 'Restart');
-  await phone.until('the command', () => phone.shows(/Waiting for it to come back|Wi-Fi is away/));
-  await phone.until('the service', () => phone.callsTo('RNBackgroundActions.start').length);
+  const isReboot = ({ headers }) => /#Reboot/.test(Object.values(headers).join());
+  await phone.until('the command', () => phone.requests.some(isReboot));
+  expect(phone.callsTo('RNBackgroundActions.start')).toHaveLength(1);
 
   await phone.skip(200_000);
   await phone.settle();

@@ -32,7 +32,7 @@ export function createNetwork(demoUrl, device) {
 
     /** Keeps no cookies. Gives `{ status, headers, bytes }` or `{ error }`. */
     async http(sent) {
-      const record = { method: sent.method, url: sent.url, pending: true };
+      const record = { method: sent.method, url: sent.url, headers: sent.headers, pending: true };
       requests.push(record);
       const answer = await exchange(sent).catch(({ message }) => ({ error: message }));
       Object.assign(record, { pending: false, status: answer.status });
