@@ -14,6 +14,7 @@ import 'expo-router/entry';
 import { openLineStore } from '@/services/account/launch';
 
 // The others follow, so that they open at once, and also when the line is down.
-void Promise.resolve(openLineStore.getState()?.line.firstLook).then(() =>
-  Promise.allSettled(screens.keys().map(screens)),
-);
+const loadOthers = (): void => void Promise.allSettled(screens.keys().map(screens));
+// Safari has no idle callbacks.
+const whenIdle = globalThis.requestIdleCallback ?? setTimeout;
+void Promise.resolve(openLineStore.getState()?.line.firstLook).then(() => whenIdle(loadOthers));
