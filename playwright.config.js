@@ -1,12 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { browserOptions } from './scripts/lib/browser.mjs';
+import { TEST_WORKERS } from './scripts/lib/workers.mjs';
 import { PHONE } from './e2e/support/phone.js';
 
 export default defineConfig({
   testDir: 'e2e',
   // Each test has a demo of its own.
   fullyParallel: true,
-  workers: 2,
+  workers: TEST_WORKERS,
   timeout: 150_000,
   expect: { timeout: 20_000 },
   // A test that passes only on a retry is listed as flaky.

@@ -1,4 +1,5 @@
 import { defineConfig } from 'vitest/config';
+import { TEST_WORKERS } from './scripts/lib/workers.mjs';
 
 export default defineConfig({
   test: {
@@ -11,7 +12,6 @@ export default defineConfig({
     setupFiles: ['test-support/seed-properties.js'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
-    // Each server test holds a PGlite of several hundred megabytes.
-    maxWorkers: 3,
+    maxWorkers: TEST_WORKERS,
   },
 });

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { build } from './lib/build.mjs';
 import { install } from './lib/install.mjs';
 import { attempt, fail, root } from './lib/run.mjs';
+import { TEST_WORKERS } from './lib/workers.mjs';
 
 function built(command, args) {
   build();
@@ -15,7 +16,8 @@ const CHECKS = {
   boundaries: () => attempt('npm', ['run', '-s', 'boundaries']),
   types: () => attempt('npm', ['run', '-s', 'typecheck']),
   unit: () => built('vitest', ['run']),
-  native: () => attempt('jest', ['--maxWorkers=2'], { cwd: join(root, 'apps/mobile') }),
+  native: () =>
+    attempt('jest', [`--maxWorkers=${TEST_WORKERS}`], { cwd: join(root, 'apps/mobile') }),
   phones: () => attempt('vitest', ['run', '-c', 'phone-tests/vitest.config.js']),
   browser: () => built('playwright', ['test']),
 };
@@ -31,7 +33,10 @@ if (!process.env.MODEM_CAPTURES) {
 }
 const failed = names.filter((name) => {
   console.log(`\n== ${name}`);
-  return !CHECKS[name]();
+  console.time(name);
+  const passed = CHECKS[name]();
+  console.timeEnd(name);
+  return !passed;
 });
 if (failed.length > 0) console.log(`\nFailed: ${failed.join(', ')}`);
 console.log(`checks: ${names.length - failed.length} passed, ${failed.length} failed`);
