@@ -1,4 +1,4 @@
-import { button } from './support/button.js';
+import { button, exactButton } from './support/button.js';
 import { expect, shown, test, verdict } from './support/fixtures.js';
 
 const link = (page, name) => verdict(page).getByRole('img', { name });
@@ -19,12 +19,20 @@ test('a healthy fibre line shows its plan, its light and what the figures mean',
   await expect(page.getByRole('button', { name: 'Signal test' })).toHaveCount(0);
 });
 
-test('an FWA line shows both of its connections', async ({ page, signIn }) => {
+test('an FWA line shows both of its connections, and what scheduled tests cost', async ({
+  page,
+  signIn,
+}) => {
   await signIn('family', { technology: 'FWA', path });
   await expect(shown(page, '5G signal')).toBeVisible();
   await expect(shown(page, '4G signal')).toBeVisible();
   await expect(shown(page, 'Band N78')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Signal test' })).toBeVisible();
+
+  await button(page, 'Run tests').click();
+  await expect(shown(page, /It uses about .* GB of mobile data a month/)).toBeVisible();
+  await shown(page, 'Test the speed twice a day').click();
+  await expect(shown(page, /Next test: about/)).toBeVisible();
 });
 
 test('noise on a DSL line outranks a weak device, and both are marked', async ({
@@ -37,7 +45,7 @@ test('noise on a DSL line outranks a weak device, and both are marked', async ({
   await button(page, 'Show details').click();
   await expect(verdict(page)).toContainText(/Download margin.*dB.*Poor/);
   await expect(verdict(page)).toContainText('has a weak Wi-Fi signal.');
-  await button(page, 'Back').click();
+  await exactButton(page, 'Back').click();
   await expect(link(page, 'Line: problem')).toBeVisible();
   await expect(link(page, 'Wi-Fi: problem')).toBeVisible();
 });

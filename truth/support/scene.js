@@ -5,7 +5,7 @@ import { createPhone } from './phone';
 
 /** What each screen watches. */
 export const SCREENS = {
-  home: { verdict: true, traffic: 'streaming' },
+  home: { verdict: true, delay: true, traffic: 'streaming' },
   voice: { voice: 'current' },
   repeaters: { repeaters: 'current', devices: 'current', modem: 'rarely' },
   wifi: { networks: 'current', devices: 'current', modem: 'rarely' },

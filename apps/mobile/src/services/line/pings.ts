@@ -27,7 +27,7 @@ export function pingFromHome(
   function isWanted(): boolean {
     const { line } = picture.getState().present;
     const overTheLine = isAtHome(link.store.getState()) && !!line && !isLineOffline(line);
-    return !signal.aborted && watches.verdict() && overTheLine && socket.state.getState().connected;
+    return !signal.aborted && watches.delay() && overTheLine && socket.state.getState().connected;
   }
 
   async function round(): Promise<void> {

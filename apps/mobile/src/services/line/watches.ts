@@ -19,8 +19,11 @@ export const URGENCIES = {
 };
 export type Urgency = keyof typeof URGENCIES;
 
-/** `verdict` stands for the parts that it is judged from, and the checks that it needs. */
-export type Needs = Partial<Record<PartName, Urgency>> & { verdict?: true };
+/**
+ * `verdict` stands for the parts that it is judged from, and the checks that it needs. `delay` has
+ * the phone ping, so it is not for a screen that runs speed tests.
+ */
+export type Needs = Partial<Record<PartName, Urgency>> & { verdict?: true; delay?: true };
 
 export const VERDICT_NEEDS: Needs = {
   traffic: 'current',
@@ -46,6 +49,7 @@ export interface Watches {
   urgenciesOf(part: PartName): Urgency[];
   any(): boolean;
   verdict(): boolean;
+  delay(): boolean;
 }
 
 export function createWatches({ clock, foreground, onClose }: Scope): Watches {
@@ -72,6 +76,7 @@ export function createWatches({ clock, foreground, onClose }: Scope): Watches {
         return asked.filter((urgency): urgency is Urgency => !!urgency);
       }),
     any: () => store.getState().length > 0,
+    delay: () => store.getState().some(({ needs }) => needs.delay),
     verdict: () => store.getState().some(({ needs }) => needs.verdict),
   };
 }

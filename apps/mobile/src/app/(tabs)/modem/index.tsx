@@ -26,7 +26,10 @@ export default function ModemHome(): ReactNode {
   const errorText = useErrorText();
   const line = useLine();
   const severalLines = useAccount().lineIds.length > 1;
-  const { snapshot, claims, loading, error, refresh } = useSnapshot({ traffic: 'streaming' });
+  const { snapshot, claims, loading, error, refresh } = useSnapshot({
+    traffic: 'streaming',
+    delay: true,
+  });
 
   return (
     <Screen

@@ -6,6 +6,7 @@ import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { TEST_ICONS } from '@/components/line-tests/looks';
+import { ScheduledTests } from '@/components/line-tests/ScheduledTests';
 import { SpeedTestCard } from '@/components/line-tests/SpeedTestCard';
 import { TargetTestCard } from '@/components/line-tests/TargetTestCard';
 import { TestHistory } from '@/components/line-tests/TestHistory';
@@ -34,6 +35,7 @@ export default function TestsScreen(): ReactElement {
     <Screen title={t('title')} onRefresh={reload}>
       <ConnectionBanner />
       <SpeedTestCard test={speed} busy={busy} />
+      <ScheduledTests />
       {technology === 'FWA' && (
         <Group>
           <Row

@@ -23,6 +23,7 @@ export default function LineScreen(): ReactElement {
   const { technology } = useLine();
   const { snapshot, loading, error, refresh } = useSnapshot({
     traffic: 'streaming',
+    delay: true,
     modem: 'current',
   });
   const errorText = useErrorText();
