@@ -102,6 +102,7 @@ test('two entries are merged, and separated again', async ({ page, signIn }) => 
   await answer(page, 'Merge');
   await expect(exactButton(page, /^Separate/)).toBeVisible();
   await exactButton(page, 'Back').click();
+  await exactButton(page, 'Clear the search').click();
   await expect(page.getByRole('radio', { name: 'All 14' })).toBeVisible();
 
   await row(page, 'Pixel 8').click();

@@ -33,7 +33,7 @@ export function AccessCard({ entry, entries, home, access }: AccessCardProps): R
   const standing = status && words.standing(status);
   const barred = hold ? hold.reason === 'block' : !status && (entry.blocked || entry.partlyBlocked);
   // With no rule in sight, a block may still be a pause that the backend is timing.
-  const blocked = t(home.current || home.household?.obstacle ? 'access.blocked' : 'access.onModem');
+  const blocked = t(home.household?.obstacle ? 'access.blocked' : 'access.onModem');
   const shown = entry.blocked ? blocked : t(entry.partlyBlocked ? 'access.partly' : 'access.open');
   const note = task.error ?? access.refusal;
 

@@ -1,4 +1,4 @@
-import { belongsTo, type DeviceEntry, type UsageWindow } from '@modem/core';
+import { belongsTo, type UsageWindow } from '@modem/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PeriodChoice } from '@/components/devices/PeriodChoice';
@@ -6,9 +6,8 @@ import { Group } from '@/components/Group';
 import { Row } from '@/components/Row';
 import { useDeviceWords } from '@/hooks/devices/useDeviceWords';
 import { useAccessWords } from '@/hooks/people/useAccessWords';
-import type { HouseholdState } from '@/hooks/people/useHousehold';
 import { openPerson } from './open-person';
-import type { PersonProps } from './PersonStanding';
+import type { PeopleProps, PersonProps } from './PersonStanding';
 
 function PersonRow({
   person,
@@ -31,13 +30,7 @@ function PersonRow({
 }
 
 /** Each person, with how they stand and what they use. */
-export function PeopleList({
-  entries,
-  home,
-}: {
-  entries: DeviceEntry[];
-  home: HouseholdState;
-}): ReactElement {
+export function PeopleList({ entries, home }: PeopleProps): ReactElement {
   const { t } = useTranslation('people');
   const [window, setWindow] = useState<UsageWindow>('today');
   const unowned = entries.filter((entry) => !home.ownerOf(entry));

@@ -1,4 +1,3 @@
-import type { DeviceEntry } from '@modem/core';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,10 +9,10 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useAccessWords } from '@/hooks/people/useAccessWords';
-import type { HouseholdState } from '@/hooks/people/useHousehold';
 import { space, TARGET, type Tone } from '@/theme';
 import { openPerson } from './open-person';
 import { PersonSheet } from './PersonSheet';
+import type { PeopleProps } from './PersonStanding';
 
 interface TileProps {
   icon: IconName;
@@ -40,13 +39,7 @@ function Tile({ icon, tone, title, caption, onPress }: TileProps): ReactElement 
 }
 
 /** Each person with how they stand, one tap from their pause. */
-export function PeopleStrip({
-  entries,
-  home,
-}: {
-  entries: DeviceEntry[];
-  home: HouseholdState;
-}): ReactElement {
+export function PeopleStrip({ entries, home }: PeopleProps): ReactElement {
   const { t } = useTranslation('people');
   const words = useAccessWords(home);
   const standings = home.people.map((person) => ({ person, ...words.ofPerson(person, entries) }));

@@ -7,11 +7,14 @@ import { useAccessWords } from '@/hooks/people/useAccessWords';
 import type { HouseholdState } from '@/hooks/people/useHousehold';
 import { usePeopleChanges } from '@/hooks/people/usePeopleChanges';
 
-export interface PersonProps {
-  person: Member;
+export interface PeopleProps {
   /** All the line's devices. */
   entries: DeviceEntry[];
   home: HouseholdState;
+}
+
+export interface PersonProps extends PeopleProps {
+  person: Member;
 }
 
 const isDaytime = (time: string): boolean => time >= '06:00' && time < '18:00';
