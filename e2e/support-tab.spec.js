@@ -181,10 +181,15 @@ test('the assistant diagnoses, finds a guide, and offers a report when it does n
   await expect(page).toHaveURL(/\/more\/guide\/modem-lights/);
   await openSupport(page);
 
-  await ask('my dog chewed something');
+  await ask('How do I block a device?');
+  await button(page, 'Choose a device to block it').click();
+  await expect(page).toHaveURL(/\/modem\/devices/);
+  await openSupport(page);
+
+  await ask('tell me a joke');
   await expect(shown(page, 'I do not know the answer to that')).toBeVisible();
   await button(page, 'Open report').last().click();
-  await expect(descriptionField(page)).toHaveValue('my dog chewed something');
+  await expect(descriptionField(page)).toHaveValue('tell me a joke');
 });
 
 test('the assistant restarts the modem on request', async ({ page, signIn }) => {

@@ -1,16 +1,19 @@
 import type { AssistantAnswer } from '@modem/core';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/hooks/useLanguage';
 import { openInTab } from '@/utils/open-in-tab';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { Group } from '../Group';
 import { Text } from '../Text';
-import { DiagnosisOutcome } from './DiagnosisOutcome';
+import { AssistantDiagnosis } from './AssistantDiagnosis';
+import { AssistantGuesses } from './AssistantGuesses';
 import { FixSteps } from './FixSteps';
 import { OutageBanner } from './OutageBanner';
 import { ReportButton } from './ReportButton';
+import { ScreenRow } from './ScreenRow';
 import { TicketGroups } from './TicketGroups';
 
 interface Props {
@@ -21,7 +24,6 @@ interface Props {
 export function AssistantReply({ question, answer }: Props): ReactElement {
   const { t } = useTranslation('support');
   const language = useLanguage();
-  const [askedMs] = useState(Date.now);
   const report = { variant: 'secondary', description: question } as const;
   const diagnose = (
     <Button
@@ -32,17 +34,32 @@ export function AssistantReply({ question, answer }: Props): ReactElement {
   );
 
   switch (answer.kind) {
-    case 'diagnosis': {
-      const { service, fix } = answer.diagnosis;
+    case 'diagnosis':
       return (
         <>
-          <Text>{t('assistant.checked')}</Text>
-          <DiagnosisOutcome diagnosis={answer.diagnosis} verdict={answer.verdict} atMs={askedMs} />
-          {fix && <FixSteps fix={fix} />}
-          {answer.verdict.code !== 'area-outage' && <ReportButton {...report} service={service} />}
+          <AssistantDiagnosis answer={answer} />
+          {answer.verdict.code !== 'area-outage' && (
+            <ReportButton {...report} service={answer.diagnosis.service} />
+          )}
         </>
       );
-    }
+    case 'screen':
+      return (
+        <>
+          <Text>{t('assistant.says.screen')}</Text>
+          <Group>
+            <ScreenRow screen={answer.screen} />
+          </Group>
+        </>
+      );
+    case 'unknown':
+      return (
+        <>
+          <Text>{t(`assistant.says.${answer.guesses?.length ? 'unsure' : 'unknown'}`)}</Text>
+          <AssistantGuesses guesses={answer.guesses ?? []} />
+          <ReportButton {...report} />
+        </>
+      );
     case 'fix':
       return (
         <>
@@ -83,7 +100,6 @@ export function AssistantReply({ question, answer }: Props): ReactElement {
         <Card>
           <Text>{t(`assistant.says.${answer.kind}`)}</Text>
           {answer.kind === 'no-tv' && diagnose}
-          {answer.kind === 'unknown' && <ReportButton {...report} />}
           {answer.kind === 'technician' && <ReportButton variant="secondary" />}
         </Card>
       );

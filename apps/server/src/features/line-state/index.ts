@@ -8,7 +8,7 @@ export { noteDnsResult } from './dns';
 export { readLineFacts, refreshLineFacts } from './facts';
 export { declareOutage, resolveOutage } from './outages';
 export { createStateCache } from './state-cache';
-export { readLineState } from './states';
+export { readLineState, readSilence } from './states';
 
 export const lineStateFeature: Feature = (api, services) => {
   const { db, clock, onModemReplaced } = services;

@@ -32,6 +32,15 @@ export async function readLineState(db: Db, lineId: string): Promise<LineState> 
   return state ?? { ...(await readLineFacts(db, lineId)), reading: EMPTY_READING };
 }
 
+/** The first and the last time that the modem failed to answer, in its present silence. */
+export async function readSilence(db: Db, lineId: string): Promise<LineTrack['silence']> {
+  const [state] = await db
+    .select({ track: lineStates.track })
+    .from(lineStates)
+    .where(eq(lineStates.lineId, lineId));
+  return state?.track.silence ?? null;
+}
+
 async function hold(tx: Db, lineIds: string[]): Promise<HeldState[]> {
   await ensureStates(tx, lineIds);
   const rows = await tx

@@ -1,16 +1,24 @@
-import { diagnoseService, toSnapshot, type LineService, type TicketEvidence } from '@modem/core';
+import {
+  diagnoseService,
+  toSnapshot,
+  type LineFacts,
+  type LineService,
+  type Reading,
+  type TicketEvidence,
+} from '@modem/core';
 import type { Services } from '../../platform';
 import type { LineRecord } from '../../platform/customers/schema';
 import { readLineState } from '../line-state';
 import { listTvModels } from './tv-models';
 
-/** Diagnoses a service from the latest stored readings, and gives the figures behind that. */
+/** Diagnoses a service from these readings, or else the stored ones, and gives the figures behind that. */
 export async function examineLine(
   { db, clock }: Services,
   line: LineRecord,
   service: LineService,
+  state?: { reading: Reading; facts: LineFacts },
 ): Promise<Omit<TicketEvidence, 'fromPhone'>> {
-  const { reading, facts } = await readLineState(db, line.id);
+  const { reading, facts } = state ?? (await readLineState(db, line.id));
   const snapshot = toSnapshot(reading, facts, clock.now());
   const tvModels = service === 'tv' ? await listTvModels(db) : [];
   return {

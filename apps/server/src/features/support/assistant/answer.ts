@@ -1,33 +1,33 @@
-import { isTicketOpen, type AssistantAnswer } from '@modem/core';
+import { isTicketOpen, type AssistantAnswer, type Guide } from '@modem/core';
 import type { Services } from '../../../platform';
 import type { LineRecord } from '../../../platform/customers/schema';
 import { listGuides } from '../../content/guides';
-import { createDnsCheck } from '../../line-tests/dns-check';
-import { isManaged } from '../../lines/records';
-import { createWake } from '../../readings/wake';
-import { examineLine } from '../examine';
 import { readOutageStatus } from '../outages';
 import { listTickets } from '../tickets';
-import { createMatcher } from './match';
+import { createCheck } from './check';
+import { learnTopics } from './understand';
 
 type Assistant = (line: LineRecord, question: string) => Promise<AssistantAnswer>;
 
 export function createAssistant(services: Services): Assistant {
   const { db } = services;
-  const wake = createWake(services);
-  const checkDns = createDnsCheck(services);
-  const match = createMatcher();
+  const check = createCheck(services);
+  let learnt: { from: string; understand: ReturnType<typeof learnTopics> } | undefined;
+
+  /** It learns at the first question, and again when the guides have changed. */
+  function understanding(guides: Guide[]): ReturnType<typeof learnTopics> {
+    const from = JSON.stringify(guides);
+    if (learnt?.from !== from) learnt = { from, understand: learnTopics(guides) };
+    return learnt.understand;
+  }
 
   return async (line, question) => {
-    const meaning = match(question, await listGuides(db));
-    if ('service' in meaning && meaning.service === 'tv' && !line.hasTv) return { kind: 'no-tv' };
+    const understand = await understanding(await listGuides(db));
+    const meaning = understand(question);
     switch (meaning.kind) {
-      case 'diagnosis': {
-        if (isManaged(services, line))
-          await Promise.all([wake(line, 'now'), checkDns(line, 'now')]);
-        const { diagnosis, verdict } = await examineLine(services, line, meaning.service);
-        return { kind: 'diagnosis', diagnosis, verdict };
-      }
+      case 'diagnosis':
+        if (meaning.service === 'tv' && !line.hasTv) return { kind: 'no-tv' };
+        return check(line, meaning.service);
       case 'outage':
         return { kind: 'outage', outage: (await readOutageStatus(services, line)).outage };
       case 'reports':

@@ -1,137 +1,56 @@
-import type { AssistantAnswer, LineService, SelfFix } from '@modem/core';
+// What the assistant can be asked about. A topic is named by its answer, such as `fix restart`.
+import { assistantScreenSchema, LANGUAGES, lineServiceSchema, selfFixSchema } from '@modem/core';
+import type { AssistantGuess, Guide, Language, LineService } from '@modem/core';
+import { z } from 'zod';
+import en from './examples/en.json';
+import it from './examples/it.json';
+
+/** Model-written and model-labelled. */
+const EXAMPLES: Record<Language, Record<string, string[]>> = { en, it };
+
+const plainKindSchema = z.enum([
+  'outage',
+  'reports',
+  'technician',
+  'greeting',
+  'thanks',
+  'unknown',
+]);
+type PlainKind = z.infer<typeof plainKindSchema>;
 
 /** What a question asks for: an answer, or one that has yet to be looked up for the line. */
 export type Meaning =
-  | Exclude<AssistantAnswer, { kind: 'diagnosis' | 'outage' | 'reports' }>
+  | AssistantGuess
   | { kind: 'diagnosis'; service: LineService }
-  | { kind: 'outage' }
-  | { kind: 'reports' };
+  | { [Kind in PlainKind]: { kind: Kind } }[PlainKind];
 
 export interface Topic {
   meaning: Meaning;
-  /** Words that name the subject. A question must have one. */
-  subject: string;
-  /** Words that only add weight, since they are said of many things. */
-  context: string;
+  examples: string[];
 }
 
-const TROUBLE =
-  'not no cannot cant dont doesnt wont isnt nothing work working broken dead down stopped ' +
-  'problem trouble issue fault error keeps check fix ' +
-  'non senza niente nessun funziona funzionano va rotto morto problema errore guasto continua';
+/** Undefined for a guide that the operator has withdrawn. */
+function meaningOf(name: string, guides: Guide[]): Meaning | undefined {
+  const [kind, detail] = name.split(' ');
+  if (kind === 'diagnosis') return { kind, service: lineServiceSchema.parse(detail) };
+  if (kind === 'fix') return { kind, fix: selfFixSchema.parse(detail), service: 'internet' };
+  if (kind === 'screen') return { kind, screen: assistantScreenSchema.parse(detail) };
+  if (kind !== 'guide') return { kind: plainKindSchema.parse(kind) };
+  const guide = guides.find(({ id }) => id === detail);
+  return guide && { kind, guide };
+}
 
-const diagnosis = (service: LineService, subject: string, context: string): Topic => ({
-  meaning: { kind: 'diagnosis', service },
-  subject,
-  context: `${context} ${TROUBLE}`,
-});
-
-const selfFix = (fix: SelfFix, subject: string, context = ''): Topic => ({
-  meaning: { kind: 'fix', fix, service: 'internet' },
-  subject,
-  context,
-});
-
-/** How customers put things, in English and then Italian. The first listed wins a tie. */
-export const TOPICS: Topic[] = [
-  diagnosis(
-    'tv',
-    'tv television telly decoder channels picture pixelated ' +
-      'televisione televisore canali immagine squadretta',
-    'box screen black freezes freezing buffering signal watch remote ' +
-      'schermo nero vede vedo blocca scatti segnale telecomando',
-  ),
-  diagnosis(
-    'mail',
-    'mail email inbox outlook webmail imap smtp posta casella',
-    'send receive arrive messages password sync full inviare ricevere ricevo arrivano messaggi piena',
-  ),
-  diagnosis(
-    'phone',
-    'landline telephone calls dial voip fisso chiamate telefonate chiamare telefonare cornetta',
-    'phone call tone ring hear crackling noise make receive line ' +
-      'telefono muto squilla sento fruscio ricevo segnale libero linea',
-  ),
-  diagnosis(
-    'internet',
-    'internet connection broadband line wifi online offline slow lag buffering disconnects ' +
-      'dropping drops websites browse diagnose fibre fiber adsl modem router network zoom ' +
-      'connessione linea rete lento lenta lentissimo cade disconnette scollega navigare navigo ' +
-      'siti diagnosi fibra',
-    'load pages speed bad connect calls itself carica pagine velocita aprono connette solo',
-  ),
-  diagnosis('phone', 'phone telefono', ''),
-  selfFix('restart', 'restart reboot reset riavviare riavvio resettare', 'modem router how come'),
-  selfFix(
-    'repeater',
-    'repeater extender mesh booster ripetitore',
-    `wifi offline slow lento ${TROUBLE}`,
-  ),
-  selfFix(
-    'wifi-signal',
-    'weak bedroom upstairs garden reach range put debole prende camera stanza giardino mettere',
-    'wifi modem router signal room slow bad not doesnt no segnale lento non arriva poco',
-  ),
-  selfFix(
-    'wifi-channel',
-    'interference neighbours neighbors crowded optimise optimize interferenze vicini ottimizzare',
-    'wifi channel change canale cambiare',
-  ),
-  selfFix(
-    'wifi-on',
-    'disappeared vanished sparito sparita scomparso scomparsa',
-    'wifi network name rete nome',
-  ),
-  selfFix(
-    'one-device',
-    'laptop computer pc tablet iphone ipad smartphone printer portatile cellulare stampante',
-    `phone connect join wifi internet only telefono collega connette solo ${TROUBLE}`,
-  ),
-  selfFix(
-    'heavy-use',
-    'hogging bandwidth stealing intruder using banda consuma ruba intruso usando',
-    'who someone wifi internet network data device chi qualcuno rete dati dispositivo',
-  ),
-  selfFix('unblock', 'unblock blocked sbloccare sblocco bloccato', 'device dispositivo'),
-  selfFix(
-    'power',
-    'power adapter accende alimentatore corrente',
-    'modem router turn wont no off non spento',
-  ),
-  selfFix('cables', 'cable unplugged cavo cavi staccato', 'modem check loose controllare'),
-  selfFix('filters', 'filter splitter microfilter filtro filtri', 'adsl dsl line linea'),
-  selfFix('antenna', 'antenna aerial 4g lte fwa', '5g signal aim point segnale orientare puntare'),
-  {
-    meaning: { kind: 'outage' },
-    subject: 'outage area neighbourhood maintenance zona disservizio quartiere manutenzione',
-    context: 'internet down fault problem everyone works guasto guasti problemi lavori tutti',
-  },
-  {
-    meaning: { kind: 'technician' },
-    subject:
-      'technician engineer human person agent operator report tecnico operatore persona segnalare',
-    context: 'talk speak send need want open new fault parlare mandate serve voglio aprire guasto',
-  },
-  {
-    meaning: { kind: 'reports' },
-    subject:
-      'ticket report repair appointment coming segnalazione pratica riparazione appuntamento',
-    context:
-      'status news update progress when technician engineer ' +
-      'stato punto novita quando arriva viene tecnico',
-  },
-  {
-    meaning: { kind: 'greeting' },
-    subject: 'hello hi hey help ciao salve buongiorno buonasera aiuto',
-    context: 'good morning evening need serve',
-  },
-  { meaning: { kind: 'thanks' }, subject: 'thanks thank bye grazie', context: 'ok much mille' },
-  // Naming these keeps "my Internet bill" from being taken for a fault.
-  {
-    meaning: { kind: 'unknown' },
-    subject:
-      'bill invoice pay payment price cost refund contract cancel upgrade offer ' +
-      'bolletta fattura pagare pagamento prezzo costa rimborso contratto disdire disdetta offerta',
-    context: 'internet line broadband tv phone fibre much linea telefono fibra quanto',
-  },
-];
+/** A guide's title and summary are examples too, which is all that an operator's own guide has. */
+export function listTopics(guides: Guide[]): Topic[] {
+  const names = new Set([...Object.keys(EXAMPLES.en), ...guides.map(({ id }) => `guide ${id}`)]);
+  return [...names].flatMap((name) => {
+    const meaning = meaningOf(name, guides);
+    if (!meaning) return [];
+    const own = meaning.kind === 'guide' ? [meaning.guide.title, meaning.guide.summary] : [];
+    const examples = LANGUAGES.flatMap((language) => [
+      ...(EXAMPLES[language][name] ?? []),
+      ...own.map((text) => text[language]),
+    ]);
+    return { meaning, examples };
+  });
+}
