@@ -86,6 +86,7 @@ describe('diagnoseService', () => {
       'tv-signal',
     ],
     ['tv', { ...boxes({ rssiDbm: -80 }), code: 'line-full' }, 'tv-line-full', 'heavy-use'],
+    ['tv', { ...boxes({ rssiDbm: -80 }), code: 'repeater-offline' }, 'line', 'repeater'],
     ['tv', boxes({ rssiDbm: -80 }), 'tv-weak', 'tv-signal'],
     ['tv', boxes(wired, smartTv), 'tv-set-weak', 'wifi-signal'],
     ['tv', boxes(wired, { ...smartTv, name: 'iPad' }), 'tv-fine', 'tv-restart'],

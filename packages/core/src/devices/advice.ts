@@ -8,7 +8,7 @@ export type DeviceAdvice =
   | { code: 'weak-spell'; spell: WeakSpell }
   | { code: 'drops'; count: number }
   | { code: 'interference'; retryPercent: number }
-  | { code: 'middling' | 'slow-link' }
+  | { code: 'middling' | 'slow-link' | 'repeater-offline' }
   | { code: 'weak' | 'weak-on-repeater' | 'weak-backhaul' | 'move-to-5' | 'try-2.4' | 'use-cable' };
 
 const MIN_WEAK_DAYS = 3;
@@ -40,10 +40,17 @@ export function findWeakSpell(hours: DevicePoint[], timeZone: string): WeakSpell
   return worst && spells.length >= 3 ? { when: 'always', days: worst.days } : (worst ?? null);
 }
 
+/** The repeaters that a device's traffic goes through, nearest first. A modem may report a loop. */
+function repeatersOnPath(id: string | null, repeaters: Repeater[]): Repeater[] {
+  const next = repeaters.find((repeater) => repeater.id === id);
+  const rest = repeaters.filter((repeater) => repeater !== next);
+  return next ? [next, ...repeatersOnPath(next.parentId, rest)] : [];
+}
+
 /** What would help a device's Wi-Fi, most useful first. */
 export function adviseDevice(
   { reading, record, quality, type }: DeviceEntry,
-  repeater: Repeater | null,
+  repeaters: Repeater[],
   spell: WeakSpell | null,
 ): DeviceAdvice[] {
   if (reading?.link === 'cable') return [];
@@ -54,9 +61,15 @@ export function adviseDevice(
     quality.reasons.find((reason) => reason.factor === factor && reason.grade !== 'good');
   const signal = gradeDeviceSignal(reading);
   const seenOn = record?.bestLinkKbps ?? {};
+  const path = repeatersOnPath(reading.repeaterId, repeaters);
+
+  // No reading says whom a dead repeater served, so it goes before any advice to move or buy things.
+  const isFaint = signal === 'poor' || signal === 'fair';
+  if (isFaint && repeaters.some(({ online }) => online === false))
+    return [{ code: 'repeater-offline' }];
 
   if (signal === 'poor') {
-    if (repeater) advice.push({ code: 'weak-on-repeater' });
+    if (path.length > 0) advice.push({ code: 'weak-on-repeater' });
     else if (!spell) advice.push({ code: 'weak' });
     if (reading.band === '5' || reading.band === '6') advice.push({ code: 'try-2.4' });
     if (type === 'tv' || type === 'console') advice.push({ code: 'use-cable' });
@@ -65,7 +78,8 @@ export function adviseDevice(
   if (signal === 'good' && reading.band === '2.4' && ('5' in seenOn || '6' in seenOn)) {
     advice.push({ code: 'move-to-5' });
   }
-  if (repeater && gradeBackhaul(repeater) === 'poor') advice.push({ code: 'weak-backhaul' });
+  if (path.some((repeater) => gradeBackhaul(repeater) === 'poor'))
+    advice.push({ code: 'weak-backhaul' });
   const [retries, drops] = [faulty('retries'), faulty('drops')];
   if (retries && signal !== 'poor')
     advice.push({ code: 'interference', retryPercent: retries.value });

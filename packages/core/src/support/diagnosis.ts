@@ -189,6 +189,7 @@ function whyTvStalls({ devices, verdict }: Snapshot, boxes: DeviceReading[]): Re
   const wireless = [...boxes, ...sets].filter(mayBeOnWifi);
 
   if (fullLineFinding(verdict)) return { outcome: 'tv-line-full', fix: 'heavy-use' };
+  if (verdict.code === 'repeater-offline' && wireless.some(isWeak)) return ofLine(verdict);
   if (boxes.some(isWeak)) return { outcome: 'tv-weak', fix: 'tv-signal' };
   if (found('weak-backhaul') && wireless.some(({ repeaterId }) => repeaterId)) {
     return { outcome: 'tv-repeater', fix: 'repeater' };

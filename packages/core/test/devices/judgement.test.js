@@ -115,8 +115,8 @@ describe('the quality score', () => {
 });
 
 describe('advice', () => {
-  const codes = (fields, remembered, repeater = null, spell = null) =>
-    adviseDevice(list([reading(fields)], [record(remembered)])[0], repeater, spell).map(
+  const codes = (fields, remembered, repeaters = [], spell = null) =>
+    adviseDevice(list([reading(fields)], [record(remembered)])[0], repeaters, spell).map(
       ({ code }) => code,
     );
   const week = (rssiAt) =>
@@ -149,8 +149,17 @@ describe('advice', () => {
       'interference',
       'drops',
     ]);
-    const repeater = { backhaul: 'wifi', backhaulRssiDbm: -82, backhaulPercent: null };
-    expect(codes({ rssiDbm: -50 }, {}, repeater)).toEqual(['weak-backhaul']);
+    const repeater = { id: 'r', backhaul: 'wifi', backhaulRssiDbm: -82, backhaulPercent: null };
+    const behindIt = { id: 's', parentId: 'r', backhaul: 'cable' };
+    const on = (repeaterId) => codes({ rssiDbm: -50, repeaterId }, {}, [repeater, behindIt]);
+    expect([on('r'), on('s'), on(null)]).toEqual([['weak-backhaul'], ['weak-backhaul'], []]);
+  });
+
+  it('tells no device to get a repeater while one is dead', () => {
+    const dead = [{ id: 'r', online: false }];
+    const at = (rssiDbm, spell) => codes({ name: 'TV', band: '5', rssiDbm }, {}, dead, spell);
+    expect(at(-82, { when: 'evening', days: 5 })).toEqual(['repeater-offline']);
+    expect([at(-70), at(-50)]).toEqual([['repeater-offline'], []]);
   });
 
   it('finds the time of day at which a device is weak', () => {

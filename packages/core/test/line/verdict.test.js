@@ -320,3 +320,14 @@ test('a weaker device that was accepted neither hides a new one nor lends it its
     findings: [{ subject: { id: macOf(2), others: 0 } }],
   });
 });
+
+test('a dead repeater is blamed, and not the device that it left with a weak signal', () => {
+  const repeaters = [
+    { id: 'r', name: 'Hall', online: false, backhaul: 'wifi', parentId: null, macs: [] },
+  ];
+  const devices = [deviceOf(1, { rssiDbm: -84 })];
+  expect(judge({ line: DSL, devices, repeaters })).toMatchObject({
+    culprit: 'repeater',
+    nextStep: 'check-repeater',
+  });
+});

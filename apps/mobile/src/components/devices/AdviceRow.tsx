@@ -11,6 +11,7 @@ const NEXT_SCREEN: Partial<Record<DeviceAdvice['code'], Href>> = {
   'slow-link': '/modem/wifi',
   'weak-spell': '/modem/coverage',
   'weak-on-repeater': '/modem/coverage',
+  'repeater-offline': '/modem/repeaters',
   'weak-backhaul': '/modem/repeaters',
   interference: '/modem/wifi',
 };

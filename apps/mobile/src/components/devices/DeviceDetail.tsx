@@ -76,7 +76,7 @@ export function DeviceDetail({ state, entry }: DeviceDetailProps): ReactElement 
         <DeviceHero
           entry={entry}
           isThisPhone={isThisPhone}
-          advice={adviseDevice(entry, repeater, activity?.weakSpell ?? null)}
+          advice={adviseDevice(entry, repeaters, activity?.weakSpell ?? null)}
           cause={verdict && commonCause(verdict, reading)}
         />
         <AccessCard {...control} />

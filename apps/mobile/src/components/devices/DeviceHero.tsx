@@ -36,6 +36,8 @@ export function DeviceHero({ entry, isThisPhone, advice, cause }: DeviceHeroProp
   const { fontScale } = useWindowDimensions();
   const time = usePast();
   const status = statusOf(entry);
+  const heldBack = status === 'good' && advice.some(({ code }) => code === 'weak-backhaul');
+  const meaning = heldBack ? 'goodToRepeater' : status;
   return (
     <Card>
       <View style={styles.hero}>
@@ -60,7 +62,9 @@ export function DeviceHero({ entry, isThisPhone, advice, cause }: DeviceHeroProp
               : t(`status.${status}`)}
           </Text>
           {!time && (
-            <Text muted>{status === 'away' ? words.lastSeen(entry) : t(`meaning.${status}`)}</Text>
+            <Text muted>
+              {meaning === 'away' ? words.lastSeen(entry) : t(`meaning.${meaning}`)}
+            </Text>
           )}
           <View style={styles.badges}>
             <DeviceBadges entry={entry} isThisPhone={isThisPhone} />
