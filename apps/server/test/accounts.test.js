@@ -128,12 +128,4 @@ describe('pushes', () => {
     expect(await first.call(pushRoutes.pending, { params })).toEqual([]);
     expect(await second.call(pushRoutes.pending, { params })).toHaveLength(1);
   });
-
-  test('stop once the phone unregisters', async () => {
-    const phone = await server.signIn('company');
-    await phone.call(pushRoutes.register, { params });
-    await phone.call(pushRoutes.unregister, { params });
-    await server.services.push.send('company-ftth', content);
-    expect(await phone.call(pushRoutes.pending, { params })).toEqual([]);
-  });
 });

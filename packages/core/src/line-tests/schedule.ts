@@ -93,7 +93,6 @@ const testScheduleSchema = z.object({
   nextAt: instantSchema.nullable(),
   bytesAMonth: z.number(),
 });
-export type TestSchedule = z.infer<typeof testScheduleSchema>;
 
 export const testScheduleRoutes = {
   schedule: route({

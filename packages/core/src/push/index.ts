@@ -41,11 +41,6 @@ export const pushRoutes = {
     summary: 'Register this phone for pushes until it signs out',
     query: z.object({ language: languageSchema.default('en') }),
   }),
-  unregister: route({
-    method: 'DELETE',
-    path: '/push/registrations/:token',
-    summary: 'Stop pushes to this phone',
-  }),
   pending: route({
     method: 'GET',
     path: '/push/registrations/:token/messages',

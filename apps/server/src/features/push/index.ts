@@ -18,10 +18,6 @@ export const pushFeature: Feature = (api, { db, clock, jobs }) => {
         .onConflictDoUpdate({ target: pushRegistrations.sessionId, set: { token, language } }),
   );
 
-  api.handle(pushRoutes.unregister, ({ caller }) =>
-    db.delete(pushRegistrations).where(eq(pushRegistrations.sessionId, caller.sessionId)),
-  );
-
   api.handle(pushRoutes.pending, async ({ caller }) => {
     const rows = await db
       .select({ message: pushMessages, language: pushRegistrations.language })
