@@ -112,6 +112,8 @@ test('a TV box is diagnosed, and a newer model is known once it is published', a
   await line.flip('tv-model', 'published');
   await button(page, 'Check again').click();
   await expect(button(page, /TV Box 4K/)).toContainText('Bedroom TV');
+  await expect(shown(page, 'One of your TV boxes is not connected')).toBeVisible();
+  await expect(shown(page, 'A TV box has a weak Wi-Fi signal')).toBeVisible();
 });
 
 test('a line without TV says so', async ({ page, signIn }) => {
