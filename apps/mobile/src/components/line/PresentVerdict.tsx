@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useModemBusy } from '@/hooks/operations/useModemBusy';
 import { Banner } from '../Banner';
-import { LastReport } from '../connection/LastReport';
 import { SkeletonCard } from '../Skeleton';
 import { VerdictCard } from './VerdictCard';
 import { VerdictSummary } from './VerdictSummary';
@@ -12,7 +11,7 @@ import { VerdictSummary } from './VerdictSummary';
 export function PresentVerdict({ brief = false }: { brief?: boolean }): ReactNode {
   const { t } = useTranslation('line');
   const busy = useModemBusy();
-  const { claims, snapshot, awaited, facts, error } = useSnapshot({ verdict: true });
+  const { claims, snapshot, awaited } = useSnapshot({ verdict: true });
   if (busy) {
     return (
       <Banner tone="accent" title={t(`busy.${busy}.title`)} message={t(`busy.${busy}.detail`)} />
@@ -21,11 +20,5 @@ export function PresentVerdict({ brief = false }: { brief?: boolean }): ReactNod
   const claim = claims.verdict;
   if (claim.standing === 'unknown' && (claim.checking || !snapshot)) return <SkeletonCard />;
   const Verdict = brief ? VerdictSummary : VerdictCard;
-  const byReport = claim.standing === 'old' && facts.wakeable === false && !error;
-  return (
-    <>
-      <Verdict claim={claim} awaited={awaited} />
-      {byReport && <LastReport atMs={claim.atMs} />}
-    </>
-  );
+  return <Verdict claim={claim} awaited={awaited} />;
 }
