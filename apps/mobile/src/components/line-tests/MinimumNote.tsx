@@ -17,5 +17,6 @@ export function MinimumNote({ data }: { data: SpeedData }): ReactNode {
     .filter((way) => line[`min${way}Kbps`])
     .map((way) => t(`minimum.${way}`, { rate: format.rate(line[`min${way}Kbps`]) }))
     .join(', ');
-  return <Text tone={TONES[outcome]}>{t(`minimum.${outcome}`, { minimum })}</Text>;
+  const words = outcome === 'unproven' && data.limit === 'busy' ? 'shared' : outcome;
+  return <Text tone={TONES[outcome]}>{t(`minimum.${words}`, { minimum })}</Text>;
 }
