@@ -15,6 +15,11 @@ async function openEach(phone, routes, line) {
     await phone.settle();
     expect(phone.texts(), route).not.toEqual([]);
     expect(phone.texts().join(' '), route).not.toMatch(/{{|\[object|\b(undefined|NaN)\b/);
+
+    if (!phone.canTap('Back')) continue;
+    const opened = screenOnTop();
+    await phone.tap('Back');
+    await phone.until(`${route} to close`, () => screenOnTop() !== opened);
   }
 }
 
