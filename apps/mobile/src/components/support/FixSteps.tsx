@@ -1,7 +1,6 @@
 import type { SelfFix } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { openInTab } from '@/utils/open-in-tab';
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -12,6 +11,7 @@ import { RestartAction } from './RestartAction';
 type ModemScreen = 'signal' | 'repeaters' | 'wifi' | 'devices' | 'voice' | 'timeline';
 
 const ACTIONS: Partial<Record<SelfFix, ModemScreen | 'restart'>> = {
+  reconnect: 'restart',
   restart: 'restart',
   voice: 'restart',
   drops: 'timeline',
@@ -28,11 +28,10 @@ const ACTIONS: Partial<Record<SelfFix, ModemScreen | 'restart'>> = {
 export function FixSteps({ fix }: { fix: SelfFix }): ReactElement {
   const { t } = useTranslation('support');
   const action = ACTIONS[fix];
-  const sessionLost = useSnapshot().snapshot?.verdict.code === 'no-session';
   return (
     <Card icon="build" title={t(`fix.${fix}.title`)}>
       <NumberedList items={t(`fix.${fix}.steps`, { returnObjects: true })} />
-      {fix === 'restart' && sessionLost && <ReconnectAction />}
+      {fix === 'reconnect' && <ReconnectAction />}
       {action === 'restart' && <RestartAction />}
       {action && action !== 'restart' && (
         <Button
