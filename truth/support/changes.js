@@ -1,21 +1,39 @@
 // One change to a modem, watched by two phones and the server while things go wrong around it.
-import { isConclusive, MINUTE, operationRoutes, passphraseOf, SECOND } from '@modem/core';
+import {
+  isConclusive,
+  lineRoutes,
+  MINUTE,
+  operationRoutes,
+  passphraseOf,
+  SECOND,
+} from '@modem/core';
 import { createPhone } from './phone';
 import { openScene } from './scene';
 
 const PASSWORD = 'north;south9';
 const TICK_S = 5;
+/** A screen that shows a password as read from the modem reads it again each minute. */
+const REREAD_WITHIN_MS = 75 * SECOND;
 /** An update that fails after its phone has gone is known to have failed only at its limit. */
 const SETTLED_WITHIN_MS = 50 * MINUTE;
 
-const five = (home) => home.networks().find(({ band }) => band === '5');
-const wifi = (change, fault) => ({
-  request: () => ({ kind: 'wifi', changes: [{ band: '5', ...change }] }),
-  happened: (home) => Object.entries(change).every(([field, to]) => five(home)[field] === to),
+const networkOf = (home, band = '5') => home.networks().find((each) => each.band === band);
+const wifi = (band, change, fault) => ({
+  request: () => ({ kind: 'wifi', changes: [{ band, ...change }] }),
+  happened: (home) =>
+    Object.entries(change).every(([field, to]) => networkOf(home, band)[field] === to),
   fault,
+  band,
 });
 
-/** `fault` is how the modem can let the change down. */
+/** Two addresses on the Wi-Fi, as of one merged device. */
+export const mergedMacs = (home) =>
+  home.spec.devices
+    .filter(({ role, link }) => role !== 'phone' && link !== 'cable')
+    .slice(0, 2)
+    .map(({ mac }) => mac);
+
+/** `fault` is how the modem can let the change down, and `band` the network whose password is watched. */
 export const CHANGES = {
   restart: { request: () => ({ kind: 'restart' }), happened: (home) => home.counts.restarts > 0 },
   firmware: {
@@ -23,9 +41,17 @@ export const CHANGES = {
     happened: (home) => home.modem().firmware !== home.spec.modem.firmware,
     fault: 'firmware-fails',
   },
-  name: wifi({ ssid: 'Villa' }, 'ignores-changes'),
-  password: wifi({ password: PASSWORD }, 'ignores-passphrase'),
-  both: wifi({ ssid: 'Villa', password: PASSWORD }, 'ignores-passphrase'),
+  password: wifi('5', { password: PASSWORD }, 'ignores-passphrase'),
+  both: wifi('5', { ssid: 'Villa', password: PASSWORD }, 'ignores-passphrase'),
+  guest: wifi('guest', { enabled: true, password: PASSWORD }, 'ignores-changes'),
+  block: {
+    request(home) {
+      const [mac, ...aliases] = mergedMacs(home);
+      return { kind: 'block', mac, aliases, blocked: true };
+    },
+    happened: (home) => mergedMacs(home).every((mac) => home.blockedMacs().includes(mac)),
+    fault: 'ignores-changes',
+  },
 };
 
 /** What can befall either phone. */
@@ -37,6 +63,10 @@ export const UPSETS = {
   },
   switchLine: (phone) => phone.choose(false),
   switchBack: (phone) => phone.choose(true),
+  cancel({ line: { operations } }) {
+    const queued = operations.store.getState().operations.find(({ stage }) => stage === 'queued');
+    if (queued) operations.cancel(queued.id).catch(() => null);
+  },
   ...Object.fromEntries(
     ['home', 'mobile', 'none'].map((place) => [place, (phone) => void (phone.place = place)]),
   ),
@@ -48,10 +78,18 @@ export const UPSETS = {
   ),
 };
 
-/** Two phones on one line, each with the Wi-Fi screen open whenever the line is. */
+/**
+ * Two phones on one line, each with the Wi-Fi screen open whenever the line is. A `deaf` modem
+ * cannot be woken.
+ */
 export async function openHousehold(world, options) {
   const scene = await openScene(world, options);
   const { home, line } = scene;
+  if (options.deaf) {
+    home.setFault('cannot-be-woken');
+    const input = { params: { id: line.id }, query: { wake: 'now' } };
+    await scene.until(world.clock.during(world.customer.call(lineRoutes.snapshot, input)));
+  }
   const phones = [scene.phone, createPhone(world, line, options)];
   phones[1].open();
   const watched = new WeakSet();
@@ -79,14 +117,16 @@ export async function openHousehold(world, options) {
       world.clock
         .run(world.customer.call(operationRoutes.get, { params: { id: line.id, operationId } }))
         .catch(() => undefined),
-    password: (phone) =>
-      passphraseOf(five(home), null, phone.line.passphrases.store.getState() ?? []),
-    /** Lets time pass, with the server's sweeps, until `enough` gives true. */
+    password: (phone, band) =>
+      passphraseOf(networkOf(home, band), null, phone.line.passphrases.store.getState() ?? []),
+    /** Lets time pass, with the server's sweeps, until `enough` gives true. Both slow down. */
     async wait(ms, enough) {
       const endMs = world.clock.now() + ms;
+      let tickS = TICK_S;
       do {
         look();
-        await scene.wait(Math.min(TICK_S, ms / SECOND), look);
+        await scene.wait(Math.ceil(Math.min(tickS, (endMs - world.clock.now()) / SECOND)), look);
+        tickS = Math.min(tickS * 1.5, 60);
         await scene.sweep();
       } while (!(await enough?.()) && world.clock.now() < endMs);
     },
@@ -107,7 +147,10 @@ async function follow(
   const { home, phones, wait, knownTo, stored, password } = household;
   const [owner, other] = phones;
   const change = among[name];
-  await owner.line.passphrases.remember(five(home), five(home).password);
+  const network = () => networkOf(home, change.band);
+  const typePassword = () => owner.line.passphrases.remember(network(), network().password);
+  const old = network().password;
+  await typePassword();
   owner.place = place;
   await wait(20 * SECOND);
   if (faulty && change.fault) home.setFault(change.fault);
@@ -116,15 +159,21 @@ async function follow(
   if (!started) return null;
   const { id } = started;
   const wrong = new Set();
+  let changedMs = Infinity;
 
   async function judge() {
     const copies = [...phones.map((phone) => knownTo(phone, id)), await stored(id)];
     const done = copies.some((copy) => copy?.state === 'done');
     if (done && !change.happened(home)) wrong.add('it is called done');
-    for (const phone of phones.filter((each) => knownTo(each, id))) {
-      const { current } = password(phone);
-      if (current && current.password !== five(home).password)
-        wrong.add('a wrong password is sure');
+    if (network().password !== old) changedMs = Math.min(changedMs, home.clock.now());
+    for (const phone of phones.filter((each) => each.chosen)) {
+      const { current } = password(phone, change.band);
+      if (!current || current.password === network().password) continue;
+      // A phone that has had no word of the change can only date its copy.
+      const undated = phone.line.passphrases.live.getState();
+      if (knownTo(phone, id) || (undated && home.clock.now() - changedMs > REREAD_WITHIN_MS)) {
+        wrong.add(`phone ${phones.indexOf(phone)} is sure of a wrong password`);
+      }
     }
     return copies;
   }
@@ -141,15 +190,14 @@ async function follow(
 
   for (const phone of phones) {
     Object.assign(phone, { place: 'home', backend: 'normal' });
-    phone.open();
+    phone.choose(true);
   }
   let copies;
   await wait(SETTLED_WITHIN_MS, async () => {
     copies = (await judge()).filter(Boolean);
     // Where neither the modem nor its devices tell, the customer is asked which password works.
-    if (copies.some(({ problem }) => problem === 'unverifiable') && !password(owner).current) {
-      await owner.line.passphrases.remember(five(home), five(home).password);
-    }
+    const unproven = copies.some(({ problem }) => problem === 'unverifiable');
+    if (unproven && !password(owner, change.band).current) await typePassword();
     return copies.every(isConclusive);
   });
   await wait(MINUTE / 2);
@@ -159,8 +207,8 @@ async function follow(
     if (state !== truth) wrong.add(`it ends ${state} (${problem}), not ${truth}`);
   }
   for (const phone of phones) {
-    const { current } = password(phone);
-    if (current && current.password !== five(home).password) wrong.add('a wrong password stays');
+    const { current } = password(phone, change.band);
+    if (current && current.password !== network().password) wrong.add('a wrong password stays');
     phone.errors.forEach(({ context, error }) => wrong.add(`${context}: ${error.stack}`));
   }
   const { restarts, updates } = home.counts;

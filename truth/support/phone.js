@@ -54,6 +54,7 @@ export function createPhone(world, line, { clings = false, assisted = false, ahe
     },
     /** Leaves the line for another, or comes back to it. */
     choose(chosen) {
+      phone.chosen = chosen;
       lines.choose(chosen ? line.record : null);
       phone.line = lines.store.getState()?.line ?? phone.line;
     },

@@ -209,6 +209,12 @@ function describeBands({ result: { bands } }: Operation): string {
 export const lacksOnlyPasswordProof = ({ problem, result }: Operation): boolean =>
   problem === 'unverifiable' && result.bands.some(({ password }) => password === 'unconfirmed');
 
+const afterReport = ({ kind }: Pick<RequestSummary, 'kind'>): string =>
+  t(kind === 'restart' ? 'byReport.thenRestart' : 'byReport.thenConfirm');
+
+export const describeWaitAhead = (request: Pick<RequestSummary, 'kind'>): string =>
+  sentences(t('byReport.ahead'), afterReport(request));
+
 /** The whole wait for a modem that takes and confirms changes only when it reports. */
 function describeWait({ request, stage, startedAt }: Operation, dueAt: string): Outcome {
   const { time } = formats[i18n.language as Language];
@@ -216,8 +222,11 @@ function describeWait({ request, stage, startedAt }: Operation, dueAt: string): 
   if (stage !== 'queued') {
     return { tone: 'accent', title: t('byReport.sent'), message: t('byReport.confirming', times) };
   }
-  const then = t(request.kind === 'restart' ? 'byReport.thenRestart' : 'byReport.thenConfirm');
-  const message = sentences(t('byReport.why', times), then, t('byReport.limit', times));
+  const message = sentences(
+    t('byReport.why', times),
+    afterReport(request),
+    t('byReport.limit', times),
+  );
   return { tone: 'accent', title: t('byReport.title'), message };
 }
 

@@ -74,7 +74,12 @@ export function requestsOverlap(a: AnyRequest, b: AnyRequest): boolean {
 }
 
 /** The `reason` of the API's `conflict`. */
-export const OPERATION_CONFLICTS = ['update-running', 'restart-running', 'change-running'] as const;
+export const OPERATION_CONFLICTS = [
+  'update-running',
+  'restart-running',
+  'change-running',
+  'change-queued',
+] as const;
 export type OperationConflict = (typeof OPERATION_CONFLICTS)[number];
 
 /** The backend's own block or unblock. It gives way to other changes, and is made again after. */
@@ -89,15 +94,16 @@ export function operationConflict(
   const busy = others.filter(
     (other) => other.state === 'running' && other.stage !== 'settling' && !enforcesRules(other),
   );
-  if (busy.some((other) => other.request.kind === 'firmware')) return 'update-running';
-  if (busy.some((other) => other.request.kind === 'restart')) return 'restart-running';
-  const clash = busy.some(
+  const clashes = busy.filter(
     (other) =>
-      takesModemDown(request) ||
+      [request, other.request].some(takesModemDown) ||
       (changesWifi(request) && changesWifi(other.request)) ||
       requestsOverlap(request, other.request),
   );
-  return clash ? 'change-running' : null;
+  if (clashes.some((other) => other.request.kind === 'firmware')) return 'update-running';
+  if (clashes.some(({ stage }) => stage === 'queued')) return 'change-queued';
+  if (clashes.some((other) => other.request.kind === 'restart')) return 'restart-running';
+  return clashes.length > 0 ? 'change-running' : null;
 }
 
 /** What Home's badge says while an operation has the modem down. */

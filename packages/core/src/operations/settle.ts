@@ -19,11 +19,12 @@ const SENT_WITHIN_MS = 15 * MINUTE;
 
 type Verdict = boolean | null;
 
-/** Settings that are still running may yet be sent again, so only their owner can judge them. */
+/** Only its owner can judge what may yet be sent: a running setting, or anything that is queued. */
 export const awaitsEvidence = (operation: Operation): boolean =>
   !isConclusive(operation) &&
   operation.problem !== 'superseded' &&
-  (operation.state !== 'running' || takesModemDown(operation.request));
+  (operation.state !== 'running' ||
+    (takesModemDown(operation.request) && operation.stage !== 'queued'));
 
 export const sentOrStartedMs = ({ sentAt, startedAt }: Operation): number =>
   Date.parse(sentAt ?? startedAt);

@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import { useOperationWords } from '@/hooks/operations/useOperationWords';
 import { useFormat } from '@/hooks/useFormat';
 import { space, type Tone } from '@/theme';
+import { CancelQueued } from './CancelQueued';
 
 const ICONS: Record<OperationKind, IconName> = {
   wifi: 'wifi',
@@ -35,7 +36,9 @@ export function ActivityEntry({ operation }: { operation: Operation }): ReactEle
   const format = useFormat();
   const { request, state, origin, route, startedAt } = operation;
   const from = t(`activity.from.${origin === 'customer' ? route : origin}`);
-  const tone = TONES[state];
+  const queued = state === 'running' && operation.stage === 'queued';
+  const cancelled = state === 'failed' && operation.problem === 'cancelled';
+  const tone = cancelled ? 'neutral' : TONES[state];
 
   return (
     <View style={[styles.entry, useRowFrame()]} testID="activity-entry">
@@ -45,12 +48,17 @@ export function ActivityEntry({ operation }: { operation: Operation }): ReactEle
           <Text variant="label" style={styles.title}>
             {words.title(operation)}
           </Text>
-          <Badge label={t(`activity.state.${state}`)} tone={tone} icon={TONE_ICONS[tone]} />
+          <Badge
+            label={t(cancelled ? 'byReport.cancelled' : `activity.state.${state}`)}
+            tone={tone}
+            icon={TONE_ICONS[tone]}
+          />
         </View>
         {words.details(operation).map((line) => (
           <Text key={line}>{line}</Text>
         ))}
-        {operation.problem && <Text muted>{words.outcome(operation).message}</Text>}
+        {(queued || operation.problem) && <Text muted>{words.outcome(operation).message}</Text>}
+        {queued && <CancelQueued operation={operation} />}
         <Text variant="caption" muted>
           {format.time(startedAt)} · {from}
         </Text>

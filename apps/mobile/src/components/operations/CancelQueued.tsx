@@ -1,16 +1,17 @@
-import { operationRoutes, type Operation } from '@modem/core';
+import type { Operation } from '@modem/core';
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { useOpenLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
-import { useLineMutation } from '@/hooks/useLineQuery';
 
 /** Takes back a change that waits for the modem's next report. */
 export function CancelQueued({ operation }: { operation: Operation }): ReactElement {
   const { t } = useTranslation('operations');
   const errorText = useErrorText();
-  const cancel = useLineMutation(operationRoutes.cancel, { refreshes: [operationRoutes.status] });
+  const cancel = useMutation({ mutationFn: useOpenLine().operations.cancel });
   return (
     <>
       {cancel.error && <Banner tone="bad" message={errorText(cancel.error)} />}
@@ -20,7 +21,7 @@ export function CancelQueued({ operation }: { operation: Operation }): ReactElem
         icon="close"
         label={t('byReport.cancel')}
         busy={cancel.isPending}
-        onPress={() => cancel.mutate({ params: { operationId: operation.id } })}
+        onPress={() => cancel.mutate(operation.id)}
       />
     </>
   );

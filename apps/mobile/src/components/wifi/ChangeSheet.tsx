@@ -1,6 +1,7 @@
 import type { Operation } from '@modem/core';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
@@ -38,7 +39,7 @@ export function ChangeSheet({
 }: Props): ReactElement {
   const { t } = useTranslation('wifi');
   const words = useOperationWords();
-  const { allowed, reason } = useOperationAbility(request);
+  const { allowed, reason, wait } = useOperationAbility(request);
   const [started, setStarted] = useState(false);
   const operation = started ? change.operation : null;
 
@@ -83,6 +84,7 @@ export function ChangeSheet({
   );
   return (
     <Sheet visible title={title} dirty={dirty} onClose={close} footer={footer}>
+      {wait && <Banner tone="accent" message={wait} />}
       {children}
     </Sheet>
   );

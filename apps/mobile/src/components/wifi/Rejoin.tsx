@@ -1,4 +1,4 @@
-import { mainNetwork, type Operation } from '@modem/core';
+import { isConclusive, mainNetwork, type Operation } from '@modem/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JoinWifiButton } from '@/components/JoinWifiButton';
@@ -18,9 +18,11 @@ interface Props {
 /** The name and password that devices need after a change, and a way back on for this phone. */
 export function Rejoin({ change: { wifi, sent }, operation }: Props): ReactNode {
   const { t } = useTranslation('wifi');
-  const { atHome } = useConnection();
+  const { atHome, backendUp } = useConnection();
   const { request, state, stage, route, sentAt, result } = operation;
-  if (!sentAt || !('changes' in request)) return null;
+  // A change made by the backend can take this phone's way to it before any word comes back.
+  const unheard = route === 'remote' && !backendUp && !isConclusive(operation);
+  if (!(sentAt || unheard) || !('changes' in request)) return null;
 
   // The phone's own band was sent last.
   const last = request.changes.findLast(
@@ -38,7 +40,7 @@ export function Rejoin({ change: { wifi, sent }, operation }: Props): ReactNode 
   const asked = sent && 'changes' in sent.request ? sent.request.changes : [];
   const { current, likely } = wifi.passphrases.of(network);
   // Until the modem has had the new password, the copy is still the old one.
-  const copy = last.newPassword && !outcome?.password ? undefined : (likely ?? current);
+  const copy = likely ?? (last.newPassword && !outcome?.password ? undefined : current);
   const refused = state === 'failed' && !outcome?.password;
   const typed = refused ? undefined : asked.find(({ band }) => band === last.band)?.password;
   const password = typed ?? copy?.password;

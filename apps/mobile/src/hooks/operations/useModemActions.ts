@@ -47,6 +47,7 @@ export function useModemActions(): ModemActionsState {
   const { t } = useTranslation('operations');
   const { start, ...control } = useOperation(({ request }) => takesModemDown(request));
   const offer = useFirmwareOffer();
+  const canRestart = useOperationAbility({ kind: 'restart' });
   const [batteryLow, setBatteryLow] = useState(false);
 
   async function hasBattery(): Promise<boolean> {
@@ -61,7 +62,7 @@ export function useModemActions(): ModemActionsState {
     setBatteryLow(false);
     const agreed = await confirm({
       title: t('actions.confirmRestart.title'),
-      message: t('actions.confirmRestart.message'),
+      message: [t('actions.confirmRestart.message'), canRestart.wait].filter(Boolean).join('\n\n'),
       confirmLabel: t('actions.restart'),
     });
     if (agreed && (await start({ kind: 'restart' }))) askToNotify();
@@ -78,7 +79,6 @@ export function useModemActions(): ModemActionsState {
     if (agreed && (await start({ kind: 'firmware', version }))) askToNotify();
   }
 
-  const canRestart = useOperationAbility({ kind: 'restart' });
   const canUpdate = useOperationAbility({ kind: 'firmware', version: offer?.version ?? '' });
   const wasUpdate = control.operation?.request.kind === 'firmware';
 

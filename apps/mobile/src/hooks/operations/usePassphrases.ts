@@ -1,7 +1,6 @@
 import { passphraseOf, type KnownPassphrase, type Network } from '@modem/core';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useConnection } from '../modem/useConnection';
 import { useSnapshot } from '../modem/useSnapshot';
 import { useOpenLine } from '../session/useLine';
 import { useVisible } from '../useVisible';
@@ -23,7 +22,7 @@ export function usePassphrases(): Passphrases {
   const { passphrases } = useOpenLine();
   const visible = useVisible();
   const serial = useSnapshot().snapshot?.modem?.serial ?? null;
-  const live = useConnection().routeFor('read-passphrase') === 'local';
+  const live = useStore(passphrases.live);
   const copies = useStore(passphrases.store);
   useEffect(() => (visible ? passphrases.watch() : undefined), [passphrases, visible]);
 

@@ -100,6 +100,7 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
       settings: settings.store.getState(),
       lanDriver: link.memory.getState()?.access?.driver ?? null,
       lineDown: isLineDown(),
+      byReport: readings.store.getState().remote?.facts.wakeable === false,
     }),
     signal,
   );

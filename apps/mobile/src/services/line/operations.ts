@@ -30,7 +30,7 @@ import { settleOperations } from './settle-operations';
 import type { Watches } from './watches';
 
 export interface Operations
-  extends Pick<OperationLog, 'store' | 'dismiss'>, Pick<ServerOperations, 'status'> {
+  extends Pick<OperationLog, 'store' | 'dismiss'>, Pick<ServerOperations, 'status' | 'cancel'> {
   /** Resolves once the change is stored and will be carried out. */
   start(request: OperationRequest): Promise<Operation>;
   /** This phone is starting a change, carrying one out or telling of its end. */
@@ -151,6 +151,7 @@ export function createOperations(scope: Scope, parts: Parts): Operations {
     store: log.store,
     dismiss: log.dismiss,
     status: server.status,
+    cancel: server.cancel,
     refreshStatus: server.refresh,
     start: (request) => asChore(() => oneStartAtATime(() => start(request))),
     working: derive([chores, runner.underWay], isWorking, scope.signal),

@@ -2,6 +2,7 @@
 import {
   changesWifi,
   mergePassphrases,
+  MINUTE,
   OPERATION_POLL_MS,
   passphrasesAfter,
   passphrasesDespite,
@@ -17,14 +18,19 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand';
 import { derive, onChange, type Readable, type Stop } from '../observable';
 import type { LanLink } from './lan-link';
-import type { OperationLog } from './operation-log';
+import type { OperationLog, OperationsState } from './operation-log';
 import type { Picture } from './picture';
 import { chooseRoute, type RouteFacts } from './routing';
 import type { Scope } from './scope';
 
+/** Another phone, or the modem's own pages, can change one with no word to this phone. */
+const REREAD_MS = MINUTE;
+
 export interface Passphrases {
   /** Null until they are loaded. */
   store: Readable<WifiPassphrase[] | null>;
+  /** The modem itself gave them at the last look. Otherwise they are copies, to show dated. */
+  live: Readable<boolean>;
   /** Keeps them fresh for a screen that shows them. */
   watch(): Stop;
   /** Asks the modem and the backend, and gives the copies that result. */
@@ -44,11 +50,17 @@ interface Parts {
 const isReadable = ({ mode }: RouteFacts): boolean =>
   chooseRoute('read-passphrase', mode, undefined) === 'local';
 
+const wifiOutcomes = ({ operations }: OperationsState): string =>
+  operations
+    .filter(({ request, state }) => changesWifi(request) && state !== 'running')
+    .map(({ id, state }) => id + state)
+    .join();
+
 export function createPassphrases(
   scope: Scope,
   { link, log, routes, picture }: Parts,
 ): Passphrases {
-  const { clock, backend, outbox, storage, signal, params, quietly } = scope;
+  const { clock, backend, outbox, storage, signal, params, foreground, quietly } = scope;
   const name = `passphrases.${params.id}`;
   const kept = createStore<WifiPassphrase[] | null>(() => null);
   const allowingForChanges = (copies: WifiPassphrase[]): WifiPassphrase[] =>
@@ -61,6 +73,7 @@ export function createPassphrases(
     },
     signal,
   );
+  const live = createStore(() => false);
   let backendHeard = false;
   const inTurn = pLimit(1);
   let watchers = 0;
@@ -137,30 +150,37 @@ export function createPassphrases(
     const outranked = read.filter(({ band, password }) =>
       merged.some((copy) => copy.band === band && copy.password !== password),
     );
-    if (outranked.length === 0 || wifiIsChanging()) return merged;
-    await learn(outranked);
-    return edit((copies) => copies);
+    if (!wifiIsChanging()) await learn(outranked);
+    live.setState(read.length > 0 && watchers > 0);
+    return store.getState() ?? merged;
   }
 
   const nudge = scope.repeat('read passphrases', async () => {
     if (watchers === 0) return Infinity;
     if (!kept.getState()) await edit((copies) => copies);
+    if (!foreground.getState()) return Infinity;
     await refresh();
     // A backend that is down says when it is back. One that refuses does not.
     const refused = !backendHeard && backend.state.getState() === 'up';
-    return refused && scope.foreground.getState() ? OPERATION_POLL_MS : Infinity;
+    return refused ? OPERATION_POLL_MS : REREAD_MS;
   });
+  function lookAgain(): void {
+    live.setState(false);
+    nudge();
+  }
   scope.onClose(
-    onChange(routes, isReadable, nudge),
-    log.onEnded(nudge),
+    onChange(routes, isReadable, lookAgain),
+    onChange(log.store, wifiOutcomes, lookAgain),
+    foreground.subscribe(lookAgain),
     backend.state.subscribe((_, before) => before === 'down' && nudge()),
   );
 
   return {
     store,
+    live,
     refresh,
     watch() {
-      if (++watchers === 1) nudge();
+      if (++watchers === 1) lookAgain();
       return () => void watchers--;
     },
     remember: ({ band, ssid }, password) =>

@@ -22,6 +22,8 @@ export interface RouteFacts {
   lineDown: boolean;
   /** As each route last gave them, with what it can change. */
   settings?: Record<Source, ModemSettings | null>;
+  /** The backend cannot call the modem, so a remote change waits for its next report. */
+  byReport: boolean;
   /** The LAN protocol cannot block the device that the request is about. */
   beyondLan?: boolean;
 }

@@ -37,6 +37,8 @@ export interface ServerOperations {
   status: Readable<ServerStatus | null>;
   refresh(): Promise<ServerStatus>;
   submit(request: OperationRequest): Promise<Operation>;
+  /** Takes back one that waits for the modem's report. It still runs if that came too late. */
+  cancel(id: string): Promise<Operation>;
 }
 
 interface Parts {
@@ -59,6 +61,10 @@ export function followServer(
 
   function hear(operations: Operation[]): void {
     heardMs = clock.now();
+    const goesOn = ({ id }: Operation): boolean =>
+      operations.some((each) => each.id === id && each.state === 'running');
+    const givenUp = log.all().filter(({ problem }) => problem === 'backend-silent');
+    for (const { id } of givenUp.filter(goesOn)) log.forget(id);
     log.note(operations.filter((each) => !isPhones(each.id) || isConclusive(each)));
   }
 
@@ -163,6 +169,13 @@ export function followServer(
     return operation;
   }
 
+  async function cancel(operationId: string): Promise<Operation> {
+    const input = { params: { ...params, operationId } };
+    const operation = await backend.api(operationRoutes.cancel, input);
+    hear([operation]);
+    return operation;
+  }
+
   const isStale = (): boolean => clock.now() - askedMs > STATUS_FRESH_MS;
   scope.onClose(
     kept.onStale(askAgain),
@@ -172,5 +185,5 @@ export function followServer(
     backend.state.subscribe((_, before) => before === 'down' && askAgain()),
     watches.store.subscribe((now, before) => now.length > before.length && isStale() && askAgain()),
   );
-  return { status, refresh, submit };
+  return { status, refresh, submit, cancel };
 }
