@@ -16,6 +16,7 @@ test('a restart waits for a modem that cannot be woken, and can be cancelled', a
   await line.flip('clock', 300 - (Math.floor(reportedMs / 1000) % 300));
 
   await actions(page).getByRole('button', { name: 'Restart' }).click();
+  await expect(page.getByRole('dialog')).toContainText('usually up to 5 minutes, and 12 at most');
   await confirmWith(page, 'Restart');
   await expect(actions(page)).toContainText('Waiting for your modem’s next report');
   await page.reload();

@@ -5,28 +5,21 @@ import { waitFor } from '@testing-library/react-native';
 import { scheduleNotificationAsync } from 'expo-notifications';
 import BackgroundService from 'react-native-background-actions';
 import { flip, runDemo } from '../support/demo';
-import { boot } from '@/services/account/boot';
-import { openLine } from '@/services/line/open-line';
-import { remoteSnapshotQuery, routeFor } from '@/services/line/readings';
-import { startOperation } from '@/services/line/operations';
-import { passphrasesQuery } from '@/services/line/passphrases';
-import { queryClient } from '@/services/backend/query';
+import { launch, openLineStore } from '@/services/account/launch';
 import { signIn, signOut } from '@/services/account/session';
-import { settleLaunch } from '@/stores/launch.store';
-import { useModeStore } from '@/stores/mode.store';
-import { knownOperations } from '@/stores/operations.store';
+import { routeForRequest } from '@/services/line/routing';
+import { chooseLine } from '@/stores/session.store';
 
 const LINE = 'home-ftth';
 const PASSWORD = 'north;south9';
 const eventually = (check) => waitFor(check, { timeout: 45_000, interval: 100 });
-const latest = () => knownOperations()[0];
+const line = () => openLineStore.getState().line;
+const latest = () => line().operations.store.getState().operations[0];
+const startOperation = (request) => line().operations.start(request);
+const routed = (request, route) =>
+  eventually(() => expect(routeForRequest(request, line().routes.getState())).toBe(route));
 
-let closeLine;
-
-runDemo(() => {
-  closeLine();
-  queryClient.clear();
-});
+runDemo(signOut);
 
 beforeAll(async () => {
   let awake = false;
@@ -34,25 +27,23 @@ beforeAll(async () => {
   BackgroundService.stop.mockImplementation(async () => (awake = false));
   BackgroundService.isRunning.mockImplementation(() => awake);
 
-  await boot();
-  settleLaunch();
+  await launch();
   await signIn({ kind: 'residential', username: 'home', password: 'demo' });
-  closeLine = openLine(LINE);
-  await queryClient.prefetchQuery(remoteSnapshotQuery(LINE));
-  await eventually(() => expect(useModeStore.getState().lan.status).toBe('local'));
+  await eventually(() => line().watch({ networks: 'current' }));
+  await routed({ kind: 'restart' }, 'local');
 }, 120_000);
 
-test('a Wi-Fi change outlives the app, and its password is stored only encrypted', async () => {
+test('a Wi-Fi change outlives its line object, and its password is stored only encrypted', async () => {
   const change = { band: '5', ssid: "Ann's <R&D>", password: PASSWORD };
   const { id, route } = await startOperation({ kind: 'wifi', changes: [change] });
   expect(route).toBe('local');
   await eventually(() => expect(latest().stage).toBe('away'));
-  closeLine();
-  expect(knownOperations()).toEqual([]);
+  // A changed record closes the line and opens it anew, from what is stored.
+  chooseLine({ ...line().record, addressLabel: 'Via Nuova 2' });
+  expect(latest()).toBeUndefined();
 
-  closeLine = openLine(LINE);
   await eventually(() => expect(latest()).toMatchObject({ id, state: 'done' }));
-  const copies = await queryClient.fetchQuery({ ...passphrasesQuery(LINE), staleTime: 0 });
+  const copies = await line().passphrases.refresh();
   expect(passphraseOf(change, null, copies).current.password).toBe(PASSWORD);
 
   const stored = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
@@ -62,7 +53,7 @@ test('a Wi-Fi change outlives the app, and its password is stored only encrypted
 
 test('a restart keeps the app awake, refuses a second tap, and ends with a notification', async () => {
   // On a busy machine, the Wi-Fi change before this can leave the phone with no route for a moment.
-  await eventually(() => expect(routeFor('restart')).toBe('local'));
+  await routed({ kind: 'restart' }, 'local');
   const taps = await Promise.allSettled([1, 2].map(() => startOperation({ kind: 'restart' })));
   expect(taps).toMatchObject([
     { value: { state: 'running' } },
@@ -82,14 +73,15 @@ test('a restart keeps the app awake, refuses a second tap, and ends with a notif
 }, 120_000);
 
 test('a change with a duration goes to the backend even at home', async () => {
-  const changes = [{ band: 'guest', enabled: true }];
-  expect((await startOperation({ kind: 'wifi', changes, guestHours: 1 })).route).toBe('remote');
+  const request = { kind: 'wifi', changes: [{ band: 'guest', enabled: true }], guestHours: 1 };
+  await routed(request, 'remote');
+  expect((await startOperation(request)).route).toBe('remote');
   await eventually(() => expect(latest().state).toBe('done'));
 }, 120_000);
 
 test('signing out in the middle of a change leaves nothing of it on the phone', async () => {
   await startOperation({ kind: 'wifi', changes: [{ band: '2.4', password: PASSWORD }] });
-  const reading = queryClient.prefetchQuery({ ...passphrasesQuery(LINE), staleTime: 0 });
+  const reading = line().passphrases.refresh();
   await signOut();
   await reading;
   await new Promise((resolve) => setTimeout(resolve, 2000));

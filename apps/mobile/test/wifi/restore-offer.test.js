@@ -1,46 +1,45 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { create } from 'zustand';
+import { lineRoutes, wifiRoutes } from '@modem/core';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RestoreOffer } from '@/components/wifi/RestoreOffer';
-import { useSnapshot } from '@/hooks/modem/useSnapshot';
-import { api } from '@/services/backend/api';
-import { queryClient } from '@/services/backend/query';
 import { accountStorage } from '@/services/platform/storage';
-import { useSessionStore } from '@/stores/session.store';
-import { renderScreen } from '../support/render';
+import { readingOf } from '../../../../packages/core/test/line/readings';
+import { showLine, snapshotOf } from '../support/line';
 
-jest.mock('@/hooks/modem/useSnapshot');
-jest.mock('@/hooks/session/useLine', () => ({ useLine: () => ({ id: 'line' }) }));
-jest.mock('@/services/backend/api');
-
-const BACKUP = { id: 'b', serial: 'OLD', reason: 'manual', createdAt: '2026-03-01T10:00:00.000Z' };
+const BACKUP = {
+  id: 'b',
+  lineId: 'line',
+  format: 1,
+  model: null,
+  serial: 'OLD',
+  reason: 'manual',
+  createdAt: '2026-03-01T10:00:00.000Z',
+  networks: [],
+};
 const OFFER = 'You have a new modem';
 const remembered = () => accountStorage.get('restore-offer.line');
 
-async function showOnHome(backups) {
-  const useSerial = create(() => ({ serial: 'OLD' }));
-  useSnapshot.mockImplementation(() => ({ snapshot: { modem: useSerial() } }));
-  api.mockResolvedValue(backups);
-  renderScreen(
-    <QueryClientProvider client={queryClient}>
-      <RestoreOffer />
-    </QueryClientProvider>,
-  );
+async function showOnHome(list) {
+  let serial = 'OLD';
+  const backups = jest.fn(() => list);
+  const { line } = showLine(<RestoreOffer />, {
+    answers: [
+      [lineRoutes.snapshot, () => snapshotOf(readingOf({ modem: { serial } }, Date.now()))],
+      [wifiRoutes.backups, backups],
+    ],
+  });
   await waitFor(async () => expect(await remembered()).toEqual({ settled: 'OLD' }));
-  return () => act(() => useSerial.setState({ serial: 'NEW' }));
+  function swapModem() {
+    serial = 'NEW';
+    return line.refresh();
+  }
+  return { backups, swapModem };
 }
 
-beforeAll(() => useSessionStore.setState({ account: { id: 'home' } }));
-afterEach(async () => {
-  queryClient.clear();
-  await accountStorage.wipe();
-});
-
 test('asks the backend nothing until the modem changes, then offers until declined', async () => {
-  const swapModem = await showOnHome([BACKUP]);
-  expect(api).not.toHaveBeenCalled();
+  const { backups, swapModem } = await showOnHome([BACKUP]);
+  expect(backups).not.toHaveBeenCalled();
 
-  swapModem();
+  await swapModem();
   await screen.findByText(OFFER);
   fireEvent.press(screen.getByText('No, thanks'));
   await waitFor(async () => expect(await remembered()).toMatchObject({ declined: 'NEW' }));
@@ -48,8 +47,9 @@ test('asks the backend nothing until the modem changes, then offers until declin
 });
 
 test('with no backup to offer, it asks once and takes the new modem as settled', async () => {
-  (await showOnHome([]))();
+  const { backups, swapModem } = await showOnHome([]);
+  await swapModem();
   await waitFor(async () => expect(await remembered()).toEqual({ settled: 'NEW' }));
-  expect(api).toHaveBeenCalledTimes(1);
+  expect(backups).toHaveBeenCalledTimes(1);
   expect(screen.queryByText(OFFER)).toBeNull();
 });
