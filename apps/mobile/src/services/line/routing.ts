@@ -45,11 +45,11 @@ export function canRemotely(capability: Capability, facts: RouteFacts): boolean 
 
 function routeForFeatures(
   features: SettingFeature[],
-  { mode, settings, lineDown }: RouteFacts,
+  { mode, settings, lineDown, byReport }: RouteFacts,
 ): Source | null {
   const has = (route: Source) => features.every((one) => settings?.[route]?.features.includes(one));
   if (readsLocally(mode) && has('local')) return 'local';
-  return mode.backend === 'up' && !lineDown && has('remote') ? 'remote' : null;
+  return mode.backend === 'up' && !lineDown && !byReport && has('remote') ? 'remote' : null;
 }
 
 /** The one route that can carry out all of a request now, if there is one. */
