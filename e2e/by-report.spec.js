@@ -15,6 +15,7 @@ test('a restart waits for a modem that cannot be woken, and can be cancelled', a
   const reportedMs = Date.parse((await facts()).lastContactAt);
   await line.flip('clock', 300 - (Math.floor(reportedMs / 1000) % 300));
 
+  await page.reload();
   await actions(page).getByRole('button', { name: 'Restart' }).click();
   await expect(page.getByRole('dialog')).toContainText('usually up to 5 minutes, and 12 at most');
   await confirmWith(page, 'Restart');

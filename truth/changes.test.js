@@ -101,6 +101,14 @@ test('a restart that the phone could not watch fails, says why, and is corrected
   expect(phone.announced.map(({ state }) => state)).toEqual(['failed', 'done']);
 });
 
+test('a phone whose clock is behind takes no earlier reading for the end of a restart', async () => {
+  const { home, phone, start, wait, stateOf } = await household({ aheadMs: -MINUTE });
+  home.setFault('never-returns');
+  const restart = await start(phone, RESTART);
+  await wait(40 * SECOND);
+  expect([restart.route, stateOf(restart)]).toEqual(['local', 'running']);
+});
+
 test('a restart goes on, and is announced, after a switch to another line', async () => {
   const { phone, start, wait } = await household({ managed: false });
   await start(phone, RESTART);

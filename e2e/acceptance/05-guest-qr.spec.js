@@ -46,7 +46,9 @@ test('05. It does so for a non-Latin name with an emoji, in the dark theme', asy
   await switchNetwork(page, 'guest', true);
   await card(page, 'guest').getByRole('button', { name: 'Edit' }).click();
   await typeChange(page, { ssid: '家のWi-Fi 🏠', password: String.raw`north;south:9,\x` });
-  await confirmChange(page, 'Save changes', 'Wi-Fi saved');
+  // This modem never shows a password, and no guest is there to prove it.
+  await confirmChange(page, 'Save changes', 'Does the new password work?', { stay: true });
+  await confirmChange(page, 'The new one works', 'Wi-Fi saved');
   await shareQr(page).click();
   await expect
     .poll(() => scanScreen(page))

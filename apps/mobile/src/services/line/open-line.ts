@@ -9,6 +9,7 @@ import {
   type Warning,
 } from '@modem/core';
 import { derive, type Readable, type Stop } from '../observable';
+import { followBackendClock } from './backend-clock';
 import { createChecks, type Checks } from './checks';
 import type { LineDeps } from './deps';
 import { checkDns } from './dns-check';
@@ -106,7 +107,8 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
   );
 
   const remote = pollRemote(scope, link, readings, watches, picture);
-  const passphrases = createPassphrases(scope, { link, log, routes, picture });
+  const backendClock = followBackendClock(scope, readings, log);
+  const passphrases = createPassphrases(scope, { link, log, routes, picture, backendClock });
   const parts = { log, link, readings, watches, passphrases, routes, picture, settings, firstLook };
   uploadReadings(scope, readings, lan, picture);
   pingFromHome(scope, link, watches, picture);
@@ -143,7 +145,7 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
     checks: createChecks(scope, { link, lan, remote, dns, pictureSince }),
     lan: link,
     household: followHousehold(scope, log),
-    operations: createOperations(scope, parts),
+    operations: createOperations(scope, { ...parts, backendClock }),
     settings,
     passphrases,
   };

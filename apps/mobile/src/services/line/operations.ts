@@ -16,6 +16,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand';
 import { derive, type Readable } from '../observable';
 import { NetworkError, refusedAs } from '../backend/failures';
+import type { BackendClock } from './backend-clock';
 import type { LanLink } from './lan-link';
 import type { OperationLog } from './operation-log';
 import type { Passphrases } from './passphrases';
@@ -39,6 +40,7 @@ export interface Operations
 }
 
 interface Parts {
+  backendClock: BackendClock;
   log: OperationLog;
   link: LanLink;
   readings: Readings;
@@ -53,7 +55,7 @@ interface Parts {
 export function createOperations(scope: Scope, parts: Parts): Operations {
   const { log, link, readings, passphrases, routes, picture } = parts;
   const { outbox, quietly } = scope;
-  const runner = createPhoneRunner(scope, { driver: link.driver, log, passphrases });
+  const runner = createPhoneRunner(scope, { ...parts, driver: link.driver });
   const isUnderWay = (id: string): boolean => runner.underWay.getState().includes(id);
   settleOperations(scope, { ...parts, isUnderWay });
   const server = followServer(scope, { ...parts, isPhones: runner.owns });
@@ -84,7 +86,7 @@ export function createOperations(scope: Scope, parts: Parts): Operations {
     if (!runner.owns(id)) return;
 
     // The backend announces its own operations by push.
-    const isNews = scope.clock.now() - Date.parse(sentAt ?? '') < HOUR;
+    const isNews = parts.backendClock.now() - Date.parse(sentAt ?? '') < HOUR;
     if (isNews && takesModemDown(request)) await scope.announce(operation);
     // Backups and the activity list change once the report is in.
     await outbox.flush();

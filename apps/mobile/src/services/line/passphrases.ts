@@ -17,6 +17,7 @@ import {
 import pLimit from 'p-limit';
 import { createStore } from 'zustand';
 import { derive, onChange, type Readable, type Stop } from '../observable';
+import type { BackendClock } from './backend-clock';
 import type { LanLink } from './lan-link';
 import type { OperationLog, OperationsState } from './operation-log';
 import type { Picture } from './picture';
@@ -41,6 +42,7 @@ export interface Passphrases {
 }
 
 interface Parts {
+  backendClock: BackendClock;
   link: LanLink;
   log: OperationLog;
   routes: Readable<RouteFacts>;
@@ -58,9 +60,9 @@ const wifiOutcomes = ({ operations }: OperationsState): string =>
 
 export function createPassphrases(
   scope: Scope,
-  { link, log, routes, picture }: Parts,
+  { link, log, routes, picture, backendClock: clock }: Parts,
 ): Passphrases {
-  const { clock, backend, outbox, storage, signal, params, foreground, quietly } = scope;
+  const { backend, outbox, storage, signal, params, foreground, quietly } = scope;
   const name = `passphrases.${params.id}`;
   const kept = createStore<WifiPassphrase[] | null>(() => null);
   const allowingForChanges = (copies: WifiPassphrase[]): WifiPassphrase[] =>
@@ -91,7 +93,7 @@ export function createPassphrases(
       return allowingForChanges(copies);
     });
 
-  /** Keeps what was learnt just now, which outranks every copy whatever this phone's clock says. */
+  /** Keeps what was learnt just now so that it outranks every copy. */
   async function learn(fresh: Omit<WifiPassphrase, 'at'>[]): Promise<void> {
     if (fresh.length === 0) return;
     let passphrases: WifiPassphrase[] = [];

@@ -8,6 +8,7 @@ import {
   takesModemDown,
   type Operation,
   type OperationRequest,
+  type PartName,
   type Reading,
 } from '@modem/core';
 import type { ModemDriver } from '@modem/drivers';
@@ -23,6 +24,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand';
 import { isExpected, NetworkError, refusedAs } from '../backend/failures';
 import type { Readable } from '../observable';
+import type { BackendClock } from './backend-clock';
 import type { OperationLog } from './operation-log';
 import type { Passphrases } from './passphrases';
 import type { Scope } from './scope';
@@ -75,6 +77,7 @@ async function takeLease({ backend }: Scope, operation: Operation): Promise<bool
 }
 
 interface RunnerDeps {
+  backendClock: BackendClock;
   driver: ModemDriver;
   log: OperationLog;
   passphrases: Passphrases;
@@ -83,9 +86,9 @@ interface RunnerDeps {
 /** When the line closes, unfinished jobs stay stored for its next runner. */
 export function createPhoneRunner(
   scope: Scope,
-  { driver, log, passphrases }: RunnerDeps,
+  { driver, log, passphrases, backendClock: clock }: RunnerDeps,
 ): PhoneRunner {
-  const { clock, outbox, storage, signal, params } = scope;
+  const { outbox, storage, signal, params } = scope;
   const lineId = params.id;
   const key = `operations.${lineId}`;
   const oneStepAtATime = pLimit(1);
@@ -132,10 +135,14 @@ export function createPhoneRunner(
     });
 
   const deps = {
-    driver,
+    driver: {
+      ...driver,
+      read: (parts: readonly PartName[]) => driver.read(parts).then(clock.redate),
+    },
     store: { save },
     clock,
-    witness: () => witness(scope),
+    // With no ACS, the backend has only what phones have sent it.
+    witness: scope.line.managed ? () => witness(scope) : undefined,
     passphrases: async () => passphrases.store.getState() ?? [],
     offline: async () => (await scope.network.identify()) === null,
   };

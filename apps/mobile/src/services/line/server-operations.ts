@@ -16,6 +16,7 @@ import { createJob, endOperation } from '@modem/operations';
 import { createStore } from 'zustand';
 import type { Readable } from '../observable';
 import { NetworkError, refusedAs } from '../backend/failures';
+import type { BackendClock } from './backend-clock';
 import { IN_DOUBT, type OperationLog } from './operation-log';
 import type { Scope } from './scope';
 import type { Watches } from './watches';
@@ -42,6 +43,7 @@ export interface ServerOperations {
 }
 
 interface Parts {
+  backendClock: BackendClock;
   log: OperationLog;
   watches: Watches;
   isPhones(id: string): boolean;
@@ -50,7 +52,7 @@ interface Parts {
 
 export function followServer(
   scope: Scope,
-  { log, watches, isPhones, firstLook }: Parts,
+  { log, watches, isPhones, firstLook, backendClock }: Parts,
 ): ServerOperations {
   const { clock, backend, socket, params } = scope;
   const kept = scope.cache([operationRoutes.status.path, params.id]);
@@ -100,9 +102,9 @@ export function followServer(
 
   /** With the backend out of reach, its last word must not hold off changes at home for ever. */
   function giveUpOnUnheard(): void {
-    const now = clock.now();
+    const [now, silentMs] = [backendClock.now(), clock.now() - heardMs];
     const unheard = runningElsewhere().filter(
-      (each) => now - Math.max(heardMs, sentOrStartedMs(each)) > operationHoldMs(each.request),
+      (each) => Math.min(silentMs, now - sentOrStartedMs(each)) > operationHoldMs(each.request),
     );
     if (unheard.length === 0) return;
     log.note(unheard.map((each) => endOperation(each, 'unknown', 'backend-silent', now)));
@@ -156,7 +158,7 @@ export function followServer(
     const id = (submitting = scope.random.uuid());
     const job = createJob(
       { id, lineId: params.id, request, route: 'remote', origin: 'customer' },
-      clock.now(),
+      backendClock.now(),
     );
     const asked = { ...job.operation, revision: UNANSWERED };
     await log.noteAsked(asked, request);

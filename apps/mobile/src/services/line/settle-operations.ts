@@ -7,12 +7,12 @@ import {
   operationRoutes,
   outcomeShown,
   takesModemDown,
-  toInstant,
   withOutcome,
   type Operation,
   type PartName,
 } from '@modem/core';
 import { onChange } from '../observable';
+import type { BackendClock } from './backend-clock';
 import type { LanLink } from './lan-link';
 import { readsLocally } from './mode';
 import { IN_DOUBT, type OperationLog } from './operation-log';
@@ -22,6 +22,7 @@ import type { Scope } from './scope';
 import { mergeSettings, type Settings } from './settings';
 
 interface Parts {
+  backendClock: BackendClock;
   log: OperationLog;
   link: LanLink;
   readings: Readings;
@@ -38,23 +39,10 @@ function partsThatShow({ request }: Operation): PartName[] {
 }
 
 export function settleOperations(scope: Scope, parts: Parts): void {
-  const { log, link, readings, passphrases, settings, isUnderWay } = parts;
-  const { clock, outbox, params, foreground, quietly } = scope;
+  const { log, link, readings, passphrases, settings, isUnderWay, backendClock: clock } = parts;
+  const { outbox, params, foreground, quietly } = scope;
   const open = (): Operation[] =>
     log.all().filter((operation) => awaitsEvidence(operation) && !isUnderWay(operation.id));
-
-  /** The backend dates its operations by its own clock, and this phone its readings by another. */
-  function byOurClock(operation: Operation): Operation {
-    const skewMs =
-      operation.route === 'remote' ? (readings.store.getState().answer?.skewMs ?? 0) : 0;
-    const shift = (at: string): string => toInstant(Date.parse(at) + skewMs);
-    const { sentAt, finishedAt } = operation;
-    return {
-      ...operation,
-      sentAt: sentAt && shift(sentAt),
-      finishedAt: finishedAt && shift(finishedAt),
-    };
-  }
 
   function judge(): void {
     const reading = readings.store.getState().local ?? EMPTY_READING;
@@ -65,12 +53,12 @@ export function settleOperations(scope: Scope, parts: Parts): void {
     const copies = passphrases.store.getState() ?? [];
     for (const operation of open()) {
       const evidence = {
-        reading,
+        reading: clock.redate(reading),
         copies,
         request: log.requestOf(operation.id),
-        ...(value && { settings: { value, askedMs } }),
+        ...(value && { settings: { value, askedMs: clock.at(askedMs) } }),
       };
-      const outcome = outcomeShown(byOurClock(operation), log.all(), evidence);
+      const outcome = outcomeShown(operation, log.all(), evidence);
       if (!outcome) continue;
       const input = { params: { ...params, operationId: operation.id }, body: outcome };
       void quietly(outbox.enqueue(operationRoutes.settle, input), 'report an outcome');
