@@ -87,7 +87,7 @@ export function GuestDuration({ network, hours, onChange }: DurationProps): Reac
   const { t } = useTranslation('wifi');
   const endsAt = useGuestEnd(network);
   const { allowed } = useOperationAbility({ kind: 'wifi', changes: [{ band: 'guest' }] });
-  if (!useTimers().canTime('guest')) return null;
+  if (!useTimers().canTime) return null;
   const running = network.enabled === true;
   return (
     <PickerRow
@@ -115,7 +115,7 @@ export function ModemGuestLimit({
 }): ReactNode {
   const { t } = useTranslation('wifi');
   const { allowed } = useOperationAbility(limitRequest(0));
-  const timed = useTimers().canTime('guest');
+  const timed = useTimers().canTime;
   // Beside the backend's timer, it is shown only while it could cut that short.
   if (limitHours === undefined || (timed && limitHours === 0)) return null;
   return (

@@ -50,7 +50,7 @@ export function useDeviceAccess(entries: DeviceEntry[], home: HouseholdState): D
   }
   const whole = requestFor(entries, true);
   const task = useOperation((op) => op.origin === 'customer' && requestsOverlap(op.request, whole));
-  const { allowed, reason, route } = useOperationAbility(whole);
+  const { allowed, reason, route, wait } = useOperationAbility(whole);
   const free = entries.length > 0 && allowed && !task.running && !task.starting && !busy;
 
   const cabled = home.household ? blockLimits(home.household, entries).cabled : [];
@@ -78,6 +78,7 @@ export function useDeviceAccess(entries: DeviceEntry[], home: HouseholdState): D
         obstacle && t(`access.cannot.${obstacle}`),
         room !== null && t('people:caution.room', { count: room }),
         warning && t(`access.warn.${warning}`),
+        wait,
       ]
         .filter(Boolean)
         .join(' '),

@@ -3,10 +3,10 @@ import { useOperationStatus } from './useOperationStatus';
 import { useRouteFacts } from '../modem/useConnection';
 
 export interface Timers {
-  /** For `GUEST_TIMER` or a MAC address. A past time means that the backend is still trying. */
+  /** For `GUEST_TIMER`. A past time means that the backend is still trying. */
   endsAt(target: string): string | null;
   /** Whether something can enforce a duration. Offer one only then. */
-  canTime(subject: 'guest' | 'block'): boolean;
+  canTime: boolean;
 }
 
 export function useTimers(): Timers {
@@ -14,6 +14,6 @@ export function useTimers(): Timers {
   const facts = useRouteFacts();
   return {
     endsAt: (target) => timers.find((timer) => timer.target === target)?.endsAt ?? null,
-    canTime: (subject) => canRemotely(subject, facts),
+    canTime: canRemotely('guest', facts),
   };
 }

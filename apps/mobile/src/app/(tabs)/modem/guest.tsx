@@ -25,7 +25,7 @@ export default function GuestScreen(): ReactElement {
   const { t } = useTranslation('wifi');
   const wifi = useWifi();
   const change = useWifiChange(wifi);
-  const timed = useTimers().canTime('guest');
+  const timed = useTimers().canTime;
   const { lineDown } = useRouteFacts();
   const { reason } = useOperationAbility(SWITCH_ON);
   const [hours, setHours] = useState(0);
