@@ -110,6 +110,7 @@ export async function openHousehold(world, options) {
     home,
     phones,
     look,
+    until: scene.until,
     start: (phone, request) => scene.until(phone.line.operations.start(request)),
     knownTo: (phone, id) =>
       phone.line.operations.store.getState().operations.find((each) => each.id === id),
@@ -148,7 +149,8 @@ async function follow(
   const [owner, other] = phones;
   const change = among[name];
   const network = () => networkOf(home, change.band);
-  const typePassword = () => owner.line.passphrases.remember(network(), network().password);
+  const typePassword = () =>
+    household.until(owner.line.passphrases.remember(network(), network().password));
   const old = network().password;
   await typePassword();
   owner.place = place;

@@ -1,11 +1,15 @@
 // A phone that runs the app's real line object, drivers and backend client, in a simulated world.
 import { randomBytes, randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 import { ModemError, SECOND } from '@modem/core';
 import { createStore } from 'zustand';
 import { createBackendClient } from '../../apps/mobile/src/services/backend/client';
 import { NetworkError } from '../../apps/mobile/src/services/backend/failures';
 import { createOutbox } from '../../apps/mobile/src/services/backend/outbox';
 import { keepLines } from '../../apps/mobile/src/services/line/keep-lines';
+
+// Node warns of more than 10 listeners on a line's signal.
+setMaxListeners(20);
 
 const LAN_LATENCY_MS = 50;
 const LAN_TIMEOUT_MS = 8 * SECOND;

@@ -104,7 +104,7 @@ export function createOperations(scope: Scope, parts: Parts): Operations {
   }
 
   async function begin(request: OperationRequest): Promise<Operation> {
-    await Promise.all([log.ready, runner.ready]);
+    await Promise.all([log.ready, runner.ready, parts.backendClock.ready]);
     // Just after the first login they are not known, which must not send the change the long way.
     await quietly(link.learnCapabilities(), 'learn what the modem can do');
     if (featuresNeeded(request).length > 0 && !routeForRequest(request, routes.getState()))

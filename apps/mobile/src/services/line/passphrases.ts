@@ -96,6 +96,7 @@ export function createPassphrases(
   /** Keeps what was learnt just now so that it outranks every copy. */
   async function learn(fresh: Omit<WifiPassphrase, 'at'>[]): Promise<void> {
     if (fresh.length === 0) return;
+    await clock.ready;
     let passphrases: WifiPassphrase[] = [];
     await edit((copies) => {
       const newest = allowingForChanges(copies).map((copy) => Date.parse(copy.at) + 1);
