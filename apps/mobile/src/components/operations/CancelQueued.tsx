@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { useConnection } from '@/hooks/modem/useConnection';
 import { useOpenLine } from '@/hooks/session/useLine';
 import { useErrorText } from '@/hooks/useErrorText';
 
@@ -11,6 +12,7 @@ import { useErrorText } from '@/hooks/useErrorText';
 export function CancelQueued({ operation }: { operation: Operation }): ReactElement {
   const { t } = useTranslation('operations');
   const errorText = useErrorText();
+  const { backendUp } = useConnection();
   const cancel = useMutation({ mutationFn: useOpenLine().operations.cancel });
   return (
     <>
@@ -20,6 +22,7 @@ export function CancelQueued({ operation }: { operation: Operation }): ReactElem
         variant="secondary"
         icon="close"
         label={t('byReport.cancel')}
+        disabled={!backendUp}
         busy={cancel.isPending}
         onPress={() => cancel.mutate(operation.id)}
       />

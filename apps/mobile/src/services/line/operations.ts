@@ -53,7 +53,7 @@ interface Parts {
 }
 
 export function createOperations(scope: Scope, parts: Parts): Operations {
-  const { log, link, readings, passphrases, routes, picture } = parts;
+  const { log, link, readings, routes, picture } = parts;
   const { outbox, quietly } = scope;
   const runner = createPhoneRunner(scope, { ...parts, driver: link.driver });
   const isUnderWay = (id: string): boolean => runner.underWay.getState().includes(id);

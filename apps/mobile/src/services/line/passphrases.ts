@@ -28,7 +28,7 @@ import type { Scope } from './scope';
 const REREAD_MS = MINUTE;
 
 export interface Passphrases {
-  /** Null until they are loaded. */
+  /** Null until there are some, or the modem and the backend have been asked. */
   store: Readable<WifiPassphrase[] | null>;
   /** The modem itself gave them at the last look. Otherwise they are copies, to show dated. */
   live: Readable<boolean>;
@@ -89,7 +89,7 @@ export function createPassphrases(
       // A read can come back after sign-out has wiped the phone.
       if (signal.aborted) return copies;
       await storage.set(name, copies);
-      kept.setState(copies, true);
+      if (copies.length > 0 || kept.getState()) kept.setState(copies, true);
       return allowingForChanges(copies);
     });
 
@@ -150,6 +150,7 @@ export function createPassphrases(
     ]);
     // The modem is right even where the backend's clock makes its older copy look newer.
     const merged = await edit((copies) => copies);
+    if (!kept.getState()) kept.setState([], true);
     const outranked = read.filter(({ band, password }) =>
       merged.some((copy) => copy.band === band && copy.password !== password),
     );

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
+import { SkeletonCard } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { BandChoice } from '@/components/wifi/BandChoice';
 import { GuidedChange } from '@/components/wifi/GuidedChange';
@@ -40,7 +41,11 @@ export default function WifiEditScreen(): ReactElement {
         {(networks) => (
           <>
             <BandChoice networks={networks} editing={editing} />
-            <WifiForm wifi={wifi} editing={editing} />
+            {wifi.passphrases.loading ? (
+              <SkeletonCard rows={4} />
+            ) : (
+              <WifiForm wifi={wifi} editing={editing} />
+            )}
             <Button
               label={t('common:save')}
               disabled={!allowed || changes.length === 0 || !editing.valid}
