@@ -94,6 +94,7 @@ describe('importing lines', () => {
         planUpKbps: 20000,
         timeZone: 'Europe/Lisbon',
         managed: true,
+        featuresOff: [],
       },
     ]);
     expect(await call(accountRoutes.lanAccess)).toMatchObject({
