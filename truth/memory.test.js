@@ -58,6 +58,8 @@ test('nothing is measured away from home, on a socket opened there, or from anot
 test('a fault that a phone sees for a minute is on the timeline of a line with no ACS', async () => {
   const { scene, sent, call } = await open({ managed: false });
   scene.home.setFault('noisy-line');
+  scene.reload();
+  scene.phone.requests.length = 0;
   await scene.wait(60);
   expect(await call(timelineRoutes.timeline)).toMatchObject([{ code: 'low-margin', to: null }]);
 
