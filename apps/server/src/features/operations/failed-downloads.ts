@@ -9,7 +9,8 @@ import { isRunning } from './records';
 import { operations } from './schema';
 
 export async function dropFailedDownloads(db: Db, acs: AcsClient): Promise<void> {
-  for (const acsId of await acs.findFailedDownloads()) {
+  // While the ACS is away they stay on it, for a later sweep.
+  for (const acsId of (await orNull(acs.findFailedDownloads())) ?? []) {
     const running = await db
       .select({ operation: operations.operation })
       .from(operations)
