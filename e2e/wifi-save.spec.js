@@ -34,6 +34,9 @@ for (const [driver, route, username, options] of DRIVERS) {
     const name = card(page, '5').getByTestId('wifi-name');
 
     for (const ssid of ["Ann's <R&D>", '007']) {
+      // The backend can confirm a change before this phone is back on the Wi-Fi.
+      if (route === 'local')
+        await expect(card(page, '5')).not.toContainText(/Our copy|Not known|Loading/, SLOW);
       await edit(page, '5');
       await typeChange(page, { ssid, password: ssid === '007' ? PASSWORD : undefined });
       await confirmChange(page, 'Save changes', 'Wi-Fi saved');
