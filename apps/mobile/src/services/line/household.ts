@@ -45,7 +45,7 @@ function restAfter({ at, addresses, people, byReport }: Household): number {
 /** A block or unblock on the LAN is done before the backend hears of it, if it ever does. */
 function lessOvertaken({ household, heardMs }: Answer, operations: Operation[]): Answer {
   const overtaken = operations.flatMap(({ request, route, state, finishedAt }) => {
-    const since = route === 'local' && state === 'done' && Date.parse(finishedAt ?? '') > heardMs;
+    const since = route === 'local' && state === 'done' && (finishedAt ?? '') > household.at;
     return since && request.kind === 'block' ? blockAddresses(request) : [];
   });
   const addresses = household.addresses.filter(({ mac }) => !overtaken.includes(mac));
