@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { expect, shown, test } from './support/fixtures.js';
 import { actions, confirmWith } from './support/operations.js';
 
 test('a restart waits for a modem that cannot be woken, and can be cancelled', async ({
@@ -16,6 +16,7 @@ test('a restart waits for a modem that cannot be woken, and can be cancelled', a
   await line.flip('clock', 300 - (Math.floor(reportedMs / 1000) % 300));
 
   await page.reload();
+  await expect(shown(page, /every 5 minutes|^Read at/).first()).toBeVisible();
   await actions(page).getByRole('button', { name: 'Restart' }).click();
   await expect(page.getByRole('dialog')).toContainText('usually up to 5 minutes, and 12 at most');
   await confirmWith(page, 'Restart');

@@ -3,13 +3,23 @@ import { once } from 'node:events';
 
 const KINDS = { office: 'business', company: 'company' };
 
+/** Optimising PGlite's code is a third of a demo's start, and no test runs long enough to gain. */
+const SHORT_LIVED = ['--liftoff-only'];
+
 /** Starts the built demo on a free port. */
-export async function startDemo(args = [], root = '.', clockOffsetMs = 0, env = {}) {
-  const child = spawn(process.execPath, ['scripts/modemctl.mjs', 'demo', '--port', '0', ...args], {
-    cwd: root,
-    env: { ...process.env, ...env, DEMO_CLOCK_OFFSET_MS: String(clockOffsetMs) },
-    stdio: ['ignore', 'pipe', 'pipe'],
-  });
+export async function startDemo(
+  args = [],
+  { root = '.', clockOffsetMs = 0, env = {}, nodeFlags = SHORT_LIVED } = {},
+) {
+  const child = spawn(
+    process.execPath,
+    [...nodeFlags, 'scripts/modemctl.mjs', 'demo', '--port', '0', ...args],
+    {
+      cwd: root,
+      env: { ...process.env, ...env, DEMO_CLOCK_OFFSET_MS: String(clockOffsetMs) },
+      stdio: ['ignore', 'pipe', 'pipe'],
+    },
+  );
   const exited = once(child, 'exit');
   let output = '';
   child.stderr.on('data', (chunk) => (output += chunk));

@@ -18,7 +18,7 @@ export const test = base.extend({
   clockOffsetMs: async ({}, use) => use(offsetToStart()),
 
   demo: async ({ demoArgs, demoEnv, clockOffsetMs }, use) => {
-    const demo = await startDemo(demoArgs, '.', clockOffsetMs, demoEnv);
+    const demo = await startDemo(demoArgs, { clockOffsetMs, env: demoEnv });
     await use(demo);
     await demo.stop();
   },

@@ -14,7 +14,7 @@ export const test = base.extend({
   demo: [
     // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from it.
     async ({}, use) => {
-      const demo = await startDemo(['--no-history'], root, clockOffsetMs);
+      const demo = await startDemo(['--no-history'], { root, clockOffsetMs });
       await use(demo);
       await demo.stop();
     },

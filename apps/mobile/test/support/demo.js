@@ -16,7 +16,7 @@ let mockDemo;
 /** Runs a demo for this file's tests. `closeApp` ends what would go on calling it. */
 export function runDemo(closeApp) {
   beforeAll(async () => {
-    mockDemo = await startDemo(['--no-history'], join(__dirname, '../../../..'));
+    mockDemo = await startDemo(['--no-history'], { root: join(__dirname, '../../../..') });
   }, 120_000);
   afterAll(async () => {
     await closeApp();
