@@ -110,7 +110,7 @@ test('a backend that fails leaves the last data on screen, dated', async ({ page
   await page.getByRole('button', { name: 'Close' }).click();
   await expect(shown(page, /on our side.*Showing data from/).first()).toBeVisible();
 
+  await expect(page.getByRole('button', { name: 'Retry' }).first()).toBeEnabled();
   await line.flip('backend', 'normal');
-  await page.getByRole('button', { name: 'Retry' }).first().click();
   await expect(shown(page, /Showing data from/)).toHaveCount(0);
 });
