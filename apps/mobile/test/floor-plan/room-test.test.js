@@ -42,6 +42,8 @@ async function measure(snapshot, beforeTap) {
   const button = () => screen.getByRole('button', { name: 'Measure' });
   await waitFor(() => expect(button()).toBeEnabled());
   await waitFor(() => expect(queryClient.getQueryData(['phone-address'])).toBe(PHONE_IP));
+  // Nothing on the sheet shows that it has been drawn again with that address.
+  await new Promise((resolve) => setTimeout(resolve, 200));
   beforeTap?.();
   fireEvent.press(button());
 }

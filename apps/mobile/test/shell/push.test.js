@@ -52,8 +52,9 @@ test('pushes are fetched every 10 s, only while the socket is down', async () =>
   const calls = answerWith(({ path }) =>
     path.endsWith('/messages') ? { data: [] } : { status: 204 },
   );
-  const fetchesIn = async (ms) => {
+  const fetchesIn = async (ms, first) => {
     calls.length = 0;
+    first?.();
     await jest.advanceTimersByTimeAsync(ms);
     return calls.filter(({ path }) => path.endsWith('/messages')).length;
   };
@@ -61,8 +62,7 @@ test('pushes are fetched every 10 s, only while the socket is down', async () =>
   expect(await fetchesIn(1000)).toBe(1);
   expect(await fetchesIn(30_000)).toBe(3);
   expect(calls).toHaveLength(3);
-  useSocketStore.setState({ connected: true });
-  expect(await fetchesIn(30_000)).toBe(1);
+  expect(await fetchesIn(30_000, () => useSocketStore.setState({ connected: true }))).toBe(1);
   useSocketStore.setState({ connected: false });
   stop();
   expect(await fetchesIn(30_000)).toBe(0);

@@ -12,7 +12,7 @@ export function createStillClock(startMs) {
     new Promise((resolve) => {
       const timer = setTimeout(() => advance(Math.max(0, sleeper.until - now)), ms).unref();
       const sleeper = {
-        until: now + ms,
+        until: now + Math.ceil(ms),
         wake() {
           clearTimeout(timer);
           sleepers.delete(sleeper);
