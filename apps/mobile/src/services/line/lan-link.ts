@@ -202,6 +202,11 @@ export function connectLan(scope: Scope, readings: Readings): LanLink {
       ({ remote }) => remote?.modem?.serial,
       (now, before) => now && before && void probe(),
     ),
+    onChange(
+      memory.store,
+      (kept) => kept?.access?.driver,
+      (_, before) => before === null && void probe(),
+    ),
   );
   void probe();
 
@@ -234,6 +239,8 @@ export function connectLan(scope: Scope, readings: Readings): LanLink {
     probe: () => probe(),
     probed,
     async knock() {
+      // Nothing else would show that the operator has replaced it with one that can be read.
+      if (!scope.line.managed && clock.now() - probedMs >= GLANCE_EVERY_MS) return probe();
       const url = (await memory.recall()).access?.url ?? '';
       try {
         await network.lanHttp({ method: 'GET', url, timeoutMs: PROBE_TIMEOUT_MS });
