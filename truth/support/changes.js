@@ -52,6 +52,7 @@ export const CHANGES = {
     happened: (home) => mergedMacs(home).every((mac) => home.blockedMacs().includes(mac)),
     fault: 'ignores-changes',
   },
+  hidden: wifi('5', { hidden: true }, 'ignores-changes'),
 };
 
 /** What can befall either phone. */
