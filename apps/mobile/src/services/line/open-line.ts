@@ -11,6 +11,7 @@ import {
 import { derive, type Readable, type Stop } from '../observable';
 import { followBackendClock } from './backend-clock';
 import { createChecks, type Checks } from './checks';
+import { onlyReports } from './claims';
 import type { LineDeps } from './deps';
 import { checkDns } from './dns-check';
 import { followHousehold, type HouseholdLink } from './household';
@@ -101,7 +102,7 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
       settings: settings.store.getState(),
       lanDriver: link.memory.getState()?.access?.driver ?? null,
       lineDown: isLineDown(),
-      byReport: readings.store.getState().remote?.facts.wakeable === false,
+      byReport: onlyReports(readings.store.getState()),
     }),
     signal,
   );
