@@ -51,41 +51,30 @@ test('a failed download is not ordered again', async () => {
 
 describe('a modem that cannot be woken', () => {
   const RESTART = { kind: 'restart' };
-  /** Lets the server's own work run between small steps of the clock. */
-  async function pass(seconds) {
-    for (let left = seconds; left > 0; left -= 5) {
-      server.clock.advance(5 * SECOND);
-      await new Promise((resolve) => setTimeout(resolve, 5));
-    }
-  }
-  const hurry = () => pass(5);
+  /** Just after a report, the next one is far off. */
+  const toNextReport = () => 5 * MINUTE - (server.clock.now() % (5 * MINUTE));
 
   async function behindNat() {
     const { id, home } = await addLine(server, ftthHome());
     home.setFault('cannot-be-woken');
-    await server.advance(5 * MINUTE);
+    await server.advance(5 * MINUTE + toNextReport());
     const line = await onLine({ ...server, home: () => home }, 'home', id);
-    const reach = (id, wanted) => line.until(async () => wanted(await line.get(id)), hurry);
+    const reach = (id, wanted) =>
+      line.until(async () => wanted(await line.get(id)), server.clock.skip);
     return {
       ...line,
       async queue(request) {
-        // Just after a report, so that the next one is far off.
-        server.clock.advance(5 * MINUTE - (server.clock.now() % (5 * MINUTE)));
+        server.clock.advance(toNextReport());
         const { id } = await line.submit(request);
         await reach(id, ({ stage, state }) => stage === 'queued' || state !== 'running');
         return line.get(id);
       },
-      end: (id) => line.finish(id, hurry),
+      end: (id) => line.finish(id, server.clock.skip),
       async look() {
-        await pass(5);
-        let snapshot;
-        const asked = line.call(lineRoutes.snapshot, { query: { wake: 'now' } });
-        void asked.then((answer) => (snapshot = answer));
-        await line.until(
-          () => snapshot,
-          () => pass(1),
-        );
-        return snapshot;
+        server.clock.advance(5 * SECOND);
+        await server.clock.run(line.call(lineRoutes.snapshot, { query: { wake: 'now' } }));
+        await server.clock.run(server.services.jobs.settled());
+        return line.call(lineRoutes.snapshot, { query: { wake: 'never' } });
       },
     };
   }

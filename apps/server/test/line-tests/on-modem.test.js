@@ -21,8 +21,7 @@ function testOn(id, kind) {
     start: () => phone.call(routes.startOnModem, { params, body: { kind } }),
     async end() {
       // The modem's pauses are on the server's clock.
-      const hurry = setInterval(() => server.clock.advance(250), 25);
-      await server.services.jobs.settled().finally(() => clearInterval(hurry));
+      await server.clock.run(server.services.jobs.settled());
       return phone.call(routes.onModem, { params });
     },
   };

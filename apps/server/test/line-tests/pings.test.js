@@ -73,8 +73,7 @@ test("a customer's test goes through although routine pings were waiting", async
   expect((await server.services.acs.askForPings([acsId], 'www.operator.example')).size).toBe(1);
   const params = { testId: randomUUID() };
   await phone.call(lineTestRoutes.startOnModem, { params, body: { kind: 'reach' } });
-  const hurry = setInterval(() => server.clock.advance(250), 10);
-  await server.services.jobs.settled().finally(() => clearInterval(hurry));
+  await server.clock.run(server.services.jobs.settled());
   expect(await phone.call(lineTestRoutes.onModem, { params })).toMatchObject({ state: 'done' });
 });
 

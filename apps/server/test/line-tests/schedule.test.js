@@ -29,8 +29,7 @@ const countOf = async (id) =>
 async function sweep(ms) {
   await server.advance(ms);
   // The modem's pauses are on the server's clock.
-  const hurry = setInterval(() => server.clock.advance(500), 10);
-  await server.services.jobs.settled().finally(() => clearInterval(hurry));
+  await server.clock.run(server.services.jobs.settled());
 }
 
 test('a month has two tests a day, one in the evening and the others round the clock', () => {

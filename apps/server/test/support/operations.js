@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { operationRoutes, SECOND } from '@modem/core';
+import { MINUTE, operationRoutes, SECOND } from '@modem/core';
 
-const MAX_STEPS = 600;
+const PATIENCE_MS = 15 * MINUTE;
 
 export const wifi = (...changes) => ({ kind: 'wifi', changes });
 
@@ -17,8 +17,9 @@ export async function onLine(server, username, lineId) {
 
   /** Moves the clock on in small steps until `reached`. */
   async function until(reached, advance = server.advance) {
-    for (let steps = 0; !(await reached()); steps++) {
-      if (steps > MAX_STEPS) throw new Error('the awaited state was never reached');
+    const giveUpAt = server.clock.now() + PATIENCE_MS;
+    while (!(await reached())) {
+      if (server.clock.now() > giveUpAt) throw new Error('the awaited state was never reached');
       await advance(SECOND);
     }
   }
