@@ -8,6 +8,7 @@ import {
   findTvBoxes,
   LINE_SERVICES,
   UNKNOWN_DEVICE,
+  verdictToFix,
 } from '../src';
 
 const MODELS = [
@@ -22,18 +23,18 @@ const device = (changes) => ({
   ...changes,
 });
 
-function diagnose(
-  service,
-  { code = 'healthy', also = [], notes = [], hasVoip = true, tvModels = MODELS, ...parts } = {},
-) {
+function verdictOf({ code = 'healthy', also = [], notes = [] }) {
   const { link = 'none', step = null } = FINDINGS[code] ?? {};
   const faults = [code, ...also].filter((each) => each !== 'healthy');
   const findings = [
     ...faults.map((each) => ({ code: each, severity: 'fault' })),
     ...notes.map((each) => ({ code: each, severity: 'note' })),
   ];
-  const verdict = { code, culprit: link, nextStep: step, findings };
-  const snapshot = { ...EMPTY_READING, ...parts, verdict };
+  return { code, culprit: link, nextStep: step, findings };
+}
+
+function diagnose(service, { code, also, notes, hasVoip = true, tvModels = MODELS, ...parts }) {
+  const snapshot = { ...EMPTY_READING, ...parts, verdict: verdictOf({ code, also, notes }) };
   const found = diagnoseService(service, { snapshot, line: { hasVoip }, tvModels });
   return [found, found.also].flatMap((each) => (each ? [each.outcome, each.fix] : []));
 }
@@ -109,6 +110,15 @@ describe('diagnoseService', () => {
   ])('%s, case %#', (service, situation, ...expected) => {
     expect(diagnose(service, situation)).toEqual(expected);
   });
+});
+
+test('the fault that the steps answer leads the verdict, and the others stay', () => {
+  const full = verdictOf({ code: 'weak-wifi', also: ['device-saturating'], notes: ['long-line'] });
+  expect(verdictToFix(full)).toEqual(
+    verdictOf({ code: 'device-saturating', also: ['weak-wifi'], notes: ['long-line'] }),
+  );
+  const dropping = verdictOf({ code: 'weak-wifi', notes: ['line-drops'] });
+  expect(verdictToFix(dropping)).toEqual(dropping);
 });
 
 test('the most specific TV model wins, in any order and case', () => {

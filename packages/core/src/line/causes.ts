@@ -1,4 +1,4 @@
-// What a verdict means for a single device.
+// Which of a verdict's findings answers a question.
 import { isDeviceOnline, type DeviceReading } from '../modem';
 import { FINDINGS, type Finding, type FindingCode, type Verdict } from './verdict';
 
@@ -6,6 +6,16 @@ const FULL_LINE: FindingCode[] = ['device-saturating', 'line-busy', 'line-full']
 
 export const fullLineFinding = ({ findings }: Verdict): Finding | null =>
   findings.find(({ code }) => FULL_LINE.includes(code)) ?? null;
+
+/** The parts of a verdict that follow from the fault that leads it. */
+export function headlineOf({
+  code,
+  evidence,
+  since,
+}: Finding): Pick<Verdict, 'culprit' | 'code' | 'evidence' | 'since' | 'nextStep'> {
+  const { link: culprit, step: nextStep } = FINDINGS[code];
+  return { culprit, code, evidence, since, nextStep };
+}
 
 function isUpstreamFault({ code, severity }: Finding): boolean {
   const { link } = FINDINGS[code];

@@ -2,6 +2,7 @@ import { ALL_PARTS, partObservedMs, type PartName, type Reading } from '../modem
 import { MINUTE, SECOND, toInstant } from '../time';
 import { isAccepted } from './accepted';
 import { blindSpots } from './blind-spots';
+import { headlineOf } from './causes';
 import { STALE_AFTER_MS, UNKNOWN_FACTS, type LineFacts } from './facts';
 import { isLinkLost, linkHealthFigures } from './figures';
 import {
@@ -171,11 +172,9 @@ export function judgeLine(
 
   const [first] = findings;
   if (first?.severity === 'fault') {
-    const { link: culprit, step: nextStep } = FINDINGS[first.code];
-    const { code, evidence, since } = first;
     const promised = facts.outage?.expectedFix;
     const expectedFix = promised && Date.parse(promised) > nowMs ? promised : null;
-    return { culprit, code, chain, findings, unchecked, evidence, since, expectedFix, nextStep };
+    return { ...headlineOf(first), chain, findings, unchecked, expectedFix };
   }
   return {
     culprit: 'none',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { AccountKind, Line } from '../account';
 import { gradeDeviceSignal, guessDeviceType } from '../devices';
-import { FINDINGS, fullLineFinding } from '../line';
+import { FINDINGS, fullLineFinding, headlineOf } from '../line';
 import type { Finding, FindingCode, NextStep, Snapshot, Verdict } from '../line';
 import { isDeviceOnline, mayBeOnWifi, type DeviceReading } from '../modem';
 import { findTvBoxes, type TvModel } from './tv';
@@ -145,6 +145,14 @@ export function findingToFix(verdict: Verdict): Finding | undefined {
   const { code, findings } = verdict;
   if (code !== 'healthy' && code !== 'weak-wifi') return findings[0];
   return fullLineFinding(verdict) ?? findings.find(isDrops) ?? findings[0];
+}
+
+/** The verdict as a diagnosis tells it: led by the fault that the steps answer. */
+export function verdictToFix(verdict: Verdict): Verdict {
+  const first = findingToFix(verdict);
+  if (first?.severity !== 'fault') return verdict;
+  const others = verdict.findings.filter((finding) => finding !== first);
+  return { ...verdict, ...headlineOf(first), findings: [first, ...others] };
 }
 
 function fixFor(finding: Finding | undefined): SelfFix | null {

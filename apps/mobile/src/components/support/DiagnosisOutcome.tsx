@@ -1,4 +1,4 @@
-import { findingToFix, type Diagnosis, type Verdict } from '@modem/core';
+import { findingToFix, verdictToFix, type Diagnosis, type Verdict } from '@modem/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useVerdictWords } from '@/hooks/line/useVerdictWords';
@@ -42,13 +42,14 @@ function LineOutcome({ verdict, atMs }: Omit<Props, 'diagnosis'>): ReactElement 
   // The card words every fault, but a note only where it comes first.
   const note =
     finding?.severity === 'note' && finding !== verdict.findings[0] && words.finding(finding);
+  const value = verdictToFix(verdict);
   return (
     <>
+      {note && <Banner tone="warn" title={note.title} message={note.detail} />}
       <VerdictCard
-        claim={{ standing: 'live', value: verdict, atMs, source: 'remote', checking: false }}
+        claim={{ standing: 'live', value, atMs, source: 'remote', checking: false }}
         withStep={verdict.code === 'area-outage'}
       />
-      {note && <Banner tone="warn" title={note.title} message={note.detail} />}
     </>
   );
 }
