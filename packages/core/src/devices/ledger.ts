@@ -184,14 +184,16 @@ export function advanceLedger(
     if (!ledger.tracks[mac] && room-- > 0) ledger.tracks[mac] = newTrack(at);
   }
 
-  const raw: DevicePeriod = { start: ledger.at, end: at, tallies: {} };
-  const entries: LedgerEntries = { periods: [{ ...raw, span: 'raw' }], events: [] };
+  const entries: LedgerEntries = {
+    periods: [{ span: 'raw', start: ledger.at, end: at, tallies: {} }],
+    events: [],
+  };
   for (const span of SPANS) {
     if (at < ledger.open[span].end) continue;
-    entries.periods.push({ ...ledger.open[span], span });
+    entries.periods.push({ span, ...ledger.open[span] });
     ledger.open[span] = openPeriod(span, sample);
   }
-  const open = SPANS.map((span) => ({ ...ledger.open[span], span }));
+  const open = SPANS.map((span) => ({ span, ...ledger.open[span] }));
   const touched = [...entries.periods, ...open];
 
   const steps = Object.entries(ledger.tracks).map(([mac, track]) => {

@@ -140,7 +140,7 @@ function cellLeg(generation: CellLeg['generation'], signal: CellSignal | null): 
 /** The radio connections that have a reading: 5G, then the 4G that may anchor it. */
 export function cellLegs(line: LineReading): CellLeg[] {
   const legs = [...cellLeg('5G', line.nr), ...cellLeg('4G', line.lte)];
-  if (legs.length) return legs;
+  if (legs.length || CELL_FIGURES.every(([, field]) => line[field] === null)) return legs;
   return cellLeg(null, { ...line, bands: line.band?.split('+') ?? [], bounds: {} });
 }
 

@@ -50,7 +50,7 @@ export const FIGURE_RANGES = {
 } as const satisfies Record<string, Range>;
 export type FigureName = keyof typeof FIGURE_RANGES;
 
-const FIGURE_NAMES = Object.keys(FIGURE_RANGES) as FigureName[];
+const isFigure = (name: string): name is FigureName => name in FIGURE_RANGES;
 
 /** The value if the figure can have it, otherwise null. */
 export function ifPossible(figure: FigureName, value: number | null): number | null {
@@ -67,10 +67,11 @@ const AGE_SLACK_S = 300;
 export function dropImpossible(reading: Reading): Reading {
   const { modem, line, traffic, networks, devices, repeaters } = reading;
   for (const item of [modem, line, traffic, networks, devices, repeaters].flat()) {
-    const figures = (item ?? {}) as Partial<Record<FigureName, number | null>>;
-    for (const name of FIGURE_NAMES) {
-      const value = figures[name];
-      if (typeof value === 'number') figures[name] = ifPossible(name, value);
+    const fields: Record<string, unknown> = item ?? {};
+    for (const name in fields) {
+      const value = fields[name];
+      if (typeof value !== 'number' || !isFigure(name)) continue;
+      if (ifPossible(name, value) === null) fields[name] = null;
     }
   }
   if (line?.state === 'up' && (line.rxPowerDbm ?? 0) <= DARK_DBM) line.rxPowerDbm = null;

@@ -1,6 +1,7 @@
 // GenieACS keeps a modem as nested objects. Keys that start with `_` are attributes, and the rest
 // are children. Nothing about a tree is trusted: any key may be missing or of another type.
 import { FIGURE_RANGES, normaliseMac, type FigureName } from '@modem/core';
+import { remembered } from '../shared/remembered';
 import { toAddress, toFlag, toNumber, toText, toWanAddress } from '../shared/values';
 
 export interface ParameterNode {
@@ -30,17 +31,7 @@ export const childNames = (node: ParameterNode): string[] =>
   Object.keys(node).filter((key) => !key.startsWith('_'));
 
 // Splitting the same few hundred paths for every modem would be most of the collector's work.
-const MAX_SPLIT_PATHS = 4096;
-const splitPaths = new Map<string, string[]>();
-
-function segmentsOf(path: string): string[] {
-  let segments = splitPaths.get(path);
-  if (!segments) {
-    if (splitPaths.size >= MAX_SPLIT_PATHS) splitPaths.clear();
-    splitPaths.set(path, (segments = path.split('.')));
-  }
-  return segments;
-}
+const segmentsOf = remembered((path) => path.split('.'));
 
 function descend(start: ParameterNode, path: string): ParameterNode | undefined {
   let node = start;
@@ -56,6 +47,8 @@ export function child(parent: Branch | undefined, path: string): Branch | undefi
   const node = parent && descend(parent.node, path);
   return node && { path: parent.path ? `${parent.path}.${path}` : path, node };
 }
+
+const isInstance = (key: string): boolean => key[0] !== '_' && Number(key) >= 0;
 
 function walk(
   node: unknown,
@@ -74,7 +67,7 @@ function walk(
     if (next) walk(next, path ? `${path}.${segment}` : segment, segments, depth + 1, found);
   } else {
     for (const key of Object.keys(node)) {
-      if (Number(key) >= 0) walk(node[key], `${path}.${key}`, segments, depth + 1, found);
+      if (isInstance(key)) walk(node[key], `${path}.${key}`, segments, depth + 1, found);
     }
   }
 }

@@ -1,7 +1,7 @@
 import { toInstant, type DeviceLedger, type LedgerEntries } from '@modem/core';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
-import { arrayOf, isAnyOf } from '../../platform/database/bulk';
+import { arrayOf, documentsOf, isAnyOf } from '../../platform/database/bulk';
 import { packTallies } from './packing';
 import { deviceEvents, deviceLedgers, devicePeriods } from './schema';
 
@@ -24,11 +24,12 @@ export async function writeLedgers(tx: Db, changes: LedgerChange[]): Promise<voi
   const periods = changes.flatMap(({ lineId, periods }) => periods.map((p) => ({ lineId, ...p })));
   const events = changes.flatMap(({ lineId, events }) => events.map((e) => ({ lineId, ...e })));
 
-  // Ledgers go as parameters of their own, since escaping them into an array costs more.
-  await tx
-    .insert(deviceLedgers)
-    .values(changes.map(({ lineId, ledger }) => ({ lineId, ledger })))
-    .onConflictDoUpdate({ target: deviceLedgers.lineId, set: { ledger: sql`excluded.ledger` } });
+  await tx.execute(sql`
+    insert into ${deviceLedgers} (line_id, ledger)
+    select * from unnest(
+      ${arrayOf(changes, 'text', ({ lineId }) => lineId)},
+      ${documentsOf(changes, 'jsonb', ({ ledger }) => ledger)}
+    ) on conflict (line_id) do update set ledger = excluded.ledger`);
   if (periods.length > 0) {
     await tx.execute(sql`
       insert into ${devicePeriods} (line_id, span, start_at, end_at, tallies)
@@ -37,7 +38,7 @@ export async function writeLedgers(tx: Db, changes: LedgerChange[]): Promise<voi
         ${arrayOf(periods, 'text', ({ span }) => span)},
         ${arrayOf(periods, 'timestamptz', ({ start }) => toInstant(start))},
         ${arrayOf(periods, 'timestamptz', ({ end }) => toInstant(end))},
-        ${arrayOf(periods, 'jsonb', ({ tallies }) => JSON.stringify(packTallies(tallies)))})`);
+        ${documentsOf(periods, 'jsonb', ({ tallies }) => packTallies(tallies))})`);
   }
   if (events.length > 0) {
     await tx.execute(sql`

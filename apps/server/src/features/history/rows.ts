@@ -1,7 +1,7 @@
 import type { TrackStep } from '@modem/core';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
-import { arrayOf } from '../../platform/database/bulk';
+import { arrayOf, documentsOf } from '../../platform/database/bulk';
 import { lineDataDays, lineInterruptions, lineStats } from './schema';
 
 export type LineRows = { lineId: string } & Omit<TrackStep, 'track'>;
@@ -16,7 +16,7 @@ export async function storeLineRows(tx: Db, added: LineRows[]): Promise<void> {
         ${arrayOf(stats, 'text', (row) => row.lineId)},
         ${arrayOf(stats, 'text', (row) => row.span)},
         ${arrayOf(stats, 'bigint', (row) => row.start)},
-        ${arrayOf(stats, 'json', (row) => JSON.stringify(row.totals))}
+        ${documentsOf(stats, 'json', (row) => row.totals)}
       ) on conflict do nothing`);
   }
 

@@ -8,10 +8,10 @@ import {
   type Capability,
   type LineFacts,
 } from '@modem/core';
-import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import { lines, type LineRecord } from '../../platform/customers/schema';
-import { arrayOf, isAnyOf } from '../../platform/database/bulk';
+import { arrayOf, documentsOf, isAnyOf } from '../../platform/database/bulk';
 import { lineStates, outages, type OutageRecord } from './schema';
 
 export interface KnownFacts {
@@ -43,11 +43,12 @@ export interface HeldFacts extends KnownFacts {
 
 const REFRESH_BATCH = 500;
 
-export const asJson = (documents: unknown[]): SQL =>
-  sql.join(
-    documents.map((document) => sql`${JSON.stringify(document)}::json`),
-    sql`, `,
-  );
+const BLANK_STATE = sql.join(
+  [EMPTY_READING, UNKNOWN_FACTS, [], NEW_LINE_TRACK].map(
+    (blank) => sql`${JSON.stringify(blank)}::json`,
+  ),
+  sql`, `,
+);
 
 export const toAreaOutage = ({ id, area, startedAt, expectedFix }: OutageRecord): AreaOutage => ({
   id,
@@ -109,7 +110,7 @@ export async function readLineFacts(db: Db, lineId: string): Promise<KnownFacts>
 export async function ensureStates(tx: Db, lineIds: string[]): Promise<void> {
   await tx.execute(sql`
     insert into ${lineStates} (line_id, reading, facts, capabilities, track)
-    select id, ${asJson([EMPTY_READING, UNKNOWN_FACTS, [], NEW_LINE_TRACK])} from ${lines}
+    select id, ${BLANK_STATE} from ${lines}
     where ${isAnyOf(lines.id, lineIds)}
       and not exists (select from ${lineStates} where line_id = ${lines.id})
     order by id on conflict do nothing`);
@@ -138,8 +139,8 @@ export function changeFacts(
       set version = version + 1, facts = new.facts, capabilities = new.capabilities
       from unnest(
         ${arrayOf(writes, 'text', ({ lineId }) => lineId)},
-        ${arrayOf(writes, 'json', ({ facts }) => JSON.stringify(facts))},
-        ${arrayOf(writes, 'json', ({ capabilities }) => JSON.stringify(capabilities))}
+        ${documentsOf(writes, 'json', ({ facts }) => facts)},
+        ${documentsOf(writes, 'json', ({ capabilities }) => capabilities)}
       ) as new(line_id, facts, capabilities)
       where ${lineStates.lineId} = new.line_id`);
   });

@@ -1,9 +1,8 @@
 import { EMPTY_READING, trackedFacts, type LineTrack, type Reading } from '@modem/core';
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
-import { isAnyOf } from '../../platform/database/bulk';
+import { arrayOf, documentsOf, isAnyOf } from '../../platform/database/bulk';
 import {
-  asJson,
   ensureStates,
   readLineFacts,
   withRecordedFacts,
@@ -54,15 +53,17 @@ async function hold(tx: Db, lineIds: string[]): Promise<HeldState[]> {
 
 async function write(tx: Db, states: HeldState[]): Promise<void> {
   if (!states.length) return;
-  // Not arrays: escaping every quote of every document cost a tenth of the collector's time.
-  const rows = states.map(({ line, reading, facts, capabilities, track }) => {
-    const documents = [reading, { ...facts, ...trackedFacts(track) }, capabilities, track];
-    return sql`(${line.id}, ${asJson(documents)})`;
-  });
+  for (const { facts, track } of states) Object.assign(facts, trackedFacts(track));
   await tx.execute(sql`
     update ${lineStates} set version = version + 1, reading = new.reading, facts = new.facts,
       capabilities = new.capabilities, track = new.track
-    from (values ${sql.join(rows, sql`, `)}) as new(line_id, reading, facts, capabilities, track)
+    from unnest(
+      ${arrayOf(states, 'text', ({ line }) => line.id)},
+      ${documentsOf(states, 'json', ({ reading }) => reading)},
+      ${documentsOf(states, 'json', ({ facts }) => facts)},
+      ${documentsOf(states, 'json', ({ capabilities }) => capabilities)},
+      ${documentsOf(states, 'json', ({ track }) => track)}
+    ) as new(line_id, reading, facts, capabilities, track)
     where ${lineStates.lineId} = new.line_id`);
 }
 

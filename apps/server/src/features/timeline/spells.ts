@@ -1,7 +1,7 @@
 import { advanceSpells, SPELL_HOLD_MS, UNSTEADY_CODES, type Judged, type Spell } from '@modem/core';
 import { and, gte, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform';
-import { arrayOf, isAnyOf } from '../../platform/database/bulk';
+import { arrayOf, documentsOf, isAnyOf } from '../../platform/database/bulk';
 import { raiseAlerts } from './alerts';
 import { lineSpells } from './schema';
 
@@ -24,8 +24,11 @@ export async function readSpells(
 
 export async function storeSpells(db: Db, spells: LineSpell[]): Promise<void> {
   if (!spells.length) return;
-  const details = ({ subjectId, subjectName, evidence }: Spell): string =>
-    JSON.stringify({ subjectId, subjectName, evidence });
+  const details = ({ subjectId, subjectName, evidence }: Spell): object => ({
+    subjectId,
+    subjectName,
+    evidence,
+  });
   await db.execute(sql`
     insert into ${lineSpells} (line_id, start, code, "end", confirmed, details)
     select * from unnest(
@@ -34,7 +37,7 @@ export async function storeSpells(db: Db, spells: LineSpell[]): Promise<void> {
       ${arrayOf(spells, 'text', (row) => row.code)},
       ${arrayOf(spells, 'bigint', (row) => row.end)},
       ${arrayOf(spells, 'boolean', (row) => row.confirmed)},
-      ${arrayOf(spells, 'json', details)}
+      ${documentsOf(spells, 'json', details)}
     ) on conflict (line_id, start, code)
     do update set "end" = excluded."end", confirmed = excluded.confirmed`);
 }

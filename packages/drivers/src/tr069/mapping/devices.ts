@@ -38,7 +38,12 @@ const samePlace = (a: Sighting, b: Sighting): boolean =>
  * A station table outranks the host list, which misses devices behind repeaters. Being listed there
  * means connected, unless a table for the same access point says that the device has left.
  */
-function toDevice(own: string, stations: Sighting[], hosts: Host[]): DeviceReading {
+function toDevice(
+  own: string,
+  stations: Sighting[],
+  hosts: Host[],
+  blocked: boolean | null,
+): DeviceReading {
   const left = stations.filter(({ active }) => active === false);
   const live = stations.find(
     (seen) => seen.active ?? !left.some((other) => samePlace(seen, other)),
@@ -54,6 +59,8 @@ function toDevice(own: string, stations: Sighting[], hosts: Host[]): DeviceReadi
   const link = firstKnown(views, 'link');
   const radioViews = link === 'cable' ? [] : views;
   const names = [...activeHosts, ...hosts, ...stations].map(({ name }) => name);
+  // A host's counters run on when it roams, so they come before any station's.
+  const counters = firstKnown([...activeHosts, ...hosts, ...views], 'counters') ?? NO_COUNTERS;
   return {
     mac: own,
     name: names.find((name) => name && normaliseMac(name) !== own) ?? null,
@@ -67,10 +74,11 @@ function toDevice(own: string, stations: Sighting[], hosts: Host[]): DeviceReadi
     linkDownKbps: firstKnown(views, 'linkDownKbps'),
     linkUpKbps: firstKnown(views, 'linkUpKbps'),
     retryPercent: firstKnown(radioViews, 'retryPercent'),
-    // A host's counters run on when it roams, so they come before any station's.
-    ...(firstKnown([...activeHosts, ...hosts, ...views], 'counters') ?? NO_COUNTERS),
+    rxBytes: counters.rxBytes,
+    txBytes: counters.txBytes,
+    counterBits: counters.counterBits,
     connectedS: live ? firstKnown(views, 'connectedS') : null,
-    blocked: null,
+    blocked,
     repeaterId: where?.repeaterId ?? null,
     isCaller: null,
   };
@@ -108,7 +116,8 @@ export function readHomeNetwork(root: Branch, wlans: Wlan[]): HomeNetwork {
   const mesh = readMesh(root, wlans, uptimeS);
   const owners = readLinkOwners(root);
   const ownerOf = (link: string): string => owners.get(link) ?? link;
-  const hosts = readHosts(root, wlans).map((host) => ({ ...host, mac: ownerOf(host.mac) }));
+  const hosts = readHosts(root, wlans);
+  for (const host of hosts) host.mac = ownerOf(host.mac);
   const stations = joinLinks([...readOwnStations(wlans, uptimeS), ...mesh.sightings], owners);
   const hostsByMac = groupBy(hosts, (host) => host.mac);
   const stationsByMac = groupBy(stations, (station) => station.mac);
@@ -158,10 +167,14 @@ export function readHomeNetwork(root: Branch, wlans: Wlan[]): HomeNetwork {
   const blocked = readBlocked(findBlockLists(root, wlans));
   const devices = [...new Set([...hostsByMac.keys(), ...stationsByMac.keys()])]
     .filter((own) => !notDevices.has(own))
-    .map((own) => ({
-      ...toDevice(own, stationsByMac.get(own) ?? [], hostsByMac.get(own) ?? []),
-      blocked: blocked?.has(own) ?? null,
-    }));
+    .map((own) =>
+      toDevice(
+        own,
+        stationsByMac.get(own) ?? [],
+        hostsByMac.get(own) ?? [],
+        blocked?.has(own) ?? null,
+      ),
+    );
 
   // A table whose rows were never read says nothing, while one with no rows says "nobody".
   const emptyTable = HOST_TABLES.flatMap((table) => rows(root, table)).some(

@@ -28,9 +28,9 @@ export interface CachedModem {
   tags: unknown[];
 }
 
-function observedAt(root: Branch, part: PartName): string | null {
+function observedAt(root: Branch, patterns: string[]): string | null {
   let newest = 0;
-  for (const pattern of PART_PATHS[part].datedBy) {
+  for (const pattern of patterns) {
     for (const branch of rows(root, pattern)) newest = Math.max(newest, readAt(branch) ?? 0);
   }
   return newest ? toInstant(newest) : null;
@@ -44,21 +44,23 @@ export function mapDevice(
   const root = rootOf(device);
   const wants = (...names: PartName[]): boolean => names.some((name) => parts.includes(name));
   const wlans = findWlans(root);
-  const values: Partial<PartValues> = {
-    ...(wants('modem') && { modem: readModem(root) }),
-    ...(wants('line', 'traffic') && readWan(root)),
-    ...(wants('networks') && { networks: readNetworks(wlans) }),
-    ...(wants('devices', 'repeaters') && readHomeNetwork(root, wlans)),
-    ...(wants('voice') && { voice: readVoice(root) }),
-    ...(wants('usb') && { usb: readUsb(root) }),
-  };
+  const values: Partial<PartValues> = {};
+  if (wants('modem')) values.modem = readModem(root);
+  if (wants('line', 'traffic')) Object.assign(values, readWan(root));
+  if (wants('networks')) values.networks = readNetworks(wlans);
+  if (wants('devices', 'repeaters')) Object.assign(values, readHomeNetwork(root, wlans));
+  if (wants('voice')) values.voice = readVoice(root);
+  if (wants('usb')) values.usb = readUsb(root);
   const reading: Reading = { ...EMPTY_READING, parts: {} };
+  const dates = new Map<string[], string | null>();
   for (const part of parts) {
     const value = values[part] ?? null;
+    const { datedBy } = PART_PATHS[part];
+    if (value && !dates.has(datedBy)) dates.set(datedBy, observedAt(root, datedBy));
     Object.assign(reading, { [part]: value });
     reading.parts[part] = {
       source: 'remote',
-      observedAt: value && observedAt(root, part),
+      observedAt: value && (dates.get(datedBy) ?? null),
       absent: value ? null : 'unsupported',
     };
   }

@@ -1,16 +1,5 @@
-import type { RadioBand, Repeater } from '@modem/core';
-import {
-  between,
-  firstKnown,
-  flag,
-  mac,
-  rows,
-  text,
-  TR098,
-  TR181,
-  under,
-  type Branch,
-} from '../tree';
+import { fillGaps, type RadioBand, type Repeater } from '@modem/core';
+import { between, flag, mac, rows, text, TR098, TR181, under, type Branch } from '../tree';
 import { ownAddresses } from './networks';
 import { hostName, readStation, type Sighting } from './stations';
 import { band, rcpiAsDbm, stationDbm, wifiKbps } from './units';
@@ -139,12 +128,10 @@ function readNode(table: MeshTable, node: Branch): Repeater {
   };
 }
 
-function mergeViews([first, ...others]: [Repeater, ...Repeater[]]): Repeater {
-  const views = [first, ...others];
-  const keys = Object.keys(first) as (keyof Repeater)[];
-  const merged = Object.fromEntries(keys.map((key) => [key, firstKnown(views, key)]));
-  return { ...first, ...merged, macs: [...new Set(views.flatMap(({ macs }) => macs))] };
-}
+const mergeViews = (views: Repeater[]): Repeater => ({
+  ...views.reduce(fillGaps),
+  macs: [...new Set(views.flatMap(({ macs }) => macs))],
+});
 
 export interface Mesh {
   /** Null where the modem has no mesh table. */

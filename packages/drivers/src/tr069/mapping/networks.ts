@@ -1,4 +1,5 @@
 import { WIFI_BANDS, type Network } from '@modem/core';
+import { remembered } from '../../shared/remembered';
 import { exactText, flag, mac, text, under } from '../tree';
 import {
   PASSPHRASE_LEAVES,
@@ -39,24 +40,31 @@ export const PASSPHRASE_PATHS = [
 const inSteps = (first: number, last: number, step: number): number[] =>
   Array.from({ length: (last - first) / step + 1 }, (_, index) => first + index * step);
 
+/** Nokia lists one group for each channel width, of which the first holds every channel. */
+const listedOf = (channels: number[]) =>
+  remembered((groups) => {
+    const ranges = groups
+      .split(';')[0]!
+      .split(',')
+      .map((item) => {
+        const ends = item.split('-');
+        return { first: Number(ends[0]), last: Number(ends[1] ?? ends[0]) };
+      });
+    return channels.filter((channel) =>
+      ranges.some(({ first, last }) => channel >= first && channel <= last),
+    );
+  });
+
 /** What a range such as `36-165` can mean on each band. */
-const CHANNELS = {
-  '2.4': inSteps(1, 14, 1),
-  '5': [...inSteps(36, 64, 4), ...inSteps(100, 144, 4), ...inSteps(149, 177, 4)],
-  '6': inSteps(1, 233, 4),
+const CHANNELS_IN = {
+  '2.4': listedOf(inSteps(1, 14, 1)),
+  '5': listedOf([...inSteps(36, 64, 4), ...inSteps(100, 144, 4), ...inSteps(149, 177, 4)]),
+  '6': listedOf(inSteps(1, 233, 4)),
 };
 
-/** Nokia lists one group for each channel width, of which the first holds every channel. */
 export function readPossibleChannels({ radio, band }: Wlan): number[] | null {
-  const list = text(radio, 'PossibleChannels')?.split(';')[0] ?? '';
-  const ranges = list.split(',').map((item) => {
-    const ends = item.split('-');
-    return { first: Number(ends[0]), last: Number(ends[1] ?? ends[0]) };
-  });
-  const channels = CHANNELS[band].filter((channel) =>
-    ranges.some(({ first, last }) => channel >= first && channel <= last),
-  );
-  return channels.length ? channels : null;
+  const channels = CHANNELS_IN[band](text(radio, 'PossibleChannels') ?? '');
+  return channels.length ? [...channels] : null;
 }
 
 /** TP-Link keeps `SSID.Enable` true on networks that are off, so every switch must agree. */

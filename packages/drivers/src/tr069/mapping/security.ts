@@ -1,4 +1,5 @@
 import { securityChoiceSchema, type Security, type SecurityChoice } from '@modem/core';
+import { remembered } from '../../shared/remembered';
 import { child, childNames, isWritable, text, type Branch, type LeafValues } from '../tree';
 
 const MODE = 'Security.ModeEnabled';
@@ -37,8 +38,7 @@ const MODES: [RegExp, Security | null][] = [
   [/WPA|WEP|Basic/i, 'legacy'],
 ];
 
-const toSecurity = (mode: string): Security | null =>
-  MODES.find(([words]) => words.test(mode))?.[1] ?? null;
+const toSecurity = remembered((mode) => MODES.find(([words]) => words.test(mode))?.[1] ?? null);
 
 export function readSecurity(accessPoint: Branch | undefined): Security | null {
   const mode = text(accessPoint, MODE, 'BeaconType');

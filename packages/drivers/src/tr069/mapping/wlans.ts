@@ -162,7 +162,7 @@ export function findWlans(root: Branch): Wlan[] {
     const earlier = wlans.filter((wlan) => wlan.band === wlanBand);
     const role =
       purposeOf(found.ssid, found.accessPoint) ?? (isMain(found, earlier) ? 'main' : 'other');
-    wlans.push({ ...found, band: wlanBand, role });
+    wlans.push({ band: wlanBand, role, ...found });
   }
   for (const guest of findGuests(wlans)) guest.role = 'guest';
   return wlans;
