@@ -14,7 +14,7 @@ import type {
   DeviceSpan,
   PeriodSpan,
 } from '@modem/core';
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import type { LineRecord } from '../../platform/customers/schema';
 import { unpackTallies } from './packing';
@@ -26,7 +26,7 @@ const SHOWN: Record<PeriodSpan, number> = { hour: 24, day: 30, month: 12 };
 const WEEK_HOURS = 7 * 24;
 const MAX_EVENTS = 50;
 
-const addressesOf = (lineId: string, mac: string): SQL => sql`(
+const addressesOf = (lineId: string | Placeholder, mac: string | Placeholder): SQL => sql`(
   select ${mac}::text as mac union all
   select mac from ${deviceLabels} where line_id = ${lineId} and merged_into = ${mac})`;
 
@@ -39,7 +39,45 @@ interface DevicePeriods {
   meteredSince: number | null;
 }
 
-/** One round trip, in which the database cuts each row down to the one device. */
+/**
+ * One round trip, in which the database cuts each row down to the one device. Planning it takes as
+ * long as running it, and PostgreSQL keeps a plan only if the values, hidden here by `select`,
+ * promise no better one.
+ */
+function preparePeriods(db: Db) {
+  const [lineId, span] = [
+    sql.placeholder('lineId'),
+    sql`(select ${sql.placeholder('span')}::text)`,
+  ];
+  return db
+    .select({ found: sql<DevicePeriods>`found` })
+    .from(
+      sql`(
+      with macs as ${addressesOf(lineId, sql.placeholder('mac'))},
+      books as (select ledger from ${deviceLedgers} where line_id = ${lineId})
+      select json_build_object(
+        'macs', (select json_agg(mac) from macs),
+        'periods', (
+          select coalesce(json_agg(json_build_object(
+            'start', (date_part('epoch', start_at) * 1000)::bigint,
+            'end', (date_part('epoch', end_at) * 1000)::bigint,
+            'tallies', (select json_object_agg(mac, tallies -> mac) from macs)) order by end_at), '[]')
+          from ${devicePeriods}
+          where line_id = ${lineId} and span = ${span}
+            and end_at > (select ${sql.placeholder('since')}::timestamptz)),
+        'open', (
+          select ledger #> array['open', ${span}] || jsonb_build_object('sampledAt', ledger -> 'at')
+          from books),
+        'meteredSince', (
+          select min((ledger #> array['tracks', mac, 'firstSeen'])::float8) from books, macs
+          where ledger #> array['tracks', mac, 'base'] <> 'null')
+      ) as found) as one`,
+    )
+    .prepare('device-periods');
+}
+
+const prepared = new WeakMap<Db, ReturnType<typeof preparePeriods>>();
+
 async function readPeriods(
   db: Db,
   lineId: string,
@@ -47,25 +85,8 @@ async function readPeriods(
   span: DeviceSpan,
   since: number,
 ): Promise<DevicePeriods> {
-  const { rows } = await db.execute<{ found: DevicePeriods }>(sql`
-    with macs as ${addressesOf(lineId, mac)},
-    books as (select ledger from ${deviceLedgers} where line_id = ${lineId})
-    select json_build_object(
-      'macs', (select json_agg(mac) from macs),
-      'periods', (
-        select coalesce(json_agg(json_build_object(
-          'start', round(date_part('epoch', start_at) * 1000),
-          'end', round(date_part('epoch', end_at) * 1000),
-          'tallies', (select json_object_agg(mac, tallies -> mac) from macs)) order by end_at), '[]')
-        from ${devicePeriods}
-        where line_id = ${lineId} and span = ${span} and end_at > ${toInstant(since)}),
-      'open', (
-        select ledger #> array['open', ${span}] || jsonb_build_object('sampledAt', ledger -> 'at')
-        from books),
-      'meteredSince', (
-        select min((ledger #> array['tracks', mac, 'firstSeen'])::float8) from books, macs
-        where ledger #> array['tracks', mac, 'base'] <> 'null')
-    ) as found`);
+  if (!prepared.has(db)) prepared.set(db, preparePeriods(db));
+  const rows = await prepared.get(db)!.execute({ lineId, mac, span, since: toInstant(since) });
   const { found } = rows[0]!;
   for (const period of found.periods) period.tallies = unpackTallies(period.tallies);
   return found;
