@@ -7,7 +7,8 @@ import {
   usableCapabilities,
 } from '@modem/core';
 import { SerialisedJson, type Services } from '../../platform';
-import { createStateCache, readLineState } from '.';
+import { createStateCache } from './state-cache';
+import { createStateReader, type LineState } from './states';
 
 interface StoredSnapshot {
   body: SerialisedJson;
@@ -18,10 +19,12 @@ interface StoredSnapshot {
 /** A verdict also depends on how old its reading is. */
 const REJUDGE_AFTER_MS = 10 * SECOND;
 
-async function buildSnapshot({ db, clock }: Services, lineId: string): Promise<StoredSnapshot> {
-  const { reading, facts, capabilities: all } = await readLineState(db, lineId);
+function buildSnapshot(
+  { reading, facts, capabilities: all }: LineState,
+  nowMs: number,
+): StoredSnapshot {
   const capabilities = usableCapabilities(all, facts);
-  const snapshot = { ...toSnapshot(reading, facts, clock.now()), facts, capabilities };
+  const snapshot = { ...toSnapshot(reading, facts, nowMs), facts, capabilities };
   return {
     body: new SerialisedJson(lineSnapshotSchema.parse(snapshot)),
     // The signal test refreshes the line alone, which must not pass for a whole reading.
@@ -36,8 +39,12 @@ export function createSnapshotReader(
     maxAgeMs: REJUDGE_AFTER_MS,
     bytesOf: ({ body }) => body.json.length,
   });
+  const { db, clock } = services;
+  const readState = createStateReader(db);
   return async (lineId) => {
-    const stored = await cached(lineId, () => buildSnapshot(services, lineId));
-    return { ...stored, body: stored.body.with({ servedAt: toInstant(services.clock.now()) }) };
+    const { body, observedMs } = await cached(lineId, async () =>
+      buildSnapshot(await readState(lineId), clock.now()),
+    );
+    return { body: body.with({ servedAt: toInstant(clock.now()) }), observedMs };
   };
 }

@@ -1,7 +1,6 @@
-import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import type { Services } from '../../platform';
-import { batched } from '../../platform/batch';
+import { byLine, IS_ASKED_LINE } from './by-line';
 import { lineStates } from './schema';
 
 interface StateCacheOptions<Value> {
@@ -39,19 +38,16 @@ export function createStateCache<Value>(
     sizeCalculation: ({ value, inputs }) => bytesOf(value) + inputs.length,
   });
 
-  const versions = db
-    .select({ lineId: lineStates.lineId, version: lineStates.version })
-    .from(lineStates)
-    .where(sql`${lineStates.lineId} = any(${sql.placeholder('lineIds')})`)
-    .prepare('state-versions');
-  const versionOf = batched(async (lineIds: string[]) => {
-    const rows = await versions.execute({ lineIds });
-    const found = new Map(rows.map(({ lineId, version }) => [lineId, version]));
-    return lineIds.map((lineId) => found.get(lineId));
-  });
+  const versionOf = byLine(
+    db
+      .select({ lineId: lineStates.lineId, version: lineStates.version })
+      .from(lineStates)
+      .where(IS_ASKED_LINE)
+      .prepare('state-versions'),
+  );
 
   return async (lineId, build, inputs = '') => {
-    const version = await versionOf(lineId);
+    const version = (await versionOf(lineId))?.version;
     if (version === undefined) return build();
     const kept = entries.get(lineId);
     const now = clock.now();

@@ -2,6 +2,7 @@ import { EMPTY_READING, trackedFacts, type LineTrack, type Reading } from '@mode
 import { eq, sql } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import { arrayOf, documentsOf, isAnyOf } from '../../platform/database/bulk';
+import { byLine, IS_ASKED_LINE } from './by-line';
 import {
   ensureStates,
   readLineFacts,
@@ -21,14 +22,31 @@ export interface HeldState extends HeldFacts {
   track: LineTrack;
 }
 
+const STATE_COLUMNS = {
+  reading: lineStates.reading,
+  facts: lineStates.facts,
+  capabilities: lineStates.capabilities,
+};
+
 /** The latest reading with its facts. A line that was never read has an empty one. */
 export async function readLineState(db: Db, lineId: string): Promise<LineState> {
-  const { reading, facts, capabilities } = lineStates;
   const [state] = await db
-    .select({ reading, facts, capabilities })
+    .select(STATE_COLUMNS)
     .from(lineStates)
     .where(eq(lineStates.lineId, lineId));
   return state ?? { ...(await readLineFacts(db, lineId)), reading: EMPTY_READING };
+}
+
+/** As `readLineState`, for a busy route: calls that come together share one query. */
+export function createStateReader(db: Db): (lineId: string) => Promise<LineState> {
+  const stateOf = byLine(
+    db
+      .select({ lineId: lineStates.lineId, ...STATE_COLUMNS })
+      .from(lineStates)
+      .where(IS_ASKED_LINE)
+      .prepare('states'),
+  );
+  return async (lineId) => (await stateOf(lineId)) ?? readLineState(db, lineId);
 }
 
 /** The first and the last time that the modem failed to answer, in its present silence. */
