@@ -13,9 +13,10 @@ const RATE_PAIRS = [
   ['traffic', 'trafficDown', 'trafficUp'],
 ] as const;
 
+/** The modem's metric and the phone's, and what the legend calls each. */
 const PING_PAIRS = [
-  ['delay', 'phoneDelay'],
-  ['loss', 'phoneLoss'],
+  ['delay', 'phoneDelay', 'modem', 'phone'],
+  ['loss', 'phoneLoss', 'modemLoss', 'phoneLoss'],
 ] as const;
 
 const seriesOf = (
@@ -87,21 +88,23 @@ export function HistoryCharts({ history, span }: HistoryChartsProps): ReactEleme
           />
         </Card>
       ))}
-      {PING_PAIRS.filter((pair) => pair.some((metric) => series[metric])).map(([name, ofPhone]) => (
-        <Card key={name} title={t(`history.chart.${name}`)}>
-          <TimeChart
-            {...axis}
-            label={t(`history.chart.${name}`)}
-            series={[
-              seriesOf(t('history.chart.modem'), series[name]),
-              seriesOf(t('history.chart.phone'), series[ofPhone]),
-            ].filter(({ points }) => points.length)}
-            formatValue={(value) =>
-              name === 'loss' ? format.percent(value) : format.unit(value, 'ms', 0)
-            }
-          />
-        </Card>
-      ))}
+      {PING_PAIRS.filter(([name, ofPhone]) => series[name] ?? series[ofPhone]).map(
+        ([name, ofPhone, modem, phone]) => (
+          <Card key={name} title={t(`history.chart.${name}`)}>
+            <TimeChart
+              {...axis}
+              label={t(`history.chart.${name}`)}
+              series={[
+                seriesOf(t(`history.chart.${modem}`), series[name]),
+                seriesOf(t(`history.chart.${phone}`), series[ofPhone]),
+              ].filter(({ points }) => points.length)}
+              formatValue={(value) =>
+                name === 'loss' ? format.percent(value) : format.unit(value, 'ms', 0)
+              }
+            />
+          </Card>
+        ),
+      )}
     </>
   );
 }
