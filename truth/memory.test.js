@@ -70,6 +70,18 @@ test('a fault that a phone sees for a minute is on the timeline of a line with n
   expect(sent(lineRoutes.upload)).toBeLessThanOrEqual(4);
 });
 
+test('so is one between two reports to the ACS, and a sound line sends no reading', async () => {
+  const { scene, sent, call } = await open();
+  await scene.wait(10);
+  expect(sent(lineRoutes.upload)).toBe(0);
+
+  scene.home.setFault('cannot-be-woken');
+  scene.home.setFault('noisy-line');
+  scene.reload();
+  await scene.wait(60);
+  expect(await call(timelineRoutes.timeline)).toMatchObject([{ code: 'low-margin', to: null }]);
+});
+
 test('an accepted warning stays accepted after a reload with no backend', async () => {
   const { scene } = await open();
   scene.home.setFault('weak-device');

@@ -17,6 +17,7 @@ import {
 import { adslHome, fttcHome, ftthHome, fwaHome } from '@modem/simulator';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { lineStats } from '../../src/features/history/schema';
+import { noteDnsResult } from '../../src/features/line-state';
 import { collectDueLines } from '../../src/features/readings/collector';
 import { sendDueAlerts } from '../../src/features/timeline/alerts';
 import { findWorseningLines } from '../../src/features/timeline/patterns';
@@ -195,6 +196,66 @@ test('a line with no ACS has what its phone saw, for as long as it looked', asyn
   const to = toInstant(server.clock.now());
   server.clock.advance(HOUR);
   expect(await timelineOf(line)).toMatchObject([{ code: 'low-margin', to, atLeast: true }]);
+});
+
+describe('on a line with an ACS, what a phone sees', () => {
+  const upload = (line, body) => call(lineRoutes.upload, line, { body });
+  /** With a margin that the ACS does not report. */
+  async function readNoisy({ home }) {
+    const reading = await readAtHome(home, ALL_PARTS);
+    return { ...reading, line: { ...reading.line, snrDownDb: 1 } };
+  }
+
+  test('and the ACS does not is one episode, which only a phone ends', async () => {
+    const line = await addLine(server, fttcHome(++seed));
+    const from = toInstant(server.clock.now());
+    for (const expected of [[], [{ code: 'low-margin', from, to: null }]]) {
+      const reading = await readNoisy(line);
+      await Promise.all([upload(line, reading), upload(line, reading)]);
+      await pass(server, 5);
+      expect(await timelineOf(line)).toMatchObject(expected);
+    }
+    await upload(line, await readAtHome(line.home, ALL_PARTS));
+    const to = toInstant(server.clock.now());
+    expect(await timelineOf(line)).toMatchObject([{ from, to, atLeast: false }]);
+  });
+
+  test("keeps its times when it comes late, and takes on none of the present's faults", async () => {
+    const line = await addLine(server, fttcHome(++seed));
+    const readings = [await readNoisy(line)];
+    server.clock.advance(MINUTE);
+    readings.push(await readNoisy(line));
+    await pass(server, 20);
+    await noteDnsResult(server.db, line.id, false, server.clock.now());
+    for (const reading of readings) await upload(line, reading);
+    const [from, to] = readings.map(({ parts }) => parts.line.observedAt);
+    expect(await timelineOf(line)).toMatchObject([{ code: 'low-margin', from, to, atLeast: true }]);
+  });
+
+  test.each([
+    ['noisy-line', 'low-margin'],
+    ['saturating-device', 'device-saturating'],
+  ])('of %s is no second episode', async (fault, code) => {
+    const line = await addLine(server, fttcHome(++seed));
+    for (const on of [false, true, true, false]) {
+      line.home.setFault(fault, on);
+      server.clock.advance(10 * SECOND);
+      await upload(line, await readAtHome(line.home, ALL_PARTS));
+      await pass(server, 5);
+    }
+    expect(await timelineOf(line)).toMatchObject([{ code, to: expect.any(String) }]);
+  });
+});
+
+test("a moment's full line does not stand for the minutes since a phone's last reading", async () => {
+  const line = await addLine(server, fttcHome(++seed), { acsId: null });
+  await call(lineRoutes.upload, line, { body: await readAtHome(line.home, ALL_PARTS) });
+  server.clock.advance(4 * MINUTE);
+  line.home.setFault('saturating-device');
+  server.clock.advance(10 * SECOND);
+  await call(lineRoutes.upload, line, { body: await readAtHome(line.home, ALL_PARTS) });
+  expect(await verdictOf(line)).toMatchObject({ code: 'line-full' });
+  expect(await timelineOf(line)).toEqual([]);
 });
 
 const verdictOf = async (line) =>

@@ -25,7 +25,7 @@ export function judgeReading(
   reading: Reading,
   facts: LineFacts,
   track: LineTrack,
-): { findings: Finding[]; since: LineFacts['since'] } {
+): { findings: Finding[]; since: LineFacts['since']; hasLiveRate?: boolean } {
   const readAt = readingTimeMs(reading);
   if (readAt === null) return { findings: [], since: {} };
   const known: LineFacts = { ...facts, ...trackedFacts(track), contact: 'answering' };
@@ -35,7 +35,8 @@ export function judgeReading(
     const drop = link === 'line' || link === 'operator' ? track.open : null;
     return [code, since ?? toInstant(drop?.start ?? readAt)];
   });
-  return { findings, since: Object.fromEntries(dates) };
+  const hasLiveRate = typeof reading.traffic?.downBytesPerS === 'number';
+  return { findings, since: Object.fromEntries(dates), hasLiveRate };
 }
 
 /** The parts of a reading whose time passes a test. Absent parts, having no time, all pass. */

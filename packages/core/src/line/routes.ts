@@ -42,8 +42,7 @@ export const lineRoutes = {
   upload: route({
     method: 'POST',
     path: '/lines/:id/readings',
-    summary:
-      'Record what a phone read at home; on a line with an ACS, only the drops that it shows',
+    summary: 'Record what a phone read at home; on a line with an ACS, only its drops and findings',
     body: readingSchema.refine(
       ({ devices }) => (devices?.length ?? 0) <= MAX_UPLOADED_DEVICES,
       `At most ${MAX_UPLOADED_DEVICES} devices`,

@@ -42,11 +42,11 @@ export const DOWN_CODES: FindingCode[] = [
 ];
 
 /** What is only another face of a finding, while that lasts and just after. */
-const ECHOES: Partial<Record<FindingCode, FindingCode>> = {
-  'line-full': 'device-saturating',
-  'line-busy': 'device-saturating',
-  'line-errors': 'low-margin',
-  'weak-wifi': 'repeater-offline',
+const ECHOES: Partial<Record<FindingCode, FindingCode[]>> = {
+  'line-full': ['device-saturating', 'line-busy'],
+  'line-busy': ['device-saturating'],
+  'line-errors': ['low-margin'],
+  'weak-wifi': ['repeater-offline'],
 };
 /** Errors are counted over a quarter of an hour, so they outlive their cause. */
 const ECHO_MS = 20 * MINUTE;
@@ -95,7 +95,7 @@ function spellsOf({ spells }: LinePast): Told[] {
     spell.code in ECHOES &&
     sure.some(
       (cause) =>
-        cause.code === ECHOES[spell.code] &&
+        ECHOES[spell.code]!.includes(cause.code) &&
         spell.start >= cause.start - ECHO_MS &&
         (spell.end ?? spell.start) <= endOf(cause) + ECHO_MS,
     );
@@ -110,9 +110,13 @@ export function episodesOf(past: LinePast, nowMs: number): Episode[] {
     told.end === null && lostSightAt !== null
       ? { ...told, end: Math.max(told.start, lostSightAt), atLeast: true }
       : told;
+  const lasting = (told: Told): Told =>
+    told.atLeast && nowMs - endOf(told) <= SILENT_AFTER_MS
+      ? { ...told, end: null, atLeast: false }
+      : told;
   const down = dropsOf(past);
 
-  return [...(silent ? down : down.map(bounded)), ...spellsOf(past).map(bounded)]
+  return [...(silent ? down : down.map(bounded)), ...spellsOf(past).map(bounded).map(lasting)]
     .sort((a, b) => b.start - a.start)
     .map(({ code, start, end, evidence = [], subjectId, subjectName, atLeast, drops = 0 }) => {
       const culprit = FINDINGS[code].link;

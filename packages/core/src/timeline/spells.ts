@@ -20,6 +20,8 @@ export interface Spell {
   evidence: LineFigure[];
   /** False while a single reading speaks for it, which may be noise. */
   confirmed: boolean;
+  /** A phone still saw the finding at `end`, and has not looked since. */
+  atLeast?: boolean;
 }
 
 /** A finding that returns this soon continues its spell. */
@@ -61,7 +63,7 @@ const LASTING_FAULTS: FindingCode[] = [
 /** These explain a frozen call even where the verdict blames nobody for them. */
 const LASTING_NOTES: FindingCode[] = [...FULL_LINE_CODES, 'phone-lag'];
 
-const makesSpell = ({ code, severity }: Finding): boolean =>
+export const makesSpell = ({ code, severity }: Finding): boolean =>
   LASTING_NOTES.includes(code) || (severity === 'fault' && LASTING_FAULTS.includes(code));
 
 const isOf = (spell: Spell, { code, subject }: Finding): boolean =>
@@ -76,16 +78,40 @@ export interface Judged {
   /** Of the reading before this one. */
   previousAt: number | null;
   findings: Finding[];
+  /** The modem gave the rate of that moment, so a full line is no mean. */
+  hasLiveRate?: boolean;
 }
+
+const begin = ({ code, subject, evidence }: Finding, start: number, at: number): Spell => ({
+  code,
+  subjectId: subject?.id ?? '',
+  subjectName: subject?.name ?? null,
+  start,
+  end: null,
+  evidence,
+  confirmed: at - start >= SURE_MEAN_MS,
+});
+
+const continued = (recent: Spell[], finding: Finding, at: number): Spell | undefined =>
+  recent.find(
+    (spell) =>
+      isOf(spell, finding) && Math.max(spell.start - at, at - (spell.end ?? at)) <= SPELL_HOLD_MS,
+  );
+
+const isConfirmed = ({ confirmed, start }: Spell, seenAt: number): boolean =>
+  confirmed || Math.abs(seenAt - start) >= CONFIRM_AFTER_MS;
 
 /**
  * The spells that a reading begins, confirms or ends. `recent` holds the line's open spells and
  * those that ended within `SPELL_HOLD_MS`. A spell that simply goes on is not returned.
  */
-export function advanceSpells(recent: Spell[], { at, previousAt, findings }: Judged): Spell[] {
+export function advanceSpells(
+  recent: Spell[],
+  { at, previousAt, findings, hasLiveRate }: Judged,
+): Spell[] {
   const lastAt = previousAt ?? -Infinity;
   const wasWatched = at - lastAt <= SILENT_AFTER_MS;
-  const isMean = (code: FindingCode): boolean => FULL_LINE_CODES.includes(code);
+  const isMean = (code: FindingCode): boolean => !hasLiveRate && FULL_LINE_CODES.includes(code);
   const mayGoOn = (code: FindingCode): boolean =>
     wasWatched || (!isMean(code) && at - lastAt <= BRIDGED_GAP_MS);
   const present = findings.filter(makesSpell);
@@ -98,30 +124,43 @@ export function advanceSpells(recent: Spell[], { at, previousAt, findings }: Jud
   }
 
   for (const finding of present) {
-    const { code, subject, evidence } = finding;
-    const same = recent.find(
-      (spell) => isOf(spell, finding) && at - (spell.end ?? at) <= SPELL_HOLD_MS,
-    );
-    if (same && mayGoOn(code)) {
-      const confirmed = same.confirmed || at - same.start >= CONFIRM_AFTER_MS;
+    const { code } = finding;
+    const same = continued(recent, finding, at);
+    if (same && (mayGoOn(code) || (same.end ?? lastAt) > lastAt)) {
+      const confirmed = isConfirmed(same, at);
       if (same.end !== null || confirmed !== same.confirmed) {
-        changed.push({ ...same, end: null, confirmed });
+        changed.push({ ...same, end: null, confirmed, atLeast: undefined });
       }
       continue;
     }
     // A line has one spell for each code and start, so this one begins just after the last reading.
-    const start = wasWatched && isMean(code) ? lastAt + 1 : at;
-    changed.push({
-      code,
-      subjectId: subject?.id ?? '',
-      subjectName: subject?.name ?? null,
-      start,
-      end: null,
-      evidence,
-      confirmed: at - start >= SURE_MEAN_MS,
-    });
+    changed.push(begin(finding, wasWatched && isMean(code) ? lastAt + 1 : at, at));
   }
   return changed;
+}
+
+/**
+ * The spells that a phone's reading changes on a line that the collector reads too. Either may see
+ * what the other cannot, so neither ends the other's: a phone's spell is stored as ended when it
+ * was last seen, and the collector continues it like any other. Readings may come late, or twice.
+ */
+export function watchSpells(recent: Spell[], at: number, findings: Finding[]): Spell[] {
+  const present = findings.filter(makesSpell);
+  const over = recent
+    .filter(({ atLeast, end }) => atLeast && at > end! && at - end! <= SILENT_AFTER_MS)
+    .filter((spell) => !present.some((finding) => mayBeOf(spell, finding)))
+    .map((spell) => ({ ...spell, end: at, atLeast: undefined }));
+  const seen = present.map((finding) => {
+    const same = continued(recent, finding, at);
+    if (!same) return { ...begin(finding, at, at), end: at, atLeast: true };
+    const isLater = at > (same.end ?? at);
+    return {
+      ...same,
+      confirmed: isConfirmed(same, at),
+      ...(isLater && { end: at, atLeast: true }),
+    };
+  });
+  return [...over, ...seen];
 }
 
 type Dates = Required<Pick<LineFacts, 'since' | 'sinceFor'>>;

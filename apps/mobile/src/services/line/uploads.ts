@@ -1,13 +1,14 @@
-// What this phone saw goes into the history: drops on every line, and all of it on one with no ACS.
+// What this phone saw goes into the history: drops and findings, and all of it where there is no ACS.
 import {
   EMPTY_READING,
   lineRoutes,
+  makesSpell,
   MINUTE,
   observeLine,
   partObservedMs,
   SECOND,
 } from '@modem/core';
-import type { PartName, Reading } from '@modem/core';
+import type { PartName, Reading, Snapshot } from '@modem/core';
 import pLimit from 'p-limit';
 import type { Readable } from '../observable';
 import type { LanPolling } from './lan-polling';
@@ -24,11 +25,10 @@ const HISTORY_PARTS: PartName[] = ['modem', 'line', 'traffic', 'devices'];
 
 const isDown = (reading: Reading): boolean => Boolean(observeLine(reading)?.down);
 
-const faultsIn = ({ snapshot }: Picture): string =>
+const faultsIn = (snapshot: Snapshot | null): string[] =>
   (snapshot?.verdict.findings ?? [])
-    .filter(({ severity }) => severity === 'fault')
-    .map(({ code, subject }) => `${code} ${subject?.id}`)
-    .join();
+    .filter(makesSpell)
+    .map(({ code, subject }) => `${code} ${subject?.id}`);
 
 /** Sends readings through the outbox as they come. It never polls. */
 export function uploadReadings(
@@ -44,6 +44,14 @@ export function uploadReadings(
   /** The faults in the last two whole readings that were sent. */
   let told = ['', ''];
 
+  /** Without those that the backend has found through the ACS. */
+  function ownFaults(): string {
+    const known = line.managed ? faultsIn(readings.store.getState().remote) : [];
+    return faultsIn(picture.getState().snapshot)
+      .filter((fault) => !known.includes(fault))
+      .join();
+  }
+
   async function send(body: Reading): Promise<void> {
     if (scope.signal.aborted) return;
     await outbox.enqueue(lineRoutes.upload, { params, body });
@@ -56,7 +64,7 @@ export function uploadReadings(
     const isOld = (part: PartName): boolean =>
       clock.now() - (partObservedMs(latest(), part) ?? 0) > MINUTE;
     await lan.read(HISTORY_PARTS.filter(isOld));
-    told = [...told.slice(1), faultsIn(picture.getState())];
+    told = [...told.slice(1), ownFaults()];
     await send(latest());
   }
 
@@ -72,8 +80,9 @@ export function uploadReadings(
   }
 
   function sendIfDue(): void {
-    const faults = faultsIn(picture.getState());
+    const faults = ownFaults();
     const isNews = told.some((earlier) => earlier !== faults);
+    if (line.managed && !faults && !isNews) return;
     if (clock.now() - sentMs < (isNews ? NEWS_EVERY_MS : UPLOAD_EVERY_MS)) return;
     sentMs = clock.now();
     void quietly(inTurn(sendWhole), 'upload a reading');
@@ -83,7 +92,7 @@ export function uploadReadings(
     readings.store.subscribe(({ local }, before) => {
       if (!local?.line || local === before.local) return;
       if (local.line !== before.local?.line) sendDrops(local);
-      if (!line.managed && previous) sendIfDue();
+      if (previous) sendIfDue();
     }),
   );
 }

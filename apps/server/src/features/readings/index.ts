@@ -6,7 +6,7 @@ import { recordWatched } from '../history';
 import { createSnapshotReader } from '../line-state/snapshots';
 import { isManaged } from '../lines/records';
 import { collectDueLines } from './collector';
-import { MAX_CLOCK_LEAD_MS, recordReadings } from './record';
+import { MAX_CLOCK_LEAD_MS, recordFindings, recordReadings } from './record';
 import { collectorTurns, lineWakes } from './schema';
 import { untagDepartedModems } from './tags';
 import { createWake, URGENCIES } from './wake';
@@ -43,8 +43,10 @@ export const readingsFeature: Feature = (api, services) => {
     if ((readingTimeMs(reading) ?? 0) > clock.now() + MAX_CLOCK_LEAD_MS) {
       throw new ApiError('invalid', "the reading is dated in the future: check the phone's clock");
     }
-    // Counters have one source, but a drop counts whoever saw it.
+    // Counters have one source, but drops and findings count whoever saw them. A drop comes
+    // without the devices, and would seem to end every fault of the home.
     if (!isManaged(services, line)) await recordReadings(services, [{ lineId: line.id, reading }]);
+    else if (reading.parts.devices) await recordFindings(services.db, line.id, reading);
     await recordWatched(services.db, line.id, reading);
   });
 

@@ -2,12 +2,15 @@ import {
   advanceTrack,
   ALL_PARTS,
   datesOf,
+  factsOfPlan,
   judgeReading,
   latestObservedMs,
   MINUTE,
+  NEW_LINE_TRACK,
   OVERDUE_AFTER_MS,
   partObservedMs,
   partsObserved,
+  REPORT_INTERVAL_MS,
   SECOND,
   SILENT_AFTER_MS,
   toInstant,
@@ -22,7 +25,7 @@ import type { LineRecord } from '../../platform/customers/schema';
 import { recordDevices } from '../devices';
 import { storeLineRows, type LineRows } from '../history/rows';
 import { changeStates, type HeldState } from '../line-state/states';
-import { recordSpells } from '../timeline/spells';
+import { recordSpells, recordWatchedSpells } from '../timeline/spells';
 
 export interface ReadingEntry {
   lineId: string;
@@ -175,6 +178,21 @@ export async function recordReadings(
       const own = spells.filter(({ lineId }) => lineId === one.lineId);
       Object.assign(one.facts, datesOf(one, own));
     }
+  });
+}
+
+/** Judges what a phone read at home on a line with an ACS, and keeps only the findings. */
+export function recordFindings(db: Db, lineId: string, reading: Reading): Promise<void> {
+  return changeStates(db, [lineId], async ([state], tx) => {
+    const at = latestObservedMs(reading);
+    if (!state || at === null || at < state.line.modemSince.getTime()) return;
+    const { facts, track } = state;
+    // The present load, errors and pings say nothing of a reading that waited in the outbox.
+    const isLate = at < (latestObservedMs(state.reading) ?? 0) - REPORT_INTERVAL_MS;
+    const { findings } = isLate
+      ? judgeReading(reading, { ...factsOfPlan(facts), accepted: facts.accepted }, NEW_LINE_TRACK)
+      : judgeReading(reading, facts, track);
+    await recordWatchedSpells(tx, lineId, at, findings);
   });
 }
 

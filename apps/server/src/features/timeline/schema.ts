@@ -25,7 +25,9 @@ export const lineSpells = pgTable(
     code: text().$type<FindingCode>().notNull(),
     end: epochMs(),
     confirmed: boolean().notNull(),
-    details: json().$type<Pick<Spell, 'subjectId' | 'subjectName' | 'evidence'>>().notNull(),
+    details: json()
+      .$type<Pick<Spell, 'subjectId' | 'subjectName' | 'evidence' | 'atLeast'>>()
+      .notNull(),
   },
   (table) => [
     primaryKey({ columns: [table.lineId, table.start, table.code] }),

@@ -1,4 +1,12 @@
-import { advanceSpells, SPELL_HOLD_MS, UNSTEADY_CODES, type Judged, type Spell } from '@modem/core';
+import {
+  advanceSpells,
+  SPELL_HOLD_MS,
+  UNSTEADY_CODES,
+  watchSpells,
+  type Finding,
+  type Judged,
+  type Spell,
+} from '@modem/core';
 import { and, gte, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import { arrayOf, documentsOf, isAnyOf } from '../../platform/database/bulk';
@@ -24,10 +32,11 @@ export async function readSpells(
 
 export async function storeSpells(db: Db, spells: LineSpell[]): Promise<void> {
   if (!spells.length) return;
-  const details = ({ subjectId, subjectName, evidence }: Spell): object => ({
+  const details = ({ subjectId, subjectName, evidence, atLeast }: Spell): object => ({
     subjectId,
     subjectName,
     evidence,
+    atLeast,
   });
   await db.execute(sql`
     insert into ${lineSpells} (line_id, start, code, "end", confirmed, details)
@@ -39,7 +48,7 @@ export async function storeSpells(db: Db, spells: LineSpell[]): Promise<void> {
       ${arrayOf(spells, 'boolean', (row) => row.confirmed)},
       ${documentsOf(spells, 'json', details)}
     ) on conflict (line_id, start, code)
-    do update set "end" = excluded."end", confirmed = excluded.confirmed`);
+    do update set "end" = excluded."end", confirmed = excluded.confirmed, details = excluded.details`);
 }
 
 /**
@@ -74,4 +83,18 @@ export async function recordSpells(
       })),
   );
   return [...recent, ...changed];
+}
+
+/** For what a phone found on a line that the collector reads. Call it while holding its state. */
+export async function recordWatchedSpells(
+  tx: Db,
+  lineId: string,
+  at: number,
+  findings: Finding[],
+): Promise<void> {
+  const recent = await readSpells(tx, [lineId], at - SPELL_HOLD_MS);
+  await storeSpells(
+    tx,
+    watchSpells(recent, at, findings).map((spell) => ({ ...spell, lineId })),
+  );
 }
