@@ -13,5 +13,9 @@ export default defineConfig({
     testTimeout: 60_000,
     hookTimeout: 120_000,
     maxWorkers: TEST_WORKERS,
+    // Files share a worker's loaded modules and database, so none may leave a stub behind.
+    isolate: false,
+    unstubEnvs: true,
+    unstubGlobals: true,
   },
 });

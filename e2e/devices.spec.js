@@ -13,7 +13,7 @@ async function openDevice(page, name) {
 }
 
 test.describe('with a month of history', () => {
-  test.use({ demoArgs: [] });
+  test.use({ withHistory: true });
 
   test('the heaviest user and the weak TV are each within two taps of Home', async ({
     page,

@@ -1,7 +1,7 @@
 import { button, exactButton } from './support/button.js';
 import { expect, shown, test, verdict } from './support/fixtures.js';
 
-test.use({ demoArgs: [] });
+test.use({ withHistory: true });
 
 test('a warning leaves the main actions in view, and can be accepted', async ({ page, signIn }) => {
   await signIn('home');

@@ -91,7 +91,7 @@ test('a line with no ACS gets its history from the phone', async ({ page, signIn
 });
 
 test.describe('with a month behind it', () => {
-  test.use({ demoArgs: [], permissions: ['clipboard-read', 'clipboard-write'] });
+  test.use({ withHistory: true, permissions: ['clipboard-read', 'clipboard-write'] });
 
   test('the history lists each drop, and its report holds no secret', async ({ page, signIn }) => {
     await signIn('home', { path });

@@ -48,7 +48,7 @@ test.describe('with recovery by SMS', () => {
   test.use({ demoEnv: { SMS_RECOVERY: 'true' } });
 
   test('a code sets the password, across a reload', async ({ page, demo }) => {
-    const codes = () => demo.printed().match(/\d{8}(?= is your code)/g) ?? [];
+    const codes = async () => (await demo.texts()).map((text) => /\d{8}/.exec(text)[0]);
     await page.goto('/');
     await field(page, 'Username').fill('Home');
     await button(page, 'Forgotten or first password').click();
@@ -63,11 +63,12 @@ test.describe('with recovery by SMS', () => {
     await expect(page).toHaveURL(/step=code/);
     await page.reload();
 
-    await field(page, 'Code from the SMS').fill(codes()[0]);
+    const [outdated, , latest] = await codes();
+    await field(page, 'Code from the SMS').fill(outdated);
     await field(page, 'New password').fill('a new password');
     await button(page, 'Set password').click();
     await expect(shown(page, 'That code is wrong or no longer valid.')).toBeVisible();
-    await field(page, 'Code from the SMS').fill(codes()[2]);
+    await field(page, 'Code from the SMS').fill(latest);
     await button(page, 'Set password').click();
     await expect(shown(page, 'Your password is set.')).toBeVisible();
     await signInWith(page, 'a new password');

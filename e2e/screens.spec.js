@@ -31,7 +31,7 @@ async function tour(page, line, routes) {
 const underModem = (route) => route.startsWith('/modem');
 
 test.describe('with 30 days of history', () => {
-  test.use({ demoArgs: [] });
+  test.use({ withHistory: true });
 
   test("the Modem tab's screens", async ({ page, signIn }) => {
     const line = await signIn('family', { technology: 'FTTC' });

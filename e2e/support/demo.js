@@ -1,37 +1,10 @@
-import { spawn } from 'node:child_process';
+import { fork, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { SHORT_LIVED } from '../../test-support/short-lived.js';
 
 const KINDS = { office: 'business', company: 'company' };
 
-/** Optimising PGlite's code is a third of a demo's start, and no test runs long enough to gain. */
-const SHORT_LIVED = ['--liftoff-only'];
-
-/** Starts the built demo on a free port. */
-export async function startDemo(
-  args = [],
-  { root = '.', clockOffsetMs = 0, env = {}, nodeFlags = SHORT_LIVED } = {},
-) {
-  const child = spawn(
-    process.execPath,
-    [...nodeFlags, 'scripts/modemctl.mjs', 'demo', '--port', '0', ...args],
-    {
-      cwd: root,
-      env: { ...process.env, ...env, DEMO_CLOCK_OFFSET_MS: String(clockOffsetMs) },
-      stdio: ['ignore', 'pipe', 'pipe'],
-    },
-  );
-  const exited = once(child, 'exit');
-  let output = '';
-  child.stderr.on('data', (chunk) => (output += chunk));
-  const url = await new Promise((resolve, reject) => {
-    child.stdout.on('data', (chunk) => {
-      output += chunk;
-      const printed = output.match(/http:\/\/127\.0\.0\.1:\d+(?=\s)/);
-      if (printed) resolve(printed[0]);
-    });
-    exited.then(() => reject(new Error(`The demo stopped:\n${output}`)));
-  });
-
+function demoAt(url) {
   /** Calls the API and gives the answer's JSON. */
   async function call(method, path, { token, body } = {}) {
     const response = await fetch(url + path, {
@@ -62,10 +35,62 @@ export async function startDemo(
     };
   }
 
+  return { url, call, line };
+}
+
+/** Starts the built demo on a free port. */
+export async function startDemo(
+  args = [],
+  { root = '.', clockOffsetMs = 0, env = {}, nodeFlags = SHORT_LIVED } = {},
+) {
+  const child = spawn(
+    process.execPath,
+    [...nodeFlags, 'scripts/modemctl.mjs', 'demo', '--port', '0', ...args],
+    {
+      cwd: root,
+      env: { ...process.env, ...env, DEMO_CLOCK_OFFSET_MS: String(clockOffsetMs) },
+      stdio: ['ignore', 'pipe', 'pipe'],
+    },
+  );
+  const exited = once(child, 'exit');
+  let output = '';
+  child.stderr.on('data', (chunk) => (output += chunk));
+  const url = await new Promise((resolve, reject) => {
+    child.stdout.on('data', (chunk) => {
+      output += chunk;
+      const printed = output.match(/http:\/\/127\.0\.0\.1:\d+(?=\s)/);
+      if (printed) resolve(printed[0]);
+    });
+    exited.then(() => reject(new Error(`The demo stopped:\n${output}`)));
+  });
+
   async function stop() {
     child.kill('SIGKILL');
     await exited;
   }
 
-  return { url, call, line, stop, printed: () => output };
+  return { ...demoAt(url), stop };
+}
+
+/** Starts `demo-host.js`, whose `start` gives a fresh demo. It runs one at a time. */
+export function startDemoHost() {
+  const child = fork('e2e/support/demo-host.js', { execArgv: ['--import', 'tsx'] });
+  const gone = new AbortController();
+  child.on('exit', () => gone.abort(new Error('The demo host stopped.')));
+
+  async function ask(name, input) {
+    child.send([name, input]);
+    const [[answer]] = await once(child, 'message', gone);
+    return answer;
+  }
+
+  return {
+    start: async (options) => ({
+      ...demoAt(await ask('start', options)),
+      /** What was sent by SMS. */
+      texts: () => ask('texts'),
+      stop: () => ask('stop'),
+    }),
+    stop: () => child.kill('SIGKILL'),
+  };
 }

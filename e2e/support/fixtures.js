@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { offsetToStart, shiftDate } from './clock.js';
-import { startDemo } from './demo.js';
+import { startDemoHost } from './demo.js';
 import { signInOn } from './phone.js';
 
 export { expect };
@@ -9,16 +9,26 @@ const isElsewhere = ({ protocol, hostname }) =>
   /^http/.test(protocol) && !['127.0.0.1', 'localhost'].includes(hostname);
 
 export const test = base.extend({
-  /** `test.use({ demoArgs: [] })` gives a demo with its 30 days of history. */
-  demoArgs: [['--no-history'], { option: true }],
+  /** `test.use({ withHistory: true })` gives a demo with its 30 days of history. */
+  withHistory: [false, { option: true }],
   demoEnv: [{}, { option: true }],
 
   /** The demo and the page both run this far from the machine's clock. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from it.
   clockOffsetMs: async ({}, use) => use(offsetToStart()),
 
-  demo: async ({ demoArgs, demoEnv, clockOffsetMs }, use) => {
-    const demo = await startDemo(demoArgs, { clockOffsetMs, env: demoEnv });
+  demoHost: [
+    // eslint-disable-next-line no-empty-pattern -- As above.
+    async ({}, use) => {
+      const host = startDemoHost();
+      await use(host);
+      host.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  demo: async ({ demoHost, withHistory, demoEnv, clockOffsetMs }, use) => {
+    const demo = await demoHost.start({ withHistory, clockOffsetMs, env: demoEnv });
     await use(demo);
     await demo.stop();
   },
@@ -30,9 +40,8 @@ export const test = base.extend({
     await page.context().addInitScript(shiftDate, clockOffsetMs);
     const faults = [];
     page.on('pageerror', (error) => faults.push(error.stack));
-    await page.route(isElsewhere, (route) => {
-      faults.push(`Request to ${route.request().url()}`);
-      return route.abort();
+    page.on('request', (request) => {
+      if (isElsewhere(new URL(request.url()))) faults.push(`Request to ${request.url()}`);
     });
     await use(page);
     expect(faults).toEqual([]);

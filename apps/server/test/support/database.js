@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { openBlankDatabase } from '../../src/platform/database/blank';
-import { migrateDatabase, openPostgres } from '../../src/platform/database/database';
+import { connect, migrateDatabase, openPostgres } from '../../src/platform/database/database';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
@@ -23,9 +23,37 @@ export async function createPostgresDatabase() {
   return { name, url, drop: () => administer(`drop database ${name} with (force)`) };
 }
 
+/** As a replica, it checks no foreign key, so the order does not matter. */
+const EMPTY_EVERYTHING = `do $$ declare name text; begin
+  set local session_replication_role = replica;
+  for name in select tablename from pg_tables where schemaname = 'public' loop
+    execute format('delete from %I', name);
+  end loop;
+  perform setval(sequencename::text, start_value, false) from pg_sequences where schemaname = 'public';
+  delete from pgboss.job;
+end $$`;
+
+const idle = [];
+
+/** Starting PGlite takes a second or two, so one that is closed is emptied and lent again. */
+async function borrowPglite() {
+  const database = idle.pop() ?? (await openBlankDatabase());
+  // Work that outlives its server must not reach the next borrower's rows.
+  const { proxy: pool, revoke } = Proxy.revocable(database.pool, {
+    get: (real, name) => (typeof real[name] === 'function' ? real[name].bind(real) : real[name]),
+  });
+  let closing;
+  async function giveBack() {
+    revoke();
+    await database.pool.query(EMPTY_EVERYTHING);
+    idle.push(database);
+  }
+  return { ...database, pool, db: connect(pool), close: () => (closing ??= giveBack()) };
+}
+
 /** An empty, migrated database: PostgreSQL if TEST_DATABASE_URL is set, otherwise PGlite. */
 export async function openTestDatabase() {
-  if (!POSTGRES_URL) return openBlankDatabase();
+  if (!POSTGRES_URL) return borrowPglite();
   const { url, drop } = await createPostgresDatabase();
   const database = openPostgres(url);
   await migrateDatabase(database);

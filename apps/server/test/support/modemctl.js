@@ -4,6 +4,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { accountRoutes } from '@modem/core';
+import { SHORT_LIVED } from '../../../../test-support/short-lived';
 import { createApiClient } from '../../src/platform/http/client';
 import { connectSocket } from './server';
 
@@ -20,7 +21,7 @@ export function createSandbox(sharedEnv = {}) {
   const children = new Set();
 
   function launch(args, env) {
-    const child = spawn(process.execPath, [PROGRAM, ...args], {
+    const child = spawn(process.execPath, [...SHORT_LIVED, PROGRAM, ...args], {
       cwd: folder,
       env: { PATH: process.env.PATH, ...sharedEnv, ...env },
     });
