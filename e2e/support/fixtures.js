@@ -8,6 +8,13 @@ export { expect };
 const isElsewhere = ({ protocol, hostname }) =>
   /^http/.test(protocol) && !['127.0.0.1', 'localhost'].includes(hostname);
 
+/** Goes to a screen as the browser's history does, which costs far less than a new launch. */
+const open = (page, path) =>
+  page.evaluate((to) => {
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, path);
+
 export const test = base.extend({
   /** `test.use({ withHistory: true })` gives a demo with its 30 days of history. */
   withHistory: [false, { option: true }],
@@ -57,7 +64,7 @@ export const test = base.extend({
       for (const [id, value] of Object.entries(switches)) await line.flip(id, value);
       await page.goto('/');
       await signInOn(page, username, { technology });
-      if (path) await page.goto(path);
+      if (path) await open(page, path);
       return line;
     }),
 });

@@ -15,7 +15,8 @@ beforeAll(async () => {
   server = await startTestServer();
   line = await onLine(server, 'home', 'home-ftth');
 });
-afterAll(() => server.close());
+const allJobs = [];
+afterAll(() => Promise.all([...allJobs.map((jobs) => jobs.stop()), server.close()]));
 
 const isCommand = ({ body }) => /"(reboot|setParameterValues)"/.test(body);
 
@@ -38,6 +39,7 @@ function startInstance(stall) {
 
   const client = createAcsClient({ url: 'http://127.0.0.1', http, clock });
   const jobs = createJobs(server.services.database, clock, server.services.log);
+  allJobs.push(jobs);
   const services = { ...server.services, acs: client, jobs };
   operationsFeature({ handle: () => undefined }, services);
   const submit = (request, id = randomUUID()) =>

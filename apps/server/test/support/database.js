@@ -38,13 +38,16 @@ const idle = [];
 /** Starting PGlite takes a second or two, so one that is closed is emptied and lent again. */
 async function borrowPglite() {
   const database = idle.pop() ?? (await openBlankDatabase());
-  // Work that outlives its server must not reach the next borrower's rows.
-  const { proxy: pool, revoke } = Proxy.revocable(database.pool, {
-    get: (real, name) => (typeof real[name] === 'function' ? real[name].bind(real) : real[name]),
-  });
   let closing;
+  const pool = new Proxy(database.pool, {
+    get(real, name) {
+      if (typeof real[name] !== 'function') return real[name];
+      // Work that outlives its server must not reach the next borrower's rows.
+      if (closing && ['query', 'connect'].includes(name)) throw new Error('the database is closed');
+      return real[name].bind(real);
+    },
+  });
   async function giveBack() {
-    revoke();
     await database.pool.query(EMPTY_EVERYTHING);
     idle.push(database);
   }
