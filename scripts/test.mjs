@@ -2,42 +2,50 @@
 import { join } from 'node:path';
 import { build } from './lib/build.mjs';
 import { install } from './lib/install.mjs';
-import { attempt, fail, root } from './lib/run.mjs';
+import { attempt, attemptQuietly, fail, root } from './lib/run.mjs';
 import { TEST_WORKERS } from './lib/workers.mjs';
 
-function built(command, args) {
-  build();
-  return attempt(command, args);
+/** These leave most cores idle, so they run side by side, the longest first. */
+const NARROW = {
+  phones: ['vitest', ['run', '-c', 'phone-tests/vitest.config.js']],
+  native: ['jest', ['--runInBand'], { cwd: join(root, 'apps/mobile') }],
+  types: ['npm', ['run', '-s', 'typecheck']],
+  lint: ['npm', ['run', '-s', 'lint']],
+  format: ['prettier', ['--check', '.', '--cache', '--log-level', 'warn']],
+  boundaries: ['npm', ['run', '-s', 'boundaries']],
+};
+const WIDE = {
+  unit: ['vitest', ['run']],
+  browser: ['playwright', ['test']],
+};
+const NEED_BUILDS = ['phones', 'native', 'unit', 'browser'];
+
+const all = Object.keys({ ...NARROW, ...WIDE });
+const names = process.argv.length > 2 ? process.argv.slice(2) : all;
+const unknown = names.find((name) => !all.includes(name));
+if (unknown) fail(`There is no check "${unknown}". Choose from: ${all.join(', ')}.`);
+
+const failed = [];
+async function runChecks(checks, atOnce, run) {
+  const waiting = Object.keys(checks).filter((name) => names.includes(name));
+  async function takeTurns() {
+    for (let name = waiting.shift(); name; name = waiting.shift()) {
+      console.log(`== ${name}`);
+      console.time(name);
+      if (!(await run(...checks[name]))) failed.push(name);
+      console.timeEnd(name);
+    }
+  }
+  await Promise.all(Array.from({ length: atOnce }, takeTurns));
 }
 
-const CHECKS = {
-  format: () => attempt('prettier', ['--check', '.', '--log-level', 'warn']),
-  lint: () => attempt('npm', ['run', '-s', 'lint']),
-  boundaries: () => attempt('npm', ['run', '-s', 'boundaries']),
-  types: () => attempt('npm', ['run', '-s', 'typecheck']),
-  unit: () => built('vitest', ['run']),
-  native: () =>
-    attempt('jest', [`--maxWorkers=${TEST_WORKERS}`], { cwd: join(root, 'apps/mobile') }),
-  phones: () => attempt('vitest', ['run', '-c', 'phone-tests/vitest.config.js']),
-  browser: () => built('playwright', ['test']),
-};
-
-const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(CHECKS);
-const unknown = names.find((name) => !(name in CHECKS));
-if (unknown)
-  fail(`There is no check "${unknown}". Choose from: ${Object.keys(CHECKS).join(', ')}.`);
-
 install();
+if (names.some((name) => NEED_BUILDS.includes(name))) build();
 if (!process.env.MODEM_CAPTURES) {
   console.log("MODEM_CAPTURES is not set, so the tests on real modems' replies are skipped.");
 }
-const failed = names.filter((name) => {
-  console.log(`\n== ${name}`);
-  console.time(name);
-  const passed = CHECKS[name]();
-  console.timeEnd(name);
-  return !passed;
-});
+await runChecks(NARROW, TEST_WORKERS, attemptQuietly);
+await runChecks(WIDE, 1, attempt);
 if (failed.length > 0) console.log(`\nFailed: ${failed.join(', ')}`);
 console.log(`checks: ${names.length - failed.length} passed, ${failed.length} failed`);
 process.exitCode = failed.length > 0 ? 1 : 0;

@@ -18,12 +18,15 @@ export const releaseTool = (cwd, command, line, ...more) =>
     maxBuffer: 2 ** 26,
   });
 
+/** A store build gives Hermes code that is not minified. */
+const HERMES_INPUT = ['--no-bytecode', '--no-minify'];
+
 /**
  * Exports a release into `output`, and gives each platform's bundle there and its sizes. As in a
  * store build, source maps move the debug tables out of the bytecode.
  */
 export function exportNative(output, platforms, { bytecode = makesBytecode } = {}) {
-  const flags = [...platforms.flatMap((os) => ['-p', os]), ...(bytecode ? [] : ['--no-bytecode'])];
+  const flags = [...platforms.flatMap((os) => ['-p', os]), ...(bytecode ? [] : HERMES_INPUT)];
   releaseTool(
     join(root, 'apps/mobile'),
     'expo',

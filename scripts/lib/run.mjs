@@ -1,4 +1,5 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { delimiter, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -19,15 +20,29 @@ export function fail(message) {
   process.exit(1);
 }
 
+const spawnOptions = ({ env, ...options } = {}) => ({
+  cwd: root,
+  stdio: 'inherit',
+  shell: process.platform === 'win32',
+  env: { ...toolEnv, ...env },
+  ...options,
+});
+
 /** Runs a command to its end and tells whether it succeeded. */
-export function attempt(command, args, { env, ...options } = {}) {
-  const { status } = spawnSync(command, args, {
-    cwd: root,
-    stdio: 'inherit',
-    shell: process.platform === 'win32',
-    env: { ...toolEnv, ...env },
-    ...options,
-  });
+export const attempt = (command, args, options) =>
+  spawnSync(command, args, spawnOptions(options)).status === 0;
+
+/** The same, beside other commands: what it prints is held back until it ends. */
+export async function attemptQuietly(command, args, options) {
+  const child = spawn(
+    command,
+    args,
+    spawnOptions({ ...options, stdio: ['ignore', 'pipe', 'pipe'] }),
+  );
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (part) => output.push(part));
+  const [status] = await once(child, 'close');
+  process.stdout.write(Buffer.concat(output));
   return status === 0;
 }
 
