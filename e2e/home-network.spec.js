@@ -17,8 +17,11 @@ const SHORTCUTS = [
   ['Voice', 'voice', 'sip.operator.example'],
 ];
 
-test('every shortcut on Home leads to a working screen, and back', async ({ page, signIn }) => {
-  await signIn('home');
+test('every shortcut on Home leads to a working screen, and the mesh follows its link', async ({
+  page,
+  signIn,
+}) => {
+  const line = await signIn('home');
   await expect(modeBadge(page)).toHaveText(/Local/);
   await expect(exactButton(page, 'USB').locator('..').getByRole('button')).toHaveCount(
     SHORTCUTS.length,
@@ -31,10 +34,8 @@ test('every shortcut on Home leads to a working screen, and back', async ({ page
     await expect(exactButton(page, 'Retry')).toBeHidden();
     await exactButton(page, 'Back').click();
   }
-});
 
-test("the mesh shows a repeater's link, and what is wrong with it", async ({ page, signIn }) => {
-  const line = await signIn('home', { path: '/modem/repeaters' });
+  await exactButton(page, 'Repeaters').click();
   const repeater = page
     .getByRole('group', { name: 'Modem' })
     .getByRole('group', { name: 'Upstairs' });

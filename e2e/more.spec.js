@@ -1,6 +1,6 @@
 import QRCode from 'qrcode';
 import { button } from './support/button.js';
-import { expect, shown, test } from './support/fixtures.js';
+import { expect, open, shown, test } from './support/fixtures.js';
 
 /** Gives the page a camera that sees whatever `showToCamera` draws, once it is allowed. */
 const installCamera = (page) =>
@@ -20,10 +20,14 @@ async function showToCamera(page, text) {
   await page.evaluate((value) => (window.camera.picture.src = value), src);
 }
 
-test('a guide shows its steps and plays its video', async ({ page, signIn }) => {
-  await signIn();
+test('the guides load on Retry, and one shows its steps and video', async ({ page, signIn }) => {
+  const line = await signIn();
   await page.getByRole('tab', { name: 'More' }).click();
+  await line.flip('backend', 'unreachable');
   await button(page, 'Guides and videos').click();
+  await expect(shown(page, 'This did not load')).toBeVisible();
+  await line.flip('backend', 'normal');
+  await button(page, 'Retry').click();
   await button(page, 'Find the best spot').click();
   await expect(shown(page, 'at least a metre off the floor')).toBeVisible();
   const video = page.locator('video');
@@ -31,17 +35,18 @@ test('a guide shows its steps and plays its video', async ({ page, signIn }) => 
   await expect.poll(() => video.evaluate((element) => element.currentTime)).toBeGreaterThan(0);
 });
 
-test("another service opens at the operator's address", async ({ page, signIn }) => {
+test('a service opens at its address, and shops are found on the map and by name', async ({
+  page,
+  signIn,
+}) => {
   await page.addInitScript(() => (window.open = (url) => (window.opened = url)));
   await signIn('home', { path: '/more/services' });
   await page.getByRole('link', { name: 'Bills and payments' }).click();
   await expect
     .poll(() => page.evaluate(() => window.opened))
     .toBe('https://operator.example/bills');
-});
 
-test('shops are found on the map and by name, without accents', async ({ page, signIn }) => {
-  await signIn('home', { path: '/more/shops' });
+  await open(page, '/more/shops');
   await expect(page.getByLabel('Map of the shops').locator('img').first()).toBeAttached();
   await button(page, 'Roma: 2 shops').click();
   await expect(page.getByRole('heading', { name: '2 shops' })).toBeVisible();
@@ -105,14 +110,4 @@ test('settings lead to the legal texts, another line and sign-out', async ({ pag
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(button(page, 'Sign in')).toBeVisible();
-});
-
-test('with the backend away, a list says so and recovers on Retry', async ({ page, signIn }) => {
-  const line = await signIn('home', { path: '/more' });
-  await line.flip('backend', 'unreachable');
-  await button(page, 'Guides and videos').click();
-  await expect(shown(page, 'This did not load')).toBeVisible();
-  await line.flip('backend', 'normal');
-  await button(page, 'Retry').click();
-  await expect(button(page, 'Change the Wi-Fi password')).toBeVisible();
 });

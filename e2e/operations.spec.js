@@ -70,15 +70,6 @@ test('a restart at home needs no backend, which hears of it later', async ({ pag
     .toMatchObject([{ state: 'done', route: 'local' }]);
 });
 
-test('cancelling the question sends nothing', async ({ page, signIn }) => {
-  const line = await signIn('home');
-  await actions(page).getByRole('button', { name: 'Restart' }).click();
-  await confirmWith(page, 'Cancel');
-  await maintenance(page).getByRole('button', { name: 'Activity' }).click();
-  await expect(shown(page, 'Nothing has been changed yet')).toBeVisible();
-  expect(await line.call('GET', '/operations')).toEqual([]);
-});
-
 test('a failed update says so, and Retry installs it', async ({ page, signIn }) => {
   const line = await signIn('home', { switches: { phone: 'away', update: 'fails' } });
   await update(page);
@@ -93,16 +84,26 @@ test('a failed update says so, and Retry installs it', async ({ page, signIn }) 
   await expect(maintenance(page)).toContainText('Firmware updated');
 });
 
-test('an update needs 20% battery', async ({ page, signIn }) => {
+test('an update needs 20% battery, and cancelling a question sends nothing', async ({
+  page,
+  signIn,
+}) => {
   await page.addInitScript(() => {
     window.battery = { level: 0.19 };
     navigator.getBattery = async () => window.battery;
   });
-  await signIn('home');
+  const line = await signIn('home');
   await updateButton(page).click();
   await expect(maintenance(page)).toContainText('Charge this phone to at least 20%');
 
   await page.evaluate(() => (window.battery.level = 0.2));
   await updateButton(page).click();
   await expect(page.getByRole('dialog')).toContainText('Install version 285.08.25?');
+
+  await confirmWith(page, 'Cancel');
+  await actions(page).getByRole('button', { name: 'Restart' }).click();
+  await confirmWith(page, 'Cancel');
+  await maintenance(page).getByRole('button', { name: 'Activity' }).click();
+  await expect(shown(page, 'Nothing has been changed yet')).toBeVisible();
+  expect(await line.call('GET', '/operations')).toEqual([]);
 });

@@ -1,6 +1,6 @@
-import { button } from '../support/button.js';
+import { exactButton } from '../support/button.js';
 import { expect, shown, test } from '../support/fixtures.js';
-import { doneSteps, openSupport } from '../support/reports.js';
+import { doneSteps } from '../support/reports.js';
 
 test('10. Scheduling a ticket sends a push and updates its timeline', async ({
   page,
@@ -8,13 +8,12 @@ test('10. Scheduling a ticket sends a push and updates its timeline', async ({
   signIn,
 }) => {
   const line = await demo.line('home');
-  for (const state of ['open', 'in_progress']) await line.flip('ticket', state);
+  await line.flip('ticket', 'open');
   const registered = page.waitForResponse(/\/push\/registrations\/.+\/messages/);
   await signIn('home');
   await registered;
-  await openSupport(page);
-  await button(page, 'My reports').click();
-  await button(page, /No\. 1001/).click();
+  await line.flip('ticket', 'in_progress');
+  await exactButton(page, 'Open').click();
   await expect(doneSteps(page)).toHaveText([/Open/, /In progress/]);
 
   await line.flip('ticket', 'scheduled');

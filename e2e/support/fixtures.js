@@ -9,7 +9,7 @@ const isElsewhere = ({ protocol, hostname }) =>
   /^http/.test(protocol) && !['127.0.0.1', 'localhost'].includes(hostname);
 
 /** Goes to a screen as the browser's history does, which costs far less than a new launch. */
-const open = (page, path) =>
+export const open = (page, path) =>
   page.evaluate((to) => {
     history.pushState(null, '', to);
     dispatchEvent(new PopStateEvent('popstate'));
