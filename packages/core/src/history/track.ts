@@ -187,6 +187,14 @@ export function followConnection(track: LineTrack, after: Observation): Omit<Tra
   };
 }
 
+/** A modem reports as soon as it is back, so an uptime that fell to 0 in a silence is a real one. */
+function observeAfter({ last, silence }: LineTrack, reading: Reading): Observation | null {
+  const seen = observeLine(reading);
+  const justBack = silence && last?.session && reading.line?.sessionUptimeS === 0;
+  if (!seen || seen.down || !justBack) return seen;
+  return { ...seen, session: { uptimeS: 0, startedAt: seen.at } };
+}
+
 /** Takes in a line's next reading. One that is not newer than the last changes nothing. */
 export function advanceTrack(
   previous: LineTrack,
@@ -200,7 +208,7 @@ export function advanceTrack(
   const { track: loaded, spell } = followTraffic(previous, reading, lineKbps);
   const dataDays = spell ? addDataSpell(previous.data?.day, spell, timeZone) : [];
   const track = spell ? { ...loaded, data: { day: dataDays.pop()!, at: spell.end } } : loaded;
-  const after = observeLine(reading);
+  const after = observeAfter(previous, reading);
   if (!reading.line || !after || after.at <= (track.last?.at ?? -Infinity)) {
     return { track, stats: [], interruptions: [], dataDays };
   }

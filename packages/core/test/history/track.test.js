@@ -74,6 +74,8 @@ describe('between two readings', () => {
     ['an old session proves a long gap', [seen(0), 20, 300, seen(600)], []],
     ['nothing proves a long gap', [seen(0, blind), seen(600, blind)], ['unobserved 0-600']],
     ['the modem was silent until its line returned', [seen(0), 13, 58, seen(62, { link: 60 })], ['link 0-60']],
+    ['it reported in its first second back', [seen(0), 13, seen(17, { session: 17 }), seen(22, { session: 17 })], ['session 0-17']],
+    ['a silent modem always gives 0', [seen(0, { session: 0 }), 13, seen(17, { session: 17 })], ['unobserved 0-17']],
     ['nobody was watching', [seen(0), seen(600, { link: 500 })], ['unobserved 0-500', 'link 500-500 or more']],
     ['the watcher stopped during the silence', [seen(0), 13, 30, seen(600, { link: 500 })], ['link 0-30 or more', 'unobserved 30-500']],
     ['the silence outlasted the drop', [seen(0), 13, 590, seen(600, { link: 200 })], ['unobserved 0-200', 'link 200-200 or more']],
