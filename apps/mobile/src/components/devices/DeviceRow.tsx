@@ -93,9 +93,7 @@ export const DeviceRow = memo(function DeviceRow({
             entry.partlyBlocked && <Badge label={t('badge.partlyBlocked')} tone="warn" />
           )}
         </View>
-        {share > 0 && (
-          <View style={[styles.bar, { width: `${share}%`, backgroundColor: colors.accent.fill }]} />
-        )}
+        <View style={[styles.bar, { width: `${share}%`, backgroundColor: colors.accent.fill }]} />
       </View>
       {selecting && <CheckMark checked={selected} />}
     </Touchable>
