@@ -7,7 +7,8 @@ export default defineConfig({
   testDir: 'e2e',
   // Each test has a demo of its own.
   fullyParallel: true,
-  workers: TEST_WORKERS,
+  // A test spends about a third of its time waiting for the app's own timers.
+  workers: Math.ceil(1.5 * TEST_WORKERS),
   timeout: 150_000,
   expect: { timeout: 20_000 },
   // A test that passes only on a retry is listed as flaky.

@@ -38,6 +38,7 @@ test('a modem that is switched off is not answering, and no screen or check says
 
   await page.goto('/');
   await line.flip('power', 'on');
+  await line.flip('clock', 60);
   await expect(verdict(page)).toContainText(FINE, { timeout: 100_000 });
 });
 

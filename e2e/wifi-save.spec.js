@@ -3,7 +3,9 @@ import { expect, shown, test } from './support/fixtures.js';
 import {
   card,
   confirmChange,
+  confirmUnproven,
   field,
+  lastOperation,
   networksOf,
   scanScreen,
   sheet,
@@ -13,7 +15,6 @@ import {
 
 const PASSWORD = `<p&"q'> 007;x`;
 const edit = (page, band) => card(page, band).getByRole('button', { name: 'Edit' }).click();
-const lastOperation = async (line) => (await line.call('GET', '/operations'))[0];
 
 /** One for each route. The runner's conformance test has them all. */
 const DRIVERS = [
@@ -132,10 +133,7 @@ test('a switch that the modem ignores stays as it was read back, and Retry works
   const switches = { phone: 'away', changes: 'ignored' };
   const line = await signIn('home', { switches, path: '/modem/wifi' });
   await card(page, '6').getByRole('switch').click();
-  await exactButton(sheet(page), 'Switch off').click();
-  await expect.poll(() => lastOperation(line)).toMatchObject({ stage: 'waiting' });
-  await line.flip('clock', 120);
-  await expect(sheet(page).getByText('The modem still shows its old settings.')).toBeVisible(SLOW);
+  await confirmUnproven(page, line, 'Switch off', 'The modem still shows its old settings.');
   await expect(card(page, '6').getByRole('switch', { includeHidden: true })).toBeChecked();
 
   await line.flip('changes', 'applied');
@@ -152,10 +150,7 @@ test('a password that nothing proves is not called saved, and the customer settl
   await expect(field(page, 'Password')).not.toHaveValue('');
   const old = await field(page, 'Password').inputValue();
   await typeChange(page, { password: 'harbour-lights-2044' });
-  await exactButton(sheet(page), 'Save changes').click();
-  await expect.poll(() => lastOperation(line)).toMatchObject({ stage: 'waiting' });
-  await line.flip('clock', 120);
-  await expect(sheet(page).getByText('Does the new password work?')).toBeVisible(SLOW);
+  await confirmUnproven(page, line, 'Save changes', 'Does the new password work?');
 
   await page.goto('/modem/qr?band=5');
   await expect(shown(page, 'This password is not confirmed')).toBeVisible();

@@ -4,6 +4,7 @@ import { expect, test } from '../support/fixtures.js';
 import {
   card,
   confirmChange,
+  confirmUnproven,
   decodePng,
   scanScreen,
   switchNetwork,
@@ -42,12 +43,12 @@ test('05. It does so for a non-Latin name with an emoji, in the dark theme', asy
   signIn,
 }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
-  await signIn('family', { technology: 'ADSL', path: '/modem/guest' });
+  const line = await signIn('family', { technology: 'ADSL', path: '/modem/guest' });
   await switchNetwork(page, 'guest', true);
   await card(page, 'guest').getByRole('button', { name: 'Edit' }).click();
   await typeChange(page, { ssid: '家のWi-Fi 🏠', password: String.raw`north;south:9,\x` });
   // This modem never shows a password, and no guest is there to prove it.
-  await confirmChange(page, 'Save changes', 'Does the new password work?', { stay: true });
+  await confirmUnproven(page, line, 'Save changes', 'Does the new password work?');
   await confirmChange(page, 'The new one works', 'Wi-Fi saved');
   await shareQr(page).click();
   await expect

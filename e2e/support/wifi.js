@@ -17,6 +17,18 @@ export async function confirmChange(page, action, outcome, { stay = false } = {}
   if (!stay) await exactButton(sheet(page), 'Done').click();
 }
 
+export const lastOperation = async (line) => (await line.call('GET', '/operations'))[0];
+
+/** Confirms a change that the backend will look for in vain, and skips its two minutes of looking. */
+export async function confirmUnproven(page, line, action, outcome) {
+  await exactButton(sheet(page), action).click();
+  await expect
+    .poll(() => lastOperation(line))
+    .toMatchObject({ state: 'running', stage: 'waiting' });
+  await line.flip('clock', 120);
+  await expect(sheet(page).getByText(outcome)).toBeVisible(SLOW);
+}
+
 /** Fills the edit form, which must be open, and goes on to the review. */
 export async function typeChange(page, { ssid, password }) {
   if (ssid) await field(page, 'Network name').fill(ssid);
