@@ -33,7 +33,7 @@ const withoutRates = (directory: DeviceDirectory): DeviceDirectory => ({
  */
 export function useDevices({ live }: { live: boolean }): DevicesState {
   const state = useSnapshot(live ? { verdict: true } : undefined);
-  const { snapshot, claims, remoteObservedAt } = state;
+  const { snapshot, claims, listedAt, remoteObservedAt } = state;
   const { devices = null, repeaters = null } = snapshot ?? {};
   const everyMs = live ? DIRECTORY_EVERY_MS : GLANCE_EVERY_MS;
   const directory = useLineQuery(deviceRoutes.directory, {
@@ -45,14 +45,13 @@ export function useDevices({ live }: { live: boolean }): DevicesState {
 
   const { data } = directory;
   const ratesStopped = directory.isError || claims.devices.standing !== 'live';
-  const observedAt = snapshot?.parts.devices?.observedAt ?? null;
   const operations = useOperations();
   const entries = useMemo(() => {
     if (!devices) return null;
     const remembered = data && ratesStopped ? withoutRates(data) : data;
-    const listed = withConfirmedBlocks(devices, observedAt, operations, remoteObservedAt);
+    const listed = withConfirmedBlocks(devices, listedAt, operations, remoteObservedAt);
     return listDevices({ devices: listed, repeaters }, remembered ?? null);
-  }, [devices, observedAt, remoteObservedAt, operations, repeaters, data, ratesStopped]);
+  }, [devices, listedAt, remoteObservedAt, operations, repeaters, data, ratesStopped]);
   return {
     ...state,
     entries,

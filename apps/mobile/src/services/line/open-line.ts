@@ -64,6 +64,7 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
   const watches = createWatches(scope);
   const readings = createReadings(scope);
   const log = createOperationLog(scope);
+  const backendClock = followBackendClock(scope, readings, log);
   const link = connectLan(scope, readings);
   const lan = pollLan(scope, link, readings, watches);
   const { firstLook } = lan;
@@ -80,6 +81,7 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
         internet: internet.getState(),
         awaitsDns: dns.awaited.getState(),
         operations: log.all(),
+        backendClock,
       },
       { nowMs: clock.now(), sinceMs },
     );
@@ -108,7 +110,6 @@ export function openLine(deps: LineDeps, signal: AbortSignal): OpenLine {
   );
 
   const remote = pollRemote(scope, link, readings, watches, picture);
-  const backendClock = followBackendClock(scope, readings, log);
   const passphrases = createPassphrases(scope, { link, log, routes, picture, backendClock });
   const parts = { log, link, readings, watches, passphrases, routes, picture, settings, firstLook };
   uploadReadings(scope, readings, lan, picture);

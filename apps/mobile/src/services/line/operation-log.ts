@@ -38,7 +38,7 @@ export interface OperationLog {
   all(): Operation[];
   running(): Operation[];
   /** Those whose outcome is worth asking after. Older ones wait for what the screens read. */
-  inDoubt(): Operation[];
+  inDoubt(backendMs: number): Operation[];
   requestOf(id: string): OperationRequest | undefined;
   note(operations: readonly Operation[]): void;
   /** Notes one that this phone is about to start, and resolves once that is stored. */
@@ -49,13 +49,7 @@ export interface OperationLog {
   onEnded(listener: (operation: Operation) => void): Stop;
 }
 
-export function createOperationLog({
-  clock,
-  storage,
-  quietly,
-  params,
-  signal,
-}: Scope): OperationLog {
+export function createOperationLog({ storage, quietly, params, signal }: Scope): OperationLog {
   const key = `operations.heard.${params.id}`;
   const store = createStore<OperationsState>(() => ({
     operations: [],
@@ -99,11 +93,11 @@ export function createOperationLog({
     ready,
     all,
     running: () => all().filter(({ state }) => state === 'running'),
-    inDoubt: () =>
+    inDoubt: (backendMs) =>
       all()
         .filter(awaitsEvidence)
         .filter(
-          ({ finishedAt }) => !finishedAt || clock.now() - Date.parse(finishedAt) < IN_DOUBT.forMs,
+          ({ finishedAt }) => !finishedAt || backendMs - Date.parse(finishedAt) < IN_DOUBT.forMs,
         ),
     requestOf: (id) => store.getState().requests.find((each) => each.id === id)?.request,
     note: (operations) => keep(merged(operations)),

@@ -26,6 +26,7 @@ import {
   type Verdict,
 } from '@modem/core';
 import type { BackendState } from '../backend/client';
+import type { BackendClock } from './backend-clock';
 import {
   isHeard,
   LIVE_FOR_MS,
@@ -55,6 +56,8 @@ export interface Evidence {
   internet: Internet;
   awaitsDns: boolean;
   operations: Operation[];
+  /** Operations are dated by it. */
+  backendClock: Pick<BackendClock, 'at'>;
 }
 
 interface Moment {
@@ -80,6 +83,8 @@ export interface Picture {
   wantsCloserLook: boolean;
   /** What the verdict could not check, but is about to hear of. */
   awaited: BlindSpot[];
+  /** When the list of devices was read, by the clock that dates operations. */
+  listedAt: string | null;
   /** When the backend's list of devices was read, which can be later than the one shown. */
   remoteObservedAt: string | null;
   /** Why the backend's last answer failed, unless the LAN makes up for it. */
@@ -95,12 +100,14 @@ const takesWifiAway = ({ request }: Operation): boolean =>
   changesWifi(request) || takesModemDown(request);
 
 /** The modem stopped answering at home, and the backend has not heard from it since. */
-function isSilentAtHome({ readings, link, operations }: Evidence, nowMs: number): boolean {
+function isSilentAtHome(evidence: Evidence, nowMs: number): boolean {
+  const { readings, link, operations, backendClock } = evidence;
   const { lostMs, heardMs } = link;
   if (lostMs === null) return false;
   // After a change of name or password, it is the phone that has yet to come back.
   const explains = ({ request, finishedAt }: Operation): boolean =>
-    finishedAt ? changesWifi(request) && Date.parse(finishedAt) >= (heardMs ?? 0) : true;
+    !finishedAt ||
+    (changesWifi(request) && Date.parse(finishedAt) >= backendClock.at(heardMs ?? 0));
   if (operations.filter(takesWifiAway).some(explains)) return false;
   if ((remoteObservedMs(readings, 'line') ?? -Infinity) >= lostMs) return false;
   return readings.triedMs.remote >= lostMs || !isWithin(heardMs, nowMs, WITNESS_WITHIN_MS);
@@ -143,6 +150,11 @@ function withNoInternet(reading: Reading, nowMs: number): Reading {
     line: { ...UNKNOWN_LINE, online: false },
     parts: { ...reading.parts, line },
   };
+}
+
+function listedAt({ parts: { devices } }: Reading, { backendClock }: Evidence): string | null {
+  const at = devices?.observedAt ?? null;
+  return at && devices?.source === 'local' ? toInstant(backendClock.at(Date.parse(at))) : at;
 }
 
 /** These hold whatever the devices and the repeaters turn out to be doing. */
@@ -245,6 +257,7 @@ export function drawPicture(evidence: Evidence, moment: Moment): Picture {
     } as Claims,
     present,
     wantsCloserLook,
+    listedAt: listedAt(reading, evidence),
     remoteObservedAt: remote?.parts.devices?.observedAt ?? null,
     awaited: verdict.unchecked.filter(isAwaited),
     error: readsLocally(link) ? null : readings.error,

@@ -60,6 +60,7 @@ export function followServer(
   let heardMs = -Infinity;
   let askedMs = -Infinity;
   let submitting: string | undefined;
+  const inDoubt = (): Operation[] => log.inDoubt(backendClock.now());
 
   function hear(operations: Operation[]): void {
     heardMs = clock.now();
@@ -78,14 +79,14 @@ export function followServer(
     } catch (error) {
       if (!refusedAs(error, 'not-found')) throw error;
       if (revision !== UNANSWERED) return log.forget(operationId);
-      log.note([endOperation(operation, 'failed', 'expired', clock.now())]);
+      log.note([endOperation(operation, 'failed', 'expired', backendClock.now())]);
     }
   }
 
   async function refresh(): Promise<ServerStatus> {
     askedMs = clock.now();
     await log.ready;
-    const awaited = [...new Set([...log.running(), ...log.inDoubt()])].filter(
+    const awaited = [...new Set([...log.running(), ...inDoubt()])].filter(
       ({ id }) => id !== submitting && !isPhones(id),
     );
     const { operations, ...rest } = await backend.api(operationRoutes.status, { params });
@@ -114,8 +115,8 @@ export function followServer(
   function dueMs(): number {
     if (askedMs === -Infinity) return 0;
     const timers = watches.any() ? (status.getState()?.timers ?? []) : [];
-    const ends = timers.map(({ endsAt }) => Date.parse(endsAt));
-    if (watches.any() && log.inDoubt().length > 0) ends.push(askedMs + IN_DOUBT.everyMs);
+    const ends = timers.map(({ endsAt }) => Date.parse(endsAt) - backendClock.now() + clock.now());
+    if (watches.any() && inDoubt().length > 0) ends.push(askedMs + IN_DOUBT.everyMs);
     const nextMs = runningElsewhere().length > 0 ? 0 : Math.min(...ends);
     return Math.max(askedMs + OPERATION_POLL_MS, nextMs);
   }

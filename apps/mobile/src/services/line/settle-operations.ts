@@ -67,7 +67,7 @@ export function settleOperations(scope: Scope, parts: Parts): void {
   }
 
   const seek = scope.repeat('look for outcomes', async () => {
-    const operations = log.inDoubt().filter(({ id }) => !isUnderWay(id));
+    const operations = log.inDoubt(clock.now()).filter(({ id }) => !isUnderWay(id));
     if (operations.length === 0 || !foreground.getState() || !readsLocally(link.store.getState())) {
       return Infinity;
     }
