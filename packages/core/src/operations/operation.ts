@@ -170,6 +170,12 @@ export const operationRecordSchema = z.object({
 });
 export type OperationRecord = z.infer<typeof operationRecordSchema>;
 
+/** `asked` has the passphrases, so that the outcome can be judged even if the phone never reports. */
+export const operationLeaseSchema = operationSchema.extend({
+  asked: operationRequestSchema.optional(),
+});
+export type OperationLease = z.infer<typeof operationLeaseSchema>;
+
 /** The backend's promise to end a guest period. It stays until that has been done. */
 export const operationTimerSchema = z.object({
   /** `guest`. */

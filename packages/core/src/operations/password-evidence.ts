@@ -86,14 +86,15 @@ export function passwordTaken(
   band: WifiBand,
   { reading, copies, request }: Evidence,
 ): boolean | null {
-  const { result, sentAt, startedAt } = operation;
+  const { result, sentAt, finishedAt, startedAt } = operation;
+  // With no word of when it was sent, a copy from just after its start may be from before that.
+  const sentByMs = Date.parse(sentAt ?? finishedAt ?? startedAt) + SECOND;
   const changes = request && 'changes' in request ? request.changes : [];
   const compare = (of: WifiBand): { same: boolean; newer: boolean } | null => {
     const password = changes.find((change) => change.band === of)?.password;
     const copy = copies.find((each) => each.band === of && each.source !== 'unconfirmed');
     if (!password || !copy) return null;
-    const newer = Date.parse(copy.at) > Date.parse(sentAt ?? startedAt) + SECOND;
-    return { same: copy.password === password, newer };
+    return { same: copy.password === password, newer: Date.parse(copy.at) > sentByMs };
   };
 
   const own = compare(band);

@@ -3,6 +3,7 @@ import { route, topic } from '../api';
 import { instantSchema } from '../time';
 import { firmwareImageSchema, firmwareOfferSchema } from './firmware';
 import {
+  operationLeaseSchema,
   operationOutcomeSchema,
   operationRecordSchema,
   operationSchema,
@@ -67,7 +68,7 @@ export const operationRoutes = {
     method: 'POST',
     path: '/lines/:id/operation-leases',
     summary: 'Hold off other changes, for a limited time, while a phone makes one on the LAN',
-    body: operationSchema,
+    body: operationLeaseSchema,
     limits: { perMinute: 60 },
   }),
   report: route({

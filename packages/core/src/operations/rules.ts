@@ -35,6 +35,9 @@ export const OPERATION_LIMIT_MS: Record<OperationKind, number> = {
 export const changesWifi = ({ kind }: AnyRequest): boolean =>
   kind === 'wifi' || kind === 'restore' || kind === 'optimise';
 
+export const setsPassword = ({ request }: Operation): boolean =>
+  'changes' in request && request.changes.some(({ newPassword }) => newPassword);
+
 export const takesModemDown = ({ kind }: AnyRequest): boolean =>
   kind === 'restart' || kind === 'firmware';
 

@@ -64,11 +64,11 @@ async function witness({ backend, params }: Scope): Promise<Reading> {
 }
 
 /** Whether the backend now holds off other phones. Throws if another change is in the way. */
-async function takeLease({ backend }: Scope, operation: Operation): Promise<boolean> {
+async function takeLease({ backend }: Scope, { operation, request }: Job): Promise<boolean> {
   if (backend.state.getState() === 'down') return false;
   try {
-    const input = { params: { id: operation.lineId }, body: operation };
-    await backend.api(operationRoutes.lease, input, takesModemDown(operation.request) ? {} : QUICK);
+    const input = { params: { id: operation.lineId }, body: { ...operation, asked: request } };
+    await backend.api(operationRoutes.lease, input, takesModemDown(request) ? {} : QUICK);
     return true;
   } catch (error) {
     if (refusedAs(error, 'conflict') || !isExpected(error)) throw error;
@@ -178,7 +178,7 @@ export function createPhoneRunner(
 
   async function run(id: string, request: OperationRequest): Promise<Operation> {
     const job = createJob({ id, lineId, request, route: 'local', origin: 'customer' }, clock.now());
-    const leased = await takeLease(scope, job.operation);
+    const leased = await takeLease(scope, job);
     if (!leased && request.kind === 'firmware') {
       // Only the backend knows of other phones' updates. If just its reply was lost, free the lease.
       const ended = endOperation(job.operation, 'failed', 'expired', clock.now());

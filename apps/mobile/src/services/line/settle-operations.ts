@@ -6,6 +6,7 @@ import {
   OPERATION_POLL_MS,
   operationRoutes,
   outcomeShown,
+  setsPassword,
   takesModemDown,
   withOutcome,
   type Operation,
@@ -72,7 +73,8 @@ export function settleOperations(scope: Scope, parts: Parts): void {
       return Infinity;
     }
     await link.driver.read([...new Set(operations.flatMap(partsThatShow))]);
-    if (operations.some(({ id }) => log.requestOf(id))) await passphrases.refresh();
+    // Even for a password that only the backend knows, which compares it with what is read.
+    if (operations.some(setsPassword)) await passphrases.refresh();
     if (operations.some(({ request: { kind } }) => kind === 'settings' || kind === 'radio'))
       await settings.refresh();
     return operations.some(({ state }) => state === 'running')

@@ -8,6 +8,7 @@ import {
   takesModemDown,
   toInstant,
   type Operation,
+  type OperationLease,
   type OperationRecord,
 } from '@modem/core';
 import { endOperation } from '@modem/operations';
@@ -44,7 +45,7 @@ function checkIsPhones(lineId: string, operation: Operation, stored?: OperationR
 export function grantLease(
   services: Services,
   lineId: string,
-  operation: Operation,
+  { asked, ...operation }: OperationLease,
 ): Promise<void> {
   return withLine(services, lineId, async (work) => {
     const stored = await findOperation(work.tx, { lineId, id: operation.id });
@@ -54,7 +55,8 @@ export function grantLease(
     // Our clock orders the line's changes, since a phone's can be wrong.
     const now = services.clock.now();
     const leased = { ...operation, startedAt: toInstant(now) };
-    await writeOperation(work, leased, { dueAt: leaseEnd(leased, now) });
+    const record = asked && { request: asked, before: null, after: null };
+    await recordProgress(work, { ...record, operation: leased }, { dueAt: leaseEnd(leased, now) });
   });
 }
 

@@ -5,6 +5,7 @@ import {
   MINUTE,
   outcomeShown,
   SECOND,
+  setsPassword,
   withOutcome,
   type OperationOutcome,
   type OperationRecord,
@@ -27,7 +28,7 @@ import {
 import { operations, type OperationRow } from './schema';
 
 const BATCH = 200;
-/** After this, only a phone that reads the modem still settles it. */
+/** After this it is left to the phones, unless only the server knows the passphrase that was sent. */
 const LOOK_FOR_MS = 7 * DAY;
 
 const recordOf = ({ secrets }: Services, row: OperationRow): OperationRecord | null =>
@@ -48,7 +49,8 @@ async function lookAgain(work: LineWork, key: OperationKey): Promise<void> {
   if (!row?.checkAt || !line) return;
   const now = services.clock.now();
   const ageMs = now - row.startedAt.getTime();
-  const stillOurs = ageMs < LOOK_FOR_MS && row.startedAt >= line.modemSince;
+  const isRecent = ageMs < LOOK_FOR_MS;
+  const stillOurs = (isRecent || setsPassword(row.operation)) && row.startedAt >= line.modemSince;
   const outcome =
     stillOurs &&
     outcomeShown(row.operation, await listOperations(tx, key.lineId, {}), {
@@ -58,7 +60,7 @@ async function lookAgain(work: LineWork, key: OperationKey): Promise<void> {
     });
   if (outcome) return settle(work, row, outcome);
 
-  const checkAt = new Date(now + clamp(ageMs / 50, 4 * SECOND, 5 * MINUTE));
+  const checkAt = new Date(now + clamp(ageMs / 50, 4 * SECOND, isRecent ? 5 * MINUTE : DAY));
   await tx
     .update(operations)
     .set(stillOurs ? { checkAt } : { checkAt: null, sealedRecord: null })
