@@ -1,6 +1,7 @@
 // A change to a modem that cannot be woken. Its commands are queued at once, but what the runner
 // makes of sending them is held back until a report takes them, so its clocks start at delivery.
-// The report after that one is the reading back.
+// The report after that one is the reading back. One that seems to need no commands waits too, and
+// is planned again from the next report.
 import {
   featuresNeeded,
   MINUTE,
@@ -34,6 +35,7 @@ const newlySent = (job: Job, next: Job): string[] =>
   );
 
 function asDelivered(job: Job, queued: Queued, { atMs, refusal }: Delivery): Job {
+  if (!queued.asSent) return { ...job, queued: undefined, deliveredAt: atMs };
   const next: Job = JSON.parse(JSON.stringify(queued.asSent));
   const keys = newlySent(job, next);
   for (const key of keys) {
@@ -64,6 +66,8 @@ async function awaitDelivery(job: Job, queued: Queued, deps: RunnerDeps, order: 
   if (delivery && refusal && request.kind === 'restart') {
     step.operation.sentAt = null;
     step.end('failed', refusal);
+  } else if (delivery && !queued.asSent) {
+    step.wait('preparing', 0);
   } else if (delivery) {
     step.wait(request.kind === 'restart' ? 'waiting' : 'settling', 0);
   } else if (waitedMs >= REPORT_WAIT_MS && (await orNull(order.withdraw(queued.at)))) {
@@ -92,7 +96,7 @@ export async function advanceByReport(given: Job, deps: RunnerDeps, order: Order
   const { job, operation } = step;
   const reportMs = await orNull(order.lastReportMs());
   const { deliveredAt = -Infinity, request } = job;
-  const isNews = (reportMs ?? 0) > deliveredAt + SAME_SESSION_MS;
+  const isNews = !operation.sentAt || (reportMs ?? 0) > deliveredAt + SAME_SESSION_MS;
   // No report holds the settings, so none could confirm them.
   const unsendable = request.kind === 'firmware' || featuresNeeded(request).length > 0;
   // A restart is followed by a report of its own, so there the usual limit holds.
@@ -106,10 +110,13 @@ export async function advanceByReport(given: Job, deps: RunnerDeps, order: Order
 
   if (isNews) operation.reportDueAt = dueAfter(reportMs ?? step.now);
   const at = step.now;
+  // The customer may be undoing what was changed at home since the last report.
+  const mayBeOutdated = operation.origin === 'customer' && job.deliveredAt === undefined;
   const held = (next: Job): Job => {
-    if (next.operation.state !== 'running' || !newlySent(job, next).length) return next;
-    const { revision } = next.operation;
-    const queued = { at, asSent: next };
+    const { state, result, revision } = next.operation;
+    const sends = state === 'running' && newlySent(job, next).length > 0;
+    if (!sends && !(result.unchanged && mayBeOutdated)) return next;
+    const queued = { at, asSent: sends ? next : null };
     return { ...job, nextAt: at, queued, operation: { ...operation, stage: 'queued', revision } };
   };
   const driver = isNews ? deps.driver : withoutNews(order);

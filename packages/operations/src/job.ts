@@ -48,8 +48,8 @@ export interface Job extends OperationRecord {
   refusal: ModemErrorCode | null;
   uptime: Uptime | null;
   wentAway: boolean;
-  /** While commands wait for the modem's report: the job as it will be once they are delivered. */
-  queued?: { at: number; asSent: Job };
+  /** While it waits for the modem's report: the job as it will be once its commands, if any, are in. */
+  queued?: { at: number; asSent: Job | null };
   /** When a report last took queued commands. */
   deliveredAt?: number;
   /** Failed looks that count towards giving up. */

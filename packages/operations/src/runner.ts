@@ -33,7 +33,8 @@ function procedureFor(request: OperationRequest): Procedure {
 }
 
 async function begin(step: Step, procedure: Procedure): Promise<void> {
-  if (step.now - Date.parse(step.operation.startedAt) > START_WITHIN_MS) {
+  const dueMs = step.job.deliveredAt ?? Date.parse(step.operation.startedAt);
+  if (step.now - dueMs > START_WITHIN_MS) {
     return step.end('failed', step.job.misses > 0 ? 'unreachable' : 'expired');
   }
   try {
