@@ -1,6 +1,7 @@
 // What the random sequences cannot ask for: that the app says the right thing, and cheaply.
 import { historyRoutes } from '@modem/core';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { createPhone } from './support/phone';
 import { useWorld } from './support/play';
 import { openScene } from './support/scene';
 
@@ -71,6 +72,18 @@ test('when only the backend fails, the fault is ours', async () => {
   await scene.wait(35);
   expect(said(scene)).toMatch(/^old /);
   expect(scene.picture().faultIsOurs).toBe(true);
+});
+
+test("a phone that finds HiLink's one seat taken logs in once it is free", async () => {
+  const scene = await onHome({ kind: 'FWA' });
+  const other = createPhone(world, scene.line);
+  onTestFinished(other.close);
+  const { routes } = other.open();
+  await scene.wait(5);
+  expect(routes.getState().mode.lan.cause).toBe('login-taken');
+  scene.phone.close();
+  await scene.wait(120);
+  expect(routes.getState().mode.lan.status).toBe('local');
 });
 
 test("a probe's brief reading keeps HiLink's offer of firmware", async () => {

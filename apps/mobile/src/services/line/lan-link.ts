@@ -21,6 +21,8 @@ const SEEN_LATELY_MS = 15 * MINUTE;
 const SEARCH_EVERY_MS = 5 * SECOND;
 /** With no sign of being at home, and no other way to the modem. */
 const GLANCE_EVERY_MS = 30 * SECOND;
+/** A modem with one administrator's seat frees it once its holder has been idle for some minutes. */
+const SEAT_EVERY_MS = 2 * MINUTE;
 
 const ignore = (): void => undefined;
 
@@ -123,13 +125,17 @@ export function connectLan(scope: Scope, readings: Readings): LanLink {
     while (probing) await probing;
   }
 
-  const search = scope.repeat('search the LAN', async () => {
+  function searchEveryMs(): number {
     const { lan, lostMs } = store.getState();
-    const missing = lan.status === 'away' || lan.status === 'unsure';
-    if (!missing || probing || !foreground.getState()) return Infinity;
-    const near = lostMs !== null || seenLately();
-    if (!near && scope.line.managed && backend.state.getState() === 'up') return Infinity;
-    const restMs = probedMs + (near ? SEARCH_EVERY_MS : GLANCE_EVERY_MS) - clock.now();
+    if (lan.status === 'no-login' && lan.cause === 'login-taken') return SEAT_EVERY_MS;
+    if (lan.status !== 'away' && lan.status !== 'unsure') return Infinity;
+    if (lostMs !== null || seenLately()) return SEARCH_EVERY_MS;
+    return scope.line.managed && backend.state.getState() === 'up' ? Infinity : GLANCE_EVERY_MS;
+  }
+
+  const search = scope.repeat('search the LAN', async () => {
+    if (probing || !foreground.getState()) return Infinity;
+    const restMs = probedMs + searchEveryMs() - clock.now();
     if (restMs <= 0) await probe();
     return restMs;
   });
