@@ -195,7 +195,7 @@ test('offline, the settings are dated, actions are off, and the code can still b
   signIn,
 }) => {
   await signIn('home', { switches: away, path: '/modem/wifi' });
-  await expect(card(page, '5')).toContainText(/Our copy from \d+ \w+/);
+  await expect(card(page, '5')).toContainText(/Our copy from \d+ \w+.+may have changed/);
   await expect(card(page, '5').getByRole('switch')).toBeEnabled();
   await expect
     .poll(() => page.evaluate(() => Object.keys(localStorage).join()))

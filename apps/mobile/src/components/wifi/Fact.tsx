@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { space } from '@/theme';
+import { space, type Tone } from '@/theme';
 
 interface FactProps {
   label: string;
@@ -11,6 +11,7 @@ interface FactProps {
   /** Said by screen readers in place of the value. */
   spoken?: string;
   note?: string;
+  noteTone?: Tone;
   testID?: string;
   /** Controls, beside the value. */
   children?: ReactNode;
@@ -23,6 +24,7 @@ export function Fact({
   exact,
   spoken,
   note,
+  noteTone,
   testID,
   children,
 }: FactProps): ReactElement {
@@ -42,7 +44,7 @@ export function Fact({
           {value}
         </Text>
         {!!note && (
-          <Text variant="caption" muted>
+          <Text variant="caption" muted tone={noteTone}>
             {note}
           </Text>
         )}

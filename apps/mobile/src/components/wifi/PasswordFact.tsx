@@ -13,21 +13,22 @@ import { Fact } from './Fact';
 /** Always as long, so that it tells nothing of the password. */
 const MASK = '•'.repeat(8);
 
-/** A network's password: masked, dated if it is only a copy, and asked for if it is not known. */
+/** A network's password: masked, marked if it is only a copy, and asked for if it is not known. */
 export function PasswordFact({ wifi, network }: { wifi: Wifi; network: Network }): ReactElement {
   const { t } = useTranslation(['wifi', 'common']);
   const format = useFormat();
   const band = useWifiWords().band(network.band);
   const [revealed, setRevealed] = useState(false);
   const [asking, setAsking] = useState(false);
-  const { of, live, loading } = wifi.passphrases;
+  const { of, sure, loading } = wifi.passphrases;
   const { current, candidates } = of(network);
   const label = t('field.password');
 
   if (network.security === 'open') return <Fact label={label} value={t('password.none')} />;
   if (loading) return <Fact label={label} value={t('common:loading')} />;
 
-  const dated = current && (!live || current.source === 'typed');
+  // A masked one can wait for the first look, so that the warning does not flash.
+  const doubtful = wifi.isDoubtful(network.band) && (revealed || sure !== null);
   const origin = current?.source === 'typed' ? 'typed' : 'copy';
   return (
     <>
@@ -37,7 +38,10 @@ export function PasswordFact({ wifi, network }: { wifi: Wifi; network: Network }
           label={label}
           value={revealed ? current.password : MASK}
           spoken={revealed ? undefined : t('password.hidden')}
-          note={dated ? t(`password.${origin}`, { date: format.dateTime(current.at) }) : undefined}
+          noteTone="warn"
+          note={
+            doubtful ? t(`password.${origin}`, { date: format.dateTime(current.at) }) : undefined
+          }
           testID="wifi-password"
         >
           <IconButton
@@ -64,7 +68,7 @@ export function PasswordFact({ wifi, network }: { wifi: Wifi; network: Network }
           />
         </Fact>
       )}
-      {dated && revealed && (
+      {doubtful && revealed && (
         <Button
           compact
           variant="ghost"

@@ -44,7 +44,10 @@ export function Rejoin({ change: { wifi, sent }, operation }: Props): ReactNode 
   const refused = state === 'failed' && !outcome?.password;
   const typed = refused ? undefined : asked.find(({ band }) => band === last.band)?.password;
   const password = typed ?? copy?.password;
-  const doubtful = last.newPassword && (outcome?.password ?? 'unconfirmed') === 'unconfirmed';
+  const doubtful = last.newPassword
+    ? (outcome?.password ?? 'unconfirmed') === 'unconfirmed'
+    : !!likely;
+  const label = !last.newPassword && wifi.isDoubtful(last.band) ? 'password.old' : 'field.password';
   if (!ssid) return null;
 
   const dropped = sent?.phoneRejoins ?? (route === 'local' && last.band !== 'guest');
@@ -57,10 +60,7 @@ export function Rejoin({ change: { wifi, sent }, operation }: Props): ReactNode 
     <Panel title={t(joins ? 'rejoin.phone' : 'rejoin.devices')} testID="rejoin">
       <Fact label={t('field.ssid')} value={ssid} />
       {password && (
-        <NewPassword
-          label={t(doubtful ? 'password.newDoubtful' : 'field.password')}
-          password={password}
-        />
+        <NewPassword label={t(doubtful ? 'password.newDoubtful' : label)} password={password} />
       )}
       {joins && password && (
         <JoinWifiButton

@@ -50,7 +50,7 @@ export function RestoreSheet({ change, backupId, onClose }: Props): ReactElement
     networks: wifi.networks ?? [],
     capabilities: setsChannels ? (['wifi-channel'] as const) : [],
     // A dated copy cannot prove that the modem still has that password.
-    passwords: wifi.passphrases.live ? wifi.passwords : {},
+    passwords: wifi.passphrases.sure ?? {},
   };
   // Bands that share a name share a password, so it is asked for once.
   const lacking = planRestore(backup, target).missingPasswords;

@@ -13,7 +13,7 @@ import { PasswordFact } from './PasswordFact';
 import { PasswordVerdict } from './PasswordVerdict';
 import { WifiCode } from './WifiCode';
 
-/** A network's code, or why there is none: a code that would fail to join is never drawn. */
+/** A network's code, or why there is none. A code that might fail to join comes with a warning. */
 export function SharedNetwork({ wifi, network }: { wifi: Wifi; network: Network }): ReactElement {
   const { t } = useTranslation('wifi');
   const words = useWifiWords();
@@ -45,6 +45,8 @@ export function SharedNetwork({ wifi, network }: { wifi: Wifi; network: Network 
     );
   }
   if (!ssid) return <EmptyState icon="wifi-find" tone="neutral" title={t('qr.nameless')} />;
+  // Until the first look at the modem, it is not known whether the code needs a warning.
+  if (password && !wifi.passphrases.sure) return <SkeletonCard rows={6} />;
   if (password || security === 'open') {
     return (
       <WifiCode network={{ ssid, password: password ?? '', security, hidden }}>

@@ -46,6 +46,12 @@ export function WifiForm({ wifi, editing }: Props): ReactElement {
   const refused = new Set(targets.flatMap((network) => refusedCharacters(ssid, network)));
   const nameFacts = { ...LIMITS, used: ssidBytes(ssid), characters: [...refused].join(' ') };
   const open = targets.every(({ security }) => security === 'open');
+  const old = password === shown.password && targets.some(({ band }) => wifi.isDoubtful(band));
+
+  function passwordHint(): string | undefined {
+    if (shown.password || password) return old ? t('edit.passwordOld') : undefined;
+    return t(open ? 'edit.open' : unknown ? 'edit.passwordUnknown' : 'edit.passwordsDiffer');
+  }
 
   function generate(): void {
     setGenerated(true);
@@ -70,11 +76,7 @@ export function WifiForm({ wifi, editing }: Props): ReactElement {
           onChangeText={(text) => edit({ password: text })}
           error={errors.password && t(`invalid.${errors.password}`, LIMITS)}
           warning={password && isWeakWifiPassword(password) ? t('edit.weak', LIMITS) : undefined}
-          hint={
-            shown.password || password
-              ? undefined
-              : t(open ? 'edit.open' : unknown ? 'edit.passwordUnknown' : 'edit.passwordsDiffer')
-          }
+          hint={passwordHint()}
         />
         <Button
           compact

@@ -1,4 +1,4 @@
-import { passphraseOf, type KnownPassphrase, type Network } from '@modem/core';
+import { passphraseOf, type KnownPassphrase, type KnownPasswords, type Network } from '@modem/core';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useSnapshot } from '../modem/useSnapshot';
@@ -8,10 +8,10 @@ import { useVisible } from '../useVisible';
 type Named = Pick<Network, 'band' | 'ssid'>;
 
 export interface Passphrases {
-  /** `current.at` is its date, to show unless `live`. With no `current`, ask the customer. */
+  /** With no `current`, ask the customer. */
   of(network: Named): KnownPassphrase;
-  /** They come from the modem itself, rather than from a dated copy. */
-  live: boolean;
+  /** Those that the modem has just given, or null before the first look. Mark any other doubtful. */
+  sure: KnownPasswords | null;
   loading: boolean;
   /** Records what the customer says the passphrase is. It changes nothing on the modem. */
   remember(network: Named, password: string): Promise<void>;
@@ -22,13 +22,13 @@ export function usePassphrases(): Passphrases {
   const { passphrases } = useOpenLine();
   const visible = useVisible();
   const serial = useSnapshot().snapshot?.modem?.serial ?? null;
-  const live = useStore(passphrases.live);
+  const sure = useStore(passphrases.sure);
   const copies = useStore(passphrases.store);
   useEffect(() => (visible ? passphrases.watch() : undefined), [passphrases, visible]);
 
   return {
     of: (network) => passphraseOf(network, serial, copies ?? []),
-    live,
+    sure,
     loading: copies === null,
     remember: passphrases.remember,
     refresh: passphrases.refresh,

@@ -13,8 +13,10 @@ export interface Wifi extends SnapshotState {
   /** Each band's main network, then the guests'. Null until they are known. */
   networks: Network[] | null;
   passphrases: Passphrases;
-  /** Only those that are known for sure. */
+  /** The last that were confirmed, with no change since that this phone knows of. */
   passwords: KnownPasswords;
+  /** Its password is only a copy, which must not be shown without a warning. */
+  isDoubtful(band: WifiBand): boolean;
   /** How many devices use a network; null where the modem does not say. */
   devicesOn(band: WifiBand): number | null;
 }
@@ -40,6 +42,7 @@ export function useWifi(): Wifi {
     networks,
     passphrases,
     passwords,
+    isDoubtful: (band) => !!passwords[band] && passwords[band] !== passphrases.sure?.[band],
     devicesOn(band) {
       const told = stations?.filter((each) => (band === 'guest' ? each.guest : each.band) !== null);
       if (!told || (told.length === 0 && stations?.length)) return null;

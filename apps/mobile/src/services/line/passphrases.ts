@@ -8,8 +8,10 @@ import {
   passphrasesDespite,
   passphrasesRead,
   passwordsByBand,
+  setsPassword,
   toInstant,
   wifiRoutes,
+  type KnownPasswords,
   type Network,
   type OperationRecord,
   type WifiPassphrase,
@@ -23,15 +25,16 @@ import type { OperationLog, OperationsState } from './operation-log';
 import type { Picture } from './picture';
 import { chooseRoute, type RouteFacts } from './routing';
 import type { Scope } from './scope';
+import { createSurePasswords, SURE } from './sure-passwords';
 
-/** Another phone, or the modem's own pages, can change one with no word to this phone. */
-const REREAD_MS = MINUTE;
+/** How often a screen exchanges copies with the backend. */
+const EXCHANGE_MS = MINUTE;
 
 export interface Passphrases {
   /** Null until there are some, or the modem and the backend have been asked. */
   store: Readable<WifiPassphrase[] | null>;
-  /** The modem itself gave them at the last look. Otherwise they are copies, to show dated. */
-  live: Readable<boolean>;
+  /** Those that the modem has just given, or null before the first look. Mark any other doubtful. */
+  sure: Readable<KnownPasswords | null>;
   /** Keeps them fresh for a screen that shows them. */
   watch(): Stop;
   /** Asks the modem and the backend, and gives the copies that result. */
@@ -75,10 +78,12 @@ export function createPassphrases(
     },
     signal,
   );
-  const live = createStore(() => false);
   let backendHeard = false;
   const inTurn = pLimit(1);
+  const oneLookAtATime = pLimit(1);
+  let learntMs = -Infinity;
   let watchers = 0;
+  const sure = createSurePasswords(scope.clock, () => watchers > 0);
 
   const serial = (): string | null => picture.getState().snapshot?.modem?.serial ?? null;
 
@@ -111,18 +116,33 @@ export function createPassphrases(
   }
 
   /** A read taken in the middle of a change could hide the passphrase that is on its way. */
-  const wifiIsChanging = (): boolean => log.running().some(({ request }) => changesWifi(request));
+  const mayRead = (): boolean => isReadable(routes.getState()) && !log.running().some(setsPassword);
 
-  async function readFromModem(): Promise<WifiPassphrase[]> {
-    if (!isReadable(routes.getState()) || wifiIsChanging()) return [];
-    const networks = (await link.driver.read(['networks'])).networks ?? [];
+  function isKept({ band, ssid, password }: WifiPassphrase): boolean {
+    const copy = store.getState()?.findLast((each) => each.band === band);
+    return copy?.source === 'read' && copy.ssid === ssid && copy.password === password;
+  }
+
+  async function readFor(networks: Network[]): Promise<WifiPassphrase[]> {
     const passwords = passwordsByBand(networks, await link.driver.readPassphrases());
     const at = toInstant(clock.now());
     const state = { at, model: null, serial: serial(), networks, passwords };
-    const read = wifiIsChanging() ? [] : passphrasesRead(state);
-    await learn(read);
-    return read;
+    return mayRead() ? passphrasesRead(state) : [];
   }
+
+  /** Only a difference, or a minute's age, is worth reading the names too and telling the backend. */
+  async function look(): Promise<void> {
+    if (!mayRead()) return sure.doubt();
+    if (clock.now() - learntMs < EXCHANGE_MS) {
+      const seen = await readFor(picture.getState().snapshot?.networks ?? []);
+      if (seen.length > 0 && seen.every(isKept)) return sure.confirm(seen);
+    }
+    const read = await readFor((await link.driver.read(['networks'])).networks ?? []);
+    learntMs = clock.now();
+    await learn(read);
+    if (mayRead()) sure.confirm(read);
+  }
+  const readFromModem = (): Promise<void> => oneLookAtATime(look);
 
   /** Drops the doubts that the backend knows best. It sends those that are still open. */
   function withoutOthersDoubts(copies: WifiPassphrase[]): WifiPassphrase[] {
@@ -144,21 +164,19 @@ export function createPassphrases(
   }
 
   async function refresh(): Promise<WifiPassphrase[]> {
-    const [read = []] = await Promise.all([
-      quietly(readFromModem(), 'read passphrases'),
-      quietly(readFromBackend(), 'read passphrases'),
-    ]);
-    // The modem is right even where the backend's clock makes its older copy look newer.
+    await quietly(readFromBackend(), 'read passphrases');
+    // The modem goes last: it is right even where a wrong clock makes an older copy look newer.
+    await quietly(readFromModem(), 'read passphrases');
     const merged = await edit((copies) => copies);
     if (!kept.getState()) kept.setState([], true);
-    const outranked = read.filter(({ band, password }) =>
-      merged.some((copy) => copy.band === band && copy.password !== password),
-    );
-    if (!wifiIsChanging()) await learn(outranked);
-    live.setState(read.length > 0 && watchers > 0);
     return store.getState() ?? merged;
   }
 
+  const confirm = scope.repeat('confirm passphrases', async () => {
+    if (watchers === 0 || !foreground.getState()) return Infinity;
+    await readFromModem();
+    return mayRead() ? SURE.everyMs : Infinity;
+  });
   const nudge = scope.repeat('read passphrases', async () => {
     if (watchers === 0) return Infinity;
     if (!kept.getState()) await edit((copies) => copies);
@@ -166,25 +184,31 @@ export function createPassphrases(
     await refresh();
     // A backend that is down says when it is back. One that refuses does not.
     const refused = !backendHeard && backend.state.getState() === 'up';
-    return refused ? OPERATION_POLL_MS : REREAD_MS;
+    return refused ? OPERATION_POLL_MS : EXCHANGE_MS;
   });
   function lookAgain(): void {
-    live.setState(false);
+    confirm();
     nudge();
   }
+  function startOver(): void {
+    sure.doubt();
+    lookAgain();
+  }
   scope.onClose(
-    onChange(routes, isReadable, lookAgain),
+    onChange(routes, isReadable, startOver),
+    onChange(log.store, ({ operations }) => operations.find(setsPassword)?.id, startOver),
     onChange(log.store, wifiOutcomes, lookAgain),
-    foreground.subscribe(lookAgain),
+    foreground.subscribe(startOver),
     backend.state.subscribe((_, before) => before === 'down' && nudge()),
   );
 
   return {
     store,
-    live,
+    sure: sure.store,
     refresh,
     watch() {
       if (++watchers === 1) lookAgain();
+      sure.limitFirstLook();
       return () => void watchers--;
     },
     remember: ({ band, ssid }, password) =>
