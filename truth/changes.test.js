@@ -1,8 +1,10 @@
 // Every outcome that a phone or the server holds ends up equal to what the modem did, and no
 // password is shown as sure unless it works.
-import { MINUTE, SECOND, withConfirmedBlocks } from '@modem/core';
+import { DAY, isConclusive, MINUTE, SECOND, withConfirmedBlocks } from '@modem/core';
+import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
+import { operations } from '../apps/server/src/features/operations/schema';
 import { CHANGES, mergedMacs, openHousehold, playChange, UPSETS } from './support/changes';
 import { useWorld } from './support/play';
 import { HOMES } from './support/world';
@@ -26,14 +28,16 @@ const storyAfter = (first) =>
       place: fc.constantFrom('home', 'home', 'mobile'),
       backend: fc.constantFrom('normal', 'normal', 'slow', 'mute', 'unreachable'),
       upsets: fc.tuple(fc.tuple(fc.constant(0), fc.constant(first), seconds), upset, upset),
+      hears: fc.boolean(),
     },
     { noNullPrototype: true },
   );
 
 /** Plays the first story in which the change can be started. */
-async function liesIn(change, first, seed) {
-  for (const story of fc.sample(storyAfter(first), { seed, numRuns: 30, unbiased: true })) {
-    const wrong = await playChange(world, { ...story, change });
+async function liesIn(change, first, seed, keptOpen) {
+  for (const drawn of fc.sample(storyAfter(first), { seed, numRuns: 30, unbiased: true })) {
+    const story = { ...drawn, change, keptOpen };
+    const wrong = await playChange(world, story);
     if (wrong) return wrong.length ? [`${wrong.join('; ')} in ${JSON.stringify(story)}`] : [];
   }
   return ['it could never be started'];
@@ -45,7 +49,9 @@ test.each(Object.keys(CHANGES))(
     const lies = [];
     let seed = 1000 * Object.keys(CHANGES).indexOf(change);
     for (let round = 0; round < ROUNDS; round++) {
-      for (const first of FIRST_UPSETS) lies.push(...(await liesIn(change, first, seed++)));
+      for (const first of FIRST_UPSETS) {
+        lies.push(...(await liesIn(change, first, seed++, round % 3 === 2)));
+      }
     }
     expect(lies).toEqual([]);
   },
@@ -55,11 +61,12 @@ test.each(Object.keys(CHANGES))(
 async function household(options, place = 'home') {
   const opened = await openHousehold(world, { kind: 'VDSL', ...options });
   onTestFinished(opened.close);
-  const [phone] = opened.phones;
+  const [phone, other] = opened.phones;
+  if (!options?.hears) other.close();
   phone.place = place;
-  await opened.wait(20 * SECOND);
+  await opened.wait(5 * SECOND);
   const stateOf = ({ id }) => opened.knownTo(phone, id)?.state;
-  const ended = (operation) => opened.wait(6 * MINUTE, () => stateOf(operation) !== 'running');
+  const ended = (operation) => opened.wait(16 * MINUTE, () => stateOf(operation) !== 'running');
   return { ...opened, phone, stateOf, ended };
 }
 
@@ -85,8 +92,7 @@ test('an update at home waits for a slow backend to grant its lease', async () =
 });
 
 test('a restart that the phone could not watch fails, says why, and is corrected', async () => {
-  const { phone, phones, start, wait, knownTo, stateOf, ended } = await household();
-  phones[1].close();
+  const { phone, start, wait, knownTo, stateOf, ended } = await household();
   const restart = await start(phone, RESTART);
   await wait(2 * SECOND);
   phone.place = 'none';
@@ -122,7 +128,7 @@ test('a restart goes on, and is announced, after a switch to another line', asyn
 });
 
 test('a password whose reply was lost is in doubt, with the new one first', async () => {
-  const { phone, start, wait, password, stateOf } = await household({}, 'mobile');
+  const { phone, start, wait, password, stateOf } = await household({ passwords: true }, 'mobile');
   const request = CHANGES.both.request();
   phone.backend = 'mute';
   const change = await start(phone, request);
@@ -138,7 +144,10 @@ test('a password whose reply was lost is in doubt, with the new one first', asyn
 });
 
 test('a change that waits for a report can still be cancelled after a time out of touch', async () => {
-  const { home, phone, start, wait, knownTo, password } = await household({ deaf: true }, 'mobile');
+  const { home, phone, start, wait, knownTo, password } = await household(
+    { deaf: true, passwords: true },
+    'mobile',
+  );
   expect(phone.line.routes.getState().byReport).toBe(true);
   // With no session it makes no report, so the change stays queued.
   home.setFault('no-session');
@@ -162,19 +171,97 @@ test('a change that waits for a report can still be cancelled after a time out o
   expect([home.counts.wifiWrites, password(phone).candidates]).toEqual([0, []]);
 });
 
-test('a password changed in the modem’s own pages shows within a minute, and is dated away', async () => {
-  const { home, phone, wait, password } = await household();
+test.each([
+  ['is sent, if the modem has changed since', true],
+  ['sends nothing, if the next report shows it too', false],
+])('a change that the last report already shows %s', async (_, renamed) => {
+  const { home, phone, start, knownTo, ended } = await household({ deaf: true }, 'mobile');
+  const network = () => home.networks().find(({ band }) => band === '5');
+  const { ssid } = network();
+  if (renamed) home.setWifi('5', { ssid: 'Set by hand' });
+  const change = await start(phone, { kind: 'wifi', changes: [{ band: '5', ssid }] });
+  await ended(change);
+  const { state, result } = knownTo(phone, change.id);
+  expect([state, result.unchanged, network().ssid]).toEqual(['done', !renamed, ssid]);
+});
+
+test('a password changed in the modem’s own pages shows in seconds, and is doubtful away', async () => {
+  const { home, phone, wait, password, lies } = await household({ passwords: true });
+  const { sure } = phone.line.passphrases;
   home.setWifi('guest', { password: 'set by hand' });
-  await wait(MINUTE);
+  await wait(15 * SECOND);
   expect(password(phone, 'guest').current.password).toBe('set by hand');
-  expect(phone.line.passphrases.live.getState()).toBe(true);
+  expect(sure.getState().guest).toBe('set by hand');
   phone.place = 'mobile';
-  await wait(5 * SECOND);
-  expect(phone.line.passphrases.live.getState()).toBe(false);
+  await wait(SECOND);
+  expect([sure.getState(), [...lies]]).toEqual([{}, []]);
+});
+
+test('a password stops being sure when the modem stops giving it', async () => {
+  const { home, phone, wait } = await household({ passwords: true, clings: true });
+  const { sure } = phone.line.passphrases;
+  expect(sure.getState()).toHaveProperty('guest');
+  home.setFault('powered-off');
+  await wait(15 * SECOND);
+  expect(sure.getState()).toEqual({});
+});
+
+test('a phone that hears the backend doubts a password before another phone changes it', async () => {
+  const { home, phones, wait, start } = await household({ passwords: true, hears: true });
+  const { sure } = phones[1].line.passphrases;
+  const request = CHANGES.guest.request();
+  const seen = [];
+  sure.subscribe(({ guest }) => seen.push([guest, home.counts.wifiWrites > 0]));
+  await start(phones[0], request);
+  await wait(10 * SECOND);
+  expect(seen).toContainEqual([undefined, false]);
+  expect(seen.at(-1)).toEqual([request.changes[0].password, true]);
+});
+
+test.each([
+  ['done', false, 0],
+  ['failed', true, 8 * DAY],
+])('a password sent just before a sign-out ends %s', async (state, ignored, laterMs) => {
+  const { home, phone, wait, skip, stored, stateOf } = await household({ passwords: true });
+  const request = CHANGES.password.request();
+  home.setFault('ignores-passphrase', ignored);
+  const change = await world.clock.run(phone.line.operations.start(request));
+  phone.backend = 'unreachable';
+  await wait(3 * SECOND);
+  phone.signOut();
+  await skip(laterMs);
+  await wait(10 * SECOND);
+  const leased = await stored(change.id);
+  expect([leased.sentAt, isConclusive(leased)]).toEqual([null, false]);
+  const rows = () => world.server.db.select().from(operations).where(eq(operations.id, change.id));
+  expect(JSON.stringify(await rows())).not.toContain(request.changes[0].password);
+
+  phone.backend = 'normal';
+  phone.open();
+  await wait(15 * SECOND);
+  await skip(2 * MINUTE + laterMs / 40);
+  phone.open();
+  await wait(2 * MINUTE, () => stateOf(change) === state);
+  expect(stateOf(change)).toBe(state);
+  expect(await rows()).toMatchObject([{ state, sealedRecord: null }]);
+});
+
+test('a phone whose clock is behind takes no earlier Wi-Fi change for the cause of silence', async () => {
+  const { home, phone, start, wait, ended } = await household({
+    aheadMs: -5 * MINUTE,
+    clings: true,
+  });
+  phone.line.watch({ verdict: true, traffic: 'streaming' });
+  await ended(await start(phone, CHANGES.hidden.request()));
+  await wait(10 * SECOND);
+  phone.backend = 'unreachable';
+  home.setFault('powered-off');
+  await wait(20 * SECOND);
+  expect(phone.line.picture.getState().facts.contact).toBe('silent');
 });
 
 test('a block shows after a reload with no backend, while a FRITZ!Box’s list still trails it', async () => {
-  const { home, phone, start, wait } = await household({ managed: false });
+  const { home, phone, start, wait } = await household({ managed: false, aheadMs: 5 * MINUTE });
   phone.backend = 'unreachable';
   await start(phone, CHANGES.block.request(home));
   await wait(2 * SECOND);
@@ -182,11 +269,11 @@ test('a block shows after a reload with no backend, while a FRITZ!Box’s list s
   await wait(2 * SECOND);
   void phone.line.refresh(['devices']);
   await wait(2 * SECOND);
-  const { devices, parts } = phone.line.picture.getState().snapshot;
+  const { snapshot, listedAt } = phone.line.picture.getState();
   const { operations } = phone.line.operations.store.getState();
   const blockedIn = (list) => list.flatMap(({ blocked, mac }) => (blocked ? mac : [])).sort();
-  expect(blockedIn(devices), 'the modem’s own list').toEqual([]);
-  expect(blockedIn(withConfirmedBlocks(devices, parts.devices.observedAt, operations))).toEqual(
+  expect(blockedIn(snapshot.devices), 'the modem’s own list').toEqual([]);
+  expect(blockedIn(withConfirmedBlocks(snapshot.devices, listedAt, operations))).toEqual(
     mergedMacs(home).sort(),
   );
 });

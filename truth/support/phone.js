@@ -21,9 +21,10 @@ const copy = (value) => (value === undefined ? value : JSON.parse(JSON.stringify
 /**
  * `clings`: the phone stays on the Wi-Fi of a dead modem, as behind an access point, and its calls
  * time out. `assisted`: it reaches the backend over mobile data when the Wi-Fi cannot.
- * `aheadMs`: its clock is wrong by so much.
+ * `aheadMs`: its clock is wrong by so much. `hears`: the server's topics reach it.
  */
-export function createPhone(world, line, { clings = false, assisted = false, aheadMs = 0 } = {}) {
+export function createPhone(world, line, options = {}) {
+  const { clings = false, assisted = false, aheadMs = 0, hears = false } = options;
   const { clock, server, customer } = world;
   const { home } = line;
   const sealed = new Map();
@@ -47,7 +48,7 @@ export function createPhone(world, line, { clings = false, assisted = false, ahe
     announced: [],
     aheadMs,
     sealed,
-    /** It carries only echoes, and only once a test connects it. */
+    /** It carries echoes only once a test connects it. */
     socket: createStore(() => ({ connected: false })),
     network: () =>
       phone.place === 'home' && !clings && !home.lanReachable() ? 'mobile' : phone.place,
@@ -103,12 +104,20 @@ export function createPhone(world, line, { clings = false, assisted = false, ahe
     return reaches;
   }
 
+  const reachesBackend = () =>
+    (reachesInternet(true) || (assisted && isOnWifi())) && phone.backend !== 'unreachable';
+
+  function watch(lineId, { name }, onData) {
+    const deliver = (data) => hears && reachesBackend() && onData(copy(data));
+    world.topics.on(`${name} ${lineId}`, deliver);
+    return () => world.topics.off(`${name} ${lineId}`, deliver);
+  }
+
   async function send({ method, path, query, body, timeoutMs }) {
     log(path);
     const delayMs = phone.backend === 'slow' ? SLOW_MS : BACKEND_LATENCY_MS;
     await clock.sleep(Math.min(delayMs, timeoutMs));
-    const reaches = reachesInternet(true) || (assisted && isOnWifi());
-    if (!reaches || phone.backend === 'unreachable') throw new NetworkError('failed');
+    if (!reachesBackend()) throw new NetworkError('failed');
     if (phone.backend === 'failing') {
       return { status: 500, data: { code: 'internal', message: 'failing' } };
     }
@@ -147,7 +156,7 @@ export function createPhone(world, line, { clings = false, assisted = false, ahe
       },
       backend,
       outbox: createOutbox({ api, storage, uuid: randomUUID, onDelivered() {}, reportError }),
-      socket: { state: phone.socket, watch: () => () => {}, echo },
+      socket: { state: phone.socket, watch, echo },
       storage,
       cache: (key) => ({
         get: () => copy(cached.get(JSON.stringify(key))),

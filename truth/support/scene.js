@@ -64,6 +64,11 @@ export async function openScene(world, options) {
       phone.open();
       scene.show(scene.screen);
     },
+    /** With no ACS, only the customer can say that a nameless modem is theirs. */
+    claimIfAsked() {
+      const { status } = phone.line.routes.getState().mode.lan;
+      if (!line.record.managed && status === 'unsure') void phone.line.lan.claim();
+    },
     /** Lets time pass, and calls `eachSecond` until it gives true. Gives the seconds that passed. */
     async wait(seconds, eachSecond) {
       for (let passed = 1; passed <= seconds; passed++) {
@@ -91,10 +96,6 @@ export async function openScene(world, options) {
   };
   scene.note();
   scene.reload();
-  // With no ACS, only the customer can say that a nameless modem is theirs.
-  if (!line.record.managed) {
-    await scene.wait(1);
-    if (phone.line.routes.getState().mode.lan.status === 'unsure') void phone.line.lan.claim();
-  }
+  if (!line.record.managed) await scene.wait(1, scene.claimIfAsked);
   return scene;
 }

@@ -1,4 +1,5 @@
 // The real server on a fake clock, with as many simulated homes as are asked for.
+import { EventEmitter } from 'node:events';
 import { accountRoutes, SECOND } from '@modem/core';
 import {
   adslHome,
@@ -34,6 +35,8 @@ export async function startWorld() {
   // The demo's own lines would only slow each sweep.
   await db.update(lines).set({ acsId: null });
   let added = 0;
+  const topics = new EventEmitter();
+  services.realtime.publish = ({ name }, lineId, data) => topics.emit(`${name} ${lineId}`, data);
 
   async function addLine({ kind, managed = true, targets = true }) {
     const id = `truth-${++added}`;
@@ -82,6 +85,8 @@ export async function startWorld() {
     server,
     clock,
     customer,
+    /** What the server publishes to sockets, as the event `topic lineId`. */
+    topics,
     /** `kind` is a key of `HOMES`. Without `targets`, the operator lists none for the line. */
     addLine: (options) => clock.run(addLine(options)),
     close: () => clock.run(server.close()),
