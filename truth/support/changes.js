@@ -123,7 +123,7 @@ export async function openHousehold(world, options) {
   if (options.deaf) {
     home.setFault('cannot-be-woken');
     const input = { params: { id: line.id }, query: { wake: 'now' } };
-    await scene.until(world.clock.during(world.customer.call(lineRoutes.snapshot, input)));
+    await scene.until(world.customer.call(lineRoutes.snapshot, input));
   }
   const phones = [scene.phone, createPhone(world, line, options)];
   phones[1].open();

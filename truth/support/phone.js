@@ -25,7 +25,7 @@ const copy = (value) => (value === undefined ? value : JSON.parse(JSON.stringify
  */
 export function createPhone(world, line, options = {}) {
   const { clings = false, assisted = false, aheadMs = 0, hears = false } = options;
-  const { clock, server, customer } = world;
+  const { clock, customer } = world;
   const { home } = line;
   const sealed = new Map();
   const cached = new Map();
@@ -121,9 +121,7 @@ export function createPhone(world, line, options = {}) {
     if (phone.backend === 'failing') {
       return { status: 500, data: { code: 'internal', message: 'failing' } };
     }
-    const headers = { authorization: `Bearer ${customer.token()}` };
-    const asked = server.app.inject({ method, url: path, query: copy(query), body, headers });
-    const reply = await clock.during(Promise.resolve(asked));
+    const reply = await customer.inject({ method, url: path, query: copy(query), body });
     if (delayMs > timeoutMs || phone.backend === 'mute') throw new NetworkError('timed out');
     return { status: reply.statusCode, data: reply.body && reply.json() };
   }

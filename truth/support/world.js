@@ -1,6 +1,6 @@
 // The real server on a fake clock, with as many simulated homes as are asked for.
 import { EventEmitter } from 'node:events';
-import { accountRoutes, SECOND } from '@modem/core';
+import { accountRoutes, routeUrl, SECOND } from '@modem/core';
 import {
   adslHome,
   connectLan,
@@ -15,6 +15,7 @@ import { provisionModem } from '../../apps/server/src/demo/frame/homes';
 import { collectDueLines } from '../../apps/server/src/features/readings/collector';
 import { replaceModem, toModemColumns } from '../../apps/server/src/features/lines/replace-modem';
 import { lines } from '../../apps/server/src/platform/customers/schema';
+import { readAnswer } from '../../apps/server/src/platform/http/client';
 import { withSoundWifi } from '../../apps/server/test/history/support';
 import { openTestDatabase } from '../../apps/server/test/support/database';
 import { START_MS, startTestServer } from '../../apps/server/test/support/server';
@@ -26,11 +27,27 @@ export const HOMES = { fibre: ftthHome, VDSL: fttcHome, FWA: fwaHome, ADSL: adsl
 /** An area whose lines have test targets. */
 const DEMO_AREA = 'Milano';
 
+/** The clock cannot see a call on a real socket, and would run on for as long as that took. */
+function callInProcess({ app, clock }, { token }) {
+  function inject(request) {
+    const headers = { authorization: `Bearer ${token()}` };
+    return clock.during(Promise.resolve(app.inject({ ...request, headers })));
+  }
+  return {
+    inject,
+    /** Gives the body, or throws the `ApiError`. */
+    async call(route, { params, ...rest } = {}) {
+      const reply = await inject({ method: route.method, url: routeUrl(route, params), ...rest });
+      return readAnswer(route, { ok: reply.statusCode < 300, json: reply.json });
+    },
+  };
+}
+
 export async function startWorld() {
   const database = await openTestDatabase();
   const clock = createWorldClock(START_MS, database.pool);
   const server = await clock.run(startTestServer({ database, clock }));
-  const customer = await clock.run(server.signIn('home'));
+  const customer = callInProcess(server, await clock.run(server.signIn('home')));
   const { db, services, acs } = server;
   // The demo's own lines would only slow each sweep.
   await db.update(lines).set({ acsId: null });
