@@ -102,6 +102,7 @@ describe('shop search', () => {
     ['001', ['Roma EUR', 'Roma Prati']],
     ['Rome', ['Roma EUR', 'Roma Prati']],
     ['Roma, Italia', ['Roma EUR', 'Roma Prati']],
+    ['Naple', ['Napoli Toledo']],
     ['turin italy', ['Torino Centro']],
     ['Via Torino, Milan, Italy', ['Milano Centro']],
     ['tori', ['Torino Centro', 'Milano Centro']],

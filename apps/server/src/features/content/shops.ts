@@ -2,7 +2,7 @@ import { foldForSearch, type Shop, SHOP_RESULT_LIMIT } from '@modem/core';
 import { and, desc, like, or, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import { upsertRows } from '../../platform/database/bulk';
-import { localName, withoutCountry } from './places';
+import { localName, readingsOf, withoutCountry } from './places';
 import { shops } from './schema';
 
 /** Lower-case letters and digits with no accents, so none of them is a LIKE wildcard. */
@@ -25,7 +25,7 @@ const findByWords = (db: Db, words: string[]): Promise<Shop[]> =>
   db
     .select()
     .from(shops)
-    .where(and(...words.map((word) => or(hasWordStarting(word), hasWordStarting(localName(word))))))
+    .where(and(...words.map((word) => or(...readingsOf(word).map(hasWordStarting)))))
     .orderBy(desc(like(shops.searchText, `${spaced(words.map(localName))}%`)), shops.searchText)
     .limit(SHOP_RESULT_LIMIT);
 
