@@ -36,9 +36,9 @@ export function Banner({
         <View style={styles.body}>
           {!!title && <Text variant="label">{title}</Text>}
           {!!message && <Text>{message}</Text>}
-          {children}
         </View>
       </View>
+      {children && <View style={styles.more}>{children}</View>}
       {action && (
         <View style={styles.action}>
           <Button {...action} variant="ghost" compact />
@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
   banner: { padding: space.gap, borderRadius: radius.md, borderWidth: 1, overflow: 'hidden' },
   words: { flexDirection: 'row', gap: 10 },
   body: { flex: 1, gap: 2 },
+  more: { marginTop: space.sm },
   action: { alignSelf: 'flex-end', marginBottom: -space.sm, marginRight: -space.xs },
 });

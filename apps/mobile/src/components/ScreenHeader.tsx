@@ -1,7 +1,7 @@
 import { type Href, router, useSegments } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space, TARGET } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -14,26 +14,31 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
+const MAX_TEXT_SCALE = 1.5;
+/** A long word of a title. With less room, the actions go on a row of their own. */
+const WORD_WIDTH = 105;
+
 export function ScreenHeader({
   title,
   subtitle,
   back = true,
   actions,
 }: ScreenHeaderProps): ReactElement {
+  const scale = Math.min(useWindowDimensions().fontScale, MAX_TEXT_SCALE);
   return (
     <View style={styles.header}>
       {back && <BackButton />}
-      <View style={styles.titles}>
+      <View style={[styles.titles, { flexBasis: WORD_WIDTH * scale }]}>
         <Text
           variant={back ? 'lead' : 'title'}
           role="heading"
           aria-level={1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" muted maxFontSizeMultiplier={1.5}>
+          <Text variant="caption" muted maxFontSizeMultiplier={MAX_TEXT_SCALE}>
             {subtitle}
           </Text>
         )}
@@ -56,11 +61,14 @@ const styles = StyleSheet.create({
   header: {
     minHeight: TARGET + 2 * space.gap,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignContent: 'center',
     alignItems: 'center',
     gap: space.gap,
     paddingHorizontal: space.md,
     paddingVertical: space.gap,
   },
-  titles: { flex: 1 },
+  titles: { flexGrow: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

@@ -9,7 +9,8 @@ const fontFamily = Platform.select({
 });
 
 /** Near enough to size a gutter, since SVG text cannot be measured before it is drawn. */
-export const labelWidth = (label: string): number => label.length * 6;
+export const labelWidth = (label: string): number =>
+  (label.length + (label.includes('%') ? 1 : 0)) * 6;
 
 interface AxisLabelProps {
   x: number;

@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useSnapshot } from '@/hooks/modem/useSnapshot';
 import { useModemBusy } from '@/hooks/operations/useModemBusy';
+import { useRoomForIcon } from '@/hooks/useRoomForIcon';
 import { liveValue } from '@/services/line/claims';
 import { space } from '@/theme';
 import { InUse } from './InUse';
@@ -36,6 +37,7 @@ const UNREAD: Partial<Record<Verdict['code'], keyof typeof STATES>> = {
 export function ModemCard(): ReactNode {
   const { t } = useTranslation(['shell', 'common']);
   const busy = useModemBusy();
+  const roomForIcon = useRoomForIcon();
   const { snapshot, present, claims } = useSnapshot();
   const modem = snapshot?.modem;
 
@@ -46,7 +48,7 @@ export function ModemCard(): ReactNode {
   return (
     <Card>
       <Touchable role="link" style={styles.identity} onPress={() => router.push('/modem/details')}>
-        <IconTile icon="router" size={48} />
+        {roomForIcon && <IconTile icon="router" size={48} />}
         <View style={styles.names}>
           <Text variant="heading" role="heading" aria-level={2}>
             {modem?.model ?? t('home.unknownModel')}

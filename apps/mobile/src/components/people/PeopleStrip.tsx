@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { useCardSurface } from '@/components/Card';
@@ -23,10 +23,11 @@ interface TileProps {
 }
 
 function Tile({ icon, tone, title, caption, onPress }: TileProps): ReactElement {
+  const maxWidth = useWindowDimensions().width - 2 * space.md;
   return (
-    <Touchable onPress={onPress} style={[useCardSurface(), styles.tile]}>
+    <Touchable onPress={onPress} style={[useCardSurface(), styles.tile, { maxWidth }]}>
       <Icon name={icon} tone={tone} />
-      <View>
+      <View style={styles.words}>
         <Text variant="label">{title}</Text>
         {!!caption && (
           <Text variant="caption" muted>
@@ -108,4 +109,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gap,
     paddingVertical: 6,
   },
+  words: { flexShrink: 1 },
 });
