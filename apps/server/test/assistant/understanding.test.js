@@ -21,7 +21,7 @@ const questionsOf = (file) =>
     .flatMap(([names, texts]) => texts.map((text) => ({ text, right: names.split(', ') })))
     .filter(({ text }) => !taught.has(bare(text)));
 
-test.each(['fresh.json', 'blind.json', 'held-out.json'])('answers 88%% of %s', (file) => {
+test.each(['fresh.json', 'blind.json', 'held-out.json'])('understands %s', (file) => {
   const tally = { right: 0, unsure: 0, wrong: 0 };
   const questions = questionsOf(file);
   for (const { text, right } of questions) {
