@@ -1,5 +1,5 @@
-import { createContext, use } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, use, useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 import { usePreferences } from '@/stores/preferences.store';
 import { type Colors, darkColors, lightColors } from './colors';
 
@@ -23,8 +23,14 @@ const [PAST_LIGHT, PAST_DARK] = [withoutGreen(LIGHT), withoutGreen(DARK)];
 /** The time of the old claim around, inside which nothing is green. Null in the present. */
 export const PastContext = createContext<number | null>(null);
 
+/** The web's `useColorScheme` misses a change between a component's first render and its effects. */
+function onSchemeChange(notify: () => void): () => void {
+  const subscription = Appearance.addChangeListener(notify);
+  return () => subscription.remove();
+}
+
 export function useTheme(): Theme {
-  const system = useColorScheme();
+  const system = useSyncExternalStore(onSchemeChange, Appearance.getColorScheme);
   const chosen = usePreferences((state) => state.theme);
   const dark = (chosen === 'system' ? system : chosen) === 'dark';
   if (use(PastContext) !== null) return dark ? PAST_DARK : PAST_LIGHT;
