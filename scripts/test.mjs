@@ -5,22 +5,21 @@ import { install } from './lib/install.mjs';
 import { attempt, attemptQuietly, fail, root } from './lib/run.mjs';
 import { TEST_WORKERS } from './lib/workers.mjs';
 
-/** These leave most cores idle, so they run side by side, the longest first. */
-const NARROW = {
-  phones: ['vitest', ['run', '-c', 'phone-tests/vitest.config.js']],
+/** One to a core, the longest first. The unit tests then take up each core that falls idle. */
+const TOGETHER = {
   native: ['jest', ['--runInBand'], { cwd: join(root, 'apps/mobile') }],
-  types: ['npm', ['run', '-s', 'typecheck']],
+  phones: ['vitest', ['run', '-c', 'phone-tests/vitest.config.js']],
   lint: ['npm', ['run', '-s', 'lint']],
   format: ['prettier', ['--check', '.', '--cache', '--log-level', 'warn']],
+  types: ['npm', ['run', '-s', 'typecheck']],
   boundaries: ['npm', ['run', '-s', 'boundaries']],
-};
-const WIDE = {
   unit: ['vitest', ['run']],
-  browser: ['playwright', ['test']],
 };
-const NEED_BUILDS = ['phones', 'native', 'unit', 'browser'];
+/** These go by the real time, so they get the machine to themselves. */
+const ALONE = { browser: ['playwright', ['test']] };
+const NEED_BUILDS = ['native', 'phones', 'unit', 'browser'];
 
-const all = Object.keys({ ...NARROW, ...WIDE });
+const all = Object.keys({ ...TOGETHER, ...ALONE });
 const names = process.argv.length > 2 ? process.argv.slice(2) : all;
 const unknown = names.find((name) => !all.includes(name));
 if (unknown) fail(`There is no check "${unknown}". Choose from: ${all.join(', ')}.`);
@@ -44,8 +43,8 @@ if (names.some((name) => NEED_BUILDS.includes(name))) build();
 if (!process.env.MODEM_CAPTURES) {
   console.log("MODEM_CAPTURES is not set, so the tests on real modems' replies are skipped.");
 }
-await runChecks(NARROW, TEST_WORKERS, attemptQuietly);
-await runChecks(WIDE, 1, attempt);
+await runChecks(TOGETHER, TEST_WORKERS, attemptQuietly);
+await runChecks(ALONE, 1, attempt);
 if (failed.length > 0) console.log(`\nFailed: ${failed.join(', ')}`);
 console.log(`checks: ${names.length - failed.length} passed, ${failed.length} failed`);
 process.exitCode = failed.length > 0 ? 1 : 0;

@@ -22,7 +22,7 @@ let server, phone;
 beforeAll(async () => {
   server = await startTestServer({ withHistory: true });
   phone = await server.signIn('home');
-}, 120_000);
+});
 afterAll(() => server.close());
 
 const simulated = (name) =>

@@ -127,9 +127,9 @@ async function live(days, { wakeable, allowedMs }) {
 test('over a fortnight of mishaps, each device is blocked just when it should be', async () => {
   const met = await live(14, { wakeable: true, allowedMs: MINUTE });
   expect(met).toEqual(expect.arrayContaining(HAPPENINGS));
-}, 180_000);
+});
 
 // A change takes one report to arrive and one to be seen, and releases go before blocks.
 test('a modem that cannot be woken follows as its reports allow', async () => {
   await live(2, { wakeable: false, allowedMs: 25 * MINUTE });
-}, 180_000);
+});
