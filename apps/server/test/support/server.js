@@ -58,7 +58,7 @@ export async function startTestServer({
     database: database ?? (await openTestDatabase()),
     clock,
     withHistory: false,
-    env: { RATE_LIMIT_FACTOR: '1000', ...env },
+    env: { RATE_LIMIT_FACTOR: '1000', COLLECTORS: '1', ...env },
     ...options,
   });
   const anonymous = createApiClient(demo.url, null);

@@ -11,6 +11,8 @@ import { collectAroundFailures } from './unreadable';
 /** A little under the modems' 5 minutes, so that no report is overwritten unread. */
 const COLLECT_EVERY_MS = 270 * SECOND;
 const BATCH_LINES = 100;
+/** Enough that one has work to do while the others wait for the ACS or the database. */
+export const DEFAULT_COLLECTORS = 3;
 
 type Turn = { lineId: string; acsId: string | null };
 

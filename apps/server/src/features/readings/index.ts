@@ -5,7 +5,7 @@ import { readSettings, type Feature } from '../../platform';
 import { recordWatched } from '../history';
 import { createSnapshotReader } from '../line-state/snapshots';
 import { isManaged } from '../lines/records';
-import { collectDueLines } from './collector';
+import { collectDueLines, DEFAULT_COLLECTORS } from './collector';
 import { MAX_CLOCK_LEAD_MS, recordFindings, recordReadings } from './record';
 import { collectorTurns, lineWakes } from './schema';
 import { untagDepartedModems } from './tags';
@@ -18,7 +18,7 @@ const SWEEP_EVERY_MS = 15 * SECOND;
 
 const SETTINGS = {
   /** How many collectors run at once, over all instances. */
-  COLLECTORS: z.coerce.number().int().min(1).max(64).default(2),
+  COLLECTORS: z.coerce.number().int().min(1).max(64).default(DEFAULT_COLLECTORS),
 };
 
 export const readingsFeature: Feature = (api, services) => {
