@@ -24,6 +24,8 @@ export default defineConfig({
     testTimeout: 240_000,
     hookTimeout: 240_000,
     maxWorkers: TEST_WORKERS,
+    // The simulations make much short-lived garbage.
+    execArgv: ['--max-semi-space-size=64'],
     sequence: { sequencer: LongestFirst },
     // Files share a worker's loaded modules and database, so none may leave a stub behind.
     isolate: false,
