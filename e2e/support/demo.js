@@ -41,14 +41,14 @@ function demoAt(url) {
 /** Starts the built demo on a free port. */
 export async function startDemo(
   args = [],
-  { root = '.', clockOffsetMs = 0, env = {}, nodeFlags = SHORT_LIVED } = {},
+  { root = '.', clockOffsetMs = 0, nodeFlags = SHORT_LIVED } = {},
 ) {
   const child = spawn(
     process.execPath,
     [...nodeFlags, 'scripts/modemctl.mjs', 'demo', '--port', '0', ...args],
     {
       cwd: root,
-      env: { ...process.env, ...env, DEMO_CLOCK_OFFSET_MS: String(clockOffsetMs) },
+      env: { ...process.env, DEMO_CLOCK_OFFSET_MS: String(clockOffsetMs) },
       stdio: ['ignore', 'pipe', 'pipe'],
     },
   );
